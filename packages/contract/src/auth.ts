@@ -1,0 +1,67 @@
+import { z } from 'zod'
+import { endpoint } from './endpoint'
+import { problem } from './issues'
+import { userSchema } from './user'
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email({ pattern: z.regexes.html5Email, error: problem('bad_email') }))
+  .refine((email) => /\.[^@]+$/.test(email), problem('bad_email'))
+
+const tokenSchema = z.string().trim().min(1).max(200)
+
+export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema }).meta({ id: 'Session' })
+export type Session = z.infer<typeof sessionSchema>
+
+export const emailSignInSchema = z.object({
+  email: emailSchema,
+  /** Where the mailed link leads: `/app/sign-in?token=…`, `/admin/sign-in?token=…` or `/delete-account?token=…`. */
+  target: z.enum(['app', 'admin', 'delete-account']).default('app'),
+})
+export type SignInTarget = z.output<typeof emailSignInSchema>['target']
+
+export const signInCodeSchema = z.object({
+  email: emailSchema,
+  code: z.string().max(40).overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{8}$/, problem('code_wrong')),
+})
+
+export const authApi = {
+  sendLink: endpoint({
+    method: 'post',
+    path: '/auth/email',
+    access: 'public',
+    summary: 'Mail a sign-in link and code to any address',
+    body: emailSignInSchema,
+    response: z.object({}),
+    status: 202,
+  }),
+  verifyLink: endpoint({
+    method: 'post',
+    path: '/auth/email/verify',
+    access: 'public',
+    summary: 'Sign in with the token of a mailed link',
+    body: z.object({ token: tokenSchema }),
+    response: sessionSchema,
+  }),
+  verifyCode: endpoint({
+    method: 'post',
+    path: '/auth/email/code',
+    access: 'public',
+    summary: 'Sign in with the mailed code',
+    body: signInCodeSchema,
+    response: sessionSchema,
+  }),
+  refresh: endpoint({
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    summary: 'Exchange a refresh token for new tokens',
+    body: z.object({ refreshToken: tokenSchema }),
+    response: sessionSchema,
+  }),
+  signOut: endpoint({
+    method: 'post',
+    path: '/auth/sign-out',
+    access: 'public',
+    summary: 'End a session and forget its push tokens',
+    body: z.object({ refreshToken: tokenSchema }),
+  }),
+}

@@ -1,0 +1,16 @@
+export const rentalEventTypes = [
+  'rental_requested',
+  'rental_approved',
+  'rental_declined',
+  'rental_cancelled',
+  'rental_expired',
+  'rental_repriced',
+  'rental_payment_proof',
+  'rental_payment_confirmed',
+  'rental_payment_not_received',
+  'rental_receipt_added',
+  'rental_handover',
+  'rental_receipt_confirmed',
+  'rental_returned',
+  'rental_closed',
+] as const

@@ -1,0 +1,74 @@
+import { z } from 'zod'
+import { languages } from '@slr/lang'
+import { idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, timeZoneSchema } from './common'
+import { endpoint } from './endpoint'
+import { problem } from './issues'
+
+const withoutAt = (text: string) => text.replace(/^@/, '')
+
+export const usernameSchema = z.string().trim().overwrite(withoutAt).regex(/^\w{3,20}$/, problem('username_format'))
+
+export const planSchema = z.enum(['free', 'pro'])
+export type Plan = z.infer<typeof planSchema>
+
+/** What anyone may know of a person. A deleted account has an empty username. */
+export const profileSchema = z.object({
+  id: idSchema,
+  username: z.string(),
+  displayName: z.string(),
+  identityVerified: z.boolean(),
+  identityVerifiedAt: instantSchema.optional(),
+  deleted: z.literal(true).optional(),
+}).meta({ id: 'Profile' })
+export type Profile = z.infer<typeof profileSchema>
+
+/** A person's own account. The username is null until they choose one. */
+export const userSchema = profileSchema.omit({ deleted: true }).extend({
+  username: z.string().nullable(),
+  email: z.string().optional(),
+  plan: planSchema,
+  reviewer: z.boolean(),
+  pushTokens: z.array(z.string()),
+  language: z.enum(languages),
+  timeZone: z.string(),
+  createdAt: instantSchema,
+}).meta({ id: 'User' })
+export type User = z.infer<typeof userSchema>
+
+export const userChangesSchema = z.object({
+  username: usernameSchema,
+  displayName: lineSchema(60),
+  timeZone: timeZoneSchema,
+  language: z.enum(languages),
+}).partial()
+export type UserChanges = z.output<typeof userChangesSchema>
+
+const typedUsername = z.string().trim().overwrite(withoutAt).max(100)
+
+export const userApi = {
+  usernameAvailable: endpoint({
+    method: 'get',
+    path: '/users/username-available',
+    access: 'optional',
+    summary: 'Check whether a username is valid and free',
+    query: z.object({ u: typedUsername }),
+    response: z.object({ available: z.boolean() }),
+  }),
+  search: endpoint({
+    method: 'get',
+    path: '/users',
+    access: 'account',
+    summary: 'Find people by the start of their username',
+    query: pageQuerySchema.extend({ q: typedUsername.min(1) }),
+    response: pageOf(profileSchema),
+  }),
+  me: endpoint({ method: 'get', path: '/users/me', access: 'account', summary: 'Read your account', response: userSchema }),
+  update: endpoint({
+    method: 'patch',
+    path: '/users/me',
+    access: 'account',
+    summary: 'Choose your username, or change your name, zone or language',
+    body: userChangesSchema,
+    response: userSchema,
+  }),
+}

@@ -1,0 +1,6 @@
+import { definePhrases } from '../defineTexts'
+
+export const conversationProblems = definePhrases({
+  en: {},
+  fr: {},
+})

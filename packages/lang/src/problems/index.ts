@@ -1,0 +1,26 @@
+import { defineTexts } from '../defineTexts'
+import { accountProblems } from './account'
+import { commonProblems } from './common'
+import { conversationProblems } from './conversation'
+import { documentProblems } from './document'
+import { listingProblems } from './listing'
+import { loanProblems } from './loan'
+import { notificationProblems } from './notification'
+import { rentalProblems } from './rental'
+
+const inLanguage = <L extends 'en' | 'fr'>(language: L) => ({
+  ...commonProblems[language],
+  ...accountProblems[language],
+  ...conversationProblems[language],
+  ...documentProblems[language],
+  ...listingProblems[language],
+  ...loanProblems[language],
+  ...notificationProblems[language],
+  ...rentalProblems[language],
+})
+
+const en = inLanguage('en')
+export type Problem = keyof typeof en
+
+/** Why an input or a request was refused, in the same words on a form and in an API answer. */
+export const problemTexts = defineTexts<Problem>({ en, fr: inLanguage('fr') })

@@ -1,0 +1,6 @@
+import { definePhrases } from '../defineTexts'
+
+export const listingProblems = definePhrases({
+  en: {},
+  fr: {},
+})

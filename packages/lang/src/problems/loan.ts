@@ -1,0 +1,6 @@
+import { definePhrases } from '../defineTexts'
+
+export const loanProblems = definePhrases({
+  en: {},
+  fr: {},
+})
