@@ -1,1 +1,60 @@
-export {}
+import { z } from 'zod'
+import { sessionSchema } from './auth'
+import { lineSchema } from './common'
+import { endpoint } from './endpoint'
+import { userSchema } from './user'
+
+export type Provider = 'apple' | 'google'
+
+export const providersSchema = z.object({
+  apple: z.boolean(),
+  google: z.object({ webClientId: z.string(), iosClientId: z.string().optional() }).nullable(),
+}).meta({ id: 'Providers' })
+export type Providers = z.infer<typeof providersSchema>
+
+const identityTokenSchema = z.object({
+  token: z.string().trim().min(1).max(8000),
+  /** The random text that the app had the provider put in the token. A token that does not carry it gets 401. */
+  nonce: z.string().max(200).optional(),
+})
+
+const appleSignInSchema = identityTokenSchema.extend({
+  /** Exchanged for the token that is revoked when the account is deleted. */
+  authorizationCode: z.string().max(1000).optional(),
+  /** Apple gives the name once, and outside the token. */
+  displayName: lineSchema(200).optional(),
+})
+export type ProviderSignIn = z.output<typeof appleSignInSchema>
+
+export const accountApi = {
+  providers: endpoint({
+    method: 'get',
+    path: '/auth/providers',
+    access: 'public',
+    summary: 'Read which sign-in providers this server accepts',
+    response: providersSchema,
+  }),
+  signInWithApple: endpoint({
+    method: 'post',
+    path: '/auth/apple',
+    access: 'public',
+    summary: 'Sign in with an identity token from Apple',
+    body: appleSignInSchema,
+    response: sessionSchema,
+  }),
+  signInWithGoogle: endpoint({
+    method: 'post',
+    path: '/auth/google',
+    access: 'public',
+    summary: 'Sign in with an identity token from Google',
+    body: identityTokenSchema,
+    response: sessionSchema,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/users/me',
+    access: 'account',
+    summary: 'Delete your account. The answer is what is left of it',
+    response: userSchema,
+  }),
+}
