@@ -1,0 +1,3 @@
+export * from './days'
+export * from './text'
+export * from './zones'

@@ -1,0 +1,48 @@
+const DAY_MS = 86_400_000
+
+const clocks = new Map<string, Intl.DateTimeFormat>()
+
+const clockIn = (zone: string) => {
+  const key = zone.toLowerCase()
+  const clock = clocks.get(key) ?? new Intl.DateTimeFormat('en-US', {
+    timeZone: zone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+  })
+  clocks.set(key, clock)
+  return clock
+}
+
+/** What a clock in the zone shows, as if it stood in Greenwich. Hermes cannot name a zone's offset, so this reads the digits. */
+const wallTime = (instant: Date, zone: string) => {
+  const [month = 0, day, year = 0, hour = 0, minute] = clockIn(zone).format(instant).split(/\D+/).map(Number)
+  return Date.UTC(year, month - 1, day, hour % 24, minute)
+}
+
+export const isTimeZone = (zone: string) => {
+  try {
+    clockIn(zone)
+    return true
+  } catch {
+    return false
+  }
+}
+
+/** The calendar day that it is in a zone at an instant. */
+export const dayIn = (instant: Date | string | number, zone: string) => new Date(wallTime(new Date(instant), zone)).toISOString().slice(0, 10)
+
+/** When clocks in a zone show `HH:mm` on a day. A time that they repeat is its first; one that they skip falls just after the gap. */
+export const instantAt = (day: string, time: string, zone: string) => {
+  const wanted = Date.parse(`${day}T${time}:00Z`)
+  const withOffsetAt = (near: number) => new Date(wanted - (wallTime(new Date(near), zone) - near))
+  const before = withOffsetAt(wanted - DAY_MS)
+  if (wallTime(before, zone) === wanted) {
+    return before
+  }
+  const after = withOffsetAt(wanted + DAY_MS)
+  return wallTime(after, zone) === wanted ? after : before
+}

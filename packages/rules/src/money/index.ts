@@ -1,0 +1,4 @@
+export * from './currencies'
+export * from './format'
+export * from './limits'
+export * from './parseAmount'
