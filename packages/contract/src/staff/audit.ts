@@ -1,0 +1,49 @@
+import { z } from 'zod'
+import { idSchema, instantSchema, pageOf, pageQuerySchema } from '../common'
+import { endpoint } from '../endpoint'
+import { profileSchema } from '../user'
+
+export const auditActionSchema = z.enum([
+  'document_viewed',
+  'badge_approved',
+  'badge_rejected',
+  'badge_revoked',
+  'report_dismissed',
+  'listing_taken_down',
+  'listing_restored',
+  'user_suspended',
+  'user_reinstated',
+])
+export type AuditAction = z.infer<typeof auditActionSchema>
+
+export const auditEntrySchema = z.object({
+  id: idSchema,
+  at: instantSchema,
+  action: auditActionSchema,
+  actor: profileSchema,
+  /** Whose document, listing or account it was. */
+  person: profileSchema,
+  /** The document, case, report, listing or account. */
+  refId: idSchema,
+  reason: z.string().optional(),
+  note: z.string().optional(),
+}).meta({ id: 'AuditEntry' })
+export type AuditEntry = z.infer<typeof auditEntrySchema>
+
+export const auditQuerySchema = pageQuerySchema.extend({
+  action: auditActionSchema.optional(),
+  /** Entries by or about this account. */
+  userId: idSchema.optional(),
+})
+export type AuditQuery = z.output<typeof auditQuerySchema>
+
+export const auditApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/staff/audit',
+    access: 'staff',
+    summary: 'List document views and decisions, newest first',
+    query: auditQuerySchema,
+    response: pageOf(auditEntrySchema),
+  }),
+}

@@ -1,0 +1,4 @@
+export * from './audit'
+export * from './moderation'
+export * from './review'
+export * from './subjects'
