@@ -1,0 +1,2 @@
+export { openManagedDatabase } from './lasting'
+export { openThrowawayDatabase } from './throwaway'
