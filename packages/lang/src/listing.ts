@@ -1,1 +1,47 @@
-export {}
+import { defineTexts } from './defineTexts'
+
+/** Words about listings and links that the app and the preview pages share. */
+export const listingTexts = defineTexts({
+  en: {
+    place: 'Place',
+    vehicle: 'Vehicle',
+    item: 'Item',
+    per_day: 'per day',
+    per_week: 'per week',
+    per_month: 'per month',
+    needs_id: 'Identity document',
+    needs_license: 'Driving licence',
+    needs_other: 'Another document',
+    deposit: 'Deposit',
+    noDeposit: 'None',
+    features: 'Features',
+    requirements: 'What the owner asks for',
+    noRequirements: 'No documents needed',
+    owner: 'Owner',
+    photoOf: 'Photo %{position} of %{total}',
+    loan_borrower: '@%{username} asks to borrow',
+    loan_lender: '@%{username} offers to lend',
+    invitedBy: '@%{username} invites you to rent',
+  },
+  fr: {
+    place: 'Lieu',
+    vehicle: 'Véhicule',
+    item: 'Objet',
+    per_day: 'par jour',
+    per_week: 'par semaine',
+    per_month: 'par mois',
+    needs_id: 'Pièce d’identité',
+    needs_license: 'Permis de conduire',
+    needs_other: 'Autre document',
+    deposit: 'Caution',
+    noDeposit: 'Aucune',
+    features: 'Équipements',
+    requirements: 'Ce que demande le propriétaire',
+    noRequirements: 'Aucun document demandé',
+    owner: 'Propriétaire',
+    photoOf: 'Photo %{position} sur %{total}',
+    loan_borrower: '@%{username} demande à emprunter',
+    loan_lender: '@%{username} propose de prêter',
+    invitedBy: '@%{username} vous invite à louer',
+  },
+})

@@ -1,1 +1,4 @@
-export {}
+export * from './edits'
+export * from './links'
+export * from './search'
+export * from './visibility'

@@ -1,0 +1,131 @@
+import fc from 'fast-check'
+import {
+  changesReviewedFacts,
+  clearsOwnerVerified,
+  isListed,
+  LINK_ALPHABET,
+  LINK_TOKEN_LENGTH,
+  linkCode,
+  linkPath,
+  mayOpenListing,
+  maySeeProtectedDetails,
+  readLink,
+  readSearch,
+  searchBeginnings,
+  searchText,
+  tidyFeatures,
+} from '.'
+
+const seeded = { seed: 3, numRuns: 300 }
+
+const finds = (typed: string, stored: string) => {
+  const search = readSearch(typed)
+  return search !== null && search.pattern.test(searchText(stored)) && search.beginnings.every((beginning) => searchBeginnings(stored).includes(beginning))
+}
+
+describe('search', () => {
+  test.each([
+    ['schwanthalerhohe', 'Schwanthalerhöhe'],
+    ['FÜRSTENRIED', 'Thalkirchen-Obersendling-Forstenried-Fürstenried-Solln'],
+    ['berg am', 'Berg am Laim'],
+    ['laim berg', 'Berg am Laim'],
+    ['schwabing-west', 'Schwabing West'],
+    ['schwabing west', 'Schwabing-West'],
+    ['wifi', 'Wi-Fi'],
+    ['wi-fi', 'WiFi'],
+    ['hay', 'L’Haÿ-les-Roses'],
+    ['st johns', 'St. John\'s'],
+    ['giessen', 'Gießen'],
+    ['lodz', 'Łódź'],
+    ['istanbul', 'İstanbul'],
+    ['ΑΘΗΝΑ', 'Αθήνα'],
+    ['моск', 'Москва'],
+    ['渋谷', '東京都渋谷区'],
+    ['都渋谷区', '東京都渋谷区'],
+    ['ｶﾒﾗ', '一眼カメラ'],
+    ['เทพ', 'กรุงเทพมหานคร'],
+    ['wifi', '無料WiFi'],
+  ])('%s finds %s', (typed, stored) => expect(finds(typed, stored)).toBe(true))
+
+  test.each([
+    ['sendling', 'Obersendling'],
+    ['schwanthalerhoxx', 'Schwanthalerhöhe'],
+    ['berg west', 'Berg am Laim'],
+    ['(', 'Old town (north)'],
+    ['.*', 'Anywhere'],
+    ['a.*e', 'Anywhere'],
+    ['谷渋', '東京都渋谷区'],
+  ])('%s does not find %s', (typed, stored) => expect(finds(typed, stored)).toBe(false))
+
+  test('any text finds itself, and the index never hides what the pattern accepts', () => {
+    const text = fc.oneof(fc.string({ unit: 'grapheme', maxLength: 12 }), fc.string({ unit: fc.constantFrom(...'abÉ -’東京'), maxLength: 14 }))
+    fc.assert(fc.property(text, text, (typed, stored) => {
+      expect(finds(stored, stored)).toBe(readSearch(stored) !== null)
+      expect(finds(typed, stored)).toBe(readSearch(typed)?.pattern.test(searchText(stored)) ?? false)
+    }), seeded)
+  })
+
+  test('features split at commas and keep their first spelling', () => {
+    expect(tidyFeatures(['Wi-Fi, balcony', 'wifi', ' ', 'Balcony', '🐕', '🚲'])).toEqual(['Wi-Fi', 'balcony', '🐕', '🚲'])
+  })
+})
+
+describe('who sees a listing', () => {
+  const listing = { ownerId: 'owner', status: 'active', visibility: 'public', protectOnlyAfterPayment: true, deleted: false, ownerSuspended: false } as const
+  const stranger = { id: 'stranger', invited: false, blocked: false, renting: false, paid: false }
+
+  test.each([
+    ['a stranger, public', {}, {}, true, false],
+    ['a stranger, private', { visibility: 'private' }, {}, false, false],
+    ['a link holder, private', { visibility: 'private' }, { invited: true }, true, false],
+    ['a link holder, paused', { status: 'paused' }, { invited: true }, false, false],
+    ['a blocked link holder', {}, { invited: true, blocked: true }, false, false],
+    ['a stranger, suspended owner', { ownerSuspended: true }, {}, false, false],
+    ['a renter who has not paid', {}, { renting: true }, true, false],
+    ['a renter who has paid, deleted', { deleted: true }, { renting: true, paid: true }, true, true],
+    ['a stranger, unprotected', { protectOnlyAfterPayment: false }, {}, true, true],
+    ['a stranger, unprotected and private', { protectOnlyAfterPayment: false, visibility: 'private' }, {}, false, false],
+    ['someone signed out, unprotected', { protectOnlyAfterPayment: false }, { id: undefined }, true, false],
+    ['the owner, paused', { status: 'paused' }, { id: 'owner' }, true, true],
+    ['the owner, deleted', { deleted: true }, { id: 'owner' }, false, false],
+  ] as const)('%s', (_, state, visitor, opens, readsDetails) => {
+    expect(mayOpenListing({ ...listing, ...state }, { ...stranger, ...visitor })).toBe(opens)
+    expect(maySeeProtectedDetails({ ...listing, ...state }, { ...stranger, ...visitor })).toBe(readsDetails)
+  })
+
+  test('browse shows only what is public and active', () => {
+    const states = [{}, { visibility: 'private' }, { status: 'paused' }, { deleted: true }, { ownerSuspended: true }] as const
+    expect(states.map((state) => isListed({ ...listing, ...state }))).toEqual([true, false, false, false, false])
+  })
+})
+
+describe('edits and the Owner-verified badge', () => {
+  const approved = { type: 'place' as const, locationText: 'Orléans', photoKeys: ['a', 'b', 'c', 'd'] }
+
+  test.each([
+    ['a new type', { type: 'item' as const }, true, true],
+    ['a new location', { locationText: 'Tours' }, true, true],
+    ['the location respelled', { locationText: 'ORLEANS.' }, false, false],
+    ['photos reordered', { photoKeys: ['d', 'c', 'b', 'a'] }, false, false],
+    ['a photo added', { photoKeys: ['a', 'b', 'c', 'd', 'e'] }, true, false],
+    ['half the photos replaced', { photoKeys: ['a', 'b', 'x', 'y'] }, true, false],
+    ['most photos replaced', { photoKeys: ['a', 'x', 'y', 'z'] }, true, true],
+  ])('%s', (_, edit, stale, cleared) => {
+    expect(changesReviewedFacts(approved, { ...approved, ...edit })).toBe(stale)
+    expect(clearsOwnerVerified(approved, { ...approved, ...edit })).toBe(cleared)
+  })
+})
+
+describe('links', () => {
+  const token = fc.string({ unit: fc.constantFrom(...LINK_ALPHABET), minLength: LINK_TOKEN_LENGTH, maxLength: LINK_TOKEN_LENGTH })
+
+  test('a link is read back from its code, however typed, and from a message', () => {
+    fc.assert(fc.property(fc.record({ kind: fc.constantFrom('invite', 'listing'), token }), (link) => {
+      expect(readLink(linkCode(link))).toEqual(link)
+      expect(readLink(` ${linkCode(link).toLowerCase().replace(/-/g, ' ').replace(/0/g, 'O').replace(/1/g, 'l')}\n`)).toEqual(link)
+      expect(readLink(`Have a look: https://example.com/${linkPath(link)}?from=chat.`)).toEqual(link)
+    }), seeded)
+  })
+
+  test.each(['', 'hello', 'https://example.com/i/short', `N${'a'.repeat(25)}`])('%j is no link', (text) => expect(readLink(text)).toBeNull())
+})

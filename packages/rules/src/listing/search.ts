@@ -1,0 +1,78 @@
+const plainLetters: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ħ: 'h', ı: 'i', ς: 'σ' }
+const specialLetters = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g')
+
+// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and emoji selectors. Marks that spell a word, as in Hindi or Thai, stay.
+const accents = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|[\ufe00-\ufe0f]/g
+
+// Thai, Lao, Burmese, Khmer, kana and Han are written without spaces, so a word can begin at any character.
+const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005\\u3040-\\u30ff\\u3400-\\u9fff'
+const unspacedRuns = new RegExp(`[${UNSPACED}]+`, 'g')
+const startsUnspaced = new RegExp(`^[${UNSPACED}]`)
+const separators = /[^\p{L}\p{N}\p{M}]+/u
+
+/** Longer beginnings are rare enough that the search text can settle them. */
+const LONGEST_BEGINNING = 10
+const LONGEST_UNSPACED_BEGINNING = 3
+const MOST_TYPED_WORDS = 12
+
+/** Each run of text between spaces, as the words that punctuation divides it into, without case or accents. */
+const clustersOf = (text: string) => text
+  .normalize('NFKD').toLowerCase().replace(accents, '').normalize('NFC')
+  .replace(specialLetters, (letter) => plainLetters[letter] ?? letter)
+  .replace(unspacedRuns, ' $& ')
+  .split(/\s+/)
+  .map((cluster) => cluster.split(separators).filter(Boolean))
+  .filter((words) => words.length > 0)
+
+/** The same for any two spellings that differ only in case, accents, spacing or punctuation. */
+export const foldText = (text: string) => clustersOf(text).flat().join('')
+
+/** "Wi-Fi" gives "wi", "fi" and "wifi". */
+const wordsOf = (text: string) => [...new Set(clustersOf(text).flatMap((words) => [...words, words.join('')]))]
+
+/** A stored text in the form that a search pattern is matched against: each word after a space. */
+export const searchText = (text: string) => wordsOf(text).map((word) => ` ${word}`).join('')
+
+const beginningsOf = (letters: string[], longest: number) =>
+  letters.slice(0, longest).map((_, index) => letters.slice(0, index + 1).join(''))
+
+/** Every beginning of a word in a stored text. An index of these finds the text by equality, so it stays in sort order. */
+export const searchBeginnings = (text: string) => [...new Set(wordsOf(text).flatMap((word) => {
+  const letters = [...word]
+  return startsUnspaced.test(word)
+    ? letters.flatMap((_, start) => beginningsOf(letters.slice(start), LONGEST_UNSPACED_BEGINNING))
+    : beginningsOf(letters, LONGEST_BEGINNING)
+}))]
+
+/** What a person typed, ready to look up. */
+export interface Search {
+  /** A text that matches has all of these among its `searchBeginnings`. */
+  beginnings: string[]
+  /** Decides a match against a `searchText`. */
+  pattern: RegExp
+}
+
+const indexedBeginning = (word: string) => [...word].slice(0, startsUnspaced.test(word) ? LONGEST_UNSPACED_BEGINNING : LONGEST_BEGINNING).join('')
+
+// Words hold only letters, digits and marks, so nothing in them needs escaping.
+const holds = (word: string) => `(?=.*${startsUnspaced.test(word) ? '' : ' '}${word})`
+
+/** Reads typed words, all of which must begin a word of the text. Null when there is no letter or digit to look for. */
+export const readSearch = (typed: string): Search | null => {
+  const clusters = clustersOf(typed).slice(0, MOST_TYPED_WORDS)
+  if (clusters.length === 0) {
+    return null
+  }
+  const tests = clusters.map((words) => {
+    const joined = holds(words.join(''))
+    return words.length === 1 ? joined : `(?:${joined}|${words.map(holds).join('')})`
+  })
+  return { beginnings: clusters.map(([first = '']) => indexedBeginning(first)), pattern: new RegExp(`^${tests.join('')}`) }
+}
+
+/** Splits tags at commas, as the browse filter does, and drops those that repeat an earlier one. */
+export const tidyFeatures = (typed: string[]) => {
+  const tags = typed.flatMap((text) => text.split(/[,，、]/)).map((tag) => tag.trim()).filter(Boolean)
+  const folded = tags.map((tag) => foldText(tag) || tag)
+  return tags.filter((tag, index) => folded.indexOf(folded[index] ?? tag) === index)
+}
