@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { MAX_REVIEW_PAGES } from './badge'
 import { currencySchema, daySchema, idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, textSchema } from './common'
 import { endpoint } from './endpoint'
 import { problem } from './issues'
@@ -44,6 +45,8 @@ const editableFields = z.object({
   protectOnlyAfterPayment: z.boolean(),
   visibility: visibilitySchema,
   status: statusSchema,
+  /** Uploaded documents of kind `ownership`. Sending any starts the review for Owner-verified. */
+  ownershipDocIds: z.array(idSchema).max(MAX_REVIEW_PAGES).optional(),
 })
 const editable = editableFields.shape
 
@@ -57,7 +60,8 @@ export const newListingSchema = editableFields.extend({
   visibility: editable.visibility.default('public'),
   status: editable.status.default('active'),
 })
-export type ListingFields = z.output<typeof newListingSchema>
+export type NewListing = z.output<typeof newListingSchema>
+export type ListingFields = Omit<NewListing, 'ownershipDocIds'>
 
 export const listingChangesSchema = editableFields.partial().extend({
   /** Whether a new price also applies to rentals that have no payment proof yet. */
@@ -105,8 +109,6 @@ export const listingSchema = listingCardSchema.extend({
   openRequests: z.int().optional(),
   /** How many rentals a new price would reprice. */
   repriceable: z.int().optional(),
-  /** The photos that the listing had when its ownership was approved. */
-  verifiedPhotoKeys: z.array(z.string()).optional(),
 }).meta({ id: 'Listing' })
 export type Listing = z.infer<typeof listingSchema>
 

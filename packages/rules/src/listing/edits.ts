@@ -1,21 +1,13 @@
 import type { ListingFields } from '@slr/contract'
-import { foldText } from './search'
 
-/** What a reviewer holds an ownership document against. */
-export type ReviewedFacts = Pick<ListingFields, 'type' | 'locationText' | 'photoKeys'>
+type ReviewedFacts = Pick<ListingFields, 'type' | 'locationText' | 'photoKeys'>
 
-const isOtherThing = (before: ReviewedFacts, after: ReviewedFacts) =>
-  before.type !== after.type || foldText(before.locationText) !== foldText(after.locationText)
-
-const countGone = (before: string[], after: string[]) => before.filter((key) => !after.includes(key)).length
-
-/** Whether an edit changes what a reviewer would see, so that a decision taken before it is stale. */
+/** Whether an edit changes what an ownership reviewer checks, so that a decision taken before it is stale. */
 export const changesReviewedFacts = (before: ReviewedFacts, after: ReviewedFacts) =>
-  isOtherThing(before, after) || countGone(before.photoKeys, after.photoKeys) + countGone(after.photoKeys, before.photoKeys) > 0
-
-/** Whether an edit costs the Owner-verified badge. Photos count from those approved, so swapping them one at a time does not keep it. */
-export const clearsOwnerVerified = (approved: ReviewedFacts, after: ReviewedFacts) =>
-  isOtherThing(approved, after) || countGone(approved.photoKeys, after.photoKeys) * 2 > approved.photoKeys.length
+  before.type !== after.type
+  || before.locationText !== after.locationText
+  || before.photoKeys.length !== after.photoKeys.length
+  || before.photoKeys.some((key) => !after.photoKeys.includes(key))
 
 type PriceTerms = Pick<ListingFields, 'priceMinor' | 'currency' | 'period' | 'depositMinor'>
 
