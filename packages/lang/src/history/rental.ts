@@ -1,6 +1,36 @@
 import { definePhrases } from '../defineTexts'
 
 export const rentalHistory = definePhrases({
-  en: {},
-  fr: {},
+  en: {
+    rental_requested: '%{actor} asked to rent for %{amount}',
+    rental_approved: '%{actor} approved the request',
+    rental_declined: '%{actor} declined the request',
+    rental_cancelled: '%{actor} cancelled the rental',
+    rental_expired: 'The request expired because its first day passed',
+    rental_repriced: '%{actor} changed the price. The total is now %{amount}',
+    rental_payment_proof: '%{actor} sent proof of payment',
+    rental_payment_confirmed: '%{actor} confirmed the payment of %{amount}',
+    rental_payment_not_received: '%{actor} marked the payment as not received',
+    rental_receipt_added: '%{actor} added a receipt',
+    rental_handover: '%{actor} recorded the handover',
+    rental_receipt_confirmed: '%{actor} confirmed receipt',
+    rental_returned: '%{actor} recorded the return',
+    rental_closed: '%{actor} closed the rental',
+  },
+  fr: {
+    rental_requested: '%{actor} a demandé à louer pour %{amount}',
+    rental_approved: '%{actor} a accepté la demande',
+    rental_declined: '%{actor} a refusé la demande',
+    rental_cancelled: '%{actor} a annulé la location',
+    rental_expired: 'La demande a expiré, car son premier jour est passé',
+    rental_repriced: '%{actor} a modifié le prix. Le total est maintenant de %{amount}',
+    rental_payment_proof: '%{actor} a envoyé une preuve de paiement',
+    rental_payment_confirmed: '%{actor} a confirmé le paiement de %{amount}',
+    rental_payment_not_received: '%{actor} a signalé le paiement comme non reçu',
+    rental_receipt_added: '%{actor} a ajouté un reçu',
+    rental_handover: '%{actor} a enregistré la remise',
+    rental_receipt_confirmed: '%{actor} a confirmé la réception',
+    rental_returned: '%{actor} a enregistré le retour',
+    rental_closed: '%{actor} a clôturé la location',
+  },
 })

@@ -1,1 +1,5 @@
-export {}
+export * from './advance'
+export * from './dates'
+export * from './moves'
+export * from './price'
+export * from './request'

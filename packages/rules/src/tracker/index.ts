@@ -1,1 +1,2 @@
-export {}
+export * from './backup'
+export * from './items'
