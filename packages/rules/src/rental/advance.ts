@@ -41,14 +41,14 @@ const withFiles = (field: string, kept: string[], added: string[]) => {
 }
 
 /** Whether a new price would change a rental's terms. */
-export const changesPrice = (rental: RentalFacts, price: NewPrice) =>
+export const changesRentalPrice = (rental: RentalFacts, price: NewPrice) =>
   (['priceMinor', 'depositMinor', 'period', 'currency'] as const).some((term) => (price[term] ?? rental[term]) !== rental[term])
 
 const reprice = (rental: RentalFacts, price: NewPrice): Partial<RentalFacts> => {
   const { priceMinor = rental.priceMinor, depositMinor = rental.depositMinor, period = rental.period, currency = rental.currency } = price
   checkAmount('priceMinor', priceMinor, currency)
   checkAmount('depositMinor', depositMinor, currency, { allowZero: true })
-  if (!changesPrice(rental, price)) {
+  if (!changesRentalPrice(rental, price)) {
     throw invalidField('priceMinor', 'rental_same_price')
   }
   return {

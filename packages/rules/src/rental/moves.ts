@@ -11,11 +11,9 @@ import {
 import { addDays } from '../calendar'
 
 /** All that the rules know of a rental. */
-export type RentalFacts = Pick<RentalSummary,
-  | 'ownerId' | 'renterId' | 'startDate' | 'endDate'
+export type RentalFacts = Pick<RentalSummary, | 'ownerId' | 'renterId' | 'startDate' | 'endDate'
   | 'priceMinor' | 'currency' | 'period' | 'totalMinor' | 'depositMinor' | 'termsVersion' | 'signedBy'
-  | 'step' | 'outcome' | 'paymentDisputed' | 'proofIds' | 'receiptIds' | 'depositOutcome' | 'closingNote'
->
+  | 'step' | 'outcome' | 'paymentDisputed' | 'proofIds' | 'receiptIds' | 'depositOutcome' | 'closingNote'>
 
 interface Move {
   action: RentalAction

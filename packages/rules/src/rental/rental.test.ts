@@ -2,8 +2,20 @@ import fc from 'fast-check'
 import { rentalSteps } from '@slr/contract'
 import { addDays, addMonths } from '../calendar'
 import {
-  advanceRental, checkRentalDates, dueRentalTurns, holdsDates, isRentalOpen, isRentalPaid, missingDocuments, quoteRental, rangesOverlap,
-  rentalActions, rentalOutcome, rentalTurns, rentalWakeDay, signRental,
+  advanceRental,
+  checkRentalDates,
+  dueRentalTurns,
+  holdsDates,
+  isRentalOpen,
+  isRentalPaid,
+  missingDocuments,
+  quoteRental,
+  rangesOverlap,
+  rentalActions,
+  rentalOutcome,
+  rentalTurns,
+  rentalWakeDay,
+  signRental,
 } from '.'
 
 const seeded = { seed: 7, numRuns: 300 }
@@ -89,8 +101,15 @@ describe('the moves', () => {
     ? signRental(rental, role, day)
     : advanceRental(rental, { action, proofIds: ['proof'], receiptIds: ['receipt'], priceMinor: rental.priceMinor + 500 }, role, day).rental
   const path = [
-    ['owner', 'approve'], ['renter', 'sign'], ['owner', 'sign'], ['renter', 'payment_proof'], ['owner', 'confirm_payment'],
-    ['owner', 'handover'], ['renter', 'confirm_receipt'], ['renter', 'returned'], ['owner', 'close'],
+    ['owner', 'approve'],
+    ['renter', 'sign'],
+    ['owner', 'sign'],
+    ['renter', 'payment_proof'],
+    ['owner', 'confirm_payment'],
+    ['owner', 'handover'],
+    ['renter', 'confirm_receipt'],
+    ['renter', 'returned'],
+    ['owner', 'close'],
   ]
   const visited = path.reduce((rentals, move) => [...rentals, play(rentals.at(-1), move)], [requested])
   const at = (step) => visited.find((rental) => rental.step === step)

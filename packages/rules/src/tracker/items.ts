@@ -1,4 +1,4 @@
-import type { PrivateItem, PrivateItemInput } from '@slr/contract'
+import { daySchema, type PrivateItem, type PrivateItemInput } from '@slr/contract'
 import { daysBetween, nthRepeat } from '../calendar'
 
 const repeats = {
@@ -7,7 +7,7 @@ const repeats = {
   yearly: { interval: 'year', longestDays: 366 },
 } as const
 
-/** The occurrence that follows the current one, or nothing for a one-time item. */
+/** The occurrence that follows the current one, or nothing for a one-time item or past the calendar's end. */
 export const followingDue = ({ schedule, firstDue, nextDue }: Pick<PrivateItem, 'schedule' | 'firstDue' | 'nextDue'>) => {
   if (schedule === 'once') {
     return undefined
@@ -17,7 +17,7 @@ export const followingDue = ({ schedule, firstDue, nextDue }: Pick<PrivateItem, 
   while (nthRepeat(firstDue, interval, count) <= nextDue) {
     count += 1
   }
-  return nthRepeat(firstDue, interval, count)
+  return daySchema.safeParse(nthRepeat(firstDue, interval, count)).data
 }
 
 export const newItem = (id: string, input: PrivateItemInput, now: string): PrivateItem =>

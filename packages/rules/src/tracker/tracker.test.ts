@@ -25,6 +25,10 @@ describe('marking done', () => {
     expect(markItemDone(item({ schedule: 'once' }), now)).toMatchObject({ done: true, nextDue: '2027-01-31' })
   })
 
+  test('archives an item whose next date could not be stored', () => {
+    expect(markItemDone(item({ nextDue: '2199-12-31' }), now)).toMatchObject({ done: true, nextDue: '2199-12-31' })
+  })
+
   test('never skips or repeats an occurrence', () => {
     const schedules = fc.constantFrom(['weekly', 'week'], ['monthly', 'month'], ['yearly', 'year'])
     fc.assert(fc.property(fc.nat(1500), schedules, fc.nat(120), (offset, [schedule, interval], count) => {
