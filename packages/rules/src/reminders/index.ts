@@ -1,1 +1,6 @@
-export {}
+export * from './compose'
+export * from './news'
+export * from './nudge'
+export * from './quietHours'
+export * from './schedule'
+export * from './settings'

@@ -1,0 +1,94 @@
+import type { NewsScreen, NewsType, NotificationSettings, PushMessage } from '@slr/contract'
+import { newsTexts, type Language } from '@slr/lang'
+import { formatDay } from '../calendar'
+import { formatMoney } from '../money'
+import { newsRules } from './news'
+import { quietPeriodAt } from './quietHours'
+import { isWanted } from './settings'
+
+export interface NewsDetails {
+  amountMinor?: number
+  currency?: string
+  date?: string
+  /** A listing's title or the start of a message. */
+  text?: string
+  /** How many messages a burst holds. */
+  count?: number
+}
+
+/** A notification with the other person's name looked up. */
+export interface News {
+  id: string
+  type: NewsType
+  refId: string
+  screen: NewsScreen
+  name: string
+  details: NewsDetails
+  createdAt: Date
+}
+
+export interface Reader {
+  language: Language
+  timeZone: string
+  settings: NotificationSettings
+}
+
+const freshFor = 24 * 3_600_000
+
+/** The longest that news can stay fresh: a day of quiet hours, then a day. */
+export const longestFreshness = 2 * freshFor
+
+export const newsTitle = ({ type, name, details: { date, count = 1 } }: News, language: Language) =>
+  newsTexts(language, type, { name, count, date: date ? formatDay(date, language, 'medium') : '' })
+
+/** What stays off a lock screen until the person allows it. */
+export const newsDetail = ({ details: { amountMinor, currency, text } }: News, language: Language) =>
+  [text, amountMinor !== undefined && currency && formatMoney(amountMinor, currency, language)].filter(Boolean).join(' · ')
+
+/** One piece of news as a device shows it. */
+export const composeMessage = (news: News, { language, settings }: Reader): PushMessage => {
+  const { kind, asks } = newsRules[news.type]
+  return {
+    title: newsTitle(news, language),
+    body: (settings.showDetails && newsDetail(news, language)) || newsTexts(language, asks ? 'openToAct' : 'openToSee'),
+    collapseId: kind === 'chat' ? `chat_${news.refId}` : news.id,
+    data: { notificationId: news.id, kind, refId: news.refId, screen: news.screen },
+  }
+}
+
+const composeDigest = (held: News[], newest: News, { language }: Reader): PushMessage => ({
+  title: newsTexts(language, 'digest', { count: held.length }),
+  body: [...new Set(held.map((news) => newsTitle(news, language)))].slice(-4).join('\n'),
+  collapseId: newest.id,
+  data: { notificationId: newest.id, kind: 'digest', refId: newest.refId, screen: 'notifications' },
+})
+
+/** When news may go out, and when it is too old to interrupt anyone. A test ignores quiet hours. */
+export const deliveryWindow = ({ type, createdAt }: Pick<News, 'type' | 'createdAt'>, { settings, timeZone }: Reader, now: Date) => {
+  const quietAt = (instant: Date) => quietPeriodAt(instant, type === 'test' ? null : settings.quietHours, timeZone)
+  const held = quietAt(createdAt)
+  return {
+    held,
+    quietUntil: quietAt(now)?.end,
+    expiresAt: new Date((held?.end ?? createdAt).getTime() + freshFor),
+  }
+}
+
+/**
+ * What to show now for a person's unread news, given oldest first. News from one quiet period becomes one message,
+ * which takes the id of its newest part, so that every route gives it the same id.
+ */
+export const composeMessages = <Item extends News>(unread: Item[], reader: Reader, now: Date) => {
+  const groups = new Map<string, { parts: Item[], newest: Item }>()
+  for (const news of unread) {
+    const { held, quietUntil, expiresAt } = deliveryWindow(news, reader, now)
+    if (isWanted(reader.settings, news) && !quietUntil && now < expiresAt) {
+      const key = held?.end.toISOString() ?? news.id
+      groups.set(key, { parts: [...groups.get(key)?.parts ?? [], news], newest: news })
+    }
+  }
+  return [...groups.values()].map(({ parts, newest }) => ({
+    newest,
+    message: parts.length > 1 ? composeDigest(parts, newest, reader) : composeMessage(newest, reader),
+  }))
+}

@@ -1,0 +1,89 @@
+import type { DealKind, NewsScreen, NewsType, NotificationKind } from '@slr/contract'
+
+interface NewsRule {
+  kind: NotificationKind
+  /** `deal` and `agreement` stand for the loan's or the rental's own screen. */
+  opens: 'deal' | 'agreement' | NewsScreen
+  /** The person is asked to do something, so an email follows if they don't see it. */
+  asks?: true
+}
+
+/** What each piece of news is and where it leads. Its words are under the same key in `newsTexts`. */
+export const newsRules: Record<NewsType, NewsRule> = {
+  loan_requested: { kind: 'request', opens: 'deal', asks: true },
+  loan_offered: { kind: 'request', opens: 'deal', asks: true },
+  loan_offer_edited: { kind: 'request', opens: 'deal', asks: true },
+  terms_proposed: { kind: 'request', opens: 'deal', asks: true },
+  terms_withdrawn: { kind: 'request', opens: 'deal' },
+  rental_requested: { kind: 'request', opens: 'deal', asks: true },
+
+  loan_approved: { kind: 'approval', opens: 'deal', asks: true },
+  loan_declined: { kind: 'approval', opens: 'deal' },
+  loan_cancelled: { kind: 'approval', opens: 'deal' },
+  terms_accepted: { kind: 'approval', opens: 'deal' },
+  terms_declined: { kind: 'approval', opens: 'deal' },
+  rental_approved: { kind: 'approval', opens: 'deal', asks: true },
+  rental_declined: { kind: 'approval', opens: 'deal' },
+  rental_cancelled: { kind: 'approval', opens: 'deal' },
+  rental_expired: { kind: 'approval', opens: 'deal' },
+
+  funds_sent: { kind: 'payment', opens: 'deal', asks: true },
+  funds_disputed: { kind: 'payment', opens: 'deal', asks: true },
+  funds_withdrawn: { kind: 'payment', opens: 'deal' },
+  funds_received: { kind: 'payment', opens: 'deal' },
+  payment_marked: { kind: 'payment', opens: 'deal', asks: true },
+  payment_confirmed: { kind: 'payment', opens: 'deal' },
+  payment_not_received: { kind: 'payment', opens: 'deal', asks: true },
+  payment_retracted: { kind: 'payment', opens: 'deal' },
+  payment_recorded: { kind: 'payment', opens: 'deal' },
+  receipt_added: { kind: 'payment', opens: 'deal' },
+  fee_waived: { kind: 'payment', opens: 'deal' },
+  loan_forgiven: { kind: 'payment', opens: 'deal' },
+  rental_payment_proof: { kind: 'payment', opens: 'deal', asks: true },
+  rental_payment_confirmed: { kind: 'payment', opens: 'deal' },
+  rental_payment_not_received: { kind: 'payment', opens: 'deal', asks: true },
+  rental_receipt_added: { kind: 'payment', opens: 'deal' },
+
+  rental_handover: { kind: 'progress', opens: 'deal', asks: true },
+  rental_receipt_confirmed: { kind: 'progress', opens: 'deal' },
+  rental_returned: { kind: 'progress', opens: 'deal', asks: true },
+  rental_closed: { kind: 'progress', opens: 'deal' },
+  party_left: { kind: 'progress', opens: 'deal' },
+
+  agreement_signed: { kind: 'agreement', opens: 'agreement', asks: true },
+  rental_repriced: { kind: 'agreement', opens: 'deal', asks: true },
+
+  chat_message: { kind: 'chat', opens: 'chat' },
+  support_reply: { kind: 'chat', opens: 'support' },
+
+  nudged: { kind: 'reminder', opens: 'deal', asks: true },
+  due_soon: { kind: 'reminder', opens: 'deal' },
+  due_today: { kind: 'reminder', opens: 'deal', asks: true },
+  fee_tomorrow: { kind: 'reminder', opens: 'deal', asks: true },
+  due_missed: { kind: 'reminder', opens: 'deal', asks: true },
+  overdue: { kind: 'reminder', opens: 'deal', asks: true },
+  mark_unconfirmed: { kind: 'reminder', opens: 'deal', asks: true },
+
+  invite_claimed: { kind: 'claim', opens: 'deal' },
+
+  identity_approved: { kind: 'badge', opens: 'identity' },
+  identity_rejected: { kind: 'badge', opens: 'identity' },
+  identity_revoked: { kind: 'badge', opens: 'identity' },
+  ownership_approved: { kind: 'badge', opens: 'listing' },
+  ownership_rejected: { kind: 'badge', opens: 'listing' },
+  ownership_revoked: { kind: 'badge', opens: 'listing' },
+
+  test: { kind: 'test', opens: 'notifications' },
+}
+
+/** The screen that a tap on this news opens. */
+export const newsScreen = (type: NewsType, dealKind: DealKind = 'loan'): NewsScreen => {
+  const { opens } = newsRules[type]
+  if (opens === 'deal') {
+    return dealKind
+  }
+  return opens === 'agreement' ? `${dealKind}_agreement` : opens
+}
+
+/** Who is told of a deal's event: every party but the one who caused it, and so both where time alone did. */
+export const whoIsTold = (partyIds: readonly string[], actorId: string | null) => partyIds.filter((id) => id !== actorId)
