@@ -3,7 +3,14 @@ import { composeMessage, composeMessages, formatWait, newsScreen, quietPeriodAt,
 
 const reader = (chosen = {}, language = 'en') => ({ language, timeZone: 'Europe/Paris', settings: settingsInForce(chosen, 'free') })
 const news = (id, at, more = {}) => ({
-  id, type: 'payment_marked', refId: 'loan', screen: 'loan', name: 'Ana', details: { amountMinor: 10000, currency: 'USD' }, createdAt: new Date(at), ...more,
+  id,
+  type: 'payment_marked',
+  refId: 'loan',
+  screen: 'loan',
+  name: 'Ana',
+  details: { amountMinor: 10000, currency: 'USD' },
+  createdAt: new Date(at),
+  ...more,
 })
 const night = { from: '22:00', to: '07:00' }
 const shown = (items, chosen, now) => composeMessages(items, reader(chosen), new Date(now)).map(({ message }) => message)
