@@ -1,0 +1,6 @@
+export { freePort, waitUntil } from '../../../backend/src/setup/managedDatabase/mongod'
+export { openThrowawayDatabase } from '../../../backend/src/setup/managedDatabase/throwaway'
+export * from './accounts'
+export * from './mailbox'
+export * from './server'
+export * from './stack'

@@ -1,0 +1,27 @@
+import { rm } from 'node:fs/promises'
+import { build } from 'esbuild'
+import manifest from '../../package.json'
+import { inProject } from './project.js'
+
+/** Bundles the `shared-loan-rental` command. Whatever it imports lazily gets a chunk of its own, and costs no memory until used. */
+export const bundleServer = async () => {
+  await rm(inProject('backend/dist'), { recursive: true, force: true })
+  await build({
+    entryPoints: [inProject('backend/src/index.ts')],
+    outdir: inProject('backend/dist/bin'),
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    minifyWhitespace: true,
+    minifySyntax: true,
+    lineLimit: 200,
+    // Non-ASCII comments would double the memory that V8 keeps the source in.
+    legalComments: 'external',
+    // Packages with native code or data files cannot be bundled. They are the installed package's only dependencies.
+    external: Object.keys(manifest.dependencies),
+    banner: { js: 'import { createRequire as createBundleRequire } from "node:module"; const require = createBundleRequire(import.meta.url);' },
+    logLevel: 'error',
+  })
+}

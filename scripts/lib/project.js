@@ -1,0 +1,3 @@
+import { fileURLToPath } from 'node:url'
+
+export const inProject = (relativePath = '') => fileURLToPath(new URL(`../../${relativePath}`, import.meta.url))
