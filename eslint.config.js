@@ -6,11 +6,11 @@ import tseslint from 'typescript-eslint'
 
 const tests = ['**/*.test.*', '**/__tests__/**']
 
-/** Forbids imports that run against the layers. */
+/** Forbids imports that run against the layers. Types may cross them. */
 const forbid = (files, group, message) => ({
   files,
   ignores: tests,
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message, allowTypeImports: true }] }] },
 })
 const layers = (...names) => names.flatMap((name) => [`@/${name}/**`, `**/../${name}/**`])
 const io = ['node:*', 'react', 'react-native', 'express', 'mongoose', 'axios', '**/backend/**', '**/mobile/**', '**/admin/**']

@@ -1,0 +1,68 @@
+import { refusalSchema } from '@slr/contract'
+import { Meta } from '@/models/Meta'
+import { transact } from '@/models/transaction'
+import { routes } from '@/routes'
+import { migrate } from '@/setup/migrate'
+import { useServer } from './support/server'
+
+const server = useServer()
+
+it('gives a repeated write one effect and the first answer', async () => {
+  const ana = await server.person()
+  const rename = (displayName, key) => ana.patch('/users/me', { displayName }).set('Idempotency-Key', key)
+  const taps = await Promise.all(Array.from({ length: 4 }, () => rename('First', 'a').expect(200)))
+  expect(taps.filter(({ headers }) => headers['idempotent-replay'])).toHaveLength(3)
+  await rename('Second', 'b').expect(200)
+  expect((await rename('First', 'a').expect(200)).body).toEqual(taps[0].body)
+  expect((await rename('Third', 'a').expect(409)).body.reason).toBe('key_reused')
+  expect((await ana.get('/users/me')).body.displayName).toBe('Second')
+})
+
+it('keeps one person’s keys apart from another’s', async () => {
+  for (const person of [await server.person(), await server.person()]) {
+    expect((await person.patch('/users/me', {}).set('Idempotency-Key', 'same').expect(200)).body.id).toBe(person.id)
+  }
+})
+
+it('lets one of the rivals for a lock through at a time', async () => {
+  const takeSeat = (number) => transact(async (tx) => {
+    if (await Meta.countDocuments({ value: 'seat' }).session(tx.session) < 3) {
+      tx.insert(Meta, { _id: `seat ${number}`, value: 'seat' })
+      tx.lock('seats')
+    }
+  })
+  await Promise.all(Array.from({ length: 20 }, (_, number) => takeSeat(number)))
+  expect(await Meta.countDocuments({ value: 'seat' })).toBe(3)
+})
+
+it('answers bad requests with a refusal', async () => {
+  const ana = await server.person()
+  const cases = [
+    [ana.patch('/users/me', '{"a":').type('json'), 'invalid_input'],
+    [ana.patch('/users/me', []), 'invalid_input'],
+    [ana.patch('/users/me', { displayName: 'x'.repeat(200_000) }), 'too_large'],
+    [ana.get('/loans/%E0/events'), 'invalid_input'],
+    [ana.get('/loans/unknown/events'), 'not_found'],
+    [ana.get('/inbox?limit=101'), 'invalid_input'],
+    [ana.get('/nowhere'), 'not_found'],
+    [server.visitor.get('/inbox'), 'unauthenticated'],
+  ]
+  for (const [request, reason] of cases) {
+    expect(refusalSchema.parse((await request).body).reason).toBe(reason)
+  }
+})
+
+it('describes every route in the OpenAPI document', async () => {
+  const { body } = await server.visitor.get('/openapi.json').expect(200)
+  expect(Object.values(body.paths).flatMap(Object.keys)).toHaveLength(routes.length)
+  expect(body.paths['/users/me'].get.responses[200].content['application/json'].schema).toEqual({ $ref: '#/components/schemas/User' })
+})
+
+it('runs each migration once, resumes after a failure and refuses a later format', async () => {
+  const [first, second] = [jest.fn(), jest.fn().mockRejectedValueOnce(new Error('killed'))]
+  await expect(migrate([first, second])).rejects.toThrow('killed')
+  await migrate([first, second])
+  await migrate([first, second])
+  expect([first.mock.calls.length, second.mock.calls.length]).toEqual([1, 2])
+  await expect(migrate([])).rejects.toThrow(/format 3/)
+})

@@ -1,0 +1,46 @@
+import { useServer } from './support/server'
+
+const server = useServer()
+const newcomer = () => server.person('new', { username: undefined, usernameKey: undefined })
+const isFree = async (name) => (await server.visitor.get('/users/username-available').query({ u: name }).expect(200)).body.available
+
+it('matches usernames without regard to case or spaces', async () => {
+  const ana = await newcomer()
+  expect(await isFree('Ana_1')).toBe(true)
+  expect((await ana.patch('/users/me', { username: ' Ana_1 ' }).expect(200)).body.username).toBe('Ana_1')
+  expect(await isFree(' ANA_1')).toBe(false)
+  expect((await (await newcomer()).patch('/users/me', { username: 'ana_1' }).expect(409)).body.reason).toBe('username_taken')
+  expect((await ana.patch('/users/me', { username: 'another' }).expect(400)).body.fields.username).toMatch(/cannot be changed/)
+})
+
+it.each(['ab', 'a'.repeat(21), 'a b c', 'zoé', '.*'])('refuses the username %s', async (username) => {
+  expect(await isFree(username)).toBe(false)
+  expect((await (await newcomer()).patch('/users/me', { username }).expect(400)).body.fields.username).toMatch(/3 to 20/)
+})
+
+it('gives a name that many want at once to one of them', async () => {
+  const rivals = await Promise.all(Array.from({ length: 8 }, newcomer))
+  const answers = await Promise.all(rivals.map((rival) => rival.patch('/users/me', { username: 'wanted' })))
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(7).fill(409)])
+})
+
+it('finds people by prefix, in pages, showing only their public profile', async () => {
+  const people = await Promise.all(['Finder', 'finder', 'FINDER'].map((name) => server.person(name)))
+  const search = (query) => people[0].get('/users').query(query)
+  const first = (await search({ q: '@fIn', limit: 2 }).expect(200)).body
+  const second = (await search({ q: '@fIn', limit: 2, cursor: first.nextCursor }).expect(200)).body
+  expect([...first.items, ...second.items].map(({ id }) => id).sort()).toEqual(people.map(({ id }) => id).sort())
+  expect(second.nextCursor).toBeNull()
+  expect(Object.keys(first.items[0])).toEqual(['id', 'username', 'displayName', 'identityVerified'])
+  expect((await search({ q: '.*' }).expect(200)).body.items).toEqual([])
+  expect((await search({ q: 'f', cursor: 'broken' }).expect(400)).body.fields).toHaveProperty('cursor')
+})
+
+it('changes only what a person may change', async () => {
+  const ana = await server.person()
+  const changes = { displayName: ' Ana \n Lima ', timeZone: 'Asia/Kolkata', language: 'fr', plan: 'pro', reviewer: true, identityVerified: true }
+  await ana.patch('/users/me', changes).expect(200)
+  expect((await ana.get('/users/me')).body)
+    .toMatchObject({ displayName: 'Ana Lima', timeZone: 'Asia/Kolkata', language: 'fr', plan: 'free', reviewer: false, identityVerified: false })
+  expect((await ana.patch('/users/me', { timeZone: 'Mars/Olympus' }).expect(400)).body.fields).toHaveProperty('timeZone')
+})

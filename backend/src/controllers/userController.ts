@@ -1,0 +1,17 @@
+import type { userApi } from '@slr/contract'
+import { presentProfile, presentUser } from '@/presenters/user'
+import { changeProfile } from '@/services/user/changeProfile'
+import { readUser } from '@/services/user/directory'
+import { isUsernameFree, searchUsers } from '@/services/user/searchUsers'
+import { mapPage } from '@/utils/paging'
+import type { Handler } from './handler'
+
+type Api = typeof userApi
+
+export const usernameAvailable: Handler<Api['usernameAvailable']> = async ({ query, user }) => ({ available: await isUsernameFree(query.u, user?._id) })
+
+export const search: Handler<Api['search']> = async ({ query }) => mapPage(await searchUsers(query.q, query), presentProfile)
+
+export const me: Handler<Api['me']> = async ({ user }) => presentUser(await readUser(user._id))
+
+export const update: Handler<Api['update']> = async ({ tx, user, body }) => presentUser(await changeProfile(tx, user._id, body))

@@ -1,0 +1,15 @@
+import { setMaxListeners } from 'node:events'
+import { dealJobs } from './dealJobs'
+import { documentJobs } from './documentJobs'
+import { notificationJobs } from './notificationJobs'
+
+/** Starts all background work. The returned function stops it and waits for runs in progress. */
+export const startJobs = () => {
+  const stop = new AbortController()
+  setMaxListeners(0, stop.signal)
+  const running = [...dealJobs, ...documentJobs, ...notificationJobs].map((worker) => worker(stop.signal))
+  return async () => {
+    stop.abort()
+    await Promise.all(running)
+  }
+}

@@ -1,0 +1,40 @@
+import { hash } from 'node:crypto'
+import type { Request } from 'express'
+import { mongo } from 'mongoose'
+import { invalidField, Refusal } from '@slr/contract'
+import { Answer } from '@/models/Answer'
+import type { Tx } from '@/models/transaction'
+import { digest, seal, unseal } from '@/utils/tokens'
+
+const MAX_KEY_LENGTH = 255
+
+/**
+ * The stored answer to a request with an Idempotency-Key. It is encrypted with a key that only
+ * the same request can derive, because answers hold tokens and protected details.
+ */
+export const answerSlot = (req: Request, userId?: string) => {
+  const key = req.get('Idempotency-Key')
+  if (!key) {
+    return undefined
+  }
+  if (key.length > MAX_KEY_LENGTH) {
+    throw invalidField('Idempotency-Key', 'too_long', { max: MAX_KEY_LENGTH })
+  }
+  const sealKey = hash('sha256', JSON.stringify([userId, key, req.method, req.originalUrl, req.body, req.file?.size]), 'buffer')
+  const fingerprint = hash('sha256', sealKey, 'base64url')
+  const _id = userId ? digest(`${userId} ${key}`) : fingerprint
+
+  return {
+    /** Stores the answer with the write's effects. A twin request then fails on the duplicate id. */
+    keep: (tx: Tx, json: string) =>
+      tx.insert(Answer, { _id, fingerprint, sealed: new mongo.Binary(seal(sealKey, Buffer.from(json))), at: new Date() }),
+
+    recall: async () => {
+      const answer = await Answer.findById(_id).lean()
+      if (answer && answer.fingerprint !== fingerprint) {
+        throw new Refusal('key_reused')
+      }
+      return answer ? unseal(sealKey, answer.sealed.value()).toString() : undefined
+    },
+  }
+}

@@ -1,0 +1,42 @@
+import type { Request, Response } from 'express'
+import { Refusal } from '@slr/contract'
+import { isDuplicateKey, transact, type Tx } from '@/models/transaction'
+import { answerSlot } from './idempotency'
+
+/** Runs a write once in a transaction and returns its answer as JSON. A repeat with the same key gets the first answer. */
+export const runWrite = async <Prepared>(
+  req: Request,
+  res: Response,
+  userId: string | undefined,
+  prepare: (() => Promise<Prepared>) | undefined,
+  write: (tx: Tx, prepared?: Prepared) => unknown,
+) => {
+  const slot = answerSlot(req, userId)
+  const recall = async () => {
+    const json = await slot?.recall()
+    if (json !== undefined) {
+      res.setHeader('Idempotent-Replay', 'true')
+    }
+    return json
+  }
+
+  // Without outside effects to guard, a repeat is looked for only once the write has failed.
+  const known = prepare && await recall()
+  if (known !== undefined) {
+    return known
+  }
+  try {
+    const prepared = await prepare?.()
+    return await transact(async (tx) => {
+      const json: string = JSON.stringify(await write(tx, prepared)) ?? ''
+      slot?.keep(tx, json)
+      return json
+    })
+  } catch (error) {
+    const first = error instanceof Refusal || isDuplicateKey(error) ? await recall() : undefined
+    if (first === undefined) {
+      throw error
+    }
+    return first
+  }
+}

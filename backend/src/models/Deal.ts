@@ -1,0 +1,61 @@
+import { Schema } from 'mongoose'
+import type { DealKind, Turn } from '@slr/contract'
+import { defineModel } from './defineModel'
+
+export interface DealTurn {
+  userId: string
+  turn: Turn
+  /** The amount that this turn is about, where it is not the whole deal's. */
+  amountMinor?: number
+}
+
+/** What loans and rentals have in common. Each kind adds its own fields to the same record. */
+export interface DealRecord {
+  _id: string
+  kind: DealKind
+  creatorId: string
+  /** One person until a link is claimed, then two. */
+  parties: string[]
+  /** False once nothing more can happen. */
+  open: boolean
+  /** Whose plan limit it counts toward. */
+  activeFor: string[]
+  /** Who it is waiting for, and for what: at most one turn a person. */
+  turns: DealTurn[]
+  waitingFor: string[]
+  waitingSince: Date
+  /** When time alone next changes it. */
+  wakeAt?: Date
+  /** How the Inbox and notifications name it. */
+  headline: { amountMinor: number, currency: string, title?: string }
+  timeZone: string
+  termsVersion: number
+  /** Who has signed the agreement at this terms version. */
+  signedBy: string[]
+  createdAt: Date
+  updatedAt: Date
+}
+
+const schema = new Schema<DealRecord>({
+  _id: String,
+  creatorId: String,
+  parties: [String],
+  open: Boolean,
+  activeFor: [String],
+  turns: [{ _id: false, userId: String, turn: String, amountMinor: Number }],
+  waitingFor: [String],
+  waitingSince: Date,
+  wakeAt: Date,
+  headline: { amountMinor: Number, currency: String, title: String },
+  timeZone: String,
+  termsVersion: Number,
+  signedBy: [String],
+  createdAt: Date,
+  updatedAt: Date,
+}, { discriminatorKey: 'kind' })
+schema.index({ parties: 1, kind: 1, open: -1, _id: -1 })
+schema.index({ waitingFor: 1, waitingSince: -1, _id: -1 })
+schema.index({ activeFor: 1 })
+schema.index({ wakeAt: 1 }, { sparse: true })
+
+export const Deal = defineModel('deals', schema)

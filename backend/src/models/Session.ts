@@ -1,0 +1,28 @@
+import { Schema } from 'mongoose'
+import { defineModel } from './defineModel'
+
+/** One signed-in device. Tokens are kept only as hashes. */
+export interface SessionRecord {
+  _id: string
+  userId: string
+  /** The newest access token and the one before it, which requests in flight may still carry. */
+  access: { hash: string, expiresAt: Date }[]
+  refreshHash: string
+  spentRefreshHash?: string
+  refreshedAt: Date
+  expiresAt: Date
+}
+
+const schema = new Schema<SessionRecord>({
+  _id: String,
+  userId: String,
+  access: [{ _id: false, hash: String, expiresAt: Date }],
+  refreshHash: String,
+  spentRefreshHash: String,
+  refreshedAt: Date,
+  expiresAt: Date,
+})
+schema.index({ userId: 1 })
+schema.index({ expiresAt: 1 }, { expireAfterSeconds: 0 })
+
+export const Session = defineModel('sessions', schema)

@@ -1,0 +1,34 @@
+import type { Profile, Session, User } from '@slr/contract'
+import type { UserRecord } from '@/models/User'
+import type { SignedIn } from '@/services/auth/sessions'
+
+export const presentProfile = (user: UserRecord): Profile => user.deletedAt
+  ? { id: user._id, username: '', displayName: '', identityVerified: false, deleted: true }
+  : {
+      id: user._id,
+      username: user.username ?? '',
+      displayName: user.displayName,
+      identityVerified: Boolean(user.identityVerifiedAt),
+      identityVerifiedAt: user.identityVerifiedAt?.toISOString(),
+    }
+
+/** The profile of one of the people that `getUsers` returned. */
+export const profileIn = (users: Map<string, UserRecord>, id: string): Profile => {
+  const user = users.get(id)
+  return user ? presentProfile(user) : { id, username: '', displayName: '', identityVerified: false, deleted: true }
+}
+
+/** For the account's owner only. */
+export const presentUser = (user: UserRecord): User => ({
+  ...presentProfile(user),
+  username: user.username ?? null,
+  email: user.email,
+  plan: user.plan,
+  reviewer: user.reviewer,
+  pushTokens: user.pushTokens,
+  language: user.language,
+  timeZone: user.timeZone,
+  createdAt: user.createdAt.toISOString(),
+})
+
+export const presentSession = ({ user, ...tokens }: SignedIn): Session => ({ ...tokens, user: presentUser(user) })

@@ -1,0 +1,71 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import mongoose, { mongo, type Model } from 'mongoose'
+import { errorFacts, logger } from '@/config/logger'
+
+type Operation = 'insert' | 'update' | 'replace' | 'delete'
+type Change = mongo.ChangeStreamInsertDocument | mongo.ChangeStreamUpdateDocument | mongo.ChangeStreamReplaceDocument | mongo.ChangeStreamDeleteDocument
+
+const listeners: { collection: string, operations: Operation[], hear: (change: Change) => unknown }[] = []
+const gapListeners: (() => void)[] = []
+
+/** Hears of each record that any server inserts. Call it while modules load. */
+export const onInsert = <Row>(model: Model<Row>, hear: (row: Row) => unknown) => {
+  listeners.push({ collection: model.collection.name, operations: ['insert'], hear: (change) => 'fullDocument' in change && hear(change.fullDocument as Row) })
+}
+
+/** Hears the id of each record that any server changes or deletes. Call it while modules load. */
+export const onChange = <Row>(model: Model<Row>, hear: (id: string) => unknown) => {
+  listeners.push({ collection: model.collection.name, operations: ['update', 'replace', 'delete'], hear: (change) => hear(String(change.documentKey._id)) })
+}
+
+/** Hears that changes may have been missed while the database was away. */
+export const onGap = (hear: () => void) => {
+  gapListeners.push(hear)
+}
+
+const dispatch = (change: Change) => {
+  for (const { collection, operations, hear } of listeners) {
+    if (collection === change.ns.coll && operations.includes(change.operationType)) {
+      Promise.resolve(change).then(hear).catch((error: unknown) => logger.error('A change listener failed', errorFacts(error)))
+    }
+  }
+}
+
+const openStream = async () => {
+  const database = mongoose.connection.getClient().db(mongoose.connection.name)
+  const { operationTime } = await database.command({ ping: 1 })
+  const wanted = listeners.map(({ collection, operations }) => ({ 'ns.coll': collection, operationType: { $in: operations } }))
+  return database.watch<mongo.Document, Change>([{ $match: { $or: wanted } }], { startAtOperationTime: operationTime })
+}
+
+/** Follows the database's one change stream until the returned function is called. */
+export const followChanges = async () => {
+  let stream: Awaited<ReturnType<typeof openStream>> | undefined = await openStream()
+  let stopped = false
+
+  const follow = async () => {
+    while (!stopped) {
+      try {
+        if (!stream) {
+          stream = await openStream()
+          gapListeners.forEach((hear) => hear())
+        }
+        for await (const change of stream) {
+          dispatch(change)
+        }
+      } catch (error) {
+        if (!stopped) {
+          logger.warn('The change stream broke', errorFacts(error))
+          await sleep(500)
+        }
+      }
+      stream = undefined
+    }
+  }
+  void follow()
+
+  return async () => {
+    stopped = true
+    await stream?.close()
+  }
+}

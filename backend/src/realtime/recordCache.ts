@@ -1,0 +1,53 @@
+import { LRUCache } from 'lru-cache'
+import type { Model } from 'mongoose'
+import type { Tx } from '@/models/transaction'
+import { onChange, onGap } from './changes'
+
+/** Keeps much-read records in memory, and drops each one when any server changes it. */
+export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max: number) => {
+  // The lifetime only matters if the change stream stalls.
+  const cache = new LRUCache<string, Row>({ max, ttl: 300_000 })
+  const loads = new Set<{ stale: boolean, ids: string[] }>()
+
+  const forget = (id: string) => {
+    cache.delete(id)
+    loads.forEach((load) => {
+      load.stale ||= load.ids.includes(id)
+    })
+  }
+  onChange(model, forget)
+  onGap(() => cache.clear())
+
+  const getMany = async (ids: Iterable<string>) => {
+    const found = new Map<string, Row>()
+    const load = { stale: false, ids: [] as string[] }
+    for (const id of new Set(ids)) {
+      const row = cache.get(id)
+      if (row) {
+        found.set(id, row)
+      } else {
+        load.ids.push(id)
+      }
+    }
+    if (load.ids.length > 0) {
+      loads.add(load)
+      const rows = await model.find().where('_id').in(load.ids).lean<Row[]>().finally(() => loads.delete(load))
+      for (const row of rows) {
+        found.set(row._id, row)
+        // A record that changed while it was being read may already be out of date.
+        if (!load.stale) {
+          cache.set(row._id, row)
+        }
+      }
+    }
+    return found
+  }
+
+  return {
+    getMany,
+    get: async (id: string) => cache.get(id) ?? (await getMany([id])).get(id),
+    forget,
+    /** Lets this server read its own write without waiting for the change stream. */
+    forgetAfter: (tx: Tx, id: string) => tx.afterCommit(() => forget(id)),
+  }
+}

@@ -1,0 +1,9 @@
+import { eventApi, inboxApi } from '@slr/contract'
+import * as dealController from '@/controllers/dealController'
+import { route } from './route'
+
+export const dealRoutes = [
+  route(inboxApi.list, dealController.inbox),
+  route(eventApi.loan, dealController.events('loan')),
+  route(eventApi.rental, dealController.events('rental')),
+]

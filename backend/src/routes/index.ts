@@ -1,0 +1,38 @@
+import { accountRoutes } from './accountRoutes'
+import { agreementRoutes } from './agreementRoutes'
+import { authRoutes } from './authRoutes'
+import { badgeRoutes } from './badgeRoutes'
+import { chatRoutes } from './chatRoutes'
+import { dealRoutes } from './dealRoutes'
+import { documentRoutes } from './documentRoutes'
+import { inviteRoutes } from './inviteRoutes'
+import { listingRoutes } from './listingRoutes'
+import { loanRoutes } from './loanRoutes'
+import { notificationRoutes } from './notificationRoutes'
+import { pageRoutes } from './pageRoutes'
+import { proRoutes } from './proRoutes'
+import { rentalRoutes } from './rentalRoutes'
+import { safetyRoutes } from './safetyRoutes'
+import { staffRoutes } from './staffRoutes'
+import { userRoutes } from './userRoutes'
+
+/** Every route of the API and the pages. */
+export const routes = [
+  ...accountRoutes,
+  ...agreementRoutes,
+  ...authRoutes,
+  ...badgeRoutes,
+  ...chatRoutes,
+  ...dealRoutes,
+  ...documentRoutes,
+  ...inviteRoutes,
+  ...listingRoutes,
+  ...loanRoutes,
+  ...notificationRoutes,
+  ...pageRoutes,
+  ...proRoutes,
+  ...rentalRoutes,
+  ...safetyRoutes,
+  ...staffRoutes,
+  ...userRoutes,
+]

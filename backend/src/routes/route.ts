@@ -1,0 +1,75 @@
+import { promisify } from 'node:util'
+import express, { type Request, type RequestHandler, type Response } from 'express'
+import type { z } from 'zod'
+import type { Endpoint } from '@slr/contract'
+import type { Call, Handler } from '@/controllers/handler'
+import { guard, languageOf } from '@/middlewares/guard'
+import { InputError } from '@/middlewares/handleError'
+import { runWrite } from '@/middlewares/runWrite'
+
+export interface Route {
+  endpoint: Endpoint
+  serve: RequestHandler
+}
+
+interface RouteOptions<E extends Endpoint, Prepared> {
+  /** Reads the body in place of the JSON parser, once the caller is known. */
+  readBody?: RequestHandler
+  /** Counts the call against a rate limit of its own. */
+  limit?: (call: Call<E>) => Promise<unknown>
+  /** Slow work or outside effects: run once, before the transaction, and not for a repeated request. */
+  prepare?: (call: Call<E>) => Promise<Prepared>
+}
+
+const readJson = express.json({ limit: '100kb' })
+
+const parse = (schema: z.ZodType | undefined, input: unknown) => {
+  const result = schema?.safeParse(input ?? {})
+  if (result?.error) {
+    throw new InputError(result.error)
+  }
+  return result?.data
+}
+
+/** Binds an endpoint of the contract to its handler, with its guard, input checks and, for a write, its transaction. */
+export const route = <E extends Endpoint, Prepared = undefined>(
+  endpoint: E,
+  handler: Handler<NoInfer<E>, NoInfer<Prepared>>,
+  { readBody = readJson, limit, prepare }: RouteOptions<NoInfer<E>, Prepared> = {},
+): Route => {
+  const read = promisify(readBody as (req: Request, res: Response, done: (error?: unknown) => void) => void)
+  const status = endpoint.status ?? (endpoint.response || endpoint.produces ? 200 : 204)
+  // The compiler cannot follow the handler's conditional types from inside a generic function.
+  const handle = handler as (call: object) => unknown
+
+  const serve: RequestHandler = async (req, res) => {
+    res.setHeader('Cache-Control', 'no-store')
+    const caller = await guard(req, endpoint)
+    if (endpoint.body) {
+      await read(req, res)
+    }
+    const call = {
+      ...caller,
+      params: req.params,
+      query: endpoint.query && parse(endpoint.query, req.query),
+      body: parse(endpoint.body, req.body),
+      language: languageOf(req),
+      req,
+      res,
+    } as Call<E>
+    await limit?.(call)
+
+    const json = endpoint.method === 'get'
+      ? JSON.stringify(await handle({ ...call, prepared: await prepare?.(call) }))
+      : await runWrite(req, res, caller.user?._id, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared }))
+    if (endpoint.produces) {
+      return
+    }
+    res.status(status)
+    if (json) {
+      res.setHeader('Content-Type', 'application/json; charset=utf-8').setHeader('Content-Length', Buffer.byteLength(json))
+    }
+    res.end(json)
+  }
+  return { endpoint, serve }
+}

@@ -1,0 +1,65 @@
+import { customAlphabet } from 'nanoid'
+import { Refusal, type SignInTarget } from '@slr/contract'
+import type { Language } from '@slr/lang'
+import { settings } from '@/config/env'
+import { errorFacts, logger } from '@/config/logger'
+import { sendMail } from '@/gateways/mail'
+import { authTexts } from '@/lang/auth'
+import { SignInLink } from '@/models/SignInLink'
+import type { Tx } from '@/models/transaction'
+import { accountForEmail } from '@/services/user/createUser'
+import { after, clock, MINUTE } from '@/utils/clock'
+import { digest, newToken } from '@/utils/tokens'
+import { startSession } from './sessions'
+
+const LIFETIME_MINUTES = 30
+
+const targetPaths: Record<SignInTarget, string> = { app: '/app/sign-in', admin: '/admin/sign-in', 'delete-account': '/delete-account' }
+const newCode = customAlphabet('0123456789', 8)
+
+/** Stores a link and a code, either of which signs this address in once. */
+export const createSignInLink = async (email: string, target: SignInTarget = 'app') => {
+  const token = newToken()
+  const code = newCode()
+  await SignInLink.create({ _id: digest(token), email, codeHash: digest(email + code), expiresAt: after(clock.now(), LIFETIME_MINUTES * MINUTE) })
+  return { url: `${settings.PUBLIC_URL}${targetPaths[target]}?token=${token}`, token, code }
+}
+
+export const mailSignInLink = async (email: string, target: SignInTarget, language: Language) => {
+  const { url, code } = await createSignInLink(email, target)
+  const purpose = target === 'delete-account' ? 'delete' : 'signIn'
+  const text = [
+    authTexts(language, `${purpose}Lead`),
+    url,
+    ...(target === 'app' ? [authTexts(language, 'code', { code: `${code.slice(0, 4)} ${code.slice(4)}` })] : []),
+    authTexts(language, 'lifetime', { minutes: LIFETIME_MINUTES }),
+  ].join('\n\n')
+  await sendMail({ to: email, subject: authTexts(language, `${purpose}Subject`), text }).catch((error: unknown) => {
+    logger.error('A sign-in mail was not sent', errorFacts(error))
+    throw new Refusal('unavailable', 'mail_failed')
+  })
+}
+
+const spend = async (tx: Tx, filter: { _id: string } | { email: string, codeHash: string }) =>
+  SignInLink.findOneAndDelete({ ...filter, expiresAt: { $gt: tx.now } }, { session: tx.session }).lean()
+
+/** Spends a link's token and returns the address that it proves. */
+export const spendSignInLink = async (tx: Tx, token: string) => {
+  const link = await spend(tx, { _id: digest(token) })
+  if (!link) {
+    throw new Refusal('unauthenticated', 'link_spent')
+  }
+  return link.email
+}
+
+export const signInWithLink = async (tx: Tx, token: string, language: Language) =>
+  startSession(tx, await accountForEmail(tx, await spendSignInLink(tx, token), language))
+
+export const signInWithCode = async (tx: Tx, email: string, code: string, language: Language) => {
+  if (!await spend(tx, { email, codeHash: digest(email + code) })) {
+    throw new Refusal('unauthenticated', 'code_wrong', { field: 'code' })
+  }
+  return startSession(tx, await accountForEmail(tx, email, language))
+}
+
+export const eraseSignInLinks = (tx: Tx, email: string) => tx.remove(SignInLink, { email })

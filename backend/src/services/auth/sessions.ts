@@ -1,0 +1,104 @@
+import { Refusal } from '@slr/contract'
+import { Session, type SessionRecord } from '@/models/Session'
+import { transact, type Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { cacheRecords } from '@/realtime/recordCache'
+import { forgetDevices } from '@/services/notification/forgetDevices'
+import { getUser, readUser } from '@/services/user/directory'
+import { after, clock, DAY, MINUTE } from '@/utils/clock'
+import { digest, newId, newToken } from '@/utils/tokens'
+
+const ACCESS_LIFETIME = 15 * MINUTE
+const IDLE_LIFETIME = 180 * DAY
+const RACE_WINDOW = MINUTE
+
+const sessions = cacheRecords(Session, 20_000)
+
+export interface SignedIn {
+  accessToken: string
+  refreshToken: string
+  user: UserRecord
+}
+
+// A token starts with its session's id, so that finding it needs no index of hashes.
+const sessionIdOf = (token: string) => token.slice(0, token.indexOf('.'))
+
+const issueTokens = (sessionId: string, now: Date) => {
+  const tokens = { accessToken: `${sessionId}.${newToken()}`, refreshToken: `${sessionId}.${newToken()}` }
+  return {
+    tokens,
+    access: { hash: digest(tokens.accessToken), expiresAt: after(now, ACCESS_LIFETIME) },
+    renewal: { refreshHash: digest(tokens.refreshToken), refreshedAt: now, expiresAt: after(now, IDLE_LIFETIME) },
+  }
+}
+
+export const startSession = (tx: Tx, user: UserRecord): SignedIn => {
+  const _id = newId()
+  const { tokens, access, renewal } = issueTokens(_id, tx.now)
+  tx.insert(Session, { _id, userId: user._id, access: [access], ...renewal })
+  return { ...tokens, user }
+}
+
+const endSession = async (tx: Tx, session: SessionRecord) => {
+  tx.remove(Session, { _id: session._id })
+  sessions.forgetAfter(tx, session._id)
+  await forgetDevices(tx, session)
+}
+
+const findSession = (tx: Tx, token: string) => Session.findById(sessionIdOf(token)).session(tx.session).lean()
+
+export const refreshSession = async (tx: Tx, refreshToken: string): Promise<SignedIn> => {
+  const session = await findSession(tx, refreshToken)
+  if (!session || session.refreshHash !== digest(refreshToken) || session.expiresAt <= tx.now) {
+    throw new Refusal('unauthenticated')
+  }
+  const { tokens, access, renewal } = issueTokens(session._id, tx.now)
+  tx.update(Session, { _id: session._id }, { $set: { ...renewal, access: [access, ...session.access.slice(0, 1)], spentRefreshHash: session.refreshHash } })
+  sessions.forgetAfter(tx, session._id)
+  return { ...tokens, user: await readUser(session.userId, tx) }
+}
+
+/** A spent refresh token that turns up well after its exchange has been copied, so its session ends. */
+export const endSessionIfCopied = (refreshToken: string) => transact(async (tx) => {
+  const session = await findSession(tx, refreshToken)
+  if (session?.spentRefreshHash === digest(refreshToken) && after(session.refreshedAt, RACE_WINDOW) < tx.now) {
+    await endSession(tx, session)
+  }
+})
+
+export const signOut = async (tx: Tx, refreshToken: string) => {
+  const session = await findSession(tx, refreshToken)
+  if (session && [session.refreshHash, session.spentRefreshHash].includes(digest(refreshToken))) {
+    await endSession(tx, session)
+  }
+}
+
+/** Signs a person out everywhere and returns nothing of their sessions. */
+export const eraseSessions = async (tx: Tx, userId: string) => {
+  for (const { _id } of await Session.find({ userId }, { _id: 1 }).session(tx.session).lean()) {
+    sessions.forgetAfter(tx, _id)
+  }
+  tx.remove(Session, { userId })
+}
+
+/** Who an access token belongs to, and until when. */
+export const authenticate = async (accessToken: string) => {
+  const sessionId = sessionIdOf(accessToken)
+  const hash = digest(accessToken)
+  const find = async () => {
+    const session = await sessions.get(sessionId)
+    const access = session?.access.find((candidate) => candidate.hash === hash)
+    return session && access && { userId: session.userId, expiresAt: access.expiresAt }
+  }
+  let found = await find()
+  if (!found) {
+    // Another server may have issued it a moment ago.
+    sessions.forget(sessionId)
+    found = await find()
+  }
+  const user = found && found.expiresAt > clock.now() ? await getUser(found.userId) : undefined
+  if (!found || !user || user.deletedAt) {
+    throw new Refusal('unauthenticated')
+  }
+  return { user, sessionId, expiresAt: found.expiresAt }
+}

@@ -1,0 +1,19 @@
+import type { DealKind } from '@slr/contract'
+import type { DealRecord } from '@/models/Deal'
+import type { Tx } from '@/models/transaction'
+import { loanKind } from '@/services/loan/loanKind'
+import { rentalKind } from '@/services/rental/rentalKind'
+
+/** What the features that loans and rentals share need from each kind. Each call saves the deal itself. */
+export interface DealBehaviour<Row extends DealRecord = DealRecord> {
+  /** `wakeAt` has passed. It must move `wakeAt` on or clear it. */
+  wake(tx: Tx, deal: Row): Promise<unknown>
+  /** A party is deleting their account while the deal is open. */
+  leave(tx: Tx, deal: Row, userId: string): Promise<unknown>
+  /** Whether the agreement can be signed now. */
+  canSign(deal: Row, now: Date): boolean
+  /** A party who had not signed this terms version has signed it: add them to `signedBy` and record `agreement_signed`. */
+  sign(tx: Tx, deal: Row, userId: string): Promise<unknown>
+}
+
+export const behaviourOf = (kind: DealKind): DealBehaviour => (kind === 'loan' ? loanKind : rentalKind)

@@ -1,0 +1,31 @@
+import { isDeepStrictEqual } from 'node:util'
+import { Deal, type DealRecord } from '@/models/Deal'
+import type { Tx } from '@/models/transaction'
+
+type Stamp = 'waitingFor' | 'waitingSince' | 'createdAt' | 'updatedAt'
+export type UnsavedDeal<Row extends DealRecord> = Omit<Row, Stamp>
+
+const waitingFor = (deal: Pick<DealRecord, 'turns'>) => deal.turns.map(({ userId }) => userId)
+
+export const insertDeal = <Row extends DealRecord>(tx: Tx, fields: UnsavedDeal<Row>) => {
+  const deal = { ...fields, waitingFor: waitingFor(fields), waitingSince: tx.now, createdAt: tx.now, updatedAt: tx.now } as Row
+  tx.insert(Deal, deal)
+  return deal
+}
+
+/** Writes the fields that differ; `undefined` removes one. If another transaction changed the deal since `before` was read, this one starts over. */
+export const saveDeal = <Row extends DealRecord>(tx: Tx, before: Row, changes: Partial<Row>): Row => {
+  const deal: Row = { ...before, ...changes, updatedAt: tx.now }
+  if (!isDeepStrictEqual(deal.turns, before.turns)) {
+    deal.waitingFor = waitingFor(deal)
+    deal.waitingSince = tx.now
+  }
+  const changed = Object.entries(deal).filter(([field, value]) => field === 'updatedAt' || !isDeepStrictEqual(value, before[field as keyof Row]))
+  tx.update(Deal, { _id: deal._id }, {
+    $set: Object.fromEntries(changed.filter(([, value]) => value !== undefined)),
+    $unset: Object.fromEntries(changed.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
+    // An update that changes nothing would not collide with a rival's.
+    $inc: { revision: 1 },
+  })
+  return deal
+}

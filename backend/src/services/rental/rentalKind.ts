@@ -1,0 +1,3 @@
+import type { DealBehaviour } from '@/services/deal/kinds'
+
+export const rentalKind = {} as DealBehaviour

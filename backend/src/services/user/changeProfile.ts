@@ -1,0 +1,30 @@
+import { invalidField, Refusal, type UserChanges } from '@slr/contract'
+import { isTimeZone } from '@slr/rules'
+import type { Tx } from '@/models/transaction'
+import { User, type UserRecord } from '@/models/User'
+import { onNameChange } from '@/services/badge/onNameChange'
+import { readUser, updateUser } from './directory'
+
+const claimUsername = async (tx: Tx, user: UserRecord, username: string) => {
+  const usernameKey = username.toLowerCase()
+  if (user.usernameKey === usernameKey) {
+    return user
+  }
+  if (await User.exists({ usernameKey }).session(tx.session)) {
+    throw new Refusal('username_taken', 'username_taken', { field: 'username' })
+  }
+  // Agreements and statements name people by username, so it must always mean the same person.
+  if (user.usernameKey) {
+    throw invalidField('username', 'username_fixed')
+  }
+  return updateUser(tx, user, { username, usernameKey })
+}
+
+export const changeProfile = async (tx: Tx, userId: string, { username, ...changes }: UserChanges) => {
+  if (changes.timeZone && !isTimeZone(changes.timeZone)) {
+    throw invalidField('timeZone', 'bad_time_zone')
+  }
+  const before = await readUser(userId, tx)
+  const user = updateUser(tx, username ? await claimUsername(tx, before, username) : before, changes)
+  return user.displayName === before.displayName ? user : onNameChange(tx, user)
+}

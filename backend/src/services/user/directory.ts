@@ -1,0 +1,44 @@
+import { invalidField, Refusal } from '@slr/contract'
+import type { Tx } from '@/models/transaction'
+import { User, type UserRecord } from '@/models/User'
+import { cacheRecords } from '@/realtime/recordCache'
+
+const users = cacheRecords(User, 20_000)
+
+/** People by id, from memory where possible. Deleted accounts are included. */
+export const getUsers = users.getMany
+export const getUser = users.get
+
+/** A person as the database has them now, for a decision that must not lag. */
+export const readUser = async (id: string, tx?: Tx) => {
+  const user = await User.findById(id, null, { session: tx?.session }).lean()
+  if (!user) {
+    throw new Refusal('not_found')
+  }
+  return user
+}
+
+/** The one way to change a user. `undefined` removes a field. */
+export const updateUser = (tx: Tx, user: UserRecord, changes: Partial<UserRecord>): UserRecord => {
+  const entries = Object.entries(changes)
+  tx.update(User, { _id: user._id }, {
+    $set: Object.fromEntries(entries.filter(([, value]) => value !== undefined)),
+    $unset: Object.fromEntries(entries.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
+  })
+  users.forgetAfter(tx, user._id)
+  return { ...user, ...changes }
+}
+
+/** Accounts that others can find and deal with. */
+export const reachable = { deletedAt: { $exists: false }, suspendedAt: { $exists: false } }
+
+export const findByUsername = (username: string) => User.findOne({ usernameKey: username.toLowerCase(), ...reachable }).lean()
+
+/** The person that someone named as the other party, or a refusal beside that field. */
+export const findCounterparty = async (field: string, username: string, viewerId: string) => {
+  const user = await findByUsername(username)
+  if (!user || user._id === viewerId) {
+    throw invalidField(field, user ? 'is_yourself' : 'no_such_user')
+  }
+  return user
+}

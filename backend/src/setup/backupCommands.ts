@@ -1,0 +1,3 @@
+import type { StaffCommand } from './staffCommand'
+
+export const backupCommands: StaffCommand[] = []

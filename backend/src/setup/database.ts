@@ -1,0 +1,26 @@
+import mongoose from 'mongoose'
+import { settings, SettingsError } from '@/config/env'
+import { loadSecretKey } from '@/config/secretKey'
+import { migrate } from './migrate'
+
+const MONGODB_8_WIRE_VERSION = 25
+
+const checkDatabase = async () => {
+  const hello = await mongoose.connection.getClient().db().command({ hello: 1 })
+  if (hello.maxWireVersion < MONGODB_8_WIRE_VERSION || !(hello.setName || hello.msg === 'isdbgrid')) {
+    throw new SettingsError('MONGODB_URI must name a replica set of MongoDB 8.0 or later. One member is enough.')
+  }
+}
+
+/** Connects, migrates, and builds the indexes of every model that has been imported. */
+export const connectDatabase = async (uri = settings.MONGODB_URI ?? '') => {
+  await mongoose.connect(uri, { writeConcern: { w: 'majority', journal: true }, serverSelectionTimeoutMS: 5000 })
+  await checkDatabase()
+  await migrate()
+  await loadSecretKey()
+  await Promise.all(Object.values(mongoose.models).map(async (model) => {
+    await model.createCollection()
+    await model.createIndexes()
+  }))
+  return () => mongoose.disconnect()
+}

@@ -1,0 +1,22 @@
+import { SettingsError } from '@/config/env'
+import { Meta } from '@/models/Meta'
+
+/** Takes the stored data one format version up. Servers may start together or die midway, so it must be safe to repeat. */
+type Migration = () => Promise<void>
+
+/** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */
+const released: Migration[] = []
+
+/** Brings the database to this release's format, and refuses one that a later release wrote. */
+export const migrate = async (migrations = released) => {
+  const current = migrations.length + 1
+  const stored = await Meta.findByIdAndUpdate('formatVersion', { $setOnInsert: { value: current } }, { upsert: true, returnDocument: 'after' }).lean()
+  const version = Number(stored?.value)
+  if (version > current) {
+    throw new SettingsError(`This database has format ${version} and this release reads up to ${current}. Run a newer release.`)
+  }
+  for (const [offset, migration] of migrations.slice(version - 1).entries()) {
+    await migration()
+    await Meta.updateOne({ _id: 'formatVersion' }, { $max: { value: version + offset + 1 } })
+  }
+}

@@ -1,0 +1,49 @@
+import { LRUCache } from 'lru-cache'
+import mongoose from 'mongoose'
+import { RateLimiterMongo, RateLimiterRes } from 'rate-limiter-flexible'
+import { Refusal } from '@slr/contract'
+import { settings } from '@/config/env'
+import { RateCount } from '@/models/RateCount'
+import { digest } from './tokens'
+
+interface LimitOptions {
+  name: string
+  points: number
+  seconds: number
+  /** Servers report to the shared count once per this many uses, so a busy limit costs few writes. */
+  batch?: number
+}
+
+/** Counts one use by a client, or refuses with `rate_limited`. */
+export type RateLimit = (client: string) => Promise<void>
+
+/** A request-rate limit that all servers share. */
+export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions): RateLimit => {
+  const local = new LRUCache<string, { unreported: number, blockedUntil: number }>({ max: 20_000 })
+  let shared: RateLimiterMongo | undefined
+
+  return async (client) => {
+    const count = local.get(client) ?? { unreported: 0, blockedUntil: 0 }
+    local.set(client, count)
+    if (count.blockedUntil <= Date.now() && ++count.unreported >= batch) {
+      count.unreported = 0
+      shared ??= new RateLimiterMongo({
+        storeClient: mongoose.connection,
+        tableName: RateCount.collection.name,
+        disableIndexesCreation: true,
+        keyPrefix: name,
+        points: Math.ceil(points * settings.RATE_LIMIT_FACTOR),
+        duration: seconds,
+      })
+      await shared.consume(digest(client), batch).catch((outcome: unknown) => {
+        if (!(outcome instanceof RateLimiterRes)) {
+          throw outcome
+        }
+        count.blockedUntil = Date.now() + Math.max(outcome.msBeforeNext, 1000)
+      })
+    }
+    if (count.blockedUntil > Date.now()) {
+      throw new Refusal('rate_limited', 'rate_limited', { values: { retryAfterSeconds: Math.ceil((count.blockedUntil - Date.now()) / 1000) } })
+    }
+  }
+}
