@@ -78,6 +78,8 @@ export const rentalSummarySchema = z.object({
   renter: profileSchema,
   title: z.string(),
   type: listingTypeSchema,
+  /** The listing's cover when the request was sent. */
+  photoKey: z.string().optional(),
   locationText: z.string(),
   startDate: daySchema,
   endDate: daySchema,
