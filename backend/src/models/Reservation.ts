@@ -1,0 +1,17 @@
+import { Schema } from 'mongoose'
+import type { DateRange } from '@slr/rules'
+import { defineModel } from './defineModel'
+
+/** Dates that an approved rental or the owner holds. Those of one listing never overlap. */
+export interface ReservationRecord extends DateRange {
+  _id: string
+  listingId: string
+  /** Absent where the owner blocked the dates. */
+  rentalId?: string
+  freeFrom: string
+}
+
+const schema = new Schema<ReservationRecord>({ _id: String, listingId: String, rentalId: String, startDate: String, endDate: String, freeFrom: String })
+schema.index({ listingId: 1, freeFrom: 1 })
+
+export const Reservation = defineModel('reservations', schema)

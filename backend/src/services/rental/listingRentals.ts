@@ -1,0 +1,44 @@
+import { advanceRental, changesRentalPrice, dayIn, isRentalOpen, isRentalPaid, rentalActions } from '@slr/rules'
+import { Rental, type RentalRecord } from '@/models/Rental'
+import type { Tx } from '@/models/transaction'
+import { recordEvent } from '@/services/deal/recordEvent'
+import { clock } from '@/utils/clock'
+import { saveRental } from './saveRental'
+
+type PricedListing = Pick<RentalRecord, '_id' | 'priceMinor' | 'depositMinor' | 'period' | 'currency'>
+
+/** Whether a person has a live rental of a listing, and whether one of them is paid for and not yet returned. */
+export const rentalAccess = async (viewerId: string, listingId: string) => {
+  const rentals = await Rental.find({ listingId, open: true, renterId: viewerId }).lean()
+  const live = rentals.filter((rental) => isRentalOpen(rental, dayIn(clock.now(), rental.timeZone)))
+  return { live: live.length > 0, paid: live.some(isRentalPaid) }
+}
+
+/** How many requests await an answer, by listing. */
+export const countOpenRequests = async (listingIds: string[]) => {
+  const counts = await Rental.aggregate<{ _id: string, count: number }>([
+    { $match: { listingId: { $in: listingIds }, open: true, step: 'requested' } },
+    { $group: { _id: '$listingId', count: { $sum: 1 } } },
+  ])
+  return new Map(counts.map(({ _id, count }) => [_id, count]))
+}
+
+const findRepriceable = async (listingId: string, tx?: Tx) => {
+  const now = tx?.now ?? clock.now()
+  const rentals = await Rental.find({ listingId, open: true }, null, { session: tx?.session }).lean()
+  return rentals.filter((rental) => rentalActions(rental, 'owner', dayIn(now, rental.timeZone)).includes('reprice'))
+}
+
+/** How many rentals a new price on their listing would reach. */
+export const countRepriceable = async (listingId: string) => (await findRepriceable(listingId)).length
+
+/** Gives a listing's new price to its rentals that have no payment proof yet. */
+export const repriceRentals = async (tx: Tx, { _id, priceMinor, depositMinor, period, currency }: PricedListing) => {
+  const command = { action: 'reprice', priceMinor, depositMinor, period, currency } as const
+  for (const before of await findRepriceable(_id, tx)) {
+    if (changesRentalPrice(before, command)) {
+      const { rental, event } = advanceRental(before, command, 'owner', dayIn(tx.now, before.timeZone))
+      await recordEvent(tx, await saveRental(tx, before, rental), event.type, before.ownerId, event.data)
+    }
+  }
+}
