@@ -24,7 +24,7 @@ export const loanProblems = definePhrases({
     loan_new_date_past: 'The new schedule cannot start in the past.',
     loan_marks_open: 'Settle the payments that are waiting for confirmation first.',
     loan_ledger_full: 'This loan has reached its limit of recorded changes.',
-    loan_party_left: 'The other person has deleted their account.',
+    loan_void_after_revision: 'You both agreed on new terms after this payment, so it stands.',
   },
   fr: {
     currency_unknown: 'Choisissez une devise en cours, comme EUR ou USD.',
@@ -49,6 +49,6 @@ export const loanProblems = definePhrases({
     loan_new_date_past: 'Le nouvel échéancier ne peut pas commencer dans le passé.',
     loan_marks_open: 'Réglez d’abord les paiements en attente de confirmation.',
     loan_ledger_full: 'Ce prêt a atteint sa limite de modifications enregistrées.',
-    loan_party_left: 'L’autre personne a supprimé son compte.',
+    loan_void_after_revision: 'Vous avez convenu de nouvelles conditions après ce paiement : il est définitif.',
   },
 })

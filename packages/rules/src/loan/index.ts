@@ -1,1 +1,8 @@
-export {}
+export * from './explain'
+export * from './ledger'
+export * from './makeMove'
+export * from './moves'
+export * from './record'
+export * from './revision'
+export * from './schedule'
+export * from './totals'

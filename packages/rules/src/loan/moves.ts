@@ -1,0 +1,159 @@
+import { Refusal, type EventType, type LoanAction, type LoanPayment, type LoanRole, type LoanStanding, type LoanState, type Turn } from '@slr/contract'
+import { unmarkedOn } from './ledger'
+import { isLoanClosed, otherLoanRole, sumOf, type LoanRecord } from './record'
+
+type Actor = LoanRole | 'creator' | 'counterparty' | 'proposer' | 'responder' | 'either'
+
+interface Wait {
+  turn: Turn
+  amountMinor?: number
+  /** The day on which the wait starts, if that is a matter of the calendar. */
+  from?: string
+}
+
+interface LoanMove {
+  from: LoanState[]
+  by: Actor
+  /** The states that it leads through, ending in the last. */
+  to?: LoanState[]
+  event: EventType
+  when?: (loan: LoanRecord, standing: LoanStanding) => boolean
+  /** Set where the loan waits for this move, which puts it in the actor's Inbox. */
+  waits?: (loan: LoanRecord, standing: LoanStanding) => Wait | undefined
+}
+
+const agreed: LoanState[] = ['approved', 'funds_sent', 'repaying']
+const repaying: LoanState[] = ['repaying']
+
+/** The payments that each answer can be given to. */
+export const answerablePayments = {
+  confirm: ({ status }) => status === 'marked' || status === 'not_received',
+  'not-received': ({ status }) => status === 'marked',
+  retract: ({ status }) => status === 'marked' || status === 'not_received',
+  void: ({ source, status }) => source === 'recorded' && status === 'confirmed',
+} satisfies Record<string, (payment: LoanPayment) => boolean>
+
+const anyPayment = (action: keyof typeof answerablePayments) => (_: LoanRecord, { payments }: LoanStanding) => payments.some(answerablePayments[action])
+
+/** What confirmed payments and waivers have left of an installment's fee. */
+export const unpaidFee = ({ installments, payments }: LoanStanding, index: number) => {
+  const installment = installments[index]
+  if (!installment?.lateFeeApplied || installment.owedMinor === 0) {
+    return 0
+  }
+  const parts = payments.flatMap((payment) => (payment.status === 'confirmed' ? payment.parts : []))
+  return installment.feeMinor - installment.waivedMinor - sumOf(parts, (part) => (part.index === index ? part.feeMinor : 0))
+}
+
+const waitForPayment = (_: LoanRecord, { next, installments, today }: LoanStanding): Wait | undefined => {
+  const dueMinor = sumOf(installments, (installment) => (installment.dueDate <= today ? unmarkedOn(installment) : 0))
+  return next && { turn: 'pay_installment', amountMinor: dueMinor || next.amountMinor, from: next.dueDate }
+}
+
+const waitForConfirmation = (_: LoanRecord, { payments }: LoanStanding): Wait | undefined => {
+  const amountMinor = sumOf(payments, (payment) => (payment.status === 'marked' ? payment.amountMinor : 0))
+  return amountMinor > 0 ? { turn: 'confirm_payment', amountMinor } : undefined
+}
+
+/** Who may do what, and when. The server's checks, the buttons and the Inbox all come from here. */
+export const loanMoves: Record<LoanAction, LoanMove> = {
+  edit: { from: ['pending'], by: 'creator', event: 'loan_offer_edited' },
+  approve: {
+    from: ['pending'],
+    by: 'counterparty',
+    to: ['approved'],
+    event: 'loan_approved',
+    waits: ({ creatorRole }) => ({ turn: creatorRole === 'borrower' ? 'review_loan_request' : 'review_loan_offer' }),
+  },
+  decline: { from: ['pending'], by: 'counterparty', to: ['declined'], event: 'loan_declined' },
+  cancel: { from: ['pending', 'approved'], by: 'either', to: ['cancelled'], event: 'loan_cancelled' },
+  'accept-terms': { from: agreed, by: 'responder', event: 'terms_accepted', when: (loan) => !!loan.proposal, waits: () => ({ turn: 'review_terms' }) },
+  'decline-terms': { from: agreed, by: 'responder', event: 'terms_declined', when: (loan) => !!loan.proposal },
+  'withdraw-terms': { from: agreed, by: 'proposer', event: 'terms_withdrawn', when: (loan) => !!loan.proposal },
+  propose: { from: agreed, by: 'either', event: 'terms_proposed', when: (loan) => !loan.proposal },
+  'funds-sent': { from: ['approved'], by: 'lender', to: ['funds_sent'], event: 'funds_sent', waits: () => ({ turn: 'send_funds' }) },
+  'funds-received': {
+    from: ['funds_sent'],
+    by: 'borrower',
+    to: ['funds_received', 'repaying'],
+    event: 'funds_received',
+    waits: (loan) => (loan.fundsDisputed ? undefined : { turn: 'confirm_funds' }),
+  },
+  'funds-not-received': { from: ['funds_sent'], by: 'borrower', event: 'funds_disputed', when: (loan) => !loan.fundsDisputed },
+  'withdraw-funds': {
+    from: ['funds_sent'],
+    by: 'lender',
+    to: ['approved'],
+    event: 'funds_withdrawn',
+    waits: (loan) => (loan.fundsDisputed ? { turn: 'resolve_funds' } : undefined),
+  },
+  confirm: { from: repaying, by: 'lender', event: 'payment_confirmed', when: anyPayment('confirm'), waits: waitForConfirmation },
+  'not-received': { from: repaying, by: 'lender', event: 'payment_not_received', when: anyPayment('not-received') },
+  paid: { from: repaying, by: 'borrower', event: 'payment_marked', when: (_, { next }) => !!next, waits: waitForPayment },
+  retract: { from: repaying, by: 'borrower', event: 'payment_retracted', when: anyPayment('retract') },
+  record: { from: repaying, by: 'lender', event: 'payment_recorded' },
+  void: { from: repaying, by: 'lender', event: 'payment_retracted', when: anyPayment('void') },
+  'waive-fee': {
+    from: repaying,
+    by: 'lender',
+    event: 'fee_waived',
+    when: (_, standing) => standing.installments.some(({ index }) => unpaidFee(standing, index) > 0),
+  },
+  forgive: { from: repaying, by: 'lender', event: 'loan_forgiven' },
+  attach: { from: ['funds_sent', 'repaying'], by: 'either', event: 'receipt_added' },
+}
+
+const actions = Object.keys(loanMoves) as LoanAction[]
+
+const rolesOf = (actor: Actor, { creatorRole, proposal }: LoanRecord): LoanRole[] => {
+  switch (actor) {
+    case 'either':
+      return ['lender', 'borrower']
+    case 'creator':
+      return [creatorRole]
+    case 'counterparty':
+      return [otherLoanRole(creatorRole)]
+    case 'proposer':
+      return proposal ? [proposal.by] : []
+    case 'responder':
+      return proposal ? [otherLoanRole(proposal.by)] : []
+    default:
+      return [actor]
+  }
+}
+
+const isPossible = (move: LoanMove, loan: LoanRecord, standing: LoanStanding) => move.from.includes(loan.state) && (move.when?.(loan, standing) ?? true)
+
+/** What a party may do now. */
+export const loanActions = (loan: LoanRecord, standing: LoanStanding, role: LoanRole) =>
+  actions.filter((action) => rolesOf(loanMoves[action].by, loan).includes(role) && isPossible(loanMoves[action], loan, standing))
+
+/** Refuses a move that is not this party's to make, or not now. */
+export const assertLoanMove = (loan: LoanRecord, standing: LoanStanding, role: LoanRole, action: LoanAction) => {
+  const move = loanMoves[action]
+  const roles = rolesOf(move.by, loan)
+  if (roles.length > 0 && !roles.includes(role)) {
+    throw new Refusal('not_your_turn')
+  }
+  if (!isPossible(move, loan, standing)) {
+    throw new Refusal('wrong_state')
+  }
+}
+
+/** Whom the loan waits for and why, the most pressing first. A wait whose `from` is after today has yet to start. */
+export const loanTurns = (loan: LoanRecord, standing: LoanStanding) => actions.flatMap((action) => {
+  const move = loanMoves[action]
+  const wait = move.waits && isPossible(move, loan, standing) ? move.waits(loan, standing) : undefined
+  return wait ? rolesOf(move.by, loan).map((role) => ({ role, amountMinor: standing.balanceMinor - standing.markedMinor, ...wait })) : []
+})
+
+/** The parties whose plan the loan counts toward. Nobody's allowance is used up by what they have not agreed to or not received. */
+export const countedLoanRoles = ({ state, creatorRole, fundsDisputed }: LoanRecord): LoanRole[] => {
+  if (isLoanClosed(state)) {
+    return []
+  }
+  if (state === 'pending') {
+    return [creatorRole]
+  }
+  return fundsDisputed ? ['lender'] : ['lender', 'borrower']
+}
