@@ -14,6 +14,8 @@ export const rentalAccess = async (viewerId: string, listingId: string) => {
   return { live: live.length > 0, paid: live.some(isRentalPaid) }
 }
 
+export const hasLiveRentals = async (listingId: string, tx: Tx) => Boolean(await Rental.exists({ listingId, open: true }).session(tx.session))
+
 /** How many requests await an answer, by listing. */
 export const countOpenRequests = async (listingIds: string[]) => {
   const counts = await Rental.aggregate<{ _id: string, count: number }>([

@@ -34,3 +34,5 @@ export const releaseRental = (tx: Tx, rentalId: string) => tx.remove(Reservation
 
 /** Frees dates that the owner blocked. A rental's dates cannot be freed this way. */
 export const releaseBlock = (tx: Tx, listingId: string, id: string) => tx.remove(Reservation, { _id: id, listingId, rentalId: { $exists: false } })
+
+export const releaseListing = (tx: Tx, listingId: string) => tx.remove(Reservation, { listingId })
