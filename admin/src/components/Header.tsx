@@ -1,0 +1,53 @@
+import Logout from '@mui/icons-material/Logout'
+import { AppBar, Box, Button, IconButton, Toolbar, Tooltip, Typography } from '@mui/material'
+import { NavLink } from 'react-router'
+import type { User } from '@slr/contract'
+import { useSignOut } from '@/hooks/useSignOut'
+import { useLanguage, useTexts } from '@/hooks/useTexts'
+import { shellTexts } from '@/lang/shell'
+import type { Section } from '@/sections'
+import { useLanguageStore } from '@/stores/language'
+import { colors } from '@/theme'
+
+interface HeaderProps {
+  sections: Section[]
+  user: User
+}
+
+export const Header = ({ sections, user }: HeaderProps) => {
+  const t = useTexts(shellTexts)
+  const language = useLanguage()
+  const signOut = useSignOut()
+
+  return (
+    <AppBar position="sticky" elevation={0} sx={{ bgcolor: colors.bar }}>
+      <Toolbar sx={{ gap: 1 }}>
+        <Typography noWrap sx={styles.brand}>{t('console')}</Typography>
+        <Box component="nav" sx={styles.nav}>
+          {sections.map(({ path, title }) => title && <Button key={path} component={NavLink} to={path} sx={styles.link}>{title(language)}</Button>)}
+        </Box>
+        <Typography variant="body2" noWrap sx={styles.user}>{user.email}</Typography>
+        <Button color="inherit" onClick={() => useLanguageStore.setState({ language: language === 'en' ? 'fr' : 'en' })} sx={{ textTransform: 'none' }}>
+          {t('otherLanguage')}
+        </Button>
+        <Tooltip title={t('signOut')}><IconButton color="inherit" onClick={signOut}><Logout /></IconButton></Tooltip>
+      </Toolbar>
+    </AppBar>
+  )
+}
+
+const styles = {
+  brand: { fontWeight: 700, mr: 2, flexShrink: 0, display: { xs: 'none', md: 'block' } },
+  nav: { display: 'flex', flex: 1, overflowX: 'auto' },
+  link: {
+    height: 56,
+    px: 1.5,
+    flexShrink: 0,
+    borderRadius: 0,
+    fontSize: 15,
+    textTransform: 'none',
+    color: colors.onBarMuted,
+    '&.active': { color: colors.onBar, boxShadow: `inset 0 -3px ${colors.onBar}` },
+  },
+  user: { color: colors.onBarMuted, maxWidth: 220, display: { xs: 'none', lg: 'block' } },
+}

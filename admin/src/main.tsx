@@ -1,0 +1,33 @@
+import { createRoot } from 'react-dom/client'
+import { CssBaseline, ThemeProvider } from '@mui/material'
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query'
+import { BrowserRouter } from 'react-router'
+import { userApi } from '@slr/contract'
+import { ApiError } from '@/services/api'
+import { App } from './App'
+import { theme } from './theme'
+
+const account = ['read', userApi.me.path]
+
+const client: QueryClient = new QueryClient({
+  defaultOptions: { queries: { retry: false, gcTime: 0, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+  queryCache: new QueryCache({
+    // A refusal may mean that the role was removed, which clears the screen.
+    onError: (error, { queryKey }) => {
+      if (error instanceof ApiError && error.reason === 'forbidden' && queryKey[1] !== userApi.me.path) {
+        void client.invalidateQueries({ queryKey: account })
+      }
+    },
+  }),
+})
+
+createRoot(document.getElementById('root')!).render(
+  <ThemeProvider theme={theme}>
+    <CssBaseline />
+    <QueryClientProvider client={client}>
+      <BrowserRouter basename={import.meta.env.BASE_URL}>
+        <App />
+      </BrowserRouter>
+    </QueryClientProvider>
+  </ThemeProvider>,
+)

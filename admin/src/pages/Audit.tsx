@@ -1,0 +1,50 @@
+import { Chip } from '@mui/material'
+import type { GridColDef } from '@mui/x-data-grid'
+import { useSearchParams } from 'react-router'
+import { auditActionSchema, auditApi, type AuditEntry } from '@slr/contract'
+import { describeGround } from '@slr/lang'
+import { Choice } from '@/components/Choice'
+import { ListPage } from '@/components/ListPage'
+import { PagedGrid } from '@/components/PagedGrid'
+import { PersonLink } from '@/components/PersonLink'
+import { useFilter } from '@/hooks/useFilter'
+import { useLanguage, useTexts, useTimes } from '@/hooks/useTexts'
+import { auditTexts } from '@/lang/audit'
+import { shellTexts } from '@/lang/shell'
+import { call } from '@/services/api'
+
+export const Audit = () => {
+  const t = useTexts(auditTexts)
+  const title = useTexts(shellTexts)('audit')
+  const language = useLanguage()
+  const times = useTimes()
+  const [params, setParams] = useSearchParams()
+  const [action, setAction] = useFilter('action', auditActionSchema.options)
+  const userId = params.get('userId') ?? undefined
+
+  const details = ({ reason, note }: AuditEntry) => [reason && describeGround(language, reason), note].filter(Boolean).join(' ')
+  const columns: GridColDef<AuditEntry>[] = [
+    { field: 'at', headerName: t('when'), width: 190, valueGetter: (_, row) => times.at(row.at) },
+    { field: 'action', headerName: t('action'), width: 170, valueGetter: (_, row) => t(row.action) },
+    { field: 'actor', headerName: t('actor'), width: 140, renderCell: ({ row }) => <PersonLink person={row.actor} /> },
+    { field: 'person', headerName: t('person'), width: 140, renderCell: ({ row }) => <PersonLink person={row.person} /> },
+    { field: 'details', headerName: t('details'), flex: 2, minWidth: 180, valueGetter: (_, row) => details(row) },
+    { field: 'refId', headerName: t('record'), flex: 1, minWidth: 110 },
+  ]
+
+  return (
+    <ListPage
+      title={title}
+      action={userId && <Chip label={t('oneAccount')} onDelete={() => setParams(action ? { action } : {})} />}
+      filters={<Choice label={t('action')} options={auditActionSchema.options} describe={t} value={action} onChange={setAction} optional />}
+    >
+      <PagedGrid
+        label={title}
+        listKey={['audit', action, userId]}
+        load={(cursor) => call(auditApi.list, { query: { action, userId, cursor } })}
+        columns={columns}
+        empty={t('empty')}
+      />
+    </ListPage>
+  )
+}

@@ -1,0 +1,4 @@
+import type { Section } from './sections'
+
+/** The pages for upgrade codes, Pro members and support chat. */
+export const proSections: Section[] = []
