@@ -27,6 +27,8 @@ export const styles = html`
     font: inherit; font-weight: 600; text-align: center; text-decoration: none; text-transform: uppercase; cursor: pointer
   }
   .button.secondary { background: #fff; color: var(--primary) }
+  .button.danger { border-color: #d32f2f; background: #d32f2f }
+  [role=alert] { margin-top: 6px; color: #d32f2f }
   .button:active { opacity: .8 }
   .code {
     margin: 10px 0; padding: 12px 4px; border-radius: 10px; background: #E4E6E8;

@@ -2,49 +2,27 @@ import { z } from 'zod'
 import { idSchema, instantSchema, pageOf, pageQuerySchema } from './common'
 import { dealKindSchema } from './deal'
 import { endpoint } from './endpoint'
-import { periodSchema } from './listing'
+import { listingCardSchema } from './listing'
 import { profileSchema } from './user'
 
-/** A link that one person can use once, as its creator sees it. */
+/** A way into a listing that one person can use once, as its creator sees it. */
 export const inviteSchema = z.object({
   id: idSchema,
   token: z.string(),
   url: z.string(),
   kind: dealKindSchema,
-  /** A loan's id, or for kind `rental` a listing's. */
   refId: idSchema,
+  previewJson: listingCardSchema,
   claimedBy: idSchema.optional(),
   claimer: profileSchema.optional(),
   expiresAt: instantSchema,
 }).meta({ id: 'Invite' })
 export type Invite = z.infer<typeof inviteSchema>
 
-/** What whoever holds an invite may know before claiming it. */
-export const invitePreviewSchema = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('loan'),
-    username: z.string(),
-    /** The sender's side, which says whether they ask for the amount or offer it. */
-    role: z.enum(['lender', 'borrower']),
-    amountMinor: z.int(),
-    currency: z.string(),
-  }),
-  z.object({
-    kind: z.literal('rental'),
-    username: z.string(),
-    title: z.string(),
-    priceMinor: z.int(),
-    currency: z.string(),
-    period: periodSchema,
-  }),
-]).meta({ id: 'InvitePreview' })
-export type InvitePreview = z.infer<typeof invitePreviewSchema>
-
 const html = ['text/html'] as const
 const json = ['application/json'] as const
 
 export const inviteApi = {
-  preview: endpoint({ method: 'get', path: '/invites/:token', access: 'public', summary: 'Read an invite without claiming it', response: invitePreviewSchema }),
   claim: endpoint({
     method: 'post',
     path: '/invites/:token/claim',
@@ -52,7 +30,7 @@ export const inviteApi = {
     summary: 'Claim an invite: join its loan, or gain entry to its listing',
     response: z.object({ kind: dealKindSchema, refId: idSchema }),
   }),
-  withdraw: endpoint({ method: 'delete', path: '/invites/:token', access: 'member', summary: 'Withdraw an invite that you made' }),
+  withdraw: endpoint({ method: 'delete', path: '/invites/:token', access: 'member', summary: 'Withdraw your invite, which cancels its loan or ends its way into a listing' }),
   createForListing: endpoint({
     method: 'post',
     path: '/listings/:id/invites',

@@ -19,9 +19,6 @@ export const listingTexts = defineTexts({
     noRequirements: 'No documents needed',
     owner: 'Owner',
     photoOf: 'Photo %{position} of %{total}',
-    loan_borrower: '@%{username} asks to borrow',
-    loan_lender: '@%{username} offers to lend',
-    invitedBy: '@%{username} invites you to rent',
   },
   fr: {
     place: 'Lieu',
@@ -40,8 +37,5 @@ export const listingTexts = defineTexts({
     noRequirements: 'Aucun document demandé',
     owner: 'Propriétaire',
     photoOf: 'Photo %{position} sur %{total}',
-    loan_borrower: '@%{username} demande à emprunter',
-    loan_lender: '@%{username} propose de prêter',
-    invitedBy: '@%{username} vous invite à louer',
   },
 })

@@ -1,0 +1,76 @@
+import { Schema } from 'mongoose'
+import type { ListingFields } from '@slr/contract'
+import { defineModel } from './defineModel'
+
+export interface ListingRecord extends ListingFields {
+  _id: string
+  ownerId: string
+  linkToken: string
+  ownerVerified: boolean
+  ownerVerifiedAt?: Date
+  /** Rises with each change to what an ownership reviewer checks, so that a stale decision can be refused. */
+  reviewRevision: number
+  takenDownAt?: Date
+  /** A deleted listing is kept until its last live rental ends. */
+  deletedAt?: Date
+  createdAt: Date
+  updatedAt: Date
+}
+
+/** What browse looks a listing up by. A listing has it only while browse may show it. */
+export interface ListingSearch {
+  /** Every single thing that it can be found by. */
+  terms: string[]
+  /** Unique, and sorts by currency, period and price. */
+  priceKey: string
+  title: string
+  location: string
+  features: string[]
+  identityVerified: boolean
+}
+
+export type StoredListing = ListingRecord & { search?: ListingSearch }
+
+const schema = new Schema<StoredListing>({
+  _id: String,
+  ownerId: String,
+  type: { type: String },
+  title: String,
+  description: String,
+  photoKeys: [String],
+  priceMinor: Number,
+  currency: String,
+  period: String,
+  depositMinor: Number,
+  locationText: String,
+  features: [String],
+  requiredDocs: [String],
+  protectedDetails: String,
+  protectOnlyAfterPayment: Boolean,
+  visibility: String,
+  status: String,
+  linkToken: String,
+  ownerVerified: Boolean,
+  ownerVerifiedAt: Date,
+  reviewRevision: Number,
+  takenDownAt: Date,
+  deletedAt: Date,
+  createdAt: Date,
+  updatedAt: Date,
+  search: {
+    type: new Schema<ListingSearch>({ terms: [String], priceKey: String, title: String, location: String, features: [String], identityVerified: Boolean }, { _id: false }),
+    select: false,
+  },
+})
+
+/** Each holds, for every term, its listings in one of browse's orders. */
+export const browseIndexes = { newest: 'browse_newest', price: 'browse_price' }
+const listedOnly = { partialFilterExpression: { 'search.terms': { $exists: true } } }
+
+schema.index({ 'search.terms': 1, _id: -1 }, { name: browseIndexes.newest, ...listedOnly })
+schema.index({ 'search.terms': 1, 'search.priceKey': 1 }, { name: browseIndexes.price, ...listedOnly })
+schema.index({ ownerId: 1, _id: -1 })
+schema.index({ linkToken: 1 }, { unique: true })
+schema.index({ deletedAt: 1 }, { sparse: true })
+
+export const Listing = defineModel('listings', schema)

@@ -1,0 +1,46 @@
+import type { ListingType, Period } from '@slr/contract'
+import { searchBeginnings, searchText } from '@slr/rules'
+import type { ListingRecord, ListingSearch } from '@/models/Listing'
+
+export type SearchField = 'title' | 'location' | 'features'
+
+/** The names in the browse indexes. They are short because each listing has about a hundred. */
+export const term = {
+  everything: '*',
+  ownerVerified: 'v:owner',
+  identityVerified: 'v:identity',
+  type: (type: ListingType) => `y:${type}`,
+  currency: (currency: string) => `c:${currency}`,
+  period: (period: Period) => `p:${period}`,
+  beginning: (field: SearchField, beginning: string) => `${field.charAt(0)}:${beginning}`,
+}
+
+/** The start of a price key. With fewer parts, it is the start of a wider range of them. */
+export const priceKeyStart = (...parts: [currency?: string, period?: Period, priceMinor?: number]) =>
+  parts.map((part) => `${typeof part === 'number' ? String(part).padStart(9, '0') : part} `).join('')
+
+export const priceKeyOf = ({ currency, period, priceMinor, _id }: Pick<ListingRecord, 'currency' | 'period' | 'priceMinor' | '_id'>) =>
+  priceKeyStart(currency, period, priceMinor) + _id
+
+/** Everything that browse needs to find a listing. */
+export const searchEntryOf = (listing: ListingRecord, identityVerified: boolean): ListingSearch => {
+  const termsOf = (field: SearchField, text: string) => searchBeginnings(text).map((beginning) => term.beginning(field, beginning))
+  return {
+    terms: [
+      term.everything,
+      term.type(listing.type),
+      term.currency(listing.currency),
+      term.period(listing.period),
+      ...(listing.ownerVerified ? [term.ownerVerified] : []),
+      ...(identityVerified ? [term.identityVerified] : []),
+      ...termsOf('title', listing.title),
+      ...termsOf('location', listing.locationText),
+      ...termsOf('features', listing.features.join(' ')),
+    ],
+    priceKey: priceKeyOf(listing),
+    title: searchText(listing.title),
+    location: searchText(listing.locationText),
+    features: listing.features.map(searchText),
+    identityVerified,
+  }
+}

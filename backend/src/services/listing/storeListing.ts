@@ -1,0 +1,21 @@
+import { isListed } from '@slr/rules'
+import { Listing, type ListingRecord } from '@/models/Listing'
+import type { Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { searchEntryOf } from './searchTerms'
+import { standingOf } from './standing'
+
+/** The one way to write a listing, so that browse changes in the same transaction. `undefined` removes a field. */
+export const storeListing = (tx: Tx, listing: ListingRecord, owner: UserRecord) => {
+  const search = isListed(standingOf(listing, owner)) ? searchEntryOf(listing, Boolean(owner.identityVerifiedAt)) : undefined
+  const { _id, ...fields } = listing
+  const entries = Object.entries({ ...fields, search })
+  tx.update(Listing, { _id }, {
+    $set: Object.fromEntries(entries.filter(([, value]) => value !== undefined)),
+    $unset: Object.fromEntries(entries.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
+  }, { upsert: true })
+  return listing
+}
+
+/** Makes an owner's changes to their listings take turns, with each other and with changes to their account. */
+export const lockListingsOf = (tx: Tx, ownerId: string) => tx.lock(`listings:${ownerId}`)
