@@ -1,3 +1,20 @@
+import { leaveLoan } from '@slr/rules'
+import type { LoanDeal } from '@/models/Loan'
 import type { DealBehaviour } from '@/services/deal/kinds'
+import { recordEvent } from '@/services/deal/recordEvent'
+import { roleIn } from './findLoan'
+import { saveLoan } from './saveLoan'
 
-export const loanKind = {} as DealBehaviour
+export const loanKind: DealBehaviour<LoanDeal> = {
+  // Fees and statuses need no saving. Only whose turn it is does.
+  wake: async (tx, loan) => saveLoan(tx, loan, {}),
+
+  leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId))),
+
+  canSign: ({ open, parties, departed }) => open && parties.length === 2 && !departed,
+
+  sign: async (tx, before, userId) => {
+    const loan = saveLoan(tx, before, { signedBy: [...before.signedBy, userId] })
+    await recordEvent(tx, loan, 'agreement_signed', userId, { termsVersion: loan.termsVersion })
+  },
+}

@@ -91,7 +91,7 @@ export const loanSchema = z.object({
   actions: z.array(loanActionSchema).describe('What the viewer may do now'),
   turns: z.array(z.object({ role: loanRoleSchema, turn: turnSchema })).describe('Whom the loan waits for today'),
   inviteId: idSchema.optional(),
-  invite: z.object({ token: z.string(), url: z.string() }).optional(),
+  invite: z.object({ token: z.string(), url: z.string(), expiresAt: instantSchema }).optional(),
   agreementId: idSchema.optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,

@@ -19,6 +19,10 @@ export const offerLoan = (creatorRole: LoanRole, terms: LoanTerms, timeZone: str
   return { creatorRole, state: 'pending', terms, termsVersion: 1, timeZone, ledger: [], fundsDisputed: false }
 }
 
+/** The loan once a party has deleted their account. Where money has moved, the other keeps the ledger and can go on with it. */
+export const leaveLoan = (loan: LoanRecord, role: LoanRole): Partial<LoanRecord> =>
+  ({ departed: role, proposal: undefined, state: loanMoves.cancel.from.includes(loan.state) ? 'cancelled' : loan.state })
+
 const proposalNamed = ({ proposal }: LoanRecord, proposalId?: string) => {
   if (!proposal || (proposalId && proposalId !== proposal.id)) {
     throw new Refusal('stale_terms')

@@ -1,4 +1,5 @@
 import { Refusal, type EventType, type LoanAction, type LoanPayment, type LoanRole, type LoanStanding, type LoanState, type Turn } from '@slr/contract'
+import { addDays } from '../calendar'
 import { unmarkedOn } from './ledger'
 import { isLoanClosed, otherLoanRole, sumOf, type LoanRecord } from './record'
 
@@ -6,9 +7,8 @@ type Actor = LoanRole | 'creator' | 'counterparty' | 'proposer' | 'responder' | 
 
 interface Wait {
   turn: Turn
+  /** What the wait is about, where that is not the whole loan. */
   amountMinor?: number
-  /** The day on which the wait starts, if that is a matter of the calendar. */
-  from?: string
 }
 
 interface LoanMove {
@@ -45,9 +45,9 @@ export const unpaidFee = ({ installments, payments }: LoanStanding, index: numbe
   return installment.feeMinor - installment.waivedMinor - sumOf(parts, (part) => (part.index === index ? part.feeMinor : 0))
 }
 
-const waitForPayment = (_: LoanRecord, { next, installments, today }: LoanStanding): Wait | undefined => {
-  const dueMinor = sumOf(installments, (installment) => (installment.dueDate <= today ? unmarkedOn(installment) : 0))
-  return next && { turn: 'pay_installment', amountMinor: dueMinor || next.amountMinor, from: next.dueDate }
+const waitForPayment = (_: LoanRecord, { installments, today }: LoanStanding): Wait | undefined => {
+  const amountMinor = sumOf(installments, (installment) => (installment.dueDate <= today ? unmarkedOn(installment) : 0))
+  return amountMinor > 0 ? { turn: 'pay_installment', amountMinor } : undefined
 }
 
 const waitForConfirmation = (_: LoanRecord, { payments }: LoanStanding): Wait | undefined => {
@@ -70,7 +70,7 @@ export const loanMoves: Record<LoanAction, LoanMove> = {
   'accept-terms': { from: agreed, by: 'responder', event: 'terms_accepted', when: (loan) => !!loan.proposal, waits: () => ({ turn: 'review_terms' }) },
   'decline-terms': { from: agreed, by: 'responder', event: 'terms_declined', when: (loan) => !!loan.proposal },
   'withdraw-terms': { from: agreed, by: 'proposer', event: 'terms_withdrawn', when: (loan) => !!loan.proposal },
-  propose: { from: agreed, by: 'either', event: 'terms_proposed', when: (loan) => !loan.proposal },
+  propose: { from: agreed, by: 'either', event: 'terms_proposed', when: (loan) => !loan.proposal && !loan.departed },
   'funds-sent': { from: ['approved'], by: 'lender', to: ['funds_sent'], event: 'funds_sent', waits: () => ({ turn: 'send_funds' }) },
   'funds-received': {
     from: ['funds_sent'],
@@ -140,16 +140,22 @@ export const assertLoanMove = (loan: LoanRecord, standing: LoanStanding, role: L
   }
 }
 
-/** Whom the loan waits for and why, the most pressing first. A wait whose `from` is after today has yet to start. */
+/** Whom the loan waits for today and why, the most pressing first. */
 export const loanTurns = (loan: LoanRecord, standing: LoanStanding) => actions.flatMap((action) => {
   const move = loanMoves[action]
   const wait = move.waits && isPossible(move, loan, standing) ? move.waits(loan, standing) : undefined
-  return wait ? rolesOf(move.by, loan).map((role) => ({ role, amountMinor: standing.balanceMinor - standing.markedMinor, ...wait })) : []
+  return wait ? rolesOf(move.by, loan).filter((role) => role !== loan.departed).map((role) => ({ role, ...wait })) : []
 })
 
+/** The next day on which the calendar alone changes what the loan waits for. */
+export const loanWakeDay = ({ state }: LoanRecord, { installments, today }: LoanStanding) => {
+  const unpaid = state === 'repaying' ? installments.filter((installment) => unmarkedOn(installment) > 0 && installment.graceEndsOn >= today) : []
+  return unpaid.map(({ dueDate, graceEndsOn }) => (dueDate > today ? dueDate : addDays(graceEndsOn, 1))).sort()[0]
+}
+
 /** The parties whose plan the loan counts toward. Nobody's allowance is used up by what they have not agreed to or not received. */
-export const countedLoanRoles = ({ state, creatorRole, fundsDisputed }: LoanRecord): LoanRole[] => {
-  if (isLoanClosed(state)) {
+export const countedLoanRoles = ({ state, creatorRole, fundsDisputed, departed }: LoanRecord): LoanRole[] => {
+  if (isLoanClosed(state) || departed) {
     return []
   }
   if (state === 'pending') {

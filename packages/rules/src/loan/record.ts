@@ -43,6 +43,8 @@ export interface LoanRecord {
   fundsSentOn?: string
   fundsDisputed: boolean
   proposal?: LoanProposal
+  /** A party who has deleted their account. */
+  departed?: LoanRole
 }
 
 export const otherLoanRole = (role: LoanRole): LoanRole => (role === 'lender' ? 'borrower' : 'lender')

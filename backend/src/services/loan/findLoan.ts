@@ -1,0 +1,17 @@
+import type { LoanRole } from '@slr/contract'
+import { dayIn, loanStanding, otherLoanRole } from '@slr/rules'
+import type { LoanDeal } from '@/models/Loan'
+import type { Tx } from '@/models/transaction'
+import { findDeal, otherParty } from '@/services/deal/findDeal'
+import { clock } from '@/utils/clock'
+
+type Parties = Pick<LoanDeal, 'creatorId' | 'creatorRole' | 'parties'>
+
+export const findLoan = (id: string, userId: string, tx?: Tx) => findDeal<LoanDeal>(id, userId, { kind: 'loan', tx })
+
+export const roleIn = (loan: Parties, userId: string) => (userId === loan.creatorId ? loan.creatorRole : otherLoanRole(loan.creatorRole))
+
+/** Who has a role. Nobody has the second until a share link is claimed. */
+export const partyIn = (loan: Parties, role: LoanRole) => (role === loan.creatorRole ? loan.creatorId : otherParty(loan, loan.creatorId))
+
+export const standingOf = (loan: LoanDeal, now = clock.now()) => loanStanding(loan, dayIn(now, loan.timeZone))
