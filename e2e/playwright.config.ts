@@ -1,8 +1,6 @@
 import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
-import which from 'which'
-
-const chromium = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true }) ?? which.sync('chromium-browser', { nothrow: true })
+import { chromiumOnPath } from './support/chromium'
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
@@ -19,7 +17,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    // Without a Chromium on PATH, Playwright's own is used.
-    launchOptions: { executablePath: chromium ?? undefined, args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: chromiumOnPath(), args: ['--disable-gpu', '--disable-quic'] },
   },
 })

@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { createApp } from '@/app'
 import { settings } from '@/config/env'
 import { startJobs } from '@/jobs'
@@ -8,21 +9,31 @@ import { followChanges } from '@/realtime/changes'
 import { attachHub } from '@/realtime/hub'
 
 const DRAIN_TIME = 10_000
+// Longer than a proxy keeps an idle connection, so that the proxy never reuses one that is being closed.
+const KEEP_ALIVE = 65_000
 
 /** Serves on a connected database. `close` lets requests in flight finish. */
 export const startServer = async ({ jobs = true } = {}) => {
-  const server = createServer(createApp())
+  let stopping = false
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE, headersTimeout: 20_000 }, createApp(() => stopping))
   const closeHub = attachHub(server)
   const stopChanges = await followChanges()
   await once(server.listen(settings.PORT, settings.HOST), 'listening')
+  const { port } = server.address() as AddressInfo
+  settings.PUBLIC_URL = settings.PUBLIC_URL.replace(/:0$/, `:${port}`)
   const stopJobs = jobs ? startJobs() : undefined
 
   const close = async () => {
+    stopping = true
+    await sleep(settings.SHUTDOWN_DELAY_SECONDS * 1000)
     const closed = once(server.close(), 'close')
-    const cutOff = setTimeout(() => server.closeAllConnections(), DRAIN_TIME)
-    await Promise.all([closeHub(), stopJobs?.(), closed])
-    clearTimeout(cutOff)
+    // `close` ends only the connections that are idle at that moment.
+    const sweep = setInterval(() => server.closeIdleConnections(), 20)
+    const deadline = sleep(DRAIN_TIME, undefined, { ref: false })
+    await Promise.race([Promise.all([closeHub(), stopJobs?.(), closed]), deadline])
+    clearInterval(sweep)
+    server.closeAllConnections()
     await stopChanges()
   }
-  return { port: (server.address() as AddressInfo).port, close }
+  return { port, close }
 }

@@ -22,16 +22,24 @@ const isLocalOrPrivate = (url: string) => {
     : /(^|\.)localhost$|\.local$/.test(host)
 }
 
+const portSchema = z.coerce.number().int().min(0).max(65535)
+const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin)
+
 const schema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: portSchema.default(4000),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin).optional(),
+  PUBLIC_URL: originSchema.optional(),
   DATA_DIR: z.string().default('.data').transform((folder) => path.resolve(folder)),
   MONGODB_URI: z.string().regex(/^mongodb(\+srv)?:\/\//, 'must start with mongodb:// or mongodb+srv://').optional(),
   SECRET_KEY: z.string().min(32).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).max(10).default(0),
+  CORS_ORIGINS: z.string().transform((list) => list.split(/\s*,\s*/)).pipe(z.array(originSchema)).optional(),
+  METRICS_PORT: portSchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(60).default(0),
+  EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'debug']).default('info'),
 })

@@ -4,10 +4,12 @@ import { describeIssues, reasonStatus, Refusal, type RefusalBody } from '@slr/co
 import type { Language } from '@slr/lang'
 import type { ZodError } from 'zod'
 import { errorFacts, logger } from '@/config/logger'
+import { isDatabaseUp } from '@/utils/databaseWatch'
 import { languageOf } from './guard'
 
 const isDatabaseAway = (error: unknown) =>
-  error instanceof mongo.MongoNetworkError
+  !isDatabaseUp()
+  || error instanceof mongo.MongoNetworkError
   || error instanceof mongo.MongoServerSelectionError
   || error instanceof mongoose.Error.MongooseServerSelectionError
   || (error instanceof mongo.MongoError && error.errorLabels.length > 0)
@@ -51,7 +53,7 @@ export const handleError: ErrorRequestHandler = (error: unknown, req, res, _next
     res.destroy()
     return
   }
-  if (refusal.details?.retryAfterSeconds && status === 429) {
+  if (refusal.details?.retryAfterSeconds) {
     res.set('Retry-After', String(refusal.details.retryAfterSeconds))
   }
   res.status(status).set('Cache-Control', 'no-store').type('json').json(refusal)

@@ -1,5 +1,6 @@
 import mongoose, { mongo, type ClientSession, type Model, type QueryFilter, type UpdateQuery } from 'mongoose'
 import { clock } from '@/utils/clock'
+import { requireDatabase } from '@/utils/databaseWatch'
 import { Lock } from './Lock'
 
 /**
@@ -72,6 +73,8 @@ export const isDuplicateKey = (error: unknown) => error instanceof mongo.MongoSe
 /** Runs `work` in a transaction, and again from the start if it collides with another. It must have no effect outside `tx`. */
 export const transact = async <Result>(work: (tx: Tx) => Promise<Result> | Result): Promise<Result> => {
   const { tx, result } = await mongoose.connection.getClient().withSession((session) => session.withTransaction(async () => {
+    // The driver would otherwise keep trying for two minutes.
+    await requireDatabase()
     const attempt = new Tx(session)
     const outcome = await work(attempt)
     await attempt.flush()

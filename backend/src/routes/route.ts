@@ -6,6 +6,7 @@ import type { Call, Handler } from '@/controllers/handler'
 import { guard, languageOf } from '@/middlewares/guard'
 import { InputError } from '@/middlewares/handleError'
 import { runWrite } from '@/middlewares/runWrite'
+import { requireDatabase } from '@/utils/databaseWatch'
 
 export interface Route {
   endpoint: Endpoint
@@ -44,6 +45,7 @@ export const route = <E extends Endpoint, Prepared = undefined>(
 
   const serve: RequestHandler = async (req, res) => {
     res.setHeader('Cache-Control', 'no-store')
+    await requireDatabase()
     const caller = await guard(req, endpoint)
     if (endpoint.body) {
       await read(req, res)

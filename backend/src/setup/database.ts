@@ -1,6 +1,7 @@
 import mongoose from 'mongoose'
 import { settings, SettingsError } from '@/config/env'
 import { loadSecretKey } from '@/config/secretKey'
+import { watchDatabase } from '@/utils/databaseWatch'
 import { migrate } from './migrate'
 
 const MONGODB_8_WIRE_VERSION = 25
@@ -14,7 +15,17 @@ const checkDatabase = async () => {
 
 /** Connects, migrates, and builds the indexes of every model that has been imported. */
 export const connectDatabase = async (uri = settings.MONGODB_URI ?? '') => {
-  await mongoose.connect(uri, { writeConcern: { w: 'majority', journal: true }, serverSelectionTimeoutMS: 5000 })
+  await mongoose.connect(uri, {
+    writeConcern: { w: 'majority', journal: true },
+    serverSelectionTimeoutMS: 5000,
+    // Together, how soon a member that has stopped answering is noticed.
+    connectTimeoutMS: 5000,
+    heartbeatFrequencyMS: 2000,
+    bufferCommands: false,
+  }).catch((error: Error) => {
+    throw new SettingsError(`The database could not be reached (${error.message}). Check MONGODB_URI.`)
+  })
+  watchDatabase(mongoose.connection.getClient())
   await checkDatabase()
   await migrate()
   await loadSecretKey()

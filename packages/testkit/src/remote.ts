@@ -10,8 +10,8 @@ const actions = { signUp: stack.signUp, nextMail: stack.mailbox.next, staff: sta
 
 const control = createServer(async (request, response) => {
   try {
-    const [action, first, ...rest] = await json(request) as [keyof typeof actions, string, ...never[]]
-    response.end(JSON.stringify(await actions[action](first, ...rest)))
+    const [action, ...args] = await json(request) as [keyof typeof actions, ...unknown[]]
+    response.end(JSON.stringify(await Reflect.apply(actions[action], undefined, args)))
   } catch (error) {
     response.writeHead(500).end(JSON.stringify(String(error)))
   }

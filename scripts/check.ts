@@ -1,0 +1,46 @@
+import { availableParallelism } from 'node:os'
+import { findMongod } from '../backend/src/setup/managedDatabase/program'
+import { buildIfStale } from './lib/builds'
+import { ensureChromium } from './lib/chromium'
+import { run, secondsSince } from './lib/run'
+import { runSteps, withNeeds, type Step } from './lib/steps'
+
+const cores = availableParallelism()
+const half = Math.min(4, Math.max(1, Math.floor(cores / 2)))
+
+const shell = (command: string) => () => run(command)
+const everythingBuilt = ['build:server', 'build:app', 'build:admin', 'mongodb']
+
+const preparation: Step[] = [
+  { name: 'build:app', cores: half, run: () => buildIfStale('app') },
+  { name: 'build:server', run: () => buildIfStale('server') },
+  { name: 'build:admin', run: () => buildIfStale('admin') },
+  { name: 'mongodb', run: findMongod },
+  { name: 'chromium', run: ensureChromium },
+]
+
+// The longest come first, so that they start first.
+const tests: Step[] = [
+  { name: 'browser', cores: half, needs: [...everythingBuilt, 'chromium'], run: shell(`playwright test --config e2e --workers ${half}`) },
+  { name: 'api', cores: half, needs: ['build:server', 'mongodb'], run: shell(`npm test -w backend -- --maxWorkers ${half}`) },
+  { name: 'screens', cores: half, needs: ['build:server', 'mongodb'], run: shell(`npm test -w mobile -- --maxWorkers ${half}`) },
+  { name: 'rules', run: shell('npm test -w packages/rules -- --runInBand') },
+]
+
+const checks: Step[] = [
+  { name: 'types', run: shell('npm run typecheck') },
+  { name: 'lint', run: shell('npm run lint') },
+]
+
+const steps = [...preparation, ...tests, ...checks]
+const known = steps.map(({ name }) => name)
+const asked = process.argv.slice(2).flatMap((word) => word === 'tests' ? tests.map(({ name }) => name) : [word])
+if (asked.some((name) => !known.includes(name))) {
+  console.error(`Choose from: tests, ${known.join(', ')}.`)
+  process.exit(2)
+}
+
+const begun = Date.now()
+const failed = await runSteps(asked.length > 0 ? withNeeds(steps, asked) : steps, cores)
+console.log(failed.length > 0 ? `\nDid not pass: ${failed.join(', ')}` : `\nAll passed in ${secondsSince(begun)}.`)
+process.exitCode = failed.length > 0 ? 1 : 0
