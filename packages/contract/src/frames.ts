@@ -3,10 +3,13 @@ import { idSchema } from './common'
 import { eventSchema } from './event'
 import { pushMessageSchema } from './notification'
 
+export const authFrameSchema = z.object({ type: z.literal('auth'), token: z.string().max(200) })
+export const pingFrameSchema = z.object({ type: z.literal('ping') })
+
 /** What a client sends on `/ws`. The first frame is `auth`; a later `auth` renews the token. */
 export const clientFrameSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('auth'), token: z.string().max(4096) }),
-  z.object({ type: z.literal('ping') }),
+  authFrameSchema,
+  pingFrameSchema,
 ])
 export type ClientFrame = z.input<typeof clientFrameSchema>
 
@@ -18,8 +21,10 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('event'), event: eventSchema }),
   /** This loan or rental has changed, and your Inbox may have too. */
   z.object({ type: z.literal('inbox'), refId: idSchema }),
-  /** Your notifications, their read state or your settings have changed. `message` is there when something is to be shown. */
+  /** Your notifications or their read state have changed. `message` is there when something is to be shown. */
   z.object({ type: z.literal('notification'), message: pushMessageSchema.optional() }),
+  /** Your notification settings have changed. */
+  z.object({ type: z.literal('settings') }),
 ])
 export type ServerFrame = z.infer<typeof serverFrameSchema>
 export type ServerFrameOf<Type extends ServerFrame['type']> = Extract<ServerFrame, { type: Type }>

@@ -111,6 +111,9 @@ export const pushPlatformSchema = z.enum(['ios', 'android', 'web'])
 export type PushPlatform = z.infer<typeof pushPlatformSchema>
 
 const ids = z.array(idSchema).max(100)
+const readMarkSchema = z.object({ ids, refId: idSchema, screen: newsScreenSchema, read: z.boolean() }).partial()
+export type ReadMark = z.infer<typeof readMarkSchema>
+
 const own = { access: 'account' } as const
 
 export const notificationApi = {
@@ -120,8 +123,8 @@ export const notificationApi = {
     ...own,
     method: 'post',
     path: '/notifications/read',
-    summary: 'Mark notifications as read: those named, those of one transaction, or all',
-    body: z.object({ ids, refId: idSchema, read: z.boolean() }).partial(),
+    summary: 'Mark notifications as read: those that match every filter given, or all',
+    body: readMarkSchema,
   }),
   pending: endpoint({
     ...own,
@@ -184,4 +187,11 @@ export const notificationApi = {
     summary: 'Say which reminders this device has scheduled itself, so that no other route repeats them',
     body: z.object({ ids: z.array(idSchema).max(deviceReminderLimit) }),
   }),
+}
+
+const unsubscribePage = { path: '/unsubscribe/:token', access: 'public', produces: ['text/html'] } as const
+
+export const unsubscribeApi = {
+  ask: endpoint({ ...unsubscribePage, method: 'get', summary: 'Show the page that offers to stop notification emails' }),
+  confirm: endpoint({ ...unsubscribePage, method: 'post', summary: 'Stop notification emails, also as a one-click unsubscribe' }),
 }

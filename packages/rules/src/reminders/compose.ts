@@ -1,4 +1,4 @@
-import type { NewsScreen, NewsType, NotificationSettings, PushMessage } from '@slr/contract'
+import { reminderTypeSchema, type NewsScreen, type NewsType, type NotificationSettings, type PushMessage } from '@slr/contract'
 import { newsTexts, type Language } from '@slr/lang'
 import { formatDay } from '../calendar'
 import { formatMoney } from '../money'
@@ -24,6 +24,7 @@ export interface News {
   screen: NewsScreen
   name: string
   details: NewsDetails
+  read: boolean
   createdAt: Date
 }
 
@@ -75,20 +76,20 @@ export const deliveryWindow = ({ type, createdAt }: Pick<News, 'type' | 'created
 }
 
 /**
- * What to show now for a person's unread news, given oldest first. News from one quiet period becomes one message,
- * which takes the id of its newest part, so that every route gives it the same id.
+ * What to show now for a person's news, given oldest first. News from one quiet period becomes one message, which
+ * takes the id of its newest part, so that every route gives it the same id. Reminders stay apart, as devices schedule them.
  */
-export const composeMessages = <Item extends News>(unread: Item[], reader: Reader, now: Date) => {
+export const composeMessages = <Item extends News>(items: Item[], reader: Reader, now: Date) => {
   const groups = new Map<string, { parts: Item[], newest: Item }>()
-  for (const news of unread) {
+  for (const news of items) {
     const { held, quietUntil, expiresAt } = deliveryWindow(news, reader, now)
     if (isWanted(reader.settings, news) && !quietUntil && now < expiresAt) {
-      const key = held?.end.toISOString() ?? news.id
+      const key = held && !reminderTypeSchema.safeParse(news.type).success ? held.end.toISOString() : news.id
       groups.set(key, { parts: [...groups.get(key)?.parts ?? [], news], newest: news })
     }
   }
-  return [...groups.values()].map(({ parts, newest }) => ({
-    newest,
-    message: parts.length > 1 ? composeDigest(parts, newest, reader) : composeMessage(newest, reader),
-  }))
+  return [...groups.values()].filter(({ newest }) => !newest.read).map(({ parts, newest }) => {
+    const unread = parts.filter((news) => !news.read)
+    return { newest, message: unread.length > 1 ? composeDigest(unread, newest, reader) : composeMessage(newest, reader) }
+  })
 }

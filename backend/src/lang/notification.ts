@@ -1,0 +1,24 @@
+import { defineTexts } from '@slr/lang'
+
+export const mailTexts = defineTexts({
+  en: {
+    body: '%{title}\n%{body}\n\n%{link}\n\nYou get this email because something is waiting for you and you have not seen it in the app. To stop these emails:\n%{unsubscribe}\n',
+    askTitle: 'Stop notification emails?',
+    askText: 'You will still get sign-in links, and the app will still show what is waiting for you.',
+    askButton: 'Stop these emails',
+    doneTitle: 'These emails are off',
+    doneText: 'You can turn them on again in the app, under Profile, Notification settings.',
+    unknownTitle: 'This link does not work',
+    unknownText: 'You can turn emails off in the app, under Profile, Notification settings.',
+  },
+  fr: {
+    body: '%{title}\n%{body}\n\n%{link}\n\nVous recevez cet e-mail car une action vous attend et vous ne l’avez pas vue dans l’application. Pour ne plus en recevoir\u00a0:\n%{unsubscribe}\n',
+    askTitle: 'Arrêter les e-mails de notification\u202f?',
+    askText: 'Vous recevrez toujours les liens de connexion, et l’application affichera toujours ce qui vous attend.',
+    askButton: 'Arrêter ces e-mails',
+    doneTitle: 'Ces e-mails sont désactivés',
+    doneText: 'Vous pouvez les réactiver dans l’application, sous Profil, Réglages des notifications.',
+    unknownTitle: 'Ce lien ne fonctionne pas',
+    unknownText: 'Vous pouvez désactiver les e-mails dans l’application, sous Profil, Réglages des notifications.',
+  },
+})

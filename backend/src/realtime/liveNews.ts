@@ -1,0 +1,25 @@
+import { Event } from '@/models/Event'
+import { Notification } from '@/models/Notification'
+import { presentEvent } from '@/presenters/deal'
+import { messagesFor } from '@/services/notification/messages'
+import { getUser } from '@/services/user/directory'
+import { onInsert } from './changes'
+import { connectionsOf, sendFrame } from './sockets'
+
+onInsert(Event, (event) => {
+  for (const userId of event.parties) {
+    sendFrame(userId, { type: 'event', event: presentEvent(event) })
+    sendFrame(userId, { type: 'inbox', refId: event.refId })
+  }
+})
+
+onInsert(Notification, async (row) => {
+  const user = connectionsOf(row.userId).length > 0 ? await getUser(row.userId) : undefined
+  if (user) {
+    const [composed] = await messagesFor(user, [row])
+    for (const connection of connectionsOf(row.userId)) {
+      const scheduledThere = row.shownOn?.some((sessionId) => sessionId === connection.identity?.sessionId)
+      connection.send({ type: 'notification', message: scheduledThere ? undefined : composed?.message })
+    }
+  }
+})

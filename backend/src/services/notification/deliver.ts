@@ -1,0 +1,85 @@
+import { composeMessage, deliveryWindow, isWanted } from '@slr/rules'
+import { settings } from '@/config/env'
+import { sendMail } from '@/gateways/mail'
+import type { PushSender } from '@/gateways/push/envelope'
+import { mailTexts } from '@/lang/notification'
+import { Deal } from '@/models/Deal'
+import { Device } from '@/models/Device'
+import { Notification, type NotificationRecord } from '@/models/Notification'
+import type { UserRecord } from '@/models/User'
+import { countInbox } from '@/services/deal/listInbox'
+import { getUser } from '@/services/user/directory'
+import { clock } from '@/utils/clock'
+import { dropDeadDevice } from './devices'
+import { notificationsBetween } from './history'
+import { messagesFor, readerOf, withNames } from './messages'
+import { routeOfToken, type PushRouteName } from './pushRoutes'
+import { unsubscribeUrl } from './unsubscribe'
+
+/** Sends one notification by one route. It returns a time when it must wait until then, and throws when it should be retried. */
+export type Deliver = (row: NotificationRecord) => Promise<Date | undefined>
+
+type Send = (row: NotificationRecord, user: UserRecord, window: ReturnType<typeof deliveryWindow>) => Promise<void>
+
+/** What holds on every route: nothing read, unwanted or stale goes out, and nothing in quiet hours. */
+const whenWelcome = (send: Send): Deliver => async (row) => {
+  const user = await getUser(row.userId)
+  if (!user || row.read) {
+    return undefined
+  }
+  const now = clock.now()
+  const reader = readerOf(user)
+  const window = deliveryWindow(row, reader, now)
+  if (!isWanted(reader.settings, row) || window.expiresAt <= now) {
+    return undefined
+  }
+  if (!window.quietUntil) {
+    await send(row, user, window)
+  }
+  return window.quietUntil
+}
+
+export const deliverPush = (route: PushRouteName, sendPush: PushSender) => whenWelcome(async (row, user, { held, expiresAt }) => {
+  const rows = held ? await notificationsBetween(user._id, held.start, held.end) : [row]
+  const message = (await messagesFor(user, rows)).find(({ newest }) => newest._id === row._id)?.message
+  if (!message) {
+    return
+  }
+  const [devices, badge] = await Promise.all([Device.find({ userId: user._id }).lean(), countInbox(user._id)])
+  const waiting = devices.filter(({ token, sessionId }) => routeOfToken(token) === route && !row.shownOn?.includes(sessionId))
+  const outcomes = await Promise.allSettled(waiting.map(async (device) => {
+    const outcome = await sendPush({ token: device.token, platform: device.platform, message, badge, expiresAt })
+    await (outcome === 'gone' ? dropDeadDevice(device) : Notification.updateOne({ _id: row._id }, { $addToSet: { shownOn: device.sessionId } }))
+  }))
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected')
+  if (failure) {
+    throw failure.reason
+  }
+})
+
+export const deliverEmail = whenWelcome(async (row, user) => {
+  const reader = readerOf(user)
+  const { _id, userId, refId, createdAt } = row
+  if (!user.email || !reader.settings.email || !await Deal.exists({ _id: refId, waitingFor: userId })) {
+    return
+  }
+  // The newest news of a deal speaks for what came before it.
+  if (await Notification.exists({ userId, refId, createdAt: { $gt: createdAt }, read: false, 'email.dueAt': { $exists: true } })) {
+    return
+  }
+  const unsubscribe = await unsubscribeUrl(userId)
+  for (const news of await withNames([row], user)) {
+    const { title, body, data } = composeMessage(news, reader)
+    await sendMail({
+      to: user.email,
+      subject: title,
+      text: mailTexts(user.language, 'body', { title, body, link: `${settings.PUBLIC_URL}/app/?${new URLSearchParams(data)}`, unsubscribe }),
+      headers: {
+        // Mail servers drop a repeat that has the same id, should a crash cause one.
+        'Message-ID': `<${_id}@${new URL(settings.PUBLIC_URL).hostname}>`,
+        'List-Unsubscribe': `<${unsubscribe}>`,
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      },
+    })
+  }
+})

@@ -1,0 +1,36 @@
+import type { PageQuery, ReadMark } from '@slr/contract'
+import { longestFreshness } from '@slr/rules'
+import { Notification } from '@/models/Notification'
+import type { Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { announce } from '@/realtime/announce'
+import { after, clock } from '@/utils/clock'
+import { beforeTime, toPage } from '@/utils/paging'
+import { messagesFor, withNames } from './messages'
+
+const MAX_AT_ONCE = 100
+
+export const listNotifications = async (user: UserRecord, { cursor, limit }: PageQuery) => {
+  const rows = await Notification.find({ userId: user._id, ...beforeTime('createdAt', cursor) }).sort({ createdAt: -1, _id: -1 }).limit(limit + 1).lean()
+  return toPage(await withNames(rows, user), limit, (row) => [row.createdAt, row._id])
+}
+
+export const countUnread = (userId: string) => Notification.countDocuments({ userId, read: false }, { limit: MAX_AT_ONCE })
+
+export const markRead = (tx: Tx, userId: string, { ids, read = true, ...filters }: ReadMark) => {
+  tx.update(Notification, { userId, read: !read, ...filters, ...ids && { _id: { $in: ids } } }, { $set: { read } }, { many: true })
+  announce(tx, [userId], { type: 'notification' })
+}
+
+/** A person's latest notifications in a stretch of time, oldest first. */
+export const notificationsBetween = async (userId: string, start: Date, end?: Date) =>
+  (await Notification.find({ userId, createdAt: { $gte: start, ...end && { $lt: end } } }).sort({ createdAt: -1, _id: -1 }).limit(MAX_AT_ONCE).lean()).reverse()
+
+/** The fresh news that no route has brought to this session's device. */
+export const pendingMessages = async (user: UserRecord, sessionId: string) => {
+  const composed = await messagesFor(user, await notificationsBetween(user._id, after(clock.now(), -longestFreshness)))
+  return composed.filter(({ newest }) => !newest.shownOn?.includes(sessionId)).map(({ message }) => message)
+}
+
+export const markShown = (tx: Tx, userId: string, sessionId: string, ids: string[]) =>
+  tx.update(Notification, { _id: { $in: ids }, userId }, { $addToSet: { shownOn: sessionId } }, { many: true })
