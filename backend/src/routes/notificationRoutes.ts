@@ -1,3 +1,23 @@
-import type { Route } from './route'
+import { notificationApi, unsubscribeApi } from '@slr/contract'
+import * as notificationController from '@/controllers/notificationController'
+import { defineLimit } from '@/utils/rateLimit'
+import { route } from './route'
 
-export const notificationRoutes: Route[] = []
+const testLimit = defineLimit({ name: 'test-notifications', points: 10, seconds: 600 })
+
+export const notificationRoutes = [
+  route(notificationApi.list, notificationController.list),
+  route(notificationApi.unread, notificationController.unread),
+  route(notificationApi.markRead, notificationController.markRead),
+  route(notificationApi.pending, notificationController.pending),
+  route(notificationApi.markShown, notificationController.markShown),
+  route(notificationApi.test, notificationController.test, { limit: ({ user }) => testLimit(user._id) }),
+  route(notificationApi.settings, notificationController.settings),
+  route(notificationApi.changeSettings, notificationController.changeSettings),
+  route(notificationApi.mute, notificationController.mute),
+  route(notificationApi.webPushKey, notificationController.webPushKey),
+  route(notificationApi.addPushToken, notificationController.addPushToken),
+  route(notificationApi.markScheduled, notificationController.markScheduled),
+  route(unsubscribeApi.ask, notificationController.askToUnsubscribe),
+  route(unsubscribeApi.confirm, notificationController.unsubscribe),
+]

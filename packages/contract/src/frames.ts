@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { ackFrameSchema, messageFrameSchema, refusedFrameSchema, sendFrameSchema } from './chat'
 import { idSchema } from './common'
 import { eventSchema } from './event'
 import { pushMessageSchema } from './notification'
@@ -10,6 +11,7 @@ export const pingFrameSchema = z.object({ type: z.literal('ping') })
 export const clientFrameSchema = z.discriminatedUnion('type', [
   authFrameSchema,
   pingFrameSchema,
+  sendFrameSchema,
 ])
 export type ClientFrame = z.input<typeof clientFrameSchema>
 
@@ -17,6 +19,9 @@ export type ClientFrame = z.input<typeof clientFrameSchema>
 export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
+  ackFrameSchema,
+  refusedFrameSchema,
+  messageFrameSchema,
   /** A new line in the history of one of your loans or rentals. */
   z.object({ type: z.literal('event'), event: eventSchema }),
   /** This loan or rental has changed, and your Inbox may have too. */

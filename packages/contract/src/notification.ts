@@ -23,9 +23,13 @@ export const newsTypeSchema = z.enum([
   'identity_approved',
   'identity_rejected',
   'identity_revoked',
+  'identity_cleared',
   'ownership_approved',
   'ownership_rejected',
   'ownership_revoked',
+  'ownership_cleared',
+  'listing_taken_down',
+  'listing_restored',
   'test',
 ])
 export type NewsType = z.infer<typeof newsTypeSchema>

@@ -6,6 +6,7 @@ import { mailTexts } from '@/lang/notification'
 import { Deal } from '@/models/Deal'
 import { Device } from '@/models/Device'
 import { Notification, type NotificationRecord } from '@/models/Notification'
+import { Session } from '@/models/Session'
 import type { UserRecord } from '@/models/User'
 import { countInbox } from '@/services/deal/listInbox'
 import { getUser } from '@/services/user/directory'
@@ -45,11 +46,14 @@ export const deliverPush = (route: PushRouteName, sendPush: PushSender) => whenW
   if (!message) {
     return
   }
-  const [devices, badge] = await Promise.all([Device.find({ userId: user._id }).lean(), countInbox(user._id)])
+  const owner = { userId: user._id }
+  const [devices, sessionIds, badge] = await Promise.all([Device.find(owner).lean(), Session.distinct('_id', owner), countInbox(user._id)])
   const waiting = devices.filter(({ token, sessionId }) => routeOfToken(token) === route && !row.shownOn?.includes(sessionId))
   const outcomes = await Promise.allSettled(waiting.map(async (device) => {
-    const outcome = await sendPush({ token: device.token, platform: device.platform, message, badge, expiresAt })
-    await (outcome === 'gone' ? dropDeadDevice(device) : Notification.updateOne({ _id: row._id }, { $addToSet: { shownOn: device.sessionId } }))
+    const { token, platform, sessionId } = device
+    // A session that lapsed unused has had no sign-out to remove its token.
+    const outcome = sessionIds.includes(sessionId) ? await sendPush({ token, platform, message, badge, expiresAt }) : 'gone'
+    await (outcome === 'gone' ? dropDeadDevice(device) : Notification.updateOne({ _id: row._id }, { $addToSet: { shownOn: sessionId } }))
   }))
   const failure = outcomes.find((outcome) => outcome.status === 'rejected')
   if (failure) {

@@ -69,9 +69,13 @@ export const newsRules: Record<NewsType, NewsRule> = {
   identity_approved: { kind: 'badge', opens: 'identity' },
   identity_rejected: { kind: 'badge', opens: 'identity' },
   identity_revoked: { kind: 'badge', opens: 'identity' },
+  identity_cleared: { kind: 'badge', opens: 'identity' },
   ownership_approved: { kind: 'badge', opens: 'listing' },
   ownership_rejected: { kind: 'badge', opens: 'listing' },
   ownership_revoked: { kind: 'badge', opens: 'listing' },
+  ownership_cleared: { kind: 'badge', opens: 'listing' },
+  listing_taken_down: { kind: 'badge', opens: 'listing' },
+  listing_restored: { kind: 'badge', opens: 'listing' },
 
   test: { kind: 'test', opens: 'notifications' },
 }
