@@ -43,8 +43,6 @@ export const webPushKey: Handler<Api['webPushKey']> = async () => ({ publicKey: 
 export const addPushToken: Handler<Api['addPushToken']> = async ({ tx, user, sessionId, body }) =>
   presentUser(await devices.registerDevice(tx, user._id, sessionId, body))
 
-export const markScheduled: Handler<Api['markScheduled']> = ({ tx, user, sessionId, body }) => devices.markScheduled(tx, user._id, sessionId, body.ids)
-
 export const askToUnsubscribe: Handler<typeof unsubscribeApi.ask> = async ({ params, language, res }) => {
   const user = await findUnsubscriber(params.token)
   sendPage(res, unsubscribePage(user ? 'ask' : 'unknown', user?.language ?? language))

@@ -2,8 +2,9 @@ import { sendToRelay } from '@/gateways/push/relay'
 import { sendWebPush } from '@/gateways/push/webPush'
 import { deliverEmail, deliverPush } from '@/services/notification/deliver'
 import { openPushRoutes } from '@/services/notification/pushRoutes'
+import { sendDueReminders } from '@/services/reminder/sendDueReminders'
 import { deliveryWorker } from './deliveryWorker'
-import type { Worker } from './job'
+import { defineJob, type Worker } from './job'
 
 const senders = { relay: sendToRelay, web: sendWebPush }
 
@@ -12,4 +13,4 @@ const deliverPushes: Worker = async (signal) => {
   await Promise.all(openPushRoutes().map((route) => deliveryWorker(route, 200, deliverPush(route, senders[route]))(signal)))
 }
 
-export const notificationJobs = [deliverPushes, deliveryWorker('email', 10, deliverEmail)]
+export const notificationJobs = [deliverPushes, deliveryWorker('email', 10, deliverEmail), defineJob('reminders', 5000, sendDueReminders)]

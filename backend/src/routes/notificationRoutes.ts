@@ -1,5 +1,6 @@
-import { notificationApi, unsubscribeApi } from '@slr/contract'
+import { notificationApi, reminderApi, unsubscribeApi } from '@slr/contract'
 import * as notificationController from '@/controllers/notificationController'
+import * as reminderController from '@/controllers/reminderController'
 import { defineLimit } from '@/utils/rateLimit'
 import { route } from './route'
 
@@ -17,7 +18,11 @@ export const notificationRoutes = [
   route(notificationApi.mute, notificationController.mute),
   route(notificationApi.webPushKey, notificationController.webPushKey),
   route(notificationApi.addPushToken, notificationController.addPushToken),
-  route(notificationApi.markScheduled, notificationController.markScheduled),
+  route(reminderApi.nudgeLoan, reminderController.nudgeLoan),
+  route(reminderApi.nudgeRental, reminderController.nudgeRental),
+  route(reminderApi.setRecurringOverdue, reminderController.setRecurringOverdue),
+  route(reminderApi.upcoming, reminderController.upcoming),
+  route(reminderApi.markScheduled, reminderController.markScheduled),
   route(unsubscribeApi.ask, notificationController.askToUnsubscribe),
   route(unsubscribeApi.confirm, notificationController.unsubscribe),
 ]

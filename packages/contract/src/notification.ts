@@ -3,6 +3,8 @@ import { daySchema, idSchema, instantSchema, pageOf, pageQuerySchema } from './c
 import { endpoint } from './endpoint'
 import { eventTypeSchema } from './event'
 import { problem } from './issues'
+import { loanSchema } from './loan'
+import { rentalSchema } from './rental'
 import { userSchema } from './user'
 
 /** The kinds that a person can turn on and off. */
@@ -177,7 +179,22 @@ export const notificationApi = {
     body: z.object({ token: z.string().trim().min(1).max(4096), platform: pushPlatformSchema }),
     response: userSchema,
   }),
-  upcomingReminders: endpoint({
+}
+
+const nudge = { method: 'post', access: 'member', summary: 'Nudge the party you are waiting for, once in 24 hours' } as const
+
+export const reminderApi = {
+  nudgeLoan: endpoint({ ...nudge, path: '/loans/:id/nudge', response: loanSchema }),
+  nudgeRental: endpoint({ ...nudge, path: '/rentals/:id/nudge', response: rentalSchema }),
+  setRecurringOverdue: endpoint({
+    method: 'put',
+    path: '/loans/:id/overdue-reminder',
+    access: 'member',
+    summary: 'Turn the daily overdue reminder on or off, as the lender',
+    body: z.object({ enabled: z.boolean() }),
+    response: loanSchema,
+  }),
+  upcoming: endpoint({
     ...own,
     method: 'get',
     path: '/reminders',

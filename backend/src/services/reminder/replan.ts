@@ -13,6 +13,7 @@ const hastening: Partial<Record<EventType, 'both' | 'other'>> = {
   payment_not_received: 'both',
   payment_retracted: 'both',
   payment_recorded: 'both',
+  fee_waived: 'both',
 }
 
 const lookAgain = (now: Date, since: Date) => ({ $min: { nextAt: now, since }, $inc: { revision: 1 } })

@@ -1,4 +1,5 @@
 export * from './compose'
+export * from './loanFacts'
 export * from './news'
 export * from './nudge'
 export * from './quietHours'

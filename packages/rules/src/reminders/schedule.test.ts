@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { addDays, dayIn } from '../calendar'
 import { stepReminders, upcomingReminders } from './schedule'
 
-const debt = (dueDate, more = {}) => ({ dueDate, lastDay: addDays(dueDate, 2), owedMinor: 10000, unmarkedMinor: 10000, feeAtStake: true, ...more })
+const debt = (dueDate, more = {}) => ({ dueDate, lastDay: addDays(dueDate, 2), owedMinor: 10000, unmarkedMinor: 10000, feeAtStake: true, comingFeeMinor: 500, ...more })
 const facts = (more = {}) => ({ timeZone: 'Europe/Paris', recurringOverdue: false, debts: [debt('2027-03-29')], unconfirmedMarks: [], ...more })
 const person = (more = {}) => ({ role: 'borrower', timeZone: 'Europe/Paris', timing: { leadDays: [3], time: '09:00' }, ...more })
 const lender = person({ role: 'lender' })
@@ -26,6 +26,8 @@ describe('upcoming reminders', () => {
 
   it('repeat daily once overdue, and pass to the lender while marks cover what is overdue', () => {
     expect(listed(facts({ recurringOverdue: true }), person(), 5).slice(3)).toEqual(['overdue 04-01T07:00', 'overdue 04-02T07:00'])
+
+    expect(upcomingReminders(facts({ recurringOverdue: true }), person(), start, 4).map(({ amountMinor }) => amountMinor)).toEqual([10000, 10000, 10000, 10500])
 
     const marked = facts({
       recurringOverdue: true,

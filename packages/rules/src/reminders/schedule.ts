@@ -9,7 +9,10 @@ export interface Debt {
   owedMinor: number
   /** What is left once the borrower's marks are counted. */
   unmarkedMinor: number
+  /** Whether missing the last day costs, or has cost, a fee. */
   feeAtStake: boolean
+  /** That fee, until it is part of what is owed. */
+  comingFeeMinor: number
 }
 
 /** All that reminders need to know of a loan. */
@@ -64,7 +67,8 @@ const overdueReminder = ({ debts, recurringOverdue }: ReminderFacts, { role }: R
   const overdue = recurringOverdue ? debts.filter((debt) => debt.lastDay < day) : []
   const unmarked = overdue.filter((debt) => debt.unmarkedMinor > 0)
   if (role === 'borrower') {
-    return unmarked[0] && { type: 'overdue', dueDate: unmarked[0].dueDate, amountMinor: sum(unmarked.map((debt) => debt.unmarkedMinor)) }
+    const amountMinor = sum(unmarked.map((debt) => debt.unmarkedMinor + debt.comingFeeMinor))
+    return unmarked[0] && { type: 'overdue', dueDate: unmarked[0].dueDate, amountMinor }
   }
   return overdue[0] && !unmarked[0]
     ? { type: 'mark_unconfirmed', dueDate: overdue[0].dueDate, amountMinor: sum(overdue.map((debt) => debt.owedMinor)) }

@@ -1,0 +1,34 @@
+import { Refusal } from '@slr/contract'
+import { formatWait, nextNudgeAt } from '@slr/rules'
+import type { DealRecord } from '@/models/Deal'
+import { Reminder } from '@/models/Reminder'
+import type { Tx } from '@/models/transaction'
+import { otherParty } from '@/services/deal/findDeal'
+import { recordEvent } from '@/services/deal/recordEvent'
+import { findLoan, roleIn } from '@/services/loan/findLoan'
+
+/** Nudges the other party, which only someone who is waiting for them can do. Rival nudges collide on the one record. */
+export const nudge = async (tx: Tx, deal: DealRecord, userId: string, alwaysWaiting = false) => {
+  const targetUserId = otherParty(deal, userId)
+  if (!deal.open || !targetUserId) {
+    throw new Refusal('wrong_state')
+  }
+  if (!alwaysWaiting && !deal.waitingFor.includes(targetUserId)) {
+    throw new Refusal('not_your_turn', 'nudge_not_waiting')
+  }
+  const _id = `${deal._id}_nudge`
+  const last = await Reminder.findById(_id).session(tx.session).lean()
+  const wait = last?.lastSentAt ? nextNudgeAt(last.lastSentAt).getTime() - tx.now.getTime() : 0
+  if (wait > 0) {
+    throw new Refusal('nudge_limit', 'nudge_wait', { values: { wait: formatWait(wait), retryAfterSeconds: Math.ceil(wait / 1000) } })
+  }
+  tx.update(Reminder, { _id }, { $set: { refId: deal._id, targetUserId, kind: 'nudge', lastSentAt: tx.now } }, { upsert: true })
+  await recordEvent(tx, deal, 'nudged', userId)
+}
+
+/** A lender is waiting for as long as the loan is being repaid, also between due dates. */
+export const nudgeLoan = async (tx: Tx, id: string, userId: string) => {
+  const loan = await findLoan(id, userId, tx)
+  await nudge(tx, loan, userId, loan.state === 'repaying' && roleIn(loan, userId) === 'lender')
+  return loan
+}
