@@ -19,6 +19,8 @@ export const auditTexts = defineTexts({
     listing_restored: 'Listing restored',
     user_suspended: 'Account suspended',
     user_reinstated: 'Account reinstated',
+    pro_granted: 'Pro granted',
+    pro_ended: 'Pro ended',
   },
   fr: {
     when: 'Date',
@@ -38,5 +40,7 @@ export const auditTexts = defineTexts({
     listing_restored: 'Annonce rétablie',
     user_suspended: 'Compte suspendu',
     user_reinstated: 'Compte réactivé',
+    pro_granted: 'Offre Pro accordée',
+    pro_ended: 'Offre Pro arrêtée',
   },
 })

@@ -1,3 +1,5 @@
-import type { Worker } from './job'
+import { eraseDueDocuments } from '@/services/document/eraseDocuments'
+import { MINUTE } from '@/utils/clock'
+import { defineJob } from './job'
 
-export const documentJobs: Worker[] = []
+export const documentJobs = [defineJob('erase-documents', MINUTE, eraseDueDocuments)]

@@ -1,3 +1,12 @@
-import type { Route } from './route'
+import { documentApi } from '@slr/contract'
+import * as documentController from '@/controllers/documentController'
+import { receiveUpload } from '@/middlewares/receiveUpload'
+import { defineLimit } from '@/utils/rateLimit'
+import { route } from './route'
 
-export const documentRoutes: Route[] = []
+const uploads = defineLimit({ name: 'uploads', points: 300, seconds: 3600 })
+
+export const documentRoutes = [
+  route(documentApi.upload, documentController.upload, { readBody: receiveUpload, limit: ({ user }) => uploads(user._id), prepare: documentController.store }),
+  route(documentApi.file, documentController.file),
+]

@@ -24,8 +24,11 @@ interface Viewer {
 export const isGuardedKind = (kind: DocumentKind) => kind === 'id' || kind === 'license' || kind === 'ownership'
 
 const opensTo = ({ purpose, parties, open, support }: DocumentUse, kind: DocumentKind, viewer: Viewer) => {
-  if (purpose === 'review' || support) {
+  if (purpose === 'review') {
     return viewer.reviewer
+  }
+  if (support && viewer.reviewer) {
+    return true
   }
   const lasts = purpose === 'record' && !isGuardedKind(kind)
   return purpose !== 'photo' && parties.includes(viewer.id) && (lasts || open)

@@ -13,6 +13,8 @@ export const auditActionSchema = z.enum([
   'listing_restored',
   'user_suspended',
   'user_reinstated',
+  'pro_granted',
+  'pro_ended',
 ])
 export type AuditAction = z.infer<typeof auditActionSchema>
 

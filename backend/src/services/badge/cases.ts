@@ -1,0 +1,67 @@
+import { invalidField, MAX_REVIEW_PAGES, Refusal, type BadgeKind, type CheckedListing } from '@slr/contract'
+import { Case, type CaseRecord } from '@/models/Case'
+import { Document } from '@/models/Document'
+import type { Tx } from '@/models/transaction'
+import { linkDocuments, toAttachment } from '@/services/document/attachDocuments'
+
+/** What a badge is for, as it stands now: a person's name, or a listing. */
+export interface Subject {
+  kind: BadgeKind
+  ownerId: string
+  subjectId: string
+  label: string
+  listing?: CheckedListing
+}
+
+/** The case that says where a subject's badge stands. */
+export const latestCase = (subjectId: string, tx?: Tx) =>
+  Case.findOne({ subjectId }, null, { session: tx?.session }).sort({ uploadedAt: -1, _id: -1 }).lean()
+
+/** The one way to change a case. Any change ends a reviewer's claim. */
+export const saveCase = (tx: Tx, review: CaseRecord, changes: Partial<CaseRecord>): CaseRecord => {
+  tx.update(Case, { _id: review._id }, { $set: changes, $unset: { claim: 1 } })
+  return { ...review, ...changes, claim: undefined }
+}
+
+export const pagesOf = ({ pages }: CaseRecord) => ({ _id: { $in: pages.map(({ id }) => id) } })
+
+interface Sending {
+  docIds: string[]
+  field: string
+  /** Adds the pages to a case that is waiting, in place of refusing. */
+  join?: boolean
+}
+
+/** Sends a person's uploads for review. A subject has at most one case that is waiting or in force. */
+export const sendForReview = async (tx: Tx, subject: Subject, { docIds, field, join = false }: Sending) => {
+  tx.lock(`case:${subject.subjectId}`)
+  const latest = await latestCase(subject.subjectId, tx)
+  const waiting = latest?.status === 'pending' ? latest : undefined
+  if (latest?.status === 'verified' || (waiting && !join)) {
+    throw new Refusal('wrong_state', waiting ? 'badge_pending' : 'badge_held')
+  }
+  const documents = await linkDocuments(tx, { ownerId: subject.ownerId, ids: docIds, kinds: [subject.kind], refId: subject.subjectId, field, purpose: 'review' })
+  const pages = [...waiting?.pages ?? [], ...documents.map(toAttachment)]
+  const fingerprints = [...waiting?.fingerprints ?? [], ...documents.flatMap(({ fingerprint }) => fingerprint ?? [])]
+  if (!pages[0] || pages.length > MAX_REVIEW_PAGES) {
+    throw invalidField(field, 'too_many', { max: MAX_REVIEW_PAGES })
+  }
+  if (waiting) {
+    return saveCase(tx, waiting, { ...subject, pages, fingerprints })
+  }
+  const review: CaseRecord = { ...subject, _id: pages[0].id, status: 'pending', pages, fingerprints, uploadedAt: tx.now }
+  tx.insert(Case, review)
+  return review
+}
+
+/** Takes a waiting case out of the queue and erases its files at once. */
+export const withdrawCase = (tx: Tx, review: CaseRecord | null) => {
+  if (review?.status !== 'pending') {
+    throw new Refusal('wrong_state', 'badge_nothing_pending')
+  }
+  tx.update(Document, pagesOf(review), { $set: { eraseAt: tx.now } }, { many: true })
+  return saveCase(tx, review, { status: 'withdrawn', filesErasedAt: tx.now })
+}
+
+/** Removes a deleted account's cases. The audit log keeps the decisions. */
+export const eraseVerifications = (tx: Tx, ownerId: string) => tx.remove(Case, { ownerId })

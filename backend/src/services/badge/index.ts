@@ -1,0 +1,2 @@
+export { eraseVerifications } from './cases'
+export { closeOwnershipReviews, recheckOwnership, startOwnershipReview } from './ownership'

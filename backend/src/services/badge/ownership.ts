@@ -1,0 +1,41 @@
+import type { CheckedListing } from '@slr/contract'
+import { clearsOwnerBadge } from '@slr/rules'
+import type { Tx } from '@/models/transaction'
+import { notify } from '@/services/notification/notify'
+import { latestCase, saveCase, sendForReview, withdrawCase, type Subject } from './cases'
+
+type OwnedListing = CheckedListing & { _id: string, ownerId: string, title: string }
+
+export const listingSubject = ({ _id, ownerId, title, type, locationText, photoKeys }: OwnedListing): Subject =>
+  ({ kind: 'ownership', ownerId, subjectId: _id, label: title, listing: { type, locationText, photoKeys } })
+
+/** Starts a listing's review, or adds pages to the one that is waiting. */
+export const startOwnershipReview = async (tx: Tx, listing: OwnedListing, docIds: string[], field: string) => {
+  // The same save may just have cleared the badge.
+  await tx.flush()
+  return sendForReview(tx, listingSubject(listing), { docIds, field, join: true })
+}
+
+/** Whether an edited listing is still what the reviewer checked. If not, its case is closed and its owner is told. */
+export const recheckOwnership = async (tx: Tx, listing: OwnedListing) => {
+  const review = await latestCase(listing._id, tx)
+  if (review?.status !== 'verified' || !review.listing) {
+    return false
+  }
+  if (!clearsOwnerBadge(review.listing, listing)) {
+    return true
+  }
+  saveCase(tx, review, { status: 'cleared' })
+  await notify(tx, { userId: listing.ownerId, type: 'ownership_cleared', refId: listing._id, details: { text: listing.title } })
+  return false
+}
+
+/** Ends the case of a listing that is being deleted. */
+export const closeOwnershipReviews = async (tx: Tx, listingId: string) => {
+  const review = await latestCase(listingId, tx)
+  if (review?.status === 'pending') {
+    withdrawCase(tx, review)
+  } else if (review?.status === 'verified') {
+    saveCase(tx, review, { status: 'cleared' })
+  }
+}

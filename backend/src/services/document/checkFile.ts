@@ -1,0 +1,58 @@
+import { invalidField, Refusal, type FileType } from '@slr/contract'
+import { MAX_INPUT_PIXELS, openImage } from '@/gateways/images'
+
+/** How much of a file's start tells its type. */
+export const HEAD_BYTES = 12
+
+/** An A4 page at nearly 300 dots an inch. */
+const MAX_STORED_PIXELS = 8_000_000
+/** A progressive or interlaced image must be held whole while it is decoded. */
+const MAX_PROGRESSIVE_PIXELS = 25_000_000
+const MAX_SIDE = 20_000
+
+const signatures: [FileType, string][] = [['image/jpeg', '\xff\xd8\xff'], ['image/png', '\x89PNG\r\n\x1a\n'], ['application/pdf', '%PDF-']]
+const heicSignature = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|mif1|msf1)/s
+
+/** The type of a file from its first bytes. What the sender called it only words the refusal. */
+export const typeOfFile = (head: Buffer, claimsPdf: boolean) => {
+  const start = head.toString('latin1', 0, HEAD_BYTES)
+  if (!start) {
+    throw invalidField('file', 'file_empty')
+  }
+  const [type] = signatures.find(([, signature]) => start.startsWith(signature)) ?? []
+  if (type) {
+    return type
+  }
+  const otherwise = claimsPdf ? 'file_not_pdf' : 'unsupported_type'
+  throw new Refusal('unsupported_type', heicSignature.test(start) ? 'file_heic' : otherwise, { field: 'file' })
+}
+
+/** A PDF holds objects, and its last one is followed by an end marker. */
+const checkPdf = (bytes: Buffer) => {
+  const lastObject = bytes.lastIndexOf(' obj')
+  if (lastObject < 0) {
+    throw new Refusal('unsupported_type', 'file_not_pdf', { field: 'file' })
+  }
+  if (bytes.lastIndexOf('%%EOF') < lastObject) {
+    throw invalidField('file', 'file_pdf_truncated')
+  }
+  return bytes
+}
+
+const damaged = () => {
+  throw invalidField('file', 'file_image_truncated')
+}
+
+/** Draws the image again, which turns it upright and leaves every piece of metadata behind. */
+const redrawImage = async (bytes: Buffer, type: FileType) => {
+  const { width, height, isProgressive } = await (await openImage(bytes, { limitInputPixels: false })).metadata().catch(damaged)
+  if (width * height > (isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_INPUT_PIXELS) || Math.max(width, height) > MAX_SIDE) {
+    throw invalidField('file', 'file_dimensions', { width, height })
+  }
+  const side = Math.floor(Math.max(width, height) * Math.min(1, Math.sqrt(MAX_STORED_PIXELS / (width * height))))
+  const image = (await openImage(bytes, { autoOrient: true })).resize(side, side, { fit: 'inside' })
+  return (type === 'image/png' ? image.png() : image.jpeg({ quality: 86, optimiseCoding: false })).toBuffer().catch(damaged)
+}
+
+/** The bytes to store for a whole file, or a refusal that names what is wrong with it. */
+export const checkFile = async (bytes: Buffer, type: FileType) => (type === 'application/pdf' ? checkPdf(bytes) : redrawImage(bytes, type))

@@ -1,0 +1,2 @@
+export { attachDocuments, detachDocuments } from './attachDocuments'
+export { eraseDocuments } from './eraseDocuments'

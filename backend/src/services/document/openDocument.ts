@@ -1,0 +1,57 @@
+import { Readable } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
+import { Refusal } from '@slr/contract'
+import { canReadDocument, isGuardedKind, type DocumentUse } from '@slr/rules'
+import { files } from '@/gateways/files'
+import { Deal } from '@/models/Deal'
+import { Document, type DocumentLink, type DocumentRecord } from '@/models/Document'
+import { transact } from '@/models/transaction'
+import { recordAudit } from '@/services/audit/recordAudit'
+import { readUser } from '@/services/user/directory'
+import { clock } from '@/utils/clock'
+import { unseal } from '@/utils/tokens'
+import { isErased } from './attachDocuments'
+import { documentKey } from './storeDocument'
+
+const isSupport = ({ refId }: DocumentLink) => refId.startsWith('support-')
+
+const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
+  const deals = await Deal.find({ _id: { $in: links.map(({ refId }) => refId) } }, 'parties open').lean()
+  return links.map((link) => {
+    const deal = deals.find(({ _id }) => _id === link.refId)
+    const parties = isSupport(link) ? [link.refId.replace('support-', '')] : deal?.parties ?? []
+    return { purpose: link.purpose, parties, open: deal?.open ?? false, support: isSupport(link) }
+  })
+}
+
+const mayRead = async (document: DocumentRecord, viewerId: string) => {
+  const { reviewer, suspendedAt } = await readUser(viewerId)
+  return canReadDocument(document, await usesOf(document.links), { id: viewerId, reviewer: reviewer && !suspendedAt })
+}
+
+/** A stored file's type and plain bytes. The caller has decided that it may be read. */
+export const openFile = async (document: DocumentRecord | null) => {
+  const file = document && await files.open(document.storageKey)
+  if (!document || !file) {
+    throw new Refusal('not_found')
+  }
+  // Nothing is sent until the whole file has proved to be unaltered.
+  const plain = isGuardedKind(document.kind) && unseal(documentKey(document._id), await buffer(file.stream))
+  return { contentType: document.contentType, ...(plain ? { stream: Readable.from(plain), size: plain.length } : file) }
+}
+
+export type OpenFile = Awaited<ReturnType<typeof openFile>>
+
+/** Opens a document for someone who may read it, and logs the view of a guarded one. To anyone else it does not exist. */
+export const openDocument = async (id: string, viewerId: string) => {
+  const document = await Document.findById(id).lean()
+  const own = document?.ownerId === viewerId
+  if (!document || isErased(document, clock.now()) || !(own || await mayRead(document, viewerId))) {
+    throw new Refusal('not_found')
+  }
+  const file = await openFile(document)
+  if (!own && isGuardedKind(document.kind)) {
+    await transact((tx) => recordAudit(tx, { action: 'document_viewed', actorId: viewerId, personId: document.ownerId, refId: id }))
+  }
+  return file
+}

@@ -1,0 +1,22 @@
+import { Refusal } from '@slr/contract'
+import { Deal } from '@/models/Deal'
+import { Document, type DocumentRecord } from '@/models/Document'
+import { Listing } from '@/models/Listing'
+import type { Tx } from '@/models/transaction'
+import { startOwnershipReview } from '@/services/badge'
+
+/**
+ * Applies an upload's `refId`. An ownership document goes to its listing's review, and a file for a loan, a rental or a
+ * support chat opens to the other side, though it is still erased unless a step or a message then uses it.
+ */
+export const placeUpload = async (tx: Tx, { _id, ownerId, kind }: DocumentRecord, refId: string) => {
+  const { session } = tx
+  const listing = await Listing.findOne({ _id: refId, ownerId, deletedAt: { $exists: false } }, null, { session }).lean()
+  if (listing && kind === 'ownership') {
+    await startOwnershipReview(tx, listing, [_id], 'file')
+  } else if (kind !== 'ownership' && (refId === `support-${ownerId}` || await Deal.exists({ _id: refId, parties: ownerId }).session(session))) {
+    tx.update(Document, { _id }, { $set: { refId, links: [{ refId, purpose: 'record' }] } })
+  } else if (!listing) {
+    throw new Refusal('not_found')
+  }
+}

@@ -1,0 +1,2 @@
+export { assertNotBlocked, blockedIdsFor } from './blocks'
+export { eraseSafety } from './eraseSafety'
