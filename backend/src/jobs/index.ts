@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events'
+import { accountJobs } from './accountJobs'
 import { dealJobs } from './dealJobs'
 import { documentJobs } from './documentJobs'
 import { notificationJobs } from './notificationJobs'
@@ -7,7 +8,7 @@ import { notificationJobs } from './notificationJobs'
 export const startJobs = () => {
   const stop = new AbortController()
   setMaxListeners(0, stop.signal)
-  const running = [...dealJobs, ...documentJobs, ...notificationJobs].map((worker) => worker(stop.signal))
+  const running = [...accountJobs, ...dealJobs, ...documentJobs, ...notificationJobs].map((worker) => worker(stop.signal))
   return async () => {
     stop.abort()
     await Promise.all(running)

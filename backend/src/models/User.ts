@@ -1,5 +1,5 @@
 import { Schema } from 'mongoose'
-import type { Plan } from '@slr/contract'
+import type { NotificationSettings, Plan } from '@slr/contract'
 import type { Language } from '@slr/lang'
 import { defineModel } from './defineModel'
 
@@ -15,6 +15,7 @@ export interface UserRecord {
   plan: Plan
   reviewer: boolean
   pushTokens: string[]
+  notifications?: Partial<NotificationSettings>
   language: Language
   timeZone: string
   suspendedAt?: Date
@@ -32,6 +33,7 @@ const schema = new Schema<UserRecord>({
   plan: String,
   reviewer: Boolean,
   pushTokens: [String],
+  notifications: Schema.Types.Mixed,
   language: String,
   timeZone: String,
   suspendedAt: Date,
@@ -40,5 +42,6 @@ const schema = new Schema<UserRecord>({
 })
 schema.index({ email: 1 }, { unique: true, sparse: true })
 schema.index({ usernameKey: 1 }, { unique: true, sparse: true })
+schema.index({ plan: 1, usernameKey: 1 }, { partialFilterExpression: { plan: 'pro' } })
 
 export const User = defineModel('users', schema)

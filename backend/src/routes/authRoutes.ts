@@ -1,3 +1,4 @@
+import type { Request } from 'express'
 import { authApi } from '@slr/contract'
 import * as authController from '@/controllers/authController'
 import { addressOf } from '@/middlewares/guard'
@@ -8,9 +9,11 @@ const mailsToAddress = defineLimit({ name: 'sign-in-mail', points: 10, seconds: 
 const mailsFromClient = defineLimit({ name: 'sign-in-client', points: 300, seconds: 3600 })
 const codeGuesses = defineLimit({ name: 'sign-in-code', points: 10, seconds: 3600 })
 
+export const limitSignInMail = (req: Request, email: string) => Promise.all([mailsFromClient(addressOf(req)), mailsToAddress(email)])
+
 export const authRoutes = [
   route(authApi.sendLink, () => ({}), {
-    limit: ({ req, body }) => Promise.all([mailsFromClient(addressOf(req)), mailsToAddress(body.email)]),
+    limit: ({ req, body }) => limitSignInMail(req, body.email),
     prepare: authController.mailLink,
   }),
   route(authApi.verifyLink, authController.verifyLink),

@@ -1,0 +1,3 @@
+import type { Worker } from './job'
+
+export const accountJobs: Worker[] = []
