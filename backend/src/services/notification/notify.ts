@@ -1,4 +1,4 @@
-import type { DealKind, NewsType } from '@slr/contract'
+import type { DealKind, NewsScreen, NewsType } from '@slr/contract'
 import { newsRules, newsScreen, type NewsDetails } from '@slr/rules'
 import { settings } from '@/config/env'
 import { Notification, type NotificationRecord } from '@/models/Notification'
@@ -17,6 +17,8 @@ interface NewNotification {
   type: NewsType
   refId: string
   dealKind?: DealKind
+  /** Where it does not open what its type usually does. */
+  screen?: NewsScreen
   otherId?: string
   details?: NewsDetails
 }
@@ -30,7 +32,7 @@ const shorten = (text: string) => {
 export const draftNotification = async ({ dealKind, details = {}, ...fields }: NewNotification, now: Date) => {
   const row: Omit<NotificationRecord, '_id'> = {
     ...fields,
-    screen: newsScreen(fields.type, dealKind),
+    screen: fields.screen ?? newsScreen(fields.type, dealKind),
     details: details.text ? { ...details, text: shorten(details.text) } : details,
     read: false,
     createdAt: now,

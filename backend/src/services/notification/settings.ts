@@ -46,9 +46,3 @@ export const setMuted = async (tx: Tx, userId: string, refId: string, muted: boo
   const others = user.notifications?.mutedRefIds?.filter((id) => id !== refId) ?? []
   return save(tx, user, { mutedRefIds: muted ? [...others, refId].slice(-MAX_MUTES) : others })
 }
-
-declare module '@/models/User' {
-  interface UserRecord {
-    notifications?: Partial<NotificationSettings>
-  }
-}

@@ -15,7 +15,8 @@ export const reminderFacts = (loan: LoanRecord & { recurringOverdue: boolean }, 
     debts: installments.filter(({ owedMinor }) => owedMinor > 0).map((installment) => {
       const { index, dueDate, graceEndsOn, owedMinor, lateFeeApplied } = installment
       const comingFeeMinor = today <= graceEndsOn && !lateFeeApplied ? schedule[index]?.lateFeeMinor ?? 0 : 0
-      return { dueDate, lastDay: graceEndsOn, owedMinor, unmarkedMinor: unmarkedOn(installment), feeAtStake: lateFeeApplied || comingFeeMinor > 0, comingFeeMinor }
+      const feeAtStake = lateFeeApplied || comingFeeMinor > 0
+      return { dueDate, lastDay: graceEndsOn, owedMinor, unmarkedMinor: unmarkedOn(installment), feeAtStake, comingFeeMinor }
     }),
     unconfirmedMarks: payments.filter(({ status }) => status === 'marked').map(({ paidOn, amountMinor }) => ({ day: paidOn, amountMinor })),
   }

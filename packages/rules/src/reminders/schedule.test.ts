@@ -2,7 +2,8 @@ import fc from 'fast-check'
 import { addDays, dayIn } from '../calendar'
 import { stepReminders, upcomingReminders } from './schedule'
 
-const debt = (dueDate, more = {}) => ({ dueDate, lastDay: addDays(dueDate, 2), owedMinor: 10000, unmarkedMinor: 10000, feeAtStake: true, comingFeeMinor: 500, ...more })
+const debt = (dueDate, more = {}) =>
+  ({ dueDate, lastDay: addDays(dueDate, 2), owedMinor: 10000, unmarkedMinor: 10000, feeAtStake: true, comingFeeMinor: 500, ...more })
 const facts = (more = {}) => ({ timeZone: 'Europe/Paris', recurringOverdue: false, debts: [debt('2027-03-29')], unconfirmedMarks: [], ...more })
 const person = (more = {}) => ({ role: 'borrower', timeZone: 'Europe/Paris', timing: { leadDays: [3], time: '09:00' }, ...more })
 const lender = person({ role: 'lender' })
