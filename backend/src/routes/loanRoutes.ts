@@ -1,3 +1,17 @@
-import type { Route } from './route'
+import { loanActionSchema, loanApi, loanMoveApi } from '@slr/contract'
+import * as loans from '@/controllers/loanController'
+import { defineLimit } from '@/utils/rateLimit'
+import { route, type Route } from './route'
 
-export const loanRoutes: Route[] = []
+// Each new loan notifies someone, and cancelling frees the plan's allowance at once.
+const newLoans = defineLimit({ name: 'new-loans', points: 600, seconds: 3600, batch: 5 })
+const statements = defineLimit({ name: 'statements', points: 30, seconds: 60 })
+
+export const loanRoutes: Route[] = [
+  route(loanApi.create, loans.create, { limit: ({ user }) => newLoans(user._id) }),
+  route(loanApi.list, loans.list),
+  route(loanApi.totals, loans.totals),
+  route(loanApi.get, loans.get),
+  route(loanApi.statement, loans.statement, { limit: ({ user }) => statements(user._id) }),
+  ...loanActionSchema.options.map((action) => route(loanMoveApi[action], loans.move(action))),
+]

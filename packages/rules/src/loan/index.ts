@@ -1,3 +1,4 @@
+export * from './describe'
 export * from './explain'
 export * from './ledger'
 export * from './makeMove'

@@ -1,0 +1,49 @@
+import { invalidField, type NewLoan } from '@slr/contract'
+import { dayIn, isTimeZone, loanStanding, offerLoan } from '@slr/rules'
+import type { LoanDeal } from '@/models/Loan'
+import type { Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { recordEvent } from '@/services/deal/recordEvent'
+import { requireDealRoom } from '@/services/deal/requireDealRoom'
+import { insertDeal } from '@/services/deal/saveDeal'
+import { createInvite } from '@/services/invite/createInvite'
+import { assertNotBlocked } from '@/services/safety'
+import { findCounterparty } from '@/services/user/directory'
+import { newId } from '@/utils/tokens'
+import { dealFieldsOf } from './saveLoan'
+
+const reachCounterparty = async (username: string, creatorId: string) => {
+  const { _id } = await findCounterparty('counterpartyUsername', username, creatorId)
+  await assertNotBlocked(creatorId, _id)
+  return _id
+}
+
+/** Makes a loan and sends it to a person, or makes the link that someone can join it by. */
+export const createLoan = async (tx: Tx, creator: UserRecord, input: NewLoan) => {
+  const { role, counterpartyUsername, shareLink = false, timeZone = creator.timeZone, ...terms } = input
+  if (shareLink === Boolean(counterpartyUsername)) {
+    throw invalidField('counterpartyUsername', 'loan_needs_counterparty')
+  }
+  if (!isTimeZone(timeZone)) {
+    throw invalidField('timeZone', 'bad_time_zone')
+  }
+  const today = dayIn(tx.now, timeZone)
+  const offer = offerLoan(role, terms, timeZone, today)
+  const parties = counterpartyUsername ? [creator._id, await reachCounterparty(counterpartyUsername, creator._id)] : [creator._id]
+  await requireDealRoom(tx, creator)
+
+  const _id = newId()
+  const invite = shareLink ? createInvite(tx, 'loan', _id, creator._id) : undefined
+  const facts = { ...offer, creatorId: creator._id, parties }
+  const loan = insertDeal<LoanDeal>(tx, {
+    _id,
+    kind: 'loan',
+    ...facts,
+    ...dealFieldsOf(facts, loanStanding(offer, today)),
+    signedBy: [],
+    recurringOverdue: false,
+    invite: invite && { id: invite._id, token: invite.token, expiresAt: invite.expiresAt },
+  })
+  await recordEvent(tx, loan, 'loan_offered', creator._id, { amountMinor: terms.amountMinor, currency: terms.currency })
+  return loan
+}
