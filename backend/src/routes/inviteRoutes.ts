@@ -1,3 +1,9 @@
-import type { Route } from './route'
+import { inviteApi } from '@slr/contract'
+import * as inviteController from '@/controllers/inviteController'
+import { route } from './route'
 
-export const inviteRoutes: Route[] = []
+export const inviteRoutes = [
+  route(inviteApi.claim, inviteController.claim),
+  route(inviteApi.createForListing, inviteController.createForListing),
+  route(inviteApi.listForListing, inviteController.listForListing),
+]

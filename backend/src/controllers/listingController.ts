@@ -1,0 +1,65 @@
+import { pipeline } from 'node:stream/promises'
+import type { listingApi } from '@slr/contract'
+import { presentCalendar, presentCard, presentListing, presentPublicProfile } from '@/presenters/listing'
+import { browseListings } from '@/services/listing/browseListings'
+import * as calendars from '@/services/listing/calendar'
+import { deleteListing } from '@/services/listing/deleteListing'
+import { findPublicProfile, listOwnListings, viewAsOwner } from '@/services/listing/ownListings'
+import { openPhoto, sizePhotos } from '@/services/listing/photos'
+import { createListing, editListing, replaceListingLink } from '@/services/listing/saveListing'
+import { suggestValues } from '@/services/listing/suggest'
+import { viewByLink, viewListing, type ListingView } from '@/services/listing/viewListing'
+import { mapPage } from '@/utils/paging'
+import type { Call, Handler } from './handler'
+
+type Api = typeof listingApi
+
+const presentInFull = async (view: ListingView) => presentListing(view.visitor.id === view.owner._id ? await viewAsOwner(view.listing, view.owner) : view)
+
+export const browse: Handler<Api['browse']> = async ({ user, query }) => mapPage(await browseListings(user?._id, query), presentCard)
+
+export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({ items: await suggestValues(user?._id, query), nextCursor: null })
+
+export const mine: Handler<Api['mine']> = async ({ user, query }) => mapPage(await listOwnListings(user, query), presentListing)
+
+export const byLink: Handler<Api['byLink']> = async ({ user, params }) => presentInFull(await viewByLink(user?._id, params.linkToken))
+
+export const read: Handler<Api['read']> = async ({ user, params, query }) => presentInFull(await viewListing(user?._id, params.id, query))
+
+export const preparePhotos = ({ user, body }: Call<Api['create']> | Call<Api['update']>) => sizePhotos(user._id, body.photoKeys)
+
+export const create: Handler<Api['create'], void> = async ({ tx, user, body }) => presentListing(await viewAsOwner(await createListing(tx, user._id, body), user))
+
+export const update: Handler<Api['update'], void> = async ({ tx, user, params, body }) =>
+  presentListing(await viewAsOwner(await editListing(tx, user._id, params.id, body), user))
+
+export const remove: Handler<Api['remove']> = ({ tx, user, params }) => deleteListing(tx, user._id, params.id)
+
+export const replaceLink: Handler<Api['replaceLink']> = async ({ tx, user, params }) =>
+  presentListing(await viewAsOwner(await replaceListingLink(tx, user._id, params.id), user))
+
+export const photo: Handler<Api['photo']> = async ({ user, params, query, res }) => {
+  const { stream, size, contentType, isPublic } = await openPhoto(user?._id, params, query)
+  res.set({
+    'Content-Type': contentType,
+    'Content-Length': size,
+    'Cache-Control': isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store',
+    'Cross-Origin-Resource-Policy': 'cross-origin',
+    ...(!isPublic && { 'X-Robots-Tag': 'noindex' }),
+  })
+  // A list that scrolls on drops the photos it no longer needs, which is no fault.
+  await pipeline(stream, res).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      throw error
+    }
+  })
+}
+
+export const calendar: Handler<Api['calendar']> = async ({ user, params, query }) => presentCalendar(await calendars.readCalendar(user?._id, params.id, query.linkToken))
+
+export const blockDates: Handler<Api['blockDates']> = async ({ tx, user, params, body }) => presentCalendar(await calendars.blockDates(tx, user, params.id, body))
+
+export const unblockDates: Handler<Api['unblockDates']> = async ({ tx, user, params }) =>
+  presentCalendar(await calendars.unblockDates(tx, user, params.id, params.blockId))
+
+export const profile: Handler<Api['profile']> = async ({ user, params }) => presentPublicProfile(await findPublicProfile(user?._id, params.username))

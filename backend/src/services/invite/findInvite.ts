@@ -1,0 +1,39 @@
+import { Refusal } from '@slr/contract'
+import { Invite } from '@/models/Invite'
+import type { LoanDeal } from '@/models/Loan'
+import type { Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { findDeal } from '@/services/deal/findDeal'
+import { viewListing, type ListingView } from '@/services/listing/viewListing'
+import { getUser } from '@/services/user/directory'
+import { clock } from '@/utils/clock'
+
+export type InviteTarget = { kind: 'loan', loan: LoanDeal, creator: UserRecord } | { kind: 'rental', view: ListingView }
+
+const gone = () => new Refusal('not_found', 'invite_gone')
+
+/** An invite whose sender still has an account in good standing. */
+export const findInvite = async (token: string, tx?: Tx) => {
+  const invite = await Invite.findOne({ token }, null, { session: tx?.session }).lean()
+  const creator = invite && await getUser(invite.creatorId)
+  if (!invite || !creator || creator.deletedAt || creator.suspendedAt) {
+    throw gone()
+  }
+  return { invite, creator }
+}
+
+/** What an invite that can still be claimed leads to. Every other invite is the same as an unknown one. */
+export const findInviteTarget = async (token: string): Promise<InviteTarget> => {
+  const { invite, creator } = await findInvite(token)
+  if (invite.claimedBy || invite.expiresAt <= clock.now()) {
+    throw gone()
+  }
+  if (invite.kind === 'rental') {
+    return { kind: 'rental', view: await viewListing(undefined, invite.refId, { inviteToken: token }) }
+  }
+  const loan = await findDeal<LoanDeal>(invite.refId, creator._id)
+  if (!loan.open) {
+    throw gone()
+  }
+  return { kind: 'loan', loan, creator }
+}

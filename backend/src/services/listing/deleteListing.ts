@@ -1,0 +1,46 @@
+import { Invite } from '@/models/Invite'
+import { Listing, type ListingRecord } from '@/models/Listing'
+import { transact, type Tx } from '@/models/transaction'
+import { closeOwnershipReviews } from '@/services/badge'
+import { detachDocuments } from '@/services/document'
+import { withdrawInvites } from '@/services/invite/createInvite'
+import { hasLiveRentals } from '@/services/rental/listingRentals'
+import { releaseListing } from '@/services/reservation/reservations'
+import { readUser } from '@/services/user/directory'
+import { after, clock, HOUR } from '@/utils/clock'
+import { lockListingsOf, storeListing } from './storeListing'
+import { findOwnListing } from './viewListing'
+
+const markDeleted = async (tx: Tx, listing: ListingRecord) => {
+  storeListing(tx, { ...listing, status: 'paused', deletedAt: tx.now }, await readUser(listing.ownerId, tx))
+  withdrawInvites(tx, listing._id)
+  await closeOwnershipReviews(tx, listing._id)
+}
+
+/** A live rental still needs the photos and the protected details, so they stay until it ends. */
+const purgeUnlessRented = async (tx: Tx, id: string) => {
+  if (!await hasLiveRentals(id, tx)) {
+    tx.remove(Listing, { _id: id })
+    releaseListing(tx, id)
+    await detachDocuments(tx, id)
+  }
+}
+
+export const deleteListing = async (tx: Tx, ownerId: string, id: string) => markDeleted(tx, await findOwnListing(ownerId, id, tx))
+
+/** Removes the listings and invites of an account that is being deleted. */
+export const eraseListings = async (tx: Tx, ownerId: string) => {
+  lockListingsOf(tx, ownerId)
+  for (const listing of await Listing.find({ ownerId }, null, { session: tx.session }).lean()) {
+    await markDeleted(tx, listing)
+    await purgeUnlessRented(tx, listing._id)
+  }
+  tx.remove(Invite, { creatorId: ownerId })
+}
+
+/** Erases deleted listings for good. It waits an hour, so that a request sent at the moment of deletion is counted. */
+export const purgeDeletedListings = async () => {
+  for await (const { _id } of Listing.find({ deletedAt: { $lt: after(clock.now(), -HOUR) } }, '_id').lean().cursor()) {
+    await transact((tx) => purgeUnlessRented(tx, _id))
+  }
+}

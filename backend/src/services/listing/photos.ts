@@ -1,0 +1,71 @@
+import { buffer } from 'node:stream/consumers'
+import { invalidField, photoSizeSchema, Refusal, type PhotoSize } from '@slr/contract'
+import { isListed } from '@slr/rules'
+import { files } from '@/gateways/files'
+import { openImage } from '@/gateways/images'
+import { Document } from '@/models/Document'
+import { viewListing, type Tokens } from './viewListing'
+
+const MAX_CARD_BYTES = 39_000
+
+/** Chat apps read only JPEG reliably, so the size that they fetch is one. */
+const contentTypes = { card: 'image/webp', detail: 'image/webp', preview: 'image/jpeg' } as const satisfies Record<PhotoSize, string>
+
+const sizeKey = (key: string, size: PhotoSize) => `${key}/${size}`
+
+/** A busy picture gives up quality, then pixels, until a list of cards loads quickly on a weak connection. */
+const cardOf = async (source: Buffer) => {
+  let card = source
+  for (const [width, quality] of [[720, 70], [720, 45], [600, 35], [480, 25], [300, 20]] as const) {
+    card = await (await openImage(source)).resize(width, width * 2 / 3).webp({ quality, effort: 2 }).toBuffer()
+    if (card.length <= MAX_CARD_BYTES) {
+      break
+    }
+  }
+  return card
+}
+
+const makeSizes = async (key: string) => {
+  const original = await files.open(key)
+  if (!original) {
+    throw new Refusal('not_found')
+  }
+  const source = await buffer(original.stream)
+  const detail = await (await openImage(source)).resize(1600, 1600, { fit: 'inside', withoutEnlargement: true }).webp({ quality: 76, effort: 2 }).toBuffer()
+  const preview = await (await openImage(source)).resize(1200, 630).flatten({ background: 'white' }).jpeg({ quality: 72 }).toBuffer()
+  await files.put(sizeKey(key, 'detail'), detail)
+  await files.put(sizeKey(key, 'preview'), preview)
+  // Last, because having it means having all three.
+  await files.put(sizeKey(key, 'card'), await cardOf(source))
+}
+
+const hasSizes = async (key: string) => {
+  const card = await files.open(sizeKey(key, 'card'))
+  card?.stream.destroy()
+  return card !== null
+}
+
+/** Makes the sizes of each photo that lacks them. It refuses any key that is not the owner's own image. */
+export const sizePhotos = async (ownerId: string, keys: string[] = []) => {
+  const images = await Document.find({ _id: { $in: keys }, ownerId, kind: 'other', contentType: { $ne: 'application/pdf' } }, '_id').lean()
+  const unusable = keys.findIndex((key) => !images.some(({ _id }) => _id === key))
+  if (unusable >= 0) {
+    throw invalidField('photoKeys', 'listing_photo_unusable', { position: unusable + 1 })
+  }
+  for (const key of keys) {
+    if (!await hasSizes(key)) {
+      await makeSizes(key)
+    }
+  }
+}
+
+/** A photo is for whoever may open its listing. */
+export const openPhoto = async (viewerId: string | undefined, { id, key, size: wanted }: Record<'id' | 'key' | 'size', string>, tokens: Tokens) => {
+  const { listing, standing } = await viewListing(viewerId, id, tokens)
+  const size = photoSizeSchema.safeParse(wanted).data
+  const file = size && listing.photoKeys.includes(key) && await files.open(sizeKey(key, size))
+  if (!file) {
+    throw new Refusal('not_found')
+  }
+  return { ...file, contentType: contentTypes[size], isPublic: isListed(standing) }
+}

@@ -1,0 +1,113 @@
+import { invalidField, MAX_LISTING_FEATURES, Refusal, type ListingChanges, type ListingFields, type NewListing } from '@slr/contract'
+import { changesPrice, changesReviewedFacts, checkAmount, hasRoom, isCurrency, planLimits, tidyFeatures } from '@slr/rules'
+import { Listing, type ListingRecord } from '@/models/Listing'
+import type { Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { recheckOwnership, startOwnershipReview } from '@/services/badge'
+import { attachDocuments, detachDocuments } from '@/services/document'
+import { newLinkToken } from '@/services/invite/linkToken'
+import { repriceRentals } from '@/services/rental/listingRentals'
+import { readUser } from '@/services/user/directory'
+import { newId } from '@/utils/tokens'
+import { notDeleted } from './standing'
+import { lockListingsOf, storeListing } from './storeListing'
+import { findOwnListing } from './viewListing'
+
+/** Paused listings are outside the plan's limit, but not without end. */
+const MAX_KEPT_LISTINGS = 200
+
+const checked = <Fields extends ListingFields>(fields: Fields): Fields => {
+  if (!isCurrency(fields.currency)) {
+    throw invalidField('currency', 'currency_unknown')
+  }
+  checkAmount('priceMinor', fields.priceMinor, fields.currency)
+  checkAmount('depositMinor', fields.depositMinor, fields.currency, { allowZero: true })
+  const features = tidyFeatures(fields.features)
+  if (features.length > MAX_LISTING_FEATURES) {
+    throw invalidField('features', 'too_many', { max: MAX_LISTING_FEATURES })
+  }
+  return { ...fields, features }
+}
+
+const countOwn = (tx: Tx, ownerId: string, filter: Partial<Pick<ListingRecord, 'status'>> = {}) =>
+  Listing.countDocuments({ ownerId, ...notDeleted, ...filter }, { session: tx.session })
+
+const requireListingRoom = async (tx: Tx, { _id, plan }: UserRecord) => {
+  if (!hasRoom(plan, 'listings', await countOwn(tx, _id, { status: 'active' }))) {
+    const limit = planLimits[plan].listings
+    throw new Refusal('plan_limit', 'listing_limit', { values: { kind: 'listings', limit, count: limit } })
+  }
+}
+
+const attachPhotos = (tx: Tx, { _id, ownerId, photoKeys }: ListingRecord) =>
+  attachDocuments(tx, { ownerId, ids: photoKeys, kinds: ['other'], refId: _id, field: 'photoKeys', purpose: 'photo' })
+
+const sendForReview = async (tx: Tx, listing: ListingRecord, docIds: string[] = []) => {
+  if (docIds.length > 0) {
+    await startOwnershipReview(tx, listing, docIds, 'ownershipDocIds')
+  }
+}
+
+export const createListing = async (tx: Tx, ownerId: string, { ownershipDocIds, ...fields }: NewListing) => {
+  const listing: ListingRecord = {
+    ...checked(fields),
+    _id: newId(),
+    ownerId,
+    linkToken: newLinkToken(),
+    ownerVerified: false,
+    reviewRevision: 1,
+    createdAt: tx.now,
+    updatedAt: tx.now,
+  }
+  const owner = await readUser(ownerId, tx)
+  if (listing.status === 'active') {
+    await requireListingRoom(tx, owner)
+  }
+  if (await countOwn(tx, ownerId) >= MAX_KEPT_LISTINGS) {
+    throw new Refusal('forbidden', 'listing_stock_limit', { values: { max: MAX_KEPT_LISTINGS } })
+  }
+  lockListingsOf(tx, ownerId)
+  await attachPhotos(tx, listing)
+  storeListing(tx, listing, owner)
+  await sendForReview(tx, listing, ownershipDocIds)
+  return listing
+}
+
+export const editListing = async (tx: Tx, ownerId: string, id: string, { ownershipDocIds, repriceRentals: reprice, ...changes }: ListingChanges) => {
+  const before = await findOwnListing(ownerId, id, tx)
+  const owner = await readUser(ownerId, tx)
+  const listing: ListingRecord = checked({ ...before, ...changes, updatedAt: tx.now })
+
+  if (listing.status === 'active' && before.status === 'paused') {
+    if (before.takenDownAt) {
+      throw new Refusal('forbidden', 'listing_taken_down')
+    }
+    await requireListingRoom(tx, owner)
+  }
+  lockListingsOf(tx, ownerId)
+
+  // Anyone may have copied the link while the listing was public.
+  if (before.visibility === 'public' && listing.visibility === 'private') {
+    listing.linkToken = newLinkToken()
+  }
+  if (changesReviewedFacts(before, listing)) {
+    listing.reviewRevision += 1
+    await attachPhotos(tx, listing)
+    await detachDocuments(tx, id, before.photoKeys.filter((key) => !listing.photoKeys.includes(key)))
+    if (listing.ownerVerified && !await recheckOwnership(tx, listing)) {
+      listing.ownerVerified = false
+      listing.ownerVerifiedAt = undefined
+    }
+  }
+  storeListing(tx, listing, owner)
+  if (reprice && changesPrice(before, listing)) {
+    await repriceRentals(tx, listing)
+  }
+  await sendForReview(tx, listing, ownershipDocIds)
+  return listing
+}
+
+export const replaceListingLink = async (tx: Tx, ownerId: string, id: string) => {
+  const listing = { ...await findOwnListing(ownerId, id, tx), linkToken: newLinkToken(), updatedAt: tx.now }
+  return storeListing(tx, listing, await readUser(ownerId, tx))
+}
