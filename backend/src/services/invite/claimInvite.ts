@@ -9,7 +9,7 @@ import { findInvite } from './findInvite'
 
 const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, userId: string) => {
   const { listing } = await viewListing(userId, refId, { inviteToken: token }, tx)
-  await notify(tx, { userId: creatorId, otherId: userId, type: 'invite_claimed', refId, details: { text: listing.title } })
+  await notify(tx, { userId: creatorId, otherId: userId, type: 'invite_claimed', screen: 'listing', refId, details: { text: listing.title } })
 }
 
 /** Spends an invite. Of rivals, one commits the write to it and the rest start over and find it claimed. */
