@@ -1,3 +1,13 @@
-import type { Route } from './route'
+import { agreementApi } from '@slr/contract'
+import * as agreementController from '@/controllers/agreementController'
+import { defineLimit } from '@/utils/rateLimit'
+import { route } from './route'
 
-export const agreementRoutes: Route[] = []
+const downloads = defineLimit({ name: 'agreement-pdf', points: 30, seconds: 60 })
+
+export const agreementRoutes = [
+  route(agreementApi.open, agreementController.open),
+  route(agreementApi.get, agreementController.get),
+  route(agreementApi.sign, agreementController.sign),
+  route(agreementApi.pdf, agreementController.pdf, { limit: ({ user }) => downloads(user._id) }),
+]

@@ -1,1 +1,97 @@
-export {}
+import { agreementTexts, productTexts, type Language } from '@slr/lang'
+import { daysBetween, formatDay } from './calendar'
+import { currentFeeTerms, currentSchedule, type LoanRecord } from './loan'
+import { formatMoney } from './money'
+import { quoteRental, type RentalFacts } from './rental'
+
+type Key = Parameters<typeof agreementTexts>[1]
+
+const wordsFor = (language: Language, currency: string) => ({
+  t: (key: Key, values?: Record<string, string | number>) => agreementTexts(language, key, values),
+  // The code is spelled out, because several currencies share a symbol.
+  money: (minor: number) => {
+    const amount = formatMoney(minor, currency, language)
+    return amount.includes(currency) ? amount : `${amount} (${currency})`
+  },
+  day: (day: string) => formatDay(day, language, 'long'),
+})
+
+const compose = (language: Language, title: Key, timeZone: string, sections: [heading: Key, ...lines: string[]][]) => [
+  agreementTexts(language, title),
+  ...sections.map(([heading, ...lines]) => [agreementTexts(language, heading), ...lines].join('\n')),
+  [
+    agreementTexts(language, 'generalHeading'),
+    agreementTexts(language, 'zone', { zone: timeZone }),
+    agreementTexts(language, 'changes'),
+    productTexts(language, 'disclaimer'),
+  ].join('\n'),
+].join('\n\n')
+
+/** A loan's agreement as plain text. It changes only when the terms do. */
+export const loanAgreementText = (loan: LoanRecord, names: { lender: string, borrower: string }, language: Language) => {
+  const { amountMinor, currency, startDate, priorPayments = [] } = loan.terms
+  const { t, money, day } = wordsFor(language, currency)
+  const { lateFeeMinor, graceDays } = currentFeeTerms(loan)
+  const installments = currentSchedule(loan).map((line, index) => {
+    const installment = t('installment', { number: index + 1, amount: money(line.amountMinor), date: day(line.dueDate) })
+    return line.lateFeeMinor === lateFeeMinor && daysBetween(line.dueDate, line.graceEndsOn) === graceDays
+      ? installment
+      : t('ownFeeTerms', { installment, fee: money(line.lateFeeMinor), lastDay: day(line.graceEndsOn) })
+  })
+
+  return compose(language, 'loanTitle', loan.timeZone, [
+    ['partiesHeading', t('lender', { name: names.lender }), t('borrower', { name: names.borrower })],
+    [
+      'loanHeading',
+      t('loanAmount', { amount: money(amountMinor), date: day(startDate) }),
+      ...priorPayments.map((payment) => t('priorPayment', { amount: money(payment.amountMinor), date: day(payment.paidOn) })),
+    ],
+    ['repaymentHeading', t('repayment', { count: installments.length }), ...installments, t('early')],
+    ['lateHeading', t('grace', { count: graceDays }), lateFeeMinor > 0 ? t('fee', { fee: money(lateFeeMinor) }) : t('noFee')],
+  ])
+}
+
+type RentalTerms = Pick<RentalFacts, 'startDate' | 'endDate' | 'priceMinor' | 'period' | 'depositMinor' | 'currency'>
+  & { title: string, locationText: string, timeZone: string }
+
+/** A rental's agreement as plain text. It never holds the protected details. */
+export const rentalAgreementText = (rental: RentalTerms, names: { owner: string, renter: string }, language: Language) => {
+  const { t, money, day } = wordsFor(language, rental.currency)
+  const { periods, totalMinor } = quoteRental(rental, rental)
+
+  return compose(language, 'rentalTitle', rental.timeZone, [
+    ['partiesHeading', t('owner', { name: names.owner }), t('renter', { name: names.renter })],
+    [
+      'rentalHeading',
+      t('subject', { title: rental.title, location: rental.locationText }),
+      t('dates', { start: day(rental.startDate), end: day(rental.endDate) }),
+    ],
+    [
+      'priceHeading',
+      t(rental.period, { count: periods, price: money(rental.priceMinor), total: money(totalMinor) }),
+      rental.depositMinor > 0 ? t('deposit', { deposit: money(rental.depositMinor) }) : t('noDeposit'),
+      t('order'),
+    ],
+  ])
+}
+
+/** Splits an agreement's text for display. Blank lines part the sections, and each starts with its heading. */
+export const agreementOutline = (text: string) => {
+  const [title = '', ...sections] = text.split('\n\n')
+  return {
+    title,
+    sections: sections.map((section) => {
+      const [heading = '', ...lines] = section.split('\n')
+      return { heading, lines }
+    }),
+  }
+}
+
+/** The lines that a new version of an agreement drops and adds. */
+export const agreementChanges = (before: string, after: string) => {
+  const missingFrom = (text: string, other: string) => {
+    const kept = new Set(other.split('\n'))
+    return text.split('\n').filter((line) => !kept.has(line))
+  }
+  return { removed: missingFrom(before, after), added: missingFrom(after, before) }
+}

@@ -1,0 +1,43 @@
+import { Refusal, SUPPORT_SENDER, supportedUserId, type DealKind } from '@slr/contract'
+import { planLimits } from '@slr/rules'
+import type { Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { findDeal, otherParty } from '@/services/deal/findDeal'
+import { getUser, readUser } from '@/services/user/directory'
+
+/** A person's place in a chat. */
+export interface Seat {
+  /** Their id, or "support" for staff. */
+  reader: string
+  otherReader?: string
+  dealKind?: DealKind
+  /** Why they cannot write, if they cannot. */
+  barrier?: Refusal
+}
+
+const enterSupport = async (supportedId: string, user: UserRecord): Promise<Seat> => {
+  if (supportedId === user._id) {
+    const barrier = planLimits[user.plan].supportChat ? undefined : new Refusal('plan_limit', 'support_needs_pro', { values: { kind: 'supportChat', limit: 0 } })
+    return { reader: user._id, otherReader: SUPPORT_SENDER, barrier }
+  }
+  const supported = (await readUser(user._id)).reviewer && !user.suspendedAt && await getUser(supportedId)
+  if (!supported || supported.deletedAt) {
+    throw new Refusal('not_found')
+  }
+  return { reader: SUPPORT_SENDER, otherReader: supportedId }
+}
+
+/** Finds a person's place in a loan's, a rental's or a support chat. To anyone else it does not exist. */
+export const enterThread = async (threadId: string, user: UserRecord, tx?: Tx): Promise<Seat> => {
+  const supportedId = supportedUserId(threadId)
+  if (supportedId !== undefined) {
+    return enterSupport(supportedId, user)
+  }
+  const deal = await findDeal(threadId, user._id, { tx })
+  const otherReader = otherParty(deal, user._id)
+  const seat = { reader: user._id, otherReader, dealKind: deal.kind }
+  if (deal.open && !otherReader) {
+    return { ...seat, barrier: new Refusal('wrong_state', 'chat_not_open') }
+  }
+  return deal.open && !(await getUser(otherReader ?? ''))?.deletedAt ? seat : { ...seat, barrier: new Refusal('wrong_state', 'chat_closed') }
+}

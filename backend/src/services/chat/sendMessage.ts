@@ -1,0 +1,48 @@
+import { invalidField, Refusal, SUPPORT_SENDER, type NewMessage } from '@slr/contract'
+import { Message, type MessageRecord } from '@/models/Message'
+import { Thread } from '@/models/Thread'
+import type { Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
+import { attachDocuments } from '@/services/document'
+import { notify } from '@/services/notification/notify'
+import { defineLimit } from '@/utils/rateLimit'
+import { digest } from '@/utils/tokens'
+import { enterThread } from './enterThread'
+
+export const limitMessages = defineLimit({ name: 'messages', points: 300, seconds: 60, batch: 10 })
+
+/** Adds a message, or returns the one already stored under this client id. */
+export const sendMessage = async (tx: Tx, threadId: string, user: UserRecord, { clientId, text, imageKey }: NewMessage) => {
+  const { reader, otherReader = '', dealKind, barrier } = await enterThread(threadId, user, tx)
+  const _id = digest(JSON.stringify([threadId, user._id, clientId]))
+  // Looked for first, so that a message which arrived just before the chat closed is still acknowledged.
+  const earlier = await Message.findById(_id).session(tx.session).lean()
+  if (earlier) {
+    return earlier
+  }
+  if (user.suspendedAt) {
+    throw new Refusal('forbidden', 'suspended')
+  }
+  if (barrier) {
+    throw barrier
+  }
+  if (!text && !imageKey) {
+    throw invalidField('text', 'message_empty')
+  }
+  if (imageKey) {
+    await attachDocuments(tx, { ownerId: user._id, ids: [imageKey], kinds: ['other'], refId: threadId, field: 'imageKey', imagesOnly: true })
+  }
+
+  const thread = await Thread.findById(threadId).session(tx.session).lean()
+  const number = (thread?.lastNumber ?? 0) + 1
+  const message: MessageRecord = { _id, threadId, number, senderId: reader, clientId, readers: [reader, otherReader], text, imageKey, sentAt: tx.now }
+  tx.insert(Message, message)
+  tx.update(Thread, { _id: threadId }, {
+    $set: { lastNumber: number, lastMessageAt: tx.now, [`read.${reader}`]: number, unreadFor: [otherReader], support: dealKind ? undefined : true },
+  }, { upsert: true })
+  if (otherReader !== SUPPORT_SENDER) {
+    const news = dealKind ? { type: 'chat_message', dealKind, otherId: reader } as const : { type: 'support_reply' } as const
+    await notify(tx, { ...news, userId: otherReader, refId: threadId, details: { text } })
+  }
+  return message
+}
