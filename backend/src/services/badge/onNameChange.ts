@@ -1,5 +1,22 @@
+import { clearsIdentityBadge } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+import { notify } from '@/services/notification/notify'
+import { latestCase, saveCase } from './cases'
+import { setIdentityVerified } from './identity'
 
 /** Returns the user as the badge rules leave them after a change of display name. */
-export const onNameChange = async (_tx: Tx, user: UserRecord) => user
+export const onNameChange = async (tx: Tx, user: UserRecord) => {
+  if (!user.identityVerifiedAt) {
+    return user
+  }
+  const review = await latestCase(user._id, tx)
+  if (review && !clearsIdentityBadge(review.label, user.displayName)) {
+    return user
+  }
+  if (review) {
+    saveCase(tx, review, { status: 'cleared' })
+  }
+  await notify(tx, { userId: user._id, type: 'identity_cleared', refId: user._id })
+  return setIdentityVerified(tx, user, null)
+}

@@ -67,7 +67,7 @@ export const moderationApi = {
     response: pageOf(staffUserSchema),
   }),
   user: endpoint({ ...read, path: '/staff/users/:id', summary: 'Read an account with its badges, plan and listings', response: staffUserDetailSchema }),
-  suspend: endpoint({ ...onUser, path: '/staff/users/:id/suspend', summary: 'Suspend an account and pause its listings' }),
+  suspend: endpoint({ ...onUser, path: '/staff/users/:id/suspend', summary: 'Suspend an account and hide its listings' }),
   reinstate: endpoint({ ...onUser, path: '/staff/users/:id/reinstate', summary: 'End a suspension' }),
   takeDown: endpoint({ ...onListing, path: '/staff/listings/:id/take-down', summary: 'Take a listing down' }),
   restore: endpoint({ ...onListing, path: '/staff/listings/:id/restore', summary: 'Let the owner publish a listing again' }),

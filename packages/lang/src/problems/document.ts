@@ -28,6 +28,7 @@ export const documentProblems = definePhrases({
     report_closed: 'This report has already been handled.',
     report_not_listing: 'This report is about a person, so there is no listing to take down.',
     suspend_reviewer: 'Remove this person’s reviewer role first.',
+    no_such_reviewer: 'No reviewer has this address.',
   },
   fr: {
     file_missing: 'Envoyez un seul fichier, en multipart, dans une partie nommée « file ».',
@@ -56,5 +57,6 @@ export const documentProblems = definePhrases({
     report_closed: 'Ce signalement a déjà été traité.',
     report_not_listing: 'Ce signalement vise une personne : il n’y a pas d’annonce à retirer.',
     suspend_reviewer: 'Retirez d’abord à cette personne son rôle de vérification.',
+    no_such_reviewer: 'Cette adresse n’a pas le rôle de vérification.',
   },
 })

@@ -1,0 +1,60 @@
+import { Refusal, type Grounds, type ReviewStatus } from '@slr/contract'
+import { assertDecidable, assertNotOwn, REVIEW_RETENTION_DAYS } from '@slr/rules'
+import type { CaseRecord } from '@/models/Case'
+import { Document } from '@/models/Document'
+import type { Tx } from '@/models/transaction'
+import { recordAudit } from '@/services/audit/recordAudit'
+import { setOwnerVerified } from '@/services/listing/moderateListing'
+import { notify } from '@/services/notification/notify'
+import { readUser } from '@/services/user/directory'
+import { after, DAY } from '@/utils/clock'
+import { pagesOf, saveCase } from './cases'
+import { findCase, readSubject } from './findCase'
+import { setIdentityVerified } from './identity'
+
+const statusAfter = { approved: 'verified', rejected: 'rejected', revoked: 'revoked' } as const
+
+const setBadge = async (tx: Tx, { kind, subjectId }: CaseRecord, at: Date | null) =>
+  (kind === 'id' ? setIdentityVerified(tx, await readUser(subjectId, tx), at) : setOwnerVerified(tx, subjectId, at))
+
+/** Saves a decision with its audit entry and its notification. */
+const conclude = async (tx: Tx, review: CaseRecord, reviewerId: string, outcome: keyof typeof statusAfter, changes: Partial<CaseRecord>) => {
+  const saved = saveCase(tx, review, { ...changes, status: statusAfter[outcome], decidedAt: tx.now, decidedBy: reviewerId })
+  const { _id, kind, ownerId, subjectId, label, reason, note } = saved
+  recordAudit(tx, { action: `badge_${outcome}`, actorId: reviewerId, personId: ownerId, refId: _id, reason, note })
+  await notify(tx, kind === 'id'
+    ? { userId: ownerId, type: `identity_${outcome}`, refId: subjectId }
+    : { userId: ownerId, type: `ownership_${outcome}`, refId: subjectId, details: { text: label } })
+  return saved
+}
+
+/** A decision names the version that the reviewer saw. One that names none is taken to be about what was sent. */
+const decide = async (tx: Tx, id: string, reviewerId: string, reviewStatus: Exclude<ReviewStatus, 'pending'>, { version, reason, note }: Partial<Grounds>) => {
+  const review = await findCase(tx, id)
+  assertDecidable(review, reviewerId, tx.now)
+  const current = await readSubject(tx, review)
+  if (version === undefined ? current.changedSinceSent : version !== current.version) {
+    throw new Refusal('wrong_state', 'case_changed')
+  }
+  const filesErasedAt = after(tx.now, REVIEW_RETENTION_DAYS * DAY)
+  tx.update(Document, pagesOf(review), { $set: { reviewStatus, eraseAt: filesErasedAt } }, { many: true })
+  return conclude(tx, review, reviewerId, reviewStatus, { ...current.subject, filesErasedAt, reason, note })
+}
+
+export const approveCase = async (tx: Tx, id: string, reviewerId: string, version: string | undefined) => {
+  const review = await decide(tx, id, reviewerId, 'approved', { version })
+  await setBadge(tx, review, tx.now)
+  return review
+}
+
+export const rejectCase = (tx: Tx, id: string, reviewerId: string, grounds: Grounds) => decide(tx, id, reviewerId, 'rejected', grounds)
+
+export const revokeBadge = async (tx: Tx, id: string, reviewerId: string, { reason, note }: Grounds) => {
+  const review = await findCase(tx, id)
+  assertNotOwn(review.ownerId, reviewerId)
+  if (review.status !== 'verified') {
+    throw new Refusal('wrong_state', 'badge_not_held')
+  }
+  await setBadge(tx, review, null)
+  return conclude(tx, review, reviewerId, 'revoked', { reason, note })
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod'
+import { invalidField, Refusal, type ReportOutcome, type ReportQuery } from '@slr/contract'
+import { assertNotOwn } from '@slr/rules'
+import { Listing } from '@/models/Listing'
+import { Report, type ReportRecord } from '@/models/Report'
+import type { Tx } from '@/models/transaction'
+import { recordAudit } from '@/services/audit/recordAudit'
+import { notDeleted } from '@/services/listing/standing'
+import { readCursor, toPage } from '@/utils/paging'
+import { setSuspended, setTakenDown, type Warrant } from './measures'
+
+const position = z.string()
+
+export const listReports = async ({ status, target, cursor, limit }: ReportQuery) => {
+  const oldestFirst = status === 'open'
+  const last = readCursor(cursor, position)
+  const reports = await Report.find({ status, ...(target && { target }), ...(last && { _id: oldestFirst ? { $gt: last } : { $lt: last } }) })
+    .sort({ _id: oldestFirst ? 1 : -1 }).limit(limit + 1).lean()
+  return toPage(reports, limit, ({ _id }) => _id)
+}
+
+/** The listings that some reports are about, where they still exist. */
+export const reportedListings = (reports: ReportRecord[], tx?: Tx) =>
+  Listing.find({ _id: { $in: reports.map(({ targetId }) => targetId) }, ...notDeleted }, null, { session: tx?.session }).lean()
+
+export const resolveReport = async (tx: Tx, id: string, outcome: ReportOutcome, warrant: Warrant): Promise<ReportRecord> => {
+  const report = await Report.findById(id).session(tx.session).lean()
+  if (report?.status !== 'open') {
+    throw report ? new Refusal('wrong_state', 'report_closed') : new Refusal('not_found')
+  }
+  assertNotOwn(report.personId, warrant.reviewerId)
+  if (outcome === 'dismissed') {
+    recordAudit(tx, { action: 'report_dismissed', actorId: warrant.reviewerId, personId: report.personId, refId: id, note: warrant.note })
+  } else if (outcome === 'suspended') {
+    await setSuspended(tx, report.personId, true, warrant)
+  } else if (report.target === 'listing') {
+    await setTakenDown(tx, report.targetId, true, warrant)
+  } else {
+    throw invalidField('outcome', 'report_not_listing')
+  }
+  tx.update(Report, { _id: id }, { $set: { status: outcome } })
+  return { ...report, status: outcome }
+}
