@@ -1,0 +1,78 @@
+import { View } from 'react-native'
+import type { DealEvent, DealKind, Profile } from '@slr/contract'
+import { historyTexts } from '@slr/lang'
+import { Attachments } from '@/components/attachments'
+import { Button, Pending, Placeholders, Section, Text } from '@/components/ui'
+import { useEvents } from '@/hooks/useEvents'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
+import { commonTexts } from '@/lang/common'
+import { makeStyles, radius, space } from '@/theme'
+
+type Party = Pick<Profile, 'id' | 'username'> | null | undefined
+
+interface TimelineProps {
+  kind: DealKind
+  id: string
+  /** Both parties, to name who did what. */
+  people: Party[]
+}
+
+interface EntryProps {
+  event: DealEvent
+  people: Party[]
+  last: boolean
+}
+
+const Entry = ({ event: { type, actorId, at, data }, people, last }: EntryProps) => {
+  const history = useTexts(historyTexts)
+  const format = useFormat()
+  const styles = useStyles()
+  const line = history(type, {
+    actor: format.person(people.find((person) => person?.id === actorId) ?? { username: '' }),
+    amount: data.amountMinor !== undefined && data.currency ? format.money(data.amountMinor, data.currency) : '',
+    date: data.date ? format.day(data.date) : '',
+    number: (data.index ?? 0) + 1,
+    version: data.termsVersion ?? '',
+    note: data.note ?? '',
+  })
+  return (
+    <View role="listitem" style={styles.entry}>
+      <View style={styles.rail}>
+        <View style={styles.dot} />
+        {!last && <View style={styles.thread} />}
+      </View>
+      <View style={[styles.words, !last && styles.spaced]}>
+        <Text variant="small">{line}</Text>
+        {!!data.note && !line.includes(data.note) && <Text variant="small" color="muted" style={styles.note}>{data.note}</Text>}
+        <Text variant="caption" color="muted">{format.instant(at)}</Text>
+        <Attachments items={data.proofIds?.map((proofId) => ({ id: proofId })) ?? []} size={56} />
+      </View>
+    </View>
+  )
+}
+
+/** A loan's or rental's shared history, newest first. */
+export const Timeline = ({ kind, id, people }: TimelineProps) => {
+  const t = useTexts(commonTexts)
+  const events = useEvents(kind, id)
+  const { items } = events
+  return (
+    <Section title={t('history')} icon="history">
+      {items
+        ? <View role="list" aria-label={t('history')}>{items.map((event, index) => <Entry key={event.id} event={event} people={people} last={index === items.length - 1} />)}</View>
+        : <Pending query={events} placeholder={<Placeholders count={1} />} />}
+      {events.hasMore && <Button small shared variant="text" label={t('showMore')} busy={events.loadingMore} onPress={events.loadMore} />}
+    </Section>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  entry: { flexDirection: 'row', gap: space.sm },
+  rail: { width: 22, alignItems: 'center' },
+  dot: { width: 10, height: 10, marginTop: 5, borderRadius: radius.round, backgroundColor: colors.primary },
+  thread: { flex: 1, width: 2, marginTop: space.xs, backgroundColor: colors.border },
+  words: { flex: 1, gap: 2 },
+  spaced: { paddingBottom: space.md },
+  note: { fontStyle: 'italic' },
+}))

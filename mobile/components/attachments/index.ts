@@ -1,0 +1,3 @@
+export * from './AttachmentPicker'
+export * from './AttachmentTile'
+export * from './UploadRow'

@@ -1,0 +1,68 @@
+import { useController, type FieldValues } from 'react-hook-form'
+import { View } from 'react-native'
+import { Icon, type IconName } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+import { Touchable } from '@/components/ui/Touchable'
+import { haptics } from '@/platform/haptics'
+import { makeStyles, radius, sizes, space, useTheme } from '@/theme'
+import type { Binding } from './binding'
+import { FieldNote, type FieldLook } from './Outline'
+
+interface ChoiceProps<Value> extends FieldLook {
+  options: readonly { value: Value, label: string, icon?: IconName }[]
+  value: Value | undefined
+  onChange: (value: Value) => void
+  /** Only a screen reader gets the label. */
+  hideLabel?: boolean
+}
+
+/** Two to four choices side by side. */
+export const Choice = <Value extends string | number | boolean>({ label, hideLabel, options, value, onChange, helper, error, style }: ChoiceProps<Value>) => {
+  const styles = useStyles()
+  const { colors } = useTheme()
+  const choose = (chosen: Value) => {
+    haptics.select()
+    onChange(chosen)
+  }
+  return (
+    <View style={style}>
+      {!hideLabel && <Text variant="small" color="muted" style={styles.label}>{label}</Text>}
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option, index) => {
+          const chosen = option.value === value
+          const color = chosen ? colors.tones.active.text : colors.text
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={chosen}
+              onPress={() => choose(option.value)}
+              style={[styles.segment, index > 0 && styles.later, chosen && styles.chosen]}
+            >
+              {option.icon && <Icon name={option.icon} size={sizes.smallIcon} color={color} />}
+              <Text variant={chosen ? 'label' : 'small'} center style={[styles.text, { color }]}>{option.label}</Text>
+            </Touchable>
+          )
+        })}
+      </View>
+      <FieldNote helper={helper} error={error} />
+    </View>
+  )
+}
+
+type ChoiceFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<ChoiceProps<string | number | boolean>, 'value' | 'onChange' | 'error'>
+
+export const ChoiceField = <Values extends FieldValues, Output>({ form, name, ...props }: ChoiceFieldProps<Values, Output>) => {
+  const { field, fieldState } = useController({ control: form.control, name })
+  return <Choice<string | number | boolean> {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+}
+
+const useStyles = makeStyles((colors) => ({
+  label: { marginBottom: space.xs, paddingHorizontal: space.xs },
+  group: { flexDirection: 'row', borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control, backgroundColor: colors.card, overflow: 'hidden' },
+  segment: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingHorizontal: 6, paddingVertical: space.xs },
+  later: { borderLeftWidth: 1, borderLeftColor: colors.outline },
+  chosen: { backgroundColor: colors.tones.active.fill },
+  text: { flexShrink: 1 },
+}))

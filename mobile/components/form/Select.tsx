@@ -1,0 +1,94 @@
+import { useState } from 'react'
+import { useController, type FieldValues } from 'react-hook-form'
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native'
+import { Dialog } from '@/components/ui/Dialog'
+import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+import { Touchable } from '@/components/ui/Touchable'
+import { useTexts } from '@/hooks/useTexts'
+import { commonTexts } from '@/lang/common'
+import { space, useTheme } from '@/theme'
+import type { Binding } from './binding'
+import { Input } from './Input'
+import type { FieldLook } from './Outline'
+import { PickerBox } from './PickerBox'
+
+interface Option<Value> {
+  value: Value
+  label: string
+  detail?: string
+}
+
+interface SelectProps<Value> extends FieldLook {
+  options: readonly Option<Value>[]
+  value: Value | undefined
+  onChange: (value: Value) => void
+  disabled?: boolean
+}
+
+const SEARCH_FROM = 30
+
+const plain = (text: string) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim()
+
+const Options = <Value extends string | number>({ label, options, value, onChange }: SelectProps<Value>) => {
+  const t = useTexts(commonTexts)
+  const { colors } = useTheme()
+  const [search, setSearch] = useState('')
+  const matches = options.filter((option) => plain(`${option.label} ${option.detail ?? ''}`).includes(plain(search)))
+  return (
+    <>
+      {options.length >= SEARCH_FROM && <Input label={t('search')} icon="search" autoCorrect={false} value={search} onChangeText={setSearch} />}
+      <FlatList
+        role="radiogroup"
+        aria-label={label}
+        data={matches}
+        keyExtractor={(option) => String(option.value)}
+        initialNumToRender={SEARCH_FROM}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<Text color="muted">{t('noMatch')}</Text>}
+        renderItem={({ item }) => (
+          <Touchable role="radio" aria-checked={item.value === value} onPress={() => onChange(item.value)} style={styles.option}>
+            <Icon name={item.value === value ? 'radio-button-checked' : 'radio-button-unchecked'} color={item.value === value ? colors.primary : colors.muted} />
+            <View style={styles.words}>
+              <Text>{item.label}</Text>
+              {!!item.detail && <Text variant="small" color="muted">{item.detail}</Text>}
+            </View>
+          </Touchable>
+        )}
+      />
+    </>
+  )
+}
+
+/** One choice from a list, in a dialog. A long list can be searched. */
+export const Select = <Value extends string | number>({ options, value, onChange, ...look }: SelectProps<Value>) => {
+  const [open, setOpen] = useState(false)
+  const show = () => {
+    Keyboard.dismiss()
+    setOpen(true)
+  }
+  const choose = (chosen: Value) => {
+    setOpen(false)
+    onChange(chosen)
+  }
+  return (
+    <>
+      <PickerBox {...look} icon="arrow-drop-down" shown={options.find((option) => option.value === value)?.label} onPress={show} />
+      <Dialog visible={open} title={look.label} scroll={false} onClose={() => setOpen(false)}>
+        <Options label={look.label} options={options} value={value} onChange={choose} />
+      </Dialog>
+    </>
+  )
+}
+
+export type SelectFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<SelectProps<string | number>, 'value' | 'onChange' | 'error'>
+
+export const SelectField = <Values extends FieldValues, Output>({ form, name, ...props }: SelectFieldProps<Values, Output>) => {
+  const { field, fieldState } = useController({ control: form.control, name })
+  return <Select<string | number> {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  words: { flex: 1 },
+})

@@ -1,0 +1,69 @@
+import { Checkbox as Box } from 'expo-checkbox'
+import { useController, type FieldValues } from 'react-hook-form'
+import { Switch as NativeSwitch, StyleSheet, View } from 'react-native'
+import { Text } from '@/components/ui/Text'
+import { Touchable } from '@/components/ui/Touchable'
+import { useOnline } from '@/stores/network'
+import { space, useTheme } from '@/theme'
+import type { Binding } from './binding'
+import { Decoration } from './Decoration'
+import { FieldNote, type FieldLook } from './Outline'
+
+interface ToggleProps extends FieldLook {
+  value: boolean
+  onChange: (value: boolean) => unknown
+  disabled?: boolean
+  /** The change needs the server, so it is disabled offline. */
+  shared?: boolean
+}
+
+/** The whole line is the control, so the mark itself only has to be drawn. */
+const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, shared }: ToggleProps & { role: 'checkbox' | 'switch' }) => {
+  const { colors } = useTheme()
+  const online = useOnline()
+  // The browser's switch has its own name for the thumb's colour when on.
+  const thumb = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader }
+  return (
+    <View style={style}>
+      <Touchable
+        role={role}
+        aria-label={label}
+        aria-checked={value}
+        accessibilityHint={helper}
+        disabled={disabled || (shared && !online)}
+        onPress={() => onChange(!value)}
+        style={styles.line}
+      >
+        {role === 'checkbox' && <Decoration><Box value={value} color={value ? colors.header : colors.outline} style={styles.box} /></Decoration>}
+        <View style={styles.words}>
+          <Text>{label}</Text>
+          {!!helper && <Text variant="small" color="muted">{helper}</Text>}
+        </View>
+        {role === 'switch' && <Decoration><NativeSwitch value={value} trackColor={{ true: colors.primary, false: colors.outline }} {...thumb} /></Decoration>}
+      </Touchable>
+      <FieldNote error={error} />
+    </View>
+  )
+}
+
+export const Checkbox = (props: ToggleProps) => <Toggle {...props} role="checkbox" />
+
+export const Switch = (props: ToggleProps) => <Toggle {...props} role="switch" />
+
+type ToggleFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<ToggleProps, 'value' | 'onChange' | 'error'>
+
+export const CheckboxField = <Values extends FieldValues, Output>({ form, name, ...props }: ToggleFieldProps<Values, Output>) => {
+  const { field, fieldState } = useController({ control: form.control, name })
+  return <Checkbox {...props} value={!!field.value} onChange={field.onChange} error={fieldState.error?.message} />
+}
+
+export const SwitchField = <Values extends FieldValues, Output>({ form, name, ...props }: ToggleFieldProps<Values, Output>) => {
+  const { field, fieldState } = useController({ control: form.control, name })
+  return <Switch {...props} value={!!field.value} onChange={field.onChange} error={fieldState.error?.message} />
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  box: { width: 22, height: 22, borderRadius: space.xs },
+})

@@ -1,0 +1,44 @@
+import { NavigationContext } from '@react-navigation/native'
+import { use, useEffect, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useTexts } from '@/hooks/useTexts'
+import { commonTexts } from '@/lang/common'
+import { column, makeStyles, sizes, space } from '@/theme'
+import { HeaderButton } from './IconButton'
+import { Text } from './Text'
+
+interface HeaderProps {
+  title: string
+  actions?: ReactNode
+  /** A tab has nothing to go back to. */
+  isTab: boolean
+}
+
+export const Header = ({ title, actions, isTab }: HeaderProps) => {
+  const t = useTexts(commonTexts)
+  const styles = useStyles()
+  const { top } = useSafeAreaInsets()
+  const navigation = use(NavigationContext)
+  const hasBack = navigation && !isTab
+
+  // Names the browser's tab.
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title])
+
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        {hasBack && <HeaderButton icon="arrow-back" label={t('back')} onPress={() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'))} />}
+        <Text variant="title" color="onHeader" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5} style={[styles.title, !hasBack && styles.first]}>{title}</Text>
+        {actions}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  header: { backgroundColor: colors.header },
+  bar: { ...column, minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  title: { flex: 1, marginHorizontal: space.xs },
+  first: { marginLeft: space.md },
+}))

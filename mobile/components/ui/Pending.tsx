@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { describeFailure } from '@/hooks/failure'
+import type { ReadState } from '@/hooks/useRead'
+import { useTexts } from '@/hooks/useTexts'
+import { commonTexts } from '@/lang/common'
+import { isWithdrawn } from '@/stores/queries'
+import { Button } from './Button'
+import { EmptyState } from './EmptyState'
+import { Placeholders } from './Placeholders'
+
+interface PendingProps {
+  query: ReadState
+  placeholder?: ReactNode
+}
+
+/** What stands in for data that is not there: placeholders, the offline state, or the failure with a retry. */
+export const Pending = ({ query: { error, isPaused, refetch }, placeholder = <Placeholders /> }: PendingProps) => {
+  const t = useTexts(commonTexts)
+  if (isWithdrawn(error)) {
+    return <EmptyState icon="search-off" title={t('gone')} message={t('goneHint')} />
+  }
+  if (isPaused) {
+    return <EmptyState icon="cloud-off" title={t('offlineEmpty')} message={t('offlineEmptyHint')} />
+  }
+  if (!error) {
+    return placeholder
+  }
+  return (
+    <EmptyState icon="error-outline" title={t('loadFailed')} message={describeFailure(error).message}>
+      <Button variant="secondary" label={t('retry')} onPress={refetch} />
+    </EmptyState>
+  )
+}

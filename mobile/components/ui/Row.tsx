@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useOnline } from '@/stores/network'
+import { space, useTheme } from '@/theme'
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+interface RowProps {
+  title: string
+  detail?: string
+  icon?: IconName
+  left?: ReactNode
+  right?: ReactNode
+  onPress?: () => unknown
+  danger?: boolean
+  /** The action needs the server, so it is disabled offline. */
+  shared?: boolean
+}
+
+/** One line of a menu or list. With `onPress` it is a button and shows a chevron. */
+export const Row = ({ title, detail, icon, left, right, onPress, danger, shared }: RowProps) => {
+  const { colors } = useTheme()
+  const online = useOnline()
+  const content = (
+    <>
+      {left ?? (icon && <Icon name={icon} color={danger ? colors.error : colors.muted} />)}
+      <View style={styles.words}>
+        <Text color={danger ? 'error' : 'text'}>{title}</Text>
+        {!!detail && <Text variant="small" color="muted">{detail}</Text>}
+      </View>
+      {right}
+      {onPress && <Icon name="chevron-right" />}
+    </>
+  )
+  return onPress ? <Touchable onPress={onPress} disabled={shared && !online} style={styles.row}>{content}</Touchable> : <View style={styles.row}>{content}</View>
+}
+
+interface FactProps {
+  label: string
+  value: string
+  strong?: boolean
+}
+
+/** A name and its value, as in a list of terms. */
+export const Fact = ({ label, value, strong }: FactProps) => (
+  <View style={styles.fact}>
+    <Text variant={strong ? 'strong' : 'body'} color={strong ? 'text' : 'muted'} style={styles.label}>{label}</Text>
+    <Text variant={strong ? 'strong' : 'body'} style={styles.value}>{value}</Text>
+  </View>
+)
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
+})

@@ -1,0 +1,54 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { use, type ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { column, makeStyles, space } from '@/theme'
+import { Header } from './Header'
+import { OfflineBar } from './OfflineBar'
+import { useRefreshControl } from './useRefreshControl'
+
+interface ScreenProps {
+  title: string
+  /** Header buttons. */
+  actions?: ReactNode
+  children?: ReactNode
+  /** Stays in view under the content and above the keyboard. */
+  footer?: ReactNode
+  /** False where the content scrolls by itself, as a list does. It then fills the screen. */
+  scroll?: boolean
+  onRefresh?: () => Promise<unknown>
+  /** The screen needs no server, so it has no Offline bar. */
+  local?: boolean
+}
+
+/** The frame of every screen: header, Offline bar, one centred column, clear of the keyboard and the safe areas. */
+export const Screen = ({ title, actions, children, footer, scroll = true, onRefresh, local }: ScreenProps) => {
+  const styles = useStyles()
+  const { bottom, left, right } = useSafeAreaInsets()
+  const isTab = use(BottomTabBarHeightContext) !== undefined
+  const refreshControl = useRefreshControl(onRefresh)
+
+  // Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms pad.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header title={title} actions={actions} isTab={isTab} />
+      {!local && <OfflineBar />}
+      <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+        {scroll
+          ? <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={styles.content}>{children}</ScrollView>
+          : children}
+      </View>
+      <View style={[!!footer && styles.footer, { paddingBottom: isTab ? 0 : bottom }]}>
+        {!!footer && <View style={styles.footerColumn}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  content: { ...column, flexGrow: 1, gap: space.gap, padding: space.md, paddingBottom: space.xl },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  footerColumn: { ...column, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.gap },
+}))

@@ -1,0 +1,22 @@
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { space, useTheme } from '@/theme'
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space
+}
+
+/** Children one under another. */
+export const Stack = ({ gap = 'gap', style, ...props }: StackProps) => <View {...props} style={[{ gap: space[gap] }, style]} />
+
+/** Children side by side, wrapping when text is long or large. `spread` pushes them to the two ends. */
+export const Inline = ({ gap = 'sm', spread, style, ...props }: StackProps & { spread?: boolean }) => (
+  <View {...props} style={[styles.inline, { gap: space[gap] }, spread && styles.spread, style]} />
+)
+
+export const Divider = () => <View style={[styles.divider, { backgroundColor: useTheme().colors.border }]} />
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  divider: { height: 1 },
+})

@@ -1,0 +1,8 @@
+import type { DealKind } from '@slr/contract'
+import { eventService } from '@/services/eventService'
+import { queryKeys } from '@/stores/queries'
+import { usePages } from './useRead'
+
+/** A deal's shared history, newest first. */
+export const useEvents = (kind: DealKind, id: string) =>
+  usePages({ key: queryKeys.deal(id, 'events'), read: (cursor) => eventService.list(kind, id, cursor) })

@@ -1,0 +1,40 @@
+import { toNestErrors } from '@hookform/resolvers'
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useForm, useFormState, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form'
+import type { z } from 'zod'
+import { describeIssues } from '@slr/contract'
+import { commonTexts } from '@/lang/common'
+import { confirm } from '@/stores/confirm'
+import { useLanguage } from '@/stores/language'
+import { useTexts } from './useTexts'
+
+export type Form<Values extends FieldValues, Output = Values> = UseFormReturn<Values, unknown, Output>
+
+/** A form checked by the same schema, and in the same words, as the server uses. */
+export const useZodForm = <Values extends FieldValues, Output>(schema: z.ZodType<Output, Values>, defaultValues: DefaultValues<NoInfer<Values>>) =>
+  useForm<Values, unknown, Output>({
+    defaultValues,
+    resolver: (values, _context, options) => {
+      const parsed = schema.safeParse(values)
+      if (parsed.success) {
+        return { values: parsed.data, errors: {} }
+      }
+      const messages = Object.entries(describeIssues(parsed.error.issues, useLanguage.getState().language))
+      return { values: {}, errors: toNestErrors(Object.fromEntries(messages.map(([name, message]) => [name, { type: 'schema', message }])), options) }
+    },
+  })
+
+/** Asks before a screen with unsaved input is left. Leaving during or after a successful submit is free. */
+export const useLeaveGuard = <Values extends FieldValues, Output>({ control }: Form<Values, Output>) => {
+  const t = useTexts(commonTexts)
+  const navigation = useNavigation()
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control })
+
+  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ data: { action } }) => {
+    const question = { title: t('discardTitle'), message: t('discardMessage'), confirmLabel: t('discard'), cancelLabel: t('keepEditing'), danger: true }
+    // Only the screen itself replaces, once it has saved.
+    if (action.type === 'REPLACE' || await confirm(question)) {
+      navigation.dispatch(action)
+    }
+  })
+}

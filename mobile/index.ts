@@ -1,0 +1,6 @@
+import '@/platform/polyfills'
+import '@/startup'
+import { registerRootComponent } from 'expo'
+import { App } from './App'
+
+registerRootComponent(App)

@@ -1,0 +1,36 @@
+import { defineTexts } from '@slr/lang'
+
+export const attachmentTexts = defineTexts({
+  en: {
+    camera: 'Camera',
+    library: 'Photos',
+    pdf: 'PDF',
+    source: '%{source}: %{label}',
+    attachment: 'Attachment %{number}',
+    open: 'Open %{name}',
+    uploading: 'Uploading %{name}',
+    uploaded: 'Uploaded',
+    retryUpload: 'Retry %{name}',
+    tooLarge: 'This file is over 10 MB. Choose a smaller one.',
+    unreadable: 'This file could not be read. Choose another one.',
+    cameraDenied: 'Camera access is turned off for this app. Allow it in Settings, or choose a photo instead.',
+    openSettings: 'Open settings',
+    saveFile: 'Save or share',
+  },
+  fr: {
+    camera: 'Caméra',
+    library: 'Photos',
+    pdf: 'PDF',
+    source: '%{source} : %{label}',
+    attachment: 'Pièce jointe %{number}',
+    open: 'Ouvrir %{name}',
+    uploading: 'Envoi de %{name}',
+    uploaded: 'Envoyé',
+    retryUpload: 'Renvoyer %{name}',
+    tooLarge: 'Ce fichier dépasse 10 Mo. Choisissez-en un plus petit.',
+    unreadable: 'Ce fichier est illisible. Choisissez-en un autre.',
+    cameraDenied: 'L’accès à l’appareil photo est désactivé. Autorisez-le dans les réglages ou choisissez une photo.',
+    openSettings: 'Ouvrir les réglages',
+    saveFile: 'Enregistrer ou partager',
+  },
+})

@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect, useMemo, useState, type ComponentType } from 'react'
+import { productTexts } from '@slr/lang'
+import { CrashBoundary } from '@/components/shell/Broken'
+import { useTexts } from '@/hooks/useTexts'
+import { dropWaitingLink, useLinks } from '@/stores/links'
+import { useTheme } from '@/theme'
+import { HomeTabs } from './HomeTabs'
+import { followPath, linking, stateOfPath } from './linking'
+import { navigationRef } from './navigate'
+import { stackRoutes } from './routes'
+
+const Stack = createNativeStackNavigator()
+
+const HOME = { routes: [{ name: 'Home' }] }
+
+/** The signed-in app. It opens on the link that was waiting, and follows later ones. */
+export const AppNavigator = () => {
+  const appName = useTexts(productTexts)('appName')
+  const { dark, colors } = useTheme()
+  const [initialState] = useState(() => stateOfPath(useLinks.getState().path ?? '') ?? HOME)
+
+  useEffect(() => {
+    void dropWaitingLink()
+    return useLinks.subscribe(({ path }) => {
+      if (path) {
+        void dropWaitingLink()
+        followPath(path)
+      }
+    })
+  }, [])
+
+  const theme = useMemo(() => {
+    const { primary, page, card, text, border, error } = colors
+    return { ...(dark ? DarkTheme : DefaultTheme), colors: { primary, background: page, card, text, border, notification: error } }
+  }, [dark, colors])
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName) }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        {stackRoutes.map(([name, { screen }]) => <Stack.Screen key={name} name={name} component={screen as ComponentType} />)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

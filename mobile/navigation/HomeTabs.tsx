@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { ComponentType } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { CrashBoundary } from '@/components/shell/Broken'
+import { Icon, type IconName } from '@/components/ui'
+import { useInbox } from '@/hooks/useInbox'
+import { useTexts } from '@/hooks/useTexts'
+import { tabTexts } from '@/lang/navigation'
+import { makeStyles, useTheme } from '@/theme'
+import { tabRoutes } from './routes'
+import type { TabName, TabParams } from './types'
+
+const Tabs = createBottomTabNavigator<TabParams>()
+
+const ICONS: Record<TabName, IconName> = { Loans: 'payments', Rent: 'vpn-key', Tracker: 'event-note', Inbox: 'inbox', Profile: 'person' }
+const BAR_HEIGHT = 56
+
+export const HomeTabs = () => {
+  const t = useTexts(tabTexts)
+  const styles = useStyles()
+  const { colors } = useTheme()
+  const { bottom } = useSafeAreaInsets()
+  const waiting = useInbox().first?.count ?? 0
+
+  const optionsOf = (name: TabName) => {
+    const count = name === 'Inbox' ? waiting : 0
+    return {
+      tabBarLabel: t(name),
+      tabBarAccessibilityLabel: count ? t('waiting', { tab: t(name), count }) : t(name),
+      tabBarBadge: count > 99 ? '99+' : count || undefined,
+      tabBarIcon: ({ color }: { color: string }) => <Icon name={ICONS[name]} color={color} />,
+    }
+  }
+
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+      }}
+    >
+      {tabRoutes.map(([name, { screen }]) => <Tabs.Screen key={name} name={name} component={screen as ComponentType} options={optionsOf(name)} />)}
+    </Tabs.Navigator>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  badge: { backgroundColor: colors.error, color: colors.onError, fontSize: 12, fontWeight: '700' },
+}))

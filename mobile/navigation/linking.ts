@@ -1,0 +1,37 @@
+import { CommonActions, getStateFromPath, StackActions, type LinkingOptions, type ParamListBase } from '@react-navigation/native'
+import { navigationRef } from './navigate'
+import { stackRoutes, tabRoutes } from './routes'
+import type { Route } from './types'
+
+const pathsOf = (routes: readonly (readonly [string, Route])[]) =>
+  Object.fromEntries(routes.map(([name, { path, alias, parse }]) => [name, { path, alias, parse }]))
+
+const config: LinkingOptions<ParamListBase>['config'] = {
+  path: 'app',
+  initialRouteName: 'Home',
+  screens: { Home: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
+}
+
+/** Keeps a browser's address in step. Incoming links go through the link store instead, which holds them until sign-in. */
+export const linking: LinkingOptions<ParamListBase> = { prefixes: [], config, getInitialURL: () => null, subscribe: () => () => {} }
+
+/** The screens that a path opens, over Home. Undefined where it is unknown or malformed. */
+export const stateOfPath = (path: string) => {
+  try {
+    return getStateFromPath(path, config)
+  } catch {
+    return undefined
+  }
+}
+
+/** Opens a path over the current screens, unless it is the one in front. */
+export const followPath = (path: string) => {
+  const target = stateOfPath(path)?.routes.at(-1)
+  const tab = target?.state?.routes[0]
+  const current = navigationRef.getCurrentRoute()
+  if (tab) {
+    navigationRef.dispatch(CommonActions.navigate('Home', { screen: tab.name, params: tab.params }, { pop: true }))
+  } else if (target && JSON.stringify([target.name, target.params]) !== JSON.stringify([current?.name, current?.params])) {
+    navigationRef.dispatch(StackActions.push(target.name, target.params))
+  }
+}

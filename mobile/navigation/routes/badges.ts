@@ -1,0 +1,8 @@
+import type { Routes } from '../types'
+
+export type BadgeParams = {
+  IdentityVerification: undefined
+  BlockedPeople: undefined
+}
+
+export const badgeRoutes: Routes<BadgeParams> = {}

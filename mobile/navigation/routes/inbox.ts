@@ -1,0 +1,10 @@
+import { lazyScreen } from '../lazyScreen'
+import type { Routes } from '../types'
+
+export type InboxParams = {
+  Inbox: undefined
+}
+
+export const inboxRoutes: Routes<InboxParams> = {
+  Inbox: { path: 'inbox', screen: lazyScreen(() => import('@/screens/inbox/InboxScreen')) },
+}

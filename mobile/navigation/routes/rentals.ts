@@ -1,0 +1,8 @@
+import type { Routes } from '../types'
+
+export type RentalParams = {
+  Rental: { id: string }
+  RentalRequest: { listingId: string, linkToken?: string, startDate?: string, endDate?: string }
+}
+
+export const rentalRoutes: Routes<RentalParams> = {}

@@ -1,0 +1,7 @@
+import type { Routes } from '../types'
+
+export type TrackerParams = {
+  Tracker: undefined
+}
+
+export const trackerRoutes: Routes<TrackerParams> = {}

@@ -1,0 +1,47 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { ComponentType } from 'react'
+import type { AccountParams } from './routes/account'
+import type { BadgeParams } from './routes/badges'
+import type { ConversationParams } from './routes/conversation'
+import type { InboxParams } from './routes/inbox'
+import type { ListingParams } from './routes/listings'
+import type { LoanParams } from './routes/loans'
+import type { NotificationParams } from './routes/notifications'
+import type { RentalParams } from './routes/rentals'
+import type { TrackerParams } from './routes/tracker'
+
+type Params = AccountParams & BadgeParams & ConversationParams & InboxParams & ListingParams & LoanParams & NotificationParams & RentalParams & TrackerParams
+
+export const tabNames = ['Loans', 'Rent', 'Tracker', 'Inbox', 'Profile'] as const
+export type TabName = (typeof tabNames)[number]
+
+export type TabParams = Pick<Params, TabName>
+export type StackParams = { [Name in Exclude<keyof Params, TabName> | 'Home']: Name extends keyof Params ? Params[Name] : NavigatorScreenParams<TabParams> | undefined }
+
+/** The props of a screen, by its route's name. */
+export type ScreenProps<Name extends keyof Params> = Name extends TabName
+  ? CompositeScreenProps<BottomTabScreenProps<TabParams, Name>, NativeStackScreenProps<StackParams>>
+  : Name extends keyof StackParams ? NativeStackScreenProps<StackParams, Name> : never
+
+export interface Route<Props = never> {
+  screen: ComponentType<Props>
+  /** Its link under /app/. Other params go in the query. */
+  path: string
+  /** Further paths that open it. */
+  alias?: string[]
+  /** Reads the params that are not strings. */
+  parse?: Record<string, (text: string) => unknown>
+}
+
+/** One feature's screens, by name. */
+export type Routes<Own> = { [Name in keyof Own & keyof Params]?: Route<ScreenProps<Name>> }
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types its hooks through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface merges.
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,14 @@
+import { getCalendars, getLocales } from 'expo-localization'
+import { languages, type Language } from '@slr/lang'
+
+/** The first of the device's languages that the app speaks. */
+export const deviceLanguage = (): Language =>
+  getLocales().flatMap(({ languageCode }) => languages.filter((language) => language === languageCode))[0] ?? 'en'
+
+/** The tag by which the device writes dates and amounts, without the private variants that Intl refuses. */
+export const deviceLocale = () => getLocales()[0].languageTag.replace(/@.*/, '')
+
+export const deviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC'
+
+/** The currency of the device's region. Browsers do not tell. */
+export const deviceCurrency = () => getLocales()[0].currencyCode

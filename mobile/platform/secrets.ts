@@ -1,0 +1,27 @@
+import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain'
+
+const service = (name: string) => `sharedloanrental.${name}`
+
+export const readSecret = async (name: string): Promise<string | null> => {
+  const entry = await getGenericPassword({ service: service(name) })
+  return entry ? entry.password : null
+}
+
+/** Keeps a secret in the keychain, readable by background tasks and left out of backups. Null removes it. */
+export const writeSecret = async (name: string, value: string | null): Promise<void> => {
+  await (value === null
+    ? resetGenericPassword({ service: service(name) })
+    : setGenericPassword(name, value, { service: service(name), accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }))
+}
+
+/** Tells of a change made by another copy of the app. A phone runs only one. */
+export const watchSecret = (_name: string, _listener: () => void): void => {}
+
+let queue: Promise<unknown> = Promise.resolve()
+
+/** Runs one read-then-write of the secrets at a time. */
+export const withSecretsLock = <Result>(work: () => Promise<Result>): Promise<Result> => {
+  const result = queue.then(work, work)
+  queue = result
+  return result
+}

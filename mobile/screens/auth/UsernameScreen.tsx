@@ -1,0 +1,50 @@
+import { useController } from 'react-hook-form'
+import { problemTexts } from '@slr/lang'
+import { AuthFrame } from '@/components/auth/AuthFrame'
+import { Input } from '@/components/form/Input'
+import { Button, Icon } from '@/components/ui'
+import { useTexts } from '@/hooks/useTexts'
+import { useUsernameSetup } from '@/hooks/useUsernameSetup'
+import { authTexts } from '@/lang/auth'
+import { commonTexts } from '@/lang/common'
+import { signOut } from '@/stores/session'
+import { useTheme } from '@/theme'
+
+export const UsernameScreen = () => {
+  const t = useTexts(authTexts)
+  const common = useTexts(commonTexts)
+  const problems = useTexts(problemTexts)
+  const { colors } = useTheme()
+  const { form, availability: { state, username = '' }, submit, busy } = useUsernameSetup()
+  const { field, fieldState } = useController({ control: form.control, name: 'username' })
+
+  const notes: { helper?: string, error?: string } = {
+    unknown: { helper: t('usernameHelp') },
+    checking: { helper: t('checking') },
+    free: { helper: t('available', { username }) },
+    taken: { error: problems('username_taken') },
+    invalid: { error: problems('username_format') },
+  }[state]
+  const error = fieldState.error?.message ?? notes.error
+
+  return (
+    <AuthFrame title={t('usernameTitle')} intro={t('usernameIntro')}>
+      <Input
+        ref={field.ref}
+        label={t('username')}
+        icon="alternate-email"
+        value={field.value}
+        onChangeText={field.onChange}
+        helper={notes.helper}
+        error={error}
+        right={state === 'free' && !error && <Icon name="check-circle" color={colors.success} />}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => submit()}
+      />
+      <Button label={common('continue')} busy={busy} onPress={submit} />
+      <Button small variant="text" label={t('signOut')} onPress={signOut} />
+    </AuthFrame>
+  )
+}

@@ -1,0 +1,84 @@
+import { nanoid } from 'nanoid'
+import { authApi, sessionSchema, type Session, type User } from '@slr/contract'
+import { readSecret, watchSecret, withSecretsLock, writeSecret } from '@/platform/secrets'
+import { failedWith } from './apiError'
+import { send } from './http'
+
+const SECRET = 'session'
+
+let current: Session | null = null
+let listener: (user: User | null) => void = () => {}
+let renewal: Promise<void> | undefined
+
+const adopt = (session: Session | null) => {
+  current = session
+  listener(session?.user ?? null)
+}
+
+const readStored = async () => {
+  const text = await readSecret(SECRET)
+  return text === null ? null : sessionSchema.safeParse(JSON.parse(text)).data ?? null
+}
+
+const store = async (session: Session | null) => {
+  await writeSecret(SECRET, session && JSON.stringify(session))
+  adopt(session)
+}
+
+export const currentSession = () => current
+
+/** Follows who is signed in, in this tab and in the others. */
+export const watchCredentials = (onChange: typeof listener) => {
+  listener = onChange
+  watchSecret(SECRET, () => void loadCredentials())
+}
+
+export const loadCredentials = async () => adopt(await readStored())
+
+/** Keeps a new session, or none, and gives back the one that it replaces. */
+export const replaceCredentials = (session: Session | null) => withSecretsLock(async () => {
+  const previous = await readStored().catch(() => null)
+  await store(session)
+  return previous
+})
+
+/** Keeps a newer copy of the account beside the newest tokens. */
+export const storeUser = (user: User) => withSecretsLock(async () => {
+  const stored = await readStored()
+  if (stored?.user.id === user.id && JSON.stringify(stored.user) !== JSON.stringify(user)) {
+    await store({ ...stored, user })
+  }
+})
+
+const renew = async (rejectedToken: string) => {
+  const stored = await readStored()
+  // Another request or tab got there first.
+  if (stored?.accessToken !== rejectedToken) {
+    return adopt(stored)
+  }
+  try {
+    const { data } = await send<Session>({
+      method: 'post',
+      url: authApi.refresh.path,
+      data: { refreshToken: stored.refreshToken },
+      headers: { 'Idempotency-Key': nanoid() },
+    })
+    await store(data)
+  } catch (error) {
+    if (!failedWith(error, 'unauthenticated', 'forbidden')) {
+      throw error
+    }
+    await store(null)
+  }
+}
+
+/**
+ * Replaces an access token that the server rejected. Callers share one refresh.
+ * Only the server's own refusal signs out; any other fault is thrown.
+ */
+export const renewCredentials = (rejectedToken: string) => {
+  renewal ??= withSecretsLock(() => renew(rejectedToken)).finally(() => {
+    renewal = undefined
+  })
+  return renewal
+}

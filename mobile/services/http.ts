@@ -1,0 +1,31 @@
+import axios, { type AxiosRequestConfig } from 'axios'
+import axiosRetry from 'axios-retry'
+import type { Language } from '@slr/lang'
+import { serverUrl } from '@/platform/server'
+import { toApiError } from './apiError'
+
+const GATEWAY_FAULTS = [502, 503, 504]
+
+export const http = axios.create({ timeout: 15_000 })
+
+// Writes are safe to repeat because each carries an Idempotency-Key. A timeout has already kept the person waiting.
+axiosRetry(http, {
+  retries: 2,
+  retryDelay: (attempt) => attempt * 300,
+  shouldResetTimeout: true,
+  retryCondition: ({ response, code }) => (response ? GATEWAY_FAULTS.includes(response.status) : code !== 'ERR_CANCELED' && code !== 'ECONNABORTED'),
+})
+
+/** Chooses the language in which the server words its refusals. */
+export const setRequestLanguage = (language: Language) => {
+  http.defaults.headers.common['Accept-Language'] = language
+}
+
+/** Sends one request to our server. It fails with an ApiError. */
+export const send = async <Data>(config: AxiosRequestConfig) => {
+  try {
+    return await http.request<Data>({ baseURL: serverUrl(), ...config })
+  } catch (error) {
+    throw toApiError(error)
+  }
+}

@@ -1,0 +1,69 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { AppState } from 'react-native'
+import { clearAddress, initialLink, watchLinks } from '@/platform/links'
+import { watchConnection } from '@/platform/network'
+import { authService } from '@/services/authService'
+import { userService } from '@/services/userService'
+import { useQuestion } from './confirm'
+import { loadLanguage, useLanguage } from './language'
+import { loadWaitingLink, openLink } from './links'
+import { useNetwork } from './network'
+import { onSignOut, refreshUser, restoreSession, setUser, useSession } from './session'
+
+/** Mail and notifications are written in the language that the app was last used in. */
+const shareLanguage = () => {
+  const { user } = useSession.getState()
+  const { language } = useLanguage.getState()
+  if (user?.username && user.language !== language) {
+    userService.update({ language }).then(setUser, () => {})
+  }
+}
+
+const catchUp = async () => {
+  if (useSession.getState().user) {
+    await refreshUser()
+    shareLanguage()
+  }
+  await authService.endLeftSessions()
+}
+
+const followDevice = () => {
+  // NetInfo alone decides, in place of the library's own browser events.
+  onlineManager.setEventListener((setOnline) => useNetwork.subscribe(({ online }) => setOnline(online)))
+  watchConnection((online) => {
+    if (online !== useNetwork.getState().online) {
+      useNetwork.setState({ online })
+      if (online) {
+        void catchUp()
+      }
+    }
+  })
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active')
+    if (state === 'active') {
+      void catchUp()
+    }
+  })
+  useLanguage.subscribe(shareLanguage)
+  watchLinks(openLink)
+}
+
+onSignOut(() => {
+  useQuestion.getState().open?.answer(false)
+  clearAddress()
+})
+
+let following = false
+
+/** Readies all that the first screen needs, from the device alone. A part that fails leaves the app usable, signed out at worst. */
+export const launch = async () => {
+  if (!following) {
+    following = true
+    followDevice()
+  }
+  const [link] = await Promise.all([initialLink(), Promise.allSettled([loadLanguage(), loadWaitingLink(), restoreSession()])])
+  if (link) {
+    openLink(link)
+  }
+  void catchUp()
+}

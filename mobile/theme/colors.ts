@@ -1,0 +1,56 @@
+export const lightColors = {
+  primary: '#0D63C9',
+  onPrimary: '#FFFFFF',
+  header: '#0D63C9',
+  onHeader: '#FFFFFF',
+  page: '#FAFAFA',
+  card: '#FFFFFF',
+  border: '#D9D8D9',
+  outline: '#85898E',
+  text: '#333333',
+  muted: '#5F6368',
+  error: '#D32F2F',
+  onError: '#FFFFFF',
+  success: '#1B6337',
+  placeholder: '#ECEDEF',
+  scrim: 'rgba(0, 0, 0, 0.55)',
+  viewer: '#000000',
+  onViewer: '#FFFFFF',
+  tones: {
+    neutral: { text: '#47525A', fill: '#E4E6E8' },
+    waiting: { text: '#8A3F00', fill: '#FBDCC2' },
+    active: { text: '#0B54AB', fill: '#D9E7F4' },
+    good: { text: '#1B6337', fill: '#CDECDA' },
+    bad: { text: '#A82420', fill: '#FBDFDE' },
+  },
+}
+
+export type Colors = typeof lightColors
+export type Tone = keyof Colors['tones']
+
+export const darkColors: Colors = {
+  primary: '#7DB4F8',
+  onPrimary: '#06203F',
+  header: '#12396B',
+  onHeader: '#FFFFFF',
+  page: '#121417',
+  card: '#1C1F24',
+  border: '#363B42',
+  outline: '#7C838C',
+  text: '#E8EAED',
+  muted: '#A8AEB6',
+  error: '#FF8A80',
+  onError: '#3B0906',
+  success: '#8BD9A8',
+  placeholder: '#2A2E34',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  viewer: '#000000',
+  onViewer: '#FFFFFF',
+  tones: {
+    neutral: { text: '#CDD3D9', fill: '#30353B' },
+    waiting: { text: '#FFC894', fill: '#472A0E' },
+    active: { text: '#AECFFA', fill: '#16304F' },
+    good: { text: '#A5E3BD', fill: '#143622' },
+    bad: { text: '#FFB4AD', fill: '#4A1B18' },
+  },
+}
