@@ -9,7 +9,7 @@ const loaders: (() => Promise<unknown>)[] = []
  * A screen whose code a browser fetches apart from the first load.
  * React.lazy would hold each screen back for 300 ms and could not retry a failed fetch.
  */
-export const lazyScreen = <Props extends object>(importScreen: () => Promise<{ default: ComponentType<Props> }>): ComponentType<Props> => {
+export const lazyScreen = <Props extends object>(importScreen: () => Promise<{ default: ComponentType<Props> }>) => {
   let Loaded: ComponentType<Props> | undefined
   const load = async () => {
     Loaded ??= (await importScreen()).default

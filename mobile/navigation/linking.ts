@@ -1,19 +1,21 @@
-import { CommonActions, getStateFromPath, StackActions, type LinkingOptions, type ParamListBase } from '@react-navigation/native'
+import { CommonActions, getStateFromPath, StackActions, type LinkingOptions } from '@react-navigation/native'
 import { navigationRef } from './navigate'
 import { stackRoutes, tabRoutes } from './routes'
-import type { Route } from './types'
+import type { Route, StackParams } from './types'
 
 const pathsOf = (routes: readonly (readonly [string, Route])[]) =>
   Object.fromEntries(routes.map(([name, { path, alias, parse }]) => [name, { path, alias, parse }]))
 
-const config: LinkingOptions<ParamListBase>['config'] = {
+type Linking = LinkingOptions<StackParams>
+
+const config: Linking['config'] = {
   path: 'app',
   initialRouteName: 'Home',
   screens: { Home: { screens: pathsOf(tabRoutes) }, ...pathsOf(stackRoutes) },
 }
 
 /** Keeps a browser's address in step. Incoming links go through the link store instead, which holds them until sign-in. */
-export const linking: LinkingOptions<ParamListBase> = { prefixes: [], config, getInitialURL: () => null, subscribe: () => () => {} }
+export const linking: Linking = { prefixes: [], config, getInitialURL: () => null, subscribe: () => () => {} }
 
 /** The screens that a path opens, over Home. Undefined where it is unknown or malformed. */
 export const stateOfPath = (path: string) => {

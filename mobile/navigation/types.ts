@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { ComponentType } from 'react'
+import type { ReactNode } from 'react'
 import type { AccountParams } from './routes/account'
 import type { BadgeParams } from './routes/badges'
 import type { ConversationParams } from './routes/conversation'
@@ -26,7 +26,7 @@ export type ScreenProps<Name extends keyof Params> = Name extends TabName
   : Name extends keyof StackParams ? NativeStackScreenProps<StackParams, Name> : never
 
 export interface Route<Props = never> {
-  screen: ComponentType<Props>
+  screen: (props: Props) => ReactNode
   /** Its link under /app/. Other params go in the query. */
   path: string
   /** Further paths that open it. */

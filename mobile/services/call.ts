@@ -1,4 +1,4 @@
-import type { AxiosRequestConfig } from 'axios'
+import type { AxiosRequestConfig, AxiosResponse } from 'axios'
 import { pathOf, type BodyInput, type Endpoint, type ParamsOf, type QueryInput, type ResponseOf } from '@slr/contract'
 import { appendFile } from '@/platform/files'
 import type { LocalFile } from '@/platform/fileTypes'
@@ -28,7 +28,7 @@ const requestOf = (endpoint: Endpoint, input: unknown) => {
   return { method: endpoint.method, url: pathOf(endpoint, params), params: query, data: body ?? (endpoint.body && {}) }
 }
 
-/** Sends as the signed-in person, with one refresh on a 401. An answer never reaches a later account. */
+/** Sends as the signed-in person, with one shared refresh on a 401. An answer never reaches a later account. */
 const authorised = async <Data>({ access }: Endpoint, config: AxiosRequestConfig) => {
   const session = access === 'public' ? null : currentSession()
   if (!session) {
@@ -41,15 +41,21 @@ const authorised = async <Data>({ access }: Endpoint, config: AxiosRequestConfig
     }
     return now
   }
-  const attempt = () => send<Data>({ ...config, headers: { ...config.headers, Authorization: `Bearer ${sameAccount().accessToken}` } })
-
-  const response = await attempt().catch(async (error: unknown) => {
-    if (!failedWith(error, 'unauthenticated')) {
-      throw error
+  const attempt = async (renewals: number): Promise<AxiosResponse<Data>> => {
+    const { accessToken } = sameAccount()
+    try {
+      return await send<Data>({ ...config, headers: { ...config.headers, Authorization: `Bearer ${accessToken}` } })
+    } catch (error) {
+      if (!failedWith(error, 'unauthenticated') || renewals === 0) {
+        throw error
+      }
+      await renewCredentials(accessToken)
+      return attempt(renewals - 1)
     }
-    await renewCredentials(session.accessToken)
-    return attempt()
-  })
+  }
+
+  // The first renewal may only take over another tab's token, which can have expired too.
+  const response = await attempt(2)
   sameAccount()
   return response
 }

@@ -1,10 +1,14 @@
 import { nanoid } from 'nanoid'
+import { z } from 'zod'
 import { authApi, sessionSchema, type Session, type User } from '@slr/contract'
 import { readSecret, watchSecret, withSecretsLock, writeSecret } from '@/platform/secrets'
 import { failedWith } from './apiError'
 import { send } from './http'
 
 const SECRET = 'session'
+
+// The server repeats its answer to the same key, so a refresh whose answer was lost can be made again, even after a restart.
+const storedSchema = sessionSchema.extend({ exchangeKey: z.string() })
 
 let current: Session | null = null
 let listener: (user: User | null) => void = () => {}
@@ -17,11 +21,11 @@ const adopt = (session: Session | null) => {
 
 const readStored = async () => {
   const text = await readSecret(SECRET)
-  return text === null ? null : sessionSchema.safeParse(JSON.parse(text)).data ?? null
+  return text === null ? null : storedSchema.safeParse(JSON.parse(text)).data ?? null
 }
 
-const store = async (session: Session | null) => {
-  await writeSecret(SECRET, session && JSON.stringify(session))
+const store = async (session: Session | null, exchangeKey = nanoid()) => {
+  await writeSecret(SECRET, session && JSON.stringify({ ...session, exchangeKey }))
   adopt(session)
 }
 
@@ -46,24 +50,28 @@ export const replaceCredentials = (session: Session | null) => withSecretsLock(a
 export const storeUser = (user: User) => withSecretsLock(async () => {
   const stored = await readStored()
   if (stored?.user.id === user.id && JSON.stringify(stored.user) !== JSON.stringify(user)) {
-    await store({ ...stored, user })
+    await store({ ...stored, user }, stored.exchangeKey)
   }
 })
 
-const renew = async (rejectedToken: string) => {
+const renew = async (rejectedToken: string): Promise<void> => {
   const stored = await readStored()
   // Another request or tab got there first.
   if (stored?.accessToken !== rejectedToken) {
     return adopt(stored)
   }
   try {
-    const { data } = await send<Session>({
+    const { data, headers } = await send<Session>({
       method: 'post',
       url: authApi.refresh.path,
       data: { refreshToken: stored.refreshToken },
-      headers: { 'Idempotency-Key': nanoid() },
+      headers: { 'Idempotency-Key': stored.exchangeKey },
     })
     await store(data)
+    // A repeated answer may be hours old, and its access token with it.
+    if (headers['idempotent-replay']) {
+      await renew(data.accessToken)
+    }
   } catch (error) {
     if (!failedWith(error, 'unauthenticated', 'forbidden')) {
       throw error

@@ -1,63 +1,67 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistedClient, type Persister } from '@tanstack/query-persist-client-core'
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query'
+import type { InfiniteData, Query } from '@tanstack/react-query'
 import Constants from 'expo-constants'
 import debounce from 'lodash.debounce'
+import { z } from 'zod'
 import { isWithdrawn, queryClient } from './queries'
 
 /** A tenth of what a browser allows, so that the cache never crowds out the Tracker. */
 const MAX_CHARACTERS = 500_000
-const MAX_AGE_MS = 90 * 24 * 60 * 60_000
 
 /** Fields that are never written to the device, wherever they stand in an answer. */
 const UNSTORED_FIELDS = new Set(['protectedDetails'])
 
-type StoredQuery = DehydratedState['queries'][number]
+// Answers can change shape between releases, so each release starts its own copy.
+const release = Constants.expoConfig?.version ?? ''
+const copySchema = z.object({
+  release: z.literal(release),
+  entries: z.array(z.object({ key: z.array(z.unknown()), data: z.unknown(), updatedAt: z.number() })),
+})
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> => typeof data === 'object' && data !== null && 'pageParams' in data
 
-const slim = (query: StoredQuery): StoredQuery => {
-  const { data } = query.state
-  const kept = isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data
-  return { ...query, promise: undefined, state: { ...query.state, data: kept, status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } }
-}
+const encodeEntry = ({ queryKey, state: { data, dataUpdatedAt } }: Query) => JSON.stringify(
+  { key: queryKey, data: isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data, updatedAt: dataUpdatedAt },
+  (name, field: unknown) => (UNSTORED_FIELDS.has(name) ? undefined : field),
+)
 
-const encode = (value: unknown) => JSON.stringify(value, (name, field: unknown) => (UNSTORED_FIELDS.has(name) ? undefined : field))
-
-/** The most recently read queries that fit, each with its first page only. */
-const bounded = (client: PersistedClient): PersistedClient => {
+/** The most recently read answers that fit, each list with its first page only. */
+const encodeCopy = () => {
+  const queries = queryClient.getQueryCache()
+    .findAll({ predicate: ({ state, meta }) => state.data !== undefined && !meta?.temporary && !isWithdrawn(state.error) })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
   let room = MAX_CHARACTERS
-  const queries = client.clientState.queries.map(slim).sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt).filter((query) => {
-    const { length } = encode(query)
+  const entries = queries.map(encodeEntry).filter(({ length }) => {
     const fits = length < room
-    room -= fits ? length : 0
+    room -= fits ? length + 1 : 0
     return fits
   })
-  return { ...client, clientState: { mutations: [], queries } }
+  return `{"release":${JSON.stringify(release)},"entries":[${entries.join()}]}`
+}
+
+const restoreCopy = async (storageKey: string) => {
+  const copy = copySchema.safeParse(JSON.parse(await AsyncStorage.getItem(storageKey) ?? 'null')).data
+  copy?.entries.forEach(({ key, data, updatedAt }) => queryClient.setQueryData(key, data, { updatedAt }))
 }
 
 /** Fills the cache with what this account last saw and keeps that copy current. Gives the function that erases both. */
 export const openOfflineCache = async (accountId: string) => {
-  const key = `slr:cache:${accountId}`
-  // The cache can always be read again from the server, so a full or broken store costs nothing.
-  const save = debounce((client: PersistedClient) => void AsyncStorage.setItem(key, encode(bounded(client))).catch(() => {}), 300, { maxWait: 1500 })
-  const persister: Persister = {
-    persistClient: save,
-    restoreClient: async () => JSON.parse(await AsyncStorage.getItem(key) ?? 'null') ?? undefined,
-    removeClient: () => AsyncStorage.removeItem(key),
-  }
-  const options = { queryClient, persister, buster: Constants.expoConfig?.version }
+  const storageKey = `slr:cache:${accountId}`
+  // All of it can be read again from the server, so a broken copy or a full store costs nothing.
+  await restoreCopy(storageKey).catch(() => {})
+  const save = debounce(() => void AsyncStorage.setItem(storageKey, encodeCopy()).catch(() => {}), 300, { maxWait: 1500 })
 
-  await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => {})
-  const stopSaving = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.temporary && !isWithdrawn(state.error) },
+  const stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    const settled = event.type === 'updated' && (event.action.type === 'success' || event.action.type === 'error')
+    if ((settled || event.type === 'removed') && !event.query.meta?.temporary) {
+      save()
+    }
   })
 
   return async () => {
     stopSaving()
     save.cancel()
     queryClient.clear()
-    await persister.removeClient()
+    await AsyncStorage.removeItem(storageKey)
   }
 }

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
 import { authTexts } from '@/lang/auth'
 import { column, makeStyles, space } from '@/theme'
-import logo from '@/assets/favicon.png'
+import logo from '@/assets/icon.png'
 
 interface AuthFrameProps {
   title: string

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { problemTexts } from '@slr/lang'
-import { editableAmount, parseAmount, withPlainDigits, type ParsedAmount } from '@slr/rules'
+import { editableAmount, parseAmount, type ParsedAmount } from '@slr/rules'
 import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -98,7 +98,7 @@ export const NumberField = <Values extends FieldValues, Output>({ form, name, ..
 }
 
 const readWholeNumber = (typed: string) => {
-  const text = withPlainDigits(typed).trim()
+  const text = typed.trim()
   if (text === '') {
     return undefined
   }

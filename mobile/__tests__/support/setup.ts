@@ -1,0 +1,14 @@
+import './mocks'
+import { configure } from '@testing-library/react-native'
+
+process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_URL
+
+configure({ asyncUtilTimeout: 20_000 })
+
+// Answers from a real server arrive outside act() by their nature. Tests wait on what they expect instead.
+const logError = console.error
+console.error = (...parts) => (/not wrapped in act/.test(String(parts[0])) ? undefined : logError(...parts))
+
+afterEach(async () => {
+  await require('./device').resetDevice()
+})

@@ -1,0 +1,24 @@
+const project = (platform) => {
+  const { transformIgnorePatterns: [ignored, ...alsoIgnored], moduleNameMapper, setupFiles, watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    ...preset,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Jest has no XMLHttpRequest, so axios goes through Node's own HTTP.
+      '^axios$': require.resolve('axios'),
+    },
+    transformIgnorePatterns: [ignored.replace('(.pnpm|', '(.pnpm|nanoid|@sentry|make-plural|'), ...alsoIgnored, '/node_modules/axios/'],
+    setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  }
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: '@slr/testkit/jest/setup',
+  globalTeardown: '@slr/testkit/jest/teardown',
+  testTimeout: 90_000,
+}
