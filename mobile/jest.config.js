@@ -1,3 +1,7 @@
+const { readdirSync } = require('node:fs')
+
+const mocks = readdirSync(`${__dirname}/__tests__/support/mocks`).map((file) => `<rootDir>/__tests__/support/mocks/${file}`)
+
 const project = (platform) => {
   const { transformIgnorePatterns: [ignored, ...alsoIgnored], moduleNameMapper, setupFiles, watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`)
   return {
@@ -12,7 +16,7 @@ const project = (platform) => {
     },
     transformIgnorePatterns: [ignored.replace('(.pnpm|', '(.pnpm|nanoid|@sentry|make-plural|'), ...alsoIgnored, '/node_modules/axios/'],
     setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    setupFilesAfterEnv: [...mocks, '<rootDir>/__tests__/support/setup.ts'],
   }
 }
 

@@ -1,4 +1,3 @@
-import './mocks'
 import { configure } from '@testing-library/react-native'
 
 process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_URL

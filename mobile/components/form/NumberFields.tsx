@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { problemTexts } from '@slr/lang'
 import { editableAmount, parseAmount, type ParsedAmount } from '@slr/rules'
@@ -31,14 +31,16 @@ const useTypedNumber = <Values extends FieldValues, Output>(
   }
 
   // The form was reset or set from outside; or the same text now reads otherwise, as in a new currency.
-  useEffect(() => {
+  const reading = read(text)
+  const reconcile = useEffectEvent(() => {
     if (!Object.is(value, agreed.current)) {
       agreed.current = value
       setText(textOf(value))
-    } else if (text !== '' && !Object.is(read(text), value)) {
-      give(read(text))
+    } else if (text !== '' && !Object.is(reading, value)) {
+      give(reading)
     }
   })
+  useEffect(() => reconcile(), [value, reading])
 
   const onChangeText = (typed: string) => {
     setText(typed)
@@ -54,7 +56,9 @@ interface AmountProps {
 }
 
 /** An amount as people type it. The form holds minor units, and the reading stands under the field. */
-export const AmountField = <Values extends FieldValues, Output>({ form, name, currency, allowZero, helper, ...props }: BoundInputProps<Values, Output> & AmountProps) => {
+export const AmountField = <Values extends FieldValues, Output>(
+  { form, name, currency, allowZero, helper, ...props }: BoundInputProps<Values, Output> & AmountProps,
+) => {
   const t = useTexts(commonTexts)
   const problems = useTexts(problemTexts)
   const { locale, money } = useFormat()

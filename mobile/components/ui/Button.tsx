@@ -27,9 +27,10 @@ export const Button = ({ label, onPress, variant = 'primary', danger, small, ico
   const [accent, onAccent] = danger ? [colors.error, colors.onError] : [colors.primary, colors.onPrimary]
   const color = variant === 'primary' ? onAccent : accent
   const face = { primary: { backgroundColor: accent }, secondary: { borderWidth: 1, borderColor: accent }, text: styles.bare }[variant]
+  const unusable = busy || disabled || (shared && !online)
 
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} aria-busy={busy} disabled={busy || disabled || (shared && !online)} onPress={onPress} style={[styles.area, style]}>
+    <Touchable aria-label={accessibilityLabel ?? label} aria-busy={busy} disabled={unusable} onPress={onPress} style={[styles.area, style]}>
       <View style={[styles.face, small && styles.small, face]}>
         {busy ? <ActivityIndicator color={color} aria-hidden /> : icon && <Icon name={icon} size={small ? sizes.smallIcon : 20} color={color} />}
         <Text variant="label" center style={[styles.label, small && styles.smallLabel, { color }]}>{label}</Text>

@@ -33,7 +33,9 @@ export const Row = ({ title, detail, icon, left, right, onPress, danger, shared 
       {onPress && <Icon name="chevron-right" />}
     </>
   )
-  return onPress ? <Touchable onPress={onPress} disabled={shared && !online} style={styles.row}>{content}</Touchable> : <View style={styles.row}>{content}</View>
+  return onPress
+    ? <Touchable onPress={onPress} disabled={shared && !online} style={styles.row}>{content}</Touchable>
+    : <View style={styles.row}>{content}</View>
 }
 
 interface FactProps {
