@@ -1,0 +1,130 @@
+import { upload } from './support/documents'
+import { inDays, rentalStory } from './support/rentals'
+import { useServer } from './support/server'
+
+const server = useServer()
+const refusal = ({ status, body }) => [status, body.reason, ...Object.keys(body.fields ?? {})]
+const days = (start, end) => ({ startDate: inDays(start), endDate: inDays(end) })
+
+describe('a request', () => {
+  test('is refused for bad dates, a changed price, one’s own listing or a paused one', async () => {
+    const { owner, listing, request } = await rentalStory(server)
+    expect(refusal(await request(days(-2, 2)))).toEqual([400, 'invalid_input', 'startDate'])
+    expect(refusal(await request(days(5, 4)))).toEqual([400, 'invalid_input', 'endDate'])
+    expect(refusal(await request({ endDate: '2099-02-30' }))).toEqual([400, 'invalid_input', 'endDate'])
+    expect(refusal(await request({ message: 'x'.repeat(1001) }))).toEqual([400, 'invalid_input', 'message'])
+    expect(refusal(await request({ totalMinor: 1 }))).toEqual([409, 'stale_terms'])
+    expect(refusal(await request({}, owner))).toEqual([403, 'forbidden'])
+    expect((await owner.get('/rentals')).body.items).toEqual([])
+
+    await request().expect(201)
+    await owner.patch(`/listings/${listing.id}`, { status: 'paused' }).expect(200)
+    expect(refusal(await request(days(20, 22)))).toEqual([409, 'wrong_state'])
+    await request({}, await server.person()).expect(404)
+  })
+
+  test('over the night that the clocks change in Berlin costs two days', async () => {
+    const { request } = await rentalStory(server, { priceMinor: 2000, period: 'day' }, { timeZone: 'Europe/Berlin' })
+    await server.travelTo('2027-10-01T10:00:00Z')
+    expect((await request({ startDate: '2027-10-30', endDate: '2027-11-01' })).body).toMatchObject({ periods: 2, totalMinor: 4000, timeZone: 'Europe/Berlin' })
+  })
+
+  test('needs every required document, which the owner can open only while it is live', async () => {
+    const { owner, renter, request } = await rentalStory(server, { requiredDocs: ['id', 'license'] })
+    const [id, license] = [await upload(renter, 'id'), await upload(renter, 'license')]
+    expect(refusal(await request({ docIds: [id.id] }))).toEqual([409, 'documents_missing', 'docIds'])
+    expect(refusal(await request({ docIds: [id.id, (await upload(owner, 'license')).id] }))).toEqual([400, 'invalid_input', 'docIds'])
+    await owner.get(`/documents/${id.id}/file`).expect(404)
+
+    const rental = (await request({ docIds: [id.id, license.id] }).expect(201)).body
+    expect((await owner.get(`/rentals/${rental.id}`)).body.attachments.map(({ kind }) => kind)).toEqual(['id', 'license'])
+    await owner.get(`/documents/${id.id}/file`).expect(200)
+
+    expect((await owner.post(`/rentals/${rental.id}/decline`)).body).toMatchObject({ outcome: 'declined', attachments: [] })
+    await owner.get(`/documents/${id.id}/file`).expect(404)
+    await renter.get(`/documents/${id.id}/file`).expect(200)
+  })
+
+  test('on a private listing needs its link or a claimed invite', async () => {
+    const { owner, listing, request } = await rentalStory(server, { visibility: 'private' })
+    await request().expect(404)
+    await request({ linkToken: listing.linkToken }).expect(201)
+
+    const guest = await server.person('guest')
+    const { token } = (await owner.post(`/listings/${listing.id}/invites`).expect(201)).body
+    await request({}, guest).expect(404)
+    await guest.post(`/invites/${token}/claim`).expect(200)
+    await request({}, guest).expect(201)
+  })
+
+  test('cannot pass a block', async () => {
+    const { owner, renter, request } = await rentalStory(server)
+    await owner.put(`/blocks/${renter.id}`).expect(200)
+    await request().expect(404)
+  })
+})
+
+describe('the dates', () => {
+  test('go to exactly one of twenty rival approvals', async () => {
+    const { owner, listing, request } = await rentalStory(server, {}, { plan: 'pro' })
+    const ids = []
+    for (let rival = 0; rival < 20; rival += 1) {
+      ids.push((await request(days(10 + (rival % 3), 14), await server.person('rival')).expect(201)).body.id)
+    }
+    expect((await owner.get(`/listings/${listing.id}`)).body.openRequests).toBe(20)
+
+    const answers = await Promise.all(ids.map((id) => owner.post(`/rentals/${id}/approve`)))
+    expect(answers.filter(({ status }) => status === 200)).toHaveLength(1)
+    expect(answers.filter(({ status, body }) => status === 409 && body.reason === 'dates_taken')).toHaveLength(19)
+    expect((await owner.get(`/listings/${listing.id}/calendar`)).body.taken).toHaveLength(1)
+  })
+
+  test('can be back to back, and a same-day return holds its day', async () => {
+    const { request, rentalAt } = await rentalStory(server)
+    await rentalAt('approved', days(10, 13))
+    await rentalAt('approved', days(13, 13))
+    expect(refusal(await request(days(13, 15)))).toEqual([409, 'dates_taken', 'startDate'])
+    expect(refusal(await request(days(5, 30)))).toEqual([409, 'dates_taken', 'startDate'])
+    await rentalAt('approved', days(8, 10))
+  })
+})
+
+describe('the Free plan', () => {
+  test('counts a request for the renter at once, under concurrent requests too', async () => {
+    const { request } = await rentalStory(server)
+    const answers = await Promise.all(Array.from({ length: 6 }, () => request()))
+    expect(answers.map(({ status }) => status).sort()).toEqual([201, 201, 201, 403, 403, 403])
+  })
+
+  test('counts it for the owner only from approval, and until it ends', async () => {
+    const { owner, request } = await rentalStory(server)
+    const ids = []
+    for (const start of [10, 20, 30, 40]) {
+      ids.push((await request(days(start, start + 2), await server.person()).expect(201)).body.id)
+    }
+    for (const id of ids.slice(0, 3)) {
+      await owner.post(`/rentals/${id}/approve`).expect(200)
+    }
+    expect(refusal(await owner.post(`/rentals/${ids[3]}/approve`))).toEqual([403, 'plan_limit'])
+    await owner.post(`/rentals/${ids[0]}/cancel`).expect(200)
+    await owner.post(`/rentals/${ids[3]}/approve`).expect(200)
+  })
+})
+
+test('the list has open rentals first, pages without gaps, filters by role and holds no protected details', async () => {
+  const { owner, renter, rentalAt } = await rentalStory(server, { protectedDetails: 'Door code 4821' })
+  const paid = await rentalAt('payment_confirmed')
+  const closed = await rentalAt('closed', days(20, 22))
+  const asked = await rentalAt('requested', days(30, 32))
+
+  const listed = []
+  for (let cursor = ''; cursor !== null;) {
+    const { body } = await renter.get(`/rentals?limit=1&cursor=${cursor}`).expect(200)
+    listed.push(...body.items)
+    cursor = body.nextCursor
+  }
+  expect(listed.map(({ id }) => id)).toEqual([asked.id, paid.id, closed.id])
+  expect(JSON.stringify(listed)).not.toContain('4821')
+  expect((await renter.get('/rentals?role=owner')).body.items).toEqual([])
+  expect((await owner.get('/rentals?role=owner')).body.items).toHaveLength(3)
+})
