@@ -1,3 +1,5 @@
-import type { Worker } from './job'
+import { retryRevocations } from '@/services/account/appleGrants'
+import { MINUTE } from '@/utils/clock'
+import { defineJob } from './job'
 
-export const accountJobs: Worker[] = []
+export const accountJobs = [defineJob('revoke-apple-grants', 15 * MINUTE, retryRevocations)]

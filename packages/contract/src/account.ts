@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { sessionSchema } from './auth'
+import { emailSchema, sessionSchema } from './auth'
 import { lineSchema } from './common'
 import { endpoint } from './endpoint'
 import { userSchema } from './user'
@@ -56,5 +56,32 @@ export const accountApi = {
     access: 'account',
     summary: 'Delete your account. The answer is what is left of it',
     response: userSchema,
+  }),
+}
+
+const page = { access: 'public', produces: ['text/html'] } as const
+
+/** The way to delete an account without the app. Their bodies are HTML forms. */
+export const deletionPages = {
+  show: endpoint({
+    ...page,
+    method: 'get',
+    path: '/delete-account',
+    summary: 'The page that asks for an address or, with a mailed token, for confirmation. It spends nothing',
+    query: z.object({ token: z.string().max(200).optional() }),
+  }),
+  request: endpoint({
+    ...page,
+    method: 'post',
+    path: '/delete-account',
+    summary: 'Mail a link to the confirmation page',
+    body: z.object({ email: emailSchema }),
+  }),
+  confirm: endpoint({
+    ...page,
+    method: 'post',
+    path: '/delete-account/confirm',
+    summary: 'Delete the account that a mailed token proves',
+    body: z.object({ token: z.string().max(200) }),
   }),
 }

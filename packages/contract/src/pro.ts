@@ -28,7 +28,7 @@ export const proApi = {
   upgrade: endpoint({
     method: 'post',
     path: '/users/me/upgrade',
-    access: 'account',
+    access: 'member',
     summary: 'Move to Pro with an upgrade code',
     body: upgradeSchema,
     response: userSchema,

@@ -1,0 +1,19 @@
+import type { deletionPages } from '@slr/contract'
+import { sendAddressForm, sendConfirmation, sendOutcome } from '@/pages/deleteAccount'
+import { deleteAccountByLink } from '@/services/account/deleteAccount'
+import { mailSignInLink } from '@/services/auth/emailLinks'
+import type { Call, Handler } from './handler'
+
+type Pages = typeof deletionPages
+
+export const show: Handler<Pages['show']> = ({ query, res, language }) =>
+  (query.token ? sendConfirmation(res, language, query.token) : sendAddressForm(res, language))
+
+export const mailLink = ({ body, language }: Call<Pages['request']>) => mailSignInLink(body.email, 'delete-account', language)
+
+export const showMailed: Handler<Pages['request'], void> = ({ res, language }) => sendOutcome(res, language, 'mailed')
+
+export const confirm: Handler<Pages['confirm']> = async ({ tx, body, res, language }) => {
+  const deleted = await deleteAccountByLink(tx, body.token)
+  tx.afterCommit(() => sendOutcome(res, language, deleted ? 'deleted' : 'noAccount'))
+}

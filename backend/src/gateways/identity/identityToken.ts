@@ -1,0 +1,55 @@
+import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload } from 'jose'
+import { Refusal } from '@slr/contract'
+
+/** Who a provider says that someone is. */
+export interface VerifiedIdentity {
+  subject: string
+  nonce: string
+  expiresAt: Date
+  /** Present only where the provider vouches that the person owns it now. */
+  email?: string
+  name?: string
+}
+
+interface Issuer {
+  name: string
+  issuers: string[]
+  audiences: string[]
+  keysUrl: string
+  vouchesForEmail: (claims: JWTPayload) => boolean
+}
+
+/** Seconds by which our clock may differ from a provider’s. */
+const clockTolerance = 30
+
+// Providers send this claim as a boolean or as text, and "false" is truthy.
+export const emailVerified = (claims: JWTPayload) => String(claims.email_verified) === 'true'
+
+export const tokenRefused = (provider: string) => new Refusal('unauthenticated', 'provider_token_refused', { values: { provider } })
+
+const isTokenFault = (error: unknown) =>
+  error instanceof errors.JOSEError && ![errors.JOSEError.code, errors.JWKSTimeout.code, errors.JWKSInvalid.code].includes(error.code)
+
+const asText = (claim: unknown) => typeof claim === 'string' ? claim : undefined
+
+/** Makes the check of one provider's tokens: signature, issuer, audience, expiry and nonce. */
+export const identityVerifier = ({ name, issuers, audiences, keysUrl, vouchesForEmail }: Issuer) => {
+  const keys = createRemoteJWKSet(new URL(keysUrl))
+
+  return async (token: string, nonce: string | undefined, now: Date): Promise<VerifiedIdentity> => {
+    const { payload } = await jwtVerify(token, keys, { algorithms: ['RS256'], issuer: issuers, audience: audiences, currentDate: now, clockTolerance })
+      .catch((error: unknown) => {
+        throw isTokenFault(error) ? tokenRefused(name) : new Refusal('unavailable', 'provider_unreachable', { values: { provider: name } })
+      })
+    if (!payload.sub || !payload.exp || !nonce || payload.nonce !== nonce) {
+      throw tokenRefused(name)
+    }
+    return {
+      subject: payload.sub,
+      nonce,
+      expiresAt: new Date((payload.exp + clockTolerance) * 1000),
+      email: vouchesForEmail(payload) ? asText(payload.email)?.trim().toLowerCase() : undefined,
+      name: asText(payload.name),
+    }
+  }
+}
