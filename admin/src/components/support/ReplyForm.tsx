@@ -1,0 +1,41 @@
+import { useState, type FormEvent } from 'react'
+import { Button, Stack, TextField } from '@mui/material'
+import { nanoid } from 'nanoid'
+import { chatApi } from '@slr/contract'
+import { useWrite } from '@/hooks/useApi'
+import { useTexts } from '@/hooks/useTexts'
+import { proTexts } from '@/lang/pro'
+
+interface ReplyFormProps {
+  threadId: string
+}
+
+// The same draft sent twice has one id, so the server keeps it once.
+const draftOf = (text: string) => ({ clientId: nanoid(), text })
+
+export const ReplyForm = ({ threadId }: ReplyFormProps) => {
+  const t = useTexts(proTexts)
+  const send = useWrite(chatApi.send)
+  const [draft, setDraft] = useState(() => draftOf(''))
+  const submit = (event: FormEvent) => {
+    event.preventDefault()
+    send.mutate({ params: { id: threadId }, body: draft }, { onSuccess: () => setDraft((current) => (current === draft ? draftOf('') : current)) })
+  }
+
+  return (
+    <Stack component="form" direction="row" spacing={1} onSubmit={submit} sx={{ alignItems: 'flex-start' }}>
+      <TextField
+        label={t('reply')}
+        value={draft.text}
+        onChange={(event) => setDraft(draftOf(event.target.value))}
+        error={send.isError}
+        helperText={send.error?.message}
+        multiline
+        maxRows={8}
+        fullWidth
+        autoFocus
+      />
+      <Button type="submit" variant="contained" disabled={!draft.text.trim()} loading={send.isPending} sx={{ height: 56, px: 3 }}>{t('send')}</Button>
+    </Stack>
+  )
+}
