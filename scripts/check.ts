@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os'
 import { findMongod } from '../backend/src/setup/managedDatabase/program'
+import { compareOnHermes } from './hermes/compare'
 import { buildIfStale } from './lib/builds'
 import { ensureChromium } from './lib/chromium'
 import { run, secondsSince } from './lib/run'
@@ -9,6 +10,7 @@ const cores = availableParallelism()
 const half = Math.min(4, Math.max(1, Math.floor(cores / 2)))
 
 const shell = (command: string) => () => run(command)
+const playwright = (project: string, workers = 1) => shell(`playwright test --config e2e --project=${project} --workers=${workers}`)
 const everythingBuilt = ['build:server', 'build:app', 'build:admin', 'mongodb']
 
 const preparation: Step[] = [
@@ -21,15 +23,21 @@ const preparation: Step[] = [
 
 // The longest come first, so that they start first.
 const tests: Step[] = [
-  { name: 'browser', cores: half, needs: [...everythingBuilt, 'chromium'], run: shell(`playwright test --config e2e --workers ${half}`) },
+  { name: 'browser', cores: half, needs: [...everythingBuilt, 'chromium'], run: playwright('browser', half) },
   { name: 'api', cores: half, needs: ['build:server', 'mongodb'], run: shell(`npm test -w backend -- --maxWorkers ${half}`) },
   { name: 'screens', cores: half, needs: ['build:server', 'mongodb'], run: shell(`npm test -w mobile -- --maxWorkers ${half}`) },
+  { name: 'system', needs: everythingBuilt, run: playwright('system') },
   { name: 'rules', run: shell('npm test -w packages/rules -- --runInBand') },
 ]
 
 const checks: Step[] = [
+  { name: 'faults', needs: ['build:server', 'mongodb'], run: () => run('playwright test --config e2e --project=faults --grep "short form"') },
+  { name: 'phones', needs: ['build:app'], run: shell('npm run build:phones -w mobile') },
   { name: 'types', run: shell('npm run typecheck') },
   { name: 'lint', run: shell('npm run lint') },
+  { name: 'package', needs: [...everythingBuilt, 'chromium'], run: playwright('package') },
+  { name: 'hermes', run: compareOnHermes },
+  { name: 'unused', run: shell('knip --no-progress') },
 ]
 
 const steps = [...preparation, ...tests, ...checks]

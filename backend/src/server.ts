@@ -18,6 +18,7 @@ export const startServer = async ({ jobs = true } = {}) => {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE, headersTimeout: 20_000 }, createApp(() => stopping))
   const closeHub = attachHub(server)
   const stopChanges = await followChanges()
+  const stopMetrics = settings.METRICS_PORT ? await (await import('@/setup/metrics')).serveMetrics(server, settings.METRICS_PORT) : undefined
   await once(server.listen(settings.PORT, settings.HOST), 'listening')
   const { port } = server.address() as AddressInfo
   settings.PUBLIC_URL = settings.PUBLIC_URL.replace(/:0$/, `:${port}`)
@@ -33,6 +34,7 @@ export const startServer = async ({ jobs = true } = {}) => {
     await Promise.race([Promise.all([closeHub(), stopJobs?.(), closed]), deadline])
     clearInterval(sweep)
     server.closeAllConnections()
+    stopMetrics?.()
     await stopChanges()
   }
   return { port, close }

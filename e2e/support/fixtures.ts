@@ -72,6 +72,7 @@ export const test = base.extend<Fixtures & { allowedErrors: RegExp[] }, { shared
     const account = typeof who === 'string' ? await stack.signUp(who, profile) : who
     const [page, link] = await Promise.all([visitor(options), stack.signInLink(account.email)])
     await page.goto(link)
+    await page.getByRole('button', { name: /^Continue/ }).click()
     await expect(page.getByRole('tab').first()).toBeVisible()
     return { ...account, page }
   }),

@@ -1,10 +1,11 @@
 import { promisify } from 'node:util'
-import express, { type Request, type RequestHandler, type Response } from 'express'
+import type { Request, RequestHandler, Response } from 'express'
 import type { z } from 'zod'
 import type { Endpoint } from '@slr/contract'
 import type { Call, Handler } from '@/controllers/handler'
 import { guard, languageOf } from '@/middlewares/guard'
 import { InputError } from '@/middlewares/handleError'
+import { readJson } from '@/middlewares/readJson'
 import { runWrite } from '@/middlewares/runWrite'
 import { requireDatabase } from '@/utils/databaseWatch'
 
@@ -21,8 +22,6 @@ interface RouteOptions<E extends Endpoint, Prepared> {
   /** Slow work or outside effects: run once, before the transaction, and not for a repeated request. */
   prepare?: (call: Call<E>) => Promise<Prepared>
 }
-
-const readJson = express.json({ limit: '100kb' })
 
 const parse = (schema: z.ZodType | undefined, input: unknown) => {
   const result = schema?.safeParse(input ?? {})

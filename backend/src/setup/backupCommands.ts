@@ -37,8 +37,8 @@ export const backupCommands: StaffCommand[] = [
         throw new Error('Usage: staff restore FILE [--replace]')
       }
       const { count, sameKey } = await restore(fromCaller(file), { replace: words.includes('--replace') })
-      const keyAdvice = `\nThe backup was made with another key. Put that key in place of ${keyPlace()} and restart the server, or encrypted documents will not open.`
-      return `Restored ${count} records.${sameKey ? '' : keyAdvice}`
+      const keyAdvice = `\nThe backup was made with another key. First put that key in place of ${keyPlace()}, or encrypted documents will not open.`
+      return `Restored ${count} records. If a server is running, restart it.${sameKey ? '' : keyAdvice}`
     },
   },
 ]

@@ -17,6 +17,7 @@ export interface Mail {
 export const openMailbox = async () => {
   const unread: Mail[] = []
   let stall: Promise<unknown> = Promise.resolve()
+  let onHeld = () => {}
 
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -25,6 +26,7 @@ export const openMailbox = async () => {
     onData: async (stream, { envelope }, accept) => {
       const { subject = '', text = '' } = await simpleParser(stream)
       const [link = '', token = ''] = /https?:\/\/\S+token=([\w-]+)\S*/.exec(text) ?? []
+      onHeld()
       await stall
       unread.push(...envelope.rcptTo.map(({ address }) => ({ to: address.toLowerCase(), subject, text, link, token })))
       accept()
@@ -43,11 +45,12 @@ export const openMailbox = async () => {
       await waitUntil(`mail to ${to}`, () => position() >= 0)
       return unread.splice(position(), 1)[0] as Mail
     },
-    /** Leaves senders without an answer until a promise settles. */
-    stallUntil: (released: Promise<unknown>) => {
+    /** Leaves senders without an answer until a promise settles. Resolves once it holds the first. */
+    stallUntil: (released: Promise<unknown>) => new Promise<void>((resolve) => {
       stall = released
-    },
-    close: () => new Promise<void>((resolve) => server.close(resolve)),
+      onHeld = resolve
+    }),
+    stop: () => new Promise<void>((resolve) => server.close(resolve)),
   }
 }
 export type Mailbox = Awaited<ReturnType<typeof openMailbox>>

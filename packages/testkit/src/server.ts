@@ -4,7 +4,7 @@ import { promisify } from 'node:util'
 import { projectFile } from '../../../backend/src/config/paths'
 import { freePort, hasExited, waitUntil } from '../../../backend/src/setup/managedDatabase/mongod'
 
-const builtCommand = projectFile('backend/dist/bin/index.js')
+export const builtCommand = projectFile('backend/dist/bin/index.js')
 const keptOutput = 200_000
 
 export type Settings = Record<string, string>
@@ -13,15 +13,16 @@ interface ServerOptions {
   /** The script of the `shared-loan-rental` command. */
   command?: string
   args?: string[]
+  cwd?: string
 }
 
 /** Runs the built server in a process of its own, with only the given settings, and resolves once it serves. */
-export const startServerProcess = async (settings: Settings, { command = builtCommand, args = [] }: ServerOptions = {}) => {
+export const startServerProcess = async (settings: Settings, { command = builtCommand, args = [], cwd }: ServerOptions = {}) => {
   const port = settings.PORT ?? String(await freePort())
   const url = `http://127.0.0.1:${port}`
   const env = { PATH: process.env.PATH, HOME: process.env.HOME, PORT: port, PUBLIC_URL: url, ...settings }
   // The IPC channel closes with this process, which stops the server even when a test run is killed.
-  const child = spawn(process.execPath, [command, ...args], { env, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] })
+  const child = spawn(process.execPath, [command, ...args], { env, cwd, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] })
 
   let output = ''
   for (const stream of [child.stdout, child.stderr]) {
@@ -42,7 +43,7 @@ export const startServerProcess = async (settings: Settings, { command = builtCo
     /** The end of what the server has printed and logged. */
     output: () => output,
     /** Runs a staff command with the server's settings, and gives what it printed. */
-    staff: async (...words: string[]) => (await promisify(execFile)(process.execPath, [command, 'staff', ...words], { env })).stdout,
+    staff: async (...words: string[]) => (await promisify(execFile)(process.execPath, [command, 'staff', ...words], { env, cwd })).stdout,
     /** Gives the exit code. */
     stop: async (signal: NodeJS.Signals = 'SIGTERM') => {
       if (!hasExited(child)) {

@@ -12,7 +12,7 @@ import { startServerProcess, type Settings } from './server'
 export const startStack = async (overrides: Settings = {}, { members = 1 } = {}) => {
   const [database, mailbox, dataDir] = await Promise.all([openThrowawayDatabase({ members }), openMailbox(), mkdtemp(path.join(tmpdir(), 'slr-data-'))])
   const settings = { MONGODB_URI: database.uri, SMTP_URL: mailbox.url, DATA_DIR: dataDir, RATE_LIMIT_FACTOR: '1000', ...overrides }
-  const release = () => Promise.all([database.stop(), mailbox.close(), rm(dataDir, { recursive: true, force: true })])
+  const release = () => Promise.all([database.stop(), mailbox.stop(), rm(dataDir, { recursive: true, force: true })])
   const server = await startServerProcess(settings).catch(async (error) => {
     await release()
     throw error
