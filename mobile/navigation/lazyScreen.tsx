@@ -36,6 +36,6 @@ export const lazyScreen = <Props extends object>(importScreen: () => Promise<{ d
 /** Fetches the remaining screens one by one, so that they open at once, and offline too. */
 export const preloadScreens = async () => {
   for (const load of loaders) {
-    await load().catch(() => {})
+    await load()
   }
 }

@@ -4,7 +4,7 @@ import { Dialog as PaperDialog } from 'react-native-paper'
 import { useInFront } from '@/hooks/useInFront'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
-import { makeStyles, radius, sizes, space } from '@/theme'
+import { makeStyles, radius, sizes, space, useTheme } from '@/theme'
 import { Button } from './Button'
 import { Overlay } from './Overlay'
 import { Text } from './Text'
@@ -25,13 +25,14 @@ interface DialogProps {
 export const Dialog = ({ visible = true, title, onClose, children, action, closeLabel, scroll = true }: DialogProps) => {
   const t = useTexts(commonTexts)
   const styles = useStyles()
+  const { colors } = useTheme()
   const inFront = useInFront()
   if (!visible || !inFront) {
     return null
   }
   return (
     <Overlay label={title} onClose={onClose}>
-      <PaperDialog visible dismissable={!action} dismissableBackButton onDismiss={onClose} style={styles.dialog}>
+      <PaperDialog visible dismissable={!action} dismissableBackButton onDismiss={onClose} theme={{ colors: { backdrop: colors.scrim } }} style={styles.dialog}>
         <Text variant="title" role="heading" aria-level={2} style={styles.title}>{title}</Text>
         {scroll
           ? <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>{children}</ScrollView>

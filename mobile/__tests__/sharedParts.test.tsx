@@ -1,0 +1,208 @@
+import Clipboard from '@react-native-clipboard/clipboard'
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { getDocumentAsync } from 'expo-document-picker'
+import { files } from 'expo-file-system'
+import { ImageManipulator } from 'expo-image-manipulator'
+import { requestCameraPermissionsAsync } from 'expo-image-picker'
+import { shareAsync } from 'expo-sharing'
+import { Linking, Platform, Share } from 'react-native'
+import { z } from 'zod'
+import { documentApi, Refusal } from '@slr/contract'
+import { AttachmentPicker, Attachments } from '@/components/attachments'
+import { AmountField, CurrencyField, DateField, NumberField, SwitchField, TextField } from '@/components/form'
+import { Button, Screen } from '@/components/ui'
+import { useAction } from '@/hooks/useAction'
+import { useSaveFile, useSharing } from '@/hooks/useSharing'
+import { useUploads } from '@/hooks/useUploads'
+import { useZodForm } from '@/hooks/useZodForm'
+import { pickFiles } from '@/platform/pickers'
+import { signOut } from '@/stores/session'
+import { answer, networkFault, nextPhoto, renderPart, requests, setOnline, signInAs } from './support'
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
+
+describe('a form', () => {
+  const schema = z.object({ title: z.string().min(1), amount: z.int(), currency: z.string(), count: z.int().max(360), day: z.string(), remind: z.boolean() })
+  let renders
+
+  const Example = ({ onSave }) => {
+    const form = useZodForm(schema, { title: 'Rent', amount: 500, currency: 'USD', count: 3, day: '2027-03-10', remind: false })
+    const save = useAction(onSave, { form })
+    renders += 1
+    return (
+      <Screen title="Example">
+        <TextField form={form} name="title" label="Title" />
+        <AmountField form={form} name="amount" label="Amount" currency={form.watch('currency')} />
+        <CurrencyField form={form} name="currency" />
+        <NumberField form={form} name="count" label="Count" />
+        <DateField form={form} name="day" label="Due" />
+        <SwitchField form={form} name="remind" label="Remind me" />
+        <Button label="Fill" onPress={() => form.setValue('amount', 4200)} />
+        <Button shared label="Save" onPress={form.handleSubmit(save.run)} />
+      </Screen>
+    )
+  }
+
+  const show = (onSave = jest.fn(async () => {})) => {
+    renderPart(<Example onSave={onSave} />)
+    return onSave
+  }
+
+  test('reads an amount as it is typed, and again in a new currency, without redrawing the screen', async () => {
+    const onSave = show()
+    renders = 0
+    type('Title', 'Rent for March')
+    type('Amount', '1 234,5')
+    await screen.findByText('Read as $1,234.50')
+    expect(renders).toBe(0)
+
+    await press(/^Currency/)
+    type('Search', 'kwd')
+    await press('KWD', 'radio')
+    await press('Remind me', 'switch')
+    await press('Save')
+    await waitFor(() => expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ amount: 1_234_500, currency: 'KWD', remind: true })))
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1 234,5')
+
+    await press('Fill')
+    await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue('4.200'))
+  })
+
+  test('says by each field what is wrong, keeps the text and sends nothing', async () => {
+    const onSave = show()
+    type('Amount', '')
+    type('Count', '400')
+    await press('Save')
+    await screen.findByText('This is required.')
+    expect(screen.getByText('Enter 360 or less.')).toBeVisible()
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('')
+
+    type('Amount', '12.3456')
+    type('Count', '2.5')
+    await screen.findByText('Enter a whole number.')
+    await press('Save')
+    expect(await screen.findByText(/decimal/)).toBeVisible()
+    expect(onSave).not.toHaveBeenCalled()
+  })
+
+  test('shows a refusal by its field, or as a toast where it has none', async () => {
+    show(jest.fn().mockRejectedValueOnce(new Refusal('invalid_input', 'bad_characters', { field: 'title' })).mockRejectedValueOnce(new Refusal('nudge_limit')))
+    await press('Save')
+    await waitFor(() => expect(screen.getByLabelText('Title').props.accessibilityHint).toMatch(/invisible or broken/))
+    await press('Save')
+    expect(await screen.findByText('Try again later.')).toBeOnTheScreen()
+  })
+
+  test('takes a day from the platform’s picker', async () => {
+    const onSave = show()
+    await press(/^Due, Mar 10, 2027/)
+    const lateOnTheDay = new Date(2027, 3, 30, 23, 30)
+    if (Platform.OS === 'android') {
+      act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateOnTheDay))
+    } else {
+      fireEvent(await screen.findByTestId('date-picker'), 'valueChange', {}, lateOnTheDay)
+      await press('Done')
+    }
+    await press('Save')
+    await waitFor(() => expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ day: '2027-04-30' })))
+  })
+
+  test('offline, shows the bar and disables only what needs the server', async () => {
+    show()
+    await setOnline(false)
+    expect(screen.getByText('Offline')).toBeVisible()
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
+    expect(screen.getByRole('button', { name: 'Fill' })).toBeEnabled()
+  })
+})
+
+describe('attachments', () => {
+  const Example = () => {
+    const uploads = useUploads({ kind: 'other' })
+    return (
+      <>
+        <AttachmentPicker uploads={uploads} label="Proof" />
+        <Attachments items={uploads.done} label="Proof" />
+      </>
+    )
+  }
+
+  beforeEach(async () => {
+    await signInAs('ana')
+    renderPart(<Example />)
+  })
+
+  test('a failed upload is retried under the same key, then opens, and is erased at sign-out', async () => {
+    let failing = true
+    answer(documentApi.upload, (_, pass) => (failing ? Promise.reject(networkFault()) : pass()))
+    nextPhoto({ camera: true })
+    await press('Camera: Proof')
+    await screen.findByLabelText('Uploading photo.png')
+    await screen.findByText(/could not reach the server/)
+    failing = false
+    await press('Retry photo.png')
+    await screen.findByText('Uploaded')
+    expect(new Set(requests.filter(({ method }) => method === 'post').map(({ headers }) => headers['Idempotency-Key'])).size).toBe(1)
+
+    await press('Open Proof 1')
+    await press('Save or share')
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled())
+    const [uri, { mimeType }] = shareAsync.mock.lastCall
+    expect(mimeType).toMatch(/^image\//)
+    expect(files.get(uri).length).toBeGreaterThan(0)
+    await act(signOut)
+    expect(files.has(uri)).toBe(false)
+  })
+
+  test('a file of the wrong kind or size says why, and offers no retry', async () => {
+    nextPhoto({ content: Buffer.from('not a picture') })
+    await press('Photos: Proof')
+    await screen.findByText(/JPEG, PNG/)
+    getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///big.pdf', name: 'big.pdf', size: 11 * 1024 * 1024 }] })
+    await press('PDF: Proof')
+    await screen.findByText(/over 10 MB/)
+    expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull()
+  })
+
+  test('a denied camera gives a notice with a link to the settings', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
+    requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
+    await press('Camera: Proof')
+    await press('Open settings')
+    expect(openSettings).toHaveBeenCalled()
+  })
+})
+
+test.each([
+  ['HEIC is converted', { mimeType: 'image/heic', width: 800, height: 600 }, []],
+  ['a tall photo is shrunk', { mimeType: 'image/jpeg', width: 3000, height: 4000 }, [[{ height: 2400 }]]],
+])('%s before upload', async (_, asset, resizes) => {
+  const image = { saveAsync: jest.fn(async () => ({ uri: 'file:///made.jpg' })), release: jest.fn() }
+  const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() }
+  ImageManipulator.manipulate.mockReturnValueOnce(context)
+  nextPhoto(asset)
+  expect(await pickFiles('library', 1)).toEqual([{ uri: 'file:///made.jpg', name: 'photo.jpg', type: 'image/jpeg' }])
+  expect(context.resize.mock.calls).toEqual(resizes)
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }))
+})
+
+test('links and files go to the share sheet and the clipboard', async () => {
+  const url = 'https://loans.example.com/i/abc'
+  const sheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
+  const Example = () => {
+    const { share, copy } = useSharing()
+    const save = useSaveFile(async () => ({ name: '../loan 1.csv', type: 'text/csv', content: 'a,b' }))
+    return [['Share', () => share(url, 'Have a look')], ['Copy', () => copy(url)], ['Save', save.run]].map(([label, onPress]) => <Button key={label} label={label} onPress={onPress} />)
+  }
+  renderPart(<Example />)
+  for (const name of ['Share', 'Copy', 'Save']) {
+    await press(name)
+  }
+  await screen.findByText('Link copied')
+  expect(sheet).toHaveBeenCalledWith({ message: `Have a look ${url}` })
+  expect(Clipboard.setString).toHaveBeenCalledWith(url)
+  expect(files.get(shareAsync.mock.lastCall[0])).toBe('a,b')
+  expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/account-files/..-loan-1.csv')
+})
