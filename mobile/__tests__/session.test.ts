@@ -209,7 +209,9 @@ test.each([['light', lightColors], ['dark', darkColors]])('%s text keeps a contr
   const pairs = [
     ...inks.flatMap((ink) => [[ink, colors.page], [ink, colors.card]]),
     ...tones.flatMap(({ text, fill }) => [[text, fill], [colors.text, fill], [colors.muted, fill]]),
-    [colors.onPrimary, colors.primary], [colors.onHeader, colors.header], [colors.onError, colors.error],
+    [colors.onPrimary, colors.primary],
+    [colors.onHeader, colors.header],
+    [colors.onError, colors.error],
   ]
   expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([])
 })
