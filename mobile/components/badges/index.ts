@@ -1,0 +1,4 @@
+export * from './Badges'
+export * from './IdentityRow'
+export * from './OwnershipSection'
+export * from './ReportAndBlock'
