@@ -1,3 +1,4 @@
+import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type ConversationParams = {
@@ -5,4 +6,6 @@ export type ConversationParams = {
   Chat: { threadId: string }
 }
 
-export const conversationRoutes: Routes<ConversationParams> = {}
+export const conversationRoutes: Routes<ConversationParams> = {
+  Agreement: { path: 'agreements/:kind/:refId', screen: lazyScreen(() => import('@/screens/conversation/AgreementScreen')) },
+}

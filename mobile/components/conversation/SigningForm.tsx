@@ -1,0 +1,35 @@
+import type { Agreement } from '@slr/contract'
+import { agreementTexts } from '@slr/lang'
+import { CheckboxField, TextField } from '@/components/form'
+import { Button, Notice, Section } from '@/components/ui'
+import { useSigning } from '@/hooks/useAgreement'
+import { useTexts } from '@/hooks/useTexts'
+import { conversationTexts } from '@/lang/conversation'
+
+interface SigningFormProps {
+  agreement: Agreement
+}
+
+/** Stays mounted while nothing can be signed, so that it can still say what a later version changed. */
+export const SigningForm = ({ agreement }: SigningFormProps) => {
+  const t = useTexts(conversationTexts)
+  const words = useTexts(agreementTexts)
+  const { form, submit, busy, changes } = useSigning(agreement)
+  if (!agreement.canSign) {
+    return null
+  }
+  return (
+    <Section title={t('signHeading')} icon="edit">
+      {changes && (
+        <Notice
+          tone="waiting"
+          title={t('termsChanged')}
+          message={[...changes.removed.map((line) => t('was', { line })), ...changes.added.map((line) => t('now', { line }))].join('\n')}
+        />
+      )}
+      <TextField form={form} name="typedName" label={t('legalName')} autoComplete="name" autoCapitalize="words" autoCorrect={false} />
+      <CheckboxField form={form} name="accepted" label={words('consent')} />
+      <Button shared label={t('sign')} busy={busy} onPress={submit} />
+    </Section>
+  )
+}
