@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto'
 import { agreementSchema } from '@slr/contract'
 import { agreementChanges } from '@slr/rules'
+import { repayingLoan, requestLoan } from './support/loans'
 import { pdfText } from './support/pdf'
-import { requestLoan, startRepaying } from './support/push'
 import { rentalStory } from './support/rentals'
 import { useServer } from './support/server'
 
@@ -14,7 +14,7 @@ const read = async (person, id, query = {}) => agreementSchema.parse((await pers
 
 it('words a loan from its saved terms, the same for both parties', async () => {
   const [ana, ben] = await twoPeople()
-  const refId = await requestLoan(ana, ben, { amountMinor: 10000, startDate: '2027-01-30', lateFeeMinor: 500, graceDays: 2 })
+  const { id: refId } = await requestLoan(ana, ben, { amountMinor: 10000, startDate: '2027-01-30', lateFeeMinor: 500, graceDays: 2 })
   const { body } = await ana.post('/agreements', { kind: 'loan', refId }).expect(200)
   for (const words of [
     `Lender: @${ben.username}`,
@@ -34,7 +34,7 @@ it('words a loan from its saved terms, the same for both parties', async () => {
 
 it('keeps with each signature the text that its signer saw, and its hash', async () => {
   const [ana, ben] = await twoPeople()
-  const id = await requestLoan(ana, ben)
+  const { id } = await requestLoan(ana, ben)
   const french = (await ben.get(`/agreements/${id}`).set('Accept-Language', 'fr')).body.text
   await Promise.all([sign(ana, id).expect(200), sign(ana, id).expect(200), sign(ben, id).set('Accept-Language', 'fr').expect(200)])
 
@@ -49,7 +49,7 @@ it('keeps with each signature the text that its signer saw, and its hash', async
 
 it('needs a name, the tick and a deal that is still open', async () => {
   const [ana, ben] = await twoPeople()
-  const id = await requestLoan(ana, ben)
+  const { id } = await requestLoan(ana, ben)
   expect(Object.keys((await sign(ana, id, { typedName: ' .. ', accepted: false }).expect(400)).body.fields)).toEqual(['typedName', 'accepted'])
   await ben.post(`/loans/${id}/decline`).expect(200)
   expect((await sign(ana, id).expect(409)).body.reason).toBe('wrong_state')
@@ -75,14 +75,14 @@ it('voids both signatures on a price edit, and keeps the signed version readable
 
 it('holds a loan’s signatures through payments, and voids them on a rescheduling', async () => {
   const [ana, ben] = await twoPeople()
-  const id = await startRepaying(ana, ben)
+  const { id } = await repayingLoan(ana, ben)
   const { text } = (await sign(ana, id).expect(200)).body
   await ana.post(`/loans/${id}/installments/0/paid`).expect(200)
   await ben.post(`/loans/${id}/installments/0/confirm`).expect(200)
   expect(await read(ben, id)).toMatchObject({ text, signatures: [{ userId: ana.id }] })
 
-  await ana.post(`/loans/${id}/propose`, { installmentCount: 4 }).expect(200)
-  await ben.post(`/loans/${id}/accept-terms`).expect(200)
+  const { proposal } = (await ana.post(`/loans/${id}/propose`, { installmentCount: 4 }).expect(200)).body
+  await ben.post(`/loans/${id}/accept-terms`, { proposalId: proposal.id }).expect(200)
   expect(await read(ben, id)).toMatchObject({ termsVersion: 2, signatures: [], text: expect.stringContaining('5. $50.00') })
 })
 

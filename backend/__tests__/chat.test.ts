@@ -1,13 +1,14 @@
 import { messagePageSchema, supportThreadId } from '@slr/contract'
 import { pdf, upload } from './support/documents'
-import { openSocket, requestLoan } from './support/push'
+import { requestLoan } from './support/loans'
+import { openSocket } from './support/push'
 import { eventually, useServer } from './support/server'
 
 const server = useServer()
 
 const openChat = async () => {
   const [ana, ben] = await Promise.all([server.person('ana'), server.person('ben')])
-  const threadId = await requestLoan(ana, ben)
+  const { id: threadId } = await requestLoan(ana, ben)
   return { ana, ben, threadId, path: `/threads/${threadId}/messages` }
 }
 const textsIn = async (person, path) => (await person.get(path).expect(200)).body.items.map(({ text }) => text).reverse()
@@ -71,7 +72,7 @@ it('is read-only once closed, but still acknowledges what arrived before', async
 
 it('waits for the second party', async () => {
   const ana = await server.person('ana')
-  const threadId = await requestLoan(ana, {}, { shareLink: true })
+  const { id: threadId } = await requestLoan(ana, {}, { shareLink: true })
   expect((await ana.post(`/threads/${threadId}/messages`, { clientId: 'a', text: 'Hello?' }).expect(409)).body.message).toMatch(/joined/)
 })
 
