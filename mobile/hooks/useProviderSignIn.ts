@@ -1,0 +1,18 @@
+import type { Provider } from '@slr/contract'
+import { usableProviders } from '@/platform/identity'
+import { accountService } from '@/services/accountService'
+import { signIn } from '@/stores/session'
+import { useAction } from './useAction'
+import { useRead } from './useRead'
+
+/** The providers that can be offered here, and sign-in through one. Closing a provider's sheet is not a failure. */
+export const useProviderSignIn = () => {
+  const { data: usable = {} } = useRead({ key: ['providers'], temporary: true, read: async () => usableProviders(await accountService.providers()) })
+  const action = useAction(async (provider: Provider) => {
+    const proof = await usable[provider]?.()
+    if (proof) {
+      await signIn(await accountService.signIn(provider, proof))
+    }
+  }, { onFailure: () => true })
+  return { ...action, hasApple: Boolean(usable.apple), hasGoogle: Boolean(usable.google) }
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { supportThreadId } from '@slr/contract'
+import { productTexts } from '@slr/lang'
+import { planLimits } from '@slr/rules'
+import { LanguageRow } from '@/components/account/LanguageRow'
+import { Menu } from '@/components/account/Menu'
+import { NameDialog } from '@/components/account/NameDialog'
+import { Avatar, Card, IconButton, Inline, Pill, Row, Screen, Text } from '@/components/ui'
+import { useFreshUser } from '@/hooks/useAccount'
+import { useTexts } from '@/hooks/useTexts'
+import { accountTexts } from '@/lang/account'
+import type { ScreenProps } from '@/navigation/types'
+import { confirm } from '@/stores/confirm'
+import { refreshUser, signOut } from '@/stores/session'
+import { space } from '@/theme'
+
+const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
+  const t = useTexts(accountTexts)
+  const product = useTexts(productTexts)
+  const user = useFreshUser()
+  const [renaming, setRenaming] = useState(false)
+  const isPro = user.plan === 'pro'
+  const proMark = !isPro && <Pill label={t('pro')} tone="active" />
+
+  const openSupport = () => (planLimits[user.plan].supportChat
+    ? navigation.navigate('Chat', { threadId: supportThreadId(user.id) })
+    : navigation.navigate('Upgrade', { kind: 'supportChat' }))
+
+  const askToSignOut = async () => {
+    if (await confirm({ title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') })) {
+      await signOut()
+    }
+  }
+
+  return (
+    <Screen title={t('profile')} onRefresh={refreshUser}>
+      <Card>
+        <View style={styles.person}>
+          <Avatar person={user} size={64} />
+          <View style={styles.names}>
+            {!!user.displayName && <Text variant="title">{user.displayName}</Text>}
+            <Text variant={user.displayName ? 'body' : 'title'}>@{user.username}</Text>
+            {!!user.email && <Text variant="small" color="muted">{user.email}</Text>}
+          </View>
+          <IconButton icon="edit" label={t('editName')} onPress={() => setRenaming(true)} />
+        </View>
+        <Inline>
+          <Pill label={t(`${user.plan}Plan`)} tone={isPro ? 'active' : 'neutral'} icon={isPro ? 'workspace-premium' : undefined} />
+        </Inline>
+      </Card>
+
+      <Menu title={t('account')}>
+        <Row icon="verified-user" title={t('identity')} onPress={() => navigation.navigate('IdentityVerification')} />
+        <Row icon="workspace-premium" title={t(isPro ? 'yourPlan' : 'upgrade')} onPress={() => navigation.navigate('Upgrade')} />
+        <Row icon="support-agent" title={t('supportChat')} right={proMark} onPress={openSupport} />
+      </Menu>
+
+      <Menu title={t('settings')}>
+        <Row icon="notifications-none" title={t('notificationSettings')} onPress={() => navigation.navigate('NotificationSettings')} />
+        <Row icon="alarm" title={t('reminders')} right={proMark} onPress={() => navigation.navigate('Reminders')} />
+        <LanguageRow />
+        <Row icon="block" title={t('blockedPeople')} onPress={() => navigation.navigate('BlockedPeople')} />
+      </Menu>
+
+      <Menu>
+        <Row icon="logout" title={t('signOut')} onPress={askToSignOut} />
+        <Row icon="delete-outline" title={t('deleteAccount')} danger onPress={() => navigation.navigate('DeleteAccount')} />
+      </Menu>
+
+      <Text variant="caption" color="muted" center>{product('disclaimer')}</Text>
+      {renaming && <NameDialog onClose={() => setRenaming(false)} />}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1 },
+})
+
+export default ProfileScreen
