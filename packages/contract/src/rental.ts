@@ -136,12 +136,12 @@ export const rentalRequestSchema = z.object({
 export type RentalRequest = z.output<typeof rentalRequestSchema>
 
 const versioned = z.object({ termsVersion: z.int().optional() })
-const noted = versioned.extend({ note: textSchema(500).optional() })
+export const rentalNoteSchema = versioned.extend({ note: textSchema(500).optional() })
 
 export const rentalPriceSchema = versioned.extend({ priceMinor: z.int().optional(), depositMinor: z.int().optional() })
   .refine((body) => body.priceMinor !== undefined || body.depositMinor !== undefined, { path: ['priceMinor'], error: problem('required') })
 
-export const rentalClosingSchema = noted.extend({ depositOutcome: z.enum(depositOutcomes).optional() })
+export const rentalClosingSchema = rentalNoteSchema.extend({ depositOutcome: z.enum(depositOutcomes).optional() })
 
 export const rentalListQuerySchema = pageQuerySchema.extend({ role: roleSchema.optional() })
 export type RentalListQuery = z.output<typeof rentalListQuerySchema>
@@ -175,8 +175,8 @@ export const rentalApi = {
     body: rentalPriceSchema,
   }),
   approve: endpoint({ ...move, path: '/rentals/:id/approve', summary: 'Approve a request and reserve its dates' }),
-  decline: endpoint({ ...move, path: '/rentals/:id/decline', summary: 'Decline a request', body: noted }),
-  cancel: endpoint({ ...move, path: '/rentals/:id/cancel', summary: 'Cancel a rental before the handover', body: noted }),
+  decline: endpoint({ ...move, path: '/rentals/:id/decline', summary: 'Decline a request', body: rentalNoteSchema }),
+  cancel: endpoint({ ...move, path: '/rentals/:id/cancel', summary: 'Cancel a rental before the handover', body: rentalNoteSchema }),
   paymentProof: endpoint({
     ...move,
     path: '/rentals/:id/payment-proof',
@@ -184,7 +184,7 @@ export const rentalApi = {
     body: versioned.extend({ proofIds: fileIdsSchema.min(1) }),
   }),
   confirmPayment: endpoint({ ...move, path: '/rentals/:id/confirm-payment', summary: 'Confirm that the payment arrived' }),
-  paymentNotReceived: endpoint({ ...move, path: '/rentals/:id/not-received', summary: 'Say that the payment has not arrived', body: noted }),
+  paymentNotReceived: endpoint({ ...move, path: '/rentals/:id/not-received', summary: 'Say that the payment has not arrived', body: rentalNoteSchema }),
   addReceipt: endpoint({
     ...move,
     path: '/rentals/:id/receipts',

@@ -58,6 +58,10 @@ const moves: readonly Move[] = [
   { action: 'cancel', by: roles, from: between('approved', 'payment_confirmed'), outcome: 'cancelled' },
 ]
 
+/** Who completes a step in the ordinary course. */
+export const rentalStepRoles = (step: RentalStep): readonly RentalRole[] =>
+  moves.find(({ turn, from }) => turn && from[0] === rentalSteps[rentalSteps.indexOf(step) - 1])?.by ?? renter
+
 /** How a rental ended early, if it has. A request expires once its first day has passed, whether or not that is saved yet. */
 export const rentalOutcome = (rental: RentalFacts, today: string): RentalOutcome | undefined =>
   rental.outcome ?? (rental.step === 'requested' && today > rental.startDate ? 'expired' : undefined)

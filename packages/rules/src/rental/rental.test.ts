@@ -116,6 +116,7 @@ describe('the moves', () => {
 
   test('lead through the nine steps, and show protected details from payment until the return', () => {
     expect([...new Set(visited.map(({ step }) => step))]).toEqual(rentalSteps)
+    expect(rentalSteps.map((step) => rentalStepRoles(step).join('+')).join(' ')).toBe('renter owner owner+renter renter owner owner renter renter owner')
     expect(visited.filter(isRentalPaid).map(({ step }) => step)).toEqual(['payment_confirmed', 'handover', 'receipt_confirmed'])
     expect(isRentalPaid(play(at('payment_confirmed'), ['owner', 'cancel']))).toBe(false)
   })

@@ -1,0 +1,36 @@
+import { memo } from 'react'
+import type { RentalSummary } from '@slr/contract'
+import { Card, Inline, Text } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
+import { rentalTexts } from '@/lang/rental'
+import { openDeal } from '@/navigation/navigate'
+import { RentalHeading } from './RentalHeading'
+import { RentalPill } from './RentalPill'
+
+interface RentalCardProps {
+  rental: RentalSummary
+}
+
+export const RentalCard = memo(({ rental }: RentalCardProps) => {
+  const t = useTexts(rentalTexts)
+  const format = useFormat()
+  const { id, role, owner, renter, startDate, endDate, totalMinor, currency, waitingFor } = rental
+  return (
+    <Card onPress={() => openDeal('rental', id)}>
+      <RentalHeading {...rental}>
+        <Text variant="small" color="muted">
+          {role === 'renter' ? t('from_owner', { person: format.person(owner) }) : t('to_renter', { person: format.person(renter) })}
+        </Text>
+        <Text variant="small" color="muted">{format.day(startDate)} – {format.day(endDate)}</Text>
+      </RentalHeading>
+      <Inline spread>
+        <Inline>
+          <RentalPill rental={rental} />
+          {waitingFor.includes(role) && <Text variant="label" tone="waiting">{t('yourTurn')}</Text>}
+        </Inline>
+        <Text variant="title">{format.money(totalMinor, currency)}</Text>
+      </Inline>
+    </Card>
+  )
+})

@@ -1,0 +1,37 @@
+import { useEffect } from 'react'
+import type { FieldValues, UseFormReturn } from 'react-hook-form'
+import type { Rental, RentalRole } from '@slr/contract'
+import type { RentalCommand } from '@slr/rules'
+import { haptics } from '@/platform/haptics'
+import { rentalService } from '@/services/rentalService'
+import { withdrawProtectedDetails } from '@/stores/protectedDetails'
+import { queryKeys, showDeal } from '@/stores/queries'
+import { useAction } from './useAction'
+import { usePages, useRead } from './useRead'
+
+export const useRentals = (role?: RentalRole) =>
+  usePages({ key: queryKeys.dealList('rentals', role ?? 'all'), read: (cursor) => rentalService.list(role, cursor) })
+
+export const useRental = (id: string) => {
+  const query = useRead({ key: queryKeys.deal(id), read: () => rentalService.get(id) })
+  const { outcome, step } = query.data ?? {}
+  const over = outcome === 'cancelled' || step === 'returned' || step === 'closed'
+  useEffect(() => (over ? withdrawProtectedDetails() : undefined), [over])
+  return query
+}
+
+interface MoveOptions<Values extends FieldValues> {
+  form?: Pick<UseFormReturn<Values>, 'setError' | 'getValues'>
+  onDone?: () => void
+}
+
+/** Makes a move on the terms that the person is looking at. */
+export const useRentalMove = <Values extends FieldValues>({ id, termsVersion }: Rental, { form, onDone }: MoveOptions<Values> = {}) =>
+  useAction((command: RentalCommand) => rentalService.move(id, { ...command, termsVersion }), {
+    form,
+    onDone: (rental) => {
+      haptics.success()
+      showDeal(rental)
+      onDone?.()
+    },
+  })
