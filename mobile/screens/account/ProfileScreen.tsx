@@ -6,6 +6,8 @@ import { planLimits } from '@slr/rules'
 import { LanguageRow } from '@/components/account/LanguageRow'
 import { Menu } from '@/components/account/Menu'
 import { NameDialog } from '@/components/account/NameDialog'
+import { Badges, IdentityRow } from '@/components/badges'
+import { UnreadMark } from '@/components/conversation/UnreadMark'
 import { Avatar, Card, IconButton, Inline, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
 import { useTexts } from '@/hooks/useTexts'
@@ -20,11 +22,12 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   const product = useTexts(productTexts)
   const user = useFreshUser()
   const [renaming, setRenaming] = useState(false)
+  const threadId = supportThreadId(user.id)
   const isPro = user.plan === 'pro'
   const proMark = !isPro && <Pill label={t('pro')} tone="active" />
 
   const openSupport = () => (planLimits[user.plan].supportChat
-    ? navigation.navigate('Chat', { threadId: supportThreadId(user.id) })
+    ? navigation.navigate('Chat', { threadId })
     : navigation.navigate('Upgrade', { kind: 'supportChat' }))
 
   const askToSignOut = async () => {
@@ -47,13 +50,14 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
         </View>
         <Inline>
           <Pill label={t(`${user.plan}Plan`)} tone={isPro ? 'active' : 'neutral'} icon={isPro ? 'workspace-premium' : undefined} />
+          <Badges owner={user} />
         </Inline>
       </Card>
 
       <Menu title={t('account')}>
-        <Row icon="verified-user" title={t('identity')} onPress={() => navigation.navigate('IdentityVerification')} />
+        <IdentityRow />
         <Row icon="workspace-premium" title={t(isPro ? 'yourPlan' : 'upgrade')} onPress={() => navigation.navigate('Upgrade')} />
-        <Row icon="support-agent" title={t('supportChat')} right={proMark} onPress={openSupport} />
+        <Row icon="support-agent" title={t('supportChat')} right={proMark || <UnreadMark threadId={threadId} />} onPress={openSupport} />
       </Menu>
 
       <Menu title={t('settings')}>
