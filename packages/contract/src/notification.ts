@@ -74,7 +74,7 @@ export type QuietHours = z.infer<typeof quietHoursSchema>
 
 const reminderTimingSchema = z.object({
   /** How many days before a due date to remind, once for each. */
-  leadDays: z.array(z.int().min(1).max(30)).max(5),
+  leadDays: z.array(z.int().min(1).max(30)).max(10),
   time: clockTimeSchema,
 })
 export type ReminderTiming = z.infer<typeof reminderTimingSchema>

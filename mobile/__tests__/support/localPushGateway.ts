@@ -1,0 +1,17 @@
+import { act } from '@testing-library/react-native'
+import type { PushGateway } from '@/platform/push/types'
+
+/** The local PushGateway: it gives a fake token, and lets a test deliver and tap notifications. */
+export const createLocalPushGateway = () => {
+  const [receivers, openers] = [new Set(), new Set()]
+  const listen = (listeners) => (listener) => {
+    listeners.add(listener)
+    return () => void listeners.delete(listener)
+  }
+  const gateway: PushGateway = { register: async () => 'local-push-token', onReceive: listen(receivers), onOpen: listen(openers) }
+  return {
+    ...gateway,
+    emit: (message) => act(async () => receivers.forEach((listener) => listener(message))),
+    tap: (message) => act(async () => openers.forEach((listener) => listener(message.data))),
+  }
+}

@@ -1,0 +1,70 @@
+import * as Notifications from 'expo-notifications'
+import { z } from 'zod'
+import { deviceReminderLimit, type PushData } from '@slr/contract'
+import { CHANNEL_ID } from './push/channel'
+import { defineStored } from './storage'
+
+/** Enough to top up from for as long as the app may stay closed. */
+const KEPT_PER_SOURCE = 4 * deviceReminderLimit
+
+export type ReminderSource = 'loans' | 'tracker'
+
+export interface DeviceReminder {
+  id: string
+  at: Date
+  title: string
+  body: string
+  /** Where a tap leads. Without it, to the Tracker. */
+  data?: PushData
+}
+
+const waitingSchema = z.array(z.object({ id: z.string(), at: z.number(), title: z.string(), body: z.string(), data: z.record(z.string(), z.string()) }))
+type Waiting = z.infer<typeof waitingSchema>
+
+// On the device, so that a background run can top up from both sources.
+const stored = defineStored({ name: 'deviceReminders', schema: z.object({ loans: waitingSchema, tracker: waitingSchema }), empty: { loans: [], tracker: [] } })
+
+const nearest = (reminders: Waiting, limit: number) => reminders.filter(({ at }) => at > Date.now()).sort((a, b) => a.at - b.at).slice(0, limit)
+
+const reconcile = async (all: Waiting) => {
+  const wanted = (await Notifications.getPermissionsAsync()).granted ? nearest(all, deviceReminderLimit) : []
+  const missing = new Map(wanted.map((reminder) => [reminder.id, reminder]))
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    const same = missing.get(identifier)
+    if (same && same.at === content.data?.at && same.title === content.title && same.body === content.body) {
+      missing.delete(identifier)
+    } else {
+      await Notifications.cancelScheduledNotificationAsync(identifier)
+    }
+  }
+  for (const { id, at, title, body, data } of missing.values()) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { ...data, at } },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
+    })
+  }
+  return wanted.map(({ id }) => id)
+}
+
+let lastChange: Promise<unknown> = Promise.resolve()
+
+const change = (replacement: Partial<Record<ReminderSource, Waiting>>) => {
+  const done = lastChange.then(async () => {
+    const lists = { ...await stored.read(), ...replacement }
+    await stored.write(lists)
+    return reconcile([...lists.loans, ...lists.tracker])
+  })
+  lastChange = done.catch(() => {})
+  return done
+}
+
+export const schedulesReminders: boolean = true
+
+/** Replaces one source's reminders. The nearest 64 of all sources are given to the system, and their ids are returned. */
+export const setDeviceReminders = (source: ReminderSource, reminders: DeviceReminder[]): Promise<string[]> => change({
+  [source]: nearest(reminders.map(({ at, data, ...words }) => ({ ...words, at: at.getTime(), data: data ?? { screen: 'tracker', refId: source } })), KEPT_PER_SOURCE),
+})
+
+/** Fills the places of reminders that have fired. It needs no network. */
+export const topUpDeviceReminders = (): Promise<unknown> => change({})

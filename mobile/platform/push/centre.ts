@@ -1,0 +1,28 @@
+import * as Notifications from 'expo-notifications'
+import { CHANNEL_ID } from './channel'
+import { tapTargetSchema, type NotificationCentre } from './types'
+
+export const notificationCentre: NotificationCentre = {
+  permission: async () => {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+    if (granted) {
+      return 'granted'
+    }
+    return canAskAgain ? 'unasked' : 'denied'
+  },
+
+  present: ({ title, body, collapseId, data }) =>
+    Notifications.scheduleNotificationAsync({ identifier: collapseId, content: { title, body, data, sound: true }, trigger: { channelId: CHANNEL_ID } }),
+
+  // On a phone every route passes through the app, which keeps its own record.
+  noteShown: async () => {},
+
+  dismiss: async (matches) => Promise.all((await Notifications.getPresentedNotificationsAsync()).map(({ request }) => {
+    const target = tapTargetSchema.safeParse(request.content.data).data
+    return target && matches(target) && Notifications.dismissNotificationAsync(request.identifier)
+  })),
+
+  setBadge: (count) => Notifications.setBadgeCountAsync(count),
+
+  unregister: () => Notifications.unregisterForNotificationsAsync(),
+}

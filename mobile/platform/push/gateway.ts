@@ -1,0 +1,58 @@
+import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
+import { pushDataSchema } from '@slr/contract'
+import { CHANNEL_ID } from './channel'
+import { installToken } from './installToken'
+import { tapTargetSchema, type GatewayOptions, type PushGateway } from './types'
+
+const dataOf = ({ request }: Notifications.Notification) => pushDataSchema.safeParse(request.content.data).data
+
+/** The phone's gateway. It asks only the system for a token, and never Expo's push service. */
+export const createPushGateway = ({ channelName, onNewToken }: GatewayOptions): PushGateway => {
+  // In front, the app shows the server's news itself, once. The system still shows the Tracker's reminders.
+  Notifications.setNotificationHandler({
+    handleNotification: async (notification) => {
+      const show = !dataOf(notification)
+      return { shouldShowBanner: show, shouldShowList: show, shouldPlaySound: show, shouldSetBadge: false }
+    },
+  })
+  Notifications.addPushTokenListener(({ data }) => onNewToken(String(data)))
+
+  return {
+    register: async () => {
+      // Android 13 shows its prompt only once a channel exists.
+      if (Platform.OS === 'android') {
+        await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: channelName(), importance: Notifications.AndroidImportance.HIGH })
+      }
+      if (!(await Notifications.requestPermissionsAsync()).granted) {
+        return null
+      }
+      // The system gives a token only to a build that its operator has set up for a relay.
+      return Notifications.getDevicePushTokenAsync().then(({ data }) => String(data), installToken)
+    },
+
+    onReceive: (listener) => {
+      const subscription = Notifications.addNotificationReceivedListener((notification) => {
+        const data = dataOf(notification)
+        const { identifier, content } = notification.request
+        if (data) {
+          listener({ title: content.title ?? '', body: content.body ?? '', collapseId: identifier, data })
+        }
+      })
+      return () => subscription.remove()
+    },
+
+    onOpen: (listener) => {
+      const open = (response: Notifications.NotificationResponse | null) => {
+        const target = tapTargetSchema.safeParse(response?.notification.request.content.data).data
+        if (target) {
+          Notifications.clearLastNotificationResponse()
+          listener(target)
+        }
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(open)
+      open(Notifications.getLastNotificationResponse())
+      return () => subscription.remove()
+    },
+  }
+}

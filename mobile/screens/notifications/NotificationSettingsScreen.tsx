@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native'
+import { notificationKinds } from '@slr/contract'
+import { Switch } from '@/components/form'
+import { PermissionNotice } from '@/components/notifications/PermissionNotice'
+import { TimeSelect } from '@/components/notifications/TimeSelect'
+import { Button, Inline, Pending, Screen, Section, Text } from '@/components/ui'
+import { useNotificationSettings, useTestNotification } from '@/hooks/useNotifications'
+import { useTexts } from '@/hooks/useTexts'
+import { useUser } from '@/hooks/useUser'
+import { settingTexts } from '@/lang/notifications'
+import { useOnline } from '@/stores/network'
+
+const NIGHT = { from: '22:00', to: '07:00' }
+
+const NotificationSettingsScreen = () => {
+  const t = useTexts(settingTexts)
+  const { timeZone } = useUser()
+  const online = useOnline()
+  const { query, change } = useNotificationSettings()
+  const test = useTestNotification()
+  if (!query.data) {
+    return <Screen title={t('title')}><Pending query={query} /></Screen>
+  }
+  const { kindsOff, showDetails, email, quietHours } = query.data
+
+  return (
+    <Screen title={t('title')}>
+      <PermissionNotice />
+      <Section title={t('privacy')} icon="lock-outline">
+        <Switch shared label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
+        <Switch shared label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />
+      </Section>
+      <Section title={t('quiet')} icon="bedtime">
+        <Switch
+          shared
+          label={t('quietOn')}
+          helper={t('quietHint', { zone: timeZone.replace(/_/g, ' ') })}
+          value={!!quietHours}
+          onChange={(on) => change({ quietHours: on ? NIGHT : null })}
+        />
+        {quietHours && (
+          <Inline>
+            {(['from', 'to'] as const).map((end) => (
+              <TimeSelect
+                key={end}
+                style={styles.half}
+                label={t(end)}
+                disabled={!online}
+                value={quietHours[end]}
+                onChange={(time) => change({ quietHours: { ...quietHours, [end]: time } })}
+              />
+            ))}
+          </Inline>
+        )}
+      </Section>
+      <Section title={t('kinds')} icon="notifications-none">
+        {notificationKinds.map((kind) => (
+          <Switch
+            key={kind}
+            shared
+            label={t(kind)}
+            value={!kindsOff.includes(kind)}
+            onChange={(on) => change({ kindsOff: on ? kindsOff.filter((other) => other !== kind) : [...kindsOff, kind] })}
+          />
+        ))}
+        <Text variant="small" color="muted">{t('kindsHint')}</Text>
+      </Section>
+      <Button shared variant="secondary" icon="send" label={t('test')} busy={test.busy} onPress={() => test.run()} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  half: { flexBasis: 130, flexGrow: 1 },
+})
+
+export default NotificationSettingsScreen

@@ -1,0 +1,91 @@
+import { AppState } from 'react-native'
+import { z } from 'zod'
+import type { PushMessage, ReadMark } from '@slr/contract'
+import { notificationCentre } from '@/platform/push/centre'
+import type { TapTarget } from '@/platform/push/types'
+import { defineStored } from '@/platform/storage'
+import { notificationService } from '@/services/notificationService'
+import { queryClient } from '../queries'
+import { useSession } from '../session'
+import { toast } from '../toasts'
+import { notificationKeys } from './keys'
+
+const REMEMBERED = 300
+
+const shownIds = defineStored({ name: 'shownNotifications', schema: z.array(z.string()), empty: [] })
+let lastClaim: Promise<unknown> = Promise.resolve()
+
+/** What news needs of the navigator. */
+export interface Screens {
+  open: (target: TapTarget) => void
+  isInFront: (target: TapTarget) => boolean
+}
+
+/** Records messages as shown on this device, and gives those that no route had brought before. */
+const claim = (messages: PushMessage[]) => {
+  const claimed = lastClaim.then(async () => {
+    const known = await shownIds.read()
+    const fresh = messages.filter(({ data }) => !known.includes(data.notificationId))
+    await shownIds.write([...known, ...fresh.map(({ data }) => data.notificationId)].slice(-REMEMBERED))
+    return fresh
+  })
+  lastClaim = claimed.catch(() => {})
+  return claimed
+}
+
+export const refreshNews = () => queryClient.invalidateQueries({ queryKey: notificationKeys.news })
+
+/** Marks notifications as read, and takes them out of the device's own list. */
+export const markRead = async (mark: ReadMark) => {
+  await notificationService.markRead(mark)
+  await refreshNews()
+  if (mark.read !== false) {
+    await notificationCentre.dismiss(({ notificationId = '', refId, screen }) =>
+      screen !== 'tracker' && (mark.ids?.includes(notificationId) ?? true) && (mark.refId ?? refId) === refId && (mark.screen ?? screen) === screen)
+  }
+}
+
+/** Looking at a screen reads the news that leads to it. */
+export const markSeen = async (mark: Pick<ReadMark, 'refId' | 'screen'>) => {
+  const { count } = await queryClient.fetchQuery({ queryKey: notificationKeys.unread, queryFn: notificationService.unread, staleTime: Infinity })
+  if (count > 0) {
+    await markRead(mark)
+  }
+}
+
+const show = async (message: PushMessage, screens: Screens) => {
+  const { title, body, data } = message
+  if (AppState.currentState === 'background') {
+    return notificationCentre.present(message)
+  }
+  await notificationCentre.noteShown(data.notificationId)
+  if (data.kind !== 'test' && screens.isInFront(data)) {
+    return markRead({ ids: [data.notificationId] })
+  }
+  return toast.info(title, { detail: body, onPress: () => screens.open(data) })
+}
+
+/** Shows each message once, whichever routes bring it. Without `screens` they are only recorded, as the person is looking at the Inbox's count. */
+export const receiveNews = async (messages: PushMessage[], screens?: Screens) => {
+  if (messages.length === 0 || !useSession.getState().user) {
+    return
+  }
+  for (const message of await claim(messages)) {
+    await (screens ? show(message, screens) : notificationCentre.noteShown(message.data.notificationId))
+  }
+  await notificationService.markShown(messages.map(({ data }) => data.notificationId))
+}
+
+/** Fetches what this device has missed. */
+export const collectNews = async (screens?: Screens) => {
+  const { items, badge } = await notificationService.pending()
+  await Promise.allSettled([notificationCentre.setBadge(badge)])
+  await receiveNews(items, screens)
+}
+
+export const forgetNews = () => Promise.allSettled([
+  shownIds.remove(),
+  notificationCentre.dismiss(() => true),
+  notificationCentre.setBadge(0),
+  notificationCentre.unregister(),
+])

@@ -1,0 +1,95 @@
+import { hashKey, type InfiniteData } from '@tanstack/react-query'
+import { AppState, Platform } from 'react-native'
+import { defineBackgroundTask } from '@/platform/backgroundTask'
+import { setDeviceReminders, topUpDeviceReminders } from '@/platform/deviceReminders'
+import { notificationCentre } from '@/platform/push/centre'
+import type { PushGateway } from '@/platform/push/types'
+import { realtime } from '@/services/realtime'
+import { loadLanguage } from '../language'
+import { useNetwork } from '../network'
+import { queryClient, queryKeys, refreshDeal, refreshDealLists } from '../queries'
+import { onSignIn, onSignOut, refreshUser, restoreSession, useSession } from '../session'
+import { notificationKeys } from './keys'
+import { collectNews, forgetNews, receiveNews, refreshNews, type Screens } from './news'
+import { askForNotifications, readPermission, setPushGateway, turnOnNotifications } from './permission'
+import { syncReminders } from './reminders'
+
+const inboxKey = queryKeys.dealList('inbox')
+
+/** All of this is done again when the line next comes up, so a failure needs no word. */
+const quietly = (...work: Promise<unknown>[]) => void Promise.allSettled(work)
+
+const refreshEverything = () => queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.temporary })
+
+/** A phone gives up its socket in the background. A hidden tab keeps its own, to show what arrives. */
+const updateSocket = () => realtime.keepOpen(
+  !!useSession.getState().user && useNetwork.getState().online && (Platform.OS === 'web' || AppState.currentState !== 'background'),
+)
+
+const followFrames = (screens: Screens) => {
+  let justOpened = true
+  const catchUpDevice = async () => {
+    if (await readPermission() === 'granted') {
+      await turnOnNotifications()
+    }
+  }
+
+  realtime.onReady(() => {
+    quietly(refreshEverything(), collectNews(justOpened ? undefined : screens), catchUpDevice())
+    justOpened = false
+  })
+  realtime.on('inbox', ({ refId }) => quietly(refreshDeal(refId), syncReminders()))
+  realtime.on('settings', () => quietly(queryClient.invalidateQueries({ queryKey: notificationKeys.settings }), refreshDealLists(), syncReminders()))
+  realtime.on('notification', ({ message }) => {
+    quietly(refreshNews(), receiveNews(message ? [message] : [], screens))
+    if (message?.data.kind === 'badge') {
+      quietly(refreshUser(), refreshEverything())
+    }
+  })
+  // Having just acted, the person is now waiting for an answer.
+  realtime.on('event', ({ event }) => event.actorId === useSession.getState().user?.id && quietly(askForNotifications()))
+
+  onSignOut(() => {
+    justOpened = true
+  })
+  AppState.addEventListener('change', (state) => {
+    if (state === 'background' && Platform.OS !== 'web' && useSession.getState().user) {
+      justOpened = true
+      quietly(syncReminders())
+    } else if (state === 'active') {
+      quietly(readPermission(), topUpDeviceReminders())
+    }
+    updateSocket()
+  })
+}
+
+/** Keeps the app, the system's notifications and the icon's count in step with the server, for whoever is signed in. */
+export const startNotifications = (gateway: PushGateway, screens: Screens) => {
+  setPushGateway(gateway)
+  gateway.onOpen(screens.open)
+  gateway.onReceive((message) => quietly(refreshNews(), refreshDeal(message.data.refId), receiveNews([message], screens)))
+  followFrames(screens)
+  useNetwork.subscribe(updateSocket)
+
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success' && event.query.queryHash === hashKey(inboxKey)) {
+      quietly(notificationCentre.setBadge(queryClient.getQueryData<InfiniteData<{ count: number }>>(inboxKey)?.pages[0]?.count ?? 0))
+    }
+  })
+
+  const backgroundFetch = defineBackgroundTask(async () => {
+    await Promise.all([loadLanguage(), restoreSession(), topUpDeviceReminders()])
+    if (useSession.getState().user) {
+      await collectNews(screens)
+      await syncReminders()
+    }
+  })
+  onSignIn(() => {
+    updateSocket()
+    quietly(readPermission(), backgroundFetch.start())
+  })
+  onSignOut(() => {
+    updateSocket()
+    return Promise.allSettled([forgetNews(), setDeviceReminders('loans', []), backgroundFetch.stop()])
+  })
+}
