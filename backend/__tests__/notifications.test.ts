@@ -1,7 +1,8 @@
 import { Notification } from '@/models/Notification'
 import { transact } from '@/models/transaction'
 import { notify } from '@/services/notification/notify'
-import { otherDevice, requestLoan, startRepaying } from './support/push'
+import { repayingLoan, requestLoan } from './support/loans'
+import { otherDevice } from './support/push'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -14,7 +15,7 @@ const tokensOf = async (person) => (await person.get('/users/me')).body.pushToke
 describe('the history', () => {
   it('tells the other party of each step, in their language, and pages', async () => {
     const [ana, ben] = await pair({ language: 'fr' })
-    const refId = await startRepaying(ana, ben)
+    const { id: refId } = await repayingLoan(ana, ben)
     await ana.post(`/loans/${refId}/installments/0/paid`).expect(200)
 
     const first = await history(ben, '?limit=2')
@@ -37,7 +38,7 @@ describe('the history', () => {
 
   it('marks by id, by transaction or all, and only one’s own', async () => {
     const [ana, ben] = await pair()
-    const [first] = [await requestLoan(ana, ben), await requestLoan(ana, ben), await requestLoan(ana, ben)]
+    const [{ id: first }] = [await requestLoan(ana, ben), await requestLoan(ana, ben), await requestLoan(ana, ben)]
     const ids = [(await history(ben)).items[0].id]
 
     await ana.post('/notifications/read', { ids }).expect(204)
@@ -75,7 +76,7 @@ describe('the background fetch', () => {
   it('brings news once to each device, discreetly, with the Inbox count', async () => {
     const [ana, ben] = await pair()
     const tablet = await otherDevice(server, ben)
-    const refId = await requestLoan(ana, ben)
+    const { id: refId } = await requestLoan(ana, ben)
 
     const { items, badge } = await pending(ben)
     expect(badge).toBe(1)
@@ -89,7 +90,7 @@ describe('the background fetch', () => {
 
   it('leaves out a kind that is off and a muted transaction, which the history and the Inbox keep', async () => {
     const [ana, ben] = await pair()
-    const refId = await requestLoan(ana, ben)
+    const { id: refId } = await requestLoan(ana, ben)
     await ben.patch('/notifications/settings', { kindsOff: ['request'] })
     expect(await pending(ben)).toEqual({ items: [], badge: 1 })
 

@@ -2,7 +2,8 @@ import { Notification } from '@/models/Notification'
 import { Reminder } from '@/models/Reminder'
 import { sendDueReminders } from '@/services/reminder/sendDueReminders'
 import { clock } from '@/utils/clock'
-import { otherDevice, requestLoan, startRepaying } from './support/push'
+import { repayingLoan, requestLoan } from './support/loans'
+import { otherDevice } from './support/push'
 import { useServer } from './support/server'
 
 const HOUR = 3_600_000
@@ -15,7 +16,7 @@ const upcoming = async (person) => (await person.get('/reminders').expect(200)).
 const startLoan = async (borrowerFields = {}) => {
   await server.travelTo('2031-01-30T12:00Z')
   const [ana, ben] = await Promise.all([server.person('ana', { ...paris, ...borrowerFields }), server.person('ben', paris)])
-  return { ana, ben, id: await startRepaying(ana, ben, terms) }
+  return { ana, ben, id: (await repayingLoan(ana, ben, terms)).id }
 }
 
 const received = async (person) => (await Notification.find({ userId: person.id, _id: /_/ }).sort({ createdAt: 1 }).lean())
@@ -39,10 +40,18 @@ afterEach(() => Reminder.deleteMany({}))
 describe('reminders of a loan', () => {
   // The due dates of 30 March and 30 October stand on or just after the clock changes of 2031.
   const months = [
-    ['2031-02-25', '2031-02-28', '2031-03-02'], ['2031-03-27', '2031-03-30', '2031-04-01'], ['2031-04-27', '2031-04-30', '2031-05-02'],
-    ['2031-05-27', '2031-05-30', '2031-06-01'], ['2031-06-27', '2031-06-30', '2031-07-02'], ['2031-07-27', '2031-07-30', '2031-08-01'],
-    ['2031-08-27', '2031-08-30', '2031-09-01'], ['2031-09-27', '2031-09-30', '2031-10-02'], ['2031-10-27', '2031-10-30', '2031-11-01'],
-    ['2031-11-27', '2031-11-30', '2031-12-02'], ['2031-12-27', '2031-12-30', '2032-01-01'], ['2032-01-27', '2032-01-30', '2032-02-01'],
+    ['2031-02-25', '2031-02-28', '2031-03-02'],
+    ['2031-03-27', '2031-03-30', '2031-04-01'],
+    ['2031-04-27', '2031-04-30', '2031-05-02'],
+    ['2031-05-27', '2031-05-30', '2031-06-01'],
+    ['2031-06-27', '2031-06-30', '2031-07-02'],
+    ['2031-07-27', '2031-07-30', '2031-08-01'],
+    ['2031-08-27', '2031-08-30', '2031-09-01'],
+    ['2031-09-27', '2031-09-30', '2031-10-02'],
+    ['2031-10-27', '2031-10-30', '2031-11-01'],
+    ['2031-11-27', '2031-11-30', '2031-12-02'],
+    ['2031-12-27', '2031-12-30', '2032-01-01'],
+    ['2032-01-27', '2032-01-30', '2032-02-01'],
   ]
 
   it.each([1, 2])('are exactly the expected ones over twelve months, with %i server(s)', async (servers) => {
@@ -108,7 +117,7 @@ describe('reminders of a loan', () => {
   it('wait for the funds to be received', async () => {
     const { ana, ben } = await startLoan()
     const carl = await server.person()
-    await ben.post(`/loans/${await requestLoan(carl, ben, terms)}/approve`).expect(200)
+    await ben.post(`/loans/${(await requestLoan(carl, ben, terms)).id}/approve`).expect(200)
     await runUntil('2031-03-05')
     expect([(await received(ana)).length, await received(carl), await upcoming(carl)]).toEqual([3, [], []])
   })
@@ -162,7 +171,7 @@ describe('a nudge', () => {
 
   it('is only for the party who is waiting', async () => {
     const [ana, ben, eve] = await Promise.all([server.person(), server.person(), server.person()])
-    const id = await requestLoan(ana, ben)
+    const { id } = await requestLoan(ana, ben)
     await eve.post(`/loans/${id}/nudge`).expect(404)
     expect((await ben.post(`/loans/${id}/nudge`).expect(403)).body.reason).toBe('not_your_turn')
     await ben.post(`/loans/${id}/decline`).expect(200)

@@ -3,7 +3,8 @@ import { createServer } from 'node:http'
 import { attachHub } from '@/realtime/hub'
 import { connectionsOf, sendFrame } from '@/realtime/sockets'
 import { wakeDeals } from '@/services/deal/wakeDeals'
-import { openSocket, otherDevice, requestLoan, startRepaying } from './support/push'
+import { repayingLoan, requestLoan } from './support/loans'
+import { openSocket, otherDevice } from './support/push'
 import { eventually, useServer } from './support/server'
 
 const server = useServer()
@@ -13,7 +14,7 @@ describe('a socket', () => {
   it('brings the event, the Inbox change and the notification to the parties and to nobody else', async () => {
     const [ana, ben, eve] = await Promise.all(['ana', 'ben', 'eve'].map((name) => server.person(name)))
     const [anas, bens, eves] = await Promise.all([ana, ben, eve].map(connect))
-    const refId = await requestLoan(ana, ben)
+    const { id: refId } = await requestLoan(ana, ben)
 
     for (const line of [anas, bens]) {
       await line.sees({ type: 'event', event: expect.objectContaining({ refId, type: 'loan_offered', actorId: ana.id }) })
@@ -28,7 +29,7 @@ describe('a socket', () => {
 
   it('tells of an Inbox change that time alone made', async () => {
     const [ana, ben] = await Promise.all([server.person(), server.person()])
-    const refId = await startRepaying(ana, ben)
+    const { id: refId } = await repayingLoan(ana, ben)
     await server.travelTo(Date.now() + 32 * 86_400_000)
     const line = await connect(ana)
     await wakeDeals()
@@ -132,7 +133,7 @@ it('closes a socket whose token has expired before it carries anything, unless t
   await renewed.sees({ type: 'ready' })
   await server.travelTo(Date.now() + 20 * 60_000)
 
-  const refId = await requestLoan(ana, ben)
+  const { id: refId } = await requestLoan(ana, ben)
   await renewed.sees({ type: 'inbox', refId })
   expect(await stale.closed).toBe(4401)
   expect(stale.frames).toEqual([{ type: 'ready' }])

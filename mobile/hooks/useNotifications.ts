@@ -1,10 +1,13 @@
+import { useMutation } from '@tanstack/react-query'
 import type { AppNotification, DealKind, NotificationChanges, NotificationSettings } from '@slr/contract'
 import { reminderTexts } from '@/lang/notifications'
 import { newsScreens } from '@/navigation/newsScreens'
 import { notificationService, reminderService } from '@/services/notificationService'
 import { notificationKeys } from '@/stores/notifications/keys'
-import { markRead } from '@/stores/notifications/news'
-import { queryClient, refreshDealLists, showDeal } from '@/stores/queries'
+import { markRead, refreshSettings } from '@/stores/notifications/news'
+import { queryClient, showDeal } from '@/stores/queries'
+import { toast } from '@/stores/toasts'
+import { describeFailure } from './failure'
 import { useAction } from './useAction'
 import { usePages, useRead } from './useRead'
 import { useTexts } from './useTexts'
@@ -21,17 +24,37 @@ export const openNotification = ({ id, screen, refId, read }: AppNotification) =
   return read ? undefined : markRead({ ids: [id] }).catch(() => {})
 }
 
-const showSettings = (settings: NotificationSettings) => {
-  queryClient.setQueryData(notificationKeys.settings, settings)
-  void refreshDealLists()
+interface SettingsWrite {
+  shown: Partial<NotificationSettings>
+  save: () => Promise<unknown>
 }
 
-/** The settings, and ways to change them that show the server's answer. */
-export const useNotificationSettings = () => ({
-  query: useRead({ key: notificationKeys.settings, read: notificationService.settings }),
-  change: useAction((changes: NotificationChanges) => notificationService.changeSettings(changes), { onDone: showSettings }).run,
-  mute: useAction(({ refId, muted }: { refId: string, muted: boolean }) => notificationService.mute(refId, muted), { onDone: showSettings }).run,
-})
+/** The settings, and ways to change them. A change shows at once, is saved in its turn, and is undone with a word if that fails. */
+export const useNotificationSettings = () => {
+  const key = notificationKeys.settings
+  const query = useRead({ key, read: notificationService.settings })
+  const { mutate } = useMutation({
+    mutationKey: key,
+    scope: { id: 'notificationSettings' },
+    mutationFn: ({ save }: SettingsWrite) => save(),
+    onMutate: ({ shown }) => {
+      void queryClient.cancelQueries({ queryKey: key }, { revert: false, silent: true })
+      queryClient.setQueryData<NotificationSettings>(key, (settings) => settings && { ...settings, ...shown })
+    },
+    onError: (error) => {
+      const { fields = {}, message } = describeFailure(error)
+      toast.error(Object.values(fields)[0] ?? message)
+    },
+    onSettled: () => queryClient.isMutating({ mutationKey: key }) === 1 && void refreshSettings(),
+  })
+  const othersMuted = (refId: string) => query.data?.mutedRefIds.filter((id) => id !== refId) ?? []
+  return {
+    query,
+    change: (changes: NotificationChanges) => mutate({ shown: changes, save: () => notificationService.changeSettings(changes) }),
+    mute: (refId: string, muted: boolean) =>
+      mutate({ shown: { mutedRefIds: [...othersMuted(refId), ...muted ? [refId] : []] }, save: () => notificationService.mute(refId, muted) }),
+  }
+}
 
 export const useTestNotification = () => useAction(notificationService.sendTest)
 

@@ -10,8 +10,21 @@ import { startSession } from '@/services/auth/sessions'
 import { eventually } from './server'
 
 const certificate = () => execFileSync('openssl', [
-  'req', '-x509', '-newkey', 'ec', '-pkeyopt', 'ec_paramgen_curve:prime256v1', '-nodes', '-keyout', '-', '-days', '1',
-  '-subj', '/CN=localhost', '-addext', 'subjectAltName=IP:127.0.0.1,DNS:localhost',
+  'req',
+  '-x509',
+  '-newkey',
+  'ec',
+  '-pkeyopt',
+  'ec_paramgen_curve:prime256v1',
+  '-nodes',
+  '-keyout',
+  '-',
+  '-days',
+  '1',
+  '-subj',
+  '/CN=localhost',
+  '-addext',
+  'subjectAltName=IP:127.0.0.1,DNS:localhost',
 ], { stdio: 'pipe' })
 
 /** A loopback server that keeps what is posted to it. `answer` gives a status, or nothing to hang. */
@@ -86,30 +99,4 @@ export const openSocket = async (url, token) => {
 export const otherDevice = async (server, person) => {
   const session = await transact((tx) => startSession(tx, person.user))
   return { ...session, ...server.withToken(session.accessToken) }
-}
-
-export const today = () => new Date().toISOString().slice(0, 10)
-
-/** Sends a loan request of 300.00, and gives its id. */
-export const requestLoan = async (borrower, lender, terms = {}) => {
-  const { body } = await borrower.post('/loans', {
-    role: 'borrower',
-    counterpartyUsername: lender.username,
-    amountMinor: 30000,
-    currency: 'USD',
-    startDate: today(),
-    installmentCount: 3,
-    interval: 'month',
-    ...terms,
-  }).expect(201)
-  return body.id
-}
-
-/** Takes a new loan as far as repayment, and gives its id. */
-export const startRepaying = async (borrower, lender, terms) => {
-  const id = await requestLoan(borrower, lender, terms)
-  await lender.post(`/loans/${id}/approve`).expect(200)
-  await lender.post(`/loans/${id}/funds-sent`).expect(200)
-  await borrower.post(`/loans/${id}/funds-received`).expect(200)
-  return id
 }

@@ -19,6 +19,7 @@ export const notificationRoutes = [
   route(notificationApi.webPushKey, notificationController.webPushKey),
   route(notificationApi.addPushToken, notificationController.addPushToken),
   route(reminderApi.nudgeLoan, reminderController.nudgeLoan),
+  route(reminderApi.nudgeRental, reminderController.nudgeRental),
   route(reminderApi.setRecurringOverdue, reminderController.setRecurringOverdue),
   route(reminderApi.upcoming, reminderController.upcoming),
   route(reminderApi.markScheduled, reminderController.markScheduled),

@@ -27,7 +27,7 @@ export const DealReminders = ({ kind, refId, overdue }: DealRemindersProps) => {
         helper={t('muteHint')}
         disabled={!settings}
         value={settings?.mutedRefIds.includes(refId) ?? false}
-        onChange={(muted) => mute({ refId, muted })}
+        onChange={(muted) => mute(refId, muted)}
       />
     </Section>
   )

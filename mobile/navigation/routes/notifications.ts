@@ -1,3 +1,4 @@
+import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type NotificationParams = {
@@ -6,4 +7,8 @@ export type NotificationParams = {
   Reminders: undefined
 }
 
-export const notificationRoutes: Routes<NotificationParams> = {}
+export const notificationRoutes: Routes<NotificationParams> = {
+  Notifications: { path: 'notifications', screen: lazyScreen(() => import('@/screens/notifications/NotificationsScreen')) },
+  NotificationSettings: { path: 'notifications/settings', screen: lazyScreen(() => import('@/screens/notifications/NotificationSettingsScreen')) },
+  Reminders: { path: 'reminders', screen: lazyScreen(() => import('@/screens/notifications/RemindersScreen')) },
+}

@@ -35,6 +35,9 @@ const claim = (messages: PushMessage[]) => {
 
 export const refreshNews = () => queryClient.invalidateQueries({ queryKey: notificationKeys.news })
 
+export const refreshSettings = () =>
+  Promise.all([notificationKeys.settings, notificationKeys.reminders].map((queryKey) => queryClient.invalidateQueries({ queryKey })))
+
 /** Marks notifications as read, and takes them out of the device's own list. */
 export const markRead = async (mark: ReadMark) => {
   await notificationService.markRead(mark)

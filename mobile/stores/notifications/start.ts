@@ -7,10 +7,10 @@ import type { PushGateway } from '@/platform/push/types'
 import { realtime } from '@/services/realtime'
 import { loadLanguage } from '../language'
 import { useNetwork } from '../network'
-import { queryClient, queryKeys, refreshDeal, refreshDealLists } from '../queries'
+import { queryClient, queryKeys, refreshDeal } from '../queries'
 import { onSignIn, onSignOut, refreshUser, restoreSession, useSession } from '../session'
 import { notificationKeys } from './keys'
-import { collectNews, forgetNews, receiveNews, refreshNews, type Screens } from './news'
+import { collectNews, forgetNews, receiveNews, refreshNews, refreshSettings, type Screens } from './news'
 import { askForNotifications, readPermission, setPushGateway, turnOnNotifications } from './permission'
 import { syncReminders } from './reminders'
 
@@ -19,7 +19,7 @@ const inboxKey = queryKeys.dealList('inbox')
 /** All of this is done again when the line next comes up, so a failure needs no word. */
 const quietly = (...work: Promise<unknown>[]) => void Promise.allSettled(work)
 
-const refreshEverything = () => queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.temporary })
+const refreshEverything = () => queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'file' })
 
 /** A phone gives up its socket in the background. A hidden tab keeps its own, to show what arrives. */
 const updateSocket = () => realtime.keepOpen(
@@ -39,7 +39,13 @@ const followFrames = (screens: Screens) => {
     justOpened = false
   })
   realtime.on('inbox', ({ refId }) => quietly(refreshDeal(refId), syncReminders()))
-  realtime.on('settings', () => quietly(queryClient.invalidateQueries({ queryKey: notificationKeys.settings }), refreshDealLists(), syncReminders()))
+  realtime.on('settings', () => {
+    quietly(syncReminders())
+    // A read in the middle of several changes would flick the later switches back.
+    if (queryClient.isMutating({ mutationKey: notificationKeys.settings }) === 0) {
+      quietly(refreshSettings())
+    }
+  })
   realtime.on('notification', ({ message }) => {
     quietly(refreshNews(), receiveNews(message ? [message] : [], screens))
     if (message?.data.kind === 'badge') {

@@ -1,5 +1,6 @@
-// Shows notifications for the web app, each once, whether a push or an open tab brings it. It caches no page.
+// Shows notifications for the web app, each once, whether a push or an open tab brings it.
 const REMEMBERED = 300
+const APP = new URL('..', self.registration.scope).href
 
 let lastCheck = Promise.resolve()
 
@@ -21,10 +22,10 @@ const isNew = (id) => {
 }
 
 const show = ({ title, body, collapseId, data }, silent = false) =>
-  self.registration.showNotification(title, { body, data, silent, tag: collapseId, renotify: !silent, icon: 'icon-192.png' })
+  self.registration.showNotification(title, { body, data, silent, tag: collapseId, renotify: !silent, icon: `${APP}icon-192.png` })
 
 const appTabs = async () =>
-  (await self.clients.matchAll({ type: 'window', includeUncontrolled: true })).filter(({ url }) => url.startsWith(self.registration.scope))
+  (await self.clients.matchAll({ type: 'window', includeUncontrolled: true })).filter(({ url }) => url.startsWith(APP))
 
 /** Safari ends a subscription whose pushes show nothing, so one that is not needed is shown and closed at once. */
 const satisfySafari = async (message) => {
@@ -53,7 +54,7 @@ const receivePush = async ({ badge, ...message }) => {
 const open = async (target) => {
   const [tab] = await appTabs()
   if (!tab) {
-    return self.clients.openWindow(`${self.registration.scope}?${new URLSearchParams(target)}`)
+    return self.clients.openWindow(`${APP}?${new URLSearchParams(target)}`)
   }
   tab.postMessage({ type: 'opened', content: target })
   return tab.focus()
