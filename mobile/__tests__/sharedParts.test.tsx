@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 import { files } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
-import { requestCameraPermissionsAsync } from 'expo-image-picker'
+import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
 import { shareAsync } from 'expo-sharing'
 import { Linking, Platform, Share } from 'react-native'
 import { z } from 'zod'
@@ -166,10 +166,13 @@ describe('attachments', () => {
     expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull()
   })
 
-  test('a denied camera gives a notice with a link to the settings', async () => {
+  test.each([
+    ['Camera', () => requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })],
+    ['Photos', () => launchImageLibraryAsync.mockRejectedValueOnce(Object.assign(new Error('Missing'), { code: 'ERR_MISSING_PHOTO_LIBRARY_PERMISSION' }))],
+  ])('%s, when denied, gives a notice with a link to the settings', async (source, deny) => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
-    requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })
-    await press('Camera: Proof')
+    deny()
+    await press(`${source}: Proof`)
     await press('Open settings')
     expect(openSettings).toHaveBeenCalled()
   })

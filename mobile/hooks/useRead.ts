@@ -55,7 +55,7 @@ export interface Pages<Item> extends ReadState {
 /** Reads a list page by page. `first` is the first page, for its counts and totals. */
 export const usePages = <P extends Page<unknown>>({ read, ...options }: ReadOptions & { read: (cursor?: string) => Promise<P> }) => {
   useRefreshOnReturn(options.key)
-  const { data, error, isPaused, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, isPaused, isFetchedAfterMount, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
     ...queryOptions(options),
     // The first cursor is empty, as undefined would come back from storage as null.
     queryFn: ({ pageParam }) => read(pageParam || undefined),
@@ -73,5 +73,6 @@ export const usePages = <P extends Page<unknown>>({ read, ...options }: ReadOpti
     }
   }
 
-  return { items, first: pages?.[0], error, isPaused, refetch, hasMore: hasNextPage, loadingMore: isFetchingNextPage, loadMore: () => void loadMore() }
+  const paging = { hasMore: hasNextPage, loadingMore: isFetchingNextPage, loadMore: () => void loadMore() }
+  return { items, first: pages?.[0], error, isPaused, isFetchedAfterMount, refetch, ...paging }
 }

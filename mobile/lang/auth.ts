@@ -2,7 +2,7 @@ import { defineTexts } from '@slr/lang'
 
 export const authTexts = defineTexts({
   en: {
-    tagline: 'One record of a loan or a rental that you both trust.',
+    tagline: 'One record that you both can trust.',
     signIn: 'Sign in',
     intro: 'No password needed. If you are new, this makes your account.',
     linkWaiting: 'Sign in and we will take you straight to your link.',
@@ -28,7 +28,7 @@ export const authTexts = defineTexts({
     signOut: 'Sign out',
   },
   fr: {
-    tagline: 'Un seul registre de confiance pour vos prêts et vos locations.',
+    tagline: 'Un seul registre, en toute confiance.',
     signIn: 'Se connecter',
     intro: 'Aucun mot de passe. Si vous débutez, votre compte sera créé.',
     linkWaiting: 'Connectez-vous et votre lien s’ouvrira aussitôt.',

@@ -51,6 +51,6 @@ export const HomeTabs = () => {
 }
 
 const useStyles = makeStyles((colors) => ({
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
   badge: { backgroundColor: colors.error, color: colors.onError, fontSize: 12, fontWeight: '700' },
 }))

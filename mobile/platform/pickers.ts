@@ -33,7 +33,14 @@ const pickPdfs = async (limit: number): Promise<PickedFile[]> => {
   return (assets ?? []).slice(0, limit).map(({ uri, name, size }) => ({ uri, name, size, type: 'application/pdf' }))
 }
 
-/** Lets the person choose up to `limit` files, ready to upload. The system's photo picker needs no permission; the camera does. */
+const launchPicker = (source: FileSource, limit: number) => (source === 'camera'
+  ? ImagePicker.launchCameraAsync({ mediaTypes: ['images'], cameraType: ImagePicker.CameraType.back })
+  : ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: limit > 1, selectionLimit: limit }))
+
+/** The picker's own refusals have codes such as ERR_MISSING_PHOTO_LIBRARY_PERMISSION and ERR_USER_REJECTED_PERMISSIONS. */
+const isDenial = (error: unknown) => error instanceof Error && 'code' in error && String(error.code).includes('PERMISSION')
+
+/** Lets the person choose up to `limit` files, ready to upload. The system's photo picker asks for no permission; the camera does. */
 export const pickFiles = async (source: FileSource, limit: number): Promise<PickedFile[] | 'denied'> => {
   if (source === 'pdf') {
     return pickPdfs(limit)
@@ -41,13 +48,14 @@ export const pickFiles = async (source: FileSource, limit: number): Promise<Pick
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return 'denied'
   }
-  const { assets } = source === 'camera'
-    ? await ImagePicker.launchCameraAsync({ mediaTypes: ['images'], cameraType: ImagePicker.CameraType.back })
-    : await ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: limit > 1, selectionLimit: limit })
+  const picked = await launchPicker(source, limit).catch((error: unknown) => (isDenial(error) ? undefined : Promise.reject(error)))
+  if (!picked) {
+    return 'denied'
+  }
 
   // One at a time: ten decoded photos at once can exhaust a small phone's memory.
   const files: PickedFile[] = []
-  for (const asset of (assets ?? []).slice(0, limit)) {
+  for (const asset of (picked.assets ?? []).slice(0, limit)) {
     files.push(await prepare(asset))
   }
   return files

@@ -46,7 +46,7 @@ export const AttachmentPicker = ({ uploads, label, helper, error, imagesOnly }: 
           ))}
         </Inline>
       )}
-      {uploads.denied && <Notice tone="waiting" icon="no-photography" message={t('cameraDenied')} action={openSettings && { label: t('openSettings'), onPress: openSettings }} />}
+      {uploads.denied && <Notice tone="waiting" icon="no-photography" message={t('denied')} action={openSettings && { label: t('openSettings'), onPress: openSettings }} />}
       <FieldNote helper={helper} error={error} />
     </Stack>
   )

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { ProviderButtons } from '@/components/account/ProviderButtons'
 import { AuthFrame } from '@/components/auth/AuthFrame'
 import { RetryNotice } from '@/components/auth/RetryNotice'
 import { TextField } from '@/components/form/Input'
@@ -33,6 +34,7 @@ const EmailStep = ({ email, onSent }: EmailStepProps) => {
       />
       <RetryNotice failure={notice} onRetry={submit} />
       <Button label={t('sendLink')} busy={busy} onPress={submit} />
+      <ProviderButtons />
     </AuthFrame>
   )
 }
