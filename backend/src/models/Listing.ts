@@ -8,8 +8,6 @@ export interface ListingRecord extends ListingFields {
   linkToken: string
   ownerVerified: boolean
   ownerVerifiedAt?: Date
-  /** Rises with each change to what an ownership reviewer checks, so that a stale decision can be refused. */
-  reviewRevision: number
   takenDownAt?: Date
   /** A deleted listing is kept until its last live rental ends. */
   deletedAt?: Date
@@ -52,7 +50,6 @@ const schema = new Schema<StoredListing>({
   linkToken: String,
   ownerVerified: Boolean,
   ownerVerifiedAt: Date,
-  reviewRevision: Number,
   takenDownAt: Date,
   deletedAt: Date,
   createdAt: Date,

@@ -55,7 +55,6 @@ export const createListing = async (tx: Tx, ownerId: string, { ownershipDocIds, 
     ownerId,
     linkToken: newLinkToken(),
     ownerVerified: false,
-    reviewRevision: 1,
     createdAt: tx.now,
     updatedAt: tx.now,
   }
@@ -91,7 +90,6 @@ export const editListing = async (tx: Tx, ownerId: string, id: string, { ownersh
     listing.linkToken = newLinkToken()
   }
   if (changesReviewedFacts(before, listing)) {
-    listing.reviewRevision += 1
     await attachPhotos(tx, listing)
     await detachDocuments(tx, id, before.photoKeys.filter((key) => !listing.photoKeys.includes(key)))
     if (listing.ownerVerified && !await recheckOwnership(tx, listing)) {

@@ -2,7 +2,7 @@ import type { ListingFields } from '@slr/contract'
 
 type ReviewedFacts = Pick<ListingFields, 'type' | 'locationText' | 'photoKeys'>
 
-/** Whether an edit changes what an ownership reviewer checks, so that a decision taken before it is stale. */
+/** Whether an edit changes what an ownership reviewer checks. */
 export const changesReviewedFacts = (before: ReviewedFacts, after: ReviewedFacts) =>
   before.type !== after.type
   || before.locationText !== after.locationText

@@ -1,4 +1,5 @@
 export * from './edits'
 export * from './links'
+export * from './picking'
 export * from './search'
 export * from './visibility'

@@ -124,3 +124,21 @@ describe('links', () => {
 
   test.each(['', 'hello', 'https://example.com/i/short', `N${'a'.repeat(25)}`])('%j is no link', (text) => expect(readLink(text)).toBeNull())
 })
+
+describe('choosing dates', () => {
+  const march = (day: number) => `2027-03-${day}`
+  const calendar = { today: march(10), taken: [{ startDate: march(15), endDate: march(18) }] }
+  const from12 = { startDate: march(12) }
+
+  test.each([
+    ['a day that has passed', {}, '2027-03-09', null],
+    ['a taken day', {}, march(15), null],
+    ['the day on which another rental ends', {}, march(18), { startDate: march(18) }],
+    ['a return on the day another rental begins', from12, march(15), { ...from12, endDate: march(15) }],
+    ['a day beyond taken dates starts again', from12, march(20), { startDate: march(20) }],
+    ['an earlier day starts again', from12, march(11), { startDate: march(11) }],
+    ['the same day clears', from12, march(12), {}],
+  ])('%s', (_, picked, day, next) => expect(pickDay(picked, day, calendar)).toEqual(next))
+
+  test('a block cannot end on a taken day', () => expect(pickDay(from12, march(15), { ...calendar, holdsLastDay: true })).toBeNull())
+})

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import type { Listing } from '@slr/contract'
+import { Badges } from '@/components/badges'
+import { Button, Card, Divider, EmptyState, Inline, PagedList, Pill, Stack, Text, Touchable } from '@/components/ui'
+import { useMyListings, useRentOut, useToggleStatus } from '@/hooks/listing/useListing'
+import { useTexts } from '@/hooks/useTexts'
+import { commonTexts } from '@/lang/common'
+import { linkTexts } from '@/lang/links'
+import { ownListingTexts } from '@/lang/ownListings'
+import { radius, space } from '@/theme'
+import { ListingPhoto } from './ListingPhoto'
+import { Price } from './parts'
+import { StatusPills } from './StatusPills'
+
+const OwnListingCard = ({ listing }: { listing: Listing }) => {
+  const t = useTexts(ownListingTexts)
+  const common = useTexts(commonTexts)
+  const links = useTexts(linkTexts)
+  const navigation = useNavigation()
+  const toggle = useToggleStatus(listing)
+  const { id, title, photoKeys, status, openRequests, takenDown } = listing
+  const labelled = (label: string) => ({ label, accessibilityLabel: t('actionOn', { action: label, title }), small: true, variant: 'text' as const })
+
+  return (
+    <Card flush>
+      <Touchable onPress={() => navigation.navigate('Listing', { id })} style={styles.summary}>
+        <ListingPhoto listingId={id} photoKey={photoKeys[0] ?? ''} size="card" style={styles.photo} />
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>{title}</Text>
+          <Price small listing={listing} />
+          <Inline gap="xs">
+            <StatusPills listing={listing} />
+            {!!openRequests && <Pill tone="waiting" label={t('requests', { count: openRequests })} />}
+          </Inline>
+        </Stack>
+      </Touchable>
+      <View style={styles.badges}><Badges compact owner={listing.owner} listing={listing} /></View>
+      <Divider />
+      <Inline spread gap="xs" style={styles.actions}>
+        <Button {...labelled(common('edit'))} onPress={() => navigation.navigate('ListingEditor', { id })} />
+        <Button {...labelled(links('share'))} onPress={() => navigation.navigate('ListingLinks', { id })} />
+        {!takenDown && <Button {...labelled(t(status === 'active' ? 'pause' : 'resume'))} shared busy={toggle.busy} onPress={toggle.run} />}
+      </Inline>
+    </Card>
+  )
+}
+
+/** The person's own listings, with what each is waiting for. */
+export const MyListings = () => {
+  const t = useTexts(ownListingTexts)
+  const pages = useMyListings()
+  const rentOut = useRentOut()
+  return (
+    <PagedList
+      pages={pages}
+      renderItem={(listing) => <OwnListingCard listing={listing} />}
+      empty={(
+        <EmptyState icon="add-home" title={t('empty')} message={t('emptyHint')}>
+          <Button shared label={t('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />
+        </EmptyState>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: space.md, padding: space.md },
+  photo: { width: 96, height: 96, borderRadius: radius.card },
+  words: { flex: 1 },
+  badges: { paddingHorizontal: space.md },
+  actions: { paddingHorizontal: space.xs },
+})

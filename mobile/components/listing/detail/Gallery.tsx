@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react'
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native'
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel'
+import { listingTexts } from '@slr/lang'
+import { HeaderButton, Text } from '@/components/ui'
+import type { PhotoReference } from '@/hooks/listing/useListingPhoto'
+import { useTexts } from '@/hooks/useTexts'
+import { listingDetailTexts } from '@/lang/listingDetail'
+import { makeStyles, radius, space } from '@/theme'
+import { FullSheet } from '../FullSheet'
+import { ListingPhoto } from '../ListingPhoto'
+
+interface GalleryProps {
+  title: string
+  photos: Omit<PhotoReference, 'size'>[]
+}
+
+interface SlidesProps extends Pick<GalleryProps, 'photos'> {
+  first?: number
+  /** Absent in the full-screen view, which shows each photo whole. */
+  onOpen?: (index: number) => void
+  style: StyleProp<ViewStyle>
+}
+
+const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
+  const t = useTexts(listingDetailTexts)
+  const words = useTexts(listingTexts)
+  const styles = useStyles()
+  const carousel = useRef<CarouselRef>(null)
+  const swiping = useRef(false)
+  const [shown, setShown] = useState(first)
+  const total = photos.length
+
+  const settle = (index: number) => {
+    swiping.current = false
+    setShown(index)
+  }
+
+  const slide = ({ item, index }: { item: SlidesProps['photos'][number], index: number }) => {
+    const place = { position: index + 1, total }
+    const photo = <ListingPhoto {...item} size="detail" whole={!onOpen} style={styles.fill} />
+    // A browser counts the end of a drag as a click.
+    return onOpen
+      ? <Pressable role="button" aria-label={t('enlarge', place)} tabIndex={index === shown ? 0 : -1} onPress={() => !swiping.current && onOpen(index)} style={styles.fill}>{photo}</Pressable>
+      : <View accessible role="img" aria-label={words('photoOf', place)} style={styles.fill}>{photo}</View>
+  }
+
+  return (
+    <View style={style}>
+      <Carousel
+        ref={carousel}
+        data={photos}
+        defaultIndex={first}
+        loop={false}
+        renderWindowSize={3}
+        renderItem={slide}
+        onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
+        onScrollStart={() => void (swiping.current = true)}
+        onSnapToItem={settle}
+        style={styles.fill}
+      />
+      {total > 1 && (
+        <View style={styles.pager}>
+          <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => carousel.current?.prev()} />
+          <Text variant="label" color="onHeader" aria-live="polite">{`${shown + 1} / ${total}`}</Text>
+          <HeaderButton icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => carousel.current?.next()} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+/** A listing's photos to swipe through. A tap shows them over the whole screen. */
+export const Gallery = ({ title, photos }: GalleryProps) => {
+  const styles = useStyles()
+  const [opened, setOpened] = useState<number>()
+  return (
+    <>
+      <Slides key={photos.map(({ photoKey }) => photoKey).join()} photos={photos} onOpen={setOpened} style={styles.inline} />
+      {opened !== undefined && (
+        <FullSheet dark title={title} onClose={() => setOpened(undefined)}>
+          <Slides photos={photos} first={opened} style={styles.fill} />
+        </FullSheet>
+      )}
+    </>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  inline: { aspectRatio: 3 / 2, borderRadius: radius.card, overflow: 'hidden' },
+  fill: { flex: 1, width: '100%' },
+  pager: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+  },
+}))

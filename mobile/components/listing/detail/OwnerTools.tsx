@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native'
+import { View } from 'react-native'
+import type { Listing } from '@slr/contract'
+import { problemTexts } from '@slr/lang'
+import { Inline, Notice, Row, Section } from '@/components/ui'
+import { useDeleteListing, useToggleStatus } from '@/hooks/listing/useListing'
+import { useTexts } from '@/hooks/useTexts'
+import { ownListingTexts } from '@/lang/ownListings'
+import { StatusPills } from '../StatusPills'
+
+/** How a listing stands, and what its owner can do with it. */
+export const OwnerTools = ({ listing }: { listing: Listing }) => {
+  const t = useTexts(ownListingTexts)
+  const problems = useTexts(problemTexts)
+  const navigation = useNavigation()
+  const { id, status, takenDown, openRequests } = listing
+  const toggle = useToggleStatus(listing)
+  const remove = useDeleteListing(id, navigation.goBack)
+  const paused = status === 'paused'
+
+  return (
+    <Section icon="tune" title={t('yourListing')}>
+      <Inline gap="xs"><StatusPills listing={listing} /></Inline>
+      {paused && <Notice tone={takenDown ? 'bad' : 'neutral'} message={takenDown ? problems('listing_taken_down') : t('pausedHint')} />}
+      <View>
+        {!!openRequests && (
+          <Row icon="inbox" title={t('requests', { count: openRequests })} detail={t('answerInInbox')} onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })} />
+        )}
+        <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />
+        {!takenDown && <Row shared icon={paused ? 'play-circle-outline' : 'pause-circle-outline'} title={t(paused ? 'resume' : 'pause')} onPress={toggle.run} />}
+        <Row shared danger icon="delete-outline" title={t('deleteListing')} onPress={remove} />
+      </View>
+    </Section>
+  )
+}

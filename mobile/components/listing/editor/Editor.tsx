@@ -1,0 +1,103 @@
+import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import type { Listing } from '@slr/contract'
+import { productTexts } from '@slr/lang'
+import { changesPrice } from '@slr/rules'
+import { OwnershipSection } from '@/components/badges'
+import { defaultCurrency } from '@/components/form'
+import { Button, Dialog, Notice, Screen, Text } from '@/components/ui'
+import { useListingEditor, useStoredDraft, type EditorValues } from '@/hooks/listing/useListingEditor'
+import { useTexts } from '@/hooks/useTexts'
+import { useOwnerBadgeWarning } from '@/hooks/useVerification'
+import { commonTexts } from '@/lang/common'
+import { listingEditorTexts } from '@/lang/listingEditor'
+import type { ListingDraft } from '@/stores/listingDrafts'
+import { space } from '@/theme'
+import { PhotosSection } from './PhotosSection'
+import { Preview } from './Preview'
+import { PriceSection, ProtectedSection, RequirementsSection, VisibilitySection, WhatSection, WhereSection } from './sections'
+
+interface EditorProps {
+  title: string
+  /** Absent for a new listing. */
+  listing?: Listing
+  onSaved: (listing: Listing) => void
+}
+
+interface EditorFormProps extends EditorProps {
+  draft: ListingDraft | null
+  onDiscard: () => unknown
+}
+
+const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormProps) => {
+  const t = useTexts(listingEditorTexts)
+  const common = useTexts(commonTexts)
+  const product = useTexts(productTexts)
+  const { form, photos, ownership, save, whenReady } = useListingEditor({ listing, draft, currency: defaultCurrency(), onSaved })
+  const type = useWatch({ control: form.control, name: 'type' })
+  const acceptsBadgeLoss = useOwnerBadgeWarning(listing?.id)
+  const [previewed, setPreviewed] = useState<EditorValues>()
+  const [repriced, setRepriced] = useState<EditorValues>()
+  const count = listing?.repriceable ?? 0
+
+  const submit = async (values: EditorValues) => {
+    if (!await acceptsBadgeLoss(values)) {
+      return
+    }
+    if (listing && count > 0 && changesPrice(listing, values)) {
+      setRepriced(values)
+    } else {
+      // A rental that arrived unseen keeps the price at which it was asked for.
+      await save.run({ values, repriceRentals: false })
+    }
+  }
+
+  const answer = (values: EditorValues, repriceRentals: boolean) => {
+    setRepriced(undefined)
+    return save.run({ values, repriceRentals })
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={(
+        <View style={styles.buttons}>
+          <Button variant="secondary" label={t('preview')} onPress={whenReady(setPreviewed)} style={styles.button} />
+          <Button shared label={listing ? common('save') : t('publish')} busy={save.busy} onPress={whenReady(submit)} style={styles.button} />
+        </View>
+      )}
+    >
+      {draft && <Notice icon="history" message={t('draftRestored')} action={{ label: t('discardDraft'), onPress: onDiscard }} />}
+      <WhatSection form={form} />
+      <PhotosSection form={form} photos={photos} listing={listing} />
+      <PriceSection form={form} />
+      <WhereSection form={form} />
+      <RequirementsSection form={form} />
+      <ProtectedSection form={form} />
+      <VisibilitySection form={form} listing={listing} />
+      <OwnershipSection listingId={listing?.id} type={type} uploads={ownership} />
+      <Notice tone="neutral" message={product('disclaimer')} />
+
+      {previewed && <Preview values={previewed} listing={listing} onClose={() => setPreviewed(undefined)} />}
+      {repriced && (
+        <Dialog title={t('repriceTitle')} closeLabel={common('cancel')} onClose={() => setRepriced(undefined)}>
+          <Text>{t('repriceMessage', { count })}</Text>
+          <Button small label={t('reprice', { count })} onPress={() => answer(repriced, true)} />
+          <Button small variant="secondary" label={t('keepPrices', { count })} onPress={() => answer(repriced, false)} />
+        </Dialog>
+      )}
+    </Screen>
+  )
+}
+
+/** The listing editor, going on from a draft where there is one. */
+export const Editor = (props: EditorProps) => {
+  const { draft, discard } = useStoredDraft(props.listing)
+  return draft === undefined ? <Screen title={props.title} /> : <EditorForm key={draft ? 'draft' : 'fresh'} {...props} draft={draft} onDiscard={discard} />
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.gap },
+  button: { flex: 1 },
+})

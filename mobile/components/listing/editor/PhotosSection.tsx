@@ -1,0 +1,69 @@
+import { useState } from 'react'
+import { useController } from 'react-hook-form'
+import { View } from 'react-native'
+import { MAX_LISTING_PHOTOS, type Listing } from '@slr/contract'
+import { listingTexts } from '@slr/lang'
+import { AttachmentPicker } from '@/components/attachments'
+import { Button, IconButton, Inline, Section, Text, Touchable } from '@/components/ui'
+import type { ListingEditor } from '@/hooks/listing/useListingEditor'
+import { useTexts } from '@/hooks/useTexts'
+import { listingEditorTexts } from '@/lang/listingEditor'
+import { makeStyles, radius, space } from '@/theme'
+import { ListingPhoto, Picture } from '../ListingPhoto'
+
+interface PhotosSectionProps extends Pick<ListingEditor, 'form' | 'photos'> {
+  listing?: Listing
+}
+
+/** Names a photo in the editor: one of the saved listing's, or a bare upload. */
+export const editorPhoto = (photoKey: string, listing?: Listing) => ({ photoKey, listingId: listing?.photoKeys.includes(photoKey) ? listing.id : undefined })
+
+export const PhotosSection = ({ form, photos: { uploads, localUris }, listing }: PhotosSectionProps) => {
+  const t = useTexts(listingEditorTexts)
+  const words = useTexts(listingTexts)
+  const styles = useStyles()
+  const { field: { value: keys, onChange }, fieldState } = useController({ control: form.control, name: 'photoKeys' })
+  const [chosen, setChosen] = useState('')
+  const position = keys.indexOf(chosen)
+  const others = keys.filter((key) => key !== chosen)
+  const moveTo = (index: number) => onChange([...others.slice(0, index), chosen, ...others.slice(index)])
+
+  return (
+    <Section icon="photo-library" title={t('photos')} action={<Text variant="small" color="muted">{`${keys.length} / ${MAX_LISTING_PHOTOS}`}</Text>}>
+      {keys.length > 0 && (
+        <View role="radiogroup" aria-label={t('photos')} style={styles.grid}>
+          {keys.map((key, index) => (
+            <Touchable
+              key={key}
+              role="radio"
+              aria-label={words('photoOf', { position: index + 1, total: keys.length })}
+              aria-checked={key === chosen}
+              onPress={() => setChosen(key === chosen ? '' : key)}
+              style={[styles.tile, key === chosen && styles.chosen]}
+            >
+              {localUris[key] ? <Picture uri={localUris[key]} style={styles.photo} /> : <ListingPhoto {...editorPhoto(key, listing)} size="card" style={styles.photo} />}
+              {index === 0 && <Text variant="caption" color="onHeader" style={styles.cover}>{t('cover')}</Text>}
+            </Touchable>
+          ))}
+        </View>
+      )}
+      {position >= 0 && (
+        <Inline spread>
+          <IconButton icon="arrow-back" label={t('moveEarlier')} disabled={position === 0} onPress={() => moveTo(position - 1)} />
+          <IconButton icon="arrow-forward" label={t('moveLater')} disabled={position === others.length} onPress={() => moveTo(position + 1)} />
+          <Button small variant="text" icon="star-outline" label={t('makeCover')} disabled={position === 0} onPress={() => moveTo(0)} />
+          <IconButton icon="delete-outline" color="error" label={t('removePhoto')} onPress={() => onChange(others)} />
+        </Inline>
+      )}
+      <AttachmentPicker imagesOnly uploads={uploads} label={t('addPhotos')} helper={t('photosHint')} error={fieldState.error?.message} />
+    </Section>
+  )
+}
+
+const useStyles = makeStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  tile: { width: '33.33%', padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
+  chosen: { borderColor: colors.primary },
+  photo: { aspectRatio: 1, borderRadius: radius.card },
+  cover: { position: 'absolute', left: space.sm, bottom: space.sm, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.header },
+}))

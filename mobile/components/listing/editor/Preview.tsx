@@ -1,0 +1,41 @@
+import { ScrollView, StyleSheet } from 'react-native'
+import type { Listing } from '@slr/contract'
+import type { EditorValues } from '@/hooks/listing/useListingEditor'
+import { useTexts } from '@/hooks/useTexts'
+import { useUser } from '@/hooks/useUser'
+import { listingEditorTexts } from '@/lang/listingEditor'
+import { column, space } from '@/theme'
+import { ListingBody } from '../detail/ListingBody'
+import { FullSheet } from '../FullSheet'
+import { editorPhoto } from './PhotosSection'
+
+interface PreviewProps {
+  values: EditorValues
+  listing?: Listing
+  onClose: () => void
+}
+
+/** The unsaved listing as a renter who has not paid will see it. */
+export const Preview = ({ values, listing, onClose }: PreviewProps) => {
+  const t = useTexts(listingEditorTexts)
+  const user = useUser()
+  const seen = {
+    ...values,
+    owner: { ...user, username: user.username ?? '' },
+    ownerVerified: listing?.ownerVerified ?? false,
+    ownerVerifiedAt: listing?.ownerVerifiedAt,
+    hasProtectedDetails: values.protectedDetails !== '',
+    protectedDetails: values.protectOnlyAfterPayment ? undefined : values.protectedDetails,
+  }
+  return (
+    <FullSheet title={t('previewTitle')} onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ListingBody listing={seen} photos={values.photoKeys.map((key) => editorPhoto(key, listing))} />
+      </ScrollView>
+    </FullSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { ...column, gap: space.gap, padding: space.md },
+})

@@ -1,0 +1,116 @@
+import { useController, useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import { listingTypeSchema, periodSchema, requiredDocSchema, type Listing } from '@slr/contract'
+import { listingTexts } from '@slr/lang'
+import { AmountField, Checkbox, ChoiceField, CurrencyField, SwitchField, TextField } from '@/components/form'
+import { Section } from '@/components/ui'
+import type { EditorForm } from '@/hooks/listing/useListingEditor'
+import { useTexts } from '@/hooks/useTexts'
+import { listingEditorTexts } from '@/lang/listingEditor'
+import { ownListingTexts } from '@/lang/ownListings'
+import { space } from '@/theme'
+import { FeatureInput } from '../FeatureInput'
+import { LocationInput } from '../LocationInput'
+import { typeIcons } from '../parts'
+
+interface SectionProps {
+  form: EditorForm
+}
+
+export const WhatSection = ({ form }: SectionProps) => {
+  const t = useTexts(listingEditorTexts)
+  const words = useTexts(listingTexts)
+  const types = listingTypeSchema.options.map((value) => ({ value, label: words(value), icon: typeIcons[value] }))
+  return (
+    <Section icon="edit-note" title={t('what')}>
+      <ChoiceField form={form} name="type" hideLabel label={t('type')} options={types} />
+      <TextField form={form} name="title" label={t('title')} />
+      <TextField form={form} name="description" label={t('description')} helper={t('optional')} multiline />
+    </Section>
+  )
+}
+
+export const PriceSection = ({ form }: SectionProps) => {
+  const t = useTexts(listingEditorTexts)
+  const words = useTexts(listingTexts)
+  const currency = useWatch({ control: form.control, name: 'currency' })
+  return (
+    <Section icon="payments" title={t('price')}>
+      <View style={styles.pair}>
+        <AmountField form={form} name="priceMinor" label={t('price')} currency={currency} style={styles.wide} />
+        <CurrencyField form={form} name="currency" style={styles.narrow} />
+      </View>
+      <ChoiceField form={form} name="period" hideLabel label={t('period')} options={periodSchema.options.map((value) => ({ value, label: words(`per_${value}`) }))} />
+      <AmountField form={form} name="depositMinor" label={words('deposit')} helper={t('depositHint')} currency={currency} allowZero />
+    </Section>
+  )
+}
+
+export const WhereSection = ({ form }: SectionProps) => {
+  const t = useTexts(listingEditorTexts)
+  const { field: { ref, value, onChange }, fieldState } = useController({ control: form.control, name: 'locationText' })
+  const features = useController({ control: form.control, name: 'features' })
+  return (
+    <Section icon="place" title={t('where')}>
+      <LocationInput ref={ref} value={value} onChange={onChange} helper={t('locationHint')} error={fieldState.error?.message} />
+      <FeatureInput inForm value={features.field.value} onChange={features.field.onChange} error={features.fieldState.error?.message} />
+    </Section>
+  )
+}
+
+export const RequirementsSection = ({ form }: SectionProps) => {
+  const t = useTexts(listingEditorTexts)
+  const words = useTexts(listingTexts)
+  const { value, onChange } = useController({ control: form.control, name: 'requiredDocs' }).field
+  const kinds = requiredDocSchema.options
+  return (
+    <Section icon="badge" title={t('requirements')}>
+      <View>
+        {kinds.map((kind) => (
+          <Checkbox
+            key={kind}
+            label={words(`needs_${kind}`)}
+            value={value.includes(kind)}
+            onChange={(wanted) => onChange(kinds.filter((other) => (other === kind ? wanted : value.includes(other))))}
+          />
+        ))}
+      </View>
+    </Section>
+  )
+}
+
+export const ProtectedSection = ({ form }: SectionProps) => {
+  const t = useTexts(listingEditorTexts)
+  const protects = useWatch({ control: form.control, name: 'protectOnlyAfterPayment' })
+  return (
+    <Section icon="lock" title={t('protectedDetails')}>
+      <TextField form={form} name="protectedDetails" label={t('protectedLabel')} helper={t('optional')} multiline autoCorrect={false} />
+      <SwitchField form={form} name="protectOnlyAfterPayment" label={t('protect')} helper={t(protects ? 'protectOn' : 'protectOff')} />
+    </Section>
+  )
+}
+
+export const VisibilitySection = ({ form, listing }: SectionProps & { listing?: Listing }) => {
+  const t = useTexts(listingEditorTexts)
+  const own = useTexts(ownListingTexts)
+  const isPublic = useWatch({ control: form.control, name: 'visibility' }) === 'public'
+  const privateHint = listing?.visibility === 'public' ? 'newLinkHint' : 'privateHint'
+  return (
+    <Section icon="visibility" title={t('visibility')}>
+      <ChoiceField
+        form={form}
+        name="visibility"
+        hideLabel
+        label={t('visibilityLabel')}
+        helper={t(isPublic ? 'publicHint' : privateHint)}
+        options={[{ value: 'public', label: own('public'), icon: 'public' }, { value: 'private', label: own('private'), icon: 'lock' }]}
+      />
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.gap },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
+})

@@ -1,0 +1,64 @@
+import type { Listing } from '@slr/contract'
+import { hasRoom, planLimits, type DateRange } from '@slr/rules'
+import { ownListingTexts } from '@/lang/ownListings'
+import { navigationRef, openUpgrade } from '@/navigation/navigate'
+import { listingService } from '@/services/listingService'
+import { confirm } from '@/stores/confirm'
+import { listingKeys, refreshListings, showListing } from '@/stores/listings'
+import { queryClient } from '@/stores/queries'
+import { refreshUser, useSession } from '@/stores/session'
+import { useAction } from '../useAction'
+import { usePages, useRead } from '../useRead'
+import { useTexts } from '../useTexts'
+
+/** A listing by its id, its link or both. */
+export const useListing = (id?: string, linkToken?: string) => useRead({
+  key: listingKeys.record(id, linkToken),
+  read: () => (id ? listingService.read(id, linkToken) : listingService.byLink(linkToken ?? '')),
+  enabled: Boolean(id ?? linkToken),
+})
+
+export const useListingCalendar = (id: string, linkToken?: string) => useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken) })
+
+export const useMyListings = () => usePages({ key: listingKeys.mine, read: listingService.mine })
+
+export const usePublicProfile = (username: string) =>
+  useRead({ key: listingKeys.browse('profile', username.toLowerCase()), read: () => listingService.profile(username) })
+
+/** Opens the editor, or the upgrade at once where the plan is full, so that nobody fills in a form only to be refused. */
+export const useRentOut = () => useAction(async () => {
+  const [{ items }] = await Promise.all([listingService.mine(), refreshUser()])
+  const plan = useSession.getState().user?.plan ?? 'free'
+  if (hasRoom(plan, 'listings', items.filter(({ status }) => status === 'active').length)) {
+    navigationRef.navigate('ListingEditor')
+  } else {
+    openUpgrade({ kind: 'listings', limit: planLimits[plan].listings })
+  }
+})
+
+/** Pauses an active listing and resumes a paused one. */
+export const useToggleStatus = ({ id, status }: Listing) => {
+  const t = useTexts(ownListingTexts)
+  const next = status === 'active' ? 'paused' : 'active'
+  return useAction(async () => showListing(await listingService.update(id, { status: next })), { success: t(`now_${next}`) })
+}
+
+export const useDeleteListing = (id: string, onDeleted: () => void) => {
+  const t = useTexts(ownListingTexts)
+  const remove = useAction(() => listingService.remove(id), {
+    success: t('deleted'),
+    onDone: () => {
+      onDeleted()
+      void refreshListings()
+    },
+  })
+  return async () => await confirm({ title: t('deleteTitle'), message: t('deleteMessage'), confirmLabel: t('deleteListing'), danger: true }) && remove.run()
+}
+
+export const useBlockedDates = (id: string, onBlocked: () => void) => {
+  const show = (calendar: unknown) => queryClient.setQueryData(listingKeys.calendar(id), calendar)
+  return {
+    block: useAction(async (range: DateRange) => show(await listingService.blockDates(id, range)), { onDone: onBlocked }),
+    unblock: useAction(async (blockId: string) => show(await listingService.unblockDates(id, blockId))),
+  }
+}

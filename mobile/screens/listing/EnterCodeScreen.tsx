@@ -1,0 +1,46 @@
+import { useState } from 'react'
+import { problemTexts } from '@slr/lang'
+import { readLink } from '@slr/rules'
+import { Input } from '@/components/form'
+import { Button, Screen, Text } from '@/components/ui'
+import { useTexts } from '@/hooks/useTexts'
+import { linkTexts } from '@/lang/links'
+import type { ScreenProps } from '@/navigation/types'
+
+const EnterCodeScreen = ({ navigation }: ScreenProps<'EnterCode'>) => {
+  const t = useTexts(linkTexts)
+  const problems = useTexts(problemTexts)
+  const [text, setText] = useState('')
+  const [refused, setRefused] = useState<string>()
+
+  const open = () => {
+    const link = readLink(text)
+    if (!link) {
+      setRefused(text)
+    } else if (link.kind === 'invite') {
+      navigation.replace('Invite', { token: link.token })
+    } else {
+      navigation.replace('Listing', { linkToken: link.token })
+    }
+  }
+
+  return (
+    <Screen title={t('enterCode')}>
+      <Text color="muted">{t('codeHint')}</Text>
+      <Input
+        label={t('codeLabel')}
+        value={text}
+        error={refused === text ? problems('invite_code_format') : undefined}
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="characters"
+        returnKeyType="go"
+        onChangeText={setText}
+        onSubmitEditing={open}
+      />
+      <Button shared label={t('open')} onPress={open} />
+    </Screen>
+  )
+}
+
+export default EnterCodeScreen

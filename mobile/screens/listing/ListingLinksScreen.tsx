@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import type { Invite } from '@slr/contract'
+import { INVITE_DAYS } from '@slr/rules'
+import { ShareLinkPanel } from '@/components/listing/ShareLinkPanel'
+import { Avatar, Button, Dialog, IconButton, Notice, Pending, Row, Screen, Section, Text } from '@/components/ui'
+import { useListingLinks } from '@/hooks/listing/useLinks'
+import { useListing } from '@/hooks/listing/useListing'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
+import { linkTexts } from '@/lang/links'
+import { ownListingTexts } from '@/lang/ownListings'
+import type { ScreenProps } from '@/navigation/types'
+
+const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingLinks'>) => {
+  const t = useTexts(linkTexts)
+  const own = useTexts(ownListingTexts)
+  const { person, dayOf } = useFormat()
+  const query = useListing(id)
+  const { invites, invite, replace, withdraw } = useListingLinks(id)
+  const [shown, setShown] = useState<Invite>()
+  const { data: listing } = query
+
+  if (!listing?.url) {
+    return <Screen title={own('linkAndInvites')}><Pending query={listing ? invites : query} /></Screen>
+  }
+  return (
+    <Screen title={own('linkAndInvites')} onRefresh={invites.refetch}>
+      {listing.status === 'paused' && <Notice tone="waiting" title={own('now_paused')} message={own('pausedHint')} />}
+      <Section icon="link" title={t('listingLink')}>
+        <Text variant="small" color="muted">{t(`${listing.visibility}Hint`)}</Text>
+        <ShareLinkPanel url={listing.url} message={listing.title} />
+        <Button small shared variant="text" icon="autorenew" label={t('replace')} onPress={replace} />
+      </Section>
+
+      <Section icon="person-add" title={t('invites')}>
+        <Text variant="small" color="muted">{t('invitesHint', { days: INVITE_DAYS })}</Text>
+        {invites.data?.items.map((item) => (
+          <Row
+            key={item.id}
+            left={<Avatar person={item.claimer} />}
+            title={item.claimer ? person(item.claimer) : t('waiting')}
+            detail={item.claimer ? t('claimed') : t('expires', { day: dayOf(item.expiresAt) })}
+            right={(
+              <>
+                {!item.claimer && <IconButton icon="share" label={t('showInvite')} onPress={() => setShown(item)} />}
+                <IconButton shared icon="close" color="muted" label={t('withdrawLabel')} onPress={() => withdraw(item.token)} />
+              </>
+            )}
+          />
+        ))}
+        <Button small shared variant="secondary" icon="add" label={t('newInvite')} busy={invite.busy} onPress={async () => setShown(await invite.run())} />
+      </Section>
+
+      {shown && (
+        <Dialog title={t('invite')} onClose={() => setShown(undefined)}>
+          <ShareLinkPanel url={shown.url} message={listing.title} />
+        </Dialog>
+      )}
+    </Screen>
+  )
+}
+
+export default ListingLinksScreen

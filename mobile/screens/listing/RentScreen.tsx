@@ -1,0 +1,53 @@
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { Choice, defaultCurrency } from '@/components/form'
+import { BrowseList } from '@/components/listing/browse/BrowseList'
+import { MyListings } from '@/components/listing/MyListings'
+import { MyRentals } from '@/components/rental/MyRentals'
+import { HeaderButton, Screen } from '@/components/ui'
+import { useBrowse } from '@/hooks/listing/useBrowse'
+import { useRentOut } from '@/hooks/listing/useListing'
+import { useTexts } from '@/hooks/useTexts'
+import { browseTexts } from '@/lang/browse'
+import { linkTexts } from '@/lang/links'
+import { tabTexts } from '@/lang/navigation'
+import { ownListingTexts } from '@/lang/ownListings'
+import type { ScreenProps } from '@/navigation/types'
+import { column, space } from '@/theme'
+
+const VIEWS = ['browse', 'myRentals', 'myListings'] as const
+
+const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
+  const t = useTexts(browseTexts)
+  const tabs = useTexts(tabTexts)
+  const links = useTexts(linkTexts)
+  const own = useTexts(ownListingTexts)
+  const [view, setView] = useState<(typeof VIEWS)[number]>('browse')
+  // Held here, so that the filters outlast a look at the other views.
+  const browse = useBrowse(defaultCurrency())
+  const rentOut = useRentOut()
+
+  return (
+    <Screen
+      title={tabs('Rent')}
+      scroll={false}
+      actions={(
+        <>
+          <HeaderButton icon="password" label={links('enterCode')} onPress={() => navigation.navigate('EnterCode')} />
+          <HeaderButton shared icon="add" label={own('rentOut')} onPress={rentOut.run} />
+        </>
+      )}
+    >
+      <Choice hideLabel label={t('show')} value={view} onChange={setView} options={VIEWS.map((value) => ({ value, label: t(value) }))} style={styles.views} />
+      {view === 'browse' && <BrowseList {...browse} />}
+      {view === 'myRentals' && <MyRentals />}
+      {view === 'myListings' && <MyListings />}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  views: { ...column, paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
+})
+
+export default RentScreen
