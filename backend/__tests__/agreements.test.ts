@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { agreementSchema } from '@slr/contract'
 import { agreementChanges } from '@slr/rules'
-import { repayingLoan, requestLoan } from './support/loans'
+import { dayFromNow, repayingLoan, requestLoan } from './support/loans'
 import { pdfText } from './support/pdf'
 import { rentalStory } from './support/rentals'
 import { useServer } from './support/server'
@@ -81,7 +81,7 @@ it('holds a loan’s signatures through payments, and voids them on a rescheduli
   await ben.post(`/loans/${id}/installments/0/confirm`).expect(200)
   expect(await read(ben, id)).toMatchObject({ text, signatures: [{ userId: ana.id }] })
 
-  const { proposal } = (await ana.post(`/loans/${id}/propose`, { installmentCount: 4 }).expect(200)).body
+  const { proposal } = (await ana.post(`/loans/${id}/propose`, { installmentCount: 4, interval: 'month', firstDueDate: dayFromNow(70) }).expect(200)).body
   await ben.post(`/loans/${id}/accept-terms`, { proposalId: proposal.id }).expect(200)
   expect(await read(ben, id)).toMatchObject({ termsVersion: 2, signatures: [], text: expect.stringContaining('5. $50.00') })
 })

@@ -8,4 +8,5 @@ export type ConversationParams = {
 
 export const conversationRoutes: Routes<ConversationParams> = {
   Agreement: { path: 'agreements/:kind/:refId', screen: lazyScreen(() => import('@/screens/conversation/AgreementScreen')) },
+  Chat: { path: 'chats/:threadId', screen: lazyScreen(() => import('@/screens/conversation/ChatScreen')) },
 }

@@ -1,0 +1,54 @@
+import { chatApi, loanApi } from '@slr/contract'
+import { expect, expectAccessible, photo, shot, test } from '../support'
+
+test('Check 12: a message written offline is queued, then delivered on reconnect', async ({ person }) => {
+  const [ana, ben] = await Promise.all([person('ana'), person('ben')])
+  const terms = { amountMinor: 30000, currency: 'USD', startDate: new Date().toISOString().slice(0, 10), installmentCount: 3, interval: 'month' }
+  const { id } = await ana.api(loanApi.create, { body: { role: 'borrower', counterpartyUsername: ben.username, ...terms } })
+  for (const { page } of [ana, ben]) {
+    await page.goto(`/app/loans/${id}`, { waitUntil: 'networkidle' })
+    await expect(page.getByRole('button', { name: /^Chat/ })).toBeVisible()
+  }
+  const write = async ({ page }, text) => {
+    await page.getByRole('textbox', { name: 'Message' }).fill(text)
+    await page.getByRole('button', { name: 'Send', exact: true }).click()
+  }
+
+  await ana.page.context().setOffline(true)
+  await ana.page.getByRole('button', { name: /^Chat/ }).click()
+  const texts = ['Could you take a look?', 'It is for the boiler.', 'Thank you!']
+  for (const text of texts) {
+    await write(ana, text)
+  }
+  await expect(ana.page.getByText('Queued')).toHaveCount(3)
+  await shot(ana.page, 'chat-queued')
+
+  // The app is closed with the three still waiting.
+  await ana.page.goto('about:blank')
+  expect((await ben.api(chatApi.messages, { params: { id }, query: {} })).items).toEqual([])
+  await ana.page.context().setOffline(false)
+  await ana.page.goto(`/app/chats/${id}`)
+
+  await expect(ben.page.getByLabel('3 unread messages')).toBeVisible()
+  await expect(ana.page.getByText('Queued')).toHaveCount(0)
+  expect((await ben.api(chatApi.messages, { params: { id }, query: {} })).items.map(({ text }) => text).reverse()).toEqual(texts)
+
+  await ben.page.getByRole('button', { name: /^Chat/ }).click()
+  await expect(ben.page.getByText('New messages')).toBeVisible()
+  await ben.page.getByRole('button', { name: 'Add a photo' }).click()
+  const chooser = ben.page.waitForEvent('filechooser')
+  await ben.page.getByRole('button', { name: 'Photos: Photo' }).click()
+  await (await chooser).setFiles(await photo())
+  await write(ben, 'This one?')
+  await expect(ana.page.getByText('This one?')).toBeVisible()
+
+  // Without a restart, the reconnection alone delivers.
+  await ana.page.context().setOffline(true)
+  await expect(ana.page.getByText(/^Offline/)).toBeVisible()
+  await write(ana, 'Yes, that one.')
+  await expect(ana.page.getByText('Queued')).toBeVisible()
+  await ana.page.context().setOffline(false)
+  await expect(ben.page.getByText('Yes, that one.')).toBeVisible()
+  await expectAccessible(ben.page)
+  await shot(ben.page, 'chat')
+})

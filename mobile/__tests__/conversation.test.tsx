@@ -1,0 +1,80 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { realtime } from '@/services/realtime'
+import '@/startup/conversation'
+import { openOutbox, useOutbox } from '@/stores/chat/outbox'
+import { signOut } from '@/stores/session'
+import { renderApp, signInAs, signUp } from './support'
+import { useLocalSocket } from './support/localSocket'
+
+const socket = useLocalSocket()
+const terms = { amountMinor: 30000, currency: 'USD', startDate: new Date().toISOString().slice(0, 10), installmentCount: 3, interval: 'month' }
+
+const askForLoan = async () => {
+  const ana = await signUp('ana')
+  const ben = await signInAs('ben')
+  const { id } = await ana.call('POST', '/loans', { role: 'borrower', counterpartyUsername: ben.username, ...terms })
+  return { ana, ben, id }
+}
+
+const write = async (text) => {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text)
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }))
+}
+
+test('queued messages outlive a restart and go one at a time, in order', async () => {
+  const { ben, id } = await askForLoan()
+  renderApp(`chats/${id}`)
+  await write('one')
+  await write('two')
+  await act(() => openOutbox(ben.user.id))
+  expect(screen.getAllByText('Queued')).toHaveLength(2)
+
+  const sent = () => socket.received.filter(({ type }) => type === 'send')
+  const acknowledge = async ({ clientId, text }) =>
+    socket.push({ type: 'ack', clientId, message: await ben.call('POST', `/threads/${id}/messages`, { clientId, text }) })
+  realtime.keepOpen(true)
+  await waitFor(() => expect(sent()).toMatchObject([{ threadId: id, text: 'one' }]))
+  await acknowledge(sent()[0])
+  await waitFor(() => expect(sent().at(-1).text).toBe('two'))
+  await acknowledge(sent().at(-1))
+
+  await waitFor(() => expect(screen.getAllByText(/^(one|two|Queued)$/).map(({ props }) => props.children)).toEqual(['two', 'one']))
+})
+
+test('a message that is too long, or too late, keeps its text until sign-out', async () => {
+  const { ana, ben, id } = await askForLoan()
+  renderApp(`chats/${id}`)
+  await write('x'.repeat(2005))
+  expect(screen.getByText(/5 characters over the limit/)).toBeVisible()
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('x'.repeat(2005))
+
+  await write('Still there?')
+  await ana.call('POST', `/loans/${id}/cancel`)
+  socket.on('send', ({ clientId }) => socket.push({ type: 'refused', clientId, reason: 'wrong_state', message: 'This chat is closed.' }))
+  realtime.keepOpen(true)
+  expect(await screen.findByText('Not delivered')).toBeVisible()
+  expect(await screen.findByText('This chat is read-only.')).toBeVisible()
+  expect(screen.getByText('Still there?')).toBeVisible()
+
+  await act(signOut)
+  await act(() => openOutbox(ben.user.id))
+  expect(useOutbox.getState().messages).toEqual([])
+})
+
+test('a signature on terms that have changed is refused, and the screen says what changed', async () => {
+  const { ana, ben, id } = await askForLoan()
+  renderApp(`agreements/loan/${id}`)
+  const sign = () => {
+    fireEvent.press(screen.getByRole('checkbox'))
+    fireEvent.press(screen.getByRole('button', { name: 'Sign' }))
+  }
+  fireEvent.changeText(await screen.findByLabelText('Full legal name'), 'Ben Sample')
+  await ana.call('PATCH', `/loans/${id}`, { ...terms, lateFeeMinor: 700 })
+  sign()
+
+  expect(await screen.findByText(/Before: No late fee.*Now: A late fee of \$7\.00/s)).toBeVisible()
+  expect(screen.getByRole('checkbox')).not.toBeChecked()
+  sign()
+  expect(await screen.findByText(/Signed as “Ben Sample”/)).toBeVisible()
+  expect((await ben.call('GET', `/agreements/${id}`)).signatures).toMatchObject([{ text: expect.stringContaining('$7.00') }])
+})

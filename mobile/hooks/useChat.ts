@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useState } from 'react'
+import type { Message } from '@slr/contract'
+import { chatService } from '@/services/chatService'
+import { chatKeys, refreshUnread } from '@/stores/chat/history'
+import { useOutbox, type WaitingMessage } from '@/stores/chat/outbox'
+import { useOnline } from '@/stores/network'
+import { useInFront } from './useInFront'
+import { usePages } from './useRead'
+
+export type ChatLine = Message | WaitingMessage
+
+export const isWaiting = (line: ChatLine): line is WaitingMessage => !('number' in line)
+
+/** Marks what is on screen as read, and gives how far the person had read when they arrived. */
+const useReadMark = (threadId: string, readNumber: number | undefined, lastNumber: number) => {
+  const online = useOnline()
+  const watching = useInFront() && online
+  const [onArrival, setOnArrival] = useState<number>()
+  if (onArrival === undefined && readNumber !== undefined) {
+    setOnArrival(readNumber < lastNumber ? readNumber : Infinity)
+  }
+  useEffect(() => {
+    if (watching && readNumber !== undefined && readNumber < lastNumber) {
+      // The next message or visit tries again.
+      chatService.markRead(threadId, lastNumber).then(refreshUnread, () => {})
+    }
+  }, [watching, threadId, readNumber, lastNumber])
+  return onArrival
+}
+
+/** One chat, newest first, with this device's waiting messages ahead of those that the server has. */
+export const useChat = (threadId: string) => {
+  const pages = usePages({ key: chatKeys.messages(threadId), read: (cursor) => chatService.messages(threadId, cursor) })
+  const outbox = useOutbox(({ messages }) => messages)
+  const { items, first, isFetchedAfterMount } = pages
+  const readUpTo = useReadMark(threadId, isFetchedAfterMount ? first?.readNumber : undefined, items?.[0]?.number ?? 0)
+
+  const lines = useMemo((): ChatLine[] => {
+    const arrived = new Set(items?.map(({ clientId }) => clientId))
+    return [...outbox.filter((waiting) => waiting.threadId === threadId && !arrived.has(waiting.clientId)).reverse(), ...items ?? []]
+  }, [items, outbox, threadId])
+
+  return { pages, lines, firstUnread: readUpTo === undefined ? undefined : readUpTo + 1, other: first?.other, open: first?.open ?? true }
+}

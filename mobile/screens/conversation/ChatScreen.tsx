@@ -1,0 +1,55 @@
+import { FlatList, StyleSheet, View } from 'react-native'
+import { supportedUserId } from '@slr/contract'
+import { ReportAndBlock } from '@/components/badges'
+import { Bubble } from '@/components/conversation/Bubble'
+import { Composer } from '@/components/conversation/Composer'
+import { Button, EmptyState, Pending, Screen } from '@/components/ui'
+import { isWaiting, useChat, type ChatLine } from '@/hooks/useChat'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
+import { conversationTexts } from '@/lang/conversation'
+import type { ScreenProps } from '@/navigation/types'
+import { column, space } from '@/theme'
+
+const ChatScreen = ({ route: { params: { threadId } } }: ScreenProps<'Chat'>) => {
+  const t = useTexts(conversationTexts)
+  const format = useFormat()
+  const { pages, lines, firstUnread, other, open } = useChat(threadId)
+  const isSupport = supportedUserId(threadId) !== undefined
+  const title = other ? format.person(other) : t(isSupport ? 'support' : 'chat')
+
+  const dayOf = (line?: ChatLine) => (line && !isWaiting(line) ? format.dayOf(line.sentAt) : undefined)
+  const headingOf = (line: ChatLine, earlier?: ChatLine) =>
+    [dayOf(line) !== dayOf(earlier) && dayOf(line), !isWaiting(line) && line.number === firstUnread && t('newMessages')].filter(Boolean).join(' · ')
+
+  return (
+    <Screen title={title} scroll={false} actions={other && !other.deleted && <ReportAndBlock person={other} />} footer={<Composer threadId={threadId} open={open} />}>
+      {lines.length > 0 && (
+        <FlatList
+          inverted
+          tabIndex={0}
+          data={lines}
+          keyExtractor={(line) => (isWaiting(line) ? line.clientId : line.id)}
+          renderItem={({ item, index }) => <Bubble line={item} otherName={title} heading={headingOf(item, lines[index + 1])} />}
+          ListFooterComponent={pages.hasMore ? <Button shared variant="text" label={t('earlierMessages')} busy={pages.loadingMore} onPress={pages.loadMore} /> : null}
+          onEndReached={pages.hasMore && !pages.error ? pages.loadMore : undefined}
+          initialNumToRender={15}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
+      {lines.length === 0 && (
+        <View style={styles.list}>
+          {pages.items ? <EmptyState icon="chat-bubble-outline" title={t('noMessages')} message={t(isSupport ? 'supportIntro' : 'chatIntro')} /> : <Pending query={pages} />}
+        </View>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { ...column, flexGrow: 1, gap: space.xs, padding: space.md },
+})
+
+export default ChatScreen
