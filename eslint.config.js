@@ -43,6 +43,7 @@ export default tseslint.config(
   },
   {
     files: ['mobile/**', 'admin/**'],
+    ignores: tests,
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },

@@ -50,8 +50,9 @@ test('a message that is too long, or too late, keeps its text until sign-out', a
 
   await write('Still there?')
   await ana.call('POST', `/loans/${id}/cancel`)
-  socket.on('send', ({ clientId }) => socket.push({ type: 'refused', clientId, reason: 'wrong_state', message: 'This chat is closed.' }))
   realtime.keepOpen(true)
+  await waitFor(() => expect(socket.received.at(-1)).toMatchObject({ type: 'send' }))
+  await socket.push({ type: 'refused', clientId: socket.received.at(-1).clientId, reason: 'wrong_state', message: 'This chat is closed.' })
   expect(await screen.findByText('Not delivered')).toBeVisible()
   expect(await screen.findByText('This chat is read-only.')).toBeVisible()
   expect(screen.getByText('Still there?')).toBeVisible()

@@ -17,13 +17,14 @@ const ChatScreen = ({ route: { params: { threadId } } }: ScreenProps<'Chat'>) =>
   const { pages, lines, firstUnread, other, open } = useChat(threadId)
   const isSupport = supportedUserId(threadId) !== undefined
   const title = other ? format.person(other) : t(isSupport ? 'support' : 'chat')
+  const actions = other && !other.deleted && <ReportAndBlock person={other} />
 
   const dayOf = (line?: ChatLine) => (line && !isWaiting(line) ? format.dayOf(line.sentAt) : undefined)
   const headingOf = (line: ChatLine, earlier?: ChatLine) =>
     [dayOf(line) !== dayOf(earlier) && dayOf(line), !isWaiting(line) && line.number === firstUnread && t('newMessages')].filter(Boolean).join(' · ')
 
   return (
-    <Screen title={title} scroll={false} actions={other && !other.deleted && <ReportAndBlock person={other} />} footer={<Composer threadId={threadId} open={open} />}>
+    <Screen title={title} scroll={false} actions={actions} footer={<Composer threadId={threadId} open={open} />}>
       {lines.length > 0 && (
         <FlatList
           inverted
