@@ -1,3 +1,4 @@
+import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type RentalParams = {
@@ -5,4 +6,6 @@ export type RentalParams = {
   RentalRequest: { listingId: string, linkToken?: string, startDate?: string, endDate?: string }
 }
 
-export const rentalRoutes: Routes<RentalParams> = {}
+export const rentalRoutes: Routes<RentalParams> = {
+  Rental: { path: 'rentals/:id', screen: lazyScreen(() => import('@/screens/rentals/RentalScreen')) },
+}

@@ -1,0 +1,197 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { getDocumentAsync } from 'expo-document-picker'
+import { File, files } from 'expo-file-system'
+import { centre } from 'expo-notifications'
+import { shareAsync } from 'expo-sharing'
+import { addDays, newItem, writeBackup } from '@slr/rules'
+import '@/startup/tracker'
+import { signOut } from '@/stores/session'
+import { addItem, deleteItem, eraseTracker, markDone, openTracker, restoreBackup, undo, unreadableText, useTracker } from '@/stores/tracker'
+import { currentRoute, renderApp, setOnline, signInAs } from './support'
+
+File.prototype.bytes = async function () {
+  return new Uint8Array(Buffer.from(files.get(this.uri)))
+}
+
+const now = new Date().toISOString()
+const today = now.slice(0, 10)
+const bill = { title: 'Electricity', amountMinor: 4200, currency: 'USD', direction: 'owed_by_me', category: 'bill', schedule: 'monthly', nextDue: '2099-01-31' }
+
+const backupOf = (count, fields = {}) => writeBackup(Array.from({ length: count }, (_, n) =>
+  newItem(String(n).padStart(21, 'x'), { ...bill, title: `Bill ${n}`, nextDue: addDays(today, 1 + n), ...fields }, now)), now)
+
+const titles = () => useTracker.getState().active.map(({ title }) => title)
+const storedRows = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).filter(([key]) => key.startsWith('tracker/'))
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+
+const signedIn = async (who = 'ana') => {
+  const person = await signInAs(who)
+  await waitFor(() => expect(useTracker.getState().status).toBe('ready'))
+  return person
+}
+
+const nextFile = (content) => {
+  files.set('file:///cache/picked.json', content)
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///cache/picked.json', name: 'picked.json' }] })
+}
+
+describe('the screens', () => {
+  test('add, mark done, bring back, edit, delete and undo, all offline', async () => {
+    await signedIn()
+    await setOnline(false)
+    renderApp('tracker')
+    expect(await screen.findByText('Stored only on this device')).toBeVisible()
+
+    await press('Add item')
+    await press('Save')
+    expect(await screen.findAllByText('This is required.')).toHaveLength(2)
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Lunch')
+    fireEvent.changeText(screen.getByLabelText('Amount'), '12,5')
+    fireEvent.press(screen.getByRole('radio', { name: 'One-time' }))
+    await press('Save')
+    expect(await screen.findByText('$12.50')).toBeVisible()
+
+    await press('Mark Lunch done')
+    expect(await screen.findByText('Nothing to track yet')).toBeVisible()
+    await press('Archive')
+    await press('Bring back Lunch')
+    expect(await screen.findByText('The archive is empty')).toBeVisible()
+    await press('Back')
+
+    await waitFor(() => {
+      fireEvent.press(screen.getByText('Lunch'))
+      expect(currentRoute().name).toBe('TrackerItem')
+    })
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Dinner')
+    await press('Save')
+    fireEvent.press(await screen.findByText('Dinner'))
+    await press('Delete')
+    expect(await screen.findByText('Dinner was deleted.')).toBeVisible()
+    await press('Undo')
+    expect(await screen.findByText('Dinner')).toBeVisible()
+  })
+
+  test('a double tap marks one occurrence', async () => {
+    await signedIn()
+    await addItem(bill, 'free')
+    renderApp('tracker')
+    const button = await screen.findByRole('button', { name: 'Mark Electricity done' })
+    fireEvent.press(button)
+    fireEvent.press(button)
+    expect(await screen.findByText('Due Feb 28, 2099')).toBeVisible()
+    expect(useTracker.getState().active[0].nextDue).toBe('2099-02-28')
+  })
+
+  test('the 21st item on Free opens the upgrade screen', async () => {
+    await signedIn()
+    await restoreBackup(backupOf(20))
+    renderApp('tracker')
+    await press('Add item')
+    await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Upgrade', params: { kind: 'privateItems', limit: 20 } }))
+  })
+
+  test('a failed save says so and keeps what was typed', async () => {
+    await signedIn()
+    renderApp('tracker/item')
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Rent')
+    fireEvent.changeText(screen.getByLabelText('Amount'), '700')
+    const store = AsyncStorage.setItem.getMockImplementation()
+    AsyncStorage.setItem.mockImplementation((key, value) => (key.startsWith('tracker/') ? Promise.reject(new Error('disk is full')) : store(key, value)))
+    await press('Save')
+    expect(await screen.findByText(/This was not saved/)).toBeOnTheScreen()
+    AsyncStorage.setItem.mockImplementation(store)
+    expect(titles()).toEqual([])
+    await press('Save')
+    await waitFor(() => expect(titles()).toEqual(['Rent']))
+  })
+
+  test('a backup goes out through the share sheet and comes back, and a bad file changes nothing', async () => {
+    await signedIn()
+    await addItem({ ...bill, title: 'Électricité' }, 'free')
+    renderApp('tracker/backup')
+    await press('Save a backup')
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled())
+    const saved = files.get(shareAsync.mock.lastCall[0])
+    await act(() => deleteItem(useTracker.getState().active[0].id))
+
+    nextFile(saved.slice(0, -20))
+    await press('Restore from a file')
+    expect(await screen.findByText(/incomplete or damaged/)).toBeVisible()
+    expect(await storedRows()).toEqual([])
+
+    nextFile(saved)
+    await press('Restore from a file')
+    expect(await screen.findByText('1 item restored.')).toBeVisible()
+    expect(titles()).toEqual(['Électricité'])
+    expect(files.has('file:///cache/picked.json')).toBe(false)
+  })
+})
+
+describe('the store', () => {
+  test('5,000 items fit a device, mount no more rows than 500, and marking one rewrites no more', async () => {
+    const figures = []
+    for (const count of [500, 5000]) {
+      await signedIn()
+      await restoreBackup(backupOf(count))
+      const { unmount } = renderApp('tracker')
+      const rows = (await screen.findAllByLabelText(/^Mark Bill/)).length
+      unmount()
+      AsyncStorage.setItem.mockClear()
+      await markDone(useTracker.getState().active[0])
+      figures.push({ rows, written: AsyncStorage.setItem.mock.calls.filter(([key]) => key.startsWith('tracker/')).map(([, value]) => value.length) })
+    }
+    expect(figures[1]).toEqual(figures[0])
+    expect(figures[0].written).toHaveLength(1)
+    const sizes = (await storedRows()).map(([, value]) => Buffer.byteLength(value))
+    expect(Math.max(...sizes)).toBeLessThan(20_000)
+    expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(1_600_000)
+  })
+
+  test('belongs to one account, waits for its return and goes with it', async () => {
+    const ana = await signedIn()
+    await addItem(bill, 'free')
+    await signedIn('ben')
+    expect(titles()).toEqual([])
+    await openTracker(ana.user.id)
+    expect(titles()).toEqual(['Electricity'])
+    await signOut()
+    await eraseTracker(ana.user.id)
+    expect(await storedRows()).toEqual([])
+  })
+
+  test('holds the Free limit under quick adds, and an undo is never refused', async () => {
+    await signedIn()
+    await restoreBackup(backupOf(19, { schedule: 'once' }))
+    const outcomes = await Promise.allSettled([addItem(bill, 'free'), addItem(bill, 'free'), addItem(bill, 'pro')])
+    expect(outcomes.map(({ reason }) => reason?.reason)).toEqual([undefined, 'plan_limit', undefined])
+    await markDone(useTracker.getState().active[0])
+    await undo()
+    expect(titles()).toHaveLength(21)
+  })
+
+  test('sets unreadable data aside exactly as found, and keeps what it can read', async () => {
+    const { user } = await signedIn()
+    const mixed = JSON.stringify({ version: 1, items: [newItem('good', bill, now), { title: 'Half an item' }] })
+    await AsyncStorage.multiSet([[`tracker/${user.id}/page/a`, '{"version":1,"ite'], [`tracker/${user.id}/page/b`, mixed]])
+    await openTracker(user.id)
+    expect(useTracker.getState().damaged).toBe(true)
+    await addItem({ ...bill, title: 'Water' }, 'free')
+    await openTracker(user.id)
+    expect(titles()).toEqual(['Electricity', 'Water'])
+    expect(await unreadableText()).toBe(`{"version":1,"ite\n${mixed}`)
+  })
+
+  test('gives the system the nearest 64 of 200 reminders, tops them up, and takes them back at sign-out', async () => {
+    await signedIn()
+    await restoreBackup(backupOf(200, { schedule: 'once' }))
+    const scheduled = () => [...centre.scheduled.values()].sort((a, b) => a.trigger.date - b.trigger.date)
+    const from = (first) => Array.from({ length: 64 }, (_, n) => `Bill ${first + n}`)
+    await waitFor(() => expect(scheduled().map(({ content }) => content.title)).toEqual(from(0)))
+    expect(scheduled()[0]).toMatchObject({ content: { body: 'Due today' }, trigger: { date: Date.parse(`${addDays(today, 1)}T09:00:00Z`) } })
+    await markDone(useTracker.getState().active[0])
+    await waitFor(() => expect(scheduled().map(({ content }) => content.title)).toEqual(from(1)))
+    await signOut()
+    expect(scheduled()).toEqual([])
+  })
+})

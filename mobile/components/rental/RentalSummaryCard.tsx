@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import type { Rental } from '@slr/contract'
+import { Badges } from '@/components/badges'
+import { Avatar, Card, Divider, Inline, Text, Touchable } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
+import { rentalTexts } from '@/lang/rental'
+import { space } from '@/theme'
+import { otherPerson } from './parts'
+import { RentalHeading } from './RentalHeading'
+import { RentalPill } from './RentalPill'
+
+interface RentalSummaryCardProps {
+  rental: Rental
+}
+
+/** What is rented, when, for how much and with whom. */
+export const RentalSummaryCard = ({ rental }: RentalSummaryCardProps) => {
+  const t = useTexts(rentalTexts)
+  const format = useFormat()
+  const navigation = useNavigation()
+  const { listingId, role, startDate, endDate, totalMinor, currency } = rental
+  const other = otherPerson(rental)
+  return (
+    <Card>
+      <Touchable accessibilityHint={t('openListing')} onPress={() => navigation.navigate('Listing', { id: listingId })}>
+        <RentalHeading {...rental}>
+          <Text variant="small" color="muted">{format.day(startDate)} – {format.day(endDate)}</Text>
+          <Inline spread>
+            <Text variant="amount">{format.money(totalMinor, currency)}</Text>
+            <RentalPill rental={rental} />
+          </Inline>
+        </RentalHeading>
+      </Touchable>
+      <Divider />
+      <Inline spread>
+        <View style={styles.person}>
+          <Avatar person={other} />
+          <View style={styles.name}>
+            <Text variant="strong">{format.person(other)}</Text>
+            <Text variant="small" color="muted">{t(role === 'owner' ? 'renter' : 'owner')}</Text>
+          </View>
+        </View>
+        <Badges owner={other} />
+      </Inline>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  person: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flexShrink: 1 },
+})

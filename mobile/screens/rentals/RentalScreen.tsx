@@ -1,0 +1,21 @@
+import { ReportAndBlock } from '@/components/badges'
+import { otherPerson } from '@/components/rental/parts'
+import { RentalDetail } from '@/components/rental/RentalDetail'
+import { Pending, Screen } from '@/components/ui'
+import { useRental } from '@/hooks/useRentals'
+import { useTexts } from '@/hooks/useTexts'
+import { rentalTexts } from '@/lang/rental'
+import type { ScreenProps } from '@/navigation/types'
+
+const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
+  const t = useTexts(rentalTexts)
+  const query = useRental(id)
+  const { data: rental } = query
+  return (
+    <Screen title={t('rental')} actions={rental && <ReportAndBlock person={otherPerson(rental)} />} onRefresh={query.refetch}>
+      {rental ? <RentalDetail key={id} rental={rental} /> : <Pending query={query} />}
+    </Screen>
+  )
+}
+
+export default RentalScreen

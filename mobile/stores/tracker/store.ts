@@ -1,0 +1,158 @@
+import { nanoid } from 'nanoid'
+import { create } from 'zustand'
+import { Refusal, type Plan, type PrivateItem, type PrivateItemInput } from '@slr/contract'
+import { byLastChange, byNextDue, editItem, hasRoom, itemsToRestore, markItemDone, newItem, planLimits, readBackup, writeBackup } from '@slr/rules'
+import { trackerPages, type TrackerPages } from './pages'
+import { swapSorted } from './sorted'
+
+/** An item before and after it was marked done, or before it was deleted. */
+export interface Undoable {
+  before: PrivateItem
+  after?: PrivateItem
+}
+
+interface TrackerState {
+  status: 'loading' | 'ready' | 'failed'
+  /** Soonest first. */
+  active: readonly PrivateItem[]
+  /** Last archived first. */
+  archived: readonly PrivateItem[]
+  /** Whether opening found data that it could not read. */
+  damaged: boolean
+  /** Kept until the next change. */
+  undoable?: Undoable
+}
+
+interface OpenTracker {
+  pages: TrackerPages
+  byId: Map<string, PrivateItem>
+}
+
+const closed: TrackerState = { status: 'loading', active: [], archived: [], damaged: false, undoable: undefined }
+
+/** The signed-in account's private items. It changes only once storage has. */
+export const useTracker = create<TrackerState>(() => closed)
+
+let current: OpenTracker | undefined
+let queue: Promise<unknown> = Promise.resolve()
+
+const now = () => new Date().toISOString()
+
+/** Runs one change at a time, for the account that was open when it was asked for. */
+const inTurn = <Result>(work: (tracker: OpenTracker) => Promise<Result>) => {
+  const tracker = current
+  const result = queue.then(() => (tracker ? work(tracker) : Promise.reject(new Refusal('unauthenticated'))))
+  queue = result.catch(() => undefined)
+  return result
+}
+
+const show = (tracker: OpenTracker, change: (state: TrackerState) => Partial<TrackerState>) => {
+  if (tracker === current) {
+    useTracker.setState(change)
+  }
+}
+
+const reload = async (tracker: OpenTracker) => {
+  const { items, damaged } = await tracker.pages.load()
+  tracker.byId = new Map(items.map((item) => [item.id, item]))
+  const active = items.filter(({ done }) => !done).sort(byNextDue)
+  const archived = items.filter(({ done }) => done).sort(byLastChange)
+  show(tracker, () => ({ status: 'ready', active, archived, damaged, undoable: undefined }))
+}
+
+/** Saves an item, or deletes it where there is no `after`. */
+const commit = async (tracker: OpenTracker, id: string, after: PrivateItem | undefined, { undoable = false } = {}) => {
+  const before = tracker.byId.get(id)
+  if (after) {
+    await tracker.pages.put([after])
+    tracker.byId.set(id, after)
+  } else {
+    await tracker.pages.remove(id)
+    tracker.byId.delete(id)
+  }
+  const those = (done: boolean) => [before, after].map((item) => (item?.done === done ? item : undefined))
+  show(tracker, ({ active, archived }) => ({
+    active: swapSorted(active, byNextDue, ...those(false)),
+    archived: swapSorted(archived, byLastChange, ...those(true)),
+    undoable: undoable && before ? { before, after } : undefined,
+  }))
+}
+
+const existing = ({ byId }: OpenTracker, id: string) => {
+  const item = byId.get(id)
+  if (!item) {
+    throw new Refusal('not_found')
+  }
+  return item
+}
+
+/** Opens an account's Tracker, or with no account closes it and leaves its items in storage. */
+export const openTracker = async (accountId?: string) => {
+  current = accountId ? { pages: trackerPages(accountId), byId: new Map() } : undefined
+  useTracker.setState(closed)
+  if (current) {
+    await inTurn((tracker) => reload(tracker).catch(() => show(tracker, () => ({ status: 'failed' }))))
+  }
+}
+
+/** Refuses one more item where the plan has no room. Archived items do not count. */
+export const checkRoom = (plan: Plan) => {
+  if (!hasRoom(plan, 'privateItems', useTracker.getState().active.length)) {
+    throw new Refusal('plan_limit', 'plan_limit', { values: { kind: 'privateItems', limit: planLimits[plan].privateItems } })
+  }
+}
+
+export const findItem = (id: string) => current?.byId.get(id)
+
+export const addItem = (input: PrivateItemInput, plan: Plan) => inTurn(async (tracker) => {
+  checkRoom(plan)
+  const item = newItem(nanoid(), input, now())
+  await commit(tracker, item.id, item)
+})
+
+export const updateItem = (id: string, input: PrivateItemInput) => inTurn((tracker) => commit(tracker, id, editItem(existing(tracker, id), input, now())))
+
+export const deleteItem = (id: string) => inTurn((tracker) => commit(tracker, id, undefined, { undoable: true }))
+
+/** Marks the occurrence that the person saw, so that a double tap moves it on once. */
+export const markDone = (seen: PrivateItem) => inTurn(async (tracker) => {
+  const item = existing(tracker, seen.id)
+  if (!item.done && item.nextDue === seen.nextDue) {
+    await commit(tracker, item.id, markItemDone(item, now()), { undoable: true })
+  }
+})
+
+export const unarchiveItem = (id: string, plan: Plan) => inTurn(async (tracker) => {
+  checkRoom(plan)
+  await commit(tracker, id, { ...existing(tracker, id), done: false, updatedAt: now() })
+})
+
+export const undo = () => inTurn(async (tracker) => {
+  const before = useTracker.getState().undoable?.before
+  if (before && tracker === current) {
+    await commit(tracker, before.id, { ...before, updatedAt: now() })
+  }
+})
+
+export const dismissUndo = () => useTracker.setState({ undoable: undefined })
+
+export const dismissDamage = () => useTracker.setState({ damaged: false })
+
+export const backupText = () => inTurn(async ({ byId }) => writeBackup([...byId.values()], now()))
+
+/** Adds a backup's missing and newer items, whatever the plan, and says how many. A bad file changes nothing. */
+export const restoreBackup = (text: string) => inTurn(async (tracker) => {
+  const items = itemsToRestore(readBackup(text), [...tracker.byId.values()])
+  // If storage fills up midway, the list still shows exactly what was saved.
+  await tracker.pages.put(items).finally(() => reload(tracker))
+  return items.length
+})
+
+/** What was set aside as unreadable, exactly as it was found. */
+export const unreadableText = () => inTurn(async ({ pages }) => (await pages.unreadable()).join('\n'))
+
+/** Removes a deleted account's items from this device. */
+export const eraseTracker = async (accountId: string) => {
+  await queue
+  await trackerPages(accountId).erase()
+}
