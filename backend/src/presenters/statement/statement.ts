@@ -19,5 +19,8 @@ export const partyName = ({ loan, viewer, language }: Statement, id: string | nu
   if (party.deleted) {
     return productTexts(language, 'deletedUser')
   }
-  return full && party.displayName ? `${party.displayName} (@${party.username})` : `@${party.username}`
+  if (full) {
+    return party.displayName ? `${party.displayName} (@${party.username})` : party.username
+  }
+  return `@${party.username}`
 }

@@ -1,0 +1,40 @@
+import { act, dayFromNow, repayingLoan } from './support/loans'
+import { pdfText } from './support/pdf'
+import { useServer } from './support/server'
+
+const server = useServer()
+const title = '=SUM(A1), "vélo" <b>'
+let ana, ben, loan
+
+beforeAll(async () => {
+  [ana, ben] = await Promise.all([server.person('ana', { displayName: 'Анна Примерова' }), server.person('ben', { displayName: '王小明' })])
+  loan = await repayingLoan(ana, ben, { title, startDate: dayFromNow(-11), interval: 'week' })
+  await act(ana, loan, 'installments/0/paid', { amountMinor: 4000, note: '+cash' })
+  await act(ben, loan, 'installments/0/confirm')
+})
+
+test('the PDF has the parties, terms, schedule, payments and history', async () => {
+  const { body } = await ben.get(`/loans/${loan.id}/statement`).expect(200).expect('Content-Type', 'application/pdf')
+  const text = pdfText(body)
+  const parts = ['Анна Примерова', '王小明', title, 'Left to pay$265.00', '$100.00$5.00$40.00$65.00Overdue', '+cash$40.00Confirmed', 'late fee of $5.00 was added']
+  parts.forEach((part) => expect(text).toContain(part))
+})
+
+test('the PDF is in the reader’s language', async () => {
+  const { body } = await ana.get(`/loans/${loan.id}/statement`).set('Accept-Language', 'fr').expect(200)
+  expect(pdfText(body)).toContain('Reste à payer265,00')
+})
+
+test('the CSV has one row for each amount, and keeps people’s text as text', async () => {
+  const { text } = await ana.get(`/loans/${loan.id}/statement?format=csv`).expect(200).expect('Content-Disposition', /attachment.*\.csv/)
+  expect(text.replaceAll(`,王小明 (@${ben.username}),Анна Примерова (@${ana.username})`, '').trim().split('\n')).toEqual([
+    'record,date,installment,amount,currency,status,note,lender,borrower',
+    `loan,${dayFromNow(-11)},,300.00,USD,repaying,"'=SUM(A1), ""vélo"" <b>"`,
+    `installment,${dayFromNow(-4)},1,100.00,USD,overdue,`,
+    `installment,${dayFromNow(3)},2,100.00,USD,due,`,
+    `installment,${dayFromNow(10)},3,100.00,USD,due,`,
+    `late_fee,${dayFromNow(-1)},1,5.00,USD,,`,
+    `payment,${dayFromNow(0)},1,40.00,USD,confirmed,'+cash`,
+    `balance,${dayFromNow(0)},,265.00,USD,,`,
+  ])
+})
