@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native'
+import type { Loan } from '@slr/contract'
+import { Card, Inline, Stack, Text } from '@/components/ui'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import { LoanParty } from './LoanParty'
+import { LoanProgress } from './LoanProgress'
+import { headlineOf } from './status'
+
+interface LoanCardProps {
+  loan: Loan
+}
+
+export const LoanCard = ({ loan }: LoanCardProps) => {
+  const navigation = useNavigation()
+  const { t, money } = useLoanWords(loan)
+  const { label, minor } = headlineOf(loan)
+  const isYourTurn = loan.turns.some(({ role }) => role === loan.viewerRole)
+  return (
+    <Card onPress={() => navigation.navigate('Loan', { id: loan.id })}>
+      <Stack>
+        <LoanParty loan={loan} detail={loan.title || loan.other?.displayName} />
+        <Inline spread>
+          <Inline>
+            <Text color="muted">{t(label)}</Text>
+            <Text variant="amount">{money(minor)}</Text>
+          </Inline>
+          {isYourTurn && <Text variant="label" color="primary">{t('yourTurn')}</Text>}
+        </Inline>
+        <LoanProgress loan={loan} />
+      </Stack>
+    </Card>
+  )
+}

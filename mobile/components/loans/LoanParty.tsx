@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native'
+import type { Loan } from '@slr/contract'
+import { Avatar, Pill, Text } from '@/components/ui'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import { space } from '@/theme'
+import { statusOf, toneOf } from './status'
+
+interface LoanPartyProps {
+  loan: Loan
+  /** Stands under the username. */
+  detail?: string
+}
+
+/** The other party, beside the loan's status. */
+export const LoanParty = ({ loan, detail }: LoanPartyProps) => {
+  const { t, term, name } = useLoanWords(loan)
+  const status = statusOf(loan)
+  return (
+    <View style={styles.party}>
+      <Avatar person={loan.other} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={1}>{loan.other ? name : t('byLink')}</Text>
+        {!!detail && <Text variant="small" color="muted" numberOfLines={2}>{detail}</Text>}
+      </View>
+      <Pill label={term(status)} tone={toneOf[status]} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  party: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+})

@@ -1,0 +1,46 @@
+import type { Loan } from '@slr/contract'
+import { Inline, ProgressBar, Stack, Text } from '@/components/ui'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+
+interface LoanProgressProps {
+  loan: Loan
+}
+
+const NextPayment = ({ loan }: LoanProgressProps) => {
+  const { t, money, day } = useLoanWords(loan)
+  const { next, today, overdueMinor } = loan
+  if (!next) {
+    return null
+  }
+  const values = { amount: money(next.amountMinor), date: day(next.dueDate) }
+  if (overdueMinor > 0) {
+    return <Text variant="label" color="error">{t('overdueSince', { ...values, amount: money(overdueMinor) })}</Text>
+  }
+  if (next.dueDate > today) {
+    return <Text variant="label">{t('next', values)}</Text>
+  }
+  const until = day(loan.installments[next.index]?.graceEndsOn ?? today)
+  return <Text variant="label" tone="waiting">{t(next.dueDate === today ? 'nextToday' : 'nextInGrace', { ...values, until })}</Text>
+}
+
+/** How much is repaid, and what comes next. */
+export const LoanProgress = ({ loan }: LoanProgressProps) => {
+  const { t, money } = useLoanWords(loan)
+  const { state, paidMinor, markedMinor, forgivenMinor } = loan
+  const totalMinor = loan.amountMinor + loan.feesMinor
+  return (
+    <Stack gap="sm">
+      {(state === 'repaying' || state === 'completed') && (
+        <>
+          <ProgressBar value={(paidMinor + forgivenMinor) / totalMinor} label={t('progress')} tone={state === 'completed' ? 'good' : undefined} />
+          <Inline spread gap="xs">
+            <Text variant="small" color="muted">{t('repaid', { paid: money(paidMinor), total: money(totalMinor) })}</Text>
+            {markedMinor > 0 && <Text variant="small" tone="waiting">{t('waitingAmount', { amount: money(markedMinor) })}</Text>}
+            {forgivenMinor > 0 && <Text variant="small" color="muted">{t('forgivenAmount', { amount: money(forgivenMinor) })}</Text>}
+          </Inline>
+        </>
+      )}
+      <NextPayment loan={loan} />
+    </Stack>
+  )
+}

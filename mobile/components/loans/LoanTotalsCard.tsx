@@ -1,0 +1,66 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { LoanTotals } from '@slr/contract'
+import { Avatar, Card, Divider, Icon, Row, Stack, Text, Touchable } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
+import { loanListTexts } from '@/lang/loans/list'
+import { space } from '@/theme'
+
+interface LoanTotalsCardProps {
+  totals: LoanTotals
+}
+
+const SIDES = [{ label: 'youOwe', field: 'youOweMinor' }, { label: 'owedToYou', field: 'owedToYouMinor' }] as const
+
+/** What you owe and are owed, one line for each currency, and the same by person. */
+export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCardProps) => {
+  const t = useTexts(loanListTexts)
+  const { money, person: nameOf } = useFormat()
+  const [expanded, setExpanded] = useState(people.length <= 3)
+  return (
+    <Card>
+      <Stack gap="sm">
+        <View style={styles.sides}>
+          {SIDES.map(({ label, field }) => {
+            const owed = currencies.filter((sums) => sums[field] > 0)
+            return (
+              <View key={field} accessible style={styles.side}>
+                <Text variant="small" color="muted">{t(label)}</Text>
+                {owed.length === 0 && <Text variant="amount" color="muted">{t('nothing')}</Text>}
+                {owed.map((sums) => (
+                  <Text key={sums.currency} variant="amount" color={label === 'owedToYou' ? 'success' : 'text'}>{money(sums[field], sums.currency)}</Text>
+                ))}
+              </View>
+            )
+          })}
+        </View>
+        <Divider />
+      </Stack>
+      <Touchable aria-label={t('byPerson')} aria-expanded={expanded} onPress={() => setExpanded(!expanded)} style={styles.toggle}>
+        <Text variant="label">{t('byPerson')}</Text>
+        <Icon name={expanded ? 'expand-less' : 'expand-more'} />
+      </Touchable>
+      {expanded && people.map(({ person, currency, youOweMinor, owedToYouMinor }) => (
+        <Row
+          key={person.id + currency}
+          left={<Avatar person={person} size={28} />}
+          title={nameOf(person)}
+          right={(
+            <View style={styles.sums}>
+              {youOweMinor > 0 && <Text variant="label">{t('youOweAmount', { amount: money(youOweMinor, currency) })}</Text>}
+              {owedToYouMinor > 0 && <Text variant="label" color="success">{t('owesYouAmount', { amount: money(owedToYouMinor, currency) })}</Text>}
+            </View>
+          )}
+        />
+      ))}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  sides: { flexDirection: 'row', gap: space.lg },
+  side: { flex: 1 },
+  toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  sums: { alignItems: 'flex-end', flexShrink: 1 },
+})

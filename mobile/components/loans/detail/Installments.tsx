@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { Installment, Loan } from '@slr/contract'
+import { shownStatus } from '@slr/rules'
+import { Button, Icon, Pill, Section, Text, Touchable } from '@/components/ui'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import { space } from '@/theme'
+import { toneOf } from '../status'
+
+interface InstallmentsProps {
+  loan: Loan
+  onOpen: (index: number) => void
+}
+
+const FIRST_SHOWN = 12
+const STEP = 36
+
+const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { installment: Installment }) => {
+  const { t, term, money, day } = useLoanWords(loan)
+  const { index, dueDate, amountMinor, feeMinor, waivedMinor, owedMinor, paidMinor } = installment
+  const status = shownStatus(installment)
+  const totalMinor = amountMinor + feeMinor - waivedMinor
+  const amount = money(owedMinor || totalMinor)
+  const fee = feeMinor > waivedMinor && t('includesFee', { amount: money(feeMinor - waivedMinor) })
+  const detail = owedMinor > 0 && paidMinor > 0 ? t('repaid', { paid: money(paidMinor), total: money(totalMinor) }) : fee
+  const due = t('dueOn', { date: day(dueDate) })
+  return (
+    <Touchable aria-label={[t('installment', { number: index + 1 }), amount, term(status), due].join(', ')} onPress={() => onOpen(index)} style={styles.row}>
+      <Text variant="label" color="muted" style={styles.number}>{index + 1}</Text>
+      <View style={styles.words}>
+        <Text variant="strong">{amount}</Text>
+        <Text variant="small" color="muted">{due}</Text>
+        {detail && <Text variant="small" color="muted">{detail}</Text>}
+      </View>
+      <Pill label={term(status)} tone={toneOf[status]} />
+      <Icon name="chevron-right" />
+    </Touchable>
+  )
+}
+
+/** The schedule. A long one opens near the first installment that is still owed. */
+export const Installments = ({ loan, onOpen }: InstallmentsProps) => {
+  const { t, term } = useLoanWords(loan)
+  const { installments } = loan
+  const [extra, setExtra] = useState({ before: 0, after: 0 })
+  const start = Math.max(0, Math.min(installments.findIndex(({ owedMinor }) => owedMinor > 0) - 2, installments.length - FIRST_SHOWN))
+  const [from, to] = [Math.max(0, start - extra.before), start + FIRST_SHOWN + extra.after]
+  return (
+    <Section title={term('installments')} icon="event">
+      <View>
+        {from > 0 && <Button small variant="text" label={t('showEarlier')} onPress={() => setExtra({ ...extra, before: extra.before + STEP })} />}
+        {installments.slice(from, to).map((installment) => <InstallmentRow key={installment.index} loan={loan} installment={installment} onOpen={onOpen} />)}
+        {to < installments.length && <Button small variant="text" label={t('showLater')} onPress={() => setExtra({ ...extra, after: extra.after + STEP })} />}
+      </View>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  number: { minWidth: space.xl },
+  words: { flex: 1 },
+})

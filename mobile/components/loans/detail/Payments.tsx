@@ -1,0 +1,77 @@
+import { Fragment, useState } from 'react'
+import type { LoanPayment } from '@slr/contract'
+import { answerablePayments, sumOf } from '@slr/rules'
+import { Attachments } from '@/components/attachments'
+import { Button, Divider, Inline, Pill, Section, Stack, Text } from '@/components/ui'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import { useTexts } from '@/hooks/useTexts'
+import { commonTexts } from '@/lang/common'
+import { ButtonRow } from '../ButtonRow'
+import { toneOf } from '../status'
+import { MoveButton, type LoanPartProps } from './MoveButton'
+
+const ANSWERS = ['not-received', 'confirm', 'retract', 'void'] as const
+const NAMED_PARTS = 3
+const PAGE = 5
+
+const Payment = ({ loan, ask, payment }: LoanPartProps & { payment: LoanPayment }) => {
+  const { t, term, money, day } = useLoanWords(loan)
+  const { amountMinor, paidOn, source, status, note, files, parts } = payment
+  const principal = parts.filter((part) => part.principalMinor > 0)
+  const feesMinor = sumOf(parts, (part) => part.feeMinor)
+  const covered = [
+    ...principal.slice(0, NAMED_PARTS).map((part) => t('partPrincipal', { amount: money(part.principalMinor), number: part.index + 1 })),
+    principal.length > NAMED_PARTS && t('partMore', { count: principal.length - NAMED_PARTS }),
+    feesMinor > 0 && t('partFee', { amount: money(feesMinor) }),
+  ].filter(Boolean)
+  const answers = ANSWERS.filter((action) => loan.actions.includes(action) && answerablePayments[action](payment))
+  const isAsked = answers.includes('not-received')
+  return (
+    <Stack gap="xs">
+      <Inline spread>
+        <Text variant="strong">{money(amountMinor)}</Text>
+        <Pill label={term(status)} tone={toneOf[status]} />
+      </Inline>
+      <Text variant="small" color="muted">{day(paidOn)} · {term(`source_${source}`)}</Text>
+      {covered.length > 0 && <Text variant="small" color="muted">{t('covers', { parts: covered.join(', ') })}</Text>}
+      {!!note && <Text variant="small">{note}</Text>}
+      <Attachments items={files} label={t('proof')} />
+      {isAsked
+        ? (
+            <ButtonRow>
+              {answers.map((action) => <MoveButton key={action} variant={action === 'confirm' ? 'primary' : 'secondary'} ask={ask} move={{ action, payment }} />)}
+            </ButtonRow>
+          )
+        : (
+            <Inline>
+              {answers.map((action) => <MoveButton key={action} small variant="text" ask={ask} move={{ action, payment }} />)}
+              {loan.actions.includes('attach') && status !== 'withdrawn' && <MoveButton small variant="text" ask={ask} move={{ action: 'attach', payment }} />}
+            </Inline>
+          )}
+    </Stack>
+  )
+}
+
+interface PaymentsProps extends LoanPartProps {
+  /** Those that wait for an answer, or all the others. */
+  waiting?: boolean
+}
+
+/** Payments, newest first, each with its proofs and the answers that it can get. */
+export const Payments = ({ loan, ask, waiting = false }: PaymentsProps) => {
+  const { t, term } = useLoanWords(loan)
+  const common = useTexts(commonTexts)
+  const [shown, setShown] = useState(PAGE)
+  const payments = loan.payments.filter(({ status }) => (status === 'marked' && loan.state === 'repaying') === waiting).reverse()
+  return payments.length > 0 && (
+    <Section title={waiting ? t('toConfirm') : term('payments')} icon={waiting ? 'pending-actions' : 'receipt-long'}>
+      {payments.slice(0, shown).map((payment, position) => (
+        <Fragment key={payment.id}>
+          {position > 0 && <Divider />}
+          <Payment loan={loan} ask={ask} payment={payment} />
+        </Fragment>
+      ))}
+      {payments.length > shown && <Button small variant="text" label={common('showMore')} onPress={() => setShown(shown + 4 * PAGE)} />}
+    </Section>
+  )
+}

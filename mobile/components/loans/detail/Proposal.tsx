@@ -1,0 +1,35 @@
+import type { Loan, LoanProposal } from '@slr/contract'
+import { planRevision } from '@slr/rules'
+import { Fact, Section, Text } from '@/components/ui'
+import { previewOf } from '@/hooks/loans/formSchema'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import { ButtonRow } from '../ButtonRow'
+import { RevisedSchedule } from '../form/RevisedSchedule'
+import { QuickMoveButton } from './MoveButton'
+
+interface ProposalProps {
+  loan: Loan
+  proposal: LoanProposal
+}
+
+const ANSWERS = ['decline-terms', 'accept-terms', 'withdraw-terms'] as const
+
+/** New terms that wait for an answer, beside those that they would replace. */
+export const Proposal = ({ loan, proposal }: ProposalProps) => {
+  const { t, term, money } = useLoanWords(loan)
+  const { lateFeeMinor = loan.lateFeeMinor, graceDays = loan.graceDays } = proposal
+  const change = (from: string, to: string) => (from === to ? to : t('change', { from, to }))
+  return (
+    <Section title={t('proposal')} icon="edit-calendar">
+      {!!proposal.note && <Text>{proposal.note}</Text>}
+      {!!proposal.firstDueDate && <RevisedSchedule loan={loan} preview={previewOf(() => planRevision(loan, loan.currency, proposal))} />}
+      <Fact label={term('lateFee')} value={change(money(loan.lateFeeMinor), money(lateFeeMinor))} />
+      <Fact label={term('grace')} value={change(term('days', { count: loan.graceDays }), term('days', { count: graceDays }))} />
+      <ButtonRow>
+        {ANSWERS.map((action) => loan.actions.includes(action) && (
+          <QuickMoveButton key={action} small variant={action === 'accept-terms' ? 'primary' : 'secondary'} loan={loan} action={action} />
+        ))}
+      </ButtonRow>
+    </Section>
+  )
+}

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native'
+import type { Loan } from '@slr/contract'
+import { Card, Icon, Notice, Stack, Text, Touchable } from '@/components/ui'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import { sizes, space } from '@/theme'
+import { LoanParty } from '../LoanParty'
+import { LoanProgress } from '../LoanProgress'
+import { headlineOf } from '../status'
+
+interface SummaryProps {
+  loan: Loan
+  onExplain: () => void
+}
+
+/** The loan at a glance: with whom, what is left and what is next. */
+export const Summary = ({ loan, onExplain }: SummaryProps) => {
+  const { t, money } = useLoanWords(loan)
+  const { label, minor } = headlineOf(loan)
+  const amount = <Text variant="display" style={styles.figure}>{money(minor)}</Text>
+  return (
+    <Card>
+      <Stack gap="md">
+        <LoanParty loan={loan} detail={loan.other?.displayName} />
+        <Stack gap="xs">
+          <Text color="muted">{t(label)}</Text>
+          {loan.state === 'repaying' || loan.state === 'completed'
+            ? (
+                <Touchable aria-label={t('explain', { amount: money(minor) })} onPress={onExplain} style={styles.amount}>
+                  {amount}
+                  <Icon name="info-outline" size={sizes.smallIcon} />
+                </Touchable>
+              )
+            : amount}
+        </Stack>
+        <LoanProgress loan={loan} />
+        {loan.overpaidMinor > 0 && <Notice tone="waiting" message={t('overpaid', { amount: money(loan.overpaidMinor) })} />}
+      </Stack>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  amount: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
+  figure: { flexShrink: 1 },
+})

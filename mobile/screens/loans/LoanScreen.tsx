@@ -1,0 +1,58 @@
+import { useState } from 'react'
+import { AmountDialog } from '@/components/loans/detail/AmountDialog'
+import { Installments } from '@/components/loans/detail/Installments'
+import { MainMoves, mainMovesOf } from '@/components/loans/detail/MainMoves'
+import { MoveDialog } from '@/components/loans/detail/MoveDialog'
+import { FundsFiles, Options } from '@/components/loans/detail/Options'
+import { Payments } from '@/components/loans/detail/Payments'
+import { Proposal } from '@/components/loans/detail/Proposal'
+import { Summary } from '@/components/loans/detail/Summary'
+import { Terms } from '@/components/loans/detail/Terms'
+import { Turns } from '@/components/loans/detail/Turns'
+import { Timeline } from '@/components/Timeline'
+import { Pending, Screen } from '@/components/ui'
+import { useLoan } from '@/hooks/loans/useLoan'
+import type { AskedMove } from '@/hooks/loans/useMoveForm'
+import { useTexts } from '@/hooks/useTexts'
+import { useUser } from '@/hooks/useUser'
+import { loanDetailTexts } from '@/lang/loans/detail'
+import type { ScreenProps } from '@/navigation/types'
+import { refreshDeal } from '@/stores/queries'
+
+/** One dialog at a time: a move, or the explanation of an installment or the balance. */
+type OpenDialog = { move: AskedMove } | { explained?: number }
+
+const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
+  const t = useTexts(loanDetailTexts)
+  const user = useUser()
+  const query = useLoan(id)
+  const [dialog, setDialog] = useState<OpenDialog>()
+  const loan = query.data
+  if (!loan) {
+    return <Screen title={t('loan')}><Pending query={query} /></Screen>
+  }
+
+  const part = { loan, ask: (move: AskedMove) => setDialog({ move }) }
+  const close = () => setDialog(undefined)
+  const termsFirst = loan.state === 'pending'
+  return (
+    <Screen title={loan.title || t('loan')} onRefresh={() => refreshDeal(id)} footer={mainMovesOf(loan).length > 0 && <MainMoves {...part} />}>
+      <Summary loan={loan} onExplain={() => setDialog({})} />
+      <Turns loan={loan} />
+      <Payments {...part} waiting />
+      {loan.proposal && <Proposal loan={loan} proposal={loan.proposal} />}
+      {termsFirst && <Terms loan={loan} />}
+      <Installments loan={loan} onOpen={(index) => setDialog({ explained: index })} />
+      <Payments {...part} />
+      <FundsFiles {...part} />
+      {!termsFirst && <Terms loan={loan} />}
+      <Timeline kind="loan" id={id} people={[{ id: user.id, username: user.username ?? '' }, loan.other]} />
+      <Options {...part} />
+      {dialog && ('move' in dialog
+        ? <MoveDialog loan={loan} move={dialog.move} onClose={close} />
+        : <AmountDialog {...part} index={dialog.explained} onClose={close} />)}
+    </Screen>
+  )
+}
+
+export default LoanScreen
