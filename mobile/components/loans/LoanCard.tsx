@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Loan } from '@slr/contract'
+import { UnreadMark } from '@/components/conversation/UnreadMark'
 import { Card, Inline, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { LoanParty } from './LoanParty'
@@ -24,7 +25,10 @@ export const LoanCard = ({ loan }: LoanCardProps) => {
             <Text color="muted">{t(label)}</Text>
             <Text variant="amount">{money(minor)}</Text>
           </Inline>
-          {isYourTurn && <Text variant="label" color="primary">{t('yourTurn')}</Text>}
+          <Inline>
+            <UnreadMark threadId={loan.id} />
+            {isYourTurn && <Text variant="label" color="primary">{t('yourTurn')}</Text>}
+          </Inline>
         </Inline>
         <LoanProgress loan={loan} />
       </Stack>

@@ -70,7 +70,18 @@ export const useEditedOffer = (loan: Loan, onDone: () => unknown) => {
   const { role, title = '', amountMinor, currency, startDate, dueDate, installmentCount, interval = 'month', lateFeeMinor, graceDays, timeZone } = loan
   const { priorPayments = [], alreadyFunded } = loan
   const form = useZodForm(offerSchema, {
-    role, title, amountMinor, currency, startDate, dueDate, installmentCount, interval, lateFeeMinor, graceDays, timeZone, priorPayments,
+    role,
+    title,
+    amountMinor,
+    currency,
+    startDate,
+    dueDate,
+    installmentCount,
+    interval,
+    lateFeeMinor,
+    graceDays,
+    timeZone,
+    priorPayments,
     // The other party cannot be changed, so the form asks for none.
     shareLink: true,
     inInstallments: !dueDate,

@@ -1,4 +1,7 @@
 import { useState } from 'react'
+import { isLoanClosed } from '@slr/rules'
+import { ReportAndBlock } from '@/components/badges'
+import { DealLinks } from '@/components/conversation/DealLinks'
 import { AmountDialog } from '@/components/loans/detail/AmountDialog'
 import { Installments } from '@/components/loans/detail/Installments'
 import { MainMoves, mainMovesOf } from '@/components/loans/detail/MainMoves'
@@ -9,6 +12,7 @@ import { Proposal } from '@/components/loans/detail/Proposal'
 import { Summary } from '@/components/loans/detail/Summary'
 import { Terms } from '@/components/loans/detail/Terms'
 import { Turns } from '@/components/loans/detail/Turns'
+import { DealReminders } from '@/components/notifications/DealReminders'
 import { Timeline } from '@/components/Timeline'
 import { Pending, Screen } from '@/components/ui'
 import { useLoan } from '@/hooks/loans/useLoan'
@@ -34,18 +38,26 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
 
   const part = { loan, ask: (move: AskedMove) => setDialog({ move }) }
   const close = () => setDialog(undefined)
+  const lendsLive = loan.viewerRole === 'lender' && !isLoanClosed(loan.state)
   const termsFirst = loan.state === 'pending'
   return (
-    <Screen title={loan.title || t('loan')} onRefresh={() => refreshDeal(id)} footer={mainMovesOf(loan).length > 0 && <MainMoves {...part} />}>
+    <Screen
+      title={loan.title || t('loan')}
+      actions={loan.other && !loan.other.deleted && <ReportAndBlock person={loan.other} />}
+      onRefresh={() => refreshDeal(id)}
+      footer={mainMovesOf(loan).length > 0 && <MainMoves {...part} />}
+    >
       <Summary loan={loan} onExplain={() => setDialog({})} />
       <Turns loan={loan} />
       <Payments {...part} waiting />
       {loan.proposal && <Proposal loan={loan} proposal={loan.proposal} />}
       {termsFirst && <Terms loan={loan} />}
       <Installments loan={loan} onOpen={(index) => setDialog({ explained: index })} />
+      {loan.other && <DealLinks kind="loan" id={id} />}
       <Payments {...part} />
       <FundsFiles {...part} />
       {!termsFirst && <Terms loan={loan} />}
+      {loan.other && <DealReminders kind="loan" refId={id} overdue={lendsLive ? loan.recurringOverdue : undefined} />}
       <Timeline kind="loan" id={id} people={[{ id: user.id, username: user.username ?? '' }, loan.other]} />
       <Options {...part} />
       {dialog && ('move' in dialog

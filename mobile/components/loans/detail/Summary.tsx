@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 import type { Loan } from '@slr/contract'
+import { Badges } from '@/components/badges'
 import { Card, Icon, Notice, Stack, Text, Touchable } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { sizes, space } from '@/theme'
@@ -21,6 +22,7 @@ export const Summary = ({ loan, onExplain }: SummaryProps) => {
     <Card>
       <Stack gap="md">
         <LoanParty loan={loan} detail={loan.other?.displayName} />
+        <Badges owner={loan.other} />
         <Stack gap="xs">
           <Text color="muted">{t(label)}</Text>
           {loan.state === 'repaying' || loan.state === 'completed'

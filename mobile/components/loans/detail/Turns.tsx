@@ -1,5 +1,7 @@
 import type { Loan } from '@slr/contract'
-import { Notice } from '@/components/ui'
+import { ShareLinkPanel } from '@/components/listing/ShareLinkPanel'
+import { NudgeButton } from '@/components/notifications/NudgeButton'
+import { Notice, Section } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { loanDetailTexts } from '@/lang/loans/detail'
 
@@ -7,18 +9,41 @@ interface TurnsProps {
   loan: Loan
 }
 
-/** Whose turn it is: yours if anything waits for you, else theirs. */
+const UnclaimedLink = ({ loan, url, expiresAt }: TurnsProps & NonNullable<Loan['invite']>) => {
+  const { t, money } = useLoanWords(loan)
+  if (Date.parse(expiresAt) <= Date.now()) {
+    return <Notice tone="bad" message={t('linkExpired')} />
+  }
+  return (
+    <Section title={t('sendLink')} icon="link">
+      <ShareLinkPanel url={url} message={t(`linkMessage_${loan.role}`, { amount: money(loan.amountMinor) })} />
+    </Section>
+  )
+}
+
+/** Whose turn it is: yours if anything waits for you, else theirs, with the way to reach them. */
 export const Turns = ({ loan }: TurnsProps) => {
   const { t, name } = useLoanWords(loan)
-  const yours = loan.turns.find(({ role }) => role === loan.viewerRole)
-  const turn = (yours ?? loan.turns[0])?.turn
+  const { turns, viewerRole, other, invite } = loan
+  if (!other) {
+    return invite && <UnclaimedLink loan={loan} {...invite} />
+  }
+  const yours = turns.find(({ role }) => role === viewerRole)
+  const theirs = turns.find(({ role }) => role !== viewerRole)
+  const turn = (yours ?? theirs)?.turn
   const hint = `${yours ? 'you' : 'they'}_${turn?.startsWith('review_loan') ? 'approve' : turn}`
-  return loan.other && loanDetailTexts.has(hint) && (
-    <Notice
-      tone={yours ? 'active' : 'neutral'}
-      icon={yours ? 'touch-app' : 'hourglass-empty'}
-      title={yours ? t('yourTurn') : t('theirTurn', { name })}
-      message={t(hint, { name })}
-    />
+  const isWaiting = !yours && (theirs || (viewerRole === 'lender' && loan.state === 'repaying'))
+  return (
+    <>
+      {loanDetailTexts.has(hint) && (
+        <Notice
+          tone={yours ? 'active' : 'neutral'}
+          icon={yours ? 'touch-app' : 'hourglass-empty'}
+          title={yours ? t('yourTurn') : t('theirTurn', { name })}
+          message={t(hint, { name })}
+        />
+      )}
+      {isWaiting && !other.deleted && <NudgeButton kind="loan" refId={loan.id} />}
+    </>
   )
 }

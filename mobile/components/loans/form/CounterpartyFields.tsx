@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form'
+import { Badges } from '@/components/badges'
 import { ChoiceField, TextField } from '@/components/form'
-import { Avatar, Icon, Row, Section, Text } from '@/components/ui'
+import { Avatar, Icon, Inline, Row, Section, Text } from '@/components/ui'
 import type { OfferForm } from '@/hooks/loans/useOfferForm'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -31,7 +32,12 @@ const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
           left={<Avatar person={person} />}
           title={format.person(person)}
           detail={person.displayName}
-          right={person === chosen && <Icon name="check-circle" color={colors.success} />}
+          right={(
+            <Inline>
+              <Badges owner={person} compact plain />
+              {person === chosen && <Icon name="check-circle" color={colors.success} />}
+            </Inline>
+          )}
           onPress={person === chosen ? undefined : () => choose(person.username)}
         />
       ))}
