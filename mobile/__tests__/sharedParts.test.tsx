@@ -168,7 +168,7 @@ describe('attachments', () => {
 
   test.each([
     ['Camera', () => requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })],
-    ['Photos', () => launchImageLibraryAsync.mockRejectedValueOnce(Object.assign(new Error('Missing'), { code: 'ERR_MISSING_PHOTO_LIBRARY_PERMISSION' }))],
+    ['Photos', () => launchImageLibraryAsync.mockRejectedValueOnce(Object.assign(new Error('Missing'), { code: 'ERR_USER_REJECTED_PERMISSIONS' }))],
   ])('%s, when denied, gives a notice with a link to the settings', async (source, deny) => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
     deny()

@@ -37,7 +37,7 @@ const launchPicker = (source: FileSource, limit: number) => (source === 'camera'
   ? ImagePicker.launchCameraAsync({ mediaTypes: ['images'], cameraType: ImagePicker.CameraType.back })
   : ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: limit > 1, selectionLimit: limit }))
 
-/** The picker's own refusals have codes such as ERR_MISSING_PHOTO_LIBRARY_PERMISSION and ERR_USER_REJECTED_PERMISSIONS. */
+/** The picker's own refusals have codes such as ERR_MISSING_CAMERA_PERMISSION and ERR_USER_REJECTED_PERMISSIONS. */
 const isDenial = (error: unknown) => error instanceof Error && 'code' in error && String(error.code).includes('PERMISSION')
 
 /** Lets the person choose up to `limit` files, ready to upload. The system's photo picker asks for no permission; the camera does. */
