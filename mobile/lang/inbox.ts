@@ -4,7 +4,6 @@ export const inboxTexts = defineTexts({
   en: {
     empty: 'Nothing needs your attention',
     emptyHint: 'Requests, payments to confirm and agreements to sign wait here until you deal with them.',
-    notifications: 'Notifications',
     review_loan_request: 'Review a loan request',
     review_loan_offer: 'Review a loan offer',
     send_funds: 'Send the money',
@@ -24,7 +23,6 @@ export const inboxTexts = defineTexts({
   fr: {
     empty: 'Rien ne demande votre attention',
     emptyHint: 'Les demandes, les paiements à confirmer et les accords à signer vous attendent ici.',
-    notifications: 'Notifications',
     review_loan_request: 'Examiner une demande de prêt',
     review_loan_offer: 'Examiner une offre de prêt',
     send_funds: 'Envoyer l’argent',

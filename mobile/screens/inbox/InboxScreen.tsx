@@ -1,17 +1,17 @@
 import { InboxCard } from '@/components/inbox/InboxCard'
-import { EmptyState, HeaderButton, PagedList, Screen } from '@/components/ui'
+import { NotificationBell } from '@/components/notifications/NotificationBell'
+import { EmptyState, PagedList, Screen } from '@/components/ui'
 import { useInbox } from '@/hooks/useInbox'
 import { useTexts } from '@/hooks/useTexts'
 import { inboxTexts } from '@/lang/inbox'
 import { tabTexts } from '@/lang/navigation'
-import type { ScreenProps } from '@/navigation/types'
 
-const InboxScreen = ({ navigation }: ScreenProps<'Inbox'>) => {
+const InboxScreen = () => {
   const t = useTexts(inboxTexts)
   const tabs = useTexts(tabTexts)
   const inbox = useInbox()
   return (
-    <Screen title={tabs('Inbox')} scroll={false} actions={<HeaderButton icon="notifications" label={t('notifications')} onPress={() => navigation.navigate('Notifications')} />}>
+    <Screen title={tabs('Inbox')} scroll={false} actions={<NotificationBell />}>
       <PagedList pages={inbox} renderItem={(item) => <InboxCard item={item} />} empty={<EmptyState icon="task-alt" title={t('empty')} message={t('emptyHint')} />} />
     </Screen>
   )
