@@ -10,10 +10,16 @@ const NONE = '\'none\''
 // Both bundlers put a hash of the content in the names under these folders.
 const hashedFile = /[\\/]dist[\\/](_expo[\\/]static|assets)[\\/]/
 
-const policy = (connectTo: string[]) => helmet.contentSecurityPolicy({
+interface Allowances {
+  connectTo?: string[]
+  webAssembly?: boolean
+}
+
+const policy = ({ connectTo = [], webAssembly }: Allowances) => helmet.contentSecurityPolicy({
   useDefaults: false,
   directives: {
     defaultSrc: [SELF],
+    scriptSrc: webAssembly ? [SELF, '\'wasm-unsafe-eval\''] : [SELF],
     // React Native Web and MUI write their styles at run time.
     styleSrc: [SELF, '\'unsafe-inline\''],
     imgSrc: [SELF, 'blob:', 'data:'],
@@ -36,11 +42,11 @@ const toIndex: RequestHandler = (req, _res, next) => {
 }
 
 /** Serves a single-page app's build, compressed ahead of time. An address that names no file gets the page itself. */
-export const serveBuild = (folder: string, connectTo: string[] = []) => {
+export const serveBuild = (folder: string, allowances: Allowances) => {
   const files = expressStaticGzip(projectFile(folder), {
     enableBrotli: true,
     orderPreference: ['br'],
     serveStatic: { setHeaders: (res, file) => res.setHeader('Cache-Control', hashedFile.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache') },
   })
-  return Router().use(policy(connectTo), files, toIndex, files)
+  return Router().use(policy(allowances), files, toIndex, files)
 }
