@@ -9,7 +9,7 @@ export interface RentalRecord extends DealRecord, RentalFacts {
   listingId: string
   title: string
   type: ListingType
-  photoKey?: string
+  photoKey: string
   locationText: string
   message: string
   docIds: string[]

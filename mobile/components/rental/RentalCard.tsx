@@ -1,5 +1,6 @@
 import { memo } from 'react'
 import type { RentalSummary } from '@slr/contract'
+import { UnreadMark } from '@/components/conversation/UnreadMark'
 import { Card, Inline, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -28,6 +29,7 @@ export const RentalCard = memo(({ rental }: RentalCardProps) => {
         <Inline>
           <RentalPill rental={rental} />
           {waitingFor.includes(role) && <Text variant="label" tone="waiting">{t('yourTurn')}</Text>}
+          <UnreadMark threadId={id} />
         </Inline>
         <Text variant="title">{format.money(totalMinor, currency)}</Text>
       </Inline>

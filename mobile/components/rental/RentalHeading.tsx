@@ -1,44 +1,30 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
-import type { ListingType } from '@slr/contract'
-import { Icon, Text, type IconName } from '@/components/ui'
-import { makeStyles, radius, sizes, space, useTheme } from '@/theme'
+import { StyleSheet, View } from 'react-native'
+import { ListingPhoto } from '@/components/listing/ListingPhoto'
+import { Text } from '@/components/ui'
+import { radius, sizes, space } from '@/theme'
 
 interface RentalHeadingProps {
-  type: ListingType
+  listingId: string
+  photoKey: string
+  linkToken?: string
   title: string
   children: ReactNode
 }
 
-const ICONS: Record<ListingType, IconName> = { place: 'home', vehicle: 'directions-car', item: 'category' }
-
 /** What is rented: its picture and title, with further lines under the title. */
-export const RentalHeading = ({ type, title, children }: RentalHeadingProps) => {
-  const styles = useStyles()
-  const { colors } = useTheme()
-  return (
-    <View style={styles.heading}>
-      <View style={styles.picture}>
-        <Icon name={ICONS[type]} size={32} color={colors.tones.active.text} />
-      </View>
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={3}>{title}</Text>
-        {children}
-      </View>
+export const RentalHeading = ({ listingId, photoKey, linkToken, title, children }: RentalHeadingProps) => (
+  <View style={styles.heading}>
+    <ListingPhoto listingId={listingId} photoKey={photoKey} linkToken={linkToken} size="card" style={styles.picture} />
+    <View style={styles.words}>
+      <Text variant="strong" numberOfLines={3}>{title}</Text>
+      {children}
     </View>
-  )
-}
+  </View>
+)
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  picture: {
-    width: sizes.tile,
-    height: sizes.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    backgroundColor: colors.tones.active.fill,
-  },
+  picture: { width: sizes.tile, height: sizes.tile, borderRadius: radius.card },
   words: { flex: 1, gap: 2 },
-}))
+})

@@ -8,4 +8,5 @@ export type RentalParams = {
 
 export const rentalRoutes: Routes<RentalParams> = {
   Rental: { path: 'rentals/:id', screen: lazyScreen(() => import('@/screens/rentals/RentalScreen')) },
+  RentalRequest: { path: 'listings/:listingId/request', screen: lazyScreen(() => import('@/screens/rentals/RentalRequestScreen')) },
 }

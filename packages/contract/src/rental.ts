@@ -79,7 +79,7 @@ export const rentalSummarySchema = z.object({
   title: z.string(),
   type: listingTypeSchema,
   /** The listing's cover when the request was sent. */
-  photoKey: z.string().optional(),
+  photoKey: z.string(),
   locationText: z.string(),
   startDate: daySchema,
   endDate: daySchema,

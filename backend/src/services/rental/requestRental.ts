@@ -56,7 +56,7 @@ export const requestRental = async (tx: Tx, renter: UserRecord, request: RentalR
     creatorId: renter._id,
     parties: [renter._id, ownerId],
     listingId: listing._id,
-    photoKey: listing.photoKeys[0],
+    photoKey: listing.photoKeys[0] ?? '',
     message,
     docIds,
     attachments,

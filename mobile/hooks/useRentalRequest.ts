@@ -1,0 +1,66 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useWatch } from 'react-hook-form'
+import { daySchema, rentalRequestSchema, requiredDocSchema, type Listing, type RentalRequest } from '@slr/contract'
+import { missingDocuments, quoteRental, type PickedDates } from '@slr/rules'
+import { rentalTexts } from '@/lang/rental'
+import { rentalService } from '@/services/rentalService'
+import { showDeal } from '@/stores/queries'
+import { useAction } from './useAction'
+import { useTexts } from './useTexts'
+import { useUploads } from './useUploads'
+import { useLeaveGuard, useZodForm } from './useZodForm'
+
+const formSchema = rentalRequestSchema.pick({ startDate: true, endDate: true, message: true })
+type Typed = Pick<RentalRequest, 'startDate' | 'endDate' | 'message'>
+
+/** Enough for both sides of a card and one more page. */
+const FILES_PER_DOCUMENT = 3
+
+const wholeDay = (typed?: string) => daySchema.safeParse(typed).data
+
+/** The request form of one listing, which cannot be sent until every required document is uploaded. */
+export const useRentalRequest = (listing: Listing, linkToken: string | undefined, picked: PickedDates) => {
+  const t = useTexts(rentalTexts)
+  const navigation = useNavigation()
+  const form = useZodForm(formSchema, { startDate: wholeDay(picked.startDate), endDate: wholeDay(picked.endDate), message: '' })
+  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] }).map(wholeDay)
+  useLeaveGuard(form)
+
+  const uploads = {
+    id: useUploads({ kind: 'id', max: FILES_PER_DOCUMENT }),
+    license: useUploads({ kind: 'license', max: FILES_PER_DOCUMENT }),
+    other: useUploads({ kind: 'other', max: FILES_PER_DOCUMENT }),
+  }
+  const asked = listing.requiredDocs.map((kind) => uploads[kind])
+  const given = requiredDocSchema.options.filter((kind) => uploads[kind].ids.length > 0)
+
+  const send = useAction((typed: Typed) => rentalService.request({
+    ...typed,
+    listingId: listing.id,
+    linkToken,
+    docIds: asked.flatMap(({ ids }) => ids),
+    totalMinor: quoteRental(listing, typed).totalMinor,
+  }), {
+    form,
+    success: t('sent'),
+    onDone: (rental) => {
+      showDeal(rental)
+      navigation.dispatch(StackActions.replace('Rental', { id: rental.id }))
+    },
+  })
+
+  return {
+    form,
+    uploads,
+    /** Each is there once it is a whole date. */
+    dates: { startDate, endDate },
+    pickDates: (dates: PickedDates) => {
+      form.clearErrors(['startDate', 'endDate'])
+      form.setValue('startDate', dates.startDate ?? '', { shouldDirty: true })
+      form.setValue('endDate', dates.endDate ?? '', { shouldDirty: true })
+    },
+    blocked: missingDocuments(listing.requiredDocs, given).length > 0 || asked.some(({ pending }) => pending),
+    busy: send.busy,
+    submit: form.handleSubmit(send.run),
+  }
+}
