@@ -43,7 +43,6 @@ export const proTexts = defineTexts({
     image: 'Attached image',
     reply: 'Reply',
     send: 'Send',
-    closed: 'This chat is read-only, because the person no longer has Pro.',
   },
   fr: {
     codes: 'Codes Pro',
@@ -87,6 +86,5 @@ export const proTexts = defineTexts({
     image: 'Image jointe',
     reply: 'Réponse',
     send: 'Envoyer',
-    closed: 'Cette discussion est en lecture seule, car la personne n’a plus l’offre Pro.',
   },
 })

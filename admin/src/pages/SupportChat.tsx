@@ -1,5 +1,5 @@
 import ChevronLeft from '@mui/icons-material/ChevronLeft'
-import { Alert, Button, Card, Stack, Typography } from '@mui/material'
+import { Button, Card, Stack, Typography } from '@mui/material'
 import { Link, useParams } from 'react-router'
 import { PersonLink } from '@/components/PersonLink'
 import { Bubble } from '@/components/support/Bubble'
@@ -29,7 +29,7 @@ export const SupportChat = () => {
         {messages.map((message) => <Bubble key={message.id} message={message} />)}
         {query.hasNextPage && <Button onClick={() => query.fetchNextPage()} loading={query.isFetchingNextPage}>{t('earlier')}</Button>}
       </Card>
-      {thread.open ? <ReplyForm threadId={id} /> : <Alert severity="info">{t('closed')}</Alert>}
+      <ReplyForm threadId={id} />
     </Stack>
   )
 }
