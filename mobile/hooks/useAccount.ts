@@ -5,6 +5,7 @@ import { accountService } from '@/services/accountService'
 import { userService } from '@/services/userService'
 import { queryClient } from '@/stores/queries'
 import { refreshUser, setUser, signOut } from '@/stores/session'
+import { eraseTracker } from '@/stores/tracker'
 import { useAction } from './useAction'
 import { useTexts } from './useTexts'
 import { useUser } from './useUser'
@@ -39,7 +40,8 @@ export const useUpgrade = (onDone: () => void) => {
 export const useDeleteAccount = () => {
   const t = useTexts(accountTexts)
   return useAction(async () => {
-    await accountService.remove()
+    const { id } = await accountService.remove()
     await signOut()
+    await eraseTracker(id)
   }, { success: t('deleted') })
 }
