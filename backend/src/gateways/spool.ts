@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { open, unlink } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { slicesOf } from '@/utils/slices'
 
 /**
  * A place outside memory for an upload that is arriving or waiting its turn. The file has no name and is
@@ -20,9 +21,14 @@ export const openSpool = async () => {
       await file.appendFile(cipher.update(chunk))
       size += chunk.length
     },
-    read: async () => {
-      const { buffer } = await file.read(Buffer.alloc(size), 0, size, 0)
-      return createDecipheriv('aes-256-ctr', key, iv).update(buffer)
+    /** Reads the file into the start of `room`, decrypting in place. */
+    read: async (room: Buffer) => {
+      const bytes = room.subarray(0, (await file.read(room, 0, size, 0)).bytesRead)
+      const decipher = createDecipheriv('aes-256-ctr', key, iv)
+      for (const slice of slicesOf(bytes)) {
+        decipher.update(slice).copy(slice)
+      }
+      return bytes
     },
     close: () => file.close(),
   }

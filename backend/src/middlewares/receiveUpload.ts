@@ -42,7 +42,7 @@ export const receiveUpload: RequestHandler = async (req, res, next) => {
   try {
     const spool = await openSpool()
     void gone.then(spool.close)
-    const read = () => (res.closed ? Promise.reject(missing()) : spool.read())
+    const read = (room: Buffer) => (res.closed ? Promise.reject(missing()) : spool.read(room))
 
     await new Promise<void>((resolve, reject) => {
       const storage: multer.StorageEngine = {

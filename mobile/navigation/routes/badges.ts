@@ -1,3 +1,4 @@
+import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type BadgeParams = {
@@ -5,4 +6,7 @@ export type BadgeParams = {
   BlockedPeople: undefined
 }
 
-export const badgeRoutes: Routes<BadgeParams> = {}
+export const badgeRoutes: Routes<BadgeParams> = {
+  IdentityVerification: { path: 'identity', screen: lazyScreen(() => import('@/screens/badges/IdentityVerificationScreen')) },
+  BlockedPeople: { path: 'blocked', screen: lazyScreen(() => import('@/screens/badges/BlockedPeopleScreen')) },
+}

@@ -1,4 +1,5 @@
-import { finished } from 'node:stream/promises'
+import { Readable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
 import mongoose, { mongo } from 'mongoose'
 import type { FileStore } from './fileStore'
 
@@ -14,7 +15,7 @@ const bucket = () => {
 
 /** Keeps files in the database, so that every server sees them and one backup holds everything. */
 export const gridFsFiles: FileStore = {
-  put: (key, bytes) => finished(bucket().openUploadStream(key).end(bytes)),
+  put: (key, content) => pipeline(Readable.from(content), bucket().openUploadStream(key)),
 
   open: async (key) => {
     const [file] = await bucket().find({ filename: key }, { limit: 1 }).toArray()

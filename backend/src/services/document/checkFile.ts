@@ -4,8 +4,8 @@ import { MAX_INPUT_PIXELS, openImage } from '@/gateways/images'
 /** How much of a file's start tells its type. */
 export const HEAD_BYTES = 12
 
-/** An A4 page at nearly 300 dots an inch. */
-const MAX_STORED_PIXELS = 8_000_000
+/** 2400 × 1800, as the app sends: an A4 page at about 200 dots an inch. */
+const MAX_STORED_PIXELS = 4_320_000
 /** A progressive or interlaced image must be held whole while it is decoded. */
 const MAX_PROGRESSIVE_PIXELS = 25_000_000
 const MAX_SIDE = 20_000
@@ -49,7 +49,7 @@ const redrawImage = async (bytes: Buffer, type: FileType) => {
   if (width * height > (isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_INPUT_PIXELS) || Math.max(width, height) > MAX_SIDE) {
     throw invalidField('file', 'file_dimensions', { width, height })
   }
-  const side = Math.floor(Math.max(width, height) * Math.min(1, Math.sqrt(MAX_STORED_PIXELS / (width * height))))
+  const side = Math.round(Math.max(width, height) * Math.min(1, Math.sqrt(MAX_STORED_PIXELS / (width * height))))
   const image = (await openImage(bytes, { autoOrient: true })).resize(side, side, { fit: 'inside' })
   return (type === 'image/png' ? image.png() : image.jpeg({ quality: 86, optimiseCoding: false })).toBuffer().catch(damaged)
 }

@@ -9,9 +9,8 @@ import { transact } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
 import { readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
-import { unseal } from '@/utils/tokens'
 import { isErased } from './attachDocuments'
-import { documentKey } from './storeDocument'
+import { decryptDocument } from './encryption'
 
 const isSupport = ({ refId }: DocumentLink) => refId.startsWith('support-')
 
@@ -36,7 +35,7 @@ export const openFile = async (document: DocumentRecord | null) => {
     throw new Refusal('not_found')
   }
   // Nothing is sent until the whole file has proved to be unaltered.
-  const plain = isGuardedKind(document.kind) && unseal(documentKey(document._id), await buffer(file.stream))
+  const plain = isGuardedKind(document.kind) && decryptDocument(document._id, await buffer(file.stream))
   return { contentType: document.contentType, ...(plain ? { stream: Readable.from(plain), size: plain.length } : file) }
 }
 

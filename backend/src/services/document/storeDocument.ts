@@ -1,19 +1,18 @@
-import { createHmac } from 'node:crypto'
 import pLimit from 'p-limit'
-import type { DocumentKind, FileType } from '@slr/contract'
+import { MAX_FILE_BYTES, type DocumentKind, type FileType } from '@slr/contract'
 import { isGuardedKind } from '@slr/rules'
-import { deriveKey } from '@/config/secretKey'
 import { files } from '@/gateways/files'
 import { Document, type DocumentRecord } from '@/models/Document'
 import { after, clock, DAY } from '@/utils/clock'
-import { newToken, seal } from '@/utils/tokens'
+import { newToken } from '@/utils/tokens'
 import { checkFile } from './checkFile'
+import { encryptDocument, fingerprintOf } from './encryption'
 
 /** A file that has arrived whole, with a type that is accepted. */
 export interface ReceivedFile {
   type: FileType
   size: number
-  read: () => Promise<Buffer>
+  read: (room: Buffer) => Promise<Buffer>
 }
 
 const UNATTACHED_LIFETIME = 2 * DAY
@@ -22,11 +21,11 @@ const LARGE_BYTES = 2 * 1024 * 1024
 // Only files whose turn it is are in memory, and a burst of large ones does not hold up the rest.
 const turns = { large: pLimit(1), small: pLimit(2) }
 
-/** Each document has its own key, so one file's bytes cannot be passed off as another's. */
-export const documentKey = (id: string) => deriveKey(`document ${id}`)
+/** Large files take turns in one buffer, which is let go when none is waiting. */
+let largeRoom: Buffer | undefined
 
-const store = async (ownerId: string, kind: DocumentKind, file: ReceivedFile) => {
-  const original = await file.read()
+const store = async (ownerId: string, kind: DocumentKind, file: ReceivedFile, room: Buffer) => {
+  const original = await file.read(room)
   const bytes = await checkFile(original, file.type)
   const guarded = isGuardedKind(kind)
   const _id = newToken()
@@ -39,16 +38,22 @@ const store = async (ownerId: string, kind: DocumentKind, file: ReceivedFile) =>
     links: [],
     reviewStatus: 'pending',
     contentType: file.type,
-    fingerprint: guarded ? createHmac('sha256', deriveKey('document fingerprint')).update(original).digest('base64url') : undefined,
+    fingerprint: guarded ? fingerprintOf(original) : undefined,
     eraseAt: after(uploadedAt, UNATTACHED_LIFETIME),
     uploadedAt,
   }
   // The record comes first, so that the clean-up finds the file whatever happens next.
   await Document.create(document)
-  await files.put(_id, guarded ? seal(documentKey(_id), bytes) : bytes)
+  await files.put(_id, guarded ? encryptDocument(_id, bytes) : bytes)
   return document
 }
 
 /** Checks and stores an upload. It is private to its owner, and is erased unless it is attached to something. */
-export const storeDocument = (ownerId: string, kind: DocumentKind, file: ReceivedFile) =>
-  turns[file.size > LARGE_BYTES ? 'large' : 'small'](store, ownerId, kind, file)
+export const storeDocument = (ownerId: string, kind: DocumentKind, file: ReceivedFile) => {
+  if (file.size <= LARGE_BYTES) {
+    return turns.small(() => store(ownerId, kind, file, Buffer.alloc(file.size)))
+  }
+  return turns.large(() => store(ownerId, kind, file, largeRoom ??= Buffer.alloc(MAX_FILE_BYTES)).finally(() => {
+    largeRoom = turns.large.pendingCount > 0 ? largeRoom : undefined
+  }))
+}
