@@ -5,6 +5,7 @@ import { missingDocuments, quoteRental, type PickedDates } from '@slr/rules'
 import { rentalTexts } from '@/lang/rental'
 import { rentalService } from '@/services/rentalService'
 import { showDeal } from '@/stores/queries'
+import { toast } from '@/stores/toasts'
 import { useAction } from './useAction'
 import { useTexts } from './useTexts'
 import { useUploads } from './useUploads'
@@ -17,6 +18,9 @@ type Typed = Pick<RentalRequest, 'startDate' | 'endDate' | 'message'>
 const FILES_PER_DOCUMENT = 3
 
 const wholeDay = (typed?: string) => daySchema.safeParse(typed).data
+
+// The dates stand at the top of a long form, so their error alone may be out of view.
+const warnOfDates = (message?: string) => message && toast.error(message)
 
 /** The request form of one listing, which cannot be sent until every required document is uploaded. */
 export const useRentalRequest = (listing: Listing, linkToken: string | undefined, picked: PickedDates) => {
@@ -43,6 +47,7 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
   }), {
     form,
     success: t('sent'),
+    onFailure: ({ fields }) => void warnOfDates(fields?.startDate ?? fields?.endDate),
     onDone: (rental) => {
       showDeal(rental)
       navigation.dispatch(StackActions.replace('Rental', { id: rental.id }))
@@ -61,6 +66,6 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
     },
     blocked: missingDocuments(listing.requiredDocs, given).length > 0 || asked.some(({ pending }) => pending),
     busy: send.busy,
-    submit: form.handleSubmit(send.run),
+    submit: form.handleSubmit(send.run, (errors) => warnOfDates((errors.startDate ?? errors.endDate) && t('chooseDates'))),
   }
 }

@@ -4,6 +4,7 @@ import type { Rental, RentalRole } from '@slr/contract'
 import type { RentalCommand } from '@slr/rules'
 import { haptics } from '@/platform/haptics'
 import { rentalService } from '@/services/rentalService'
+import { useOnline } from '@/stores/network'
 import { withdrawProtectedDetails } from '@/stores/protectedDetails'
 import { queryKeys, showDeal } from '@/stores/queries'
 import { useAction } from './useAction'
@@ -16,7 +17,9 @@ export const useRental = (id: string) => {
   const query = useRead({ key: queryKeys.deal(id), read: () => rentalService.get(id) })
   const { outcome, step } = query.data ?? {}
   const over = outcome === 'cancelled' || step === 'returned' || step === 'closed'
-  useEffect(() => (over ? withdrawProtectedDetails() : undefined), [over])
+  // Offline, a look at an old rental must not cost the details of a live one, which could not be read again.
+  const withdrawn = useOnline() && over
+  useEffect(() => (withdrawn ? withdrawProtectedDetails() : undefined), [withdrawn])
   return query
 }
 
