@@ -42,7 +42,7 @@ const TrackerScreen = ({ navigation }: ScreenProps<'Tracker'>) => {
   const actions = (
     <>
       <HeaderButton icon="inventory-2" label={t('archive')} onPress={() => navigation.navigate('TrackerArchive')} />
-      <HeaderButton icon="import-export" label={t('backup')} onPress={() => navigation.navigate('TrackerBackup')} />
+      <HeaderButton icon="save" label={t('backup')} onPress={() => navigation.navigate('TrackerBackup')} />
     </>
   )
   const header = (

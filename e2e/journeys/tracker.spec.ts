@@ -1,0 +1,79 @@
+import { readFile } from 'node:fs/promises'
+import type { Page } from '@playwright/test'
+import { expect, expectAccessible, shot, test } from '../support'
+import { addTrackerItem } from '../support/tracker'
+
+/** Everything that a page sends from now on: addresses, headers, bodies and socket frames. */
+const listen = async (page: Page) => {
+  const sent: string[] = []
+  page.on('request', (request) => sent.push(`${request.method()} ${decodeURIComponent(request.url())} ${JSON.stringify(request.headers())} ${request.postData()}`))
+  page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(`FRAME ${payload}`)))
+  await page.reload()
+  await page.getByRole('tab', { name: 'Tracker' }).click()
+  return sent
+}
+
+const restore = async (page: Page, buffer: Buffer) => {
+  const chooser = page.waitForEvent('filechooser')
+  await page.getByRole('button', { name: 'Restore from a file' }).click()
+  await (await chooser).setFiles({ name: 'tracker.json', mimeType: 'application/json', buffer })
+}
+
+test('the whole Tracker works online and offline, moves by backup file, and no request carries its data', async ({ person }) => {
+  const ana = await person('ana')
+  const { page } = ana
+  const press = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click()
+  const sent = await listen(page)
+  await expect(page.getByText('Stored only on this device')).toBeVisible()
+  await shot(page, 'tracker-empty')
+
+  await addTrackerItem(page, { title: 'Electricity', amount: '42,37', due: '2098-01-31' })
+  await addTrackerItem(page, { title: 'Concert tickets, Léa', amount: '86.53', due: '2020-05-17', choose: ['Owed to me', 'Debt', 'One-time'] })
+  await addTrackerItem(page, { title: 'Climbing gym', amount: '319.71', due: '2096-02-29', choose: ['Subscription', 'Yearly'] })
+  await press('Mark Climbing gym done')
+  await expect(page.getByRole('status')).toContainText('next due Feb 28, 2097')
+  await shot(page, 'tracker')
+  await expectAccessible(page)
+  await press('Undo')
+  await expect(page.getByText('Due Feb 29, 2096')).toBeVisible()
+
+  await page.context().setOffline(true)
+  await press(/^Electricity/)
+  await page.getByLabel('Title').fill('Electricity and gas')
+  await shot(page, 'tracker-item')
+  await expectAccessible(page)
+  await press('Save')
+  await press(/^Climbing gym/)
+  await press('Delete')
+  await expect(page.getByRole('status')).toContainText('Climbing gym was deleted')
+  await press('Mark Concert tickets, Léa done')
+  await press('Archive')
+  await expect(page.getByText('Was due May 17, 2020')).toBeVisible()
+  await shot(page, 'tracker-archive')
+  await press('Back')
+  await press('Backup')
+  const download = page.waitForEvent('download')
+  await press('Save a backup')
+  const backup = await readFile(await (await download).path())
+
+  await page.context().setOffline(false)
+  await page.goto('/app/tracker')
+  await expect(page.getByText('Electricity and gas')).toBeVisible()
+
+  const { page: other } = await person(ana)
+  const sentByOther = await listen(other)
+  await expect(other.getByText('Nothing to track yet')).toBeVisible()
+  await other.getByRole('button', { name: 'Backup' }).click()
+  await restore(other, Buffer.from('title,amount\nRent,700\n'))
+  await expect(other.getByRole('alert')).toContainText('This is not a Tracker backup')
+  await shot(other, 'tracker-backup')
+  await restore(other, backup)
+  await expect(other.getByText('2 items restored.')).toBeVisible()
+  await other.getByRole('button', { name: 'Back', exact: true }).click()
+  await expect(other.getByText('Electricity and gas')).toBeVisible()
+
+  const traffic = [...sent, ...sentByOther]
+  expect(traffic.some((line) => line.startsWith('FRAME'))).toBe(true)
+  expect(traffic.filter((line) => /Electricity|Concert|Climbing|\b(4237|8653|31971|2098-01|2096-02|2020-05)\b/.test(line))).toEqual([])
+  expect(traffic.filter((line) => /^(POST|PUT|PATCH|DELETE) /.test(line))).toEqual([])
+})
