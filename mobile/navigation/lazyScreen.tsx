@@ -6,10 +6,11 @@ import { useOnline } from '@/stores/network'
 const loaders: (() => Promise<unknown>)[] = []
 
 /**
- * A screen whose code a browser fetches apart from the first load.
+ * A screen whose code a browser fetches apart from the first load. What two screens share joins the first load,
+ * so a heavy shared part is made lazy too, with a `Fallback` that stands in until it arrives.
  * React.lazy would hold each screen back for 300 ms and could not retry a failed fetch.
  */
-export const lazyScreen = <Props extends object>(importScreen: () => Promise<{ default: ComponentType<Props> }>) => {
+export const lazyScreen = <Props extends object>(importScreen: () => Promise<{ default: ComponentType<Props> }>, Fallback?: ComponentType<Props>) => {
   let Loaded: ComponentType<Props> | undefined
   const load = async () => {
     Loaded ??= (await importScreen()).default
@@ -27,6 +28,9 @@ export const lazyScreen = <Props extends object>(importScreen: () => Promise<{ d
 
     if (Loaded) {
       return <Loaded {...props} />
+    }
+    if (Fallback) {
+      return <Fallback {...props} />
     }
     return failed ? <Broken cause="network" onRetry={fetchScreen} /> : <Screen title=""><Placeholders /></Screen>
   }
