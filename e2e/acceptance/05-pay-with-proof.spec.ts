@@ -1,5 +1,6 @@
 import { expect, photo, test } from '../support'
 import { addPhoto, makeMove, repayingLoan } from '../support/loans'
+import { goLive } from '../support/push'
 
 test('Check 5: a payment marked with a photo notifies the lender, who confirms it, in two events', async ({ person, stack }) => {
   const accounts = await Promise.all([stack.signUp('ana'), stack.signUp('ben')])
@@ -8,6 +9,7 @@ test('Check 5: a payment marked with a photo notifies the lender, who confirms i
   const history = ana.page.getByRole('list', { name: 'History' }).getByRole('listitem')
   await ana.page.getByRole('button', { name: /Repaying/ }).click()
   await expect(history).toHaveCount(4)
+  await goLive(ben.page)
 
   await makeMove(ana.page, 'Mark as paid', async () => addPhoto(ana.page, 'Proof', await photo()))
   await ben.page.getByText(`@${ana.username} marked a payment as paid`).click()

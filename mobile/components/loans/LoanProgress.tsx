@@ -17,7 +17,7 @@ const NextPayment = ({ loan }: LoanProgressProps) => {
     return <Text variant="label" color="error">{t('overdueSince', { ...values, amount: money(overdueMinor) })}</Text>
   }
   if (next.dueDate > today) {
-    return <Text variant="label">{t('next', values)}</Text>
+    return <Text variant="label">{t(loan.state !== 'repaying' && next.index === 0 ? 'first' : 'next', values)}</Text>
   }
   const until = day(loan.installments[next.index]?.graceEndsOn ?? today)
   return <Text variant="label" tone="waiting">{t(next.dueDate === today ? 'nextToday' : 'nextInGrace', { ...values, until })}</Text>

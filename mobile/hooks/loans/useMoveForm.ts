@@ -13,6 +13,8 @@ export interface AskedMove {
   action: AskedAction
   index?: number
   payment?: LoanPayment
+  /** What a payment starts at, in place of what is owed on its installment. */
+  amountMinor?: number
 }
 
 // Recording a payment takes every input that any move does. The server drops those that a move has no use for.
@@ -22,11 +24,11 @@ const paymentSchema = plainSchema.required({ amountMinor: true, paidOn: true })
 export const takesAmount = (action: AskedAction) => action === 'paid' || action === 'record'
 
 /** The inputs of one move. A payment starts at what is still to pay on its installment. */
-export const useMoveForm = (current: Loan, { action, index, payment }: AskedMove, onDone: () => void) => {
+export const useMoveForm = (current: Loan, { action, index, payment, amountMinor }: AskedMove, onDone: () => void) => {
   // Terms that change while the dialog is open must not be agreed to unseen.
   const [loan] = useState(current)
   const installment = index === undefined ? undefined : loan.installments[index]
-  const owedMinor = installment && Math.min(unmarkedOn(installment) || installment.owedMinor, MAX_AMOUNT_MINOR)
+  const owedMinor = installment && Math.min(amountMinor || unmarkedOn(installment) || installment.owedMinor, MAX_AMOUNT_MINOR)
   const form = useZodForm(takesAmount(action) ? paymentSchema : plainSchema, takesAmount(action) ? { amountMinor: owedMinor, paidOn: loan.today } : {})
 
   const paysOut = action === 'funds-sent' || (loan.viewerRole === 'borrower' && action !== 'funds-received')

@@ -38,8 +38,12 @@ const toInput = ({ inInstallments, dueDate, installmentCount, interval, counterp
   priorPayments: rest.alreadyFunded ? priorPayments : [],
 })
 
-const offerSchema = formSchemaFor(newLoanSchema, toInput, ({ inInstallments, shareLink }) =>
-  [inInstallments ? 'installmentCount' : 'dueDate', ...(shareLink ? [] : ['counterpartyUsername' as const])])
+const offerSchema = formSchemaFor(newLoanSchema, toInput, ({ inInstallments, shareLink, alreadyFunded, priorPayments }) => [
+  'startDate',
+  inInstallments ? 'installmentCount' : 'dueDate',
+  ...(shareLink ? [] : ['counterpartyUsername' as const]),
+  ...(alreadyFunded ? priorPayments.map((_, index) => `priorPayments.${index}.paidOn` as const) : []),
+])
 
 export const useNewLoan = (start: Pick<OfferValues, 'role' | 'counterpartyUsername' | 'currency'>, onDone: (loan: Loan) => unknown) => {
   const timeZone = deviceTimeZone()

@@ -23,7 +23,7 @@ export const loanMoveTexts = defineTexts({
     'withdraw-funds': 'Withdraw “sent”',
     'withdraw-funds_hint': 'The loan goes back to approved. You can then mark it as sent again, or cancel it.',
     paid: 'Mark as paid',
-    paid_hint: 'Installment %{number}. You can pay part of it, or more. It counts from today once %{name} confirms it.',
+    paid_hint: 'It goes to installment %{number} first, and can be any amount. Once %{name} confirms it, it counts from today.',
     confirm: 'Confirm',
     confirm_hint: 'You confirm that %{amount} from %{name} has arrived. This cannot be undone.',
     'not-received': 'Not received',
@@ -43,6 +43,7 @@ export const loanMoveTexts = defineTexts({
 
     back: 'Go back',
     amountPaid: 'Amount paid',
+    feesLast: 'Installments already due are covered before late fees.',
     payAll: 'Pay all %{amount}',
     paidOn: 'Day it was paid',
     feeFalls: 'That is before the late fee was added. Paying %{amount} on that day settles the installment with no fee.',
@@ -74,7 +75,7 @@ export const loanMoveTexts = defineTexts({
     'withdraw-funds': 'Retirer l’envoi',
     'withdraw-funds_hint': 'Le prêt redevient accepté. Vous pourrez signaler un nouvel envoi ou l’annuler.',
     paid: 'Signaler un paiement',
-    paid_hint: 'Échéance %{number}. Vous pouvez en payer une partie, ou davantage. Le paiement compte dès aujourd’hui une fois confirmé par %{name}.',
+    paid_hint: 'Le montant est libre et couvre d’abord l’échéance %{number}. Le paiement compte dès aujourd’hui une fois confirmé par %{name}.',
     confirm: 'Confirmer',
     confirm_hint: 'Vous confirmez avoir reçu %{amount} de %{name}. C’est définitif.',
     'not-received': 'Non reçu',
@@ -94,6 +95,7 @@ export const loanMoveTexts = defineTexts({
 
     back: 'Revenir',
     amountPaid: 'Montant payé',
+    feesLast: 'Les échéances déjà dues sont couvertes avant les frais de retard.',
     payAll: 'Tout payer : %{amount}',
     paidOn: 'Jour du paiement',
     feeFalls: 'C’est avant l’ajout des frais. Un paiement de %{amount} ce jour-là règle l’échéance sans frais.',

@@ -52,7 +52,7 @@ const schedule = (statement: Statement): PdfBlock[] => {
   const amounts = [term('amount'), term('lateFee'), t('paidColumn'), term('leftToPay')].map((title) => ({ title, weight: 4, align: 'right' as const }))
   return [{ type: 'heading', text: term('installments') }, {
     type: 'table',
-    columns: [{ title: t('number'), weight: 1 }, { title: t('dueDate'), weight: 3.5 }, ...amounts, { title: t('status'), weight: 4, align: 'right' }],
+    columns: [{ title: t('number'), weight: 1 }, { title: term('dueDate'), weight: 3.5 }, ...amounts, { title: t('status'), weight: 4, align: 'right' }],
     rows: statement.loan.installments.map((line) => [
       String(line.index + 1),
       day(line.dueDate),

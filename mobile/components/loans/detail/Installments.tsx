@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Installment, Loan } from '@slr/contract'
 import { shownStatus } from '@slr/rules'
-import { Button, Icon, Pill, Section, Text, Touchable } from '@/components/ui'
+import { Button, Icon, Inline, Pill, Section, Text, Touchable } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { space } from '@/theme'
 import { toneOf } from '../status'
@@ -28,11 +28,15 @@ const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { ins
     <Touchable aria-label={[t('installment', { number: index + 1 }), amount, term(status), due].join(', ')} onPress={() => onOpen(index)} style={styles.row}>
       <Text variant="label" color="muted" style={styles.number}>{index + 1}</Text>
       <View style={styles.words}>
-        <Text variant="strong">{amount}</Text>
-        <Text variant="small" color="muted">{due}</Text>
+        <Inline spread>
+          <View>
+            <Text variant="strong">{amount}</Text>
+            <Text variant="small" color="muted">{due}</Text>
+          </View>
+          <Pill label={term(status)} tone={toneOf[status]} />
+        </Inline>
         {detail && <Text variant="small" color="muted">{detail}</Text>}
       </View>
-      <Pill label={term(status)} tone={toneOf[status]} />
       <Icon name="chevron-right" />
     </Touchable>
   )

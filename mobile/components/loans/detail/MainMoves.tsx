@@ -1,4 +1,5 @@
 import type { Loan } from '@slr/contract'
+import { dueNow } from '@slr/rules'
 import { ButtonRow } from '../ButtonRow'
 import { MoveButton, QuickMoveButton, type LoanPartProps } from './MoveButton'
 
@@ -12,10 +13,13 @@ export const mainMovesOf = ({ actions, turns, viewerRole, fundsDisputed }: Loan)
   return MAIN.filter((action) => actions.includes(action) && (action === 'withdraw-funds' ? fundsDisputed : !(isAnswering && action === 'record')))
 }
 
-export const MainMoves = ({ loan, ask }: LoanPartProps) => (
-  <ButtonRow>
-    {mainMovesOf(loan).map((action) => (action === 'approve'
-      ? <QuickMoveButton key={action} loan={loan} action={action} />
-      : <MoveButton key={action} ask={ask} move={{ action, index: loan.next?.index }} variant={LEADING.includes(action) ? 'primary' : 'secondary'} />))}
-  </ButtonRow>
-)
+export const MainMoves = ({ loan, ask }: LoanPartProps) => {
+  const payment = { index: loan.next?.index, amountMinor: dueNow(loan) }
+  return (
+    <ButtonRow>
+      {mainMovesOf(loan).map((action) => (action === 'approve'
+        ? <QuickMoveButton key={action} loan={loan} action={action} />
+        : <MoveButton key={action} ask={ask} move={{ action, ...payment }} variant={LEADING.includes(action) ? 'primary' : 'secondary'} />))}
+    </ButtonRow>
+  )
+}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useWatch } from 'react-hook-form'
 import { loanMoveSchemas, type Loan } from '@slr/contract'
-import { MAX_AMOUNT_MINOR, owedAsOf, unpaidFee } from '@slr/rules'
+import { dueNow, MAX_AMOUNT_MINOR, owedAsOf, unpaidFee } from '@slr/rules'
 import { AttachmentPicker } from '@/components/attachments'
 import { AmountField, DateField, TextField } from '@/components/form'
 import { Button, Dialog, Notice, Text } from '@/components/ui'
@@ -35,14 +35,15 @@ const PaymentFields = ({ loan, move: { action, index = 0 }, form }: PaymentField
   const { amountMinor, paidOn } = useWatch({ control: form.control })
   const allMinor = loan.balanceMinor - loan.markedMinor
   const thenMinor = owedAsOf(loan, index, paidOn ?? loan.today)
+  const feeWaits = unpaidFee(loan, index) > 0 && (amountMinor ?? 0) < dueNow(loan) && dueNow(loan) > (loan.installments[index]?.owedMinor ?? 0)
   return (
     <>
-      <AmountField form={form} name="amountMinor" label={t('amountPaid')} currency={loan.currency} />
+      <AmountField form={form} name="amountMinor" label={t('amountPaid')} currency={loan.currency} helper={feeWaits ? t('feesLast') : undefined} />
       {action === 'paid' && amountMinor !== allMinor && allMinor <= MAX_AMOUNT_MINOR && (
         <Button small variant="text" label={t('payAll', { amount: money(allMinor) })} onPress={() => form.setValue('amountMinor', allMinor, { shouldValidate: true })} />
       )}
       {action === 'record' && <DateField form={form} name="paidOn" label={t('paidOn')} max={loan.today} />}
-      {thenMinor !== loan.installments[index]?.owedMinor && <Notice message={t('feeFalls', { amount: money(thenMinor) })} />}
+      {action === 'record' && thenMinor !== loan.installments[index]?.owedMinor && <Notice message={t('feeFalls', { amount: money(thenMinor) })} />}
     </>
   )
 }

@@ -27,7 +27,7 @@ const Payment = ({ loan, ask, payment }: LoanPartProps & { payment: LoanPayment 
   const answers = ANSWERS.filter((action) => loan.actions.includes(action) && answerablePayments[action](payment))
   const isAsked = answers.includes('not-received')
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Inline spread>
         <Text variant="strong">{money(amountMinor)}</Text>
         <Pill label={term(status)} tone={toneOf[status]} />

@@ -41,7 +41,7 @@ export const OfferFields = ({ form }: OfferFieldsProps) => {
     <>
       <Section title={t('howMuch')} icon="payments">
         <FieldPair>
-          <AmountField form={form} name="amountMinor" label={term('amount')} currency={currency} />
+          <AmountField form={form} name="amountMinor" label={term('amount')} currency={currency} right={null} />
           <CurrencyField form={form} name="currency" />
         </FieldPair>
         <TextField form={form} name="title" label={t('purpose')} maxLength={80} />
@@ -49,7 +49,7 @@ export const OfferFields = ({ form }: OfferFieldsProps) => {
       <Section title={term('repayment')} icon="event">
         <ChoiceField form={form} name="inInstallments" label={t('howRepaid')} hideLabel options={ways} />
         <DateField form={form} name="startDate" label={term('startDate')} helper={inInstallments ? t('startHint') : undefined} />
-        {inInstallments ? <SplitFields form={form} /> : <DateField form={form} name="dueDate" label={t('dueDate')} min={startDate} />}
+        {inInstallments ? <SplitFields form={form} /> : <DateField form={form} name="dueDate" label={term('dueDate')} min={startDate} />}
         <OfferPreview form={form} />
       </Section>
       <LateFields form={form} currency={currency} />

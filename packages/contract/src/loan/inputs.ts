@@ -22,7 +22,7 @@ const termsShape = {
   amountMinor: amountSchema,
   currency: currencySchema,
   startDate: daySchema,
-  dueDate: daySchema.optional(),
+  dueDate: daySchema.optional().describe('As first offered, like the count and the interval. The installments hold the dates that apply now'),
   installmentCount: installmentCountSchema.optional(),
   interval: loanIntervalSchema.optional(),
   lateFeeMinor: amountSchema,

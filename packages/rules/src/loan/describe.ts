@@ -9,12 +9,16 @@ export const shownStatus = ({ status, forgivenMinor }: Installment) => (forgiven
 /** The terms that hold now, as labels and values. */
 export const describeLoanTerms = (loan: Loan, language: Language, locale: string): [label: string, value: string][] => {
   const { installments, currency, lateFeeMinor, graceDays } = loan
-  const [first, last] = [installments[0], installments[installments.length - 1]].map((line) => formatDay(line?.dueDate ?? loan.startDate, locale))
   const t = loanTexts.bind(null, language)
+  const count = installments.length
+  const dueAt = (index: number) => formatDay(installments[index]?.dueDate ?? loan.startDate, locale)
+  const dates: [string, string][] = count === 1
+    ? [[t('dueDate'), dueAt(0)]]
+    : [[t('installments'), String(count)], [t('firstDue'), dueAt(0)], [t('lastDue'), dueAt(count - 1)]]
   return [
     [t('amount'), formatMoney(loan.amountMinor, currency, locale)],
     [t('startDate'), formatDay(loan.startDate, locale)],
-    [t('repayment'), t('scheduleSummary', { count: installments.length, first: first ?? '', last: last ?? '' })],
+    ...dates,
     [t('lateFee'), lateFeeMinor > 0 ? t('feeEach', { amount: formatMoney(lateFeeMinor, currency, locale) }) : t('none')],
     [t('grace'), graceDays > 0 ? t('days', { count: graceDays }) : t('none')],
     [t('timeZone'), loan.timeZone.replace(/_/g, ' ')],

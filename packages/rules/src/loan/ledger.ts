@@ -97,6 +97,9 @@ const describePayments = (payments: Payment[], settled: Account[], hoped: Accoun
 /** What the borrower has neither paid nor marked on an installment. */
 export const unmarkedOn = ({ owedMinor, markedMinor }: Installment) => owedMinor - markedMinor
 
+/** All that is due by today and not marked, fees included. */
+export const dueNow = ({ installments, today }: LoanStanding) => sumOf(installments, (line) => (line.dueDate <= today ? unmarkedOn(line) : 0))
+
 /** Every status, fee and balance of a loan, from its terms, its ledger and today in its zone. */
 export const loanStanding = (loan: LoanRecord, today: string): LoanStanding => {
   const { payments: entered, asOf, hoped, settled } = loanAccounts(loan, today)

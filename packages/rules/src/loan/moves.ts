@@ -1,6 +1,6 @@
 import { Refusal, type EventType, type LoanAction, type LoanPayment, type LoanRole, type LoanStanding, type LoanState, type Turn } from '@slr/contract'
 import { addDays } from '../calendar'
-import { unmarkedOn } from './ledger'
+import { dueNow, unmarkedOn } from './ledger'
 import { isLoanClosed, otherLoanRole, sumOf, type LoanRecord } from './record'
 
 type Actor = LoanRole | 'creator' | 'counterparty' | 'proposer' | 'responder' | 'either'
@@ -45,8 +45,8 @@ export const unpaidFee = ({ installments, payments }: LoanStanding, index: numbe
   return installment.feeMinor - installment.waivedMinor - sumOf(parts, (part) => (part.index === index ? part.feeMinor : 0))
 }
 
-const waitForPayment = (_: LoanRecord, { installments, today }: LoanStanding): Wait | undefined => {
-  const amountMinor = sumOf(installments, (installment) => (installment.dueDate <= today ? unmarkedOn(installment) : 0))
+const waitForPayment = (_: LoanRecord, standing: LoanStanding): Wait | undefined => {
+  const amountMinor = dueNow(standing)
   return amountMinor > 0 ? { turn: 'pay_installment', amountMinor } : undefined
 }
 
