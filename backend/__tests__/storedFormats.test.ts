@@ -1,0 +1,32 @@
+import { readdirSync, readFileSync } from 'node:fs'
+import path from 'node:path'
+import { gunzipSync } from 'node:zlib'
+import { database, lastingCollections } from '@/setup/backup/collections'
+import { restore } from '@/setup/backup/restore'
+import { readEverything } from './support/readEverything'
+import { useServer } from './support/server'
+
+const folder = path.join(__dirname, 'fixtures')
+const releases = readdirSync(folder).flatMap((name) => /^(.+)\.backup\.gz$/.exec(name)?.[1] ?? [])
+
+/** MongoDB expires records by the real date, which is no longer the fixture's. */
+const stopExpiry = async () => {
+  for (const name of await lastingCollections()) {
+    const collection = database().collection(name)
+    const expiring = (await collection.indexes()).filter((index) => 'expireAfterSeconds' in index)
+    await Promise.all(expiring.map((index) => collection.dropIndex(index.name)))
+  }
+}
+
+describe.each(releases)('the database of release %s', (release) => {
+  const server = useServer()
+
+  it('opens whole: every record reads as it did, and every file has the same bytes', async () => {
+    const { at, answers } = JSON.parse(gunzipSync(readFileSync(path.join(folder, `${release}.answers.gz`))).toString())
+    await server.travelTo(at)
+    await stopExpiry()
+    expect(await restore(path.join(folder, `${release}.backup.gz`), { replace: true })).toMatchObject({ sameKey: true })
+    // Later releases may add fields.
+    expect(await readEverything(server.url)).toMatchObject(answers)
+  }, 180_000)
+})
