@@ -6,7 +6,7 @@ test('Check 12: a message written offline is queued, then delivered on reconnect
   const terms = { amountMinor: 30000, currency: 'USD', startDate: new Date().toISOString().slice(0, 10), installmentCount: 3, interval: 'month' }
   const { id } = await ana.api(loanApi.create, { body: { role: 'borrower', counterpartyUsername: ben.username, ...terms } })
   for (const { page } of [ana, ben]) {
-    await page.goto(`/app/loans/${id}`, { waitUntil: 'networkidle' })
+    await page.goto(`/app/loans/${id}`)
     await expect(page.getByRole('button', { name: /^Chat/ })).toBeVisible()
   }
   const write = async ({ page }, text) => {
@@ -14,6 +14,8 @@ test('Check 12: a message written offline is queued, then delivered on reconnect
     await page.getByRole('button', { name: 'Send', exact: true }).click()
   }
 
+  // A browser fetches the other screens after the first one.
+  await expect.poll(() => ana.page.evaluate(() => performance.getEntriesByType('resource').some(({ name }) => name.includes('ChatScreen')))).toBe(true)
   await ana.page.context().setOffline(true)
   await ana.page.getByRole('button', { name: /^Chat/ }).click()
   const texts = ['Could you take a look?', 'It is for the boiler.', 'Thank you!']
@@ -29,7 +31,7 @@ test('Check 12: a message written offline is queued, then delivered on reconnect
   await ana.page.context().setOffline(false)
   await ana.page.goto(`/app/chats/${id}`)
 
-  await expect(ben.page.getByLabel('3 unread messages')).toBeVisible()
+  await expect(ben.page.getByRole('button', { name: 'Chat 3 unread messages' })).toBeVisible()
   await expect(ana.page.getByText('Queued')).toHaveCount(0)
   expect((await ben.api(chatApi.messages, { params: { id }, query: {} })).items.map(({ text }) => text).reverse()).toEqual(texts)
 

@@ -19,9 +19,9 @@ export const AgreementText = ({ text, version }: AgreementTextProps) => {
           <Text variant="small" color="muted">{words('version', { version })}</Text>
         </Stack>
         {sections.map(({ heading, lines }) => (
-          <Stack key={heading} gap="xs">
+          <Stack key={heading} gap="sm">
             <Text variant="strong">{heading}</Text>
-            <Text selectable>{lines.join('\n')}</Text>
+            {lines.map((line, index) => <Text key={index} selectable>{line}</Text>)}
           </Stack>
         ))}
       </Stack>
