@@ -53,6 +53,5 @@ export const theme = createTheme({
     MuiIconButton: { styleOverrides: { root: { width: 44, height: 44 } } },
     MuiOutlinedInput: { styleOverrides: { root: { borderRadius: 10 } } },
     MuiCard: { defaultProps: { variant: 'outlined' } },
-    MuiLink: { defaultProps: { underline: 'hover' } },
   },
 })

@@ -35,7 +35,6 @@ export const useIdentity = () => {
 
 /** The pages of an ID on their way to review. Leaving with some unsent asks first. */
 export const useIdentityPages = () => {
-  const t = useTexts(verificationTexts)
   const uploads = useUploads({ kind: 'id', max: MAX_REVIEW_PAGES })
   const form = useZodForm(badgeApi.sendIdentity.body, { docIds: [] })
   const ids = uploads.ids.join()
@@ -46,7 +45,7 @@ export const useIdentityPages = () => {
     await refresh()
     uploads.clear()
   }
-  const send = useAction(badgeService.sendIdentity, { success: t('sent'), onDone })
+  const send = useAction(badgeService.sendIdentity, { onDone })
   return { uploads, busy: send.busy, send: () => send.run(form.getValues()) }
 }
 

@@ -27,7 +27,7 @@ export const badgeMeaningTexts = defineTexts({
 export const verificationTexts = defineTexts({
   en: {
     identity: 'Identity verification',
-    identityPitch: 'Show that you are who you say',
+    identityPitch: 'Show that it is really you',
     identityPitchHint: 'The badge appears beside your name in search, on your requests and on your listings.',
     needed: 'What you need',
     neededHint: 'A passport, identity card or driving licence that is still valid. Add both sides of a card.',
@@ -45,7 +45,6 @@ export const verificationTexts = defineTexts({
     lookHint: 'Is every corner in the picture, is every word sharp, and is the name “%{name}”?',
     send: 'Send for review',
     changePages: 'Change pages',
-    sent: 'Sent for review',
     pending: 'Sent on %{day}. We will notify you as soon as a reviewer has decided.',
     verified: 'Checked on %{day}. Everyone can see the badge.',
     rejected: 'Reviewed on %{day}. You can try again below.',
@@ -91,7 +90,6 @@ export const verificationTexts = defineTexts({
     lookHint: 'Les quatre coins sont-ils visibles, chaque mot est-il net, et le nom est-il bien « %{name} » ?',
     send: 'Envoyer pour examen',
     changePages: 'Modifier les pages',
-    sent: 'Envoyé pour examen',
     pending: 'Envoyé le %{day}. Nous vous préviendrons dès que notre équipe aura décidé.',
     verified: 'Vérifié le %{day}. Le badge est visible de tous.',
     rejected: 'Examiné le %{day}. Vous pouvez réessayer ci-dessous.',

@@ -46,7 +46,11 @@ const IdentityVerificationScreen = () => {
     <Screen title={t('identity')} onRefresh={identity.refetch} footer={open && <Button label={t('look')} disabled={!ready} onPress={() => setLooking(true)} />}>
       {status === 'none'
         ? <IdentityPitch />
-        : <Section title={name || t('yourId')} icon="verified-user" action={<StatusPill status={status} />}><VerificationStatus verification={verification} /></Section>}
+        : (
+            <Section title={name || t('yourId')} icon={status === 'verified' ? 'verified-user' : 'badge'} action={<StatusPill status={status} />}>
+              <VerificationStatus verification={verification} />
+            </Section>
+          )}
       {open && (
         <Card>
           <Row

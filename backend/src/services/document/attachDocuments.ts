@@ -16,7 +16,7 @@ interface Attaching {
 
 export const isErased = ({ eraseAt }: DocumentRecord, now: Date) => eraseAt !== undefined && eraseAt <= now
 
-export const isUnderReview = ({ links }: DocumentRecord) => links.some(({ purpose }) => purpose === 'review')
+const isUnderReview = ({ links }: DocumentRecord) => links.some(({ purpose }) => purpose === 'review')
 
 export const toAttachment = ({ _id, kind, contentType }: DocumentRecord): Attachment => ({ id: _id, kind, contentType })
 
