@@ -1,7 +1,9 @@
 import { chatApi, loanApi } from '@slr/contract'
 import { expect, expectAccessible, photo, shot, test } from '../support'
 
-test('Check 12: a message written offline is queued, then delivered on reconnect', async ({ person }) => {
+test('Check 12: a message written offline is queued, then delivered on reconnect', async ({ person, allowBrowserError }) => {
+  // Chromium's own line for a service worker that it could not update while offline.
+  allowBrowserError(/^An unknown error occurred when fetching the script/)
   const [ana, ben] = await Promise.all([person('ana'), person('ben')])
   const terms = { amountMinor: 30000, currency: 'USD', startDate: new Date().toISOString().slice(0, 10), installmentCount: 3, interval: 'month' }
   const { id } = await ana.api(loanApi.create, { body: { role: 'borrower', counterpartyUsername: ben.username, ...terms } })
