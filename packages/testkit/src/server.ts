@@ -20,7 +20,7 @@ interface ServerOptions {
 export const startServerProcess = async (settings: Settings, { command = builtCommand, args = [], cwd }: ServerOptions = {}) => {
   const port = settings.PORT ?? String(await freePort())
   const url = `http://127.0.0.1:${port}`
-  const env = { PATH: process.env.PATH, HOME: process.env.HOME, PORT: port, PUBLIC_URL: url, ...settings }
+  const env = { PATH: process.env.PATH, HOME: process.env.HOME, MALLOC_ARENA_MAX: '2', PORT: port, PUBLIC_URL: url, ...settings }
   // The IPC channel closes with this process, which stops the server even when a test run is killed.
   const child = spawn(process.execPath, [command, ...args], { env, cwd, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] })
 
