@@ -29,6 +29,11 @@ export interface ListingSearch {
 
 export type StoredListing = ListingRecord & { search?: ListingSearch }
 
+const searchSchema = new Schema<ListingSearch>(
+  { terms: [String], priceKey: String, title: String, location: String, features: [String], identityVerified: Boolean },
+  { _id: false },
+)
+
 const schema = new Schema<StoredListing>({
   _id: String,
   ownerId: String,
@@ -54,10 +59,7 @@ const schema = new Schema<StoredListing>({
   deletedAt: Date,
   createdAt: Date,
   updatedAt: Date,
-  search: {
-    type: new Schema<ListingSearch>({ terms: [String], priceKey: String, title: String, location: String, features: [String], identityVerified: Boolean }, { _id: false }),
-    select: false,
-  },
+  search: { type: searchSchema, select: false },
 })
 
 /** Each holds, for every term, its listings in one of browse's orders. */

@@ -17,7 +17,7 @@ const SHOWN_FEATURES = 3
 /** A public listing in a list. Its badges are buttons of their own, so they stand outside the part that opens it. */
 export const ListingCard = memo(({ listing }: ListingCardProps) => {
   const navigation = useNavigation()
-  const { id, title, photoKeys, features, owner, ownerVerified } = listing
+  const { id, title, photoKeys, features, owner } = listing
   const more = features.length - SHOWN_FEATURES
 
   return (
@@ -38,7 +38,7 @@ export const ListingCard = memo(({ listing }: ListingCardProps) => {
           <Price listing={listing} />
         </Stack>
       </Touchable>
-      {(ownerVerified || owner.identityVerified) && <View style={styles.badges}><Badges compact owner={owner} listing={listing} /></View>}
+      <View style={styles.badges}><Badges owner={owner} listing={listing} /></View>
     </Card>
   )
 })

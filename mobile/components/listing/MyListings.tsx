@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { Listing } from '@slr/contract'
 import { Badges } from '@/components/badges'
 import { Button, Card, Divider, EmptyState, Inline, PagedList, Pill, Stack, Text, Touchable } from '@/components/ui'
@@ -31,11 +31,11 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
           <Price small listing={listing} />
           <Inline gap="xs">
             <StatusPills listing={listing} />
+            <Badges plain compact owner={listing.owner} listing={listing} />
             {!!openRequests && <Pill tone="waiting" label={t('requests', { count: openRequests })} />}
           </Inline>
         </Stack>
       </Touchable>
-      <View style={styles.badges}><Badges compact owner={listing.owner} listing={listing} /></View>
       <Divider />
       <Inline spread gap="xs" style={styles.actions}>
         <Button {...labelled(common('edit'))} onPress={() => navigation.navigate('ListingEditor', { id })} />
@@ -68,6 +68,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: space.md, padding: space.md },
   photo: { width: 96, height: 96, borderRadius: radius.card },
   words: { flex: 1 },
-  badges: { paddingHorizontal: space.md },
   actions: { paddingHorizontal: space.xs },
 })

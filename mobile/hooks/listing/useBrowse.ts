@@ -67,7 +67,8 @@ export const useBrowse = (currency: string) => {
   const values = useWatch({ control: form.control, compute: (all: FilterValues) => all })
   const filters = useDebounced(useMemo(() => filtersOf(values), [values]), 200)
   const filtered = Object.values(filters).some((value) => value !== undefined)
-  const pages = usePages({ key: listingKeys.browse(filters), read: (cursor) => listingService.browse(filters, cursor), temporary: filtered, keepPrevious: true })
+  const read = (cursor?: string) => listingService.browse(filters, cursor)
+  const pages = usePages({ key: listingKeys.browse(filters), read, temporary: filtered, keepPrevious: true })
   // A price that is edited during a scroll by price can bring its card round again.
   const items = useMemo(() => pages.items && [...new Map(pages.items.map((item) => [item.id, item])).values()], [pages.items])
   return { form, values, filtered, pages: { ...pages, items } }

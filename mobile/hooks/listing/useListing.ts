@@ -18,7 +18,8 @@ export const useListing = (id?: string, linkToken?: string) => useRead({
   enabled: Boolean(id ?? linkToken),
 })
 
-export const useListingCalendar = (id: string, linkToken?: string) => useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken) })
+export const useListingCalendar = (id: string, linkToken?: string) =>
+  useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken) })
 
 export const useMyListings = () => usePages({ key: listingKeys.mine, read: listingService.mine })
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { listingTypeSchema } from '@slr/contract'
+import { listingTypeSchema, type ListingType } from '@slr/contract'
 import { badgeTexts, listingTexts } from '@slr/lang'
 import { IconButton, Inline, Stack, Tag } from '@/components/ui'
 import { hasPriceRange, type Browse, type FilterValues } from '@/hooks/listing/useBrowse'
@@ -47,6 +47,7 @@ export const Filters = ({ form, values }: Pick<Browse, 'form' | 'values'>) => {
   const [open, setOpen] = useState(false)
   const active = useActiveFilters(values)
   const change = (changes: Partial<FilterValues>) => form.reset({ ...values, ...changes }, { keepDefaultValues: true })
+  const toggleType = (type: ListingType) => form.setValue('type', values.type === type ? null : type)
 
   return (
     <Stack gap="xs">
@@ -54,7 +55,7 @@ export const Filters = ({ form, values }: Pick<Browse, 'form' | 'values'>) => {
       <View style={styles.line}>
         <Inline style={[styles.tags, styles.grow]}>
           {listingTypeSchema.options.map((type) => (
-            <Tag key={type} icon={typeIcons[type]} label={words(type)} selected={values.type === type} onPress={() => form.setValue('type', values.type === type ? null : type)} />
+            <Tag key={type} icon={typeIcons[type]} label={words(type)} selected={values.type === type} onPress={() => toggleType(type)} />
           ))}
         </Inline>
         <IconButton icon={open ? 'expand-less' : 'tune'} label={t('filters')} count={active.length} onPress={() => setOpen(!open)} />

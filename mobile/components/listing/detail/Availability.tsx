@@ -1,36 +1,14 @@
 import { useState } from 'react'
 import type { Listing } from '@slr/contract'
-import { addDays, quoteRental, type DateRange, type PickedDates } from '@slr/rules'
-import { Button, Card, Fact, IconButton, Pending, Placeholders, Row, Section, Stack, Text } from '@/components/ui'
+import { addDays, type DateRange, type PickedDates } from '@slr/rules'
+import { Quote } from '@/components/rental/Quote'
+import { Button, IconButton, Pending, Placeholders, Row, Section, Text } from '@/components/ui'
 import { useBlockedDates, useListingCalendar } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { listingDetailTexts } from '@/lang/listingDetail'
 import { ownListingTexts } from '@/lang/ownListings'
 import { RangeCalendar } from '../RangeCalendar'
-
-interface QuoteProps {
-  listing: Listing
-  dates: DateRange
-}
-
-const Quote = ({ listing, dates }: QuoteProps) => {
-  const t = useTexts(listingDetailTexts)
-  const { money, day } = useFormat()
-  const { priceMinor, depositMinor, currency, period } = listing
-  const { periods, totalMinor } = quoteRental(listing, dates)
-  return (
-    <Card tone="good">
-      <Stack gap="xs" aria-live="polite">
-        <Text variant="label" tone="good">{`${day(dates.startDate)} – ${day(dates.endDate)}`}</Text>
-        <Text variant="small" tone="good">{`${t(`periods_${period}`, { count: periods })} × ${money(priceMinor, currency)}`}</Text>
-        <Fact strong label={t('total')} value={money(totalMinor, currency)} />
-        {depositMinor > 0 && <Text variant="small" tone="good">{`${t('depositApart')} · ${money(depositMinor, currency)}`}</Text>}
-        {period !== 'day' && <Text variant="small" tone="good">{t('roundedUp')}</Text>}
-      </Stack>
-    </Card>
-  )
-}
 
 interface RenterCalendarProps {
   listing: Listing
@@ -46,9 +24,11 @@ export const RenterCalendar = ({ listing, linkToken, value, onChange }: RenterCa
   const { startDate, endDate } = value
   return (
     <Section icon="event" title={t('availability')}>
-      {calendar.data ? <RangeCalendar {...calendar.data} value={value} onChange={onChange} /> : <Pending query={calendar} placeholder={<Placeholders count={1} />} />}
+      {calendar.data
+        ? <RangeCalendar {...calendar.data} value={value} onChange={onChange} />
+        : <Pending query={calendar} placeholder={<Placeholders count={1} />} />}
       {startDate && endDate
-        ? <Quote listing={listing} dates={{ startDate, endDate }} />
+        ? <Quote terms={listing} dates={{ startDate, endDate }} />
         : <Text variant="small" color="muted">{t(startDate ? 'pickEnd' : 'pickStart')}</Text>}
     </Section>
   )

@@ -1,7 +1,6 @@
 import fc from 'fast-check'
 import {
   changesReviewedFacts,
-  clearsOwnerVerified,
   isListed,
   LINK_ALPHABET,
   LINK_TOKEN_LENGTH,
