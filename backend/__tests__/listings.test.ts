@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import sharp from 'sharp'
-import { addDays } from '@slr/rules'
+import { addDays, readLink } from '@slr/rules'
 import { Listing } from '@/models/Listing'
 import { transact } from '@/models/transaction'
 import { purgeDeletedListings } from '@/services/listing/deleteListing'
@@ -33,6 +33,9 @@ describe('posting', () => {
     const seen = (await stranger.get(`/listings/${listing.id}`).expect(200)).body
     expect(seen).toMatchObject({ hasProtectedDetails: true, takesRequests: true, owner: { username: owner.username } })
     expect(Object.keys(seen).filter((key) => ['protectedDetails', 'linkToken', 'openRequests'].includes(key))).toEqual([])
+    expect(JSON.stringify(seen)).not.toContain(listing.linkToken)
+    expect((await server.visitor.get(new URL(seen.url).pathname).expect(200)).text).not.toContain(listing.linkToken)
+    await stranger.get(`/listings/link/${readLink(seen.url).token}`).expect(200)
     await stranger.patch(`/listings/${listing.id}`, { title: 'Mine now' }).expect(403)
     await stranger.delete(`/listings/${listing.id}`).expect(403)
   })

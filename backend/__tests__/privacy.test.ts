@@ -132,6 +132,7 @@ test('protected details reach their owner through the listing routes alone, and 
 
   expect(await walk(calls.filter(({ method }) => method === 'get'), () => bait.renter, gives)).toEqual([])
   expect(await walk(calls, () => bait.owner, gives)).toEqual([
+    'GET /listings/link/{linkToken}',
     'GET /listings/mine',
     'GET /listings/{id}',
     'PATCH /listings/{id}',

@@ -14,6 +14,6 @@ test('Check 10: a free user with one active listing who tries to create a second
   await page.getByRole('radio', { name: 'My listings' }).click()
   await page.getByRole('button', { name: 'Pause: Garden studio' }).click()
   await expect(page.getByText('Paused', { exact: true })).toBeVisible()
-  await page.getByRole('button', { name: 'Rent out' }).click()
+  await page.getByRole('button', { name: 'Rent out' }).last().click()
   await expect(page.getByRole('button', { name: 'Publish' })).toBeVisible()
 })

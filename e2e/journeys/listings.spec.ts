@@ -61,9 +61,9 @@ test('a renter narrows the list, looks through the photos and gets a quote for f
   await page.getByRole('button', { name: place.locationText, exact: true }).click()
   await expect(cards).toHaveText([/Cellar room/, /Roof loft/])
 
-  await page.getByRole('button', { name: 'Filters' }).click()
+  await page.getByRole('button', { name: 'Filters', exact: true }).click()
   await page.getByRole('button', { name: 'Sort' }).click()
-  await page.getByRole('radio', { name: 'Dearest' }).click()
+  await page.getByRole('radio', { name: 'Priciest' }).click()
   await expect(cards).toHaveText([/Roof loft/, /Cellar room/])
   await page.getByRole('button', { name: 'Features' }).click()
   await page.getByRole('textbox', { name: 'Add a feature' }).fill('balc')
@@ -78,7 +78,7 @@ test('a renter narrows the list, looks through the photos and gets a quote for f
   await page.getByRole('checkbox', { name: 'Vehicle' }).click()
   await page.getByRole('button', { name: 'Clear filters' }).click()
   await expect(page.getByRole('textbox', { name: 'Highest price' })).toHaveValue('')
-  await page.getByRole('button', { name: 'Filters' }).click()
+  await page.getByRole('button', { name: 'Filters', exact: true }).click()
 
   await cards.filter({ hasText: 'Roof loft' }).click()
   await page.getByRole('button', { name: 'Next photo' }).click()

@@ -18,8 +18,9 @@ export const codeCard = (language: Language, link: SharedLink) => html`
     <h2>${linkPageTexts(language, 'noApp')}</h2>
     <p class="muted">${linkPageTexts(language, 'codeHint')}</p>
     <p class="code" translate="no">${linkCode(link)}</p>
-  </section>
-  <p class="muted">${productTexts(language, 'disclaimer')}</p>`
+  </section>`
+
+export const disclaimer = (language: Language) => html`<p class="muted">${productTexts(language, 'disclaimer')}</p>`
 
 /** The tags from which a chat app draws its card. */
 export const chatCard = (language: Language, link: SharedLink, { title, description, image }: { title: string, description: string, image?: string }) => {
@@ -54,7 +55,8 @@ export const loanPage = (language: Language, link: SharedLink, { username, role,
         <p class="muted">${hint}</p>
       </section>
       ${openButtons(language, link)}
-      ${codeCard(language, link)}`,
+      ${codeCard(language, link)}
+      ${disclaimer(language)}`,
   }
 }
 

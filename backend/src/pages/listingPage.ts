@@ -5,7 +5,7 @@ import { settings } from '@/config/env'
 import { linkPageTexts } from '@/lang/links'
 import { html } from './html'
 import type { WebPage } from './layout'
-import { chatCard, codeCard, openButtons } from './linkPages'
+import { chatCard, codeCard, disclaimer, openButtons } from './linkPages'
 
 const photoPath = ({ id, visibility }: Listing, link: SharedLink, key: string, size: PhotoSize) => {
   const proof = visibility === 'private' ? `?${link.kind === 'invite' ? 'inviteToken' : 'linkToken'}=${link.token}` : ''
@@ -56,6 +56,7 @@ export const listingPage = (language: Language, link: SharedLink, listing: Listi
         <h2>${listingTexts(language, 'requirements')}</h2>
         <p>${listing.requiredDocs.map((kind) => listingTexts(language, `needs_${kind}`)).join(' · ') || listingTexts(language, 'noRequirements')}</p>
       </section>
-      ${codeCard(language, link)}`,
+      ${link.token !== listing.id && codeCard(language, link)}
+      ${disclaimer(language)}`,
   }
 }

@@ -38,7 +38,7 @@ export const presentListing = (view: ListingView): Listing => {
     hasProtectedDetails: listing.protectedDetails !== '',
     protectedDetails: maySeeProtectedDetails(standing, visitor) ? listing.protectedDetails : undefined,
     takesRequests: takesRequests(standing),
-    url: isOwner || isListed(standing) ? linkUrl({ kind: 'listing', token: listing.linkToken }) : undefined,
+    url: isOwner || isListed(standing) ? linkUrl({ kind: 'listing', token: isOwner ? listing.linkToken : listing._id }) : undefined,
     createdAt: listing.createdAt.toISOString(),
     updatedAt: listing.updatedAt.toISOString(),
     ...(isOwner && { linkToken: listing.linkToken, takenDown: Boolean(listing.takenDownAt), ...activity }),

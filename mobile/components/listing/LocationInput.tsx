@@ -8,7 +8,7 @@ import { useTexts } from '@/hooks/useTexts'
 import { browseTexts } from '@/lang/browse'
 import { space } from '@/theme'
 
-interface LocationInputProps extends Pick<InputProps, 'helper' | 'error' | 'ref' | 'style'> {
+interface LocationInputProps extends Pick<InputProps, 'helper' | 'error' | 'ref' | 'placeholder'> {
   value: string
   onChange: (location: string) => void
 }
@@ -16,7 +16,7 @@ interface LocationInputProps extends Pick<InputProps, 'helper' | 'error' | 'ref'
 const MOST_SUGGESTIONS = 4
 
 /** A location as text, with those that listings already use suggested under it. */
-export const LocationInput = ({ value, onChange, style, ...props }: LocationInputProps) => {
+export const LocationInput = ({ value, onChange, ...props }: LocationInputProps) => {
   const t = useTexts(browseTexts)
   const [suggesting, setSuggesting] = useState(false)
   const suggestions = useSuggestions('location', value, suggesting && value.trim() !== '').filter((location) => foldText(location) !== foldText(value))
@@ -33,7 +33,7 @@ export const LocationInput = ({ value, onChange, style, ...props }: LocationInpu
   }
 
   return (
-    <View style={style}>
+    <View>
       <Input
         {...props}
         label={t('location')}

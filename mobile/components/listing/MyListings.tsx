@@ -54,6 +54,7 @@ export const MyListings = () => {
   return (
     <PagedList
       pages={pages}
+      header={!!pages.items?.length && <Button small shared variant="secondary" icon="add" label={t('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />}
       renderItem={(listing) => <OwnListingCard listing={listing} />}
       empty={(
         <EmptyState icon="add-home" title={t('empty')} message={t('emptyHint')}>

@@ -4,7 +4,7 @@ import { Choice, defaultCurrency } from '@/components/form'
 import { BrowseList } from '@/components/listing/browse/BrowseList'
 import { MyListings } from '@/components/listing/MyListings'
 import { MyRentals } from '@/components/rental/MyRentals'
-import { HeaderButton, Screen } from '@/components/ui'
+import { HeaderButton, Screen, Text, Touchable } from '@/components/ui'
 import { useBrowse } from '@/hooks/listing/useBrowse'
 import { useRentOut } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
@@ -33,7 +33,9 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
       scroll={false}
       actions={(
         <>
-          <HeaderButton icon="password" label={links('enterCode')} onPress={() => navigation.navigate('EnterCode')} />
+          <Touchable onPress={() => navigation.navigate('EnterCode')} style={styles.code}>
+            <Text variant="label" color="onHeader" maxFontSizeMultiplier={1.5}>{links('enterCode')}</Text>
+          </Touchable>
           <HeaderButton shared icon="add" label={own('rentOut')} onPress={rentOut.run} />
         </>
       )}
@@ -47,6 +49,7 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
 }
 
 const styles = StyleSheet.create({
+  code: { justifyContent: 'center', paddingHorizontal: space.md },
   views: { ...column, paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
 })
 

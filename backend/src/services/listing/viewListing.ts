@@ -61,7 +61,9 @@ const admit = async (listing: ListingRecord | null, viewerId: string | undefined
 export const viewListing = async (viewerId: string | undefined, id: string, tokens: Tokens = {}, tx?: Tx) =>
   admit(await Listing.findById(id, null, { session: tx?.session }).lean(), viewerId, tokens)
 
-export const viewByLink = async (viewerId: string | undefined, linkToken: string) => admit(await Listing.findOne({ linkToken }).lean(), viewerId, { linkToken })
+/** The link that others pass on holds the id in place of the token, and so opens only what the id does. */
+export const viewByLink = async (viewerId: string | undefined, linkToken: string) =>
+  admit(await Listing.findOne(linkToken.includes('-') ? { _id: linkToken } : { linkToken }).lean(), viewerId, { linkToken })
 
 /** For what only the owner may do. Someone else who can open the listing is told no, and to the rest it does not exist. */
 export const viewOwnListing = async (userId: string, id: string, tx?: Tx) => {

@@ -51,17 +51,19 @@ export const Filters = ({ form, values }: Pick<Browse, 'form' | 'values'>) => {
 
   return (
     <Stack gap="xs">
-      <LocationInput value={values.location} onChange={(location) => form.setValue('location', location)} />
+      <LocationInput placeholder={t('anywhere')} value={values.location} onChange={(location) => form.setValue('location', location)} />
       <View style={styles.line}>
         <Inline style={[styles.tags, styles.grow]}>
           {listingTypeSchema.options.map((type) => (
             <Tag key={type} icon={typeIcons[type]} label={words(type)} selected={values.type === type} onPress={() => toggleType(type)} />
           ))}
         </Inline>
-        <IconButton icon={open ? 'expand-less' : 'tune'} label={t('filters')} count={active.length} onPress={() => setOpen(!open)} />
+        <IconButton icon={open ? 'expand-less' : 'tune'} label={t('filters')} onPress={() => setOpen(!open)} />
       </View>
       {open && <FilterSections form={form} values={values} />}
-      {active.length > 0 && <Inline style={styles.tags}>{active.map(([label, changes]) => <Tag key={label} label={label} onRemove={() => change(changes)} />)}</Inline>}
+      {active.length > 0 && (
+        <Inline style={styles.tags}>{active.map(([label, changes]) => <Tag key={label} label={label} onRemove={() => change(changes)} />)}</Inline>
+      )}
     </Stack>
   )
 }

@@ -19,7 +19,8 @@ export const linkPath = ({ kind, token }: SharedLink) => `${letters[kind]}/${tok
 /** The link as a code that a person can carry across an install, in groups that are easy to read. */
 export const linkCode = ({ kind, token }: SharedLink) => `${codeLetters[kind]}${token.toUpperCase()}`.replace(/.{9}(?=.)/g, '$&-')
 
-const inUrl = new RegExp(`/([il])/([${LINK_ALPHABET}]{${LINK_TOKEN_LENGTH}})(?![a-z0-9])`)
+// A public listing's link can hold its id in place of a token.
+const inUrl = new RegExp(`/([il])/([${LINK_ALPHABET}]{${LINK_TOKEN_LENGTH}}|[0-9a-f-]{36})(?![a-z0-9])`)
 const asCode = new RegExp(`^([nr])([${LINK_ALPHABET}]{${LINK_TOKEN_LENGTH}})$`)
 
 /** Finds the link in a pasted code, address or whole message. */

@@ -1,0 +1,138 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import Clipboard from '@react-native-clipboard/clipboard'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Share } from 'react-native'
+import { documentApi } from '@slr/contract'
+import { addDays, formatDay } from '@slr/rules'
+import { listingService } from '@/services/listingService'
+import { documentService } from '@/services/documentService'
+import { pickFiles } from '@/platform/pickers'
+import { openLink } from '@/stores/links'
+import { signOut } from '@/stores/session'
+import '@/startup/listings'
+import { answer, currentRoute, nextPhoto, refusal, renderApp, signInAs, signUp } from './support'
+
+const today = new Date().toISOString().slice(0, 10)
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+
+/** Posts a listing as whoever is signed in. */
+const post = async (fields = {}) => {
+  nextPhoto()
+  const [file] = await pickFiles('library', 1)
+  const { storageKey } = await documentService.upload(file, { kind: 'other' })
+  return listingService.create({ type: 'item', title: 'Tent', priceMinor: 1000, currency: 'USD', period: 'day', locationText: 'Lyon', photoKeys: [storageKey], ...fields })
+}
+
+test('a photo that fails is retried, and a draft outlives the screen and a full plan, but not a sign-out', async () => {
+  const owner = await signInAs('olga')
+  await post()
+  const first = renderApp('rent-out')
+  await type('Title', 'Canoe')
+  await type('Price', '25')
+  await type('City or region', 'Annecy')
+  await type('Exact address, access codes', 'Shed 4821')
+
+  let failing = true
+  answer(documentApi.upload, (_request, pass) => (failing ? refusal(500, { reason: 'internal' }) : pass()))
+  nextPhoto()
+  await press('Photos: Add photos')
+  const retry = await screen.findByRole('button', { name: 'Retry photo.png' })
+  failing = false
+  fireEvent.press(retry)
+  await screen.findByRole('radio', { name: 'Photo 1 of 1' })
+  await press('Publish')
+  await waitFor(() => expect(currentRoute().name).toBe('Upgrade'))
+
+  first.unmount()
+  renderApp('rent-out')
+  expect(await screen.findByDisplayValue('Canoe')).toBeVisible()
+  expect(screen.getByRole('radio', { name: 'Photo 1 of 1' })).toBeVisible()
+
+  await act(signOut)
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('Draft') && key.includes(owner.user.id))).toEqual([])
+})
+
+test.each([['Leave it as it is', 2000], ['Reprice this rental', 3000]])('a new price asks first about an unpaid rental: %s', async (choice, totalMinor) => {
+  await signInAs('olga')
+  const { id } = await post({ protectedDetails: 'Shed 4821' })
+  const renter = await signUp('remy')
+  const rental = await renter.call('POST', '/rentals', { listingId: id, startDate: addDays(today, 5), endDate: addDays(today, 7) })
+
+  renderApp(`rent-out/${id}`)
+  await type('Price', '15')
+  await press('Save')
+  expect(await screen.findByText(/^One rental has no payment proof yet/)).toBeVisible()
+  await press(choice)
+
+  await waitFor(() => expect(currentRoute().name).not.toBe('ListingEditor'))
+  expect(await listingService.read(id)).toMatchObject({ priceMinor: 1500, protectedDetails: 'Shed 4821' })
+  expect((await renter.call('GET', `/rentals/${rental.id}`)).totalMinor).toBe(totalMinor)
+})
+
+test('an owner blocks a day, then copies, shares and replaces the link, and makes and withdraws an invite', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction })
+  await signInAs('olga')
+  const { id, url } = await post({ visibility: 'private' })
+  renderApp(`listings/${id}`)
+
+  await press(formatDay(today, 'en-US', 'long'), 'checkbox')
+  await press(/^Block /)
+  await screen.findByText('Blocked by you')
+  expect((await listingService.calendar(id)).taken).toMatchObject([{ startDate: today, endDate: addDays(today, 1) }])
+
+  await press(/^Link and invites/)
+  await press('Copy link')
+  await press('Share link')
+  await press('Show QR code')
+  expect(Clipboard.setString).toHaveBeenCalledWith(url)
+  expect(JSON.stringify(share.mock.calls[0])).toContain(url)
+  expect(screen.getByLabelText('QR code of the link')).toBeVisible()
+
+  await press('Replace link')
+  await screen.findByText('Replace this link?')
+  fireEvent.press(screen.getAllByRole('button', { name: 'Replace link' }).at(-1))
+  await waitFor(() => expect(screen.queryByText(url)).toBeNull())
+
+  await press('New invite')
+  await screen.findByText(/\/i\/\w+$/)
+  await press('Close')
+  await press('Withdraw this invite')
+  await press('Withdraw')
+  await waitFor(() => expect(screen.queryByText('Not opened yet')).toBeNull())
+})
+
+test('an invite opened while signed out is claimed after sign-in, leads there again, and is closed to the next person', async () => {
+  const owner = await signInAs('olga')
+  const { id } = await post({ visibility: 'private', title: 'Secret tent' })
+  const { token } = await owner.call('POST', `/listings/${id}/invites`)
+  await signOut()
+
+  renderApp(`sharedloanrental://i/${token}`)
+  await screen.findByLabelText('Email address')
+  await act(() => signInAs('gil'))
+  expect(await screen.findByText('Secret tent')).toBeVisible()
+
+  await press('Back')
+  act(() => openLink(`https://example.com/i/${token}`))
+  await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Listing', params: { id } }))
+
+  await act(() => signInAs('late'))
+  await screen.findByLabelText('Rent')
+  act(() => openLink(`https://example.com/i/${token}`))
+  expect(await screen.findByText('This link has already been used.')).toBeVisible()
+})
+
+test('browse narrows by location and clears its filters', async () => {
+  await signInAs('olga')
+  const town = `Town${Date.now()}`
+  await post({ title: 'Kayak for two', locationText: town })
+  renderApp('rent')
+  await type('City or region', town.toUpperCase())
+  await press('Vehicle', 'checkbox')
+  await press('Clear filters')
+  expect(screen.getByLabelText('City or region')).toHaveDisplayValue('')
+  await type('City or region', town)
+  fireEvent.press(await screen.findByText('Kayak for two'))
+  expect(await screen.findByText('Your listing')).toBeVisible()
+})
