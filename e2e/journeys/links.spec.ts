@@ -1,7 +1,7 @@
 import { inviteApi, loanApi } from '@slr/contract'
 import { expect, expectAccessible, shot, test } from '../support'
 import { postListing } from '../support/listings'
-import { dayFromNow, makeMove } from '../support/loans'
+import { dayFromNow } from '../support/loans'
 
 test('a person with no account follows a loan link to an approved loan', async ({ stack, visitor }) => {
   const ana = await stack.signUp('ana')
@@ -31,9 +31,9 @@ test('a person with no account follows a loan link to an approved loan', async (
   await mailTab.getByRole('textbox', { name: 'Username' }).fill('newcomer')
   await expect(mailTab.getByText('@newcomer is available')).toBeVisible()
   await mailTab.getByRole('button', { name: 'Continue' }).click()
-  await makeMove(mailTab, 'Approve')
+  await mailTab.getByRole('button', { name: 'Approve', exact: true }).click()
 
-  expect(await ana.api(loanApi.get, { params: { id } })).toMatchObject({ state: 'approved', lender: { username: 'newcomer' } })
+  await expect.poll(() => ana.api(loanApi.get, { params: { id } })).toMatchObject({ state: 'approved', lender: { username: 'newcomer' } })
   await withoutScripts.reload()
   await expect(withoutScripts.getByRole('heading', { name: 'This link no longer works' })).toBeVisible()
 })

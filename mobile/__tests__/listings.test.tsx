@@ -87,7 +87,7 @@ test('an owner blocks a day, then copies, shares and replaces the link, and make
   await press('Show QR code')
   expect(Clipboard.setString).toHaveBeenCalledWith(url)
   expect(JSON.stringify(share.mock.calls[0])).toContain(url)
-  expect(screen.getByLabelText('QR code of the link')).toBeVisible()
+  await waitFor(() => expect(screen.getByLabelText('QR code of the link')).not.toBeEmptyElement())
 
   await press('Replace link')
   await screen.findByText('Replace this link?')

@@ -1,11 +1,13 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import QRCode from 'react-native-qrcode-svg'
 import { Button, IconButton, Stack, Text } from '@/components/ui'
 import { useSharing } from '@/hooks/useSharing'
 import { useTexts } from '@/hooks/useTexts'
 import { linkTexts } from '@/lang/links'
+import { lazyScreen } from '@/navigation/lazyScreen'
 import { makeStyles, radius, space } from '@/theme'
+
+const QrCode = lazyScreen(() => import('./QrCode'), () => null)
 
 interface ShareLinkPanelProps {
   url: string
@@ -29,7 +31,7 @@ export const ShareLinkPanel = ({ url, message }: ShareLinkPanelProps) => {
       </View>
       {showsCode && (
         <View accessible role="img" aria-label={t('qrCode')} style={styles.code}>
-          <QRCode value={url} size={220} quietZone={24} />
+          <QrCode text={url} />
         </View>
       )}
       <Button small icon="share" label={t('share')} onPress={() => share(url, message)} />

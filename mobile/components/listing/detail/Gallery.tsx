@@ -1,14 +1,18 @@
 import { useRef, useState } from 'react'
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native'
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel'
+import type { CarouselRef } from 'react-native-reanimated-carousel'
 import { listingTexts } from '@slr/lang'
 import { HeaderButton, Text } from '@/components/ui'
 import type { PhotoReference } from '@/hooks/listing/useListingPhoto'
 import { useTexts } from '@/hooks/useTexts'
 import { listingDetailTexts } from '@/lang/listingDetail'
+import { lazyScreen } from '@/navigation/lazyScreen'
 import { makeStyles, radius, space } from '@/theme'
 import { FullSheet } from '../FullSheet'
 import { ListingPhoto } from '../ListingPhoto'
+import type { SwiperProps } from './Swiper'
+
+const Swiper = lazyScreen(() => import('./Swiper'), ({ first, renderSlide }: SwiperProps) => renderSlide(first))
 
 interface GalleryProps {
   title: string
@@ -36,9 +40,10 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
     setShown(index)
   }
 
-  const slide = ({ item, index }: { item: SlidesProps['photos'][number], index: number }) => {
+  const slide = (index: number) => {
+    const item = photos[index]
     const place = { position: index + 1, total }
-    const photo = <ListingPhoto {...item} size="detail" whole={!onOpen} style={styles.fill} />
+    const photo = item && <ListingPhoto {...item} size="detail" whole={!onOpen} style={styles.fill} />
     // A browser counts the end of a drag as a click.
     return onOpen
       ? <Pressable role="button" aria-label={t('enlarge', place)} tabIndex={index === shown ? 0 : -1} onPress={() => !swiping.current && onOpen(index)} style={styles.fill}>{photo}</Pressable>
@@ -47,18 +52,7 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
 
   return (
     <View style={style}>
-      <Carousel
-        ref={carousel}
-        data={photos}
-        defaultIndex={first}
-        loop={false}
-        renderWindowSize={3}
-        renderItem={slide}
-        onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
-        onScrollStart={() => void (swiping.current = true)}
-        onSnapToItem={settle}
-        style={styles.fill}
-      />
+      <Swiper count={total} first={first} renderSlide={slide} controls={carousel} onSwipeStart={() => void (swiping.current = true)} onSettle={settle} />
       {total > 1 && (
         <View style={styles.pager}>
           <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => carousel.current?.prev()} />

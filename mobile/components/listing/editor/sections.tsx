@@ -37,7 +37,7 @@ export const PriceSection = ({ form }: SectionProps) => {
   return (
     <Section icon="payments" title={t('price')}>
       <View style={styles.pair}>
-        <AmountField form={form} name="priceMinor" label={t('price')} currency={currency} style={styles.wide} />
+        <AmountField form={form} name="priceMinor" label={t('price')} currency={currency} right={null} style={styles.wide} />
         <CurrencyField form={form} name="currency" style={styles.narrow} />
       </View>
       <ChoiceField form={form} name="period" hideLabel label={t('period')} options={periodSchema.options.map((value) => ({ value, label: words(`per_${value}`) }))} />
