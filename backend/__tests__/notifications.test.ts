@@ -3,6 +3,7 @@ import { transact } from '@/models/transaction'
 import { notify } from '@/services/notification/notify'
 import { repayingLoan, requestLoan } from './support/loans'
 import { otherDevice } from './support/push'
+import { rentalStory } from './support/rentals'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -24,6 +25,16 @@ describe('the history', () => {
     const rest = await history(ben, `?cursor=${first.nextCursor}`)
     expect([...first.items, ...rest.items].map(({ type }) => type)).toEqual(['payment_marked', 'funds_received', 'loan_requested'])
     expect((await history(ana)).items.map(({ type }) => type)).toEqual(['funds_sent', 'loan_approved'])
+  })
+
+  it('follows a rental and its agreement to the end, with nothing of the protected details', async () => {
+    const { owner, renter, rentalAt } = await rentalStory(server, { protectedDetails: 'Door code 4711' })
+    await rentalAt('closed')
+    const [owners, renters] = await Promise.all([history(owner), history(renter)])
+    const steps = ({ items }) => items.map(({ kind, screen }) => `${kind} ${screen}`).reverse()
+    expect(steps(owners)).toEqual(['request rental', 'agreement rental_agreement', 'payment rental', 'progress rental', 'progress rental'])
+    expect(steps(renters)).toEqual(['approval rental', 'agreement rental_agreement', 'payment rental', 'progress rental', 'progress rental'])
+    expect(JSON.stringify([owners, renters])).not.toContain('Door code')
   })
 
   it('holds nothing from a transaction that failed', async () => {

@@ -4,6 +4,7 @@ import { sendDueReminders } from '@/services/reminder/sendDueReminders'
 import { clock } from '@/utils/clock'
 import { repayingLoan, requestLoan } from './support/loans'
 import { otherDevice } from './support/push'
+import { rentalStory } from './support/rentals'
 import { useServer } from './support/server'
 
 const HOUR = 3_600_000
@@ -167,6 +168,15 @@ describe('a nudge', () => {
     expect((await ana.post(`/loans/${id}/nudge`).expect(409)).body).toMatchObject({ reason: 'nudge_limit', message: 'Try again later. You can nudge again in 1 h 30 min.' })
     await server.travelTo(lastSentAt.getTime() + 24 * HOUR + 1000)
     await ana.post(`/loans/${id}/nudge`).expect(200)
+  })
+
+  it('follows the turns of a rental', async () => {
+    const { owner, renter, rentalAt } = await rentalStory(server)
+    const { id } = await rentalAt('requested')
+    await owner.post(`/rentals/${id}/nudge`).expect(403)
+    expect((await renter.post(`/rentals/${id}/nudge`).expect(200)).body).toMatchObject({ id, step: 'requested' })
+    expect((await owner.get('/notifications')).body.items[0]).toMatchObject({ type: 'nudged', screen: 'rental', refId: id })
+    await renter.post(`/rentals/${id}/nudge`).expect(409)
   })
 
   it('is only for the party who is waiting', async () => {

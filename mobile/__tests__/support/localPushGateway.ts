@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native'
 import type { PushGateway } from '@/platform/push/types'
 
 /** The local PushGateway: it gives a fake token, and lets a test deliver and tap notifications. */
@@ -11,7 +10,7 @@ export const createLocalPushGateway = () => {
   const gateway: PushGateway = { register: async () => 'local-push-token', onReceive: listen(receivers), onOpen: listen(openers) }
   return {
     ...gateway,
-    emit: (message) => act(async () => receivers.forEach((listener) => listener(message))),
-    tap: (message) => act(async () => openers.forEach((listener) => listener(message.data))),
+    emit: (message) => receivers.forEach((listener) => listener(message)),
+    tap: (message) => openers.forEach((listener) => listener(message.data)),
   }
 }

@@ -3,6 +3,9 @@ import { installToken } from './installToken'
 import { canNotify, onWorkerMessage, startWorker } from './serviceWorker'
 import { tapTargetSchema, type GatewayOptions, type PushGateway } from './types'
 
+// Safari refuses a request that no tap led to, so permission that was given is not asked for again.
+const isAllowed = async () => Notification.permission === 'granted' || await Notification.requestPermission() === 'granted'
+
 const subscribe = async ({ pushManager }: ServiceWorkerRegistration, applicationServerKey: string) => {
   const attempt = () => pushManager.subscribe({ userVisibleOnly: true, applicationServerKey })
   return JSON.stringify(await attempt().catch(async () => {
@@ -15,7 +18,7 @@ const subscribe = async ({ pushManager }: ServiceWorkerRegistration, application
 /** The browser's gateway: standard Web Push where the operator has turned it on. */
 export const createPushGateway = ({ webPushKey }: GatewayOptions): PushGateway => ({
   register: async () => {
-    if (!canNotify() || await Notification.requestPermission() !== 'granted') {
+    if (!canNotify() || !await isAllowed()) {
       return null
     }
     const [worker, key] = await Promise.all([startWorker(), webPushKey()])
