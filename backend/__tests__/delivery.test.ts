@@ -54,7 +54,7 @@ describe('the relay', () => {
       token: phone.token,
       platform: 'android',
       title: `@${ana.username} asked you for a loan`,
-      body: 'It is your turn. Open the app to answer.',
+      body: 'It is your turn. Tap to answer.',
       data: { notificationId: id, kind: 'request', refId, screen: 'loan' },
       collapseId: id,
       badge: 1,

@@ -91,7 +91,7 @@ describe('the background fetch', () => {
 
     const { items, badge } = await pending(ben)
     expect(badge).toBe(1)
-    expect(items).toMatchObject([{ body: 'It is your turn. Open the app to answer.', data: { kind: 'request', refId, screen: 'loan' } }])
+    expect(items).toMatchObject([{ body: 'It is your turn. Tap to answer.', data: { kind: 'request', refId, screen: 'loan' } }])
     await ben.post('/notifications/shown', { ids: [items[0].data.notificationId] }).expect(204)
     expect((await pending(ben)).items).toEqual([])
 

@@ -63,8 +63,8 @@ export const newsTexts = defineTexts({
     listing_restored: 'Your listing is back online',
     test: 'Notifications are working',
     digest: '%{count} updates during your quiet hours',
-    openToAct: 'It is your turn. Open the app to answer.',
-    openToSee: 'Open the app to see more.',
+    openToAct: 'It is your turn. Tap to answer.',
+    openToSee: 'Tap to see more.',
   },
   fr: {
     loan_requested: '%{name} vous demande un prêt',
@@ -127,7 +127,7 @@ export const newsTexts = defineTexts({
     listing_restored: 'Votre annonce est de nouveau en ligne',
     test: 'Les notifications fonctionnent',
     digest: '%{count} nouvelles pendant vos heures calmes',
-    openToAct: 'C’est à vous. Ouvrez l’application pour répondre.',
-    openToSee: 'Ouvrez l’application pour en savoir plus.',
+    openToAct: 'C’est à vous. Touchez pour répondre.',
+    openToSee: 'Touchez pour en savoir plus.',
   },
 })

@@ -1,4 +1,4 @@
-import { composeMessage, deliveryWindow, isWanted } from '@slr/rules'
+import { composeMessage, deliveryWindow, isWanted, newsDetail } from '@slr/rules'
 import { settings } from '@/config/env'
 import { sendMail } from '@/gateways/mail'
 import type { PushSender } from '@/gateways/push/envelope'
@@ -73,11 +73,12 @@ export const deliverEmail = whenWelcome(async (row, user) => {
   }
   const unsubscribe = await unsubscribeUrl(userId)
   for (const news of await withNames([row], user)) {
-    const { title, body, data } = composeMessage(news, reader)
+    const { title, data } = composeMessage(news, reader)
+    const summary = reader.settings.showDetails ? `${title}\n${newsDetail(news, user.language)}` : title
     await sendMail({
       to: user.email,
       subject: title,
-      text: mailTexts(user.language, 'body', { title, body, link: `${settings.PUBLIC_URL}/app/?${new URLSearchParams(data)}`, unsubscribe }),
+      text: mailTexts(user.language, 'body', { summary, link: `${settings.PUBLIC_URL}/app/?${new URLSearchParams(data)}`, unsubscribe }),
       headers: {
         // Mail servers drop a repeat that has the same id, should a crash cause one.
         'Message-ID': `<${_id}@${new URL(settings.PUBLIC_URL).hostname}>`,
