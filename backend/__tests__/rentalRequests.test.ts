@@ -62,6 +62,14 @@ describe('a request', () => {
     await owner.put(`/blocks/${renter.id}`).expect(200)
     await request().expect(404)
   })
+
+  test('cannot pass a block through a live rental, which goes on', async () => {
+    const { owner, renter, request, rentalAt, advance } = await rentalStory(server)
+    const { id } = await rentalAt('approved')
+    await renter.put(`/blocks/${owner.id}`).expect(200)
+    expect(refusal(await request(days(20, 22)))).toEqual([403, 'forbidden'])
+    expect((await advance(id, 'closed')).step).toBe('closed')
+  })
 })
 
 describe('the dates', () => {

@@ -117,6 +117,14 @@ describe('ending early', () => {
     expect((await renter.get(`/rentals/${id}/events`)).body.items.map(({ type }) => type)).toEqual(['rental_expired', 'rental_requested'])
   })
 
+  test('a renter who deletes their account frees the dates, and the owner keeps the record', async () => {
+    const { owner, renter, listing, rentalAt } = await story()
+    const { id } = await rentalAt('handover')
+    await renter.delete('/users/me').expect(204)
+    expect((await owner.get(`/rentals/${id}`)).body).toMatchObject({ outcome: 'cancelled', totalMinor: 6000, renter: { deleted: true }, actions: [] })
+    expect((await owner.get(`/listings/${listing.id}/calendar`)).body.taken).toEqual([])
+  })
+
   test('pausing or deleting the listing leaves a live rental whole', async () => {
     const { owner, renter, listing, rentalAt, advance } = await story()
     const { id } = await rentalAt('approved')

@@ -54,7 +54,7 @@ const ItemForm = ({ id }: ItemFormProps) => {
       <Card style={styles.fields}>
         <TextField form={form} name="title" label={t('title')} />
         <View style={styles.money}>
-          <AmountField form={form} name="amountMinor" label={t('amount')} currency={currency} style={styles.amount} />
+          <AmountField form={form} name="amountMinor" label={t('amount')} currency={currency} right={null} style={styles.amount} />
           <CurrencyField form={form} name="currency" style={styles.currency} />
         </View>
         <ChoiceField form={form} name="direction" label={t('direction')} options={options(trackerDirections)} />
