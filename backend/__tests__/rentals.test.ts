@@ -37,8 +37,16 @@ describe('the nine steps', () => {
 
     const history = (await owner.get(`/rentals/${rental.id}/events`)).body.items
     expect(history.map(({ type }) => type).reverse()).toEqual([
-      'rental_requested', 'rental_approved', 'agreement_signed', 'agreement_signed', 'rental_payment_proof', 'rental_payment_confirmed',
-      'rental_handover', 'rental_receipt_confirmed', 'rental_returned', 'rental_closed',
+      'rental_requested',
+      'rental_approved',
+      'agreement_signed',
+      'agreement_signed',
+      'rental_payment_proof',
+      'rental_payment_confirmed',
+      'rental_handover',
+      'rental_receipt_confirmed',
+      'rental_returned',
+      'rental_closed',
     ])
     const news = [...(await owner.get('/notifications')).body.items, ...(await renter.get('/notifications')).body.items]
     expect(news.filter(({ refId }) => refId === rental.id)).toHaveLength(history.length)

@@ -13,6 +13,7 @@ import {
   rangesOverlap,
   rentalActions,
   rentalOutcome,
+  rentalStepRoles,
   rentalTurns,
   rentalWakeDay,
   signRental,
