@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native'
 import type { Loan } from '@slr/contract'
 import { Inline, ProgressBar, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import { space } from '@/theme'
 
 interface LoanProgressProps {
   loan: Loan
@@ -33,7 +35,7 @@ export const LoanProgress = ({ loan }: LoanProgressProps) => {
       {(state === 'repaying' || state === 'completed') && (
         <>
           <ProgressBar value={(paidMinor + forgivenMinor) / totalMinor} label={t('progress')} tone={state === 'completed' ? 'good' : undefined} />
-          <Inline spread gap="xs">
+          <Inline spread style={styles.figures}>
             <Text variant="small" color="muted">{t('repaid', { paid: money(paidMinor), total: money(totalMinor) })}</Text>
             {markedMinor > 0 && <Text variant="small" tone="waiting">{t('waitingAmount', { amount: money(markedMinor) })}</Text>}
             {forgivenMinor > 0 && <Text variant="small" color="muted">{t('forgivenAmount', { amount: money(forgivenMinor) })}</Text>}
@@ -44,3 +46,7 @@ export const LoanProgress = ({ loan }: LoanProgressProps) => {
     </Stack>
   )
 }
+
+const styles = StyleSheet.create({
+  figures: { columnGap: space.xl, rowGap: 0 },
+})

@@ -38,7 +38,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
 
   const part = { loan, ask: (move: AskedMove) => setDialog({ move }) }
   const close = () => setDialog(undefined)
-  const lendsLive = loan.viewerRole === 'lender' && !isLoanClosed(loan.state)
+  const isLive = loan.other !== undefined && !isLoanClosed(loan.state)
   const termsFirst = loan.state === 'pending'
   return (
     <Screen
@@ -57,7 +57,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
       <Payments {...part} />
       <FundsFiles {...part} />
       {!termsFirst && <Terms loan={loan} />}
-      {loan.other && <DealReminders kind="loan" refId={id} overdue={lendsLive ? loan.recurringOverdue : undefined} />}
+      {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' ? loan.recurringOverdue : undefined} />}
       <Timeline kind="loan" id={id} people={[{ id: user.id, username: user.username ?? '' }, loan.other]} />
       <Options {...part} />
       {dialog && ('move' in dialog

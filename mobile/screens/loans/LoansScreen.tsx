@@ -4,11 +4,13 @@ import { LoanTotalsCard } from '@/components/loans/LoanTotalsCard'
 import { Button, EmptyState, PagedList, Screen, Stack, Text } from '@/components/ui'
 import { groupOf, useLoans } from '@/hooks/loans/useLoans'
 import { useTexts } from '@/hooks/useTexts'
+import { linkTexts } from '@/lang/links'
 import { loanListTexts } from '@/lang/loans/list'
 import type { ScreenProps } from '@/navigation/types'
 
 const LoansScreen = ({ navigation }: ScreenProps<'Loans'>) => {
   const t = useTexts(loanListTexts)
+  const links = useTexts(linkTexts)
   const { pages, totals } = useLoans()
   const { items = [] } = pages
   const small = items.length > 0
@@ -19,7 +21,13 @@ const LoansScreen = ({ navigation }: ScreenProps<'Loans'>) => {
       <PagedList
         pages={pages}
         header={!!totals?.currencies.length && <LoanTotalsCard totals={totals} />}
-        empty={<EmptyState icon="handshake" title={t('empty')} message={t('emptyHint')}>{request}{lend}</EmptyState>}
+        empty={(
+          <EmptyState icon="handshake" title={t('empty')} message={t('emptyHint')}>
+            {request}
+            {lend}
+            <Button variant="text" label={links('enterCode')} onPress={() => navigation.navigate('EnterCode')} />
+          </EmptyState>
+        )}
         renderItem={(loan, index) => {
           const above = items[index - 1]
           return (
