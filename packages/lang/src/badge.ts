@@ -17,7 +17,7 @@ export const badgeTexts = defineTexts({
     identityVerified: 'Identité vérifiée',
     ownerVerified: 'Propriétaire vérifié',
     none: 'Non vérifié',
-    pending: 'En cours d’examen',
+    pending: 'En examen',
     verified: 'Vérifié',
     rejected: 'Refusé',
     withdrawn: 'Retiré',

@@ -1,2 +1,1 @@
 export { attachDocuments, detachDocuments } from './attachDocuments'
-export { eraseDocuments } from './eraseDocuments'
