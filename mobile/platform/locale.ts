@@ -1,3 +1,4 @@
+import countryToCurrency from 'country-to-currency'
 import { getCalendars, getLocales } from 'expo-localization'
 import { languages, type Language } from '@slr/lang'
 
@@ -10,5 +11,10 @@ export const deviceLocale = () => getLocales()[0].languageTag.replace(/@.*/, '')
 
 export const deviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC'
 
-/** The currency of the device's region. Browsers do not tell. */
-export const deviceCurrency = () => getLocales()[0].currencyCode
+const currencyOfRegion: Partial<Record<string, string>> = countryToCurrency
+
+/** The device's currency. A browser tells only its region. */
+export const deviceCurrency = () => {
+  const [{ currencyCode, regionCode }] = getLocales()
+  return currencyCode ?? currencyOfRegion[regionCode ?? '']
+}

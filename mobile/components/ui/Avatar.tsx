@@ -8,7 +8,7 @@ interface AvatarProps {
   size?: number
 }
 
-const TONES = ['active', 'good', 'waiting', 'neutral'] as const
+const TONES = ['active', 'good', 'waiting'] as const
 
 /** A person's initials, on a colour that stays theirs. */
 export const Avatar = ({ person, size = 40 }: AvatarProps) => {

@@ -55,7 +55,7 @@ export const Fact = ({ label, value, strong }: FactProps) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  label: { maxWidth: '100%' },
-  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
+  fact: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.lg },
+  label: { flexShrink: 1 },
+  value: { maxWidth: '62%', textAlign: 'right' },
 })

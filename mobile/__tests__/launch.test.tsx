@@ -1,0 +1,84 @@
+import NetInfo from '@react-native-community/netinfo'
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import * as Linking from 'expo-linking'
+import { inboxApi } from '@slr/contract'
+import { App } from '@/App'
+import { chooseLanguage } from '@/stores/language'
+import { useLinks } from '@/stores/links'
+import { useSession } from '@/stores/session'
+import { answer, currentRoute, refusal, renderApp, signInAs, signUp } from './support'
+
+const openWhileRunning = (url) => act(() => Linking.addEventListener.mock.calls[0][1]({ url }))
+const reportNetwork = (state) => act(() => NetInfo.addEventListener.mock.calls[0][0](state))
+
+const requestLoan = (from, to, amountMinor) => from.call('POST', '/loans', {
+  role: 'borrower', counterpartyUsername: to.username, amountMinor, currency: 'USD', startDate: '2099-01-01', dueDate: '2099-02-01', lateFeeMinor: 0, graceDays: 0,
+})
+
+test('a link that started the app survives a restart and sign-in, and later links open over it', async () => {
+  const [ana, ben] = await Promise.all([signUp('ana'), signUp('ben')])
+  const [first, second] = [await requestLoan(ben, ana, 100), await requestLoan(ben, ana, 200)]
+  Linking.getInitialURL.mockResolvedValueOnce(`https://loans.example.com/app/loans/${first.id}`)
+  const { unmount } = render(<App />)
+  await screen.findByText(/straight to your link/)
+  unmount()
+  useLinks.setState({ path: null })
+
+  render(<App />)
+  await screen.findByText(/straight to your link/)
+  await signInAs(ana)
+  await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Loan', params: { id: first.id } }))
+
+  await openWhileRunning(`sharedloanrental://loans/${second.id}`)
+  await openWhileRunning(`sharedloanrental://loans/${second.id}`)
+  await openWhileRunning('sharedloanrental://no/such/%E0screen')
+  expect(currentRoute().params).toEqual({ id: second.id })
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }))
+  await waitFor(() => expect(currentRoute().params).toEqual({ id: first.id }))
+  await openWhileRunning('sharedloanrental://inbox')
+  expect(currentRoute().name).toBe('Inbox')
+})
+
+test('the Offline bar follows our own server, and the account follows the app’s language', async () => {
+  await signInAs('ana')
+  render(<App />)
+  await screen.findByLabelText('Inbox')
+  expect(NetInfo.configure).toHaveBeenCalledWith(expect.objectContaining({ reachabilityUrl: `${process.env.TEST_SERVER_URL}/health`, useNativeReachability: false }))
+
+  await reportNetwork({ isConnected: true, isInternetReachable: false })
+  await reportNetwork({ isConnected: true, isInternetReachable: null })
+  expect(await screen.findByText('Offline')).toBeVisible()
+  await reportNetwork({ isConnected: true, isInternetReachable: true })
+  expect(screen.queryByText('Offline')).toBeNull()
+
+  await act(() => chooseLanguage('fr'))
+  await screen.findByLabelText('À traiter')
+  await waitFor(() => expect(useSession.getState().user.language).toBe('fr'))
+})
+
+describe('the Inbox', () => {
+  test('counts and lists what waits, newest first, and opens it', async () => {
+    const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+    await requestLoan(ben, ana, 10_000)
+    const newest = await requestLoan(ben, ana, 25_050)
+    renderApp('inbox')
+    await screen.findByLabelText('Inbox, 2 waiting')
+    const cards = await screen.findAllByRole('button', { name: /Review a loan request/ })
+    expect(cards).toHaveLength(2)
+    expect(cards[0]).toHaveTextContent(/\$250\.50/)
+    fireEvent.press(cards[0])
+    await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Loan', params: { id: newest.id } }))
+  })
+
+  test('says that the server is away, retries, and mounts only the rows near the screen', async () => {
+    const { user } = await signInAs('ana')
+    answer(inboxApi.list, refusal(503, { reason: 'unavailable', message: 'The service is unavailable.' }))
+    renderApp('inbox')
+    await screen.findByText('The service is unavailable.')
+
+    const item = { kind: 'loan', refId: 'a', turn: 'send_funds', other: user, amountMinor: 1, currency: 'USD', since: user.createdAt }
+    answer(inboxApi.list, { items: Array.from({ length: 500 }, (_, id) => ({ ...item, id: String(id) })), nextCursor: null, count: 500 })
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }))
+    expect((await screen.findAllByText('Send the money')).length).toBeLessThan(50)
+  })
+})
