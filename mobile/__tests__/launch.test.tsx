@@ -12,7 +12,14 @@ const openWhileRunning = (url) => act(() => Linking.addEventListener.mock.calls[
 const reportNetwork = (state) => act(() => NetInfo.addEventListener.mock.calls[0][0](state))
 
 const requestLoan = (from, to, amountMinor) => from.call('POST', '/loans', {
-  role: 'borrower', counterpartyUsername: to.username, amountMinor, currency: 'USD', startDate: '2099-01-01', dueDate: '2099-02-01', lateFeeMinor: 0, graceDays: 0,
+  role: 'borrower',
+  counterpartyUsername: to.username,
+  amountMinor,
+  currency: 'USD',
+  startDate: '2099-01-01',
+  dueDate: '2099-02-01',
+  lateFeeMinor: 0,
+  graceDays: 0,
 })
 
 test('a link that started the app survives a restart and sign-in, and later links open over it', async () => {

@@ -40,4 +40,4 @@ export const renderPart = (element) => render(
 )
 
 /** The name and params of the screen in front. */
-export const currentRoute = () => navigationRef.getCurrentRoute()
+export const currentRoute = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined)
