@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 
+// Babel writes these settings into the code, and Metro would otherwise reuse what it built with the old ones.
+config.cacheVersion += Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')).sort().join()
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // The app words its own messages, so zod's fifty translations are dead weight.
   if (/[\\/]zod[\\/]/.test(context.originModulePath) && /locales\/index\.c?js$/.test(name)) {

@@ -35,3 +35,21 @@ test('the first load is under 900 KB even with gzip alone', async ({ page }) => 
   const sizes = (await Promise.all(bodies)).map((body) => gzipSync(body, { level: 9 }).length)
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(900_000)
 })
+
+test('a form brings a missing date into sight, and asks before it is left', async ({ person }) => {
+  const { page } = await person('ana', { viewport: { width: 360, height: 500 } })
+  await page.getByRole('button', { name: 'Request money' }).click()
+  await page.getByRole('radio', { name: 'Share link' }).click()
+  await page.getByLabel('Amount', { exact: true }).fill('25')
+  await page.getByLabel('Amount', { exact: true }).blur()
+  await page.getByRole('button', { name: /^(Send|Create)/ }).click()
+  await expect(page.getByLabel('Due date')).toBeInViewport()
+  await expect(page.getByRole('alert')).toBeInViewport()
+
+  await page.goBack()
+  await page.getByRole('button', { name: 'Keep editing' }).click()
+  await expect(page.getByLabel('Amount', { exact: true })).toHaveValue('25')
+  await page.getByRole('button', { name: 'Back' }).click()
+  await page.getByRole('button', { name: 'Discard' }).click()
+  await expect(page.getByText('No loans yet')).toBeVisible()
+})

@@ -1,11 +1,11 @@
-import { useController, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import { View } from 'react-native'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { haptics } from '@/platform/haptics'
 import { makeStyles, radius, sizes, space, useTheme } from '@/theme'
-import type { Binding } from './binding'
+import { Bound, type Binding } from './Bound'
 import { FieldNote, type FieldLook } from './Outline'
 
 interface ChoiceProps<Value> extends FieldLook {
@@ -53,10 +53,9 @@ export const Choice = <Value extends string | number | boolean>({ label, hideLab
 
 type ChoiceFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<ChoiceProps<string | number | boolean>, 'value' | 'onChange' | 'error'>
 
-export const ChoiceField = <Values extends FieldValues, Output>({ form, name, ...props }: ChoiceFieldProps<Values, Output>) => {
-  const { field, fieldState } = useController({ control: form.control, name })
-  return <Choice<string | number | boolean> {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-}
+export const ChoiceField = <Values extends FieldValues, Output>({ form, name, style, ...props }: ChoiceFieldProps<Values, Output>) => (
+  <Bound form={form} name={name} style={style}>{(control) => <Choice<string | number | boolean> {...props} {...control} />}</Bound>
+)
 
 const useStyles = makeStyles((colors) => ({
   label: { marginBottom: space.xs, paddingHorizontal: space.xs },

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { makeStyles, sizes, space, typography, useTheme } from '@/theme'
-import type { Binding } from './binding'
+import type { Binding } from './Bound'
 import { Outline, type FieldLook } from './Outline'
 
 export interface InputProps extends FieldLook, Omit<TextInputProps, 'style'> {

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
-import type { Binding } from './binding'
+import type { Binding } from './Bound'
 import { Input, type BoundInputProps } from './Input'
 
 /**

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useController, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native'
 import { Dialog } from '@/components/ui/Dialog'
 import { Icon } from '@/components/ui/Icon'
@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
 import { space, useTheme } from '@/theme'
-import type { Binding } from './binding'
+import { Bound, type Binding } from './Bound'
 import { Input } from './Input'
 import type { FieldLook } from './Outline'
 import { PickerBox } from './PickerBox'
@@ -83,10 +83,9 @@ export const Select = <Value extends string | number>({ options, value, onChange
 
 export type SelectFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<SelectProps<string | number>, 'value' | 'onChange' | 'error'>
 
-export const SelectField = <Values extends FieldValues, Output>({ form, name, ...props }: SelectFieldProps<Values, Output>) => {
-  const { field, fieldState } = useController({ control: form.control, name })
-  return <Select<string | number> {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-}
+export const SelectField = <Values extends FieldValues, Output>({ form, name, style, ...props }: SelectFieldProps<Values, Output>) => (
+  <Bound form={form} name={name} style={style}>{(control) => <Select<string | number> {...props} {...control} />}</Bound>
+)
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },

@@ -1,11 +1,11 @@
 import { Checkbox as Box } from 'expo-checkbox'
-import { useController, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import { Switch as NativeSwitch, StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { useOnline } from '@/stores/network'
 import { space, useTheme } from '@/theme'
-import type { Binding } from './binding'
+import { Bound, type Binding } from './Bound'
 import { Decoration } from './Decoration'
 import { FieldNote, type FieldLook } from './Outline'
 
@@ -52,15 +52,13 @@ export const Switch = (props: ToggleProps) => <Toggle {...props} role="switch" /
 
 type ToggleFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<ToggleProps, 'value' | 'onChange' | 'error'>
 
-export const CheckboxField = <Values extends FieldValues, Output>({ form, name, ...props }: ToggleFieldProps<Values, Output>) => {
-  const { field, fieldState } = useController({ control: form.control, name })
-  return <Checkbox {...props} value={!!field.value} onChange={field.onChange} error={fieldState.error?.message} />
-}
+export const CheckboxField = <Values extends FieldValues, Output>({ form, name, style, ...props }: ToggleFieldProps<Values, Output>) => (
+  <Bound form={form} name={name} style={style}>{(control) => <Checkbox {...props} {...control} value={!!control.value} />}</Bound>
+)
 
-export const SwitchField = <Values extends FieldValues, Output>({ form, name, ...props }: ToggleFieldProps<Values, Output>) => {
-  const { field, fieldState } = useController({ control: form.control, name })
-  return <Switch {...props} value={!!field.value} onChange={field.onChange} error={fieldState.error?.message} />
-}
+export const SwitchField = <Values extends FieldValues, Output>({ form, name, style, ...props }: ToggleFieldProps<Values, Output>) => (
+  <Bound form={form} name={name} style={style}>{(control) => <Switch {...props} {...control} value={!!control.value} />}</Bound>
+)
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -27,7 +27,9 @@ const Message = ({ text1 = '', text2, props: { action }, hide, tone, icon }: Toa
     hide()
     action?.()
   }
-  return action ? <Touchable onPress={act} style={look}>{content}</Touchable> : <View style={[look, styles.untouchable]}>{content}</View>
+  return action
+    ? <Touchable aria-label={[text1, text2].filter(Boolean).join('. ')} onPress={act} style={look}>{content}</Touchable>
+    : <View style={[look, styles.untouchable]}>{content}</View>
 }
 
 const config: ToastConfig = {

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { Dialog as PaperDialog } from 'react-native-paper'
 import { useInFront } from '@/hooks/useInFront'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
 import { makeStyles, radius, sizes, space, useTheme } from '@/theme'
 import { Button } from './Button'
+import { FormScroll } from './FormScroll'
 import { Overlay } from './Overlay'
 import { Text } from './Text'
 
@@ -35,7 +36,7 @@ export const Dialog = ({ visible = true, title, onClose, children, action, close
       <PaperDialog visible dismissable={!action} dismissableBackButton onDismiss={onClose} theme={{ colors: { backdrop: colors.scrim } }} style={styles.dialog}>
         <Text variant="title" role="heading" aria-level={2} style={styles.title}>{title}</Text>
         {scroll
-          ? <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>{children}</ScrollView>
+          ? <FormScroll style={styles.body} contentContainerStyle={styles.content}>{children}</FormScroll>
           : <View style={[styles.body, styles.content]}>{children}</View>}
         <View style={styles.buttons}>
           <Button small variant="text" label={closeLabel ?? t(action ? 'cancel' : 'close')} onPress={onClose} />

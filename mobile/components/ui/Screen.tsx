@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { use, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, makeStyles, space } from '@/theme'
+import { FormScroll } from './FormScroll'
 import { Header } from './Header'
 import { OfflineBar } from './OfflineBar'
 import { useRefreshControl } from './useRefreshControl'
@@ -35,7 +36,7 @@ export const Screen = ({ title, actions, children, footer, scroll = true, onRefr
       {!local && <OfflineBar />}
       <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
         {scroll
-          ? <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={styles.content}>{children}</ScrollView>
+          ? <FormScroll tabIndex={0} refreshControl={refreshControl} contentContainerStyle={styles.content}>{children}</FormScroll>
           : children}
       </View>
       <View style={[!!footer && styles.footer, { paddingBottom: isTab ? 0 : bottom }]}>
