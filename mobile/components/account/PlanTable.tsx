@@ -66,7 +66,7 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', minHeight: 50 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   name: { width: '48%', justifyContent: 'center', paddingLeft: space.md, paddingVertical: space.sm },
-  cell: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs, paddingVertical: space.sm },
+  cell: { alignItems: 'center', justifyContent: 'center', paddingVertical: space.sm },
   free: { width: '24%' },
   pro: { width: '28%', backgroundColor: colors.tones.active.fill },
 }))

@@ -1,3 +1,5 @@
+// This installs the loader behind import(), which is needed here before the app itself has loaded.
+import 'expo'
 import type * as Native from './index'
 import { privateOptions } from './options'
 
