@@ -1,4 +1,5 @@
 import { proCommands } from '@/setup/proCommands'
+import { listingFields, postListing } from './support/listings'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -68,6 +69,17 @@ it('lets staff grant Pro, find its members page by page, and end it', async () =
 
   await staff.delete(`/staff/pro/${one.id}`).expect(200)
   expect([await planOf(one), await planOf(two)]).toEqual(['free', 'pro'])
+})
+
+it('deletes nothing when Pro ends, refuses only what is new, and audits it', async () => {
+  const ana = await server.person('ana', { plan: 'pro' })
+  await postListing(ana)
+  await postListing(ana)
+  await staff.delete(`/staff/pro/${ana.id}`).expect(200)
+
+  expect((await ana.get('/listings/mine')).body.items.map(({ status }) => status)).toEqual(['active', 'active'])
+  expect((await ana.post('/listings', await listingFields(ana)).expect(403)).body.reason).toBe('plan_limit')
+  expect((await staff.get(`/staff/audit?userId=${ana.id}`)).body.items).toMatchObject([{ action: 'pro_ended', actor: { id: staff.id } }])
 })
 
 it('keeps codes and plans from everyone but staff', async () => {

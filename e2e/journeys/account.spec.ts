@@ -1,24 +1,46 @@
 import type { Page } from '@playwright/test'
-import { userApi } from '@slr/contract'
+import { proApi, userApi } from '@slr/contract'
 import type { Stack } from '@slr/testkit'
 import { expect, expectAccessible, shot, test } from '../support'
-import { repayingLoan } from '../support/loans'
+import { dayFromNow, repayingLoan } from '../support/loans'
+import { addTrackerItem } from '../support/tracker'
 
 const desktop = { viewport: { width: 1280, height: 800 } }
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last()
 
-const openConsole = async (stack: Stack, page: Page) => {
+const newReviewer = async (stack: Stack) => {
   const rita = await stack.signUp('rita')
   await stack.staff('grant-reviewer', rita.email)
-  await page.goto(await stack.signInLink(rita.email, 'admin'))
-  await button(page, 'Sign in').click()
+  return rita
 }
+
+test('a fourth loan opens the upgrade, and a code returns to the filled form', async ({ person, stack }) => {
+  const [ana, ben, rita] = await Promise.all([person('ana'), stack.signUp('ben'), newReviewer(stack)])
+  for (const days of [10, 20, 30]) {
+    await repayingLoan(ana, ben, days)
+  }
+  const { page } = ana
+  await page.goto('/app/loans/new?role=borrower')
+  await page.getByLabel('Username', { exact: true }).fill(ben.username)
+  await page.getByLabel('Amount', { exact: true }).fill('75')
+  await page.getByLabel('Due date').fill(dayFromNow(40))
+  await button(page, 'Send request').click()
+  await expect(page.getByText(/Your plan allows 3 active loans and rentals/)).toBeVisible()
+  await shot(page, 'upgrade-at-limit')
+
+  await page.getByLabel('Upgrade code').fill((await rita.api(proApi.createCode)).code)
+  await button(page, 'Activate Pro').click()
+  await button(page, 'Send request').click()
+  await expect(page.getByText(`Waiting for @${ben.username}`)).toBeVisible()
+  await expect(page.getByText('$75.00').filter({ visible: true }).first()).toBeVisible()
+})
 
 test('a code from the console gives Pro and support chat, until staff end it', async ({ person, visitor, stack }) => {
   const [ana, desk] = await Promise.all([person('ana', { profile: { displayName: 'Ana Example' } }), visitor(desktop)])
   const { page } = ana
-  await openConsole(stack, desk)
+  await desk.goto(await stack.signInLink((await newReviewer(stack)).email, 'admin'))
+  await button(desk, 'Sign in').click()
   await desk.getByRole('link', { name: 'Upgrade codes' }).click()
   await button(desk, 'Make a code').click()
   await desk.getByLabel('Note').fill(`For ${ana.username}`)
@@ -73,6 +95,10 @@ test('deleting an account in the app leaves the other party the whole loan', asy
   const loan = await repayingLoan(ana, ben, 10)
 
   const { page } = ana
+  const stored = () => page.evaluate('JSON.stringify(localStorage)')
+  await page.getByRole('tab', { name: 'Tracker' }).click()
+  await addTrackerItem(page, { title: 'Electricity', amount: '42', due: '2027-01-31' })
+  await expect.poll(stored).toContain('Electricity')
   await page.getByRole('tab', { name: 'Profile' }).click()
   await button(page, 'Delete account').click()
   await expect(page.getByText('What the other person keeps')).toBeVisible()
@@ -81,11 +107,11 @@ test('deleting an account in the app leaves the other party the whole loan', asy
   await shot(page, 'delete-account')
   await button(page, 'Delete my account').click()
   await expect(page.getByLabel('Email address')).toBeVisible()
-  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain(ana.id)
+  await expect.poll(stored).not.toMatch(new RegExp(`Electricity|${ana.email}|${ana.id}`))
 
   await ben.page.goto(`/app/loans/${loan.id}`)
   await expect(ben.page.getByText('The other person deleted their account')).toBeVisible()
-  await expect(ben.page.getByText('$300.00').first()).toBeVisible()
+  await expect(ben.page.getByText('$0.00 of $100.00 repaid').filter({ visible: true })).toBeVisible()
   await expect(ben.page.getByText(`@${ana.username}`)).toHaveCount(0)
   await shot(ben.page, 'loan-after-deletion')
 })
