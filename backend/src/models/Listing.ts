@@ -19,7 +19,7 @@ export interface ListingRecord extends ListingFields {
 export interface ListingSearch {
   /** Every single thing that it can be found by. */
   terms: string[]
-  /** Unique, and sorts by currency, period and price. */
+  /** Sorts by currency, period and price. */
   priceKey: string
   title: string
   location: string

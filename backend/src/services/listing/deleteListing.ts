@@ -8,7 +8,7 @@ import { hasLiveRentals } from '@/services/rental/listingRentals'
 import { releaseListing } from '@/services/reservation/reservations'
 import { readUser } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
-import { lockListingsOf, storeListing } from './storeListing'
+import { lockListingsOf, recentListings, storeListing } from './storeListing'
 import { findOwnListing } from './viewListing'
 
 const markDeleted = async (tx: Tx, listing: ListingRecord) => {
@@ -21,6 +21,7 @@ const markDeleted = async (tx: Tx, listing: ListingRecord) => {
 const purgeUnlessRented = async (tx: Tx, id: string) => {
   if (!await hasLiveRentals(id, tx)) {
     tx.remove(Listing, { _id: id })
+    recentListings.forgetAfter(tx, id)
     releaseListing(tx, id)
     await detachDocuments(tx, id)
   }

@@ -19,8 +19,9 @@ export const term = {
 export const priceKeyStart = (...parts: [currency?: string, period?: Period, priceMinor?: number]) =>
   parts.map((part) => `${typeof part === 'number' ? String(part).padStart(9, '0') : part} `).join('')
 
+/** The random end of the id tells equal prices apart, at a third of its size in the index. */
 export const priceKeyOf = ({ currency, period, priceMinor, _id }: Pick<ListingRecord, 'currency' | 'period' | 'priceMinor' | '_id'>) =>
-  priceKeyStart(currency, period, priceMinor) + _id
+  priceKeyStart(currency, period, priceMinor) + _id.slice(-12)
 
 /** Everything that browse needs to find a listing. */
 export const searchEntryOf = (listing: ListingRecord, identityVerified: boolean): ListingSearch => {

@@ -2,8 +2,12 @@ import { isListed } from '@slr/rules'
 import { Listing, type ListingRecord } from '@/models/Listing'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+import { cacheRecords } from '@/realtime/recordCache'
 import { searchEntryOf } from './searchTerms'
 import { standingOf } from './standing'
+
+/** Opening a listing reads it again for its calendar and for each photo. */
+export const recentListings = cacheRecords(Listing, 5000)
 
 /** The one way to write a listing, so that browse changes in the same transaction. `undefined` removes a field. */
 export const storeListing = (tx: Tx, listing: ListingRecord, owner: UserRecord) => {
@@ -14,6 +18,7 @@ export const storeListing = (tx: Tx, listing: ListingRecord, owner: UserRecord) 
     $set: Object.fromEntries(entries.filter(([, value]) => value !== undefined)),
     $unset: Object.fromEntries(entries.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
   }, { upsert: true })
+  recentListings.forgetAfter(tx, _id)
   return listing
 }
 

@@ -9,6 +9,7 @@ import { blockedIdsFor } from '@/services/safety'
 import { getUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { standingOf } from './standing'
+import { recentListings } from './storeListing'
 
 /** A listing that one visitor may open, with all that decides how much of it they see. */
 export interface ListingView {
@@ -38,7 +39,7 @@ const isInvited = async ({ _id: refId, linkToken }: ListingRecord, viewerId: str
 const noRental = { live: false, paid: false }
 
 /** Decides whether a visitor may open a listing. To anyone who may not, it does not exist. */
-const admit = async (listing: ListingRecord | null, viewerId: string | undefined, tokens: Tokens): Promise<ListingView> => {
+const admit = async (listing: ListingRecord | null | undefined, viewerId: string | undefined, tokens: Tokens): Promise<ListingView> => {
   const owner = listing && await getUser(listing.ownerId)
   if (!listing || !owner) {
     throw new Refusal('not_found')
@@ -59,7 +60,7 @@ const admit = async (listing: ListingRecord | null, viewerId: string | undefined
 }
 
 export const viewListing = async (viewerId: string | undefined, id: string, tokens: Tokens = {}, tx?: Tx) =>
-  admit(await Listing.findById(id, null, { session: tx?.session }).lean(), viewerId, tokens)
+  admit(await (tx ? Listing.findById(id).session(tx.session).lean() : recentListings.get(id)), viewerId, tokens)
 
 /** The link that others pass on holds the id in place of the token, and so opens only what the id does. */
 export const viewByLink = async (viewerId: string | undefined, linkToken: string) =>
