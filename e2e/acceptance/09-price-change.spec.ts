@@ -15,7 +15,7 @@ test('Check 9: a new price clears both signatures and raises the terms version b
     await page.goto(`/app/agreements/rental/${rental.id}`)
     await expect(page.getByText(`Terms version ${version}`, { exact: true })).toBeVisible()
     await expect(page.getByText(signatures, { exact: true })).toHaveCount(2)
-    await expect(page.getByText(total)).toBeVisible()
+    await expect(page.getByText(new RegExp(`^[^:]* a day for 3 days: .${total}`))).toBeVisible()
   }
 
   await signBoth(1)
