@@ -18,24 +18,32 @@ export const useListing = (id?: string, linkToken?: string) => useRead({
   enabled: Boolean(id ?? linkToken),
 })
 
-export const useListingCalendar = (id: string, linkToken?: string) =>
-  useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken) })
+/** A screen can ask for it beside the listing, before the part that draws it is there. */
+export const useListingCalendar = (id = '', linkToken?: string) =>
+  useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken), enabled: id !== '', staleTime: 2000 })
 
 export const useMyListings = () => usePages({ key: listingKeys.mine, read: listingService.mine })
 
 export const usePublicProfile = (username: string) =>
   useRead({ key: listingKeys.browse('profile', username.toLowerCase()), read: () => listingService.profile(username) })
 
+const currentPlan = () => useSession.getState().user?.plan ?? 'free'
+
+const hasRoomBeside = (listings: Listing[]) => hasRoom(currentPlan(), 'listings', listings.filter(({ status }) => status === 'active').length)
+
 /** Opens the editor, or the upgrade at once where the plan is full, so that nobody fills in a form only to be refused. */
-export const useRentOut = () => useAction(async () => {
-  const [{ items }] = await Promise.all([listingService.mine(), refreshUser()])
-  const plan = useSession.getState().user?.plan ?? 'free'
-  if (hasRoom(plan, 'listings', items.filter(({ status }) => status === 'active').length)) {
-    navigationRef.navigate('ListingEditor')
-  } else {
-    openUpgrade({ kind: 'listings', limit: planLimits[plan].listings })
-  }
-})
+export const useRentOut = () => {
+  const { items: known } = useMyListings()
+  return useAction(async () => {
+    // Only a no is worth asking the server about, since it has the last word on saving.
+    const [{ items }] = known && hasRoomBeside(known) ? [{ items: known }] : await Promise.all([listingService.mine(), refreshUser()])
+    if (hasRoomBeside(items)) {
+      navigationRef.navigate('ListingEditor')
+    } else {
+      openUpgrade({ kind: 'listings', limit: planLimits[currentPlan()].listings })
+    }
+  })
+}
 
 /** Pauses an active listing and resumes a paused one. */
 export const useToggleStatus = ({ id, status }: Listing) => {

@@ -9,7 +9,7 @@ import { ListingBody } from '@/components/listing/detail/ListingBody'
 import { OwnerTools } from '@/components/listing/detail/OwnerTools'
 import { Price } from '@/components/listing/parts'
 import { Avatar, Button, EmptyState, HeaderButton, Notice, Pending, Placeholders, Row, Screen, Section } from '@/components/ui'
-import { useListing } from '@/hooks/listing/useListing'
+import { useListing, useListingCalendar } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
 import { useSharing } from '@/hooks/useSharing'
 import { useTexts } from '@/hooks/useTexts'
@@ -90,6 +90,7 @@ const ListingScreen = ({ route, navigation }: ScreenProps<'Listing'>) => {
   const { id, linkToken } = route.params ?? {}
   const query = useListing(id, linkToken)
   const { data: listing } = query
+  useListingCalendar(id, linkToken)
 
   if (!listing) {
     return (
