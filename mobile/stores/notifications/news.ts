@@ -86,9 +86,8 @@ export const collectNews = async (screens?: Screens) => {
   await receiveNews(items, screens)
 }
 
-export const forgetNews = () => Promise.allSettled([
-  shownIds.remove(),
-  notificationCentre.dismiss(() => true),
-  notificationCentre.setBadge(0),
-  notificationCentre.unregister(),
-])
+export const forgetNews = () => {
+  // It goes over the network, and the next sign-in must not wait for it.
+  notificationCentre.unregister().catch(() => {})
+  return Promise.allSettled([shownIds.remove(), notificationCentre.dismiss(() => true), notificationCentre.setBadge(0)])
+}
