@@ -33,12 +33,14 @@ test('news from another server arrives live, opens its loan and is read on every
 })
 
 test('a person sets quiet hours and gets a test, and on Pro chooses their reminder days', async ({ person, stack }) => {
-  const [ana, ben] = await Promise.all([person('ana'), stack.signUp('ben')])
+  const [ana, ben] = await Promise.all([person('ana', { profile: { timeZone: 'Asia/Tokyo' } }), stack.signUp('ben')])
   const { page } = ana
   await lendMoney(ana, ben)
   await page.goto('/app/notifications/settings')
   await goLive(page)
 
+  await page.getByText('Use UTC').click()
+  await expect(page.getByText('Times are in UTC')).toBeVisible()
   await page.getByRole('switch', { name: 'Chat messages' }).click()
   await page.getByRole('switch', { name: 'Payments' }).click()
   await page.getByRole('switch', { name: 'Hold notifications' }).click()

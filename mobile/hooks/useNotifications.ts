@@ -3,9 +3,12 @@ import type { AppNotification, DealKind, NotificationChanges, NotificationSettin
 import { reminderTexts } from '@/lang/notifications'
 import { newsScreens } from '@/navigation/newsScreens'
 import { notificationService, reminderService } from '@/services/notificationService'
+import { userService } from '@/services/userService'
 import { notificationKeys } from '@/stores/notifications/keys'
 import { markRead, refreshSettings } from '@/stores/notifications/news'
+import { syncReminders } from '@/stores/notifications/reminders'
 import { queryClient, showDeal } from '@/stores/queries'
+import { setUser } from '@/stores/session'
 import { toast } from '@/stores/toasts'
 import { describeFailure } from './failure'
 import { useAction } from './useAction'
@@ -55,6 +58,11 @@ export const useNotificationSettings = () => {
       mutate({ shown: { mutedRefIds: [...othersMuted(refId), ...muted ? [refId] : []] }, save: () => notificationService.mute(refId, muted) }),
   }
 }
+
+/** Moves the account to another time zone, and the device's reminders with it. */
+export const useTimeZoneChange = () => useAction((timeZone: string) => userService.update({ timeZone }), {
+  onDone: (user) => Promise.allSettled([setUser(user), syncReminders()]),
+})
 
 export const useTestNotification = () => useAction(notificationService.sendTest)
 

@@ -3,14 +3,17 @@ import { notificationKinds } from '@slr/contract'
 import { Switch } from '@/components/form'
 import { PermissionNotice } from '@/components/notifications/PermissionNotice'
 import { TimeSelect } from '@/components/notifications/TimeSelect'
-import { Button, Inline, Pending, Screen, Section, Text } from '@/components/ui'
-import { useNotificationSettings, useTestNotification } from '@/hooks/useNotifications'
+import { Button, Inline, Notice, Pending, Screen, Section, Text } from '@/components/ui'
+import { useNotificationSettings, useTestNotification, useTimeZoneChange } from '@/hooks/useNotifications'
 import { useTexts } from '@/hooks/useTexts'
 import { useUser } from '@/hooks/useUser'
 import { settingTexts } from '@/lang/notifications'
+import { deviceTimeZone } from '@/platform/locale'
 import { useOnline } from '@/stores/network'
 
 const NIGHT = { from: '22:00', to: '07:00' }
+
+const spaced = (zone: string) => zone.replace(/_/g, ' ')
 
 const NotificationSettingsScreen = () => {
   const t = useTexts(settingTexts)
@@ -18,6 +21,9 @@ const NotificationSettingsScreen = () => {
   const online = useOnline()
   const { query, change } = useNotificationSettings()
   const test = useTestNotification()
+  const move = useTimeZoneChange()
+  const deviceZone = deviceTimeZone()
+  const zones = { zone: spaced(timeZone), device: spaced(deviceZone) }
   if (!query.data) {
     return <Screen title={t('title')}><Pending query={query} /></Screen>
   }
@@ -26,6 +32,9 @@ const NotificationSettingsScreen = () => {
   return (
     <Screen title={t('title')}>
       <PermissionNotice />
+      {deviceZone !== timeZone && (
+        <Notice icon="public" message={t('otherZone', zones)} action={{ label: t('useZone', zones), onPress: () => move.run(deviceZone) }} />
+      )}
       <Section title={t('privacy')} icon="lock-outline">
         <Switch shared label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
         <Switch shared label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />
@@ -34,7 +43,7 @@ const NotificationSettingsScreen = () => {
         <Switch
           shared
           label={t('quietOn')}
-          helper={t('quietHint', { zone: timeZone.replace(/_/g, ' ') })}
+          helper={t('quietHint', zones)}
           value={!!quietHours}
           onChange={(on) => change({ quietHours: on ? NIGHT : null })}
         />
