@@ -97,6 +97,25 @@ describe('time', () => {
     expect(shared(theirs)).toEqual(shared(mine))
   })
 
+  test('frees the place that an expired link held in the plan', async () => {
+    const send = () => ana.post('/loans', { role: 'lender', shareLink: true, ...loanTerms() })
+    const [unclaimed, claimed] = [(await send()).body, (await send()).body, await requestLoan(ana, ben)]
+    await ben.post(`/invites/${claimed.invite.token}/claim`).expect(200)
+    await server.travelTo(`${dayFromNow(31)}T09:00:00Z`)
+    await wakeDeals()
+    expect([(await send()).status, (await send()).status]).toEqual([201, 403])
+    expect(await refusal(ben.post(`/invites/${unclaimed.invite.token}/claim`))).toBe('409 invite_expired')
+  })
+
+  test('asks nothing more of a borrower whose lender has left', async () => {
+    const loan = await repayingLoan(ana, ben, { startDate: dayFromNow(-11), interval: 'week' })
+    await ben.delete('/users/me').expect(200)
+    await server.travelTo(`${dayFromNow(60)}T09:00:00Z`)
+    await wakeDeals()
+    expect([await inbox(ana), (await ana.get('/loans/totals')).body.currencies]).toEqual([[], []])
+    expect(await read(ana, loan)).toMatchObject({ state: 'repaying', balanceMinor: 30500, actions: ['paid', 'attach'] })
+  })
+
   test('puts a due installment in the Inbox, with one fee however often the job runs', async () => {
     await repayingLoan(ana, ben, { interval: 'week' })
     expect(await inbox(ana)).toEqual([])
@@ -148,13 +167,17 @@ describe('terms', () => {
 
   test('change after approval only once the other accepts', async () => {
     const loan = await repayingLoan(ana, ben)
-    const revision = { firstDueDate: dayFromNow(40), installmentCount: 6, interval: 'month', lateFeeMinor: 0 }
+    const revision = { firstDueDate: dayFromNow(40), installmentCount: 6, interval: 'two_weeks', lateFeeMinor: 0 }
     expect((await act(ana, loan, 'propose', revision)).installments).toHaveLength(3)
     expect(await inbox(ben)).toEqual(['review_terms 30000'])
     expect((await act(ben, loan, 'decline-terms')).proposal).toBeUndefined()
     const { proposal } = await act(ana, loan, 'propose', revision)
     await act(ben, loan, 'accept-terms', { proposalId: proposal.id })
-    expect(await read(ana, loan)).toMatchObject({ termsVersion: 2, lateFeeMinor: 0, next: { dueDate: dayFromNow(40), amountMinor: 5000 } })
+    expect(await read(ana, loan)).toMatchObject({ termsVersion: 2, lateFeeMinor: 0, installmentCount: 6, interval: 'two_weeks', next: { dueDate: dayFromNow(40), amountMinor: 5000 } })
+
+    await act(ben, loan, 'propose', { firstDueDate: dayFromNow(90) })
+    const { dueDate, installmentCount, interval } = await act(ana, loan, 'accept-terms')
+    expect([dueDate, installmentCount, interval]).toEqual([dayFromNow(90), undefined, undefined])
   })
 })
 

@@ -1,4 +1,4 @@
-import { act, dayFromNow, repayingLoan } from './support/loans'
+import { act, dayFromNow, repayingLoan, requestLoan } from './support/loans'
 import { pdfText } from './support/pdf'
 import { useServer } from './support/server'
 
@@ -37,4 +37,14 @@ test('the CSV has one row for each amount, and keeps people’s text as text', a
     `payment,${dayFromNow(0)},1,40.00,USD,confirmed,'+cash`,
     `balance,${dayFromNow(0)},,265.00,USD,,`,
   ])
+})
+
+test('a closed loan has nothing due and nothing waiting', async () => {
+  const csv = async ({ id }) => (await ana.get(`/loans/${id}/statement?format=csv`).expect(200)).text
+  const declined = await csv(await act(ben, await requestLoan(ana, ben), 'decline'))
+  expect(declined).toContain(',1,100.00,USD,not_owed,')
+  expect(declined).toContain(`balance,${dayFromNow(0)},,0.00,USD`)
+
+  const marked = await act(ana, await repayingLoan(ana, ben), 'installments/0/paid')
+  expect(await csv(await act(ben, marked, 'forgive'))).toContain(`payment,${dayFromNow(0)},1,100.00,USD,unanswered,`)
 })

@@ -17,7 +17,6 @@ export const statementTexts = defineTexts({
     date: 'Date',
     details: 'Details',
     files: { one: '1 file', other: '%{count} files' },
-    feeAdded: 'A late fee of %{amount} was added to installment %{number}',
   },
   fr: {
     title: 'Relevé de prêt',
@@ -35,6 +34,5 @@ export const statementTexts = defineTexts({
     date: 'Date',
     details: 'Détails',
     files: { one: '1 fichier', other: '%{count} fichiers' },
-    feeAdded: 'Des frais de retard de %{amount} ont été ajoutés à l’échéance %{number}',
   },
 })

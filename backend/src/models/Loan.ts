@@ -19,6 +19,7 @@ const schema = new Schema<LoanDeal>({
   fundsDisputed: Boolean,
   proposal: Schema.Types.Mixed,
   departed: String,
+  departedOn: String,
   recurringOverdue: Boolean,
   invite: { id: String, token: String, expiresAt: Date },
 }, { autoIndex: false, autoCreate: false })

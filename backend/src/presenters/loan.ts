@@ -1,5 +1,5 @@
 import type { Loan, LoanStanding, LoanTotals, Page } from '@slr/contract'
-import { currentFeeTerms, entriesOf, loanActions, loanTurns, totalBalances } from '@slr/rules'
+import { currentTerms, entriesOf, loanActions, loanTurns, totalBalances } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { UserRecord } from '@/models/User'
 import { otherParty } from '@/services/deal/findDeal'
@@ -19,8 +19,7 @@ const present = (loan: LoanDeal, viewerId: string, users: Map<string, UserRecord
     lenderId: partyIn(loan, 'lender'),
     borrowerId: partyIn(loan, 'borrower'),
     role: loan.creatorRole,
-    ...loan.terms,
-    ...currentFeeTerms(loan),
+    ...currentTerms(loan),
     ...standing,
     state: loan.state,
     termsVersion: loan.termsVersion,

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native'
 import type { Loan } from '@slr/contract'
+import { hasLoanBalance } from '@slr/rules'
 import { Inline, ProgressBar, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { space } from '@/theme'
+import { statusOf } from './status'
 
 interface LoanProgressProps {
   loan: Loan
@@ -11,7 +13,7 @@ interface LoanProgressProps {
 const NextPayment = ({ loan }: LoanProgressProps) => {
   const { t, money, day } = useLoanWords(loan)
   const { next, today, overdueMinor } = loan
-  if (!next) {
+  if (!next || statusOf(loan) === 'lender_left') {
     return null
   }
   const values = { amount: money(next.amountMinor), date: day(next.dueDate) }
@@ -32,7 +34,7 @@ export const LoanProgress = ({ loan }: LoanProgressProps) => {
   const totalMinor = loan.amountMinor + loan.feesMinor
   return (
     <Stack gap="sm">
-      {(state === 'repaying' || state === 'completed') && (
+      {hasLoanBalance(state) && (
         <>
           <ProgressBar value={(paidMinor + forgivenMinor) / totalMinor} label={t('progress')} tone={state === 'completed' ? 'good' : undefined} />
           <Inline spread style={styles.figures}>

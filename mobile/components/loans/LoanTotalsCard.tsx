@@ -59,8 +59,8 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', gap: space.lg },
-  side: { flex: 1 },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
+  side: { flexGrow: 1, minWidth: '40%' },
   toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   sums: { alignItems: 'flex-end', flexShrink: 1 },
 })

@@ -1,8 +1,8 @@
-import type { Loan, LoanPayment, LoanState } from '@slr/contract'
-import type { shownStatus } from '@slr/rules'
+import type { Loan, LoanState } from '@slr/contract'
+import { isLoanAbandoned, type shownPaymentStatus, type shownStatus } from '@slr/rules'
 import type { Tone } from '@/theme'
 
-type Status = LoanState | ReturnType<typeof shownStatus> | LoanPayment['status'] | 'disputed'
+type Status = LoanState | ReturnType<typeof shownStatus | typeof shownPaymentStatus> | 'disputed' | 'link_expired' | 'lender_left'
 
 export const toneOf: Record<Status, Tone> = {
   draft: 'neutral',
@@ -15,18 +15,28 @@ export const toneOf: Record<Status, Tone> = {
   completed: 'good',
   cancelled: 'neutral',
   disputed: 'bad',
+  link_expired: 'neutral',
+  lender_left: 'neutral',
   due: 'neutral',
   paid_marked: 'waiting',
   confirmed: 'good',
   overdue: 'bad',
   forgiven: 'good',
+  not_owed: 'neutral',
   marked: 'waiting',
+  unanswered: 'neutral',
   not_received: 'bad',
   withdrawn: 'neutral',
 }
 
 /** The one word for how a loan stands. Trouble comes before its state. */
-export const statusOf = ({ state, fundsDisputed, overdueMinor }: Loan): Status => {
+export const statusOf = ({ state, fundsDisputed, overdueMinor, invite, viewerRole, other }: Loan): Status => {
+  if (invite && Date.parse(invite.expiresAt) <= Date.now()) {
+    return 'link_expired'
+  }
+  if (state === 'repaying' && viewerRole === 'borrower' && other?.deleted) {
+    return 'lender_left'
+  }
   if (fundsDisputed) {
     return 'disputed'
   }
@@ -37,6 +47,9 @@ export const statusOf = ({ state, fundsDisputed, overdueMinor }: Loan): Status =
 export const headlineOf = ({ state, viewerRole, balanceMinor, amountMinor }: Loan) => {
   if (state === 'repaying') {
     return { label: `owes_${viewerRole}` as const, minor: balanceMinor }
+  }
+  if (isLoanAbandoned(state)) {
+    return { label: 'proposed' as const, minor: amountMinor }
   }
   return { label: `${state === 'completed' ? 'lent' : 'lends'}_${viewerRole}` as const, minor: amountMinor }
 }

@@ -24,6 +24,7 @@ export const loanTexts = defineTexts({
     dueDate: 'Due date',
     firstDue: 'First due',
     lastDue: 'Last due',
+    feeAdded: 'A late fee of %{amount} was added to installment %{number}',
 
     draft: 'Draft',
     pending: 'Pending',
@@ -35,13 +36,17 @@ export const loanTexts = defineTexts({
     completed: 'Completed',
     cancelled: 'Cancelled',
     disputed: 'Disputed',
+    link_expired: 'Link expired',
+    lender_left: 'Lender left',
 
     due: 'Due',
     paid_marked: 'Marked paid',
     confirmed: 'Confirmed',
     overdue: 'Overdue',
     forgiven: 'Forgiven',
+    not_owed: 'Not owed',
     marked: 'To be confirmed',
+    unanswered: 'Not confirmed',
     not_received: 'Not received',
     withdrawn: 'Retracted',
 
@@ -71,6 +76,7 @@ export const loanTexts = defineTexts({
     dueDate: 'Date d’échéance',
     firstDue: 'Première échéance',
     lastDue: 'Dernière échéance',
+    feeAdded: 'Des frais de retard de %{amount} ont été ajoutés à l’échéance %{number}',
 
     draft: 'Brouillon',
     pending: 'En attente',
@@ -82,13 +88,17 @@ export const loanTexts = defineTexts({
     completed: 'Terminé',
     cancelled: 'Annulé',
     disputed: 'Contesté',
+    link_expired: 'Lien expiré',
+    lender_left: 'Prêteur parti',
 
     due: 'À payer',
     paid_marked: 'Paiement signalé',
     confirmed: 'Confirmé',
     overdue: 'En retard',
     forgiven: 'Dette remise',
+    not_owed: 'Non dû',
     marked: 'À confirmer',
+    unanswered: 'Non confirmé',
     not_received: 'Non reçu',
     withdrawn: 'Retiré',
 

@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync'
-import { plainAmount, shownStatus } from '@slr/rules'
+import { hasLoanBalance, plainAmount, shownPaymentStatus, shownStatus } from '@slr/rules'
 import { partyName, type Statement } from './statement'
 
 interface Row {
@@ -16,17 +16,20 @@ export const statementCsv = (statement: Statement) => {
   const { loan } = statement
   const { installments, currency } = loan
   const amounts: Row[] = [
-    ...installments.map((line) => ({ record: 'installment', date: line.dueDate, index: line.index, minor: line.amountMinor, status: shownStatus(line) })),
+    ...installments.map((line) => ({ record: 'installment', date: line.dueDate, index: line.index, minor: line.amountMinor, status: shownStatus(loan, line) })),
     ...installments.map(({ feeAddedOn, index, feeMinor }) => ({ record: 'late_fee', date: feeAddedOn, index, minor: feeMinor })),
     ...installments.map(({ index, waivedMinor }) => ({ record: 'fee_waived', index, minor: waivedMinor })),
-    ...loan.payments.map(({ paidOn, index, amountMinor, status, note }) => ({ record: 'payment', date: paidOn, index, minor: amountMinor, status, note })),
+    ...loan.payments.map((payment) => {
+      const { paidOn, index, amountMinor, note } = payment
+      return { record: 'payment', date: paidOn, index, minor: amountMinor, status: shownPaymentStatus(loan, payment), note }
+    }),
     { record: 'forgiven', minor: loan.forgivenMinor },
     { record: 'overpaid', minor: loan.overpaidMinor },
   ]
   const rows: Row[] = [
     { record: 'loan', date: loan.startDate, minor: loan.amountMinor, status: loan.state, note: loan.title },
     ...amounts.filter(({ minor }) => minor > 0),
-    { record: 'balance', date: loan.today, minor: loan.balanceMinor },
+    { record: 'balance', date: loan.today, minor: hasLoanBalance(loan.state) ? loan.balanceMinor : 0 },
   ]
   const parties = [loan.lenderId, loan.borrowerId].map((id) => partyName(statement, id, true))
   return stringify(

@@ -1,5 +1,16 @@
 import { historyTexts, loanTexts, productTexts } from '@slr/lang'
-import { compareDays, dayIn, describeLoanTerms, formatDay, formatMoney, shownStatus } from '@slr/rules'
+import {
+  compareDays,
+  dayIn,
+  describeFees,
+  describeLoanTerms,
+  formatDay,
+  formatMoney,
+  hasLoanBalance,
+  isLoanAbandoned,
+  shownPaymentStatus,
+  shownStatus,
+} from '@slr/rules'
 import { renderPdf, type PdfBlock } from '@/gateways/pdf'
 import { statementTexts } from '@/lang/statement'
 import { partyName, type Statement } from './statement'
@@ -42,34 +53,33 @@ const overview = (statement: Statement): PdfBlock[] => {
         ...describeLoanTerms(loan, language, language),
       ],
     },
-    // Nothing is owed on money that was never received.
-    ...(loan.state === 'repaying' || loan.state === 'completed' ? balance : []),
+    ...(hasLoanBalance(loan.state) ? balance : []),
   ]
 }
 
 const schedule = (statement: Statement): PdfBlock[] => {
+  const { loan } = statement
   const { t, term, money, day } = wordsFor(statement)
   const amounts = [term('amount'), term('lateFee'), t('paidColumn'), term('leftToPay')].map((title) => ({ title, weight: 4, align: 'right' as const }))
   return [{ type: 'heading', text: term('installments') }, {
     type: 'table',
     columns: [{ title: t('number'), weight: 1 }, { title: term('dueDate'), weight: 3.5 }, ...amounts, { title: t('status'), weight: 4, align: 'right' }],
-    rows: statement.loan.installments.map((line) => [
+    rows: loan.installments.map((line) => [
       String(line.index + 1),
       day(line.dueDate),
-      ...[line.amountMinor, line.feeMinor - line.waivedMinor, line.paidMinor, line.owedMinor].map((minor) => money(minor)),
-      term(shownStatus(line)),
+      ...[line.amountMinor, line.feeMinor - line.waivedMinor, line.paidMinor, isLoanAbandoned(loan.state) ? 0 : line.owedMinor].map((minor) => money(minor)),
+      term(shownStatus(loan, line)),
     ]),
   }]
 }
 
 const payments = (statement: Statement): PdfBlock[] => {
   const { t, term, money, day } = wordsFor(statement)
-  const rows = statement.loan.payments.map(({ paidOn, source, files, note, amountMinor, status }) => [
-    day(paidOn),
-    [term(`source_${source}`), files.length > 0 && t('files', { count: files.length }), note].filter(Boolean).join(' · '),
-    money(amountMinor),
-    term(status),
-  ])
+  const rows = statement.loan.payments.map((payment) => {
+    const { paidOn, source, files, note, amountMinor } = payment
+    const details = [term(`source_${source}`), files.length > 0 && t('files', { count: files.length }), note].filter(Boolean).join(' · ')
+    return [day(paidOn), details, money(amountMinor), term(shownPaymentStatus(statement.loan, payment))]
+  })
   const amountAndStatus = [term('amount'), t('status')].map((title) => ({ title, weight: 1.1, align: 'right' as const }))
   return [
     { type: 'heading', text: term('payments') },
@@ -82,8 +92,7 @@ const payments = (statement: Statement): PdfBlock[] => {
 const history = (statement: Statement): PdfBlock[] => {
   const { loan, events, language } = statement
   const { t, term, money, day } = wordsFor(statement)
-  const fees = loan.installments.flatMap(({ feeAddedOn, feeMinor, index }) =>
-    (feeAddedOn ? [{ on: feeAddedOn, text: t('feeAdded', { amount: money(feeMinor), number: index + 1 }) }] : []))
+  const fees = describeFees(loan, language, language)
   const moves = events.map(({ type, actorId, at, data }) => {
     const line = historyTexts(language, type, {
       actor: partyName(statement, actorId),
@@ -92,12 +101,12 @@ const history = (statement: Statement): PdfBlock[] => {
       number: (data.index ?? 0) + 1,
       version: data.termsVersion ?? '',
     })
-    return { on: dayIn(at, loan.timeZone), text: data.note ? `${line}\n${data.note}` : line }
+    return { day: dayIn(at, loan.timeZone), text: data.note ? `${line}\n${data.note}` : line }
   })
   return [{ type: 'heading', text: term('history') }, {
     type: 'table',
     columns: [{ title: t('date'), weight: 1 }, { title: t('details'), weight: 6 }],
-    rows: [...fees, ...moves].sort((a, b) => compareDays(a.on, b.on)).map(({ on, text }) => [day(on), text]),
+    rows: [...fees, ...moves].sort((a, b) => compareDays(a.day, b.day)).map((line) => [day(line.day), line.text]),
   }]
 }
 

@@ -40,6 +40,7 @@ export const createLoan = async (tx: Tx, creator: UserRecord, input: NewLoan) =>
     kind: 'loan',
     ...facts,
     ...dealFieldsOf(facts, loanStanding(offer, today)),
+    wakeAt: invite?.expiresAt,
     signedBy: [],
     recurringOverdue: false,
     invite: invite && { id: invite._id, token: invite.token, expiresAt: invite.expiresAt },

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { PageQuery } from '@slr/contract'
+import { isBeingCollected } from '@slr/rules'
 import { Loan } from '@/models/Loan'
 import { readCursor, toPage } from '@/utils/paging'
 
@@ -19,5 +20,5 @@ export const listLoans = async (userId: string, { cursor, limit }: PageQuery) =>
   return toPage(loans, limit, (loan) => [loan.open, loan._id])
 }
 
-/** Only money that was received is owed, so these are all that count toward totals. */
-export const listRepayingLoans = (userId: string) => Loan.find({ parties: userId, open: true, state: 'repaying' }).lean()
+/** The loans that count toward a person's totals. */
+export const listRepayingLoans = async (userId: string) => (await Loan.find({ parties: userId, open: true, state: 'repaying' }).lean()).filter(isBeingCollected)

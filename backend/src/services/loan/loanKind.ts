@@ -1,4 +1,4 @@
-import { leaveLoan } from '@slr/rules'
+import { dayIn, leaveLoan } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { DealBehaviour } from '@/services/deal/kinds'
 import { recordEvent } from '@/services/deal/recordEvent'
@@ -6,10 +6,10 @@ import { roleIn } from './findLoan'
 import { saveLoan } from './saveLoan'
 
 export const loanKind: DealBehaviour<LoanDeal> = {
-  // Fees and statuses need no saving. Only whose turn it is does.
+  // Fees and statuses need no saving. Only whose turn it is, and whose plan it counts toward.
   wake: async (tx, loan) => saveLoan(tx, loan, {}),
 
-  leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId))),
+  leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId), dayIn(tx.now, loan.timeZone))),
 
   canSign: ({ open, parties, departed }) => open && parties.length === 2 && !departed,
 

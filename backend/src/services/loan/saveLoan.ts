@@ -23,6 +23,14 @@ export const dealFieldsOf = (loan: LoanRecord & Pick<LoanDeal, 'creatorId' | 'pa
   }
 }
 
+/** A loan that nobody has joined wakes as its link expires, and from then on takes no place in its creator's plan. */
+const linkFieldsOf = ({ state, parties, invite }: LoanDeal, now: Date) => {
+  if (!invite || state !== 'pending' || parties.length > 1) {
+    return {}
+  }
+  return invite.expiresAt > now ? { wakeAt: invite.expiresAt } : { activeFor: [] }
+}
+
 /** Saves changes to a loan with all that follows from them. Pass the new standing if it is at hand. */
 export const saveLoan = (tx: Tx, before: LoanDeal, changes: Partial<LoanDeal>, standing?: LoanStanding) => {
   const loan = { ...before, ...changes }
@@ -32,6 +40,7 @@ export const saveLoan = (tx: Tx, before: LoanDeal, changes: Partial<LoanDeal>, s
   return saveDeal(tx, before, {
     ...changes,
     ...dealFieldsOf(loan, standing ?? standingOf(loan, tx.now)),
+    ...linkFieldsOf(loan, tx.now),
     signedBy: loan.termsVersion === before.termsVersion ? loan.signedBy : [],
   })
 }

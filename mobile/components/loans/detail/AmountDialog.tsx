@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { explainBalance, explainInstallment, unmarkedOn, unpaidFee } from '@slr/rules'
+import { explainBalance, explainInstallment, isLoanAbandoned, unmarkedOn, unpaidFee } from '@slr/rules'
 import { Dialog, Divider, Fact, Notice, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import type { AskedAction } from '@/hooks/loans/useMoveForm'
@@ -32,9 +32,9 @@ export const AmountDialog = ({ loan, index, ask, onClose }: AmountDialogProps) =
           </View>
         ))}
         <Divider />
-        <Fact strong label={term('leftToPay')} value={money(installment?.owedMinor ?? loan.balanceMinor)} />
+        <Fact strong label={term(isLoanAbandoned(loan.state) ? 'not_owed' : 'leftToPay')} value={money(installment?.owedMinor ?? loan.balanceMinor)} />
       </Stack>
-      {markedMinor > 0 && <Notice tone="waiting" message={t('stillWaiting', { amount: money(markedMinor) })} />}
+      {markedMinor > 0 && loan.state === 'repaying' && <Notice tone="waiting" message={t('stillWaiting', { amount: money(markedMinor) })} />}
       {installment?.status === 'due' && !installment.lateFeeApplied && loan.lateFeeMinor > 0 && loan.next && (
         <Text variant="small" color="muted">{t('noFeeUntil', { date: day(installment.graceEndsOn) })}</Text>
       )}

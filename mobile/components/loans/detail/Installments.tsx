@@ -18,7 +18,7 @@ const STEP = 36
 const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { installment: Installment }) => {
   const { t, term, money, day } = useLoanWords(loan)
   const { index, dueDate, amountMinor, feeMinor, waivedMinor, owedMinor, paidMinor } = installment
-  const status = shownStatus(installment)
+  const status = shownStatus(loan, installment)
   const totalMinor = amountMinor + feeMinor - waivedMinor
   const amount = money(owedMinor || totalMinor)
   const fee = feeMinor > waivedMinor && t('includesFee', { amount: money(feeMinor - waivedMinor) })

@@ -43,6 +43,7 @@ const PaymentFields = ({ loan, move: { action, index = 0 }, form }: PaymentField
         <Button small variant="text" label={t('payAll', { amount: money(allMinor) })} onPress={() => form.setValue('amountMinor', allMinor, { shouldValidate: true })} />
       )}
       {action === 'record' && <DateField form={form} name="paidOn" label={t('paidOn')} max={loan.today} />}
+      {action === 'record' && (amountMinor ?? 0) >= loan.balanceMinor && <Notice tone="waiting" message={t('completes')} />}
       {action === 'record' && thenMinor !== loan.installments[index]?.owedMinor && <Notice message={t('feeFalls', { amount: money(thenMinor) })} />}
     </>
   )

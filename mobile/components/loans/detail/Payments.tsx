@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react'
 import type { LoanPayment } from '@slr/contract'
-import { answerablePayments, sumOf } from '@slr/rules'
+import { answerablePayments, shownPaymentStatus, sumOf } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
 import { Button, Divider, Inline, Pill, Section, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
@@ -16,7 +16,8 @@ const PAGE = 5
 
 const Payment = ({ loan, ask, payment }: LoanPartProps & { payment: LoanPayment }) => {
   const { t, term, money, day } = useLoanWords(loan)
-  const { amountMinor, paidOn, source, status, note, files, parts } = payment
+  const { amountMinor, paidOn, source, note, files, parts } = payment
+  const status = shownPaymentStatus(loan, payment)
   const principal = parts.filter((part) => part.principalMinor > 0)
   const feesMinor = sumOf(parts, (part) => part.feeMinor)
   const covered = [
@@ -33,7 +34,7 @@ const Payment = ({ loan, ask, payment }: LoanPartProps & { payment: LoanPayment 
         <Pill label={term(status)} tone={toneOf[status]} />
       </Inline>
       <Text variant="small" color="muted">{day(paidOn)} · {term(`source_${source}`)}</Text>
-      {covered.length > 0 && <Text variant="small" color="muted">{t('covers', { parts: covered.join(', ') })}</Text>}
+      {covered.length > 0 && status !== 'unanswered' && <Text variant="small" color="muted">{t('covers', { parts: covered.join(', ') })}</Text>}
       {!!note && <Text variant="small">{note}</Text>}
       <Attachments items={files} label={t('proof')} />
       {isAsked

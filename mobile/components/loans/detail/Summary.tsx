@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native'
 import type { Loan } from '@slr/contract'
+import { hasLoanBalance } from '@slr/rules'
 import { Badges } from '@/components/badges'
 import { Card, Icon, Notice, Stack, Text, Touchable } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
@@ -25,7 +26,7 @@ export const Summary = ({ loan, onExplain }: SummaryProps) => {
         <Badges owner={loan.other} />
         <Stack gap="xs">
           <Text color="muted">{t(label)}</Text>
-          {loan.state === 'repaying' || loan.state === 'completed'
+          {hasLoanBalance(loan.state)
             ? (
                 <Touchable aria-label={t('explain', { amount: money(minor) })} onPress={onExplain} style={styles.amount}>
                   {amount}

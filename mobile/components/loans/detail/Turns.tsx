@@ -4,14 +4,15 @@ import { NudgeButton } from '@/components/notifications/NudgeButton'
 import { Notice, Section } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { loanDetailTexts } from '@/lang/loans/detail'
+import { statusOf } from '../status'
 
 interface TurnsProps {
   loan: Loan
 }
 
-const UnclaimedLink = ({ loan, url, expiresAt }: TurnsProps & NonNullable<Loan['invite']>) => {
+const UnclaimedLink = ({ loan, url }: TurnsProps & { url: string }) => {
   const { t, money } = useLoanWords(loan)
-  if (Date.parse(expiresAt) <= Date.now()) {
+  if (statusOf(loan) === 'link_expired') {
     return <Notice tone="bad" message={t('linkExpired')} />
   }
   return (
@@ -26,7 +27,10 @@ export const Turns = ({ loan }: TurnsProps) => {
   const { t, name } = useLoanWords(loan)
   const { turns, viewerRole, other, invite } = loan
   if (!other) {
-    return invite && <UnclaimedLink loan={loan} {...invite} />
+    return invite && <UnclaimedLink loan={loan} url={invite.url} />
+  }
+  if (statusOf(loan) === 'lender_left') {
+    return <Notice tone="neutral" message={t('lenderLeft')} />
   }
   const yours = turns.find(({ role }) => role === viewerRole)
   const theirs = turns.find(({ role }) => role !== viewerRole)

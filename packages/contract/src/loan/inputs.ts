@@ -22,7 +22,7 @@ const termsShape = {
   amountMinor: amountSchema,
   currency: currencySchema,
   startDate: daySchema,
-  dueDate: daySchema.optional().describe('As first offered, like the count and the interval. The installments hold the dates that apply now'),
+  dueDate: daySchema.optional().describe('For a loan of one payment, in place of a count and an interval'),
   installmentCount: installmentCountSchema.optional(),
   interval: loanIntervalSchema.optional(),
   lateFeeMinor: amountSchema,

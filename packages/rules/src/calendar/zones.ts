@@ -1,3 +1,4 @@
+const MINUTE_MS = 60_000
 const DAY_MS = 86_400_000
 
 const clocks = new Map<string, Intl.DateTimeFormat>()
@@ -32,8 +33,22 @@ export const isTimeZone = (zone: string) => {
   }
 }
 
+// Intl is slow, and nearly every call asks about the present minute.
+const lastAsked = new Map<string, { minute: number, day: string }>()
+
 /** The calendar day that it is in a zone at an instant. */
-export const dayIn = (instant: Date | string | number, zone: string) => new Date(wallTime(new Date(instant), zone)).toISOString().slice(0, 10)
+export const dayIn = (instant: Date | string | number, zone: string) => {
+  const date = new Date(instant)
+  const minute = Math.floor(date.getTime() / MINUTE_MS)
+  const key = zone.toLowerCase()
+  const known = lastAsked.get(key)
+  if (known?.minute === minute) {
+    return known.day
+  }
+  const day = new Date(wallTime(date, zone)).toISOString().slice(0, 10)
+  lastAsked.set(key, { minute, day })
+  return day
+}
 
 /** When clocks in a zone show `HH:mm` on a day. A time that they repeat is its first; one that they skip falls just after the gap. */
 export const instantAt = (day: string, time: string, zone: string) => {

@@ -1,10 +1,24 @@
-import type { Installment, Loan } from '@slr/contract'
+import type { Installment, Loan, LoanPayment } from '@slr/contract'
 import { loanTexts, type Language } from '@slr/lang'
 import { formatDay } from '../calendar'
 import { formatMoney } from '../money'
+import { isLoanAbandoned, isLoanClosed } from './record'
 
-/** An installment's status as people are told it: what was forgiven was never confirmed as paid. */
-export const shownStatus = ({ status, forgivenMinor }: Installment) => (forgivenMinor > 0 ? 'forgiven' : status)
+/** An installment's status as people are told it: what was forgiven was never confirmed as paid, and what was never lent is not due. */
+export const shownStatus = ({ state }: Loan, { status, forgivenMinor }: Installment) => {
+  if (isLoanAbandoned(state)) {
+    return 'not_owed'
+  }
+  return forgivenMinor > 0 ? 'forgiven' : status
+}
+
+/** A payment's status as people are told it: once the loan is closed, no answer to a mark is coming. */
+export const shownPaymentStatus = ({ state }: Loan, { status }: LoanPayment) => (status === 'marked' && isLoanClosed(state) ? 'unanswered' : status)
+
+/** The history's lines for late fees. Time alone adds a fee, and a confirmation can take it away, so none is stored. */
+export const describeFees = ({ state, installments, currency }: Loan, language: Language, locale: string) =>
+  (state === 'pending' ? [] : installments).flatMap(({ feeAddedOn: day, feeMinor, index }) =>
+    (day ? [{ day, text: loanTexts(language, 'feeAdded', { amount: formatMoney(feeMinor, currency, locale), number: index + 1 }) }] : []))
 
 /** The terms that hold now, as labels and values. */
 export const describeLoanTerms = (loan: Loan, language: Language, locale: string): [label: string, value: string][] => {

@@ -1,17 +1,18 @@
 import type { Installment, LoanPayment, LoanStanding } from '@slr/contract'
 import { addDays } from '../calendar'
 import { paymentsOf, type Payment } from './payments'
-import { entriesOf, sumOf, type LoanRecord } from './record'
+import { entriesOf, isLoanAbandoned, sumOf, type LoanRecord } from './record'
 import { feeLeft, principalLeft, replay, type Account, type FeeRule } from './replay'
 import { buildSchedule } from './schedule'
 
 const owedOn = (account: Account) => principalLeft(account) + feeLeft(account)
 
-/** Nobody is late with money that they never had, unless they approved a date that was already past. */
-const lateFeeRule = ({ approvedOn, fundsSentOn }: LoanRecord, today: string): FeeRule => (account) => {
+/** Nobody is late with money that they never had, unless they approved a date that was already past, nor to a lender who has left. */
+const lateFeeRule = ({ approvedOn, fundsSentOn, departed, departedOn = '' }: LoanRecord, today: string): FeeRule => (account) => {
   const { dueDate, graceEndsOn, lateFeeMinor } = account.line
   const chargeable = dueDate < (approvedOn ?? today) || (fundsSentOn !== undefined && fundsSentOn <= graceEndsOn)
-  return chargeable && principalLeft(account) > 0 ? lateFeeMinor : 0
+  const lenderHadLeft = departed === 'lender' && departedOn <= account.lastFreeDay
+  return chargeable && !lenderHadLeft && principalLeft(account) > 0 ? lateFeeMinor : 0
 }
 
 /**
@@ -21,8 +22,7 @@ const lateFeeRule = ({ approvedOn, fundsSentOn }: LoanRecord, today: string): Fe
 const loanAccounts = (loan: LoanRecord, today: string) => {
   const payments = paymentsOf(loan)
   const schedule = buildSchedule(loan.terms)
-  const abandoned = loan.state === 'declined' || loan.state === 'cancelled'
-  const asOf = abandoned ? '' : entriesOf(loan, 'forgiven')[0]?.on ?? today
+  const asOf = isLoanAbandoned(loan.state) ? '' : entriesOf(loan, 'forgiven')[0]?.on ?? today
 
   const live = payments.filter(({ status }) => status === 'confirmed' || status === 'marked')
   const confirmed = live.filter(({ status }) => status === 'confirmed')

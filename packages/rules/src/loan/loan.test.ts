@@ -124,6 +124,12 @@ describe('a payment', () => {
     expect(() => loan.lender('2027-03-21', 'record', { index: 0, paidOn: '2027-03-04', amountMinor: 30500 })).toThrow('loan_payment_too_high')
   })
 
+  test('made again after a dispute is confirmed once, however often the answer is sent', () => {
+    const loan = story().funded().borrower('2027-02-10', 'paid', { index: 0 }).lender('2027-02-11', 'not-received', { index: 0 }).repaid('2027-02-12', { index: 0 })
+    expect(() => loan.lender('2027-02-12', 'confirm', { index: 0 })).toThrow('loan_nothing_marked')
+    expect(loan.on('2027-02-12').balanceMinor).toBe(20000)
+  })
+
   test('that turns up after it was made again shows as overpaid', () => {
     const loan = story().funded().borrower('2027-02-10', 'paid', { index: 0, amountMinor: 30000 }).lender('2027-02-11', 'not-received', { index: 0 })
     loan.repaid('2027-02-12', { index: 1 }).lender('2027-02-13', 'confirm', { index: 0 })
@@ -211,6 +217,25 @@ describe('turns', () => {
   })
 
   test('a deleted account cancels a loan only before money has moved', () => {
-    expect([story(), story().funded()].map(({ loan }) => leaveLoan(loan, 'borrower').state)).toEqual(['cancelled', 'repaying'])
+    expect([story(), story().funded()].map(({ loan }) => leaveLoan(loan, 'borrower', '2027-02-04').state)).toEqual(['cancelled', 'repaying'])
+  })
+
+  test.each([['lender', 'borrower', 'funds-not-received'], ['borrower', 'lender', 'withdraw-funds']])('once the %s has left, the %s ends it by %s', (gone, role, action) => {
+    const loan = story().lender('2027-02-03', 'approve').lender('2027-02-03', 'funds-sent')
+    loan.loan = leaveLoan(loan.loan, gone, '2027-02-04')
+    expect(loan[role]('2027-02-05', action).loan).toMatchObject({ state: 'cancelled', fundsDisputed: false })
+  })
+
+  test('a lender who has left keeps the fees so far, and gets no more and no reminders', () => {
+    const loan = story().funded()
+    loan.loan = leaveLoan(loan.loan, 'lender', '2027-04-05')
+    expect(loan.on('2030-01-01').installments.map((row) => row.feeMinor)).toEqual([500, 0, 0])
+    expect([waits(loan, '2027-04-05'), loanWakeDay(loan.loan, loan.on('2027-04-05'))]).toEqual([[], undefined])
+  })
+
+  test('a proposal waits its turn behind a marked payment', () => {
+    const loan = story().funded().borrower('2027-02-10', 'paid', { index: 0 }).borrower('2027-02-10', 'propose', { graceDays: 9 })
+    expect(waits(loan, '2027-02-10')).toEqual(['lender confirm_payment'])
+    expect(waits(loan.lender('2027-02-10', 'confirm', { index: 0 }), '2027-02-10')).toEqual(['lender review_terms'])
   })
 })

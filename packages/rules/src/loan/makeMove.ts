@@ -1,7 +1,7 @@
 import { Refusal, type LoanAction, type LoanRole, type LoanTerms } from '@slr/contract'
 import { attachedFacts, type Effect, type Effects, type LoanMoveRequest } from './effect'
 import { loanStanding } from './ledger'
-import { assertLoanMove, loanMoves } from './moves'
+import { assertLoanMove, hasOpenMarks, loanMoves } from './moves'
 import { paymentEffects } from './paymentEffects'
 import { entriesOf, isLoanClosed, type LedgerFact, type LoanRecord } from './record'
 import { planRevision, reviseLoan } from './revision'
@@ -19,9 +19,14 @@ export const offerLoan = (creatorRole: LoanRole, terms: LoanTerms, timeZone: str
   return { creatorRole, state: 'pending', terms, termsVersion: 1, timeZone, ledger: [], fundsDisputed: false }
 }
 
+/** With one party gone, a loan whose money was not sent, or never came, can go no further. */
+const isStranded = ({ state, departed, fundsDisputed }: LoanRecord) =>
+  departed !== undefined && (loanMoves.cancel.from.includes(state) || (departed === 'lender' && fundsDisputed))
+
+const cancelIfStranded = (loan: LoanRecord): LoanRecord => (isStranded(loan) ? { ...loan, state: 'cancelled', fundsDisputed: false } : loan)
+
 /** The loan once a party has deleted their account. Where money has moved, the other keeps the ledger and can go on with it. */
-export const leaveLoan = (loan: LoanRecord, role: LoanRole): Partial<LoanRecord> =>
-  ({ departed: role, proposal: undefined, state: loanMoves.cancel.from.includes(loan.state) ? 'cancelled' : loan.state })
+export const leaveLoan = (loan: LoanRecord, role: LoanRole, today: string) => cancelIfStranded({ ...loan, departed: role, departedOn: today, proposal: undefined })
 
 const proposalNamed = ({ proposal }: LoanRecord, proposalId?: string) => {
   if (!proposal || (proposalId && proposalId !== proposal.id)) {
@@ -70,7 +75,7 @@ const effects: Effects<LoanAction> = {
   },
   'accept-terms': (loan, standing, { body }) => {
     const proposal = proposalNamed(loan, body.proposalId)
-    if (standing.payments.some(({ status }) => status === 'marked')) {
+    if (hasOpenMarks(standing)) {
       throw new Refusal('wrong_state', 'loan_marks_open')
     }
     const termsVersion = loan.termsVersion + 1
@@ -99,7 +104,7 @@ export const makeLoanMove = <Action extends LoanAction>(loan: LoanRecord, reques
     throw new Refusal('wrong_state', 'loan_ledger_full')
   }
   const ledger = [...loan.ledger, ...facts.map((fact) => ({ ...fact, on: today }))]
-  const moved: LoanRecord = { ...loan, state: to[to.length - 1] ?? loan.state, ledger, ...changes }
+  const moved = cancelIfStranded({ ...loan, state: to[to.length - 1] ?? loan.state, ledger, ...changes })
   const standing = loanStanding(moved, today)
   const state = standing.balanceMinor === 0 ? 'completed' : moved.state
   const proofIds = files?.length ? files.map(({ id }) => id) : undefined

@@ -1,7 +1,7 @@
 import { Refusal, type EventType, type LoanAction, type LoanPayment, type LoanRole, type LoanStanding, type LoanState, type Turn } from '@slr/contract'
 import { addDays } from '../calendar'
 import { dueNow, unmarkedOn } from './ledger'
-import { isLoanClosed, otherLoanRole, sumOf, type LoanRecord } from './record'
+import { isBeingCollected, isLoanClosed, otherLoanRole, sumOf, type LoanRecord } from './record'
 
 type Actor = LoanRole | 'creator' | 'counterparty' | 'proposer' | 'responder' | 'either'
 
@@ -35,6 +35,9 @@ export const answerablePayments = {
 
 const anyPayment = (action: keyof typeof answerablePayments) => (_: LoanRecord, { payments }: LoanStanding) => payments.some(answerablePayments[action])
 
+/** New terms split what is unpaid, so they cannot be accepted while that is in doubt. */
+export const hasOpenMarks = ({ payments }: LoanStanding) => payments.some(({ status }) => status === 'marked')
+
 /** What confirmed payments and waivers have left of an installment's fee. */
 export const unpaidFee = ({ installments, payments }: LoanStanding, index: number) => {
   const installment = installments[index]
@@ -45,8 +48,8 @@ export const unpaidFee = ({ installments, payments }: LoanStanding, index: numbe
   return installment.feeMinor - installment.waivedMinor - sumOf(parts, (part) => (part.index === index ? part.feeMinor : 0))
 }
 
-const waitForPayment = (_: LoanRecord, standing: LoanStanding): Wait | undefined => {
-  const amountMinor = dueNow(standing)
+const waitForPayment = (loan: LoanRecord, standing: LoanStanding): Wait | undefined => {
+  const amountMinor = isBeingCollected(loan) ? dueNow(standing) : 0
   return amountMinor > 0 ? { turn: 'pay_installment', amountMinor } : undefined
 }
 
@@ -67,7 +70,13 @@ export const loanMoves: Record<LoanAction, LoanMove> = {
   },
   decline: { from: ['pending'], by: 'counterparty', to: ['declined'], event: 'loan_declined' },
   cancel: { from: ['pending', 'approved'], by: 'either', to: ['cancelled'], event: 'loan_cancelled' },
-  'accept-terms': { from: agreed, by: 'responder', event: 'terms_accepted', when: (loan) => !!loan.proposal, waits: () => ({ turn: 'review_terms' }) },
+  'accept-terms': {
+    from: agreed,
+    by: 'responder',
+    event: 'terms_accepted',
+    when: (loan) => !!loan.proposal,
+    waits: (_, standing) => (hasOpenMarks(standing) ? undefined : { turn: 'review_terms' }),
+  },
   'decline-terms': { from: agreed, by: 'responder', event: 'terms_declined', when: (loan) => !!loan.proposal },
   'withdraw-terms': { from: agreed, by: 'proposer', event: 'terms_withdrawn', when: (loan) => !!loan.proposal },
   propose: { from: agreed, by: 'either', event: 'terms_proposed', when: (loan) => !loan.proposal && !loan.departed },
@@ -148,8 +157,8 @@ export const loanTurns = (loan: LoanRecord, standing: LoanStanding) => actions.f
 })
 
 /** The next day on which the calendar alone changes what the loan waits for. */
-export const loanWakeDay = ({ state }: LoanRecord, { installments, today }: LoanStanding) => {
-  const unpaid = state === 'repaying' ? installments.filter((installment) => unmarkedOn(installment) > 0 && installment.graceEndsOn >= today) : []
+export const loanWakeDay = (loan: LoanRecord, { installments, today }: LoanStanding) => {
+  const unpaid = isBeingCollected(loan) ? installments.filter((installment) => unmarkedOn(installment) > 0 && installment.graceEndsOn >= today) : []
   return unpaid.map(({ dueDate, graceEndsOn }) => (dueDate > today ? dueDate : addDays(graceEndsOn, 1))).sort()[0]
 }
 

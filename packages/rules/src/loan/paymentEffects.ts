@@ -21,7 +21,10 @@ const installmentAt = (loan: LoanRecord, standing: LoanStanding, index = -1) => 
 const tooHigh = (maxMinor: number, currency: string) =>
   invalidField('amountMinor', 'loan_payment_too_high', { max: `${plainAmount(maxMinor, currency)}\u00a0${currency}` })
 
-/** The named payment; else the marks made on the installment; else those that reach it; else its latest disputed or recorded one. */
+/**
+ * The named payment; else the marks made on the installment; else those that reach it; else its latest payment.
+ * Never an older one, or a repeated answer would go on to a payment that nobody meant.
+ */
 const paymentsMeant = (standing: LoanStanding, { action, index, body }: LoanMoveRequest<Answer>) => {
   const answerable = standing.payments.filter(answerablePayments[action])
   if (body.paymentId) {
@@ -29,7 +32,8 @@ const paymentsMeant = (standing: LoanStanding, { action, index, body }: LoanMove
   }
   const isOwn = (payment: LoanPayment) => payment.index === index
   const marked = answerable.filter(({ status }) => status === 'marked')
-  const choices = [marked.filter(isOwn), marked.filter(({ parts }) => parts.some((part) => part.index === index)), answerable.filter(isOwn).slice(-1)]
+  const latest = standing.payments.filter(isOwn).slice(-1).filter(answerablePayments[action])
+  const choices = [marked.filter(isOwn), marked.filter(({ parts }) => parts.some((part) => part.index === index)), latest]
   return choices.find((payments) => payments.length > 0) ?? []
 }
 

@@ -1,4 +1,4 @@
-import type { Attachment, LoanProposal, LoanRole, LoanState, LoanTerms } from '@slr/contract'
+import type { Attachment, LoanInterval, LoanProposal, LoanRole, LoanState, LoanTerms } from '@slr/contract'
 
 /** One line of a schedule. Its key outlives a rescheduling, which may change its place, date and amount. */
 export interface ScheduledInstallment {
@@ -24,7 +24,7 @@ export type LedgerFact =
   | { type: 'answered', paymentId: string, status: 'confirmed' | 'not_received' | 'withdrawn' }
   | { type: 'attached', paymentId?: string, files: Attachment[] }
   | { type: 'waived', key: number, amountMinor: number }
-  | { type: 'revised', schedule: ScheduledInstallment[], lateFeeMinor: number, graceDays: number }
+  | { type: 'revised', schedule: ScheduledInstallment[], interval?: LoanInterval, lateFeeMinor: number, graceDays: number }
   | { type: 'forgiven' }
 
 /** Entries are only ever appended. `on` is the day of the entry in the loan's zone. */
@@ -45,11 +45,20 @@ export interface LoanRecord {
   proposal?: LoanProposal
   /** A party who has deleted their account. */
   departed?: LoanRole
+  departedOn?: string
 }
 
 export const otherLoanRole = (role: LoanRole): LoanRole => (role === 'lender' ? 'borrower' : 'lender')
 
-export const isLoanClosed = (state: LoanState) => state === 'completed' || state === 'declined' || state === 'cancelled'
+export const isLoanAbandoned = (state: LoanState) => state === 'declined' || state === 'cancelled'
+
+export const isLoanClosed = (state: LoanState) => state === 'completed' || isLoanAbandoned(state)
+
+/** Nothing is owed on money that was never received. */
+export const hasLoanBalance = (state: LoanState) => state === 'repaying' || state === 'completed'
+
+/** Whether anyone waits for the balance. Only then is it added to totals, asked for and reminded of. */
+export const isBeingCollected = ({ state, departed }: LoanRecord) => state === 'repaying' && departed !== 'lender'
 
 export const entriesOf = <Type extends LedgerEntry['type']>(loan: LoanRecord, type: Type) =>
   loan.ledger.filter((entry): entry is Extract<LedgerEntry, { type: Type }> => entry.type === type)
@@ -59,6 +68,14 @@ export const currentFeeTerms = (loan: LoanRecord) => {
   const { lateFeeMinor, graceDays } = entriesOf(loan, 'revised').pop() ?? loan.terms
   return { lateFeeMinor, graceDays }
 }
+
+/** The offer, with what both have changed since. */
+export const currentTerms = (loan: LoanRecord) => entriesOf(loan, 'revised').reduce((terms, { schedule, interval, lateFeeMinor, graceDays }): LoanTerms => {
+  const dates = schedule.length === 1
+    ? { dueDate: schedule[0]?.dueDate, installmentCount: undefined, interval: undefined }
+    : { dueDate: undefined, installmentCount: schedule.length, interval: interval ?? terms.interval }
+  return { ...terms, ...dates, lateFeeMinor, graceDays }
+}, loan.terms)
 
 export const sumOf = <Item>(items: Item[], amount: (item: Item) => number) => items.reduce((total, item) => total + amount(item), 0)
 

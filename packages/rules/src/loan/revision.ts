@@ -77,5 +77,6 @@ export const reviseLoan = (loan: LoanRecord, standing: LoanStanding, revision: L
   // Keys are never used again, so that an old entry cannot point at a new line.
   const firstNewKey = loan.termsVersion * MAX_INSTALLMENTS
   schedule.push(...plan.map(({ dueDate, amountMinor }, n) => onNewTerms(firstNewKey + n, dueDate, amountMinor)))
-  return { type: 'revised', schedule: schedule.sort((a, b) => compareDays(a.dueDate, b.dueDate) || a.key - b.key), lateFeeMinor, graceDays }
+  schedule.sort((a, b) => compareDays(a.dueDate, b.dueDate) || a.key - b.key)
+  return { type: 'revised', schedule, interval: revision.interval, lateFeeMinor, graceDays }
 }
