@@ -4,7 +4,8 @@ import type { Tx } from '@/models/transaction'
 
 /** Loads a deal for one of its parties. To anyone else it does not exist. */
 export const findDeal = async <Row extends DealRecord = DealRecord>(id: string, userId: string, { kind, tx }: { kind?: DealKind, tx?: Tx } = {}) => {
-  const deal = await Deal.findById(id, null, { session: tx?.session }).lean<Row>()
+  // Nearly every request starts here, so it skips Mongoose's query building. The id is a string, and needs no casting.
+  const deal = await Deal.db.collection<DealRecord>(Deal.collection.name).findOne<Row>({ _id: id }, { session: tx?.session })
   if (!deal?.parties.includes(userId) || (kind && deal.kind !== kind)) {
     throw new Refusal('not_found')
   }
