@@ -41,7 +41,7 @@ export const PlanTable = ({ current, marked }: PlanTableProps) => {
         <View style={styles.name} />
         {planSchema.options.map((plan) => (
           <View key={plan} style={[styles.cell, styles[plan]]}>
-            <Text variant="title" tone={plan === 'pro' ? 'active' : undefined} center>{t(plan)}</Text>
+            <Text variant="strong" tone={plan === 'pro' ? 'active' : undefined} maxFontSizeMultiplier={1.2} center>{t(plan)}</Text>
             {plan === current && <Text variant="caption" center>{t('yourPlan')}</Text>}
           </View>
         ))}
