@@ -20,8 +20,9 @@ export const addressOf = ({ ip = '' }: Request) => {
 export const languageOf = (req: Request): Language =>
   (req.headers['accept-language'] && req.acceptsLanguages(...languages) === 'fr' ? 'fr' : 'en')
 
-// A suspended person can still read their records and leave.
-const allowedWhileSuspended = ({ method, path }: Endpoint) => method === 'get' || (method === 'delete' && path === '/users/me')
+// A suspended person can still read their records, get their news and leave.
+const allowedWhileSuspended = ({ method, path }: Endpoint) =>
+  method === 'get' || (method === 'delete' && path === '/users/me') || /^\/(notifications|reminders)\/|\/(read|push-tokens)$/.test(path)
 
 /** Identifies the caller, counts the request and applies the endpoint's access rule. */
 export const guard = async (req: Request, endpoint: Endpoint) => {

@@ -20,7 +20,7 @@ export const answerSlot = (req: Request, userId?: string) => {
   if (key.length > MAX_KEY_LENGTH) {
     throw invalidField('Idempotency-Key', 'too_long', { max: MAX_KEY_LENGTH })
   }
-  const sealKey = hash('sha256', JSON.stringify([userId, key, req.method, req.originalUrl, req.body, req.file?.size]), 'buffer')
+  const sealKey = hash('sha256', JSON.stringify([userId, key, req.method, req.originalUrl, req.body, req.file?.filename]), 'buffer')
   const fingerprint = hash('sha256', sealKey, 'base64url')
   const _id = userId ? digest(`${userId} ${key}`) : fingerprint
 

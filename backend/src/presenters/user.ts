@@ -25,6 +25,7 @@ export const presentUser = (user: UserRecord): User => ({
   email: user.email,
   plan: user.plan,
   reviewer: user.reviewer,
+  suspendedAt: user.suspendedAt?.toISOString(),
   pushTokens: user.pushTokens,
   language: user.language,
   timeZone: user.timeZone,

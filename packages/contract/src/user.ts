@@ -28,6 +28,7 @@ export const userSchema = profileSchema.omit({ deleted: true }).extend({
   email: z.string().optional(),
   plan: planSchema,
   reviewer: z.boolean(),
+  suspendedAt: instantSchema.optional(),
   pushTokens: z.array(z.string()),
   language: z.enum(languages),
   timeZone: z.string(),
