@@ -28,7 +28,7 @@ export const Choice = <Value extends string | number | boolean>({ label, hideLab
     <View style={style}>
       {!hideLabel && <Text variant="small" color="muted" style={styles.label}>{label}</Text>}
       <View role="radiogroup" aria-label={label} style={styles.group}>
-        {options.map((option, index) => {
+        {options.map((option) => {
           const chosen = option.value === value
           const color = chosen ? colors.tones.active.text : colors.text
           return (
@@ -38,7 +38,7 @@ export const Choice = <Value extends string | number | boolean>({ label, hideLab
               aria-label={option.label}
               aria-checked={chosen}
               onPress={() => choose(option.value)}
-              style={[styles.segment, index > 0 && styles.later, chosen && styles.chosen]}
+              style={[styles.segment, chosen && styles.chosen]}
             >
               {option.icon && <Icon name={option.icon} size={sizes.smallIcon} color={color} />}
               <Text variant={chosen ? 'label' : 'small'} center style={[styles.text, { color }]}>{option.label}</Text>
@@ -59,9 +59,9 @@ export const ChoiceField = <Values extends FieldValues, Output>({ form, name, st
 
 const useStyles = makeStyles((colors) => ({
   label: { marginBottom: space.xs, paddingHorizontal: space.xs },
-  group: { flexDirection: 'row', borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control, backgroundColor: colors.card, overflow: 'hidden' },
-  segment: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, paddingHorizontal: 6, paddingVertical: space.xs },
-  later: { borderLeftWidth: 1, borderLeftColor: colors.outline },
+  // The gaps draw the dividers, so that they also hold when large text wraps to a second line.
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control, backgroundColor: colors.outline, overflow: 'hidden' },
+  segment: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.xs, backgroundColor: colors.card },
   chosen: { backgroundColor: colors.tones.active.fill },
   text: { flexShrink: 1 },
 }))

@@ -25,11 +25,13 @@ export const Row = ({ title, detail, icon, left, right, onPress, danger, shared 
   const content = (
     <>
       {left ?? (icon && <Icon name={icon} color={danger ? colors.error : colors.muted} />)}
-      <View style={styles.words}>
-        <Text color={danger ? 'error' : 'text'}>{title}</Text>
-        {!!detail && <Text variant="small" color="muted">{detail}</Text>}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text color={danger ? 'error' : 'text'}>{title}</Text>
+          {!!detail && <Text variant="small" color="muted">{detail}</Text>}
+        </View>
+        {right}
       </View>
-      {right}
       {onPress && <Icon name="chevron-right" />}
     </>
   )
@@ -54,7 +56,9 @@ export const Fact = ({ label, value, strong }: FactProps) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  // What stands on the right drops under the words before it can squeeze them.
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingVertical: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   fact: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.lg },
   label: { flexShrink: 1 },
   value: { maxWidth: '62%', textAlign: 'right' },
