@@ -59,7 +59,7 @@ describe('a form', () => {
     expect(renders).toBe(0)
 
     await press(/^Currency/)
-    type('Search', 'kwd')
+    type('Search', 'kuwait')
     await press('KWD', 'radio')
     await press('Remind me', 'switch')
     await press('Save')

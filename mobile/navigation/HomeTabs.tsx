@@ -1,12 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ComponentType } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CrashBoundary } from '@/components/shell/Broken'
 import { Icon, type IconName } from '@/components/ui'
 import { useInbox } from '@/hooks/useInbox'
 import { useTexts } from '@/hooks/useTexts'
 import { tabTexts } from '@/lang/navigation'
-import { makeStyles, useTheme } from '@/theme'
+import { makeStyles, sizes, useTheme } from '@/theme'
 import { tabRoutes } from './routes'
 import type { TabName, TabParams } from './types'
 
@@ -20,6 +21,7 @@ export const HomeTabs = () => {
   const styles = useStyles()
   const { colors } = useTheme()
   const { bottom } = useSafeAreaInsets()
+  const { width } = useWindowDimensions()
   const waiting = useInbox().first?.count ?? 0
 
   const optionsOf = (name: TabName) => {
@@ -40,7 +42,7 @@ export const HomeTabs = () => {
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingHorizontal: Math.max(0, (width - sizes.column) / 2) },
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}

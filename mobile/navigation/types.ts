@@ -36,7 +36,7 @@ export interface Route<Props = never> {
 }
 
 /** One feature's screens, by name. */
-export type Routes<Own> = { [Name in keyof Own & keyof Params]?: Route<ScreenProps<Name>> }
+export type Routes<Own> = { [Name in keyof Own & keyof Params]: Route<ScreenProps<Name>> }
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types its hooks through this namespace.

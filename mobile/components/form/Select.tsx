@@ -16,7 +16,6 @@ import { PickerBox } from './PickerBox'
 interface Option<Value> {
   value: Value
   label: string
-  detail?: string
 }
 
 interface SelectProps<Value> extends FieldLook {
@@ -24,17 +23,19 @@ interface SelectProps<Value> extends FieldLook {
   value: Value | undefined
   onChange: (value: Value) => void
   disabled?: boolean
+  /** A second line for an option. It is asked only for the rows that are shown or searched. */
+  describe?: (value: Value) => string
 }
 
 const SEARCH_FROM = 30
 
 const plain = (text: string) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim()
 
-const Options = <Value extends string | number>({ label, options, value, onChange }: SelectProps<Value>) => {
+const Options = <Value extends string | number>({ label, options, value, onChange, describe }: SelectProps<Value>) => {
   const t = useTexts(commonTexts)
   const { colors } = useTheme()
   const [search, setSearch] = useState('')
-  const matches = options.filter((option) => plain(`${option.label} ${option.detail ?? ''}`).includes(plain(search)))
+  const matches = search ? options.filter((option) => plain(`${option.label} ${describe?.(option.value) ?? ''}`).includes(plain(search))) : options
   return (
     <>
       {options.length >= SEARCH_FROM && <Input label={t('search')} icon="search" autoCorrect={false} value={search} onChangeText={setSearch} />}
@@ -47,11 +48,11 @@ const Options = <Value extends string | number>({ label, options, value, onChang
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Text color="muted">{t('noMatch')}</Text>}
         renderItem={({ item }) => (
-          <Touchable role="radio" aria-checked={item.value === value} onPress={() => onChange(item.value)} style={styles.option}>
+          <Touchable role="radio" aria-label={item.label} aria-checked={item.value === value} onPress={() => onChange(item.value)} style={styles.option}>
             <Icon name={item.value === value ? 'radio-button-checked' : 'radio-button-unchecked'} color={item.value === value ? colors.primary : colors.muted} />
             <View style={styles.words}>
               <Text>{item.label}</Text>
-              {!!item.detail && <Text variant="small" color="muted">{item.detail}</Text>}
+              {describe && <Text variant="small" color="muted">{describe(item.value)}</Text>}
             </View>
           </Touchable>
         )}
@@ -61,7 +62,7 @@ const Options = <Value extends string | number>({ label, options, value, onChang
 }
 
 /** One choice from a list, in a dialog. A long list can be searched. */
-export const Select = <Value extends string | number>({ options, value, onChange, ...look }: SelectProps<Value>) => {
+export const Select = <Value extends string | number>({ options, value, onChange, describe, ...look }: SelectProps<Value>) => {
   const [open, setOpen] = useState(false)
   const show = () => {
     Keyboard.dismiss()
@@ -75,7 +76,7 @@ export const Select = <Value extends string | number>({ options, value, onChange
     <>
       <PickerBox {...look} icon="arrow-drop-down" shown={options.find((option) => option.value === value)?.label} onPress={show} />
       <Dialog visible={open} title={look.label} scroll={false} onClose={() => setOpen(false)}>
-        <Options label={look.label} options={options} value={value} onChange={choose} />
+        <Options label={look.label} options={options} value={value} onChange={choose} describe={describe} />
       </Dialog>
     </>
   )

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  small: { minHeight: sizes.smallControl, paddingHorizontal: space.md, gap: 6 },
+  small: { minHeight: sizes.smallControl, paddingHorizontal: space.gap, gap: space.xs },
   bare: { paddingHorizontal: space.sm },
   label: { flexShrink: 1, fontSize: 15, textTransform: 'uppercase', letterSpacing: 0.3 },
   smallLabel: { fontSize: 13 },
