@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
+import isInt from 'validator/lib/isInt'
 import { problemTexts } from '@slr/lang'
 import { editableAmount, parseAmount, type ParsedAmount } from '@slr/rules'
 import { Text } from '@/components/ui/Text'
@@ -106,5 +107,5 @@ const readWholeNumber = (typed: string) => {
   if (text === '') {
     return undefined
   }
-  return /^-?\d+$/.test(text) ? Number(text) : NaN
+  return isInt(text) ? Number(text) : NaN
 }
