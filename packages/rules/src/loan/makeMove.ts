@@ -26,7 +26,8 @@ const isStranded = ({ state, departed, fundsDisputed }: LoanRecord) =>
 const cancelIfStranded = (loan: LoanRecord): LoanRecord => (isStranded(loan) ? { ...loan, state: 'cancelled', fundsDisputed: false } : loan)
 
 /** The loan once a party has deleted their account. Where money has moved, the other keeps the ledger and can go on with it. */
-export const leaveLoan = (loan: LoanRecord, role: LoanRole, today: string) => cancelIfStranded({ ...loan, departed: role, departedOn: today, proposal: undefined })
+export const leaveLoan = (loan: LoanRecord, role: LoanRole, today: string) =>
+  cancelIfStranded({ ...loan, departed: role, departedOn: today, proposal: undefined })
 
 const proposalNamed = ({ proposal }: LoanRecord, proposalId?: string) => {
   if (!proposal || (proposalId && proposalId !== proposal.id)) {
