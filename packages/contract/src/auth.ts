@@ -1,10 +1,13 @@
+import isEmail from 'validator/lib/isEmail'
 import { z } from 'zod'
+import { textSchema } from './common'
 import { endpoint } from './endpoint'
 import { problem } from './issues'
 import { userSchema } from './user'
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email({ pattern: z.regexes.html5Email, error: problem('bad_email') }))
-  .refine((email) => /\.[^@]+$/.test(email), problem('bad_email'))
+// A quoted local part may hold commas and line breaks, and nobody's real address has one.
+const addressSchema = z.string().refine((email) => isEmail(email, { blacklisted_chars: '"', allow_utf8_local_part: false }), problem('bad_email'))
+export const emailSchema = textSchema(254).toLowerCase().pipe(addressSchema)
 
 const tokenSchema = z.string().trim().min(1).max(200)
 
