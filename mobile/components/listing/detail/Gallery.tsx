@@ -31,12 +31,12 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
   const words = useTexts(listingTexts)
   const styles = useStyles()
   const carousel = useRef<CarouselRef>(null)
-  const swiping = useRef(false)
+  const swiped = useRef(false)
   const [shown, setShown] = useState(first)
   const total = photos.length
 
   const settle = (index: number) => {
-    swiping.current = false
+    swiped.current = false
     setShown(index)
   }
 
@@ -44,15 +44,27 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
     const item = photos[index]
     const place = { position: index + 1, total }
     const photo = item && <ListingPhoto {...item} size="detail" whole={!onOpen} style={styles.fill} />
+    if (!onOpen) {
+      return <View accessible role="img" aria-label={words('photoOf', place)} style={styles.fill}>{photo}</View>
+    }
     // A browser counts the end of a drag as a click.
-    return onOpen
-      ? <Pressable role="button" aria-label={t('enlarge', place)} tabIndex={index === shown ? 0 : -1} onPress={() => !swiping.current && onOpen(index)} style={styles.fill}>{photo}</Pressable>
-      : <View accessible role="img" aria-label={words('photoOf', place)} style={styles.fill}>{photo}</View>
+    return (
+      <Pressable
+        role="button"
+        aria-label={t('enlarge', place)}
+        tabIndex={index === shown ? 0 : -1}
+        onPointerDown={() => void (swiped.current = false)}
+        onPress={() => !swiped.current && onOpen(index)}
+        style={styles.fill}
+      >
+        {photo}
+      </Pressable>
+    )
   }
 
   return (
     <View style={style}>
-      <Swiper count={total} first={first} renderSlide={slide} controls={carousel} onSwipeStart={() => void (swiping.current = true)} onSettle={settle} />
+      <Swiper count={total} first={first} renderSlide={slide} controls={carousel} onSwipeStart={() => void (swiped.current = true)} onSettle={settle} />
       {total > 1 && (
         <View style={styles.pager}>
           <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => carousel.current?.prev()} />

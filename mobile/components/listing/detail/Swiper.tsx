@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react'
 import { StyleSheet } from 'react-native'
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel'
+import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel'
 
 export interface SwiperProps {
   count: number
@@ -9,6 +9,12 @@ export interface SwiperProps {
   controls: Ref<CarouselRef>
   onSwipeStart: () => void
   onSettle: (index: number) => void
+}
+
+/** The screen must still scroll from a finger on the photo. */
+const leaveVerticalDrags = (gesture: CarouselPanGesture) => {
+  gesture.activeOffsetX([-10, 10])
+  gesture.config.touchAction = 'pan-y'
 }
 
 /** Slides to swipe through. It has a file of its own, so that the web loads its animation libraries only when it is shown. */
@@ -20,7 +26,7 @@ const Swiper = ({ count, first, renderSlide, controls, onSwipeStart, onSettle }:
     loop={false}
     renderWindowSize={3}
     renderItem={({ item }) => renderSlide(item)}
-    onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
+    onConfigurePanGesture={leaveVerticalDrags}
     onScrollStart={onSwipeStart}
     onSnapToItem={onSettle}
     style={styles.fill}
