@@ -84,7 +84,7 @@ export const settingTexts = defineTexts({
     approval: 'Acceptations et refus',
     payment: 'Paiements',
     progress: 'Remises et retours',
-    agreement: 'Contrats',
+    agreement: 'Accords',
     chat: 'Messages',
     reminder: 'Rappels et relances',
     claim: 'Liens ouverts par quelqu’un',

@@ -1,8 +1,9 @@
 import { getPathFromState } from '@react-navigation/native'
-import { newsScreenSchema } from '@slr/contract'
+import { newsScreenSchema, supportThreadId } from '@slr/contract'
 import type { TapTarget } from '@/platform/push/types'
 import { openLink } from '@/stores/links'
 import type { Screens } from '@/stores/notifications/news'
+import { useSession } from '@/stores/session'
 import { linking } from './linking'
 import { navigationRef } from './navigate'
 import type { StackParams } from './types'
@@ -43,7 +44,7 @@ export const newsScreens: Screens = { open, isInFront }
 export const newsInFront = () => {
   const params: Record<string, unknown> = { ...frontRoute()?.params }
   const refId = [params.id, params.refId, params.threadId].find((value) => typeof value === 'string')
-  return newsScreenSchema.options
-    .filter((screen) => screen !== 'notifications' && isInFront({ screen, refId: refId ?? '' }))
-    .map((screen) => ({ screen, refId }))
+  const others = ['notifications', refId === supportThreadId(useSession.getState().user?.id ?? '') ? 'chat' : 'support']
+  const screen = newsScreenSchema.options.find((option) => !others.includes(option) && isInFront({ screen: option, refId: refId ?? '' }))
+  return screen && { screen, refId }
 }

@@ -18,7 +18,16 @@ startNotifications(createPushGateway({
   onNewToken: (token) => void savePushToken(token).catch(() => {}),
 }), newsScreens)
 
-// What fails here stays unread, and is tried again at the next look.
-const readWhatIsInFront = debounce(() => AppState.currentState !== 'background' && Promise.allSettled(newsInFront().map(markSeen)), GLANCE_MS)
+let lastSeen: string | undefined
+
+const readWhatIsInFront = debounce(() => {
+  const news = AppState.currentState === 'background' ? undefined : newsInFront()
+  const seen = JSON.stringify(news)
+  if (news && seen !== lastSeen) {
+    // What fails here stays unread, and is tried again at the next look.
+    markSeen(news).catch(() => {})
+  }
+  lastSeen = seen
+}, GLANCE_MS)
 navigationRef.addListener('state', readWhatIsInFront)
 AppState.addEventListener('change', readWhatIsInFront)

@@ -39,20 +39,24 @@ export const refreshSettings = () =>
   Promise.all([notificationKeys.settings, notificationKeys.reminders].map((queryKey) => queryClient.invalidateQueries({ queryKey })))
 
 /** Marks notifications as read, and takes them out of the device's own list. */
-export const markRead = async (mark: ReadMark) => {
+const sendMark = async (mark: ReadMark) => {
   await notificationService.markRead(mark)
-  await refreshNews()
   if (mark.read !== false) {
     await notificationCentre.dismiss(({ notificationId = '', refId, screen }) =>
       screen !== 'tracker' && (mark.ids?.includes(notificationId) ?? true) && (mark.refId ?? refId) === refId && (mark.screen ?? screen) === screen)
   }
 }
 
-/** Looking at a screen reads the news that leads to it. */
+export const markRead = async (mark: ReadMark) => {
+  await sendMark(mark)
+  await refreshNews()
+}
+
+/** Looking at a screen reads the news that leads to it. The server's frame then brings the new count. */
 export const markSeen = async (mark: Pick<ReadMark, 'refId' | 'screen'>) => {
   const { count } = await queryClient.fetchQuery({ queryKey: notificationKeys.unread, queryFn: notificationService.unread, staleTime: Infinity })
   if (count > 0) {
-    await markRead(mark)
+    await sendMark(mark)
   }
 }
 
@@ -63,7 +67,7 @@ const show = async (message: PushMessage, screens: Screens) => {
   }
   await notificationCentre.noteShown(data.notificationId)
   if (data.kind !== 'test' && screens.isInFront(data)) {
-    return markRead({ ids: [data.notificationId] })
+    return sendMark({ ids: [data.notificationId] })
   }
   return toast.info(title, { detail: body, onPress: () => screens.open(data) })
 }

@@ -105,7 +105,7 @@ export const newsTexts = defineTexts({
     rental_closed: '%{name} a clôturé la location',
     invite_claimed: '%{name} a ouvert votre lien',
     nudged: '%{name} vous relance',
-    agreement_signed: '%{name} a signé le contrat',
+    agreement_signed: '%{name} a signé l’accord',
     party_left: 'L’autre personne a supprimé son compte',
     due_soon: 'Un paiement à %{name} est dû le %{date}',
     due_today: 'Un paiement à %{name} est dû aujourd’hui',
