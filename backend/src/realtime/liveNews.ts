@@ -1,3 +1,4 @@
+import { newsRules } from '@slr/rules'
 import { Event } from '@/models/Event'
 import { Notification } from '@/models/Notification'
 import { presentEvent } from '@/presenters/deal'
@@ -14,6 +15,10 @@ onInsert(Event, (event) => {
 })
 
 onInsert(Notification, async (row) => {
+  // The screen must follow even where quiet hours or a setting keep the news itself back.
+  if (newsRules[row.type].kind === 'badge') {
+    sendFrame(row.userId, { type: 'account' })
+  }
   const user = connectionsOf(row.userId).length > 0 ? await getUser(row.userId) : undefined
   if (user) {
     const [composed] = await messagesFor(user, [row])

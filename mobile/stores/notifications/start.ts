@@ -46,12 +46,8 @@ const followFrames = (screens: Screens) => {
       quietly(refreshSettings())
     }
   })
-  realtime.on('notification', ({ message }) => {
-    quietly(refreshNews(), receiveNews(message ? [message] : [], screens))
-    if (message?.data.kind === 'badge') {
-      quietly(refreshUser(), refreshEverything())
-    }
-  })
+  realtime.on('notification', ({ message }) => quietly(refreshNews(), receiveNews(message ? [message] : [], screens)))
+  realtime.on('account', () => quietly(refreshUser(), refreshEverything()))
   // Having just acted, the person is now waiting for an answer.
   realtime.on('event', ({ event }) => event.actorId === useSession.getState().user?.id && quietly(askForNotifications()))
 

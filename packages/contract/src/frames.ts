@@ -28,6 +28,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('inbox'), refId: idSchema }),
   /** Your notifications or their read state have changed. `message` is there when something is to be shown. */
   z.object({ type: z.literal('notification'), message: pushMessageSchema.optional() }),
+  /** Your account or one of your listings has gained or lost a badge, or staff have acted on it. */
+  z.object({ type: z.literal('account') }),
   /** Your notification settings have changed. */
   z.object({ type: z.literal('settings') }),
 ])

@@ -32,6 +32,8 @@ export const newsTypeSchema = z.enum([
   'ownership_cleared',
   'listing_taken_down',
   'listing_restored',
+  'user_suspended',
+  'user_reinstated',
   'test',
 ])
 export type NewsType = z.infer<typeof newsTypeSchema>

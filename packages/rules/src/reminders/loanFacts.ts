@@ -1,10 +1,10 @@
-import { currentSchedule, loanStanding, unmarkedOn, type LoanRecord } from '../loan'
+import { currentSchedule, isBeingCollected, loanStanding, unmarkedOn, type LoanRecord } from '../loan'
 import type { ReminderFacts } from './schedule'
 
-/** What a loan gives to be reminded of, which is nothing before the funds are received or after it closes. */
+/** What a loan gives to be reminded of, which is nothing before the funds are received or once nobody waits for the balance. */
 export const reminderFacts = (loan: LoanRecord & { recurringOverdue: boolean }, today: string): ReminderFacts => {
   const { timeZone, recurringOverdue } = loan
-  if (loan.state !== 'repaying') {
+  if (!isBeingCollected(loan)) {
     return { timeZone, recurringOverdue, debts: [], unconfirmedMarks: [] }
   }
   const { installments, payments } = loanStanding(loan, today)

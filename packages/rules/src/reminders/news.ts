@@ -76,6 +76,8 @@ export const newsRules: Record<NewsType, NewsRule> = {
   ownership_cleared: { kind: 'badge', opens: 'listing' },
   listing_taken_down: { kind: 'badge', opens: 'listing' },
   listing_restored: { kind: 'badge', opens: 'listing' },
+  user_suspended: { kind: 'badge', opens: 'notifications' },
+  user_reinstated: { kind: 'badge', opens: 'notifications' },
 
   test: { kind: 'test', opens: 'notifications' },
 }
