@@ -1,9 +1,19 @@
 import mongoose from 'mongoose'
+import { Erasure } from '@/models/Erasure'
+import { Message } from '@/models/Message'
+import { transact } from '@/models/transaction'
+import { closeAccount } from '@/services/account/closeAccount'
+import { finishErasures } from '@/services/account/eraseAccount'
 import { createSignInLink } from '@/services/auth/emailLinks'
+import { sendMessage } from '@/services/chat/sendMessage'
+import { createListing } from '@/services/listing/saveListing'
+import { createLoan } from '@/services/loan/createLoan'
+import { changeProfile } from '@/services/user/changeProfile'
+import { after, HOUR } from '@/utils/clock'
 import { upload } from './support/documents'
 import { useIdentityProviders } from './support/identityProviders'
 import { postListing } from './support/listings'
-import { dayFromNow, repayingLoan, requestLoan } from './support/loans'
+import { dayFromNow, loanTerms, repayingLoan, requestLoan } from './support/loans'
 import { eventually, useServer } from './support/server'
 
 const server = useServer()
@@ -104,6 +114,45 @@ it('cancels what has not started, and lets the lender finish a loan that has', a
   expect((await read(ben, '/inbox')).items).toEqual([])
   await ben.post(`/invites/${invite.token}/claim`).expect(404)
   expect((await ben.post(`/loans/${live.id}/forgive`).expect(200)).body.state).toBe('completed')
+})
+
+it('takes back what requests that were already under way add after the deletion', async () => {
+  const [ana, ben] = [await server.person('ana'), await server.person('ben')]
+  const live = await repayingLoan(ana, ben)
+  const listing = { type: 'item', title: 'Drill', priceMinor: 500, currency: 'USD', period: 'day', depositMinor: 0, locationText: 'Lyon', description: '' }
+  const fields = { ...listing, status: 'active', visibility: 'public', features: [], requiredDocs: [], photoKeys: [] }
+  await ana.delete('/users/me').expect(200)
+
+  const loan = await transact((tx) => createLoan(tx, ana.user, { role: 'borrower', counterpartyUsername: ben.username, ...loanTerms() }))
+  await transact((tx) => createListing(tx, ana.id, { ...fields, protectedDetails: 'Late door code' }))
+  await transact((tx) => sendMessage(tx, live.id, ana.user, { clientId: 'late', text: 'Goodbye' }))
+  await transact((tx) => changeProfile(tx, ana.id, { displayName: 'Ana Late' }))
+  await finishErasures()
+
+  expect((await read(ben, `/loans/${loan._id}`)).state).toBe('cancelled')
+  expect((await read(ben, `/threads/${live.id}/messages`)).items).toMatchObject([{ text: 'Goodbye', senderId: null }])
+  expect(await scanFor({ door: 'Late door code', name: 'Ana Late' })).toEqual([])
+
+  expect(await Erasure.exists({ _id: ana.id })).not.toBeNull()
+  await server.travelTo(after(new Date(), HOUR))
+  await finishErasures()
+  expect(await Erasure.exists({ _id: ana.id })).toBeNull()
+  expect((await read(ben, `/loans/${live.id}/events`)).items.filter((event) => event.type === 'party_left')).toHaveLength(1)
+})
+
+it('finishes a large deletion that a stopped server left undone', async () => {
+  const [ana, ben] = [await server.person('ana'), await server.person('ben', { plan: 'pro' })]
+  for (let count = 0; count < 30; count++) {
+    await requestLoan(ben, ana)
+  }
+  const message = { threadId: 'old', senderId: ana.id, readers: [], text: 'Hello' }
+  await Message.collection.insertMany(Array.from({ length: 5000 }, (_, number) => ({ _id: `old-${number}`, number, ...message })))
+  await transact((tx) => closeAccount(tx, ana.id))
+  await ana.get('/users/me').expect(401)
+  await finishErasures()
+
+  expect((await read(ben, '/loans?limit=100')).items.map(({ state }) => state)).toEqual(Array(30).fill('cancelled'))
+  expect(await Message.countDocuments({ threadId: 'old', senderId: null })).toBe(5000)
 })
 
 it('lets a suspended person, and one with no username yet, leave', async () => {

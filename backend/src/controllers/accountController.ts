@@ -1,4 +1,5 @@
 import type { accountApi } from '@slr/contract'
+import type { UserRecord } from '@/models/User'
 import { presentSession, presentUser } from '@/presenters/user'
 import { deleteAccount } from '@/services/account/deleteAccount'
 import { listProviders, proveIdentity, signInWithProvider, type Proof } from '@/services/account/providerSignIn'
@@ -15,4 +16,6 @@ export const proveGoogle = ({ body }: Call<Api['signInWithGoogle']>) => proveIde
 export const signIn: Handler<Api['signInWithGoogle'], Proof> = async ({ tx, prepared, language }) =>
   presentSession(await signInWithProvider(tx, prepared, language))
 
-export const remove: Handler<Api['remove']> = async ({ tx, user }) => presentUser(await deleteAccount(tx, user._id))
+export const remove = ({ user }: Call<Api['remove']>) => deleteAccount(user._id)
+
+export const showRemoved: Handler<Api['remove'], UserRecord> = ({ prepared }) => presentUser(prepared)

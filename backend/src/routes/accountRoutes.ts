@@ -30,7 +30,7 @@ export const accountRoutes = [
   route(accountApi.providers, accountController.providers),
   route(accountApi.signInWithApple, accountController.signIn, { prepare: accountController.proveApple }),
   route(accountApi.signInWithGoogle, accountController.signIn, { prepare: accountController.proveGoogle }),
-  route(accountApi.remove, accountController.remove),
+  route(accountApi.remove, accountController.showRemoved, { prepare: accountController.remove }),
   ...[
     route(deletionPages.show, deletionPageController.show),
     route(deletionPages.request, deletionPageController.showMailed, {
@@ -38,6 +38,6 @@ export const accountRoutes = [
       limit: ({ req, body }) => limitSignInMail(req, body.email),
       prepare: deletionPageController.mailLink,
     }),
-    route(deletionPages.confirm, deletionPageController.confirm, { readBody: readForm }),
+    route(deletionPages.confirm, deletionPageController.showOutcome, { readBody: readForm, prepare: deletionPageController.confirm }),
   ].map(refusingWithForm),
 ]
