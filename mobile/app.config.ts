@@ -68,6 +68,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-apple-authentication',
     'expo-background-task',
+    // Before Android 10, the picker opens the camera only with a storage permission, which Play denies to loan apps.
+    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     ['expo-image-picker', {
       cameraPermission: permissionTexts.en.NSCameraUsageDescription,
       photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,

@@ -63,6 +63,10 @@ const android = () => {
     ])
   })
 
+  it('needs Android 10, where the camera works with no storage permission', () => {
+    expect(read('android/gradle.properties')).toMatch(/^android\.minSdkVersion=29$/m)
+  })
+
   it('keeps its data out of backups and of transfers to a new phone', () => {
     expect(manifest()).toMatch(/android:allowBackup="false".*android:dataExtractionRules="@xml\/no_backups"/)
     const rules = read('android/app/src/main/res/xml/no_backups.xml')
