@@ -25,7 +25,9 @@ export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions):
   return async (client) => {
     const count = local.get(client) ?? { unreported: 0, blockedUntil: 0 }
     local.set(client, count)
-    if (count.blockedUntil <= Date.now() && ++count.unreported >= batch) {
+    // Decided for each call, since one that got the last point may be answered after one that did not.
+    let refused = count.blockedUntil > Date.now()
+    if (!refused && ++count.unreported >= batch) {
       count.unreported = 0
       shared ??= new RateLimiterMongo({
         storeClient: mongoose.connection,
@@ -39,10 +41,11 @@ export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions):
         if (!(outcome instanceof RateLimiterRes)) {
           throw outcome
         }
+        refused = true
         count.blockedUntil = Date.now() + Math.max(outcome.msBeforeNext, 1000)
       })
     }
-    if (count.blockedUntil > Date.now()) {
+    if (refused) {
       throw new Refusal('rate_limited', 'rate_limited', { values: { retryAfterSeconds: Math.ceil((count.blockedUntil - Date.now()) / 1000) } })
     }
   }
