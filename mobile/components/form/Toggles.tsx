@@ -34,7 +34,7 @@ const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, 
         onPress={() => onChange(!value)}
         style={styles.line}
       >
-        {role === 'checkbox' && <Decoration><Box value={value} color={value ? colors.header : colors.outline} style={styles.box} /></Decoration>}
+        {role === 'checkbox' && <Decoration><Box value={value} color={value ? colors.header : colors.outline} style={[styles.box, !value && styles.unticked]} /></Decoration>}
         <View style={styles.words}>
           <Text>{label}</Text>
           {!!helper && <Text variant="small" color="muted">{helper}</Text>}
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
   box: { width: 22, height: 22, borderRadius: space.xs },
+  unticked: { backgroundColor: 'transparent' },
 })

@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { InboxItem } from '@slr/contract'
+import { UnreadMark } from '@/components/conversation/UnreadMark'
 import { Avatar, Card, Icon, Inline, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -24,6 +25,7 @@ export const InboxCard = memo(({ item: { kind, refId, turn, other, title, amount
         <Text variant="small" color="muted" numberOfLines={2}>{[format.person(other), title].filter(Boolean).join(' · ')}</Text>
         <Inline spread style={styles.foot}>
           <Text variant="strong" color="primary">{format.money(amountMinor, currency)}</Text>
+          <UnreadMark threadId={refId} />
           <Text variant="caption" color="muted">{format.ago(since)}</Text>
         </Inline>
       </View>
