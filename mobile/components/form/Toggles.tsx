@@ -23,6 +23,8 @@ const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, 
   const online = useOnline()
   // The browser's switch has its own name for the thumb's colour when on.
   const thumb = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader }
+  // The library fills an unticked box with white, in the dark too.
+  const box = value ? <Box value color={colors.header} style={styles.box} /> : <View style={[styles.box, styles.unticked, { borderColor: colors.outline }]} />
   return (
     <View style={style}>
       <Touchable
@@ -34,7 +36,7 @@ const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, 
         onPress={() => onChange(!value)}
         style={styles.line}
       >
-        {role === 'checkbox' && <Decoration><Box value={value} color={value ? colors.header : colors.outline} style={[styles.box, !value && styles.unticked]} /></Decoration>}
+        {role === 'checkbox' && <Decoration>{box}</Decoration>}
         <View style={styles.words}>
           <Text>{label}</Text>
           {!!helper && <Text variant="small" color="muted">{helper}</Text>}
@@ -64,5 +66,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
   box: { width: 22, height: 22, borderRadius: space.xs },
-  unticked: { backgroundColor: 'transparent' },
+  unticked: { borderWidth: 2 },
 })
