@@ -48,7 +48,8 @@ const scroll = async (query, betweenPages = () => undefined) => {
 }
 
 const newest = (a, b) => (a._id < b._id ? 1 : -1)
-const cheapest = (a, b) => a.currency.localeCompare(b.currency) || a.period.localeCompare(b.period) || a.priceMinor - b.priceMinor || (a._id.slice(-12) < b._id.slice(-12) ? -1 : 1)
+const cheapest = (a, b) => a.currency.localeCompare(b.currency) || a.period.localeCompare(b.period) || a.priceMinor - b.priceMinor
+  || (a._id.slice(-12) < b._id.slice(-12) ? -1 : 1)
 const orders = { newest, price: cheapest, price_desc: (a, b) => cheapest(b, a) }
 const scan = (matches, sort = 'newest') => rows.filter((row) => row.visibility === 'public' && matches(row)).sort(orders[sort]).map(({ _id }) => _id)
 

@@ -8,6 +8,7 @@ import {
   linkPath,
   mayOpenListing,
   maySeeProtectedDetails,
+  pickDay,
   readLink,
   readSearch,
   searchBeginnings,
