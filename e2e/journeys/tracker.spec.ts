@@ -60,6 +60,12 @@ test('the whole Tracker works online and offline, moves by backup file, and no r
   await page.goto('/app/tracker')
   await expect(page.getByText('Electricity and gas')).toBeVisible()
 
+  const secondTab = await page.context().newPage()
+  await secondTab.goto('/app/tracker')
+  await secondTab.getByRole('button', { name: 'Mark Electricity and gas done' }).click()
+  await expect(page.getByText('Due Feb 28, 2098')).toBeVisible()
+  await secondTab.close()
+
   const { page: other } = await person(ana)
   const sentByOther = await listen(other)
   await expect(other.getByText('Nothing to track yet')).toBeVisible()

@@ -7,7 +7,8 @@ import { shareAsync } from 'expo-sharing'
 import { addDays, newItem, writeBackup } from '@slr/rules'
 import '@/startup/tracker'
 import { signOut } from '@/stores/session'
-import { addItem, deleteItem, eraseTracker, markDone, openTracker, restoreBackup, undo, unreadableText, useTracker } from '@/stores/tracker'
+import { addItem, deleteItem, eraseTracker, markDone, openTracker, restoreBackup, trackerReminders, undo, unreadableText, updateItem, useTracker } from '@/stores/tracker'
+import { trackerPages } from '@/stores/tracker/pages'
 import { currentRoute, renderApp, setOnline, signInAs } from './support'
 
 File.prototype.bytes = async function () {
@@ -180,6 +181,35 @@ describe('the store', () => {
     await openTracker(user.id)
     expect(titles()).toEqual(['Electricity', 'Water'])
     expect(await unreadableText()).toBe(`{"version":1,"ite\n${mixed}`)
+  })
+
+  test('never takes back what another browser tab saved', async () => {
+    const { user } = await signedIn()
+    await addItem(bill, 'free')
+    const [seen] = useTracker.getState().active
+    const otherTab = trackerPages(user.id)
+    const saveThere = async (changes, second) => otherTab.put([{ ...(await otherTab.load()).items[0], ...changes, updatedAt: `2020-01-01T00:00:0${second}.000Z` }])
+    const stored = async () => (await otherTab.load()).items
+
+    await saveThere({ amountMinor: 5000 }, 1)
+    await markDone(seen)
+    await saveThere({ category: 'debt' }, 2)
+    await undo()
+    await updateItem(seen, { ...bill, title: 'Gas' })
+    expect(await stored()).toMatchObject([{ title: 'Gas', amountMinor: 5000, category: 'debt', nextDue: '2099-02-28' }])
+
+    await otherTab.remove(seen.id)
+    await expect(markDone(useTracker.getState().active[0])).rejects.toMatchObject({ reason: 'not_found' })
+    expect([await stored(), titles()]).toEqual([[], []])
+  })
+
+  test('reminds of each repeat, also of an item that was never marked done', () => {
+    const dues = [['monthly', '2026-10-31'], ['once', '2026-12-01'], ['monthly', '2027-01-06'], ['yearly', '2027-09-01']]
+    const items = dues.map(([schedule, nextDue], n) => newItem(`${n}`, { ...bill, schedule, nextDue }, now))
+    const idsAt = (instant) => trackerReminders(items, new Date(instant), 'Europe/Paris', 'en').map(({ id }) => id)
+    const later = ['0:2027-01-31', '2:2027-02-06', '0:2027-02-28', '2:2027-03-06', '0:2027-03-31', '2:2027-04-06', '3:2027-09-01']
+    expect(idsAt('2027-01-06T07:59:00Z')).toEqual(['2:2027-01-06', ...later])
+    expect(idsAt('2027-01-06T08:00:00Z')).toEqual(later)
   })
 
   test('gives the system the nearest 64 of 200 reminders, tops them up, and takes them back at sign-out', async () => {

@@ -1,9 +1,10 @@
 import { reportCrash } from '@/platform/crashReports'
 import { setDeviceReminders } from '@/platform/deviceReminders'
 import { deviceTimeZone } from '@/platform/locale'
+import { watchOtherTabs } from '@/platform/otherTabs'
 import { useLanguage } from '@/stores/language'
 import { onSignIn, onSignOut } from '@/stores/session'
-import { openTracker, trackerReminders, useTracker } from '@/stores/tracker'
+import { openTracker, refreshTracker, TRACKER_PREFIX, trackerReminders, useTracker } from '@/stores/tracker'
 
 const remind = () => {
   const { status, active } = useTracker.getState()
@@ -15,6 +16,7 @@ const remind = () => {
 
 useTracker.subscribe(({ active }, previous) => active !== previous.active && remind())
 useLanguage.subscribe(remind)
+watchOtherTabs(TRACKER_PREFIX, () => void refreshTracker().catch(reportCrash))
 
 onSignIn(({ id }) => openTracker(id))
 onSignOut(() => Promise.all([openTracker(), setDeviceReminders('tracker', [])]))

@@ -35,7 +35,7 @@ const ItemForm = ({ id }: ItemFormProps) => {
 
   const leave = () => (item?.done ? navigation.goBack() : navigation.navigate('Home', { screen: 'Tracker' }, { pop: true }))
   const save = useTrackerAction(async (input: PrivateItemInput) => {
-    await (item ? updateItem(item.id, input) : addItem(input, plan))
+    await (item ? updateItem(item, input) : addItem(input, plan))
     void askForNotifications()
   }, { form, onDone: leave })
   const remove = useTrackerAction((itemId: string) => {

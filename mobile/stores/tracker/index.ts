@@ -1,2 +1,3 @@
+export { TRACKER_PREFIX } from './pages'
 export * from './reminders'
 export * from './store'

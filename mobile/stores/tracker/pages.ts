@@ -7,6 +7,8 @@ import { privateItemSchema, type PrivateItem } from '@slr/contract'
 // is no better on iOS, which keeps short values in a single file. So items are stored in pages of a fixed size.
 const PAGE_SIZE = 50
 
+export const TRACKER_PREFIX = 'tracker/'
+
 const pageSchema = z.object({ version: z.literal(1), items: z.array(z.unknown()) })
 
 const encode = (items: PrivateItem[]) => JSON.stringify({ version: 1, items })
@@ -25,7 +27,7 @@ const keysUnder = async (prefix: string) => (await AsyncStorage.getAllKeys()).fi
 
 /** One account's items in device storage. Call `load` first, and run one call at a time. */
 export const trackerPages = (accountId: string) => {
-  const root = `tracker/${accountId}/`
+  const root = `${TRACKER_PREFIX}${accountId}/`
   const pagePrefix = `${root}page/`
   const asidePrefix = `${root}unreadable/`
   const pageOfItem = new Map<string, string>()
@@ -81,6 +83,13 @@ export const trackerPages = (accountId: string) => {
     return { items: [...byId.values()], damaged }
   }
 
+  /** An item as its page now holds it. */
+  const get = async (id: string) => {
+    const key = pageOfItem.get(id)
+    const text = key && await AsyncStorage.getItem(key)
+    return text ? decode(text).items.find((item) => item.id === id) : undefined
+  }
+
   const put = async (items: readonly PrivateItem[]) => {
     const byPage = new Map<string, Map<string, PrivateItem>>()
     for (const item of items) {
@@ -109,7 +118,7 @@ export const trackerPages = (accountId: string) => {
     }
   }
 
-  return { load, put, remove, unreadable, erase }
+  return { load, get, put, remove, unreadable, erase }
 }
 
 export type TrackerPages = ReturnType<typeof trackerPages>

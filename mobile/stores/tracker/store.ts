@@ -57,7 +57,15 @@ const reload = async (tracker: OpenTracker) => {
   tracker.byId = new Map(items.map((item) => [item.id, item]))
   const active = items.filter(({ done }) => !done).sort(byNextDue)
   const archived = items.filter(({ done }) => done).sort(byLastChange)
-  show(tracker, () => ({ status: 'ready', active, archived, damaged, undoable: undefined }))
+  show(tracker, (state) => ({ status: 'ready', active, archived, damaged: damaged || state.damaged, undoable: undefined }))
+}
+
+/** An item as stored. Another browser tab may have changed it, and a change must start from that. */
+const latest = async (tracker: OpenTracker, id: string) => {
+  if ((await tracker.pages.get(id))?.updatedAt !== tracker.byId.get(id)?.updatedAt) {
+    await reload(tracker)
+  }
+  return tracker.byId.get(id)
 }
 
 /** Saves an item, or deletes it where there is no `after`. */
@@ -78,8 +86,8 @@ const commit = async (tracker: OpenTracker, id: string, after: PrivateItem | und
   }))
 }
 
-const existing = ({ byId }: OpenTracker, id: string) => {
-  const item = byId.get(id)
+const existing = async (tracker: OpenTracker, id: string) => {
+  const item = await latest(tracker, id)
   if (!item) {
     throw new Refusal('not_found')
   }
@@ -94,6 +102,9 @@ export const openTracker = async (accountId?: string) => {
     await inTurn((tracker) => reload(tracker).catch(() => show(tracker, () => ({ status: 'failed' }))))
   }
 }
+
+/** Shows what another browser tab has saved. */
+export const refreshTracker = async () => current && inTurn(reload)
 
 /** Refuses one more item where the plan has no room. Archived items do not count. */
 export const checkRoom = (plan: Plan) => {
@@ -110,13 +121,21 @@ export const addItem = (input: PrivateItemInput, plan: Plan) => inTurn(async (tr
   await commit(tracker, item.id, item)
 })
 
-export const updateItem = (id: string, input: PrivateItemInput) => inTurn((tracker) => commit(tracker, id, editItem(existing(tracker, id), input, now())))
+/** Saves only what the person changed in the item that they saw, so that a form left open takes back no later change. */
+export const updateItem = (seen: PrivateItem, input: PrivateItemInput) => inTurn(async (tracker) => {
+  const item = await existing(tracker, seen.id)
+  const changes = Object.entries(input).filter(([field, value]) => value !== seen[field as keyof PrivateItemInput])
+  await commit(tracker, item.id, editItem(item, { ...item, ...Object.fromEntries(changes) }, now()))
+})
 
-export const deleteItem = (id: string) => inTurn((tracker) => commit(tracker, id, undefined, { undoable: true }))
+export const deleteItem = (id: string) => inTurn(async (tracker) => {
+  await latest(tracker, id)
+  await commit(tracker, id, undefined, { undoable: true })
+})
 
 /** Marks the occurrence that the person saw, so that a double tap moves it on once. */
 export const markDone = (seen: PrivateItem) => inTurn(async (tracker) => {
-  const item = existing(tracker, seen.id)
+  const item = await existing(tracker, seen.id)
   if (!item.done && item.nextDue === seen.nextDue) {
     await commit(tracker, item.id, markItemDone(item, now()), { undoable: true })
   }
@@ -124,13 +143,13 @@ export const markDone = (seen: PrivateItem) => inTurn(async (tracker) => {
 
 export const unarchiveItem = (id: string, plan: Plan) => inTurn(async (tracker) => {
   checkRoom(plan)
-  await commit(tracker, id, { ...existing(tracker, id), done: false, updatedAt: now() })
+  await commit(tracker, id, { ...await existing(tracker, id), done: false, updatedAt: now() })
 })
 
 export const undo = () => inTurn(async (tracker) => {
-  const before = useTracker.getState().undoable?.before
-  if (before && tracker === current) {
-    await commit(tracker, before.id, { ...before, updatedAt: now() })
+  const { undoable } = useTracker.getState()
+  if (undoable && tracker === current && await latest(tracker, undoable.before.id) === undoable.after) {
+    await commit(tracker, undoable.before.id, { ...undoable.before, updatedAt: now() })
   }
 })
 
@@ -142,7 +161,9 @@ export const backupText = () => inTurn(async ({ byId }) => writeBackup([...byId.
 
 /** Adds a backup's missing and newer items, whatever the plan, and says how many. A bad file changes nothing. */
 export const restoreBackup = (text: string) => inTurn(async (tracker) => {
-  const items = itemsToRestore(readBackup(text), [...tracker.byId.values()])
+  const backup = readBackup(text)
+  await reload(tracker)
+  const items = itemsToRestore(backup, [...tracker.byId.values()])
   // If storage fills up midway, the list still shows exactly what was saved.
   await tracker.pages.put(items).finally(() => reload(tracker))
   return items.length
