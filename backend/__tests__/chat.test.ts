@@ -1,4 +1,4 @@
-import { messagePageSchema, supportThreadId } from '@slr/contract'
+import { messagePageSchema, socketCloseCodes, supportThreadId } from '@slr/contract'
 import { pdf, upload } from './support/documents'
 import { requestLoan } from './support/loans'
 import { openSocket } from './support/push'
@@ -68,6 +68,22 @@ it('is read-only once closed, but still acknowledges what arrived before', async
   await ana.post(path, { clientId: 'before', text: 'Please?' }).expect(201)
   expect((await ana.post(path, { clientId: 'after', text: 'Oh' }).expect(409)).body.reason).toBe('wrong_state')
   expect((await ana.get(path)).body).toMatchObject({ open: false, items: [{ text: 'Please?' }] })
+})
+
+it('takes nothing more over an open socket from someone who is suspended or has left', async () => {
+  const { ana, ben, threadId, path } = await openChat()
+  const reviewer = await server.person('rita', { reviewer: true })
+  const [anaLine, benLine] = await Promise.all([ana, ben].map(({ accessToken }) => openSocket(server.url, accessToken)))
+
+  await reviewer.post(`/staff/users/${ana.id}/suspend`, { note: 'Spam' }).expect(200)
+  anaLine.send({ type: 'send', threadId, clientId: 'a', text: 'Hello' })
+  await anaLine.sees({ type: 'refused', clientId: 'a', reason: 'forbidden' })
+  expect((await ana.get(path)).body.open).toBe(false)
+
+  await ben.delete('/users/me')
+  benLine.send({ type: 'send', threadId, clientId: 'b', text: 'Goodbye' })
+  expect(await benLine.closed).toBe(socketCloseCodes.unauthenticated)
+  expect(await textsIn(ana, path)).toEqual([])
 })
 
 it('waits for the second party', async () => {

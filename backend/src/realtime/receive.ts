@@ -37,7 +37,7 @@ const handle = async (connection: Connection, text: string) => {
     return signIn(connection, authFrameSchema.safeParse(frame).data?.token ?? '')
   }
   const user = connection.identity && await getUser(connection.identity.userId)
-  if (!user) {
+  if (!user || user.deletedAt) {
     throw new Refusal('unauthenticated')
   }
   if (!await handleFrame(frame, { user, reply: (answer) => connection.send(answer) })) {

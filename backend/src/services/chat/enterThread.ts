@@ -27,12 +27,7 @@ const enterSupport = async (supportedId: string, user: UserRecord): Promise<Seat
   return { reader: SUPPORT_SENDER, otherReader: supportedId }
 }
 
-/** Finds a person's place in a loan's, a rental's or a support chat. To anyone else it does not exist. */
-export const enterThread = async (threadId: string, user: UserRecord, tx?: Tx): Promise<Seat> => {
-  const supportedId = supportedUserId(threadId)
-  if (supportedId !== undefined) {
-    return enterSupport(supportedId, user)
-  }
+const enterDeal = async (threadId: string, user: UserRecord, tx?: Tx): Promise<Seat> => {
   const deal = await findDeal(threadId, user._id, { tx })
   const otherReader = otherParty(deal, user._id)
   const seat = { reader: user._id, otherReader, dealKind: deal.kind }
@@ -40,4 +35,11 @@ export const enterThread = async (threadId: string, user: UserRecord, tx?: Tx): 
     return { ...seat, barrier: new Refusal('wrong_state', 'chat_not_open') }
   }
   return deal.open && !(await getUser(otherReader ?? ''))?.deletedAt ? seat : { ...seat, barrier: new Refusal('wrong_state', 'chat_closed') }
+}
+
+/** Finds a person's place in a loan's, a rental's or a support chat. To anyone else it does not exist. */
+export const enterThread = async (threadId: string, user: UserRecord, tx?: Tx): Promise<Seat> => {
+  const supportedId = supportedUserId(threadId)
+  const seat = await (supportedId === undefined ? enterDeal(threadId, user, tx) : enterSupport(supportedId, user))
+  return user.suspendedAt ? { ...seat, barrier: new Refusal('forbidden', 'suspended') } : seat
 }

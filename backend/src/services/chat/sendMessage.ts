@@ -1,4 +1,4 @@
-import { invalidField, Refusal, SUPPORT_SENDER, type NewMessage } from '@slr/contract'
+import { invalidField, SUPPORT_SENDER, type NewMessage } from '@slr/contract'
 import { Message, type MessageRecord } from '@/models/Message'
 import { Thread } from '@/models/Thread'
 import type { Tx } from '@/models/transaction'
@@ -19,9 +19,6 @@ export const sendMessage = async (tx: Tx, threadId: string, user: UserRecord, { 
   const earlier = await Message.findById(_id).session(tx.session).lean()
   if (earlier) {
     return earlier
-  }
-  if (user.suspendedAt) {
-    throw new Refusal('forbidden', 'suspended')
   }
   if (barrier) {
     throw barrier
