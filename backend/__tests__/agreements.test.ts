@@ -91,7 +91,15 @@ it('gives either party a PDF in which titles and names stay text', async () => {
   const { id } = await rentalAt('approved')
   const { signatures } = (await sign(renter, id, { typedName: 'Мария Примерова' }).expect(200)).body
   const text = pdfText((await owner.get(`/agreements/${id}/pdf`).buffer().expect('Content-Type', 'application/pdf')).body).replace(/\s/g, '')
-  for (const words of ['=SUM(A1) <b>"Été"</b> %{location}', 'Мария Примерова', signatures[0].textHash, `@${owner.username} has not signed`]) {
+  for (const words of ['=SUM(A1) <b>"Été"</b> %{location}', 'Мария Примерова', signatures[0].textHash, `Signature of @${owner.username} Not signed`]) {
     expect(text).toContain(words.replace(/\s/g, ''))
   }
+})
+
+it('does not call the only day of a same-day rental free', async () => {
+  const { renter, rentalAt } = await rentalStory(server)
+  const { id } = await rentalAt('requested', { startDate: dayFromNow(5), endDate: dayFromNow(5) })
+  const { text } = await read(renter, id)
+  expect(text).toContain('starts and ends on')
+  expect(text).not.toContain('not charged')
 })

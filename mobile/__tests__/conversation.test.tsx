@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 import { realtime } from '@/services/realtime'
 import '@/startup/conversation'
 import { openOutbox, useOutbox } from '@/stores/chat/outbox'
+import { refreshDeal } from '@/stores/queries'
 import { signOut } from '@/stores/session'
-import { renderApp, signInAs, signUp } from './support'
+import { currentRoute, renderApp, requests, signInAs, signUp } from './support'
 import { useLocalSocket } from './support/localSocket'
 
 const socket = useLocalSocket()
@@ -60,6 +62,41 @@ test('a message that is too long, or too late, keeps its text until sign-out', a
   await act(signOut)
   await act(() => openOutbox(ben.user.id))
   expect(useOutbox.getState().messages).toEqual([])
+})
+
+test('a chat out of view leaves messages unread, keeps its draft and leads to its loan', async () => {
+  const { ana, ben, id } = await askForLoan()
+  const setAppState = (state) => act(() => {
+    AppState.currentState = state
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state))
+  })
+  const unread = async () => (await ben.call('GET', '/threads/unread')).items
+  await ana.call('POST', `/threads/${id}/messages`, { clientId: 'a', text: 'Any news?' })
+  setAppState('background')
+  renderApp(`chats/${id}`)
+  expect(await screen.findByText('New messages', { exact: false })).toBeVisible()
+  expect(requests.filter(({ url }) => url.endsWith(`${id}/read`))).toEqual([])
+  expect(await unread()).toEqual([{ id, unread: 1 }])
+  setAppState('active')
+  await waitFor(async () => expect(await unread()).toEqual([]))
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Not yet')
+  fireEvent.press(screen.getByRole('button', { name: 'Open the loan' }))
+  await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Loan', params: { id } }))
+  fireEvent.press(await screen.findByRole('button', { name: /^Chat/ }))
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Not yet')
+})
+
+test('someone who comes back to sign again sees what changed, or why they cannot sign', async () => {
+  const { ana, ben, id } = await askForLoan()
+  await ben.call('POST', `/agreements/${id}/sign`, { typedName: 'Ben Sample', accepted: true, termsVersion: 1 })
+  await ana.call('PATCH', `/loans/${id}`, { ...terms, lateFeeMinor: 700 })
+  renderApp(`agreements/loan/${id}`)
+  expect(await screen.findByText(/Before: No late fee.*Now: A late fee of \$7\.00/s)).toBeVisible()
+
+  await ana.call('POST', `/loans/${id}/cancel`)
+  await act(() => refreshDeal(id))
+  expect(await screen.findByText(/can no longer be signed/)).toBeVisible()
 })
 
 test('a signature on terms that have changed is refused, and the screen says what changed', async () => {

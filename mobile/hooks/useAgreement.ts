@@ -5,11 +5,12 @@ import { conversationTexts } from '@/lang/conversation'
 import { agreementService } from '@/services/agreementService'
 import { queryClient, queryKeys, refreshDeal } from '@/stores/queries'
 import { useAction } from './useAction'
+import { useFormat } from './useFormat'
 import { useRead } from './useRead'
 import { useSaveFile } from './useSharing'
 import { useTexts } from './useTexts'
+import { useUser } from './useUser'
 import { useZodForm } from './useZodForm'
-import { useFormat } from './useFormat'
 
 const keyOf = (id: string, language: string, version = 0) => queryKeys.deal(id, 'agreement', language, version)
 
@@ -20,12 +21,24 @@ export const useAgreement = (id: string, version?: number) =>
 export const useAgreementPdf = () => useSaveFile(async ({ id, termsVersion }: Agreement) =>
   ({ name: `agreement-v${termsVersion}.pdf`, ...await agreementService.pdf(id, termsVersion) }))
 
-/** The signing form. If the terms change under the reader, the tick is cleared and `changes` says what is different. */
+/** What differs from the version that the person was reading, or else from the last one that they signed. */
+const useChanges = (agreement: Agreement) => {
+  const { id, termsVersion, text, canSign, voidedVersions: [lastSigned] } = agreement
+  const { language } = useFormat()
+  const user = useUser()
+  const [firstRead] = useState(agreement)
+  const earlier = useAgreement(id, canSign ? lastSigned : undefined).data
+  const signed = earlier?.voided ? earlier.signatures.find((signature) => signature.userId === user.id && signature.language === language) : undefined
+  const before = termsVersion > firstRead.termsVersion ? firstRead : signed
+  return before && agreementChanges(before.text, text)
+}
+
+/** The signing form. If the terms change under the reader, the tick is cleared. */
 export const useSigning = (agreement: Agreement) => {
   const t = useTexts(conversationTexts)
   const { language } = useFormat()
-  const { id, termsVersion, text } = agreement
-  const [firstRead] = useState(agreement)
+  const { id, termsVersion } = agreement
+  const changes = useChanges(agreement)
   const form = useZodForm(signingSchema, { typedName: '', accepted: false, termsVersion })
 
   useEffect(() => {
@@ -42,10 +55,5 @@ export const useSigning = (agreement: Agreement) => {
     },
   })
 
-  return {
-    form,
-    busy: sign.busy,
-    submit: form.handleSubmit(sign.run),
-    changes: termsVersion > firstRead.termsVersion ? agreementChanges(firstRead.text, text) : undefined,
-  }
+  return { form, changes, busy: sign.busy, submit: form.handleSubmit(sign.run) }
 }

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
 import type { Message } from '@slr/contract'
 import { chatService } from '@/services/chatService'
 import { chatKeys, refreshUnread } from '@/stores/chat/history'
@@ -11,10 +12,17 @@ export type ChatLine = Message | WaitingMessage
 
 export const isWaiting = (line: ChatLine): line is WaitingMessage => !('number' in line)
 
+const onAppState = (listener: () => void) => {
+  const subscription = AppState.addEventListener('change', listener)
+  return () => subscription.remove()
+}
+
 /** Marks what is on screen as read, and gives how far the person had read when they arrived. */
 const useReadMark = (threadId: string, readNumber: number | undefined, lastNumber: number) => {
   const online = useOnline()
-  const watching = useInFront() && online
+  // A hidden browser tab keeps its socket, so messages reach a chat that nobody is looking at.
+  const hidden = useSyncExternalStore(onAppState, () => AppState.currentState === 'background')
+  const watching = useInFront() && online && !hidden
   const [onArrival, setOnArrival] = useState<number>()
   if (onArrival === undefined && readNumber !== undefined) {
     setOnArrival(readNumber < lastNumber ? readNumber : Infinity)
@@ -40,5 +48,6 @@ export const useChat = (threadId: string) => {
     return [...outbox.filter((waiting) => waiting.threadId === threadId && !arrived.has(waiting.clientId)).reverse(), ...items ?? []]
   }, [items, outbox, threadId])
 
-  return { pages, lines, firstUnread: readUpTo === undefined ? undefined : readUpTo + 1, other: first?.other, open: first?.open ?? true }
+  const { other, dealKind, open = true } = first ?? {}
+  return { pages, lines, firstUnread: readUpTo === undefined ? undefined : readUpTo + 1, other, dealKind, open }
 }

@@ -1,7 +1,9 @@
 import { startCourier } from '@/stores/chat/courier'
+import { drafts } from '@/stores/chat/drafts'
 import { clearOutbox, openOutbox } from '@/stores/chat/outbox'
 import { onSignIn, onSignOut } from '@/stores/session'
 
 onSignIn(({ id }) => openOutbox(id))
 onSignOut(({ id }) => clearOutbox(id))
+onSignOut(() => drafts.clear())
 startCourier()

@@ -10,8 +10,9 @@ import { profileIn } from './user'
 export const presentMessage = ({ _id, threadId, number, senderId, clientId, text, imageKey, sentAt }: MessageRecord): Message =>
   ({ id: _id, threadId, number, senderId, clientId, text, imageKey, sentAt: sentAt.toISOString() })
 
-export const presentSeat = async ({ otherReader, barrier }: Seat) => ({
+export const presentSeat = async ({ otherReader, dealKind, barrier }: Seat) => ({
   open: !barrier,
+  dealKind,
   other: otherReader && otherReader !== SUPPORT_SENDER ? profileIn(await getUsers([otherReader]), otherReader) : undefined,
 })
 

@@ -6,6 +6,7 @@ import { IconButton, Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
 import { useUploads } from '@/hooks/useUploads'
 import { conversationTexts } from '@/lang/conversation'
+import { drafts } from '@/stores/chat/drafts'
 import { queueMessage } from '@/stores/chat/outbox'
 import { toast } from '@/stores/toasts'
 import { makeStyles, radius, sizes, space, typography, useTheme } from '@/theme'
@@ -16,26 +17,33 @@ const guessRows = (text: string) => Math.min(5, text.split('\n').reduce((rows, l
 interface ComposerProps {
   threadId: string
   open: boolean
+  onSend: () => void
 }
 
 /** Writes a message. It works offline, and text typed before the chat closed stays in its box. */
-export const Composer = ({ threadId, open }: ComposerProps) => {
+export const Composer = ({ threadId, open, onSend }: ComposerProps) => {
   const t = useTexts(conversationTexts)
   const styles = useStyles()
   const { colors } = useTheme()
-  const [typed, setTyped] = useState('')
+  const [typed, setTyped] = useState(drafts.get(threadId) ?? '')
   const [picking, setPicking] = useState(false)
   const photo = useUploads({ kind: 'other', refId: threadId, max: 1 })
   const text = typed.trim()
   const excess = text.length - MAX_MESSAGE_LENGTH
 
+  const write = (draft: string) => {
+    drafts.set(threadId, draft)
+    setTyped(draft)
+  }
+
   const send = () => {
     if (!queueMessage({ threadId, text, imageKey: photo.ids[0] })) {
       return toast.error(t('queueFull'))
     }
-    setTyped('')
+    write('')
     setPicking(false)
     photo.clear()
+    onSend()
   }
 
   return (
@@ -53,7 +61,7 @@ export const Composer = ({ threadId, open }: ComposerProps) => {
             placeholder={t('message')}
             placeholderTextColor={colors.muted}
             value={typed}
-            onChangeText={setTyped}
+            onChangeText={write}
             style={styles.input}
           />
           <IconButton icon="send" label={t('send')} disabled={!open || excess > 0 || photo.pending || (!text && photo.ids.length === 0)} onPress={send} />

@@ -1,6 +1,6 @@
 import type { Agreement } from '@slr/contract'
 import { agreementTexts } from '@slr/lang'
-import { Avatar, Pill, Row, Section } from '@/components/ui'
+import { Inline, Pill, Section, Stack, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { conversationTexts } from '@/lang/conversation'
@@ -9,6 +9,7 @@ interface SignaturesProps {
   agreement: Agreement
 }
 
+/** Each party's signature. The time has a line of its own, as a name written from right to left would scramble it. */
 export const Signatures = ({ agreement: { parties, signatures, voided } }: SignaturesProps) => {
   const t = useTexts(conversationTexts)
   const words = useTexts(agreementTexts)
@@ -18,13 +19,14 @@ export const Signatures = ({ agreement: { parties, signatures, voided } }: Signa
       {parties.map((party) => {
         const signature = signatures.find(({ userId }) => userId === party.id)
         return (
-          <Row
-            key={party.id}
-            left={<Avatar person={party} />}
-            title={format.person(party)}
-            detail={signature && t('signedOn', { typedName: signature.typedName, at: format.instant(signature.signedAt) })}
-            right={<Pill label={t(signature ? 'signed' : 'notSigned')} tone={signature && !voided ? 'good' : 'neutral'} />}
-          />
+          <Stack key={party.id} gap="xs">
+            <Inline spread>
+              <Text variant="strong">{format.person(party)}</Text>
+              <Pill label={t(signature ? 'signed' : 'notSigned')} tone={signature && !voided ? 'good' : 'neutral'} />
+            </Inline>
+            {signature && <Text variant="small">{t('signedAs', { typedName: signature.typedName })}</Text>}
+            {signature && <Text variant="caption" color="muted">{format.instant(signature.signedAt)}</Text>}
+          </Stack>
         )
       })}
     </Section>

@@ -4,6 +4,7 @@ import { CheckboxField, TextField } from '@/components/form'
 import { Button, Notice, Section } from '@/components/ui'
 import { useSigning } from '@/hooks/useAgreement'
 import { useTexts } from '@/hooks/useTexts'
+import { useUser } from '@/hooks/useUser'
 import { conversationTexts } from '@/lang/conversation'
 
 interface SigningFormProps {
@@ -14,9 +15,11 @@ interface SigningFormProps {
 export const SigningForm = ({ agreement }: SigningFormProps) => {
   const t = useTexts(conversationTexts)
   const words = useTexts(agreementTexts)
+  const user = useUser()
   const { form, submit, busy, changes } = useSigning(agreement)
   if (!agreement.canSign) {
-    return null
+    const settled = agreement.voided || agreement.signatures.some(({ userId }) => userId === user.id)
+    return !settled && <Notice tone="neutral" message={t(`notSignable_${agreement.kind}`)} />
   }
   return (
     <Section title={t('signHeading')} icon="edit">

@@ -1,9 +1,10 @@
+import { useRef } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { supportedUserId } from '@slr/contract'
 import { ReportAndBlock } from '@/components/badges'
 import { Bubble } from '@/components/conversation/Bubble'
 import { Composer } from '@/components/conversation/Composer'
-import { Button, EmptyState, Pending, Screen } from '@/components/ui'
+import { Button, EmptyState, HeaderButton, Pending, Screen } from '@/components/ui'
 import { isWaiting, useChat, type ChatLine } from '@/hooks/useChat'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -11,22 +12,31 @@ import { conversationTexts } from '@/lang/conversation'
 import type { ScreenProps } from '@/navigation/types'
 import { column, space } from '@/theme'
 
-const ChatScreen = ({ route: { params: { threadId } } }: ScreenProps<'Chat'>) => {
+const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps<'Chat'>) => {
   const t = useTexts(conversationTexts)
   const format = useFormat()
-  const { pages, lines, firstUnread, other, open } = useChat(threadId)
+  const { pages, lines, firstUnread, other, open, dealKind } = useChat(threadId)
+  const list = useRef<FlatList<ChatLine>>(null)
   const isSupport = supportedUserId(threadId) !== undefined
   const title = other ? format.person(other) : t(isSupport ? 'support' : 'chat')
-  const actions = other && !other.deleted && <ReportAndBlock person={other} />
+  const showDeal = () => navigation.navigate(dealKind === 'loan' ? 'Loan' : 'Rental', { id: threadId }, { pop: true })
+  const actions = (
+    <>
+      {dealKind && <HeaderButton icon="info-outline" label={t(`open_${dealKind}`)} onPress={showDeal} />}
+      {other && !other.deleted && <ReportAndBlock person={other} />}
+    </>
+  )
+  const composer = <Composer key={threadId} threadId={threadId} open={open} onSend={() => list.current?.scrollToOffset({ offset: 0, animated: false })} />
 
   const dayOf = (line?: ChatLine) => (line && !isWaiting(line) ? format.dayOf(line.sentAt) : undefined)
   const headingOf = (line: ChatLine, earlier?: ChatLine) =>
     [dayOf(line) !== dayOf(earlier) && dayOf(line), !isWaiting(line) && line.number === firstUnread && t('newMessages')].filter(Boolean).join(' · ')
 
   return (
-    <Screen title={title} scroll={false} actions={actions} footer={<Composer threadId={threadId} open={open} />}>
+    <Screen title={title} scroll={false} actions={actions} footer={composer}>
       {lines.length > 0 && (
         <FlatList
+          ref={list}
           inverted
           tabIndex={0}
           data={lines}

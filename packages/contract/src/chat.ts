@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { idSchema, instantSchema, pageOf, pageQuerySchema, textSchema } from './common'
+import { dealKindSchema } from './deal'
 import { endpoint } from './endpoint'
 import { refusalSchema } from './refusal'
 import { profileSchema } from './user'
@@ -53,6 +54,8 @@ export const messagePageSchema = pageOf(messageSchema).extend({
   open: z.boolean(),
   /** The other party, or for staff the person being helped. */
   other: profileSchema.optional(),
+  /** Absent in a support chat. */
+  dealKind: dealKindSchema.optional(),
   /** The number of the last message that the viewer has read. */
   readNumber: z.int(),
 })

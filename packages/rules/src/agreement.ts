@@ -64,7 +64,7 @@ export const rentalAgreementText = (rental: RentalTerms, names: { owner: string,
     [
       'rentalHeading',
       t('subject', { title: rental.title, location: rental.locationText }),
-      t('dates', { start: day(rental.startDate), end: day(rental.endDate) }),
+      t(rental.startDate === rental.endDate ? 'sameDay' : 'dates', { start: day(rental.startDate), end: day(rental.endDate) }),
     ],
     [
       'priceHeading',
