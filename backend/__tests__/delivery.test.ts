@@ -172,6 +172,14 @@ describe('Web Push', () => {
 })
 
 describe('the email', () => {
+  it('is not sent for a request that was approved, though the turn is the same person’s again', async () => {
+    const [ana, ben] = await pair()
+    await ben.post(`/loans/${(await requestLoan(ana, ben)).id}/approve`).expect(200)
+    await server.travelTo(Date.now() + 31 * MINUTE)
+    await settled(ben, 'email')
+    expect([(await ben.get('/inbox')).body.items.length, server.mailbox.to(ben.email)]).toEqual([1, []])
+  })
+
   it('goes once, after 30 minutes, only for what is unseen and still waiting, until the person unsubscribes', async () => {
     const [ana, ben, seen, acted] = await Promise.all([server.person('ana', { plan: 'pro' }), server.person(), server.person(), server.person()])
     const [{ id: refId }, , { id: answered }] = [await requestLoan(ana, ben), await requestLoan(ana, seen), await requestLoan(ana, acted)]

@@ -1,3 +1,6 @@
+import { fork } from 'node:child_process'
+import { once } from 'node:events'
+import path from 'node:path'
 import { Notification } from '@/models/Notification'
 import { Reminder } from '@/models/Reminder'
 import { sendDueReminders } from '@/services/reminder/sendDueReminders'
@@ -5,7 +8,7 @@ import { clock } from '@/utils/clock'
 import { repayingLoan, requestLoan } from './support/loans'
 import { otherDevice } from './support/push'
 import { rentalStory } from './support/rentals'
-import { useServer } from './support/server'
+import { eventually, useServer } from './support/server'
 
 const HOUR = 3_600_000
 const server = useServer()
@@ -23,11 +26,24 @@ const startLoan = async (borrowerFields = {}) => {
 const received = async (person) => (await Notification.find({ userId: person.id, _id: /_/ }).sort({ createdAt: 1 }).lean())
   .map(({ type, createdAt }) => `${onParisClock(createdAt)} ${type}`)
 
-/** Lets time pass, with `servers` passes running at once at each moment that one has work to do. */
+let otherServer
+beforeAll(async () => {
+  const env = { ...process.env, TSX_TSCONFIG_PATH: path.join(__dirname, 'fixtures/tsconfig.json') }
+  otherServer = fork(path.join(__dirname, 'support/reminderProcess.ts'), { execArgv: ['--import', 'tsx'], env })
+  await once(otherServer, 'message')
+}, 180_000)
+afterAll(() => otherServer.kill())
+
+const passOnOtherServer = () => {
+  otherServer.send(clock.now())
+  return once(otherServer, 'message')
+}
+
+/** Lets time pass, with a pass on one server, or on two at once, at each moment that one has work to do. */
 const runUntil = async (instant, servers = 1) => {
   const end = new Date(instant)
   for (;;) {
-    await Promise.all(Array.from({ length: servers }, sendDueReminders))
+    await Promise.all([passOnOtherServer, sendDueReminders].slice(-servers).map((pass) => pass()))
     const next = await Reminder.findOne({ nextAt: { $lte: end } }).sort({ nextAt: 1 }).lean()
     if (!next) {
       return server.travelTo(end)
@@ -146,6 +162,37 @@ describe('reminders of a loan', () => {
     expect((await (await otherDevice(server, ana)).get('/notifications/pending')).body.items).toEqual([first.message])
   })
 
+  it('stay on the device’s list while quiet hours hold them', async () => {
+    const { ana } = await startLoan()
+    await ana.patch('/notifications/settings', { quietHours: { from: '23:00', to: '11:00' } }).expect(200)
+    const [first] = await upcoming(ana)
+    expect(onParisClock(new Date(first.at))).toBe('2031-02-25 11:00')
+    await runUntil('2031-02-25T09:55Z')
+    expect((await upcoming(ana))[0]).toEqual(first)
+    await ana.put('/reminders/scheduled', { ids: [first.id] }).expect(204)
+
+    clock.now = () => new Date(first.at)
+    expect([(await upcoming(ana))[0].type, (await ana.get('/notifications/pending')).body.items]).toEqual(['due_today', []])
+  })
+
+  it('follow the person to another time zone', async () => {
+    const { ana } = await startLoan()
+    await runUntil('2031-02-20')
+    await ana.patch('/users/me', { timeZone: 'Asia/Tokyo' }).expect(200)
+    await runUntil('2031-02-26')
+    expect(await received(ana)).toEqual(['2031-02-25 01:00 due_soon'])
+  })
+
+  it('end when the lender deletes their account', async () => {
+    const { ana, ben, id } = await startLoan()
+    await ben.put(`/loans/${id}/overdue-reminder`, { enabled: true }).expect(200)
+    await runUntil('2031-02-26')
+    await ben.delete('/users/me').expect(200)
+    await eventually(async () => expect(await upcoming(ana)).toEqual([]))
+    await runUntil('2031-04-15')
+    expect(await received(ana)).toEqual(['2031-02-25 09:00 due_soon'])
+  })
+
   it('cost a pass nothing for loans that are not due', async () => {
     await startLoan()
     await sendDueReminders()
@@ -177,6 +224,13 @@ describe('a nudge', () => {
     expect((await renter.post(`/rentals/${id}/nudge`).expect(200)).body).toMatchObject({ id, step: 'requested' })
     expect((await owner.get('/notifications')).body.items[0]).toMatchObject({ type: 'nudged', screen: 'rental', refId: id })
     await renter.post(`/rentals/${id}/nudge`).expect(409)
+  })
+
+  it('cannot go to a borrower who has deleted their account', async () => {
+    const { ana, ben, id } = await startLoan()
+    await ana.delete('/users/me').expect(200)
+    await eventually(async () => expect((await ben.get('/notifications')).body.items[0].type).toBe('party_left'))
+    await ben.post(`/loans/${id}/nudge`).expect(403)
   })
 
   it('is only for the party who is waiting', async () => {

@@ -3,6 +3,7 @@ import { createServer } from 'node:http'
 import { attachHub } from '@/realtime/hub'
 import { connectionsOf, sendFrame } from '@/realtime/sockets'
 import { wakeDeals } from '@/services/deal/wakeDeals'
+import { decide, sendIdentity } from './support/badges'
 import { repayingLoan, requestLoan } from './support/loans'
 import { openSocket, otherDevice } from './support/push'
 import { eventually, useServer } from './support/server'
@@ -34,6 +35,16 @@ describe('a socket', () => {
     const line = await connect(ana)
     await wakeDeals()
     await line.sees({ type: 'inbox', refId })
+  })
+
+  it('tells of a new badge even where that kind of news is off', async () => {
+    const [ana, rita] = await Promise.all([server.person(), server.person('rita', { reviewer: true })])
+    await ana.patch('/notifications/settings', { kindsOff: ['badge'] }).expect(200)
+    const line = await connect(ana)
+    await decide(rita, await sendIdentity(ana), 'approve').expect(200)
+    await line.sees({ type: 'account' })
+    await line.sees({ type: 'notification' })
+    expect(line.frames.filter(({ message }) => message)).toEqual([])
   })
 
   it('keeps read state and settings in step across devices', async () => {

@@ -1,35 +1,23 @@
-import { execFileSync } from 'node:child_process'
 import { createDecipheriv, createECDH, hkdfSync, randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { createServer as createSecureServer, globalAgent } from 'node:https'
 import { buffer } from 'node:stream/consumers'
+import { generate } from 'selfsigned'
 import { WebSocket } from 'ws'
 import { transact } from '@/models/transaction'
 import { startSession } from '@/services/auth/sessions'
 import { eventually } from './server'
 
-const certificate = () => execFileSync('openssl', [
-  'req',
-  '-x509',
-  '-newkey',
-  'ec',
-  '-pkeyopt',
-  'ec_paramgen_curve:prime256v1',
-  '-nodes',
-  '-keyout',
-  '-',
-  '-days',
-  '1',
-  '-subj',
-  '/CN=localhost',
-  '-addext',
-  'subjectAltName=IP:127.0.0.1,DNS:localhost',
-], { stdio: 'pipe' })
+const certificate = () => generate([{ name: 'commonName', value: 'localhost' }], {
+  keyType: 'ec',
+  algorithm: 'sha256',
+  extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+})
 
 /** A loopback server that keeps what is posted to it. `answer` gives a status, or nothing to hang. */
 export const openReceiver = async ({ secure = false } = {}) => {
-  const pem = secure && certificate()
+  const pem = secure && await certificate()
   const listen = async (req, res) => {
     const request = { path: req.url, headers: req.headers, body: await buffer(req), at: Date.now() }
     receiver.requests.push(request)
@@ -38,10 +26,10 @@ export const openReceiver = async ({ secure = false } = {}) => {
       res.writeHead(status).end()
     }
   }
-  const server = pem ? createSecureServer({ key: pem, cert: pem }, listen) : createServer(listen)
+  const server = pem ? createSecureServer({ key: pem.private, cert: pem.cert }, listen) : createServer(listen)
   await once(server.listen(0, '127.0.0.1'), 'listening')
   if (pem) {
-    globalAgent.options.ca = pem
+    globalAgent.options.ca = pem.cert
   }
   const { port } = server.address()
   const receiver = {

@@ -1,10 +1,11 @@
-import { composeMessage, deliveryWindow, isWanted, newsDetail } from '@slr/rules'
+import { composeMessage, deliveryWindow, isWanted, newsDetail, newsRules, type Reader } from '@slr/rules'
 import { settings } from '@/config/env'
 import { sendMail } from '@/gateways/mail'
 import type { PushSender } from '@/gateways/push/envelope'
 import { mailTexts } from '@/lang/notification'
 import { Deal } from '@/models/Deal'
 import { Device } from '@/models/Device'
+import { Event } from '@/models/Event'
 import { Notification, type NotificationRecord } from '@/models/Notification'
 import { Session } from '@/models/Session'
 import type { UserRecord } from '@/models/User'
@@ -61,14 +62,20 @@ export const deliverPush = (route: PushRouteName, sendPush: PushSender) => whenW
   }
 })
 
+/** Whether the deal still waits for the person, who has done nothing on it since, and no later news of it asks for them in this one's place. */
+const isUnanswered = async ({ userId, refId, createdAt }: NotificationRecord, reader: Reader) => {
+  const [waiting, acted, later] = await Promise.all([
+    Deal.exists({ _id: refId, waitingFor: userId }),
+    Event.exists({ refId, actorId: userId, at: { $gt: createdAt } }),
+    Notification.distinct('type', { userId, refId, createdAt: { $gt: createdAt } }),
+  ])
+  return waiting && !acted && !later.some((type) => newsRules[type].asks && isWanted(reader.settings, { type, refId }))
+}
+
 export const deliverEmail = whenWelcome(async (row, user) => {
   const reader = readerOf(user)
-  const { _id, userId, refId, createdAt } = row
-  if (!user.email || !reader.settings.email || !await Deal.exists({ _id: refId, waitingFor: userId })) {
-    return
-  }
-  // The newest news of a deal speaks for what came before it.
-  if (await Notification.exists({ userId, refId, createdAt: { $gt: createdAt }, read: false, 'email.dueAt': { $exists: true } })) {
+  const { _id, userId } = row
+  if (!user.email || !reader.settings.email || !await isUnanswered(row, reader)) {
     return
   }
   const unsubscribe = await unsubscribeUrl(userId)

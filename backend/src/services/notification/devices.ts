@@ -4,6 +4,7 @@ import { Device, type DeviceRecord } from '@/models/Device'
 import { transact, type Tx } from '@/models/transaction'
 import { readUser, updateUser } from '@/services/user/directory'
 import { digest } from '@/utils/tokens'
+import { markShown } from './history'
 import { routeOfToken } from './pushRoutes'
 
 const MAX_DEVICES = 20
@@ -48,5 +49,8 @@ export const registerDevice = async (tx: Tx, userId: string, sessionId: string, 
 
 export const dropDeadDevice = ({ userId, token }: DeviceRecord) => transact((tx) => removeTokens(tx, userId, [token]))
 
-export const markScheduled = (tx: Tx, userId: string, sessionId: string, reminderIds: string[]) =>
+export const markScheduled = (tx: Tx, userId: string, sessionId: string, reminderIds: string[]) => {
   tx.update(Device, { userId, sessionId }, { $set: { reminderIds } }, { many: true })
+  // Those that quiet hours are holding have their notification already.
+  markShown(tx, userId, sessionId, reminderIds)
+}

@@ -46,3 +46,10 @@ export const setMuted = async (tx: Tx, userId: string, refId: string, muted: boo
   const others = user.notifications?.mutedRefIds?.filter((id) => id !== refId) ?? []
   return save(tx, user, { mutedRefIds: muted ? [...others, refId].slice(-MAX_MUTES) : others })
 }
+
+/** Reminders and quiet hours follow the person's clock, on their other devices too. */
+export const onTimeZoneChange = (tx: Tx, userId: string) => {
+  replanRemindersOf(tx, userId)
+  releaseHeld(tx, userId)
+  announce(tx, [userId], { type: 'settings' })
+}

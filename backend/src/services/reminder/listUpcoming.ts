@@ -1,5 +1,5 @@
 import { deviceReminderLimit, type UpcomingReminder } from '@slr/contract'
-import { composeMessage, deliveryWindow, isWanted, upcomingReminders } from '@slr/rules'
+import { composeMessage, deliveryWindow, isWanted, quietPeriodAt, upcomingReminders } from '@slr/rules'
 import { Loan, type LoanDeal } from '@/models/Loan'
 import { Notification } from '@/models/Notification'
 import type { UserRecord } from '@/models/User'
@@ -11,11 +11,13 @@ import { remindersOf } from './loanReminders'
 export const listUpcoming = async (user: UserRecord): Promise<UpcomingReminder[]> => {
   const now = clock.now()
   const reader = readerOf(user)
+  // One that quiet hours are holding is still to come, and a device that dropped it now would never show it.
+  const quiet = quietPeriodAt(now, reader.settings.quietHours, reader.timeZone)
   const loans = await Loan.find({ parties: user._id, open: true, state: 'repaying' }).lean<LoanDeal[]>()
   const nearest = loans
     .flatMap((loan) => {
       const { facts, person, asNews } = remindersOf(loan, user, now)
-      return upcomingReminders(facts, person, now, deviceReminderLimit)
+      return upcomingReminders(facts, person, quiet?.start ?? now, deviceReminderLimit)
         .map((planned) => ({ ...asNews(planned), planned, screen: 'loan' as const, read: false, createdAt: planned.at }))
     })
     .filter((news) => isWanted(reader.settings, news))
@@ -23,8 +25,12 @@ export const listUpcoming = async (user: UserRecord): Promise<UpcomingReminder[]
     .slice(0, deviceReminderLimit)
 
   // Today's may have gone out already, before the person moved their time to a later one.
-  const sent = await Notification.distinct('_id', { _id: { $in: nearest.map(({ _id }) => _id) } })
-  return (await withNames(nearest.filter(({ _id }) => !sent.includes(_id)), user)).map((news) => ({
+  const sent = await Notification.find({ _id: { $in: nearest.map(({ _id }) => _id) } }, { read: 1, createdAt: 1 }).lean()
+  const toCome = nearest.filter(({ _id, createdAt }) => {
+    const row = sent.find((other) => other._id === _id)
+    return row ? !!quiet && !row.read && row.createdAt >= quiet.start : createdAt >= now
+  })
+  return (await withNames(toCome, user)).map((news) => ({
     id: news.id,
     refId: news.refId,
     type: news.planned.type,

@@ -29,6 +29,6 @@ export const nudge = async (tx: Tx, deal: DealRecord, userId: string, alwaysWait
 /** A lender is waiting for as long as the loan is being repaid, also between due dates. */
 export const nudgeLoan = async (tx: Tx, id: string, userId: string) => {
   const loan = await findLoan(id, userId, tx)
-  await nudge(tx, loan, userId, loan.state === 'repaying' && roleIn(loan, userId) === 'lender')
+  await nudge(tx, loan, userId, loan.state === 'repaying' && !loan.departed && roleIn(loan, userId) === 'lender')
   return loan
 }

@@ -3,6 +3,7 @@ import { isTimeZone } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import { User, type UserRecord } from '@/models/User'
 import { onNameChange } from '@/services/badge/onNameChange'
+import { onTimeZoneChange } from '@/services/notification/settings'
 import { readUser, updateUser } from './directory'
 
 const claimUsername = async (tx: Tx, user: UserRecord, username: string) => {
@@ -26,5 +27,8 @@ export const changeProfile = async (tx: Tx, userId: string, { username, ...chang
   }
   const before = await readUser(userId, tx)
   const user = updateUser(tx, username ? await claimUsername(tx, before, username) : before, changes)
+  if (user.timeZone !== before.timeZone) {
+    onTimeZoneChange(tx, userId)
+  }
   return user.displayName === before.displayName ? user : onNameChange(tx, user)
 }
