@@ -7,6 +7,7 @@ import { setDeviceReminders, topUpDeviceReminders } from '@/platform/deviceRemin
 import { newsScreens } from '@/navigation/newsScreens'
 import { createPushGateway } from '@/platform/push/gateway'
 import { realtime } from '@/services/realtime'
+import '@/startup/seenNews'
 import { startNotifications } from '@/stores/notifications/start'
 import { signOut } from '@/stores/session'
 import { toast } from '@/stores/toasts'
@@ -50,6 +51,7 @@ const openApp = async (who, link = 'inbox') => {
 
 beforeEach(() => {
   toasts.mockClear()
+  Notifications.requestPermissionsAsync.mockClear()
   AppState.currentState = 'active'
   centre.permission = { granted: true, canAskAgain: true }
   centre.scheduled.clear()
@@ -100,13 +102,37 @@ describe('news', () => {
     await tasks.get('fetch-news')()
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled()
 
+    await ana.call('POST', `/loans/${id}/cancel`, {})
+    await tasks.get('fetch-news')()
+    await tasks.get('fetch-news')()
+    expect(centre.presented.size).toBe(2)
+
+    centre.presented.set('relayed', { identifier: 'relayed', content: { data: {} } })
     await act(signOut)
     expect([centre.presented.size, centre.badge]).toEqual([0, 0])
+  })
+
+  it('is read by looking at its screen, also when it came while the line was down or was muted', async () => {
+    const [ana, ben] = await Promise.all([signUp('ana'), signUp('ben')])
+    const { id } = await askForLoan(ana, ben)
+    const allRead = () => waitFor(async () => expect(await ben.call('GET', '/notifications/unread')).toEqual({ count: 0 }))
+    await ben.call('PUT', `/notifications/mutes/${id}`, { muted: true })
+    await openApp(ben, `loans/${id}`)
+    await allRead()
+
+    await ana.call('POST', `/loans/${id}/nudge`, {})
+    socket.drop()
+    await allRead()
+
+    await ana.call('POST', `/loans/${id}/cancel`, {})
+    await socket.push({ type: 'inbox', refId: id })
+    await socket.push({ type: 'notification' })
+    await allRead()
   })
 })
 
 describe('reminders on the device', () => {
-  it('follow the loan, are withdrawn by paying, and go at sign-out while the Tracker’s stay', async () => {
+  it('follow the loan, are withdrawn by paying, and go at sign-out', async () => {
     const [ana, ben] = await Promise.all([openApp('ana'), signUp('ben')])
     const { id } = await askForLoan(ana, ben, { alreadyFunded: true })
     await ben.call('POST', `/loans/${id}/approve`, {})
@@ -120,9 +146,33 @@ describe('reminders on the device', () => {
     await waitFor(() => expect(centre.scheduled.size).toBe(4))
     expect(centre.scheduled.has(first.id)).toBe(false)
 
-    await setDeviceReminders('tracker', [{ id: 'bill', at: new Date(Date.now() + DAY), title: 'Rent', body: 'Due today' }])
     await act(signOut)
-    expect([...centre.scheduled.keys()]).toEqual(['bill'])
+    await topUpDeviceReminders()
+    expect(centre.scheduled.size).toBe(0)
+  })
+
+  it('are left to fire while the system is late with them', async () => {
+    const now = Date.now()
+    await setDeviceReminders('loans', [{ id: 'late', at: new Date(now + DAY), title: 'Due', body: '' }])
+    const later = jest.spyOn(Date, 'now').mockReturnValue(now + 1.01 * DAY)
+    await setDeviceReminders('loans', []).finally(() => later.mockRestore())
+    expect([...centre.scheduled.keys()]).toEqual(['late'])
+  })
+
+  it('are set anew at each launch, as a force-stop cancels them unseen', async () => {
+    const reminder = { id: 'bill', at: new Date(Date.now() + DAY), title: 'Rent', body: 'Due today' }
+    await setDeviceReminders('tracker', [reminder])
+    Notifications.scheduleNotificationAsync.mockClear()
+    await topUpDeviceReminders()
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled()
+
+    let relaunched
+    jest.isolateModules(() => {
+      jest.doMock('expo-notifications', () => Notifications)
+      relaunched = jest.requireActual('@/platform/deviceReminders')
+    })
+    await relaunched.setDeviceReminders('tracker', [reminder])
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1)
   })
 
   it('are the nearest 64 of both sources, topped up as they fire', async () => {
@@ -133,6 +183,7 @@ describe('reminders on the device', () => {
     expect([centre.scheduled.size, ...['loans-0.5', 'tracker-63', 'tracker-64', 'loans-100'].map((id) => centre.scheduled.has(id))]).toEqual([64, true, true, false, false])
 
     const later = jest.spyOn(Date, 'now').mockReturnValue(now + 10.5 * DAY)
+    centre.scheduled.forEach(({ trigger }, id) => trigger.date <= Date.now() && centre.scheduled.delete(id))
     await topUpDeviceReminders().finally(() => later.mockRestore())
     expect([centre.scheduled.size, centre.scheduled.has('tracker-74')]).toEqual([64, true])
   })
@@ -197,6 +248,7 @@ describe('the phone’s gateway', () => {
 
   it('gives the system’s token, an install’s id where the build has none, and null when denied', async () => {
     expect(await native().register()).toBe('native-token')
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled()
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0)
     centre.listeners.token({ data: 'rotated' })
     expect(onNewToken).toHaveBeenCalledWith('rotated')
@@ -206,6 +258,14 @@ describe('the phone’s gateway', () => {
     expect([token.startsWith('install:'), await native().register()]).toEqual([true, token])
     centre.permission = { granted: false, canAskAgain: false }
     expect(await native().register()).toBeNull()
+  })
+
+  it('does not wait for ever for a system that cannot reach its service', async () => {
+    Notifications.getDevicePushTokenAsync.mockReturnValueOnce(new Promise(() => {}))
+    jest.useFakeTimers()
+    const token = native().register()
+    await jest.advanceTimersByTimeAsync(5000).finally(() => jest.useRealTimers())
+    expect(await token).toMatch(/^install:/)
   })
 
   it('hands over news in front without a banner, and taps from a cold or running app', async () => {

@@ -7,6 +7,9 @@ import { defineStored } from './storage'
 /** Enough to top up from for as long as the app may stay closed. */
 const KEPT_PER_SOURCE = 4 * deviceReminderLimit
 
+/** Android fires an alarm when it suits the battery: within the hour, or the day for an app that is rarely used. */
+const LONGEST_DELAY_MS = 24 * 3_600_000
+
 export type ReminderSource = 'loans' | 'tracker'
 
 export interface DeviceReminder {
@@ -26,14 +29,19 @@ const stored = defineStored({ name: 'deviceReminders', schema: z.object({ loans:
 
 const nearest = (reminders: Waiting, limit: number) => reminders.filter(({ at }) => at > Date.now()).sort((a, b) => a.at - b.at).slice(0, limit)
 
+const isRunningLate = (at: unknown) => typeof at === 'number' && at <= Date.now() && at > Date.now() - LONGEST_DELAY_MS
+
+// A force-stop on Android cancels the alarms while the library still lists them, so each launch sets them anew.
+let setSinceLaunch = false
+
 const reconcile = async (all: Waiting) => {
   const wanted = (await Notifications.getPermissionsAsync()).granted ? nearest(all, deviceReminderLimit) : []
   const missing = new Map(wanted.map((reminder) => [reminder.id, reminder]))
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
     const same = missing.get(identifier)
-    if (same && same.at === content.data?.at && same.title === content.title && same.body === content.body) {
+    if (setSinceLaunch && same && same.at === content.data?.at && same.title === content.title && same.body === content.body) {
       missing.delete(identifier)
-    } else {
+    } else if (!isRunningLate(content.data?.at)) {
       await Notifications.cancelScheduledNotificationAsync(identifier)
     }
   }
@@ -44,20 +52,23 @@ const reconcile = async (all: Waiting) => {
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
     })
   }
+  setSinceLaunch = true
   return wanted.map(({ id }) => id)
 }
 
 let lastChange: Promise<unknown> = Promise.resolve()
 
-const change = (replacement: Partial<Record<ReminderSource, Waiting>>) => {
-  const done = lastChange.then(async () => {
-    const lists = { ...await stored.read(), ...replacement }
-    await stored.write(lists)
-    return reconcile([...lists.loans, ...lists.tracker])
-  })
+const inTurn = <Result>(work: () => Promise<Result>) => {
+  const done = lastChange.then(work)
   lastChange = done.catch(() => {})
   return done
 }
+
+const change = (replacement: Partial<Record<ReminderSource, Waiting>>) => inTurn(async () => {
+  const lists = { ...await stored.read(), ...replacement }
+  await stored.write(lists)
+  return reconcile([...lists.loans, ...lists.tracker])
+})
 
 export const schedulesReminders: boolean = true
 
@@ -68,3 +79,6 @@ export const setDeviceReminders = (source: ReminderSource, reminders: DeviceRemi
 
 /** Fills the places of reminders that have fired. It needs no network. */
 export const topUpDeviceReminders = (): Promise<unknown> => change({})
+
+/** Cancels all of them, also those that are running late. */
+export const clearDeviceReminders = (): Promise<unknown> => inTurn(() => Promise.all([stored.remove(), Notifications.cancelAllScheduledNotificationsAsync()]))

@@ -6,3 +6,5 @@ export const schedulesReminders: boolean = false
 export const setDeviceReminders = async (_source: ReminderSource, _reminders: DeviceReminder[]): Promise<string[]> => []
 
 export const topUpDeviceReminders = async (): Promise<unknown> => undefined
+
+export const clearDeviceReminders = async (): Promise<unknown> => undefined

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
 import { CHANNEL_ID } from './channel'
 import { tapTargetSchema, type NotificationCentre } from './types'
 
@@ -22,7 +23,13 @@ export const notificationCentre: NotificationCentre = {
     return target && matches(target) && Notifications.dismissNotificationAsync(request.identifier)
   })),
 
-  setBadge: (count) => Notifications.setBadgeCountAsync(count),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
+  setBadge: async (count) => {
+    // On Android the library sets zero by dismissing every notification, seen or not.
+    const wouldDismiss = Platform.OS === 'android' && count === 0 && (await Notifications.getPresentedNotificationsAsync()).length > 0
+    return wouldDismiss || Notifications.setBadgeCountAsync(count)
+  },
 
   unregister: () => Notifications.unregisterForNotificationsAsync(),
 }

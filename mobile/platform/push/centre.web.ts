@@ -23,6 +23,8 @@ export const notificationCentre: NotificationCentre = {
     }
   }),
 
+  dismissAll: async () => (await (await currentWorker())?.getNotifications())?.forEach((notification) => notification.close()),
+
   setBadge: async (count) => 'setAppBadge' in navigator && navigator.setAppBadge(count),
 
   unregister: async () => (await (await currentWorker())?.pushManager.getSubscription())?.unsubscribe(),

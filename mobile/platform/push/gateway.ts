@@ -5,6 +5,17 @@ import { CHANNEL_ID } from './channel'
 import { installToken } from './installToken'
 import { tapTargetSchema, type GatewayOptions, type PushGateway } from './types'
 
+const TOKEN_TIME_MS = 5000
+
+// Android pauses the app for a request even when permission was given long ago, and a pause drops the socket.
+const isAllowed = async () => (await Notifications.getPermissionsAsync()).granted || (await Notifications.requestPermissionsAsync()).granted
+
+/** It fails in a build that cannot have one. iOS gives no answer at all while it cannot reach Apple, and a late one comes as a new token. */
+const systemToken = () => new Promise<string>((resolve, reject) => {
+  const timer = setTimeout(reject, TOKEN_TIME_MS)
+  Notifications.getDevicePushTokenAsync().then(({ data }) => resolve(String(data)), reject).finally(() => clearTimeout(timer))
+})
+
 const dataOf = ({ request }: Notifications.Notification) => pushDataSchema.safeParse(request.content.data).data
 
 /** The phone's gateway. It asks only the system for a token, and never Expo's push service. */
@@ -24,11 +35,7 @@ export const createPushGateway = ({ channelName, onNewToken }: GatewayOptions): 
       if (Platform.OS === 'android') {
         await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: channelName(), importance: Notifications.AndroidImportance.HIGH })
       }
-      if (!(await Notifications.requestPermissionsAsync()).granted) {
-        return null
-      }
-      // The system gives a token only to a build that its operator has set up for a relay.
-      return Notifications.getDevicePushTokenAsync().then(({ data }) => String(data), installToken)
+      return await isAllowed() ? systemToken().catch(installToken) : null
     },
 
     onReceive: (listener) => {

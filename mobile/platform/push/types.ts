@@ -39,6 +39,8 @@ export interface NotificationCentre {
   /** The app has shown this itself. */
   noteShown(notificationId: string): Promise<unknown>
   dismiss(matches: (target: TapTarget) => boolean): Promise<unknown>
+  /** This includes what Android showed for a relay by itself, which carries no target. */
+  dismissAll(): Promise<unknown>
   setBadge(count: number): Promise<unknown>
   /** Gives up the token, so that nothing arrives even if the server never hears of a sign-out. */
   unregister(): Promise<unknown>

@@ -93,5 +93,5 @@ export const collectNews = async (screens?: Screens) => {
 export const forgetNews = () => {
   // It goes over the network, and the next sign-in must not wait for it.
   notificationCentre.unregister().catch(() => {})
-  return Promise.allSettled([shownIds.remove(), notificationCentre.dismiss(() => true), notificationCentre.setBadge(0)])
+  return Promise.allSettled([shownIds.remove(), notificationCentre.dismissAll().then(() => notificationCentre.setBadge(0))])
 }

@@ -1,7 +1,7 @@
 import { hashKey, type InfiniteData } from '@tanstack/react-query'
 import { AppState, Platform } from 'react-native'
 import { defineBackgroundTask } from '@/platform/backgroundTask'
-import { setDeviceReminders, topUpDeviceReminders } from '@/platform/deviceReminders'
+import { clearDeviceReminders, topUpDeviceReminders } from '@/platform/deviceReminders'
 import { notificationCentre } from '@/platform/push/centre'
 import type { PushGateway } from '@/platform/push/types'
 import { realtime } from '@/services/realtime'
@@ -92,6 +92,6 @@ export const startNotifications = (gateway: PushGateway, screens: Screens) => {
   })
   onSignOut(() => {
     updateSocket()
-    return Promise.allSettled([forgetNews(), setDeviceReminders('loans', []), backgroundFetch.stop()])
+    return Promise.allSettled([forgetNews(), clearDeviceReminders(), backgroundFetch.stop()])
   })
 }

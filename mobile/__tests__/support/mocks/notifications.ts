@@ -25,9 +25,17 @@ jest.mock('expo-notifications', () => {
     scheduleNotificationAsync: jest.fn(async (request) => void (request.trigger?.date ? centre.scheduled : centre.presented).set(request.identifier, request)),
     getAllScheduledNotificationsAsync: async () => [...centre.scheduled.values()],
     cancelScheduledNotificationAsync: async (id) => void centre.scheduled.delete(id),
+    cancelAllScheduledNotificationsAsync: async () => centre.scheduled.clear(),
     getPresentedNotificationsAsync: async () => [...centre.presented.values()].map((request) => ({ request })),
     dismissNotificationAsync: async (id) => void centre.presented.delete(id),
-    setBadgeCountAsync: async (count) => void (centre.badge = count),
+    dismissAllNotificationsAsync: async () => centre.presented.clear(),
+    setBadgeCountAsync: async (count) => {
+      centre.badge = count
+      // As the library's BadgeHelper does.
+      if (count === 0 && jest.requireActual('react-native').Platform.OS === 'android') {
+        centre.presented.clear()
+      }
+    },
     setNotificationHandler: (handler) => void (centre.handler = handler),
     getLastNotificationResponse: () => centre.lastResponse,
     clearLastNotificationResponse: () => void (centre.lastResponse = null),
