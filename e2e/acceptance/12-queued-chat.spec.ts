@@ -48,7 +48,7 @@ test('Check 12: a message written offline is queued, then delivered on reconnect
 
   // Without a restart, the reconnection alone delivers.
   await ana.page.context().setOffline(true)
-  await expect(ana.page.getByText(/^Offline/)).toBeVisible()
+  await expect(ana.page.getByRole('status').getByText('Offline')).toBeVisible()
   await write(ana, 'Yes, that one.')
   await expect(ana.page.getByText('Queued')).toBeVisible()
   await ana.page.context().setOffline(false)
