@@ -101,7 +101,7 @@ test('a borrower pays in part with a photo, keeps it through a network fault, an
   await screen.findByText(/could not reach the server/)
   reachable = true
   await press('Mark as paid')
-  expect(await screen.findByText('$40.00 to be confirmed')).toBeVisible()
+  expect(await screen.findAllByText('$40.00 to be confirmed')).toHaveLength(2)
   expect((await ben.call('GET', `/loans/${loan.id}`)).payments).toMatchObject([{ amountMinor: 4000, files: [{ kind: 'proof' }] }])
 
   await makeMove('Retract')
@@ -113,6 +113,7 @@ test('a lender disputes and then confirms a payment, waives the fee, records cas
   const loan = await overdueLoan(ana, ben)
   await ana.call('POST', `/loans/${loan.id}/installments/0/paid`, { amountMinor: 4000 })
   renderApp(`loans/${loan.id}`)
+  expect(await screen.findByText('A late fee of $5.00 was added to installment 1')).toBeVisible()
   await makeMove('Not received')
   await makeMove('Confirm')
 
@@ -140,6 +141,15 @@ test('an approval of terms that have since changed is refused, and the new ones 
   await screen.findAllByText('$900.00')
   await press('Approve')
   expect(await screen.findByRole('button', { name: 'Mark as sent' })).toBeVisible()
+})
+
+test('a borrower whose lender has left is told why nothing is asked of them', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  const loan = await overdueLoan(ana, ben)
+  await ben.call('DELETE', '/users/me')
+  renderApp(`loans/${loan.id}`)
+  expect(await screen.findByText(/^The lender has deleted their account/)).toBeVisible()
+  expect(screen.queryByText('Your turn')).toBeNull()
 })
 
 test('a loan of 360 installments opens at the first that is owed', async () => {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { DealEvent, DealKind, Profile } from '@slr/contract'
 import { historyTexts } from '@slr/lang'
@@ -16,15 +17,16 @@ interface TimelineProps {
   id: string
   /** Both parties, to name who did what. */
   people: Party[]
+  /** Lines that follow from the calendar and are never stored, such as late fees. */
+  derived?: { at: string, day: string, text: string }[]
 }
 
-interface EntryProps {
+interface EventWordsProps {
   event: DealEvent
   people: Party[]
-  last: boolean
 }
 
-const Entry = ({ event: { type, actorId, at, data }, people, last }: EntryProps) => {
+const EventWords = ({ event: { type, actorId, at, data }, people }: EventWordsProps) => {
   const history = useTexts(historyTexts)
   const format = useFormat()
   const styles = useStyles()
@@ -37,30 +39,47 @@ const Entry = ({ event: { type, actorId, at, data }, people, last }: EntryProps)
     note: data.note ?? '',
   })
   return (
+    <>
+      <Text variant="small">{line}</Text>
+      {!!data.note && !line.includes(data.note) && <Text variant="small" color="muted" style={styles.note}>{data.note}</Text>}
+      <Text variant="caption" color="muted">{format.instant(at)}</Text>
+      <Attachments items={data.proofIds?.map((proofId) => ({ id: proofId })) ?? []} size={56} />
+    </>
+  )
+}
+
+const Entry = ({ last, children }: { last: boolean, children: ReactNode }) => {
+  const styles = useStyles()
+  return (
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
         <View style={styles.dot} />
         {!last && <View style={styles.thread} />}
       </View>
-      <View style={[styles.words, !last && styles.spaced]}>
-        <Text variant="small">{line}</Text>
-        {!!data.note && !line.includes(data.note) && <Text variant="small" color="muted" style={styles.note}>{data.note}</Text>}
-        <Text variant="caption" color="muted">{format.instant(at)}</Text>
-        <Attachments items={data.proofIds?.map((proofId) => ({ id: proofId })) ?? []} size={56} />
-      </View>
+      <View style={[styles.words, !last && styles.spaced]}>{children}</View>
     </View>
   )
 }
 
 /** A loan's or rental's shared history, newest first. */
-export const Timeline = ({ kind, id, people }: TimelineProps) => {
+export const Timeline = ({ kind, id, people, derived = [] }: TimelineProps) => {
   const t = useTexts(commonTexts)
+  const format = useFormat()
   const events = useEvents(kind, id)
   const { items } = events
+  const shownFrom = (events.hasMore && items?.[items.length - 1]?.at) || ''
+  const entries = items && [
+    ...items.map((event) => ({ key: event.id, at: event.at, words: <EventWords event={event} people={people} /> })),
+    ...derived.filter(({ at }) => at >= shownFrom).map(({ at, day, text }) => ({
+      key: text,
+      at,
+      words: <><Text variant="small">{text}</Text><Text variant="caption" color="muted">{format.day(day)}</Text></>,
+    })),
+  ].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
   return (
     <Section title={t('history')} icon="history">
-      {items
-        ? <View role="list" aria-label={t('history')}>{items.map((event, index) => <Entry key={event.id} event={event} people={people} last={index === items.length - 1} />)}</View>
+      {entries
+        ? <View role="list" aria-label={t('history')}>{entries.map(({ key, words }, index) => <Entry key={key} last={index === entries.length - 1}>{words}</Entry>)}</View>
         : <Pending query={events} placeholder={<Placeholders count={1} />} />}
       {events.hasMore && <Button small shared variant="text" label={t('showMore')} busy={events.loadingMore} onPress={events.loadMore} />}
     </Section>

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { LoanTotals } from '@slr/contract'
-import { Avatar, Card, Divider, Icon, Row, Stack, Text, Touchable } from '@/components/ui'
+import { Avatar, Card, Divider, Icon, Inline, Stack, Text, Touchable } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { loanListTexts } from '@/lang/loans/list'
@@ -42,17 +42,16 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
         <Icon name={expanded ? 'expand-less' : 'expand-more'} />
       </Touchable>
       {expanded && people.map(({ person, currency, youOweMinor, owedToYouMinor }) => (
-        <Row
-          key={person.id + currency}
-          left={<Avatar person={person} size={28} />}
-          title={nameOf(person)}
-          right={(
-            <View style={styles.sums}>
+        <View key={person.id + currency} accessible style={styles.person}>
+          <Avatar person={person} size={28} />
+          <Inline spread style={styles.words}>
+            <Text numberOfLines={1}>{nameOf(person)}</Text>
+            <View>
               {youOweMinor > 0 && <Text variant="label">{t('youOweAmount', { amount: money(youOweMinor, currency) })}</Text>}
               {owedToYouMinor > 0 && <Text variant="label" color="success">{t('owesYouAmount', { amount: money(owedToYouMinor, currency) })}</Text>}
             </View>
-          )}
-        />
+          </Inline>
+        </View>
       ))}
     </Card>
   )
@@ -62,5 +61,6 @@ const styles = StyleSheet.create({
   sides: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
   side: { flexGrow: 1, minWidth: '40%' },
   toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  sums: { alignItems: 'flex-end', flexShrink: 1 },
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  words: { flex: 1, rowGap: 0 },
 })

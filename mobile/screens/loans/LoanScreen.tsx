@@ -3,6 +3,7 @@ import { isLoanClosed } from '@slr/rules'
 import { ReportAndBlock } from '@/components/badges'
 import { DealLinks } from '@/components/conversation/DealLinks'
 import { AmountDialog } from '@/components/loans/detail/AmountDialog'
+import { History } from '@/components/loans/detail/History'
 import { Installments } from '@/components/loans/detail/Installments'
 import { MainMoves, mainMovesOf } from '@/components/loans/detail/MainMoves'
 import { MoveDialog } from '@/components/loans/detail/MoveDialog'
@@ -12,13 +13,12 @@ import { Proposal } from '@/components/loans/detail/Proposal'
 import { Summary } from '@/components/loans/detail/Summary'
 import { Terms } from '@/components/loans/detail/Terms'
 import { Turns } from '@/components/loans/detail/Turns'
+import { statusOf } from '@/components/loans/status'
 import { DealReminders } from '@/components/notifications/DealReminders'
-import { Timeline } from '@/components/Timeline'
 import { Pending, Screen } from '@/components/ui'
 import { useLoan } from '@/hooks/loans/useLoan'
 import type { AskedMove } from '@/hooks/loans/useMoveForm'
 import { useTexts } from '@/hooks/useTexts'
-import { useUser } from '@/hooks/useUser'
 import { loanDetailTexts } from '@/lang/loans/detail'
 import type { ScreenProps } from '@/navigation/types'
 import { refreshDeal } from '@/stores/queries'
@@ -28,7 +28,6 @@ type OpenDialog = { move: AskedMove } | { explained?: number }
 
 const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
   const t = useTexts(loanDetailTexts)
-  const user = useUser()
   const query = useLoan(id)
   const [dialog, setDialog] = useState<OpenDialog>()
   const loan = query.data
@@ -38,7 +37,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
 
   const part = { loan, ask: (move: AskedMove) => setDialog({ move }) }
   const close = () => setDialog(undefined)
-  const isLive = loan.other !== undefined && !isLoanClosed(loan.state)
+  const isLive = loan.other !== undefined && !isLoanClosed(loan.state) && statusOf(loan) !== 'lender_left'
   const termsFirst = loan.state === 'pending'
   return (
     <Screen
@@ -58,7 +57,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
       <FundsFiles {...part} />
       {!termsFirst && <Terms loan={loan} />}
       {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' ? loan.recurringOverdue : undefined} />}
-      <Timeline kind="loan" id={id} people={[{ id: user.id, username: user.username ?? '' }, loan.other]} />
+      <History loan={loan} />
       <Options {...part} />
       {dialog && ('move' in dialog
         ? <MoveDialog loan={loan} move={dialog.move} onClose={close} />

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Installment, Loan } from '@slr/contract'
-import { shownStatus } from '@slr/rules'
+import { isLoanClosed, shownStatus } from '@slr/rules'
 import { Button, Icon, Inline, Pill, Section, Text, Touchable } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { space } from '@/theme'
@@ -17,7 +17,7 @@ const STEP = 36
 
 const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { installment: Installment }) => {
   const { t, term, money, day } = useLoanWords(loan)
-  const { index, dueDate, amountMinor, feeMinor, waivedMinor, owedMinor, paidMinor } = installment
+  const { index, dueDate, amountMinor, feeMinor, waivedMinor, owedMinor, paidMinor, markedMinor } = installment
   const status = shownStatus(loan, installment)
   const totalMinor = amountMinor + feeMinor - waivedMinor
   const amount = money(owedMinor || totalMinor)
@@ -36,6 +36,9 @@ const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { ins
           <Pill label={term(status)} tone={toneOf[status]} />
         </Inline>
         {detail && <Text variant="small" color="muted">{detail}</Text>}
+        {markedMinor > 0 && status !== 'paid_marked' && !isLoanClosed(loan.state) && (
+          <Text variant="small" tone="waiting">{t('waitingAmount', { amount: money(markedMinor) })}</Text>
+        )}
       </View>
       <Icon name="chevron-right" />
     </Touchable>

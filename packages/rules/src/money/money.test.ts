@@ -81,3 +81,7 @@ test.each([
     expect(refusal.describe('en').fields.amountMinor.replaceAll('\u00a0', ' ')).toContain(limit)
   }
 })
+
+test.each(['en-US', 'fr-FR'])('an amount copied from a screen in %s reads back, in every currency', (locale) => {
+  expect(currencyCodes.filter((currency) => parseAmount(formatMoney(1_234_567, currency, locale), currency, locale).minor !== 1_234_567)).toEqual([])
+})

@@ -6,7 +6,7 @@ import { amountProblem, type AmountOptions, type AmountProblem } from './limits'
 export type ParsedAmount = { minor: number, problem?: undefined } | ({ minor?: undefined } & AmountProblem)
 
 // Only known signs are dropped, so that "2k" or "1e3" is never read as 2 or 13.
-const signs = '[a-z]{0,3}[$¢£¥֏؋৳฿៛\u20a0-\u20c0﷼＄￡￥]|(?:kr|fr|rs|rp|rm|ft|zł|kč|lei|руб|грн)\\.?|[r円元원]'
+const signs = '[a-z]{0,3}[$¢£¥֏؋৳฿៛\u20a0-\u20c0﷼＄￡￥](?:[a-z]{2})?|f?\\s?cf[ap]f?|(?:cg|kr|fr|rs|rp|rm|ft|zł|kč|lei|руб|грн)\\.?|[r円元원]'
 
 const withoutCurrency = (text: string, currency: string) => {
   const sign = `(?:${currency}|${signs})`
