@@ -1,12 +1,12 @@
 import { CommonActions, getStateFromPath, StackActions, type LinkingOptions } from '@react-navigation/native'
 import { navigationRef } from './navigate'
 import { stackRoutes, tabRoutes } from './routes'
-import type { Route, StackParams } from './types'
+import type { Route, RootParams } from './types'
 
 const pathsOf = (routes: readonly (readonly [string, Route])[]) =>
   Object.fromEntries(routes.map(([name, { path, alias, parse }]) => [name, { path, alias, parse }]))
 
-type Linking = LinkingOptions<StackParams>
+type Linking = LinkingOptions<RootParams>
 
 const config: Linking['config'] = {
   path: 'app',

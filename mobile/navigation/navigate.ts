@@ -1,9 +1,9 @@
 import { createNavigationContainerRef } from '@react-navigation/native'
 import type { DealKind } from '@slr/contract'
-import type { StackParams } from './types'
+import type { RootParams } from './types'
 
 /** For moving between screens from outside React. It is ready only while someone is signed in. */
-export const navigationRef = createNavigationContainerRef<StackParams>()
+export const navigationRef = createNavigationContainerRef<RootParams>()
 
 export const openDeal = (kind: DealKind, id: string) => navigationRef.navigate(kind === 'loan' ? 'Loan' : 'Rental', { id })
 

@@ -6,9 +6,9 @@ import type { Screens } from '@/stores/notifications/news'
 import { useSession } from '@/stores/session'
 import { linking } from './linking'
 import { navigationRef } from './navigate'
-import type { StackParams } from './types'
+import type { RootParams } from './types'
 
-type Destination = { [Name in keyof StackParams]: { name: Name, params?: StackParams[Name] } }[keyof StackParams]
+type Destination = { [Name in keyof RootParams]: { name: Name, params?: RootParams[Name] } }[keyof RootParams]
 
 const destinations: Record<TapTarget['screen'], (refId: string) => Destination> = {
   loan: (id) => ({ name: 'Loan', params: { id } }),

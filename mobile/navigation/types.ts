@@ -18,12 +18,12 @@ export const tabNames = ['Loans', 'Rent', 'Tracker', 'Inbox', 'Profile'] as cons
 export type TabName = (typeof tabNames)[number]
 
 export type TabParams = Pick<Params, TabName>
-export type StackParams = { [Name in Exclude<keyof Params, TabName> | 'Home']: Name extends keyof Params ? Params[Name] : NavigatorScreenParams<TabParams> | undefined }
+export type RootParams = { [Name in Exclude<keyof Params, TabName> | 'Home']: Name extends keyof Params ? Params[Name] : NavigatorScreenParams<TabParams> | undefined }
 
 /** The props of a screen, by its route's name. */
 export type ScreenProps<Name extends keyof Params> = Name extends TabName
-  ? CompositeScreenProps<BottomTabScreenProps<TabParams, Name>, NativeStackScreenProps<StackParams>>
-  : Name extends keyof StackParams ? NativeStackScreenProps<StackParams, Name> : never
+  ? CompositeScreenProps<BottomTabScreenProps<TabParams, Name>, NativeStackScreenProps<RootParams>>
+  : Name extends keyof RootParams ? NativeStackScreenProps<RootParams, Name> : never
 
 export interface Route<Props = never> {
   screen: (props: Props) => ReactNode
@@ -42,6 +42,6 @@ declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types its hooks through this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface merges.
-    interface RootParamList extends StackParams {}
+    interface RootParamList extends RootParams {}
   }
 }
