@@ -6,17 +6,19 @@ import { files } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
 import { shareAsync } from 'expo-sharing'
-import { Linking, Platform, Share } from 'react-native'
+import { useState } from 'react'
+import { BackHandler, Linking, Platform, Share } from 'react-native'
 import { z } from 'zod'
 import { documentApi, Refusal } from '@slr/contract'
 import { AttachmentPicker, Attachments } from '@/components/attachments'
-import { AmountField, CurrencyField, DateField, NumberField, SwitchField, TextField } from '@/components/form'
-import { Button, Screen } from '@/components/ui'
+import { AmountField, CurrencyField, DateField, DateInput, NumberField, SwitchField, TextField } from '@/components/form'
+import { Button, Dialog, Screen } from '@/components/ui'
 import { useAction } from '@/hooks/useAction'
 import { useSaveFile, useSharing } from '@/hooks/useSharing'
 import { useUploads } from '@/hooks/useUploads'
 import { useZodForm } from '@/hooks/useZodForm'
 import { pickFiles } from '@/platform/pickers'
+import { confirm } from '@/stores/confirm'
 import { signOut } from '@/stores/session'
 import { answer, networkFault, nextPhoto, renderPart, requests, setOnline, signInAs } from './support'
 
@@ -118,6 +120,42 @@ describe('a form', () => {
   })
 })
 
+test.each([
+  ['a day before its limits', { value: '2027-03-01', min: '2027-03-10' }, '2027-03-10'],
+  ['limits that cross', { value: '2027-03-07', min: '2027-03-10', max: '2027-03-05' }, '2027-03-05'],
+])('the date picker opens on an allowed day, given %s', async (_, props, day) => {
+  renderPart(<DateInput label="Paid on" onChange={jest.fn()} {...props} />)
+  await press(/^Paid on/)
+  const { value, minimumDate = value, maximumDate = value } = Platform.OS === 'android'
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : (await screen.findByTestId('date-picker')).props
+  expect(value).toEqual(new Date(`${day}T00:00`))
+  expect(minimumDate <= maximumDate).toBe(true)
+})
+
+test('the Back button closes the top dialog, even after the one beneath was redrawn', async () => {
+  const listeners = new Set()
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener)
+    return { remove: () => listeners.delete(listener) }
+  })
+  const onClose = jest.fn()
+  const Example = () => {
+    const [, redraw] = useState()
+    return <Dialog title="Form" onClose={() => onClose()}><Button label="Redraw" onPress={() => redraw({})} /></Dialog>
+  }
+  renderPart(<Example />)
+  const redraw = await screen.findByText('Redraw')
+  let answered
+  act(() => void (answered = confirm({ title: 'Sure?', confirmLabel: 'Yes' })))
+  await screen.findByText('Sure?')
+  fireEvent.press(redraw)
+  act(() => void [...listeners].at(-1)())
+  expect(onClose).not.toHaveBeenCalled()
+  expect(await answered).toBe(false)
+  listen.mockRestore()
+})
+
 describe('attachments', () => {
   const Example = () => {
     const uploads = useUploads({ kind: 'other' })
@@ -134,7 +172,7 @@ describe('attachments', () => {
     renderPart(<Example />)
   })
 
-  test('a failed upload is retried under the same key, then opens, and is erased at sign-out', async () => {
+  test('a failed upload is retried under the same key, then opens, and is erased at sign-out with the picker’s copy', async () => {
     let failing = true
     answer(documentApi.upload, (_, pass) => (failing ? Promise.reject(networkFault()) : pass()))
     nextPhoto({ camera: true })
@@ -153,7 +191,7 @@ describe('attachments', () => {
     expect(mimeType).toMatch(/^image\//)
     expect(files.get(uri).length).toBeGreaterThan(0)
     await act(signOut)
-    expect(files.has(uri)).toBe(false)
+    expect([...files.keys()]).toEqual([])
   })
 
   test('a file of the wrong kind or size says why, and offers no retry', async () => {

@@ -94,8 +94,6 @@ export const upload = async <E extends Endpoint>(endpoint: E, input: Input<E>, f
     data: form,
     signal,
     timeout: TRANSFER_TIMEOUT_MS,
-    // Without it, axios on Android labels the body as URL-encoded.
-    headers: { 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   }, [request.data, file.uri])
   return data

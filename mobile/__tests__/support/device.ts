@@ -24,7 +24,7 @@ let photos = 0
 
 /** Makes the next use of the photo library, or of the camera, give a small real picture. */
 export const nextPhoto = ({ camera = false, content = PNG, ...asset } = {}) => {
-  const uri = `file:///photos/${photos += 1}.png`
+  const uri = `file:///cache/ImagePicker/${photos += 1}.png`
   files.set(uri, content)
   const launch = camera ? launchCameraAsync : launchImageLibraryAsync
   launch.mockResolvedValueOnce({ canceled: false, assets: [{ uri, fileName: 'photo.png', mimeType: 'image/png', fileSize: content.length, width: 1, height: 1, ...asset }] })

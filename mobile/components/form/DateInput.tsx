@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 import { useState } from 'react'
-import { Keyboard, Platform } from 'react-native'
+import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { Dialog } from '@/components/ui/Dialog'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -21,6 +21,13 @@ export interface DateInputProps extends FieldLook {
 
 const dateOf = (day?: string) => (day ? parseISO(day) : undefined)
 
+const dayOf = (date: Date) => format(date, 'yyyy-MM-dd')
+
+const nearestAllowed = (day: string, min?: string, max?: string) => {
+  const raised = min && day < min ? min : day
+  return max && raised > max ? max : raised
+}
+
 /** A calendar day, chosen with the platform's own picker. */
 export const DateInput = ({ value, onChange, min, max, ...look }: DateInputProps) => {
   const t = useTexts(commonTexts)
@@ -28,16 +35,18 @@ export const DateInput = ({ value, onChange, min, max, ...look }: DateInputProps
   const { dark, colors } = useTheme()
   // iOS reports every turn of the month and year wheels, so its choice waits for Done.
   const [draft, setDraft] = useState<Date>()
-  const limits = { minimumDate: dateOf(min), maximumDate: dateOf(max) }
+  // The picker throws where its limits cross, as they can while a form is half filled.
+  const limits = { minimumDate: dateOf(min && max && min > max ? undefined : min), maximumDate: dateOf(max) }
 
   const choose = (date: Date) => {
     setDraft(undefined)
-    onChange(format(date, 'yyyy-MM-dd'))
+    onChange(dayOf(date))
   }
 
   const open = () => {
     Keyboard.dismiss()
-    const start = dateOf(value) ?? dateOf(min) ?? new Date()
+    // iOS shows the nearest allowed day without reporting it, so Done would otherwise give one that is not shown.
+    const start = parseISO(nearestAllowed(value || dayOf(new Date()), min, max))
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({ ...limits, mode: 'date', value: start, onValueChange: (_, date) => choose(date) })
     } else {
@@ -59,9 +68,13 @@ export const DateInput = ({ value, onChange, min, max, ...look }: DateInputProps
             accentColor={colors.primary}
             themeVariant={dark ? 'dark' : 'light'}
             onValueChange={(_, date) => setDraft(date)}
+            style={styles.calendar}
           />
         </Dialog>
       )}
     </>
   )
 }
+
+// The calendar sets its own width, which on a small iPhone is more than the dialog's padding leaves.
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } })

@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
-import { use, useEffect, type ReactNode } from 'react'
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react'
 import { BackHandler, KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 
@@ -14,13 +14,15 @@ export const Overlay = ({ onClose, children }: OverlayProps) => {
   const navigation = use(NavigationContext)
   const route = use(NavigationRouteContext)
 
+  // The newest listener gets the Back button, so each layer subscribes only as it opens.
+  const close = useEffectEvent(onClose)
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
+      close()
       return true
     })
     return () => subscription.remove()
-  }, [onClose])
+  }, [])
 
   return (
     <Portal>
