@@ -44,7 +44,8 @@ export const useEmailStep = (email: string, onSent: (email: string) => void) => 
 export const useCodeStep = (email: string, sentAgain: string) => {
   const form = useZodForm(proofFormSchema, { code: '' })
   const verify = useAction(
-    ({ code: { token, code } }: z.output<typeof proofFormSchema>) => (token === undefined ? authService.verifyCode(email, code) : authService.verifyLink(token)),
+    ({ code: { token, code } }: z.output<typeof proofFormSchema>) =>
+      (token === undefined ? authService.verifyCode(email, code) : authService.verifyLink(token)),
     { form, onFailure: shownAsNotice, onDone: finish },
   )
   const resend = useAction(() => authService.sendLink(email), { success: sentAgain })
