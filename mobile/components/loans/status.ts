@@ -51,5 +51,8 @@ export const headlineOf = ({ state, viewerRole, balanceMinor, amountMinor }: Loa
   if (isLoanAbandoned(state)) {
     return { label: 'proposed' as const, minor: amountMinor }
   }
-  return { label: `${state === 'completed' ? 'lent' : 'lends'}_${viewerRole}` as const, minor: amountMinor }
+  if (state === 'completed') {
+    return { label: `lent_${viewerRole}` as const, minor: amountMinor }
+  }
+  return { label: `${state === 'pending' ? 'lends' : 'agreed'}_${viewerRole}` as const, minor: amountMinor }
 }

@@ -56,7 +56,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
       <Payments {...part} />
       <FundsFiles {...part} />
       {!termsFirst && <Terms loan={loan} />}
-      {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' ? loan.recurringOverdue : undefined} />}
+      {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' && !loan.other?.deleted ? loan.recurringOverdue : undefined} />}
       <History loan={loan} />
       <Options {...part} />
       {dialog && ('move' in dialog
