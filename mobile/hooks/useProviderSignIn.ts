@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import type { Provider } from '@slr/contract'
 import { usableProviders } from '@/platform/identity'
 import { accountService } from '@/services/accountService'
@@ -8,11 +9,13 @@ import { useRead } from './useRead'
 /** The providers that can be offered here, and sign-in through one. Closing a provider's sheet is not a failure. */
 export const useProviderSignIn = () => {
   const { data: usable = {} } = useRead({ key: ['providers'], temporary: true, read: async () => usableProviders(await accountService.providers()) })
+  const [chosen, setChosen] = useState<Provider>()
   const action = useAction(async (provider: Provider) => {
+    setChosen(provider)
     const proof = await usable[provider]?.()
     if (proof) {
       await signIn(await accountService.signIn(provider, proof))
     }
   }, { onFailure: () => true })
-  return { ...action, hasApple: Boolean(usable.apple), hasGoogle: Boolean(usable.google) }
+  return { ...action, retry: () => chosen && action.run(chosen), hasApple: Boolean(usable.apple), hasGoogle: Boolean(usable.google) }
 }

@@ -1,7 +1,8 @@
 import { AppleAuthenticationButton, AppleAuthenticationButtonStyle, AppleAuthenticationButtonType } from 'expo-apple-authentication'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { GOOGLE_SIGN_IN_BUTTON_HEIGHT, GOOGLE_SIGN_IN_BUTTON_WIDTH, GoogleSignInButton } from 'react-native-nitro-google-signin'
-import { Notice, Stack, Text } from '@/components/ui'
+import { RetryNotice } from '@/components/auth/RetryNotice'
+import { Stack, Text } from '@/components/ui'
 import { useProviderSignIn } from '@/hooks/useProviderSignIn'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
@@ -11,7 +12,7 @@ import { radius, useTheme } from '@/theme'
 export const ProviderButtons = () => {
   const t = useTexts(accountTexts)
   const { dark, colors } = useTheme()
-  const { hasApple, hasGoogle, run, busy, failure } = useProviderSignIn()
+  const { hasApple, hasGoogle, run, retry, busy, failure } = useProviderSignIn()
   if (!hasApple && !hasGoogle) {
     return null
   }
@@ -41,7 +42,7 @@ export const ProviderButtons = () => {
         />
       )}
       {busy && <ActivityIndicator color={colors.primary} aria-label={t('signingIn')} />}
-      {failure && <Notice tone="bad" message={failure.message} />}
+      <RetryNotice failure={failure} onRetry={retry} />
     </Stack>
   )
 }
