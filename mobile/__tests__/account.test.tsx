@@ -5,8 +5,10 @@ import { Platform } from 'react-native'
 import { NitroModules } from 'react-native-nitro-modules'
 import { accountApi } from '@slr/contract'
 import { ProviderButtons } from '@/components/account/ProviderButtons'
+import { commonTexts } from '@/lang/common'
 import { usableProviders } from '@/platform/identity'
-import { useSession } from '@/stores/session'
+import { accountService } from '@/services/accountService'
+import { signOut, useSession } from '@/stores/session'
 import { answer, currentRoute, networkFault, renderApp, renderPart, setOnline, signInAs, signUp, staff } from './support'
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: { googleIosClientId: 'ios-client' } } } }))
@@ -39,7 +41,7 @@ describe('Profile', () => {
 })
 
 describe('Upgrade', () => {
-  it('takes a code, after refusing a wrong one, and goes back', async () => {
+  it('takes a code, after refusing a wrong one, and goes on to what was asked for', async () => {
     const rita = await signUp('rita')
     await staff('grant-reviewer', rita.user.email)
     const { code } = await rita.call('POST', '/staff/codes', {})
@@ -55,8 +57,8 @@ describe('Upgrade', () => {
 
     fireEvent.changeText(screen.getByLabelText('Upgrade code'), code.toLowerCase())
     await press('Activate Pro')
-    expect(await screen.findByText('Pro plan')).toBeVisible()
-    expect(currentRoute().name).toBe('Profile')
+    await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'Chat', params: { threadId: `support-${signedIn().id}` } }))
+    expect(signedIn().plan).toBe('pro')
   })
 
   it('names the limit that was hit, and asks for no code from someone on Pro', async () => {
@@ -83,6 +85,15 @@ describe('Delete account', () => {
     fireEvent.press(button())
     await waitFor(() => expect(signedIn()).toBeNull())
     await expect(ana.call('GET', '/users/me')).rejects.toThrow(/401/)
+  })
+
+  it('succeeds when the session ends before the answer arrives', async () => {
+    const ana = await signInAs('ana')
+    answer(accountApi.remove, async () => {
+      await signOut()
+      return ana.user
+    })
+    expect(await accountService.remove()).toMatchObject({ id: ana.user.id })
   })
 })
 
@@ -130,7 +141,7 @@ describe('provider sign-in', () => {
     expect(posted).toEqual([{ token: 'from-google', nonce: second.nonce }])
   })
 
-  it('shows the server’s refusal, and a server that cannot be reached', async () => {
+  it('shows the server’s refusal, and offers a retry when it cannot be reached', async () => {
     Google.presentExplicitSignIn.mockResolvedValue({ type: 'success', data: { idToken: 'from-google' } })
     show()
     await press('Sign in with Google')
@@ -138,6 +149,10 @@ describe('provider sign-in', () => {
     answer(accountApi.signInWithGoogle, () => Promise.reject(networkFault()))
     await press('Sign in with Google')
     expect(await screen.findByText(/could not reach the server/)).toBeVisible()
+
+    const { user } = await accept(accountApi.signInWithGoogle)
+    await press(commonTexts('en', 'retry'))
+    await waitFor(() => expect(signedIn()?.id).toBe(user.id))
   })
 
   if (Platform.OS === 'ios') {

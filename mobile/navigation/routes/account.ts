@@ -3,7 +3,8 @@ import type { Routes } from '../types'
 
 export type AccountParams = {
   Profile: undefined
-  Upgrade: { kind?: string, limit?: number } | undefined
+  /** `next` is where the person was heading, if the limit stopped them before its screen opened. */
+  Upgrade: { kind?: string, limit?: number, next?: 'Chat' | 'ListingEditor' } | undefined
   DeleteAccount: undefined
 }
 

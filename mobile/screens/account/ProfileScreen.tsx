@@ -28,7 +28,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
 
   const openSupport = () => (planLimits[user.plan].supportChat
     ? navigation.navigate('Chat', { threadId })
-    : navigation.navigate('Upgrade', { kind: 'supportChat' }))
+    : navigation.navigate('Upgrade', { kind: 'supportChat', next: 'Chat' }))
 
   const askToSignOut = async () => {
     if (await confirm({ title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') })) {

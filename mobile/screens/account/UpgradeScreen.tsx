@@ -1,3 +1,4 @@
+import { supportThreadId } from '@slr/contract'
 import { planLimits } from '@slr/rules'
 import { planFeatures, PlanTable } from '@/components/account/PlanTable'
 import { TextField } from '@/components/form'
@@ -9,8 +10,14 @@ import type { ScreenProps } from '@/navigation/types'
 
 const UpgradeScreen = ({ navigation, route }: ScreenProps<'Upgrade'>) => {
   const t = useTexts(accountTexts)
-  const { plan } = useFreshUser()
-  const { form, submit, busy } = useUpgrade(() => navigation.goBack())
+  const { id, plan } = useFreshUser()
+  const { form, submit, busy } = useUpgrade(() => {
+    switch (route.params?.next) {
+      case 'Chat': return navigation.replace('Chat', { threadId: supportThreadId(id) })
+      case 'ListingEditor': return navigation.replace('ListingEditor')
+      default: return navigation.goBack()
+    }
+  })
   const hit = planFeatures.find((feature) => feature === route.params?.kind)
   const limit = hit && planLimits[plan][hit]
   // The plan may have changed since the refusal.
