@@ -58,12 +58,12 @@ test('a person sets quiet hours and gets a test, and on Pro chooses their remind
   await shot(page, 'reminders-free')
   await stack.staff('grant-pro', ana.username)
   await page.reload()
-  const early = page.getByText(`A payment to @${ben.username} is due on`)
-  await expect(early).toHaveCount(3)
+  const dated = page.getByText(`A payment to @${ben.username} is due on`)
+  await expect(dated).toHaveCount(6)
   await expectAccessible(page)
   await shot(page, 'reminders')
   await page.getByRole('checkbox', { name: '3 days' }).click()
-  await expect(early).toHaveCount(0)
+  await expect(dated).toHaveCount(3)
 })
 
 test('the service worker shows a push once, and its link opens the loan through sign-in', async ({ person, visitor, stack }) => {

@@ -97,7 +97,7 @@ export const settingTexts = defineTexts({
     quiet: 'Heures calmes',
     quietOn: 'Retenir les notifications',
     quietHint: 'Elles arrivent en une seule fois à la fin des heures calmes. Fuseau\u00a0: %{zone}.',
-    otherZone: 'Cet appareil est à l’heure de %{device}, mais les heures calmes et les rappels suivent %{zone}.',
+    otherZone: 'Le fuseau de cet appareil est %{device}, mais les heures calmes et les rappels suivent %{zone}.',
     useZone: 'Utiliser %{device}',
     from: 'De',
     to: 'À',

@@ -35,13 +35,13 @@ const RemindersScreen = () => {
         pages={reminders}
         header={header}
         empty={<EmptyState icon="alarm-off" title={t('empty')} message={t('emptyHint')} />}
-        renderItem={({ refId, at, amountMinor, currency, message }) => (
+        renderItem={({ refId, at, amountMinor, currency, title }) => (
           <Card onPress={() => openDeal('loan', refId)}>
             <Inline spread>
               <Text variant="label" color="primary">{format.instant(at)}</Text>
               <Text variant="strong">{format.money(amountMinor, currency)}</Text>
             </Inline>
-            <Text>{message.title}</Text>
+            <Text>{title}</Text>
           </Card>
         )}
       />

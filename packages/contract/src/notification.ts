@@ -105,6 +105,7 @@ export const upcomingReminderSchema = z.object({
   dueDate: daySchema,
   amountMinor: z.int(),
   currency: z.string(),
+  title: z.string(),
   message: pushMessageSchema,
 }).meta({ id: 'UpcomingReminder' })
 export type UpcomingReminder = z.infer<typeof upcomingReminderSchema>

@@ -1,5 +1,5 @@
 import { deviceReminderLimit, type UpcomingReminder } from '@slr/contract'
-import { composeMessage, deliveryWindow, isWanted, quietPeriodAt, upcomingReminders } from '@slr/rules'
+import { composeMessage, deliveryWindow, isWanted, newsTitle, quietPeriodAt, upcomingReminders } from '@slr/rules'
 import { Loan, type LoanDeal } from '@/models/Loan'
 import { Notification } from '@/models/Notification'
 import type { UserRecord } from '@/models/User'
@@ -38,6 +38,8 @@ export const listUpcoming = async (user: UserRecord): Promise<UpcomingReminder[]
     dueDate: news.planned.dueDate,
     amountMinor: news.planned.amountMinor,
     currency: news.details.currency,
+    // A list is read ahead of the day, when "today" would be untrue.
+    title: newsTitle({ ...news, type: news.type === 'due_today' ? 'due_soon' : news.type }, reader.language),
     message: composeMessage(news, reader),
   }))
 }
