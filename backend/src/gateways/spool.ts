@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { open, unlink } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { countGarbage } from '@/utils/garbage'
 import { slicesOf } from '@/utils/slices'
 
 /**
@@ -20,6 +21,7 @@ export const openSpool = async () => {
     append: async (chunk: Buffer) => {
       await file.appendFile(cipher.update(chunk))
       size += chunk.length
+      countGarbage(chunk)
     },
     /** Reads the file into the start of `room`, decrypting in place. */
     read: async (room: Buffer) => {
@@ -27,6 +29,7 @@ export const openSpool = async () => {
       const decipher = createDecipheriv('aes-256-ctr', key, iv)
       for (const slice of slicesOf(bytes)) {
         decipher.update(slice).copy(slice)
+        countGarbage(slice)
       }
       return bytes
     },

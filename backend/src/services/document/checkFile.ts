@@ -51,7 +51,9 @@ const redrawImage = async (bytes: Buffer, type: FileType) => {
   }
   const side = Math.round(Math.max(width, height) * Math.min(1, Math.sqrt(MAX_STORED_PIXELS / (width * height))))
   const image = (await openImage(bytes, { autoOrient: true })).resize(side, side, { fit: 'inside' })
-  return (type === 'image/png' ? image.png() : image.jpeg({ quality: 86, optimiseCoding: false })).toBuffer().catch(damaged)
+  // `toBuffer` would leave the picture in the decoding thread's own heap until the next full collection.
+  const { data } = await (type === 'image/png' ? image.png() : image.jpeg({ quality: 86, optimiseCoding: false })).toUint8Array().catch(damaged)
+  return Buffer.from(data.buffer, data.byteOffset, data.byteLength)
 }
 
 /** The bytes to store for a whole file, or a refusal that names what is wrong with it. */
