@@ -101,6 +101,12 @@ test('a repeated upload gets the first answer', async () => {
   expect(await Document.countDocuments({ kind: 'receipt' })).toBe(1)
 })
 
+test('a key that was used for one file is refused for another of the same size', async () => {
+  const send = (words) => sendFile(ana, pdf(words), { kind: 'proof' }).set('Idempotency-Key', 'one-proof')
+  await send('Paid 100').expect(201)
+  expect((await send('Paid 900')).body.reason).toBe('key_reused')
+})
+
 test.each(['id', 'license', 'ownership'])('a file of kind %s is stored encrypted, and served as an inert, uncached download', async (kind) => {
   const bytes = pdf('Passport of Ana Example')
   const { id } = await upload(ana, kind, { bytes })

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import type { Request, RequestHandler } from 'express'
 import multer from 'multer'
 import { invalidField, MAX_FILE_BYTES, Refusal, type FileType } from '@slr/contract'
@@ -16,6 +17,7 @@ const missing = () => invalidField('file', 'file_missing')
 /** Copies a file to its spool, and stops at the first chunk that shows a wrong type or too many bytes. */
 const take = async ({ stream, mimetype, originalname }: Express.Multer.File, spool: Spool) => {
   const claimsPdf = mimetype === 'application/pdf' || /\.pdf$/i.test(originalname)
+  const hash = createHash('sha256')
   let head = Buffer.alloc(0)
   let type: FileType | undefined
   let size = 0
@@ -28,9 +30,10 @@ const take = async ({ stream, mimetype, originalname }: Express.Multer.File, spo
       head = Buffer.concat([head, chunk])
       type = head.length >= HEAD_BYTES ? typeOfFile(head, claimsPdf) : undefined
     }
+    hash.update(chunk)
     await spool.append(chunk)
   }
-  return { type: type ?? typeOfFile(head, claimsPdf), size }
+  return { type: type ?? typeOfFile(head, claimsPdf), size, digest: hash.digest('hex') }
 }
 
 /** Reads a multipart body with one file. A refusal is sent at once, and the rest of the body is thrown away as it arrives. */
@@ -46,9 +49,10 @@ export const receiveUpload: RequestHandler = async (req, res, next) => {
 
     await new Promise<void>((resolve, reject) => {
       const storage: multer.StorageEngine = {
-        _handleFile: (_req, file, done) => void take(file, spool).then(({ type, size }) => {
+        _handleFile: (_req, file, done) => void take(file, spool).then(({ type, size, digest }) => {
           received.set(req, { type, size, read })
-          done(null, { size })
+          // Named by its content, so that an Idempotency-Key cannot take one file for another.
+          done(null, { filename: digest })
         }, (error: Error) => {
           // Multer itself would wait for the end of the body before reporting this.
           reject(file.stream.errored || res.closed ? missing() : error)
