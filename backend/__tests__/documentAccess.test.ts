@@ -1,3 +1,4 @@
+import { AuditEntry } from '@/models/AuditEntry'
 import { sendIdentity, sendOwnership } from './support/badges'
 import { upload } from './support/documents'
 import { postListing } from './support/listings'
@@ -79,4 +80,17 @@ test.each([
   }
   const refused = { party: 404, stranger: 404, reviewer: 404, suspendedReviewer: 404, visitor: 401 }
   expect(statuses).toEqual({ ...refused, uploader: 200, ...(reader in viewers && { [reader]: 200 }) })
+})
+
+test.each([
+  ['an id sent for a badge', 'reviewer', 1],
+  ['a support image', 'reviewer', 1],
+  ['a renter’s license, live', 'party', 1],
+  ['a proof, live', 'party', 0],
+  ['a support image', 'uploader', 0],
+])('%s, opened by the %s, adds %i to the audit log', async (name, role, added) => {
+  const views = () => AuditEntry.countDocuments({ action: 'document_viewed', actorId: viewers[role].id, refId: documents[name] })
+  const before = await views()
+  await viewers[role].get(`/documents/${documents[name]}/file`).expect(200)
+  expect(await views() - before).toBe(added)
 })

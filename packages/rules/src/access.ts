@@ -15,12 +15,17 @@ export interface DocumentUse {
   support: boolean
 }
 
+interface OwnedDocument {
+  ownerId: string
+  kind: DocumentKind
+}
+
 interface Viewer {
   id: string
   reviewer: boolean
 }
 
-/** Kinds that are encrypted at rest, and whose every view by someone else is logged. */
+/** Kinds that are encrypted at rest. */
 export const isGuardedKind = (kind: DocumentKind) => kind === 'id' || kind === 'license' || kind === 'ownership'
 
 const opensTo = ({ purpose, parties, open, support }: DocumentUse, kind: DocumentKind, viewer: Viewer) => {
@@ -35,5 +40,9 @@ const opensTo = ({ purpose, parties, open, support }: DocumentUse, kind: Documen
 }
 
 /** Whether a person may fetch a document's file. Listing photos reach others through their listing instead. */
-export const canReadDocument = (document: { ownerId: string, kind: DocumentKind }, uses: readonly DocumentUse[], viewer: Viewer) =>
+export const canReadDocument = (document: OwnedDocument, uses: readonly DocumentUse[], viewer: Viewer) =>
   document.ownerId === viewer.id || uses.some((use) => opensTo(use, document.kind, viewer))
+
+/** Whether a view goes in the audit log: any of someone else's guarded file, and any that rests on the reviewer role. */
+export const isLoggedView = (document: OwnedDocument, uses: readonly DocumentUse[], { id }: Viewer) =>
+  document.ownerId !== id && (isGuardedKind(document.kind) || !canReadDocument(document, uses, { id, reviewer: false }))

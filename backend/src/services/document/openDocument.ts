@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 import { Refusal } from '@slr/contract'
-import { canReadDocument, isGuardedKind, type DocumentUse } from '@slr/rules'
+import { canReadDocument, isGuardedKind, isLoggedView, type DocumentUse } from '@slr/rules'
 import { files } from '@/gateways/files'
 import { Deal } from '@/models/Deal'
 import { Document, type DocumentLink, type DocumentRecord } from '@/models/Document'
@@ -23,9 +23,13 @@ const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
   })
 }
 
-const mayRead = async (document: DocumentRecord, viewerId: string) => {
-  const { reviewer, suspendedAt } = await readUser(viewerId)
-  return canReadDocument(document, await usesOf(document.links), { id: viewerId, reviewer: reviewer && !suspendedAt })
+const accessTo = async (document: DocumentRecord, viewerId: string) => {
+  if (document.ownerId === viewerId) {
+    return { allowed: true, logged: false }
+  }
+  const [{ reviewer, suspendedAt }, uses] = await Promise.all([readUser(viewerId), usesOf(document.links)])
+  const viewer = { id: viewerId, reviewer: reviewer && !suspendedAt }
+  return { allowed: canReadDocument(document, uses, viewer), logged: isLoggedView(document, uses, viewer) }
 }
 
 /** A stored file's type and plain bytes. The caller has decided that it may be read. */
@@ -41,15 +45,15 @@ export const openFile = async (document: DocumentRecord | null) => {
 
 export type OpenFile = Awaited<ReturnType<typeof openFile>>
 
-/** Opens a document for someone who may read it, and logs the view of a guarded one. To anyone else it does not exist. */
+/** Opens a document for someone who may read it, and logs the view where the rules ask for it. To anyone else it does not exist. */
 export const openDocument = async (id: string, viewerId: string) => {
   const document = await Document.findById(id).lean()
-  const own = document?.ownerId === viewerId
-  if (!document || isErased(document, clock.now()) || !(own || await mayRead(document, viewerId))) {
+  const access = document && !isErased(document, clock.now()) && await accessTo(document, viewerId)
+  if (!access || !access.allowed) {
     throw new Refusal('not_found')
   }
   const file = await openFile(document)
-  if (!own && isGuardedKind(document.kind)) {
+  if (access.logged) {
     await transact((tx) => recordAudit(tx, { action: 'document_viewed', actorId: viewerId, personId: document.ownerId, refId: id }))
   }
   return file
