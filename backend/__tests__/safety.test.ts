@@ -80,11 +80,14 @@ test('a suspension stops a person and hides their listings until it ends', async
   await resolve(body, 'suspended').expect(200)
   await offerLoan(owner, renter).expect(403)
   expect(await inBrowse(renter, listing)).toBe(false)
+  expect((await read(owner, '/users/me')).suspendedAt).toEqual(expect.any(String))
+  await owner.post('/notifications/read', {}).expect(204)
 
   for (const q of [`@${owner.username.toUpperCase()}`, owner.email]) {
     expect((await read(rita, `/staff/users?q=${q}`)).items).toMatchObject([{ id: owner.id, plan: 'free', suspendedAt: expect.any(String) }])
   }
   await rita.post(`/staff/users/${owner.id}/reinstate`, { note: 'Explained.' }).expect(200)
+  expect(await newsOf(owner)).toEqual(['user_reinstated', 'user_suspended'])
   await offerLoan(owner, renter).expect(201)
   expect(await inBrowse(renter, listing)).toBe(true)
   expect((await read(rita, `/staff/audit?userId=${owner.id}`)).items.map(({ action }) => action)).toEqual(['user_reinstated', 'user_suspended'])

@@ -6,6 +6,7 @@ import { column, makeStyles, space } from '@/theme'
 import { FormScroll } from './FormScroll'
 import { Header } from './Header'
 import { OfflineBar } from './OfflineBar'
+import { SuspendedBar } from './SuspendedBar'
 import { useRefreshControl } from './useRefreshControl'
 
 interface ScreenProps {
@@ -34,6 +35,7 @@ export const Screen = ({ title, actions, children, footer, scroll = true, onRefr
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header title={title} actions={actions} isTab={isTab} />
       {!local && <OfflineBar />}
+      {!local && <SuspendedBar />}
       <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
         {scroll
           ? <FormScroll tabIndex={0} refreshControl={refreshControl} contentContainerStyle={styles.content}>{children}</FormScroll>

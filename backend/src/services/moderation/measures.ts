@@ -50,6 +50,10 @@ export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { rev
   if (suspended) {
     tx.update(Report, { targetId: id, status: 'open' }, { $set: { status: 'suspended' } }, { many: true })
   }
-  recordAudit(tx, { action: suspended ? 'user_suspended' : 'user_reinstated', actorId: reviewerId, personId: id, refId: id, note })
+  const action = suspended ? 'user_suspended' : 'user_reinstated'
+  recordAudit(tx, { action, actorId: reviewerId, personId: id, refId: id, note })
+  if (suspended !== Boolean(user.suspendedAt)) {
+    await notify(tx, { userId: id, type: action, refId: id })
+  }
   return changed
 }
