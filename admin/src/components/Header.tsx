@@ -37,7 +37,7 @@ export const Header = ({ sections, user }: HeaderProps) => {
 }
 
 const styles = {
-  brand: { fontWeight: 700, mr: 2, flexShrink: 0, display: { xs: 'none', md: 'block' } },
+  brand: { fontWeight: 700, mr: 2, flexShrink: 0, display: { xs: 'none', lg: 'block' } },
   nav: { display: 'flex', flex: 1, overflowX: 'auto' },
   link: {
     height: 56,
@@ -49,5 +49,5 @@ const styles = {
     color: colors.onBarMuted,
     '&.active': { color: colors.onBar, boxShadow: `inset 0 -3px ${colors.onBar}` },
   },
-  user: { color: colors.onBarMuted, maxWidth: 220, display: { xs: 'none', lg: 'block' } },
+  user: { color: colors.onBarMuted, maxWidth: 220, display: { xs: 'none', xl: 'block' } },
 }

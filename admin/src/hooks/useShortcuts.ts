@@ -5,7 +5,7 @@ export const useShortcuts = (actions: Record<string, (() => void) | undefined>) 
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const action = actions[event.key.toLowerCase()]
     const busy = event.target instanceof Element && event.target.closest('input, textarea, [role=presentation]')
-    if (action && !busy && !event.repeat && !event.metaKey && !event.ctrlKey && !event.altKey) {
+    if (action && !busy && !event.defaultPrevented && !event.repeat && !event.metaKey && !event.ctrlKey && !event.altKey) {
       event.preventDefault()
       action()
     }

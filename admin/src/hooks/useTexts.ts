@@ -17,7 +17,7 @@ export const useTimes = () => {
   return {
     at: (instant: string) => new Date(instant).toLocaleString(language, { dateStyle: 'medium', timeStyle: 'short' }),
     since: (instant: string) => {
-      const minutes = Math.max(0, (Date.now() - Date.parse(instant)) / 60_000)
+      const minutes = Math.max(1, (Date.now() - Date.parse(instant)) / 60_000)
       const [unit, size] = units.find(([, length]) => minutes >= length) ?? units[2]
       return Math.floor(minutes / size).toLocaleString(language, { style: 'unit', unit, unitDisplay: 'long' })
     },

@@ -21,6 +21,7 @@ export const Audit = () => {
   const [params, setParams] = useSearchParams()
   const [action, setAction] = useFilter('action', auditActionSchema.options)
   const userId = params.get('userId') ?? undefined
+  const showEveryone = () => setParams(action ? { action } : {})
 
   const details = ({ reason, note }: AuditEntry) => [reason && describeGround(language, reason), note].filter(Boolean).join(' ')
   const columns: GridColDef<AuditEntry>[] = [
@@ -35,7 +36,7 @@ export const Audit = () => {
   return (
     <ListPage
       title={title}
-      action={userId && <Chip label={t('oneAccount')} onDelete={() => setParams(action ? { action } : {})} />}
+      action={userId && <Chip label={t('oneAccount')} onClick={showEveryone} onDelete={showEveryone} />}
       filters={<Choice label={t('action')} options={auditActionSchema.options} describe={t} value={action} onChange={setAction} optional />}
     >
       <PagedGrid

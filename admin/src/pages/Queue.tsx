@@ -36,13 +36,13 @@ export const Queue = () => {
 
   const columns: GridColDef<Case>[] = [
     { field: 'label', headerName: t('subject'), flex: 2, minWidth: 180 },
+    status === 'pending'
+      ? { field: 'waiting', headerName: t('waiting'), width: 140, renderCell: ({ row }) => waitingTime(row) }
+      : { field: 'status', headerName: t('status'), width: 170, renderCell: ({ row }) => <CaseStatusPill status={row.status} /> },
     { field: 'kind', headerName: t('kind'), width: 120, valueGetter: (_, row) => t(row.kind) },
     { field: 'owner', headerName: t('account'), flex: 1, minWidth: 130, renderCell: ({ row }) => <PersonLink person={row.owner} /> },
     { field: 'pages', headerName: t('pages'), width: 80, valueGetter: (_, row) => row.pages.length },
     { field: 'uploadedAt', headerName: t('sent'), width: 190, valueGetter: (_, row) => times.at(row.uploadedAt) },
-    status === 'pending'
-      ? { field: 'waiting', headerName: t('waiting'), width: 140, renderCell: ({ row }) => waitingTime(row) }
-      : { field: 'status', headerName: t('status'), width: 170, renderCell: ({ row }) => <CaseStatusPill status={row.status} /> },
     { field: 'reviewer', headerName: t('reviewer'), flex: 1, minWidth: 120, renderCell: ({ row }) => reviewer(row) },
   ]
 

@@ -25,7 +25,12 @@ export const GroundsDialog = ({ action, review, onDone, onClose }: GroundsDialog
   const [note, setNote] = useState('')
   const grounds = action === 'reject' ? rejectionGrounds[review.kind] : revocationGrounds
 
-  const chooseByNumber = ({ key }: KeyboardEvent) => setReason(grounds[Number(key) - 1] ?? reason)
+  // The key's place counts, since a French keyboard gives its digits only with Shift.
+  const chooseByNumber = ({ code, currentTarget }: KeyboardEvent) => {
+    const radio = currentTarget.querySelectorAll('input')[Number(code.replace(/^(Digit|Numpad)/, '')) - 1]
+    radio?.focus()
+    radio?.click()
+  }
   const confirm = () => write.mutate({ params: { id: review.id }, body: { reason, note, version: review.version } }, { onSuccess: onDone })
 
   return (

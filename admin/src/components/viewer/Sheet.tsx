@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, type PointerEvent } from 'react'
+import { useEffect, useLayoutEffect, useRef, type KeyboardEvent, type PointerEvent } from 'react'
 import { Box } from '@mui/material'
 
 interface SheetProps {
@@ -9,7 +9,7 @@ interface SheetProps {
   quarterTurns: number
 }
 
-/** A page on the light table: turned, zoomed about its middle, and moved by dragging. */
+/** A page on the light table: turned, zoomed about its middle, and moved by dragging or, while it has the focus, by the arrow keys. */
 export const Sheet = ({ picture, label, zoom, quarterTurns }: SheetProps) => {
   const table = useRef<HTMLDivElement>(null)
   const canvas = useRef<HTMLCanvasElement>(null)
@@ -26,6 +26,9 @@ export const Sheet = ({ picture, label, zoom, quarterTurns }: SheetProps) => {
   useLayoutEffect(() => {
     const view = table.current
     view?.scrollTo((view.scrollWidth - view.clientWidth) / 2, (view.scrollHeight - view.clientHeight) / 2)
+    if (zoom > 1) {
+      view?.focus({ preventScroll: true })
+    }
   }, [zoom])
 
   const drag = ({ buttons, pointerType, movementX, movementY }: PointerEvent) => {
@@ -34,8 +37,10 @@ export const Sheet = ({ picture, label, zoom, quarterTurns }: SheetProps) => {
     }
   }
 
+  const keepArrows = (event: KeyboardEvent) => zoom > 1 && event.key.startsWith('Arrow') && event.stopPropagation()
+
   return (
-    <Box ref={table} tabIndex={0} sx={{ ...styles.table, cursor: zoom > 1 ? 'grab' : 'auto' }}>
+    <Box ref={table} tabIndex={0} onKeyDown={keepArrows} sx={{ ...styles.table, cursor: zoom > 1 ? 'grab' : 'auto' }}>
       <canvas
         ref={canvas}
         role="img"
