@@ -1,11 +1,12 @@
 import type { Verification } from '@slr/contract'
-import { badgeTexts, describeGround } from '@slr/lang'
+import { badgeTexts } from '@slr/lang'
 import { Attachments } from '@/components/attachments'
 import { Button, Notice, Pill, Stack, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { useWithdrawal } from '@/hooks/useVerification'
 import { verificationTexts } from '@/lang/badges'
+import { Grounds } from './Grounds'
 
 const TONES = { none: 'neutral', pending: 'waiting', verified: 'good', rejected: 'bad', revoked: 'bad', cleared: 'waiting' } as const
 
@@ -29,16 +30,15 @@ export const VerificationStatus = ({ verification, listingId }: VerificationStat
   const t = useTexts(verificationTexts)
   const format = useFormat()
   const { withdraw, busy } = useWithdrawal(listingId)
-  const { status, pages, submittedAt = '', decidedAt = submittedAt, filesErasedAt, reason, note } = verification
+  const { status, pages, submittedAt = '', decidedAt = submittedAt, filesErasedAt } = verification
   const kind = listingId ? 'ownership' : 'id'
   if (status === 'none') {
     return null
   }
 
-  const grounds = [reason && reason !== 'other' && describeGround(format.language, reason), note && t('reviewerNote', { note })].filter(Boolean).join('\n')
   return (
     <Stack gap="md">
-      {!!grounds && <Notice tone="bad" message={grounds} />}
+      <Grounds verification={verification} />
       <Text>{status === 'cleared' ? t(`${kind}Cleared`) : t(status, { day: format.dayOf(decidedAt) })}</Text>
       {status === 'verified' && <Notice tone="neutral" message={t(`${kind}Keeps`)} />}
       {status === 'pending' && (

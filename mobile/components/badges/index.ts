@@ -1,4 +1,5 @@
 export * from './Badges'
 export * from './IdentityRow'
+export * from './OwnershipRow'
 export * from './OwnershipSection'
 export * from './ReportAndBlock'

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import type { Listing } from '@slr/contract'
 import { problemTexts } from '@slr/lang'
+import { OwnershipRow } from '@/components/badges'
 import { Inline, Notice, Row, Section } from '@/components/ui'
 import { useDeleteListing, useToggleStatus } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
@@ -26,6 +27,7 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
         {!!openRequests && (
           <Row icon="inbox" title={t('requests', { count: openRequests })} detail={t('answerInInbox')} onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })} />
         )}
+        <OwnershipRow listingId={id} />
         <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />
         {!takenDown && <Row shared icon={paused ? 'play-circle-outline' : 'pause-circle-outline'} title={t(paused ? 'resume' : 'pause')} onPress={toggle.run} />}
         <Row shared danger icon="delete-outline" title={t('deleteListing')} onPress={remove} />
