@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
-import { View } from 'react-native'
 import type { Listing } from '@slr/contract'
 import { problemTexts } from '@slr/lang'
 import { OwnershipRow } from '@/components/badges'
-import { Inline, Notice, Row, Section } from '@/components/ui'
+import { Inline, Notice, Row, Section, Stack } from '@/components/ui'
 import { useDeleteListing, useToggleStatus } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
 import { ownListingTexts } from '@/lang/ownListings'
@@ -23,7 +22,7 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
     <Section icon="tune" title={t('yourListing')}>
       <Inline gap="xs"><StatusPills listing={listing} /></Inline>
       {paused && <Notice tone={takenDown ? 'bad' : 'neutral'} message={takenDown ? problems('listing_taken_down') : t('pausedHint')} />}
-      <View>
+      <Stack gap="sm">
         {!!openRequests && (
           <Row icon="inbox" title={t('requests', { count: openRequests })} detail={t('answerInInbox')} onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })} />
         )}
@@ -31,7 +30,7 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
         <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />
         {!takenDown && <Row shared icon={paused ? 'play-circle-outline' : 'pause-circle-outline'} title={t(paused ? 'resume' : 'pause')} onPress={toggle.run} />}
         <Row shared danger icon="delete-outline" title={t('deleteListing')} onPress={remove} />
-      </View>
+      </Stack>
     </Section>
   )
 }
