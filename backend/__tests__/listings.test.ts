@@ -193,6 +193,14 @@ describe('photos', () => {
     await server.visitor.get(photoPath(listing, 'original')).expect(404)
   })
 
+  test('one that waited over 48 hours is refused by its position, while one on a listing lasts', async () => {
+    const owner = await server.person()
+    const [listing, waiting] = [await postListing(owner), await uploadFile(owner)]
+    await server.travelTo(Date.now() + 49 * 3_600_000)
+    const { body } = await owner.patch(`/listings/${listing.id}`, { photoKeys: [...listing.photoKeys, waiting] }).expect(400)
+    expect(body.fields.photoKeys).toMatch(/^Photo 2 .* has expired/)
+  })
+
   test('a listing serves only the photos that it has now', async () => {
     const owner = await server.person('olga', { plan: 'pro' })
     const [listing, hidden] = [await postListing(owner), await postListing(owner, { visibility: 'private' })]

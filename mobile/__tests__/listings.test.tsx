@@ -8,6 +8,7 @@ import { listingService } from '@/services/listingService'
 import { documentService } from '@/services/documentService'
 import { pickFiles } from '@/platform/pickers'
 import { openLink } from '@/stores/links'
+import { editorValuesOf, listingDrafts } from '@/stores/listingDrafts'
 import { signOut } from '@/stores/session'
 import '@/startup/listings'
 import { answer, currentRoute, nextPhoto, refusal, renderApp, signInAs, signUp } from './support'
@@ -51,6 +52,19 @@ test('a photo that fails is retried, and a draft outlives the screen and a full 
 
   await act(signOut)
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('Draft') && key.includes(owner.user.id))).toEqual([])
+})
+
+test('a draft says which photos have expired, and keeps the rest', async () => {
+  const owner = await signInAs('olga')
+  const values = editorValuesOf(await post({ title: 'Canoe', status: 'paused' }))
+  await listingDrafts.new.write({ values: { ...values, photoKeys: ['erased-1', ...values.photoKeys, 'erased-2'] } }, owner.user.id)
+
+  renderApp('rent-out')
+  expect(await screen.findByText(/^2 photos have expired/)).toBeVisible()
+  expect(screen.getByRole('radio', { name: 'Photo 1 of 1' })).toBeVisible()
+  await press('Publish')
+  await waitFor(() => expect(currentRoute().name).toBe('Listing'))
+  expect(await listingService.read(currentRoute().params.id)).toMatchObject(values)
 })
 
 test.each([['Leave it as it is', 2000], ['Reprice this rental', 3000]])('a new price asks first about an unpaid rental: %s', async (choice, totalMinor) => {

@@ -4,6 +4,10 @@ export const listingEditorTexts = defineTexts({
   en: {
     draftRestored: 'We kept your draft.',
     discardDraft: 'Discard the draft',
+    photosExpired: {
+      one: 'One photo has expired, because a draft keeps its photos for 48 hours. Add it again. The rest is as you left it.',
+      other: '%{count} photos have expired, because a draft keeps its photos for 48 hours. Add them again. The rest is as you left it.',
+    },
     what: 'What you rent out',
     type: 'Type',
     title: 'Title',
@@ -49,6 +53,10 @@ export const listingEditorTexts = defineTexts({
   fr: {
     draftRestored: 'Nous avons gardé votre brouillon.',
     discardDraft: 'Abandonner le brouillon',
+    photosExpired: {
+      one: 'Une photo a expiré, car un brouillon garde ses photos 48 heures. Ajoutez-la de nouveau. Le reste est intact.',
+      other: '%{count} photos ont expiré, car un brouillon garde ses photos 48 heures. Ajoutez-les de nouveau. Le reste est intact.',
+    },
     what: 'Ce que vous louez',
     type: 'Type',
     title: 'Titre',

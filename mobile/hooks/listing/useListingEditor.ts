@@ -61,6 +61,7 @@ const usePhotoUploads = (form: EditorForm) => {
   const photoKeys = useWatch({ control: form.control, name: 'photoKeys' })
   const uploads = useUploads({ kind: 'other', max: MAX_LISTING_PHOTOS - photoKeys.length })
   const [localUris, setLocalUris] = useState<Record<string, string>>({})
+  const [expired, setExpired] = useState<string[]>([])
 
   useEffect(() => {
     const next = uploads.items.find(({ failure }) => !failure)
@@ -71,7 +72,12 @@ const usePhotoUploads = (form: EditorForm) => {
       form.setValue('photoKeys', [...new Set([...form.getValues('photoKeys'), storageKey])], { shouldDirty: true, shouldValidate: true })
     }
   }, [form, uploads])
-  return { uploads, localUris }
+
+  const dropExpired = (key: string) => {
+    setExpired((known) => [...new Set([...known, key])])
+    form.setValue('photoKeys', form.getValues('photoKeys').filter((other) => other !== key), { shouldDirty: true })
+  }
+  return { uploads, localUris, expiredCount: expired.length, dropExpired }
 }
 
 interface EditorOptions {

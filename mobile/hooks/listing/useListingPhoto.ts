@@ -1,5 +1,7 @@
+import { useEffect, useEffectEvent } from 'react'
 import type { PhotoSize } from '@slr/contract'
 import { keepFile } from '@/platform/files'
+import { failedWith } from '@/services/apiError'
 import { listingService } from '@/services/listingService'
 import { useDocumentFile } from '../useDocumentFile'
 import { useRead } from '../useRead'
@@ -26,4 +28,17 @@ export const useListingPhoto = ({ listingId, photoKey: key, size, listed, linkTo
     staleTime: Infinity,
   })
   return listingId && listed ? listingService.photoUrl(photo) : (guarded.data ?? upload.data)?.uri
+}
+
+/** The address of a photo that waits in a draft. The server erases one that has waited too long. */
+export const useDraftPhoto = (key: string, onExpired: (key: string) => void) => {
+  const { data, error } = useDocumentFile(key)
+  const expired = failedWith(error, 'not_found')
+  const report = useEffectEvent(onExpired)
+  useEffect(() => {
+    if (expired) {
+      report(key)
+    }
+  }, [expired, key])
+  return data?.uri
 }

@@ -4,6 +4,8 @@ import { isListed } from '@slr/rules'
 import { files } from '@/gateways/files'
 import { openImage } from '@/gateways/images'
 import { Document } from '@/models/Document'
+import { isErased } from '@/services/document/attachDocuments'
+import { clock } from '@/utils/clock'
 import { viewListing, type Tokens } from './viewListing'
 
 const MAX_CARD_BYTES = 39_000
@@ -47,8 +49,8 @@ const hasSizes = async (key: string) => {
 
 /** Makes the sizes of each photo that lacks them. It refuses any key that is not the owner's own image. */
 export const sizePhotos = async (ownerId: string, keys: string[] = []) => {
-  const images = await Document.find({ _id: { $in: keys }, ownerId, kind: 'other', contentType: { $ne: 'application/pdf' } }, '_id').lean()
-  const unusable = keys.findIndex((key) => !images.some(({ _id }) => _id === key))
+  const images = await Document.find({ _id: { $in: keys }, ownerId, kind: 'other', contentType: { $ne: 'application/pdf' } }).lean()
+  const unusable = keys.findIndex((key) => !images.some((image) => image._id === key && !isErased(image, clock.now())))
   if (unusable >= 0) {
     throw invalidField('photoKeys', 'listing_photo_unusable', { position: unusable + 1 })
   }

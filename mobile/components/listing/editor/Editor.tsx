@@ -69,6 +69,7 @@ const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormPro
       )}
     >
       {draft && <Notice icon="history" message={t('draftRestored')} action={{ label: t('discardDraft'), onPress: onDiscard }} />}
+      {photos.expiredCount > 0 && <Notice tone="waiting" message={t('photosExpired', { count: photos.expiredCount })} />}
       <WhatSection form={form} />
       <PhotosSection form={form} photos={photos} listing={listing} />
       <PriceSection form={form} />

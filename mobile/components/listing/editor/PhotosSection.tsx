@@ -6,6 +6,7 @@ import { listingTexts } from '@slr/lang'
 import { AttachmentPicker } from '@/components/attachments'
 import { Button, IconButton, Inline, Section, Text, Touchable } from '@/components/ui'
 import type { ListingEditor } from '@/hooks/listing/useListingEditor'
+import { useDraftPhoto } from '@/hooks/listing/useListingPhoto'
 import { useTexts } from '@/hooks/useTexts'
 import { listingEditorTexts } from '@/lang/listingEditor'
 import { makeStyles, radius, space } from '@/theme'
@@ -15,10 +16,10 @@ interface PhotosSectionProps extends Pick<ListingEditor, 'form' | 'photos'> {
   listing?: Listing
 }
 
-/** Names a photo in the editor: one of the saved listing's, or a bare upload. */
-export const editorPhoto = (photoKey: string, listing?: Listing) => ({ photoKey, listingId: listing?.photoKeys.includes(photoKey) ? listing.id : undefined })
+const DraftPhoto = ({ photoKey, onExpired }: { photoKey: string, onExpired: (key: string) => void }) =>
+  <Picture uri={useDraftPhoto(photoKey, onExpired)} style={useStyles().photo} />
 
-export const PhotosSection = ({ form, photos: { uploads, localUris }, listing }: PhotosSectionProps) => {
+export const PhotosSection = ({ form, photos: { uploads, localUris, dropExpired }, listing }: PhotosSectionProps) => {
   const t = useTexts(listingEditorTexts)
   const words = useTexts(listingTexts)
   const styles = useStyles()
@@ -27,6 +28,13 @@ export const PhotosSection = ({ form, photos: { uploads, localUris }, listing }:
   const position = keys.indexOf(chosen)
   const others = keys.filter((key) => key !== chosen)
   const moveTo = (index: number) => onChange([...others.slice(0, index), chosen, ...others.slice(index)])
+
+  const pictureOf = (key: string) => {
+    if (listing?.photoKeys.includes(key)) {
+      return <ListingPhoto listingId={listing.id} photoKey={key} size="card" style={styles.photo} />
+    }
+    return localUris[key] ? <Picture uri={localUris[key]} style={styles.photo} /> : <DraftPhoto photoKey={key} onExpired={dropExpired} />
+  }
 
   return (
     <Section icon="photo-library" title={t('photos')} action={<Text variant="small" color="muted">{`${keys.length} / ${MAX_LISTING_PHOTOS}`}</Text>}>
@@ -41,7 +49,7 @@ export const PhotosSection = ({ form, photos: { uploads, localUris }, listing }:
               onPress={() => setChosen(key === chosen ? '' : key)}
               style={[styles.tile, key === chosen && styles.chosen]}
             >
-              {localUris[key] ? <Picture uri={localUris[key]} style={styles.photo} /> : <ListingPhoto {...editorPhoto(key, listing)} size="card" style={styles.photo} />}
+              {pictureOf(key)}
               {index === 0 && <Text variant="caption" color="onHeader" style={styles.cover}>{t('cover')}</Text>}
             </Touchable>
           ))}

@@ -7,13 +7,15 @@ import { listingEditorTexts } from '@/lang/listingEditor'
 import { column, space } from '@/theme'
 import { ListingBody } from '../detail/ListingBody'
 import { FullSheet } from '../FullSheet'
-import { editorPhoto } from './PhotosSection'
 
 interface PreviewProps {
   values: EditorValues
   listing?: Listing
   onClose: () => void
 }
+
+/** Names a photo in the editor: one of the saved listing's, or a bare upload. */
+const editorPhoto = (photoKey: string, listing?: Listing) => ({ photoKey, listingId: listing?.photoKeys.includes(photoKey) ? listing.id : undefined })
 
 /** The unsaved listing as a renter who has not paid will see it. */
 export const Preview = ({ values, listing, onClose }: PreviewProps) => {
