@@ -1,7 +1,7 @@
 import type { Listing } from '@slr/contract'
 import { hasRoom, planLimits, type DateRange } from '@slr/rules'
 import { ownListingTexts } from '@/lang/ownListings'
-import { navigationRef, openUpgrade } from '@/navigation/navigate'
+import { navigationRef } from '@/navigation/navigate'
 import { listingService } from '@/services/listingService'
 import { confirm } from '@/stores/confirm'
 import { listingKeys, refreshListings, showListing } from '@/stores/listings'
@@ -40,7 +40,7 @@ export const useRentOut = () => {
     if (hasRoomBeside(items)) {
       navigationRef.navigate('ListingEditor')
     } else {
-      openUpgrade({ kind: 'listings', limit: planLimits[currentPlan()].listings })
+      navigationRef.navigate('Upgrade', { kind: 'listings', limit: planLimits[currentPlan()].listings, next: 'ListingEditor' })
     }
   })
 }
