@@ -138,6 +138,14 @@ test('a one-person invite opens a private listing to its claimer alone, until it
   await guest.get(path).expect(404)
 })
 
+test('a preview offers the stores that the settings name', async () => {
+  const { linkToken } = await postListing(await server.person())
+  Object.assign(appLinkSettings, { PLAY_STORE_URL: 'https://store.example.com/lend' })
+  const { text } = await page(`/l/${linkToken}`).expect(200)
+  expect(text).toContain('href="https://store.example.com/lend">Google Play')
+  expect(text).not.toContain('App Store')
+})
+
 test('the files that tie links to the app follow the settings', async () => {
   const read = async (name) => (await page(`/.well-known/${name}`).expect(200).expect('Content-Type', /^application\/json/)).body
   expect([await read('apple-app-site-association'), await read('assetlinks.json')]).toEqual([{ applinks: { details: [] } }, []])

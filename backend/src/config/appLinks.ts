@@ -8,4 +8,6 @@ export const appLinkSettings = readSettings(z.object({
   APP_ID: z.string().regex(/^[A-Za-z]\w*(\.[A-Za-z]\w*)+$/, 'must look like com.example.app').optional(),
   APPLE_TEAM_ID: z.string().regex(/^[A-Z0-9]{10}$/, 'must be ten capital letters or digits').optional(),
   ANDROID_CERT_SHA256: z.string().transform((list) => list.toUpperCase().split(/\s*,\s*/)).pipe(z.array(fingerprint)).optional(),
+  APP_STORE_URL: z.httpUrl().optional(),
+  PLAY_STORE_URL: z.httpUrl().optional(),
 }))

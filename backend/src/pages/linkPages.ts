@@ -1,5 +1,6 @@
 import { productTexts, type Language } from '@slr/lang'
 import { formatMoney, linkCode, linkPath, type SharedLink } from '@slr/rules'
+import { appLinkSettings } from '@/config/appLinks'
 import { linkPageTexts } from '@/lang/links'
 import { linkUrl } from '@/presenters/link'
 import { html } from './html'
@@ -12,12 +13,16 @@ export const openButtons = (language: Language, link: SharedLink) => html`
   <a class="button" href="${APP_SCHEME}://${linkPath(link)}">${linkPageTexts(language, 'openInApp')}</a>
   <a class="button secondary" href="/app/${linkPath(link)}">${linkPageTexts(language, 'openInBrowser')}</a>`
 
+const storeButton = (name: string, url?: string) => url && html`<a class="button secondary" href="${url}">${name}</a>`
+
 /** A link does not survive an install, so the page gives a code to carry across. */
 export const codeCard = (language: Language, link: SharedLink) => html`
   <section class="card">
     <h2>${linkPageTexts(language, 'noApp')}</h2>
     <p class="muted">${linkPageTexts(language, 'codeHint')}</p>
     <p class="code" translate="no">${linkCode(link)}</p>
+    ${storeButton('App Store', appLinkSettings.APP_STORE_URL)}
+    ${storeButton('Google Play', appLinkSettings.PLAY_STORE_URL)}
   </section>`
 
 export const disclaimer = (language: Language) => html`<p class="muted">${productTexts(language, 'disclaimer')}</p>`
