@@ -113,13 +113,17 @@ describe('ending early', () => {
 
   test('a request expires once its start has passed where the owner lives, before any job runs', async () => {
     const { owner, renter, rentalAt } = await rentalStory(server, {}, { timeZone: 'Asia/Tokyo' })
-    const { id, startDate } = await rentalAt('requested')
+    const passport = await upload(renter, 'id')
+    const { id, startDate } = await rentalAt('requested', { docIds: [passport.id] })
     await server.travelTo(`${startDate}T23:30:00+09:00`)
+    await owner.get(`/documents/${passport.id}/file`).expect(200)
     expect((await owner.get(`/rentals/${id}`)).body.actions).toContain('approve')
 
     await server.travelTo(`${inDays(1, startDate)}T00:30:00+09:00`)
     expect((await renter.get(`/rentals/${id}`)).body).toMatchObject({ outcome: 'expired', actions: [] })
     await owner.post(`/rentals/${id}/approve`).expect(409)
+    await owner.get(`/documents/${passport.id}/file`).expect(404)
+    await renter.post(`/threads/${id}/messages`, { clientId: 'late', text: 'Hello?' }).expect(409)
     await Promise.all([wakeDeals(), wakeDeals()])
     expect(await turnsOf(owner)).toEqual([])
     expect((await renter.get(`/rentals/${id}/events`)).body.items.map(({ type }) => type)).toEqual(['rental_expired', 'rental_requested'])

@@ -3,7 +3,9 @@ import { planLimits } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { findDeal, otherParty } from '@/services/deal/findDeal'
+import { behaviourOf } from '@/services/deal/kinds'
 import { getUser, readUser } from '@/services/user/directory'
+import { clock } from '@/utils/clock'
 
 /** A person's place in a chat. */
 export interface Seat {
@@ -31,10 +33,11 @@ const enterDeal = async (threadId: string, user: UserRecord, tx?: Tx): Promise<S
   const deal = await findDeal(threadId, user._id, { tx })
   const otherReader = otherParty(deal, user._id)
   const seat = { reader: user._id, otherReader, dealKind: deal.kind }
-  if (deal.open && !otherReader) {
+  const open = behaviourOf(deal.kind).isOpen(deal, clock.now())
+  if (open && !otherReader) {
     return { ...seat, barrier: new Refusal('wrong_state', 'chat_not_open') }
   }
-  return deal.open && !(await getUser(otherReader ?? ''))?.deletedAt ? seat : { ...seat, barrier: new Refusal('wrong_state', 'chat_closed') }
+  return open && !(await getUser(otherReader ?? ''))?.deletedAt ? seat : { ...seat, barrier: new Refusal('wrong_state', 'chat_closed') }
 }
 
 /** Finds a person's place in a loan's, a rental's or a support chat. To anyone else it does not exist. */

@@ -10,6 +10,8 @@ export interface DealBehaviour<Row extends DealRecord = DealRecord> {
   wake(tx: Tx, deal: Row): Promise<unknown>
   /** A party is deleting their account while the deal is open. */
   leave(tx: Tx, deal: Row, userId: string): Promise<unknown>
+  /** Whether it is open at this moment, even if `wake` has yet to save that time has closed it. */
+  isOpen(deal: Row, now: Date): boolean
   /** Whether the agreement can be signed now. */
   canSign(deal: Row, now: Date): boolean
   /** A party who had not signed this terms version has signed it: add them to `signedBy` and record `agreement_signed`. */

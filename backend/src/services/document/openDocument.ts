@@ -7,6 +7,7 @@ import { Deal } from '@/models/Deal'
 import { Document, type DocumentLink, type DocumentRecord } from '@/models/Document'
 import { transact } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
+import { behaviourOf } from '@/services/deal/kinds'
 import { readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { isErased } from './attachDocuments'
@@ -15,11 +16,11 @@ import { decryptDocument } from './encryption'
 const isSupport = ({ refId }: DocumentLink) => refId.startsWith('support-')
 
 const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
-  const deals = await Deal.find({ _id: { $in: links.map(({ refId }) => refId) } }, 'parties open').lean()
+  const deals = await Deal.find({ _id: { $in: links.map(({ refId }) => refId) } }, { ledger: 0 }).lean()
   return links.map((link) => {
     const deal = deals.find(({ _id }) => _id === link.refId)
     const parties = isSupport(link) ? [link.refId.replace('support-', '')] : deal?.parties ?? []
-    return { purpose: link.purpose, parties, open: deal?.open ?? false, support: isSupport(link) }
+    return { purpose: link.purpose, parties, open: deal ? behaviourOf(deal.kind).isOpen(deal, clock.now()) : false, support: isSupport(link) }
   })
 }
 

@@ -11,6 +11,8 @@ export const loanKind: DealBehaviour<LoanDeal> = {
 
   leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId), dayIn(tx.now, loan.timeZone))),
 
+  isOpen: ({ open }) => open,
+
   canSign: ({ open, parties, departed }) => open && parties.length === 2 && !departed,
 
   sign: async (tx, before, userId) => {

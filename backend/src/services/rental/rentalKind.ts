@@ -1,4 +1,4 @@
-import { dayIn, rentalOutcome, rentalTurns, signRental } from '@slr/rules'
+import { dayIn, isRentalOpen, rentalOutcome, rentalTurns, signRental } from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { DealBehaviour } from '@/services/deal/kinds'
 import { recordEvent } from '@/services/deal/recordEvent'
@@ -15,6 +15,8 @@ export const rentalKind: DealBehaviour<RentalRecord> = {
 
   // Every later step needs both people, so the rental ends where it stands.
   leave: (tx, before) => saveRental(tx, before, before.step === 'returned' ? { ...before, step: 'closed' } : { ...before, outcome: 'cancelled' }),
+
+  isOpen: (rental, now) => isRentalOpen(rental, dayIn(now, rental.timeZone)),
 
   canSign: (rental, now) => rentalTurns(rental, dayIn(now, rental.timeZone)).some(({ turn }) => turn === 'sign_agreement'),
 
