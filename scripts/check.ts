@@ -42,9 +42,10 @@ const checks: Step[] = [
 
 const steps = [...preparation, ...tests, ...checks]
 const known = steps.map(({ name }) => name)
-const asked = process.argv.slice(2).flatMap((word) => word === 'tests' ? tests.map(({ name }) => name) : [word])
+const groups: Record<string, Step[]> = { tests, checks }
+const asked = process.argv.slice(2).flatMap((word) => groups[word]?.map(({ name }) => name) ?? [word])
 if (asked.some((name) => !known.includes(name))) {
-  console.error(`Choose from: tests, ${known.join(', ')}.`)
+  console.error(`Choose from: tests, checks, ${known.join(', ')}.`)
   process.exit(2)
 }
 

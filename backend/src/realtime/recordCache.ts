@@ -16,7 +16,12 @@ export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max
     })
   }
   onChange(model, forget)
-  onGap(() => cache.clear())
+  onGap(() => {
+    cache.clear()
+    loads.forEach((load) => {
+      load.stale = true
+    })
+  })
 
   const getMany = async (ids: Iterable<string>) => {
     const found = new Map<string, Row>()
