@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui'
 import { useInbox } from '@/hooks/useInbox'
 import { useTexts } from '@/hooks/useTexts'
 import { tabTexts } from '@/lang/navigation'
-import { makeStyles, sizes, useTheme } from '@/theme'
+import { makeStyles, sizes, space, useTheme } from '@/theme'
 import { tabRoutes } from './routes'
 import type { TabName, TabParams } from './types'
 
@@ -53,6 +53,7 @@ export const HomeTabs = () => {
 }
 
 const useStyles = makeStyles((colors) => ({
-  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  // Reaches into the tab's padding, so that large text is not cut short.
+  label: { maxWidth: '120%', marginHorizontal: -space.xs, fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
   badge: { backgroundColor: colors.error, color: colors.onError, fontSize: 12, fontWeight: '700' },
 }))

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import type { Loan } from '@slr/contract'
-import { Avatar, Pill, Text } from '@/components/ui'
+import { Avatar, Inline, Pill, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { space } from '@/theme'
 import { statusOf, toneOf } from './status'
@@ -19,10 +19,12 @@ export const LoanParty = ({ loan, detail }: LoanPartyProps) => {
     <View style={styles.party}>
       <Avatar person={loan.other} />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>{loan.other ? name : t('byLink')}</Text>
+        <Inline spread style={styles.top}>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>{loan.other ? name : t('byLink')}</Text>
+          <Pill label={term(status)} tone={toneOf[status]} />
+        </Inline>
         {!!detail && <Text variant="small" color="muted" numberOfLines={2}>{detail}</Text>}
       </View>
-      <Pill label={term(status)} tone={toneOf[status]} />
     </View>
   )
 }
@@ -30,4 +32,6 @@ export const LoanParty = ({ loan, detail }: LoanPartyProps) => {
 const styles = StyleSheet.create({
   party: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
+  top: { rowGap: 2 },
+  name: { flexShrink: 1 },
 })

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   // What stands on the right drops under the words before it can squeeze them.
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingVertical: 2 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  fact: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.lg },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   label: { flexShrink: 1 },
-  value: { maxWidth: '62%', textAlign: 'right' },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 })

@@ -16,7 +16,7 @@ export const Inline = ({ gap = 'sm', spread, style, ...props }: StackProps & { s
 export const Divider = () => <View style={[styles.divider, { backgroundColor: useTheme().colors.border }]} />
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inline: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
   divider: { height: 1 },
 })

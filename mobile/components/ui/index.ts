@@ -1,5 +1,6 @@
 export * from './Avatar'
 export * from './Button'
+export * from './ButtonRow'
 export * from './Card'
 export * from './Dialog'
 export * from './EmptyState'

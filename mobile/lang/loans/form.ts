@@ -101,7 +101,7 @@ export const loanFormTexts = defineTexts({
     alreadyPaid: 'Déjà payé',
     overdueAtOnce: '%{amount} seraient aussitôt en retard, frais éventuels compris.',
 
-    revise: 'Proposer de nouvelles conditions',
+    revise: 'Nouvelles conditions',
     reviseHint: 'Rien ne change avant l’accord de %{name}. Les paiements et frais de retard passés restent tels quels.',
     newDates: 'Changer les dates',
     firstDueDate: 'Prochaine échéance',

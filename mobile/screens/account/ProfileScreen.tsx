@@ -8,7 +8,7 @@ import { Menu } from '@/components/account/Menu'
 import { NameDialog } from '@/components/account/NameDialog'
 import { Badges, IdentityRow } from '@/components/badges'
 import { UnreadMark } from '@/components/conversation/UnreadMark'
-import { Avatar, Card, IconButton, Inline, Pill, Row, Screen, Text } from '@/components/ui'
+import { Avatar, Card, HeaderButton, Inline, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
@@ -37,7 +37,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   }
 
   return (
-    <Screen title={t('profile')} onRefresh={refreshUser}>
+    <Screen title={t('profile')} onRefresh={refreshUser} actions={<HeaderButton icon="edit" label={t('editName')} onPress={() => setRenaming(true)} />}>
       <Card>
         <View style={styles.person}>
           <Avatar person={user} size={64} />
@@ -46,7 +46,6 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
             <Text variant={user.displayName ? 'body' : 'title'}>@{user.username}</Text>
             {!!user.email && <Text variant="small" color="muted">{user.email}</Text>}
           </View>
-          <IconButton icon="edit" label={t('editName')} onPress={() => setRenaming(true)} />
         </View>
         <Inline>
           <Pill label={t(`${user.plan}Plan`)} tone={isPro ? 'active' : 'neutral'} icon={isPro ? 'workspace-premium' : undefined} />

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { problemTexts } from '@slr/lang'
 import { readLink } from '@slr/rules'
 import { Input } from '@/components/form'
-import { Button, Screen, Text } from '@/components/ui'
+import { Button, Card, Screen, Stack, Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
 import { linkTexts } from '@/lang/links'
 import type { ScreenProps } from '@/navigation/types'
@@ -26,19 +26,23 @@ const EnterCodeScreen = ({ navigation }: ScreenProps<'EnterCode'>) => {
 
   return (
     <Screen title={t('enterCode')}>
-      <Text color="muted">{t('codeHint')}</Text>
-      <Input
-        label={t('codeLabel')}
-        value={text}
-        error={refused === text ? problems('invite_code_format') : undefined}
-        autoFocus
-        autoCorrect={false}
-        autoCapitalize="characters"
-        returnKeyType="go"
-        onChangeText={setText}
-        onSubmitEditing={open}
-      />
-      <Button shared label={t('open')} onPress={open} />
+      <Card>
+        <Stack gap="md">
+          <Text color="muted">{t('codeHint')}</Text>
+          <Input
+            label={t('codeLabel')}
+            value={text}
+            error={refused === text ? problems('invite_code_format') : undefined}
+            autoFocus
+            autoCorrect={false}
+            autoCapitalize="characters"
+            returnKeyType="go"
+            onChangeText={setText}
+            onSubmitEditing={open}
+          />
+          <Button shared label={t('open')} onPress={open} />
+        </Stack>
+      </Card>
     </Screen>
   )
 }

@@ -63,8 +63,8 @@ const RenterView = ({ listing, linkToken, navigation, onRefresh }: ViewProps) =>
       )}
       footer={takesRequests && (
         <View style={styles.footer}>
-          <View style={styles.half}><Price listing={listing} /></View>
-          <Button shared label={t('request')} onPress={() => navigation.navigate('RentalRequest', { listingId: id, ...(linkToken && { linkToken }), ...dates })} style={styles.half} />
+          <View style={styles.part}><Price listing={listing} /></View>
+          <Button shared label={t('request')} onPress={() => navigation.navigate('RentalRequest', { listingId: id, ...(linkToken && { linkToken }), ...dates })} style={styles.part} />
         </View>
       )}
     >
@@ -106,8 +106,8 @@ const ListingScreen = ({ route, navigation }: ScreenProps<'Listing'>) => {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  half: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.xs },
+  part: { flexGrow: 1, flexShrink: 1 },
 })
 
 export default ListingScreen

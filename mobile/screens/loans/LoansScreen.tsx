@@ -1,7 +1,6 @@
-import { ButtonRow } from '@/components/loans/ButtonRow'
 import { LoanCard } from '@/components/loans/LoanCard'
 import { LoanTotalsCard } from '@/components/loans/LoanTotalsCard'
-import { Button, EmptyState, PagedList, Screen, Stack, Text } from '@/components/ui'
+import { Button, ButtonRow, EmptyState, PagedList, Screen, Stack, Text } from '@/components/ui'
 import { groupOf, useLoans } from '@/hooks/loans/useLoans'
 import { useTexts } from '@/hooks/useTexts'
 import { linkTexts } from '@/lang/links'

@@ -1,19 +1,17 @@
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
 import type { Listing } from '@slr/contract'
 import { productTexts } from '@slr/lang'
 import { changesPrice } from '@slr/rules'
 import { OwnershipSection } from '@/components/badges'
 import { defaultCurrency } from '@/components/form'
-import { Button, Dialog, Notice, Screen, Text } from '@/components/ui'
+import { Button, ButtonRow, Dialog, Notice, Screen, Text } from '@/components/ui'
 import { useListingEditor, useStoredDraft, type EditorValues } from '@/hooks/listing/useListingEditor'
 import { useTexts } from '@/hooks/useTexts'
 import { useOwnerBadgeWarning } from '@/hooks/useVerification'
 import { commonTexts } from '@/lang/common'
 import { listingEditorTexts } from '@/lang/listingEditor'
 import type { ListingDraft } from '@/stores/listingDrafts'
-import { space } from '@/theme'
 import { PhotosSection } from './PhotosSection'
 import { Preview } from './Preview'
 import { PriceSection, ProtectedSection, RequirementsSection, VisibilitySection, WhatSection, WhereSection } from './sections'
@@ -62,10 +60,10 @@ const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormPro
     <Screen
       title={title}
       footer={(
-        <View style={styles.buttons}>
-          <Button variant="secondary" label={t('preview')} onPress={whenReady(setPreviewed)} style={styles.button} />
-          <Button shared label={listing ? common('save') : t('publish')} busy={save.busy} onPress={whenReady(submit)} style={styles.button} />
-        </View>
+        <ButtonRow>
+          <Button variant="secondary" label={t('preview')} onPress={whenReady(setPreviewed)} />
+          <Button shared label={listing ? common('save') : t('publish')} busy={save.busy} onPress={whenReady(submit)} />
+        </ButtonRow>
       )}
     >
       {draft && <Notice icon="history" message={t('draftRestored')} action={{ label: t('discardDraft'), onPress: onDiscard }} />}
@@ -97,8 +95,3 @@ export const Editor = (props: EditorProps) => {
   const { draft, discard } = useStoredDraft(props.listing)
   return draft === undefined ? <Screen title={props.title} /> : <EditorForm key={draft ? 'draft' : 'fresh'} {...props} draft={draft} onDiscard={discard} />
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.gap },
-  button: { flex: 1 },
-})

@@ -50,7 +50,7 @@ export const PhotosSection = ({ form, photos: { uploads, localUris, dropExpired 
               style={[styles.tile, key === chosen && styles.chosen]}
             >
               {pictureOf(key)}
-              {index === 0 && <Text variant="caption" color="onHeader" style={styles.cover}>{t('cover')}</Text>}
+              {index === 0 && <Text variant="caption" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.cover}>{t('cover')}</Text>}
             </Touchable>
           ))}
         </View>
@@ -73,5 +73,5 @@ const useStyles = makeStyles((colors) => ({
   tile: { width: '33.33%', padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
   chosen: { borderColor: colors.primary },
   photo: { aspectRatio: 1, borderRadius: radius.card },
-  cover: { position: 'absolute', left: space.sm, bottom: space.sm, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.header },
+  cover: { position: 'absolute', left: space.xs, bottom: space.xs, maxWidth: '94%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.header },
 }))

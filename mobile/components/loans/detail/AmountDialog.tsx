@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import { explainBalance, explainInstallment, isLoanAbandoned, unmarkedOn, unpaidFee } from '@slr/rules'
-import { Dialog, Divider, Fact, Notice, Stack, Text } from '@/components/ui'
+import { ButtonRow, Dialog, Divider, Fact, Notice, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import type { AskedAction } from '@/hooks/loans/useMoveForm'
 import { space } from '@/theme'
-import { ButtonRow } from '../ButtonRow'
 import { MoveButton, type LoanPartProps } from './MoveButton'
 
 interface AmountDialogProps extends LoanPartProps {

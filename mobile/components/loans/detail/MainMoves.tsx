@@ -1,6 +1,6 @@
 import type { Loan } from '@slr/contract'
 import { dueNow } from '@slr/rules'
-import { ButtonRow } from '../ButtonRow'
+import { ButtonRow } from '@/components/ui'
 import { MoveButton, QuickMoveButton, type LoanPartProps } from './MoveButton'
 
 const MAIN = ['decline', 'approve', 'funds-sent', 'funds-not-received', 'funds-received', 'withdraw-funds', 'paid', 'record'] as const

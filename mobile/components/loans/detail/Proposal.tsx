@@ -1,9 +1,8 @@
 import type { Loan, LoanProposal } from '@slr/contract'
 import { hasOpenMarks, planRevision } from '@slr/rules'
-import { Fact, Notice, Section, Text } from '@/components/ui'
+import { ButtonRow, Fact, Notice, Section, Text } from '@/components/ui'
 import { previewOf } from '@/hooks/loans/formSchema'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
-import { ButtonRow } from '../ButtonRow'
 import { RevisedSchedule } from '../form/RevisedSchedule'
 import { QuickMoveButton } from './MoveButton'
 

@@ -6,7 +6,6 @@ import { Section, Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
 import type { Form } from '@/hooks/useZodForm'
 import { loanFormTexts } from '@/lang/loans/form'
-import { FieldPair } from './FieldPair'
 
 // An offer and a proposal of new terms both have these fields, under the same names.
 
@@ -33,10 +32,8 @@ export const LateFields = <Values extends FieldValues, Output>({ form, currency 
   const term = useTexts(loanTexts)
   return (
     <Section title={t('ifLate')} icon="schedule">
-      <FieldPair>
-        <AmountField form={form} name={'lateFeeMinor' as Path<Values>} label={term('lateFee')} currency={currency} allowZero />
-        <NumberField form={form} name={'graceDays' as Path<Values>} label={t('graceDays')} placeholder="0" />
-      </FieldPair>
+      <AmountField form={form} name={'lateFeeMinor' as Path<Values>} label={term('lateFee')} currency={currency} allowZero />
+      <NumberField form={form} name={'graceDays' as Path<Values>} label={t('graceDays')} placeholder="0" />
       <Text variant="small" color="muted">{t('feeHint')}</Text>
     </Section>
   )
