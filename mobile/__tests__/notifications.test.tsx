@@ -61,7 +61,7 @@ beforeEach(() => {
 describe('news', () => {
   it('updates the Inbox and the icon live, shows once whichever routes bring it, and opens on a tap', async () => {
     const [ana, ben] = await Promise.all([signUp('ana'), openApp('ben')])
-    expect((await ben.call('GET', '/users/me')).pushTokens).toEqual(['local-push-token'])
+    expect((await ben.call('GET', '/users/me')).pushTokens).toEqual([gateway.token])
     const { id } = await askForLoan(ana, ben)
 
     await socket.push({ type: 'inbox', refId: id })
@@ -196,7 +196,7 @@ describe('permission', () => {
     await socket.push({ type: 'event', event: { id: 'e', refId: 'r', actorId: ben.user.id, type: 'loan_offered', at: new Date().toISOString(), data: {} } })
     expect(await screen.findByText(/Hear when someone answers or pays/)).toBeVisible()
     fireEvent.press(screen.getByRole('button', { name: 'Turn on notifications' }))
-    await waitFor(() => expect(asked('/users/me/push-tokens')).toMatchObject([{ body: { token: 'local-push-token', platform: Platform.OS } }]))
+    await waitFor(() => expect(asked('/users/me/push-tokens')).toMatchObject([{ body: { token: gateway.token, platform: Platform.OS } }]))
   })
 
   it('once denied leaves the history whole, and settings lead to the system’s', async () => {

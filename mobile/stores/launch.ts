@@ -8,7 +8,7 @@ import { useQuestion } from './confirm'
 import { loadLanguage, useLanguage } from './language'
 import { loadWaitingLink, openLink } from './links'
 import { useNetwork } from './network'
-import { onSignOut, refreshUser, restoreSession, setUser, useSession } from './session'
+import { onSignIn, onSignOut, refreshUser, restoreSession, setUser, useSession } from './session'
 
 /** Mail and notifications are written in the language that the app was last used in. */
 const shareLanguage = () => {
@@ -47,6 +47,8 @@ const followDevice = () => {
   useLanguage.subscribe(shareLanguage)
   watchLinks(openLink)
 }
+
+onSignIn(shareLanguage)
 
 onSignOut(() => {
   useQuestion.getState().open?.answer(false)

@@ -54,13 +54,16 @@ const seemsRunning = async (dir: string) => {
   }
 }
 
+/** A killed process keeps its id until it is reaped, or lends it to another, and anything may have taken its port. */
+const answers = (port: number) => connectToMember(port, { serverSelectionTimeoutMS: 10_000 }).then((client) => client.close().then(() => true), () => false)
+
 /** Whether this folder's MongoDB is up. The log tells it from the original of a folder that was copied while running. */
 const isServing = async (dir: string, { port }: Access) => {
   if (!await seemsRunning(dir) || await freePort(port) === port) {
     return false
   }
   const logStart = await text(createReadStream(path.join(dbPathIn(dir), 'mongod.log'), { end: 65_536 })).catch(() => '')
-  return logStart.includes(`"dbPath":${JSON.stringify(dbPathIn(dir))}`)
+  return logStart.includes(`"dbPath":${JSON.stringify(dbPathIn(dir))}`) && answers(port)
 }
 
 const launch = async (dir: string, { port, password }: Access) => {
