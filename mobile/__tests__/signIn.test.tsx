@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { authApi, userApi } from '@slr/contract'
+import '@/stores/launch'
 import { answer, currentRoute, networkFault, nextMail, renderApp, requests, signInAs, signUp } from './support'
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
