@@ -19,7 +19,7 @@ export const BrowseList = ({ form, values, filtered, pages }: Browse) => {
       renderItem={(listing) => <ListingCard listing={listing} />}
       placeholder={<Placeholders photo count={2} />}
       empty={(
-        <EmptyState icon="search-off" title={t(filtered ? 'noMatch' : 'noneYet')} message={t(filtered ? 'noMatchHint' : 'noneYetHint')}>
+        <EmptyState icon="search-off" title={t('noMatch')} message={t(filtered ? 'noMatchHint' : 'noneYetHint')}>
           {filtered
             ? <Button label={t('clearFilters')} onPress={() => form.reset()} />
             : <Button shared label={own('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />}
