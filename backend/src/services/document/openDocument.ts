@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
-import { Refusal } from '@slr/contract'
+import { Refusal, supportedUserId } from '@slr/contract'
 import { canReadDocument, isGuardedKind, isLoggedView, type DocumentUse } from '@slr/rules'
 import { files } from '@/gateways/files'
 import { Deal } from '@/models/Deal'
@@ -13,14 +13,14 @@ import { clock } from '@/utils/clock'
 import { isErased } from './attachDocuments'
 import { decryptDocument } from './encryption'
 
-const isSupport = ({ refId }: DocumentLink) => refId.startsWith('support-')
-
 const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
   const deals = await Deal.find({ _id: { $in: links.map(({ refId }) => refId) } }, { ledger: 0 }).lean()
   return links.map((link) => {
     const deal = deals.find(({ _id }) => _id === link.refId)
-    const parties = isSupport(link) ? [link.refId.replace('support-', '')] : deal?.parties ?? []
-    return { purpose: link.purpose, parties, open: deal ? behaviourOf(deal.kind).isOpen(deal, clock.now()) : false, support: isSupport(link) }
+    const supportedId = supportedUserId(link.refId)
+    const support = supportedId !== undefined
+    const parties = support ? [supportedId] : deal?.parties ?? []
+    return { purpose: link.purpose, parties, open: deal ? behaviourOf(deal.kind).isOpen(deal, clock.now()) : false, support }
   })
 }
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@slr/contract'
+import { Refusal, supportThreadId } from '@slr/contract'
 import { Deal } from '@/models/Deal'
 import { Document, type DocumentRecord } from '@/models/Document'
 import { Listing } from '@/models/Listing'
@@ -14,7 +14,7 @@ export const placeUpload = async (tx: Tx, { _id, ownerId, kind }: DocumentRecord
   const listing = await Listing.findOne({ _id: refId, ownerId, deletedAt: { $exists: false } }, null, { session }).lean()
   if (listing && kind === 'ownership') {
     await startOwnershipReview(tx, listing, [_id], 'file')
-  } else if (kind !== 'ownership' && (refId === `support-${ownerId}` || await Deal.exists({ _id: refId, parties: ownerId }).session(session))) {
+  } else if (kind !== 'ownership' && (refId === supportThreadId(ownerId) || await Deal.exists({ _id: refId, parties: ownerId }).session(session))) {
     tx.update(Document, { _id }, { $set: { refId, links: [{ refId, purpose: 'record' }] } })
   } else if (!listing) {
     throw new Refusal('not_found')
