@@ -3,13 +3,13 @@ import { Button, Snackbar } from '@mui/material'
 import { Navigate, Route, Routes } from 'react-router'
 import { userApi } from '@slr/contract'
 import { Doorway } from '@/components/Doorway'
-import { Header } from '@/components/Header'
+import { ConsoleBar } from '@/components/ConsoleBar'
 import { Waiting } from '@/components/Waiting'
 import { useRead } from '@/hooks/useApi'
 import { useSignOut } from '@/hooks/useSignOut'
 import { useLanguage, useTexts } from '@/hooks/useTexts'
 import { shellTexts } from '@/lang/shell'
-import { SignIn } from '@/pages/SignIn'
+import { StaffEntrance } from '@/pages/StaffEntrance'
 import { sections } from '@/sections'
 import { useNotice } from '@/stores/notice'
 import { useSession } from '@/stores/session'
@@ -34,7 +34,7 @@ const Console = () => {
   }
   return (
     <>
-      <Header sections={sections} user={me.data} />
+      <ConsoleBar sections={sections} user={me.data} />
       <main>
         <Routes>
           {sections.map(({ path, element }) => <Route key={path} path={path} element={element} />)}
@@ -55,5 +55,5 @@ export const App = () => {
     document.title = shellTexts(language, 'console')
   }, [language])
 
-  return userId ? <Console key={userId} /> : <SignIn />
+  return userId ? <Console key={userId} /> : <StaffEntrance />
 }

@@ -5,7 +5,7 @@ import { BrowserRouter } from 'react-router'
 import { userApi } from '@slr/contract'
 import { ApiError } from '@/services/api'
 import { App } from './App'
-import { theme } from './theme'
+import { consoleTheme } from './theme'
 
 const account = ['read', userApi.me.path]
 
@@ -22,7 +22,7 @@ const client: QueryClient = new QueryClient({
 })
 
 createRoot(document.getElementById('root')!).render(
-  <ThemeProvider theme={theme}>
+  <ThemeProvider theme={consoleTheme}>
     <CssBaseline />
     <QueryClientProvider client={client}>
       <BrowserRouter basename={import.meta.env.BASE_URL}>

@@ -30,7 +30,7 @@ const barHeight = 56
 /** The height that a page has under the bar. */
 export const pageHeight = `calc(100dvh - ${barHeight}px)`
 
-export const theme = createTheme({
+export const consoleTheme = createTheme({
   palette: {
     primary: { main: colors.primary },
     error: { main: colors.error },

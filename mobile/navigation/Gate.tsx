@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { ContinueScreen } from '@/screens/auth/ContinueScreen'
-import { SignInScreen } from '@/screens/auth/SignInScreen'
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen'
 import { UsernameScreen } from '@/screens/auth/UsernameScreen'
 import { keepWaitingLink, useLinks } from '@/stores/links'
 import { useSession } from '@/stores/session'
@@ -22,7 +22,7 @@ export const Gate = () => {
     return <ContinueScreen key={signInToken} token={signInToken} />
   }
   if (!accountId) {
-    return <SignInScreen />
+    return <WelcomeScreen />
   }
   return named ? <AppNavigator key={accountId} /> : <UsernameScreen key={accountId} />
 }

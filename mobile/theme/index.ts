@@ -4,16 +4,16 @@ import { darkColors, lightColors, type Colors } from './colors'
 export type { Colors, Tone } from './colors'
 export * from './metrics'
 
-export interface Theme {
+export interface Look {
   dark: boolean
   colors: Colors
 }
 
-const light: Theme = { dark: false, colors: lightColors }
-const dark: Theme = { dark: true, colors: darkColors }
+const dayLook: Look = { dark: false, colors: lightColors }
+const nightLook: Look = { dark: true, colors: darkColors }
 
 /** The light or dark theme, as the device asks. */
-export const useTheme = (): Theme => (useColorScheme() === 'dark' ? dark : light)
+export const useTheme = (): Look => (useColorScheme() === 'dark' ? nightLook : dayLook)
 
 /** Turns a style sheet that needs colours into a hook. Each theme's sheet is built once. */
 export const makeStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles) => {

@@ -13,13 +13,13 @@ import { Input } from './Input'
 import type { FieldLook } from './Outline'
 import { PickerBox } from './PickerBox'
 
-interface Option<Value> {
+interface SelectOption<Value> {
   value: Value
   label: string
 }
 
 interface SelectProps<Value> extends FieldLook {
-  options: readonly Option<Value>[]
+  options: readonly SelectOption<Value>[]
   value: Value | undefined
   onChange: (value: Value) => void
   disabled?: boolean

@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { InboxItem } from '@slr/contract'
 import { UnreadMark } from '@/components/conversation/UnreadMark'
-import { Avatar, Card, Icon, Inline, Text } from '@/components/ui'
+import { Card, Icon, Initials, Inline, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { inboxTexts } from '@/lang/inbox'
@@ -19,7 +19,7 @@ export const InboxCard = memo(({ item: { kind, refId, turn, other, title, amount
   const format = useFormat()
   return (
     <Card onPress={() => openDeal(kind, refId)} style={styles.card}>
-      <Avatar person={other} size={44} />
+      <Initials person={other} size={44} />
       <View style={styles.words}>
         <Text variant="strong">{t(turn)}</Text>
         <Text variant="small" color="muted" numberOfLines={2}>{[format.person(other), title].filter(Boolean).join(' · ')}</Text>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import type { Loan } from '@slr/contract'
-import { Avatar, Inline, Pill, Text } from '@/components/ui'
+import { Initials, Inline, Pill, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { space } from '@/theme'
 import { statusOf, toneOf } from './status'
@@ -17,7 +17,7 @@ export const LoanParty = ({ loan, detail }: LoanPartyProps) => {
   const status = statusOf(loan)
   return (
     <View style={styles.party}>
-      <Avatar person={loan.other} />
+      <Initials person={loan.other} />
       <View style={styles.words}>
         <Inline spread style={styles.top}>
           <Text variant="strong" numberOfLines={1} style={styles.name}>{loan.other ? name : t('byLink')}</Text>

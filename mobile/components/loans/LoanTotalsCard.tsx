@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { LoanTotals } from '@slr/contract'
-import { Avatar, Card, Divider, Icon, Inline, Stack, Text, Touchable } from '@/components/ui'
+import { Card, Divider, Icon, Initials, Inline, Stack, Text, Touchable } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { loanListTexts } from '@/lang/loans/list'
@@ -43,7 +43,7 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
       </Touchable>
       {expanded && people.map(({ person, currency, youOweMinor, owedToYouMinor }) => (
         <View key={person.id + currency} accessible style={styles.person}>
-          <Avatar person={person} size={28} />
+          <Initials person={person} size={28} />
           <Inline spread style={styles.words}>
             <Text numberOfLines={1}>{nameOf(person)}</Text>
             <View>

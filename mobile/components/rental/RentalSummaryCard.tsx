@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import type { Rental } from '@slr/contract'
 import { Badges } from '@/components/badges'
-import { Avatar, Card, Divider, Inline, Text, Touchable } from '@/components/ui'
+import { Card, Divider, Initials, Inline, Text, Touchable } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
@@ -36,7 +36,7 @@ export const RentalSummaryCard = ({ rental }: RentalSummaryCardProps) => {
       <Divider />
       <Inline spread>
         <View style={styles.person}>
-          <Avatar person={other} />
+          <Initials person={other} />
           <View style={styles.name}>
             <Text variant="strong">{format.person(other)}</Text>
             <Text variant="small" color="muted">{t(role === 'owner' ? 'renter' : 'owner')}</Text>

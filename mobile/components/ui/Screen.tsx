@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, makeStyles, space } from '@/theme'
 import { FormScroll } from './FormScroll'
-import { Header } from './Header'
+import { TitleBar } from './TitleBar'
 import { OfflineBar } from './OfflineBar'
 import { SuspendedBar } from './SuspendedBar'
 import { useRefreshControl } from './useRefreshControl'
@@ -33,7 +33,7 @@ export const Screen = ({ title, actions, children, footer, scroll = true, onRefr
   // Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms pad.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Header title={title} actions={actions} isTab={isTab} />
+      <TitleBar title={title} actions={actions} isTab={isTab} />
       {!local && <OfflineBar />}
       {!local && <SuspendedBar />}
       <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>

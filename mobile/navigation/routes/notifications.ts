@@ -8,7 +8,7 @@ export type NotificationParams = {
 }
 
 export const notificationRoutes: Routes<NotificationParams> = {
-  Notifications: { path: 'notifications', screen: lazyScreen(() => import('@/screens/notifications/NotificationsScreen')) },
+  Notifications: { path: 'notifications', screen: lazyScreen(() => import('@/screens/notifications/NewsScreen')) },
   NotificationSettings: { path: 'notifications/settings', screen: lazyScreen(() => import('@/screens/notifications/NotificationSettingsScreen')) },
   Reminders: { path: 'reminders', screen: lazyScreen(() => import('@/screens/notifications/RemindersScreen')) },
 }

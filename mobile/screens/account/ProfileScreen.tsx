@@ -8,7 +8,7 @@ import { Menu } from '@/components/account/Menu'
 import { NameDialog } from '@/components/account/NameDialog'
 import { Badges, IdentityRow } from '@/components/badges'
 import { UnreadMark } from '@/components/conversation/UnreadMark'
-import { Avatar, Card, HeaderButton, Inline, Pill, Row, Screen, Text } from '@/components/ui'
+import { Card, HeaderButton, Initials, Inline, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
@@ -40,7 +40,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
     <Screen title={t('profile')} onRefresh={refreshUser} actions={<HeaderButton icon="edit" label={t('editName')} onPress={() => setRenaming(true)} />}>
       <Card>
         <View style={styles.person}>
-          <Avatar person={user} size={64} />
+          <Initials person={user} size={64} />
           <View style={styles.names}>
             {!!user.displayName && <Text variant="title">{user.displayName}</Text>}
             <Text variant={user.displayName ? 'body' : 'title'}>@{user.username}</Text>

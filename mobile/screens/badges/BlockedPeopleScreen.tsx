@@ -1,5 +1,5 @@
 import type { Block } from '@slr/contract'
-import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen } from '@/components/ui'
+import { Button, Card, EmptyState, Initials, PagedList, Row, Screen } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useBlockedPeople, useBlocking } from '@/hooks/useSafety'
 import { useTexts } from '@/hooks/useTexts'
@@ -17,7 +17,7 @@ const BlockedPerson = ({ block: { person, createdAt } }: BlockedPersonProps) => 
   return (
     <Card>
       <Row
-        left={<Avatar person={person} />}
+        left={<Initials person={person} />}
         title={name}
         detail={t('blockedOn', { day: format.dayOf(createdAt) })}
         right={<Button small shared variant="secondary" label={t('unblock')} accessibilityLabel={t('unblockPerson', { name })} busy={busy} onPress={unblock} />}

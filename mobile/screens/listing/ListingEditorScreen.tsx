@@ -1,5 +1,5 @@
 import type { Listing } from '@slr/contract'
-import { Editor } from '@/components/listing/editor/Editor'
+import { ListingEditor } from '@/components/listing/editor/ListingEditor'
 import { EmptyState, Pending, Screen } from '@/components/ui'
 import { useListing } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
@@ -34,7 +34,7 @@ const ListingEditorScreen = ({ route, navigation }: ScreenProps<'ListingEditor'>
   if (id && listing?.ownerId !== user.id) {
     return <Screen title={title}>{listing ? <EmptyState icon="search-off" title={common('gone')} message={common('goneHint')} /> : <Pending query={query} />}</Screen>
   }
-  return <Editor key={id} title={title} listing={id ? listing : undefined} onSaved={onSaved} />
+  return <ListingEditor key={id} title={title} listing={id ? listing : undefined} onSaved={onSaved} />
 }
 
 export default ListingEditorScreen

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { Invite } from '@slr/contract'
 import { INVITE_DAYS } from '@slr/rules'
 import { ShareLinkPanel } from '@/components/listing/ShareLinkPanel'
-import { Avatar, Button, Dialog, IconButton, Notice, Pending, Row, Screen, Section, Text } from '@/components/ui'
+import { Button, Dialog, IconButton, Initials, Notice, Pending, Row, Screen, Section, Text } from '@/components/ui'
 import { useListingLinks } from '@/hooks/listing/useLinks'
 import { useListing } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
@@ -37,7 +37,7 @@ const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingL
         {invites.data?.items.map((item) => (
           <Row
             key={item.id}
-            left={<Avatar person={item.claimer} />}
+            left={<Initials person={item.claimer} />}
             title={item.claimer ? person(item.claimer) : t('waiting')}
             detail={item.claimer ? t('claimed') : t('expires', { day: dayOf(item.expiresAt) })}
             right={(

@@ -8,7 +8,7 @@ import { OwnerCalendar, RenterCalendar } from '@/components/listing/detail/Avail
 import { ListingBody } from '@/components/listing/detail/ListingBody'
 import { OwnerTools } from '@/components/listing/detail/OwnerTools'
 import { Price } from '@/components/listing/parts'
-import { Avatar, Button, EmptyState, HeaderButton, Notice, Pending, Placeholders, Row, Screen, Section } from '@/components/ui'
+import { Button, EmptyState, HeaderButton, Initials, Notice, Pending, Placeholders, Row, Screen, Section } from '@/components/ui'
 import { useListing, useListingCalendar } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
 import { useSharing } from '@/hooks/useSharing'
@@ -74,7 +74,7 @@ const RenterView = ({ listing, linkToken, navigation, onRefresh }: ViewProps) =>
       {takesRequests && <RenterCalendar listing={listing} linkToken={linkToken} value={dates} onChange={setDates} />}
       <Section icon="person" title={words('owner')}>
         <Row
-          left={<Avatar person={owner} />}
+          left={<Initials person={owner} />}
           title={person(owner)}
           detail={owner.displayName}
           onPress={owner.deleted ? undefined : () => navigation.navigate('PersonProfile', { username: owner.username })}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Badges, ReportAndBlock } from '@/components/badges'
 import { ListingCard } from '@/components/listing/ListingCard'
-import { Avatar, Card, Pending, Screen, Text } from '@/components/ui'
+import { Card, Initials, Pending, Screen, Text } from '@/components/ui'
 import { usePublicProfile } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -23,7 +23,7 @@ const PersonProfileScreen = ({ route }: ScreenProps<'PersonProfile'>) => {
   return (
     <Screen title={format.person(person)} onRefresh={query.refetch} actions={person.id !== user.id && <ReportAndBlock person={person} />}>
       <Card style={styles.person}>
-        <Avatar person={person} size={72} />
+        <Initials person={person} size={72} />
         <Text variant="title" center>{person.displayName || format.person(person)}</Text>
         <Text variant="small" color="muted" center>{t('memberSince', { day: format.day(person.memberSince) })}</Text>
         <View><Badges owner={person} /></View>

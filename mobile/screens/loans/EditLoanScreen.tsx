@@ -8,12 +8,12 @@ import { commonTexts } from '@/lang/common'
 import { loanFormTexts } from '@/lang/loans/form'
 import type { ScreenProps } from '@/navigation/types'
 
-interface EditorProps {
+interface OfferEditorProps {
   loan: Loan
   onDone: () => void
 }
 
-const Editor = ({ loan, onDone }: EditorProps) => {
+const OfferEditor = ({ loan, onDone }: OfferEditorProps) => {
   const t = useTexts(loanFormTexts)
   const common = useTexts(commonTexts)
   const { form, busy, submit } = useEditedOffer(loan, onDone)
@@ -29,7 +29,7 @@ const EditLoanScreen = ({ navigation, route: { params: { id } } }: ScreenProps<'
   const t = useTexts(loanFormTexts)
   return (
     <WhenAllowed id={id} action="edit" title={t('editOffer')}>
-      {(loan) => <Editor loan={loan} onDone={() => navigation.popTo('Loan', { id })} />}
+      {(loan) => <OfferEditor loan={loan} onDone={() => navigation.popTo('Loan', { id })} />}
     </WhenAllowed>
   )
 }

@@ -11,12 +11,12 @@ import { loanFormTexts } from '@/lang/loans/form'
 import { loanMoveTexts } from '@/lang/loans/moves'
 import type { ScreenProps } from '@/navigation/types'
 
-interface EditorProps {
+interface RevisionEditorProps {
   loan: Loan
   onDone: () => void
 }
 
-const Editor = ({ loan, onDone }: EditorProps) => {
+const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
   const t = useTexts(loanFormTexts)
   const moves = useTexts(loanMoveTexts)
   const { term, name } = useLoanWords(loan)
@@ -46,7 +46,7 @@ const ReviseLoanScreen = ({ navigation, route: { params: { id } } }: ScreenProps
   const t = useTexts(loanFormTexts)
   return (
     <WhenAllowed id={id} action="propose" title={t('revise')}>
-      {(loan) => <Editor loan={loan} onDone={() => navigation.popTo('Loan', { id })} />}
+      {(loan) => <RevisionEditor loan={loan} onDone={() => navigation.popTo('Loan', { id })} />}
     </WhenAllowed>
   )
 }

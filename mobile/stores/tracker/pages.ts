@@ -5,7 +5,7 @@ import { privateItemSchema, type PrivateItem } from '@slr/contract'
 
 // One row for everything would pass Android's 2 MB row limit and be rewritten at each change. One row an item
 // is no better on iOS, which keeps short values in a single file. So items are stored in pages of a fixed size.
-const PAGE_SIZE = 50
+const ITEMS_PER_PAGE = 50
 
 export const TRACKER_PREFIX = 'tracker/'
 
@@ -35,8 +35,8 @@ export const trackerPages = (accountId: string) => {
 
   const note = (key: string, items: PrivateItem[]) => {
     items.forEach(({ id }) => pageOfItem.set(id, key))
-    if (items.length < PAGE_SIZE) {
-      roomIn.set(key, PAGE_SIZE - items.length)
+    if (items.length < ITEMS_PER_PAGE) {
+      roomIn.set(key, ITEMS_PER_PAGE - items.length)
     } else {
       roomIn.delete(key)
     }
@@ -60,7 +60,7 @@ export const trackerPages = (accountId: string) => {
   }
 
   const takeRoom = () => {
-    const [key, room] = roomIn.entries().next().value ?? [pagePrefix + nanoid(), PAGE_SIZE]
+    const [key, room] = roomIn.entries().next().value ?? [pagePrefix + nanoid(), ITEMS_PER_PAGE]
     if (room > 1) {
       roomIn.set(key, room - 1)
     } else {

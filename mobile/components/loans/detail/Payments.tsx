@@ -11,7 +11,7 @@ import { MoveButton, type LoanPartProps } from './MoveButton'
 
 const ANSWERS = ['not-received', 'confirm', 'retract', 'void'] as const
 const NAMED_PARTS = 3
-const PAGE = 5
+const FIRST_SHOWN = 5
 
 const Payment = ({ loan, ask, payment }: LoanPartProps & { payment: LoanPayment }) => {
   const { t, term, money, day } = useLoanWords(loan)
@@ -61,7 +61,7 @@ interface PaymentsProps extends LoanPartProps {
 export const Payments = ({ loan, ask, waiting = false }: PaymentsProps) => {
   const { t, term } = useLoanWords(loan)
   const common = useTexts(commonTexts)
-  const [shown, setShown] = useState(PAGE)
+  const [shown, setShown] = useState(FIRST_SHOWN)
   const payments = loan.payments.filter(({ status }) => (status === 'marked' && loan.state === 'repaying') === waiting).reverse()
   return payments.length > 0 && (
     <Section title={waiting ? t('toConfirm') : term('payments')} icon={waiting ? 'pending-actions' : 'receipt-long'}>
@@ -71,7 +71,7 @@ export const Payments = ({ loan, ask, waiting = false }: PaymentsProps) => {
           <Payment loan={loan} ask={ask} payment={payment} />
         </Fragment>
       ))}
-      {payments.length > shown && <Button small variant="text" label={common('showMore')} onPress={() => setShown(shown + 4 * PAGE)} />}
+      {payments.length > shown && <Button small variant="text" label={common('showMore')} onPress={() => setShown(shown + 4 * FIRST_SHOWN)} />}
     </Section>
   )
 }

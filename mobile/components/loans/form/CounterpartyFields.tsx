@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form'
 import { Badges } from '@/components/badges'
 import { ChoiceField, TextField } from '@/components/form'
-import { Avatar, Icon, Inline, Row, Section, Text } from '@/components/ui'
+import { Icon, Initials, Inline, Row, Section, Text } from '@/components/ui'
 import type { OfferForm } from '@/hooks/loans/useOfferForm'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -29,7 +29,7 @@ const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
       {people.slice(0, MAX_SUGGESTIONS).map((person) => (
         <Row
           key={person.id}
-          left={<Avatar person={person} />}
+          left={<Initials person={person} />}
           title={format.person(person)}
           detail={person.displayName}
           right={(

@@ -8,14 +8,14 @@ import { column, makeStyles, sizes, space } from '@/theme'
 import { HeaderButton } from './IconButton'
 import { Text } from './Text'
 
-interface HeaderProps {
+interface TitleBarProps {
   title: string
   actions?: ReactNode
   /** A tab has nothing to go back to. */
   isTab: boolean
 }
 
-export const Header = ({ title, actions, isTab }: HeaderProps) => {
+export const TitleBar = ({ title, actions, isTab }: TitleBarProps) => {
   const t = useTexts(commonTexts)
   const styles = useStyles()
   const { top } = useSafeAreaInsets()

@@ -5,7 +5,7 @@ import { useTexts } from '@/hooks/useTexts'
 import { historyTexts, settingTexts } from '@/lang/notifications'
 import type { ScreenProps } from '@/navigation/types'
 
-const NotificationsScreen = ({ navigation }: ScreenProps<'Notifications'>) => {
+const NewsScreen = ({ navigation }: ScreenProps<'Notifications'>) => {
   const t = useTexts(historyTexts)
   const settings = useTexts(settingTexts)
   const history = useNotificationHistory()
@@ -28,4 +28,4 @@ const NotificationsScreen = ({ navigation }: ScreenProps<'Notifications'>) => {
   )
 }
 
-export default NotificationsScreen
+export default NewsScreen

@@ -1,8 +1,8 @@
 import { View } from 'react-native'
-import { Avatar as PaperAvatar } from 'react-native-paper'
+import { Avatar } from 'react-native-paper'
 import { useTheme } from '@/theme'
 
-interface AvatarProps {
+interface InitialsProps {
   /** Absent for someone who has not joined yet. */
   person?: { username: string | null, displayName?: string } | null
   size?: number
@@ -11,7 +11,7 @@ interface AvatarProps {
 const TONES = ['active', 'good', 'waiting'] as const
 
 /** A person's initials, on a colour that stays theirs. */
-export const Avatar = ({ person, size = 40 }: AvatarProps) => {
+export const Initials = ({ person, size = 40 }: InitialsProps) => {
   const { tones } = useTheme().colors
   const username = person?.username ?? ''
   const words = (person?.displayName || username).split(/[\s_]+/).filter(Boolean)
@@ -20,7 +20,7 @@ export const Avatar = ({ person, size = 40 }: AvatarProps) => {
   const { text, fill } = tones[tone ?? 'neutral']
   return (
     <View aria-hidden>
-      <PaperAvatar.Text label={initials || '?'} size={size} color={text} maxFontSizeMultiplier={1} style={{ backgroundColor: fill }} labelStyle={{ fontSize: size * 0.4, fontWeight: '600' }} />
+      <Avatar.Text label={initials || '?'} size={size} color={text} maxFontSizeMultiplier={1} style={{ backgroundColor: fill }} labelStyle={{ fontSize: size * 0.4, fontWeight: '600' }} />
     </View>
   )
 }

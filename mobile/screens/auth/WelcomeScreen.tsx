@@ -71,7 +71,7 @@ const CodeStep = ({ email, onBack }: CodeStepProps) => {
   )
 }
 
-export const SignInScreen = () => {
+export const WelcomeScreen = () => {
   const [{ email, sent }, setStep] = useState({ email: '', sent: false })
   return sent
     ? <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />

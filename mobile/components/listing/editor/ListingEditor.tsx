@@ -16,14 +16,14 @@ import { PhotosSection } from './PhotosSection'
 import { Preview } from './Preview'
 import { PriceSection, ProtectedSection, RequirementsSection, VisibilitySection, WhatSection, WhereSection } from './sections'
 
-interface EditorProps {
+interface ListingEditorProps {
   title: string
   /** Absent for a new listing. */
   listing?: Listing
   onSaved: (listing: Listing) => void
 }
 
-interface EditorFormProps extends EditorProps {
+interface EditorFormProps extends ListingEditorProps {
   draft: ListingDraft | null
   onDiscard: () => unknown
 }
@@ -91,7 +91,7 @@ const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormPro
 }
 
 /** The listing editor, going on from a draft where there is one. */
-export const Editor = (props: EditorProps) => {
+export const ListingEditor = (props: ListingEditorProps) => {
   const { draft, discard } = useStoredDraft(props.listing)
   return draft === undefined ? <Screen title={props.title} /> : <EditorForm key={draft ? 'draft' : 'fresh'} {...props} draft={draft} onDiscard={discard} />
 }

@@ -9,12 +9,12 @@ import type { Section } from '@/sections'
 import { useLanguageStore } from '@/stores/language'
 import { colors } from '@/theme'
 
-interface HeaderProps {
+interface ConsoleBarProps {
   sections: Section[]
   user: User
 }
 
-export const Header = ({ sections, user }: HeaderProps) => {
+export const ConsoleBar = ({ sections, user }: ConsoleBarProps) => {
   const t = useTexts(shellTexts)
   const language = useLanguage()
   const signOut = useSignOut()

@@ -9,7 +9,7 @@ import { shellTexts } from '@/lang/shell'
 import { useSession } from '@/stores/session'
 
 /** Signs in by mailed link or code. A link's token is spent by a click, never by loading the page. */
-export const SignIn = () => {
+export const StaffEntrance = () => {
   const t = useTexts(shellTexts)
   const navigate = useNavigate()
   const [params, setParams] = useSearchParams()
