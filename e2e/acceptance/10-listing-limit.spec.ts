@@ -1,4 +1,4 @@
-import { expect, test } from '../support'
+import { expect, goBack, test } from '../support'
 import { postListing } from '../support/listings'
 
 test('Check 10: a free user with one active listing who tries to create a second sees the upgrade screen', async ({ person }) => {
@@ -10,7 +10,7 @@ test('Check 10: a free user with one active listing who tries to create a second
   await page.getByRole('button', { name: 'Rent out' }).first().click()
   await expect(page.getByRole('heading', { name: 'Upgrade to Pro' })).toBeVisible()
 
-  await page.getByRole('button', { name: 'Back' }).click()
+  await goBack(page)
   await page.getByRole('radio', { name: 'My listings' }).click()
   await page.getByRole('button', { name: 'Pause: Garden studio' }).click()
   await expect(page.getByText('Paused', { exact: true })).toBeVisible()

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { proApi, userApi } from '@slr/contract'
 import type { Stack } from '@slr/testkit'
-import { expect, expectAccessible, shot, test } from '../support'
+import { expect, expectAccessible, goBack, shot, test } from '../support'
 import { dayFromNow, repayingLoan } from '../support/loans'
 import { addTrackerItem } from '../support/tracker'
 
@@ -80,7 +80,7 @@ test('a code from the console gives Pro and support chat, until staff end it', a
   await shot(desk, 'console-pro')
   await desk.getByRole('dialog').getByRole('button', { name: 'End Pro' }).click()
   await expect(desk.getByText(`@${ana.username} is on Free.`)).toBeVisible()
-  await button(page, 'Back').click()
+  await goBack(page)
   await expect(page.getByText('Free plan')).toBeVisible()
 
   await button(page, /Language/).click()

@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib'
-import { expect, expectAccessible, shot, test } from '../support'
+import { expect, expectAccessible, iconsLoaded, shot, test } from '../support'
 import { settled, startDemo, tour } from '../support/tour'
 
 test('every screen passes axe and fits a small phone, with a clean log', async ({ visitor }) => {
@@ -31,7 +31,7 @@ test('the first load is under 900 KB even with gzip alone', async ({ page }) => 
   page.on('response', (response) => response.url().includes('/app/') && bodies.push(response.body()))
   await page.goto('/app/')
   await expect(page.getByLabel('Email address')).toBeVisible()
-  await page.evaluate(() => document.fonts.ready)
+  await iconsLoaded(page)
   const sizes = (await Promise.all(bodies)).map((body) => gzipSync(body, { level: 9 }).length)
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(900_000)
 })

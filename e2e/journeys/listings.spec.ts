@@ -81,6 +81,8 @@ test('a renter narrows the list, looks through the photos and gets a quote for f
   await page.getByRole('button', { name: 'Filters', exact: true }).click()
 
   await cards.filter({ hasText: 'Roof loft' }).click()
+  // The carousel takes the place of the first photo once its code has arrived.
+  await expect(page.getByLabel('Show photo 2 of 2 in full')).toBeAttached()
   await page.getByRole('button', { name: 'Next photo' }).click()
   await expect(page.getByText('2 / 2')).toBeVisible()
   await page.getByRole('button', { name: 'Show photo 2 of 2 in full' }).click()

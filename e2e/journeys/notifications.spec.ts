@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers'
 import { createClient } from '@slr/client'
 import { notificationApi, type PushMessage } from '@slr/contract'
 import { startServerProcess, startStack } from '@slr/testkit'
-import { expect, expectAccessible, shot, test } from '../support'
+import { expect, expectAccessible, goBack, shot, test } from '../support'
 import { askForLoan, goLive, lendMoney, pushService } from '../support/push'
 
 test('news from another server arrives live, opens its loan and is read on every device', async ({ person, stack }) => {
@@ -25,7 +25,7 @@ test('news from another server arrives live, opens its loan and is read on every
   await expect(tablet.page.getByRole('button', { name: `Mark as unread: ${title}` })).toBeVisible()
   await expectAccessible(tablet.page)
   await shot(tablet.page, 'notifications')
-  await ben.page.getByRole('button', { name: 'Back' }).click()
+  await goBack(ben.page)
   await ben.page.getByRole('tab', { name: /^Inbox.*1/ }).click()
   await expect(ben.page.getByRole('button', { name: 'Notifications, 2 unread' })).toBeVisible()
   await tablet.page.getByRole('button', { name: 'Mark all as read' }).click()

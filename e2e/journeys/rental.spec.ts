@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { listingApi } from '@slr/contract'
-import { expect, expectAccessible, photo, shot, test } from '../support'
+import { expect, expectAccessible, goBack, photo, shot, test } from '../support'
 import { doorCode, inDays, postBike } from '../support/rentals'
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click()
@@ -19,7 +19,7 @@ const sign = async (page: Page, name: string) => {
   await page.getByRole('checkbox').click()
   await press(page, 'Sign')
   await expect(page.getByLabel('Full legal name')).toHaveCount(0)
-  await press(page, 'Back')
+  await goBack(page)
 }
 
 test('a renter and an owner go through all nine steps', async ({ person }) => {

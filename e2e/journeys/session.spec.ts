@@ -1,5 +1,5 @@
 import { loanApi, loanMoveApi } from '@slr/contract'
-import { expect, shot, test } from '../support'
+import { expect, goBack, goOffline, offlineStartReady, shot, test } from '../support'
 import { dayFromNow, repayingLoan } from '../support/loans'
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }))
@@ -12,15 +12,15 @@ test('the app starts offline from its cache, and the next person on the device s
   await page.getByRole('button', { name: /\$432\.10/ }).last().click()
   await expect(pay).toBeEnabled()
   await expect.poll(() => stored(page)).toContain(`\\"deal\\",\\"${loan.id}\\"]`)
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => true))
+  await offlineStartReady(page)
 
   await test.step('a cold start with no network', async () => {
-    await page.context().setOffline(true)
+    await goOffline(page)
     await page.reload()
     await expect(page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible()
     await expect(pay).toBeDisabled()
     await shot(page, 'offline-loan')
-    await page.getByRole('button', { name: 'Back' }).click()
+    await goBack(page)
     await expect(page.getByRole('button', { name: /\$432\.10/ }).last()).toBeVisible()
     await page.getByRole('tab', { name: 'Rent' }).click()
     await expect(page.getByText('You are offline')).toBeVisible()
@@ -75,7 +75,7 @@ test('an invite opened in one tab is reached from the mail’s link in another, 
     for (const tab of tabs) {
       await expect(tab.getByText('Cancelled', { exact: true }).filter({ visible: true }).first()).toBeVisible()
     }
-    await second.getByRole('button', { name: 'Back' }).click()
+    await goBack(second)
   })
 
   await second.getByRole('tab', { name: 'Profile' }).click()

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
-import { expect, expectAccessible, shot, test } from '../support'
+import { expect, expectAccessible, goBack, goOffline, iconsLoaded, offlineStartReady, shot, test } from '../support'
 import { addTrackerItem } from '../support/tracker'
 
 /** Everything that a page sends from now on: addresses, headers, bodies and socket frames. */
@@ -37,7 +37,7 @@ test('the whole Tracker works online and offline, moves by backup file, and no r
   await press('Undo')
   await expect(page.getByText('Due Feb 29, 2096')).toBeVisible()
 
-  await page.context().setOffline(true)
+  await goOffline(page)
   await press(/^Electricity/)
   await page.getByLabel('Title').fill('Electricity and gas')
   await shot(page, 'tracker-item')
@@ -50,7 +50,7 @@ test('the whole Tracker works online and offline, moves by backup file, and no r
   await press('Archive')
   await expect(page.getByText('Was due May 17, 2020')).toBeVisible()
   await shot(page, 'tracker-archive')
-  await press('Back')
+  await goBack(page)
   await press('Backup')
   const download = page.waitForEvent('download')
   await press('Save a backup')
@@ -75,11 +75,40 @@ test('the whole Tracker works online and offline, moves by backup file, and no r
   await shot(other, 'tracker-backup')
   await restore(other, backup)
   await expect(other.getByText('2 items restored.')).toBeVisible()
-  await other.getByRole('button', { name: 'Back', exact: true }).click()
+  await goBack(other)
   await expect(other.getByText('Electricity and gas')).toBeVisible()
 
   const traffic = [...sent, ...sentByOther]
   expect(traffic.some((line) => line.startsWith('FRAME'))).toBe(true)
   expect(traffic.filter((line) => /Electricity|Concert|Climbing|\b(4237|8653|31971|2098-01|2096-02|2020-05)\b/.test(line))).toEqual([])
   expect(traffic.filter((line) => /^(POST|PUT|PATCH|DELETE) /.test(line))).toEqual([])
+})
+
+test('every Tracker screen opens if the network goes right after launch, and the app readies its offline start once it is back', async ({ page, stack }) => {
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click()
+  await page.goto(await stack.signInLink((await stack.signUp('ana')).email))
+  await page.getByRole('button', { name: /^Continue/ }).waitFor()
+  await iconsLoaded(page)
+  // From here on, no file of the app arrives.
+  await page.route('**/app/**', (route) => route.abort('internetdisconnected'))
+  await press('Continue')
+  await page.getByRole('tab', { name: 'Loans' }).waitFor()
+  await goOffline(page)
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible()
+
+  await page.getByRole('tab', { name: 'Tracker' }).click()
+  await addTrackerItem(page, { title: 'Electricity', amount: '42', due: '2098-01-31' })
+  await press('Archive')
+  await expect(page.getByRole('heading', { name: 'Archive', exact: true })).toBeVisible()
+  await goBack(page)
+  await press('Backup')
+  await expect(page.getByRole('button', { name: 'Save a backup' })).toBeEnabled()
+  await goBack(page)
+
+  await page.unrouteAll()
+  await page.context().setOffline(false)
+  await offlineStartReady(page)
+  await goOffline(page)
+  await page.reload()
+  await expect(page.getByText('Electricity', { exact: true })).toBeVisible()
 })

@@ -22,7 +22,12 @@ interface Fixtures {
 }
 
 // Chromium logs every refusal and every request made offline, although the app handles them.
-const handledByTheApp = [/Failed to load resource: the server responded with a status of 4\d\d(?!.*\/(app|admin)\/)/, /net::ERR_INTERNET_DISCONNECTED/]
+const handledByTheApp = [
+  /Failed to load resource: the server responded with a status of 4\d\d(?!.*\/(app|admin)\/)/,
+  /net::ERR_INTERNET_DISCONNECTED/,
+  // Its own look for a newer service worker, which it makes at a moment of its choosing.
+  /^An unknown error occurred when fetching the script/,
+]
 
 export const test = base.extend<Fixtures & { allowedErrors: RegExp[] }, { sharedStack: () => Promise<Stack> }>({
   ownServer: [undefined, { option: true }],

@@ -4,7 +4,12 @@ import type { Account } from '@slr/testkit'
 
 /** Loads the page again, and resolves once its socket is up and it has caught up, so that later news arrives live. */
 export const goLive = async (page: Page) => {
-  await Promise.all([page.waitForResponse('**/notifications/pending'), page.reload()])
+  // The page that is being left may still get an answer of its own.
+  let reloaded = false
+  page.once('domcontentloaded', () => {
+    reloaded = true
+  })
+  await Promise.all([page.waitForResponse((response) => reloaded && response.url().endsWith('/notifications/pending')), page.reload()])
   await expect(page.getByRole('heading').first()).toBeVisible()
 }
 

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { expect, type Locator, type Page } from '@playwright/test'
 import { startServerProcess, waitUntil } from '@slr/testkit'
+import { goBack } from './browser'
 
 /** The demo on a folder of its own, with the link that signs Ana in. */
 export const startDemo = async () => {
@@ -50,9 +51,7 @@ export const tour = async (page: Page, visit: (screen: string, control: Locator)
     await visit(screen, page.getByRole(role, { name }).first())
     await tour(page, visit, onward)
     if (role === 'button') {
-      const here = page.url()
-      await page.getByRole('button', { name: 'Back', exact: true }).click()
-      await page.waitForURL(({ href }) => href !== here)
+      await goBack(page)
     }
   }
 }

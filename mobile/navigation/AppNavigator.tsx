@@ -10,6 +10,7 @@ import { HomeTabs } from './HomeTabs'
 import { followPath, linking, stateOfPath } from './linking'
 import { navigationRef } from './navigate'
 import { stackRoutes } from './routes'
+import { screens } from './screens'
 
 const Stack = createNativeStackNavigator()
 
@@ -46,7 +47,7 @@ export const AppNavigator = () => {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        {stackRoutes.map(([name, { screen }]) => <Stack.Screen key={name} name={name} component={screen as ComponentType} />)}
+        {stackRoutes.map(([name]) => <Stack.Screen key={name} name={name} component={screens[name] as ComponentType} />)}
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -8,8 +8,8 @@ import { useInbox } from '@/hooks/useInbox'
 import { useTexts } from '@/hooks/useTexts'
 import { tabTexts } from '@/lang/navigation'
 import { makeStyles, sizes, space, useTheme } from '@/theme'
-import { tabRoutes } from './routes'
-import type { TabName, TabParams } from './types'
+import { screens } from './screens'
+import { tabNames, type TabName, type TabParams } from './types'
 
 const Tabs = createBottomTabNavigator<TabParams>()
 
@@ -47,7 +47,7 @@ export const HomeTabs = () => {
         tabBarBadgeStyle: styles.badge,
       }}
     >
-      {tabRoutes.map(([name, { screen }]) => <Tabs.Screen key={name} name={name} component={screen as ComponentType} options={optionsOf(name)} />)}
+      {tabNames.map((name) => <Tabs.Screen key={name} name={name} component={screens[name] as ComponentType} options={optionsOf(name)} />)}
     </Tabs.Navigator>
   )
 }

@@ -25,8 +25,11 @@ export type ScreenProps<Name extends keyof Params> = Name extends TabName
   ? CompositeScreenProps<BottomTabScreenProps<TabParams, Name>, NativeStackScreenProps<RootParams>>
   : Name extends keyof RootParams ? NativeStackScreenProps<RootParams, Name> : never
 
-export interface Route<Props = never> {
-  screen: (props: Props) => ReactNode
+export type RouteName = keyof Params
+
+export type Screens = { [Name in RouteName]: (props: ScreenProps<Name>) => ReactNode }
+
+export interface Route {
   /** Its link under /app/. Other params go in the query. */
   path: string
   /** Further paths that open it. */
@@ -35,8 +38,8 @@ export interface Route<Props = never> {
   parse?: Record<string, (text: string) => unknown>
 }
 
-/** One feature's screens, by name. */
-export type Routes<Own> = { [Name in keyof Own & keyof Params]: Route<ScreenProps<Name>> }
+/** One feature's links, by screen. */
+export type Routes<Own> = Record<keyof Own, Route>
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types its hooks through this namespace.

@@ -4,10 +4,10 @@ import { Button, IconButton, Stack, Text } from '@/components/ui'
 import { useSharing } from '@/hooks/useSharing'
 import { useTexts } from '@/hooks/useTexts'
 import { linkTexts } from '@/lang/links'
-import { lazyScreen } from '@/navigation/lazyScreen'
 import { makeStyles, radius, space } from '@/theme'
+import { lazyPart } from './lazyPart'
 
-const QrCode = lazyScreen(() => import('./QrCode'), () => null)
+const QrCode = lazyPart(() => import('./QrCode'), () => null)
 
 interface ShareLinkPanelProps {
   url: string

@@ -7,16 +7,15 @@ import { reportCrash } from '@/platform/crashReports'
 import { queryClient } from '@/stores/queries'
 
 interface BrokenProps {
-  cause: 'network' | 'unexpected'
   onRetry: () => void
 }
 
-/** Stands in for a screen that could not be loaded or drawn. */
-export const Broken = ({ cause, onRetry }: BrokenProps) => {
+/** Stands in for a screen that could not be drawn. */
+const Broken = ({ onRetry }: BrokenProps) => {
   const t = useTexts(commonTexts)
   return (
     <Screen title={useTexts(productTexts)('appName')}>
-      <EmptyState icon="error-outline" title={t('loadFailed')} message={t(cause)}>
+      <EmptyState icon="error-outline" title={t('loadFailed')} message={t('unexpected')}>
         <Button variant="secondary" label={t('retry')} onPress={onRetry} />
       </EmptyState>
     </Screen>
@@ -40,6 +39,6 @@ export class CrashBoundary extends Component<PropsWithChildren> {
   }
 
   override render() {
-    return this.state.crashed ? <Broken cause="unexpected" onRetry={this.retry} /> : this.props.children
+    return this.state.crashed ? <Broken onRetry={this.retry} /> : this.props.children
   }
 }

@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type AccountParams = {
@@ -9,7 +8,7 @@ export type AccountParams = {
 }
 
 export const accountRoutes: Routes<AccountParams> = {
-  Profile: { path: 'profile', screen: lazyScreen(() => import('@/screens/account/ProfileScreen')) },
-  Upgrade: { path: 'upgrade', parse: { limit: Number }, screen: lazyScreen(() => import('@/screens/account/UpgradeScreen')) },
-  DeleteAccount: { path: 'delete-account', screen: lazyScreen(() => import('@/screens/account/DeleteAccountScreen')) },
+  Profile: { path: 'profile' },
+  Upgrade: { path: 'upgrade', parse: { limit: Number } },
+  DeleteAccount: { path: 'delete-account' },
 }

@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type BadgeParams = {
@@ -7,6 +6,6 @@ export type BadgeParams = {
 }
 
 export const badgeRoutes: Routes<BadgeParams> = {
-  IdentityVerification: { path: 'identity', screen: lazyScreen(() => import('@/screens/badges/IdentityVerificationScreen')) },
-  BlockedPeople: { path: 'blocked', screen: lazyScreen(() => import('@/screens/badges/BlockedPeopleScreen')) },
+  IdentityVerification: { path: 'identity' },
+  BlockedPeople: { path: 'blocked' },
 }

@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type ConversationParams = {
@@ -7,6 +6,6 @@ export type ConversationParams = {
 }
 
 export const conversationRoutes: Routes<ConversationParams> = {
-  Agreement: { path: 'agreements/:kind/:refId', screen: lazyScreen(() => import('@/screens/conversation/AgreementScreen')) },
-  Chat: { path: 'chats/:threadId', screen: lazyScreen(() => import('@/screens/conversation/ChatScreen')) },
+  Agreement: { path: 'agreements/:kind/:refId' },
+  Chat: { path: 'chats/:threadId' },
 }

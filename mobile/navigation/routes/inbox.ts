@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type InboxParams = {
@@ -6,5 +5,5 @@ export type InboxParams = {
 }
 
 export const inboxRoutes: Routes<InboxParams> = {
-  Inbox: { path: 'inbox', screen: lazyScreen(() => import('@/screens/inbox/InboxScreen')) },
+  Inbox: { path: 'inbox' },
 }

@@ -1,4 +1,4 @@
-import { tabNames, type Route } from '../types'
+import { tabNames, type Route, type RouteName } from '../types'
 import { accountRoutes } from './account'
 import { badgeRoutes } from './badges'
 import { conversationRoutes } from './conversation'
@@ -9,7 +9,7 @@ import { notificationRoutes } from './notifications'
 import { rentalRoutes } from './rentals'
 import { trackerRoutes } from './tracker'
 
-const routes = Object.entries<Route>({
+const routes = Object.entries({
   ...loanRoutes,
   ...inboxRoutes,
   ...listingRoutes,
@@ -19,7 +19,7 @@ const routes = Object.entries<Route>({
   ...notificationRoutes,
   ...badgeRoutes,
   ...accountRoutes,
-})
+} satisfies Record<RouteName, Route>) as [RouteName, Route][]
 
 export const tabRoutes = tabNames.flatMap((tab) => routes.filter(([name]) => name === tab).map(([, route]) => [tab, route] as const))
 

@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type ListingParams = {
@@ -12,11 +11,11 @@ export type ListingParams = {
 }
 
 export const listingRoutes: Routes<ListingParams> = {
-  Rent: { path: 'rent', screen: lazyScreen(() => import('@/screens/listing/RentScreen')) },
-  Listing: { path: 'listings/:id?', alias: ['l/:linkToken'], screen: lazyScreen(() => import('@/screens/listing/ListingScreen')) },
-  ListingEditor: { path: 'rent-out/:id?', screen: lazyScreen(() => import('@/screens/listing/ListingEditorScreen')) },
-  ListingLinks: { path: 'listings/:id/links', screen: lazyScreen(() => import('@/screens/listing/ListingLinksScreen')) },
-  Invite: { path: 'i/:token', screen: lazyScreen(() => import('@/screens/listing/InviteScreen')) },
-  EnterCode: { path: 'code', screen: lazyScreen(() => import('@/screens/listing/EnterCodeScreen')) },
-  PersonProfile: { path: 'people/:username', screen: lazyScreen(() => import('@/screens/listing/PersonProfileScreen')) },
+  Rent: { path: 'rent' },
+  Listing: { path: 'listings/:id?', alias: ['l/:linkToken'] },
+  ListingEditor: { path: 'rent-out/:id?' },
+  ListingLinks: { path: 'listings/:id/links' },
+  Invite: { path: 'i/:token' },
+  EnterCode: { path: 'code' },
+  PersonProfile: { path: 'people/:username' },
 }

@@ -1,5 +1,4 @@
 import type { LoanRole } from '@slr/contract'
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type LoanParams = {
@@ -11,9 +10,9 @@ export type LoanParams = {
 }
 
 export const loanRoutes: Routes<LoanParams> = {
-  Loans: { path: 'loans', screen: lazyScreen(() => import('@/screens/loans/LoansScreen')) },
-  NewLoan: { path: 'loans/new', screen: lazyScreen(() => import('@/screens/loans/NewLoanScreen')) },
-  Loan: { path: 'loans/:id', screen: lazyScreen(() => import('@/screens/loans/LoanScreen')) },
-  EditLoan: { path: 'loans/:id/edit', screen: lazyScreen(() => import('@/screens/loans/EditLoanScreen')) },
-  ReviseLoan: { path: 'loans/:id/terms', screen: lazyScreen(() => import('@/screens/loans/ReviseLoanScreen')) },
+  Loans: { path: 'loans' },
+  NewLoan: { path: 'loans/new' },
+  Loan: { path: 'loans/:id' },
+  EditLoan: { path: 'loans/:id/edit' },
+  ReviseLoan: { path: 'loans/:id/terms' },
 }

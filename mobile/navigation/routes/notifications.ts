@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type NotificationParams = {
@@ -8,7 +7,7 @@ export type NotificationParams = {
 }
 
 export const notificationRoutes: Routes<NotificationParams> = {
-  Notifications: { path: 'notifications', screen: lazyScreen(() => import('@/screens/notifications/NewsScreen')) },
-  NotificationSettings: { path: 'notifications/settings', screen: lazyScreen(() => import('@/screens/notifications/NotificationSettingsScreen')) },
-  Reminders: { path: 'reminders', screen: lazyScreen(() => import('@/screens/notifications/RemindersScreen')) },
+  Notifications: { path: 'notifications' },
+  NotificationSettings: { path: 'notifications/settings' },
+  Reminders: { path: 'reminders' },
 }

@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type RentalParams = {
@@ -7,6 +6,6 @@ export type RentalParams = {
 }
 
 export const rentalRoutes: Routes<RentalParams> = {
-  Rental: { path: 'rentals/:id', screen: lazyScreen(() => import('@/screens/rentals/RentalScreen')) },
-  RentalRequest: { path: 'listings/:listingId/request', screen: lazyScreen(() => import('@/screens/rentals/RentalRequestScreen')) },
+  Rental: { path: 'rentals/:id' },
+  RentalRequest: { path: 'listings/:listingId/request' },
 }

@@ -1,4 +1,3 @@
-import { lazyScreen } from '../lazyScreen'
 import type { Routes } from '../types'
 
 export type TrackerParams = {
@@ -9,8 +8,8 @@ export type TrackerParams = {
 }
 
 export const trackerRoutes: Routes<TrackerParams> = {
-  Tracker: { path: 'tracker', screen: lazyScreen(() => import('@/screens/tracker/TrackerScreen')) },
-  TrackerItem: { path: 'tracker/item', screen: lazyScreen(() => import('@/screens/tracker/TrackerItemScreen')) },
-  TrackerArchive: { path: 'tracker/archive', screen: lazyScreen(() => import('@/screens/tracker/TrackerArchiveScreen')) },
-  TrackerBackup: { path: 'tracker/backup', screen: lazyScreen(() => import('@/screens/tracker/TrackerBackupScreen')) },
+  Tracker: { path: 'tracker' },
+  TrackerItem: { path: 'tracker/item' },
+  TrackerArchive: { path: 'tracker/archive' },
+  TrackerBackup: { path: 'tracker/backup' },
 }

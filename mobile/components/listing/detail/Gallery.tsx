@@ -6,13 +6,13 @@ import { HeaderButton, Text } from '@/components/ui'
 import type { PhotoReference } from '@/hooks/listing/useListingPhoto'
 import { useTexts } from '@/hooks/useTexts'
 import { listingDetailTexts } from '@/lang/listingDetail'
-import { lazyScreen } from '@/navigation/lazyScreen'
 import { makeStyles, radius, space } from '@/theme'
 import { FullSheet } from '../FullSheet'
+import { lazyPart } from '../lazyPart'
 import { ListingPhoto } from '../ListingPhoto'
 import type { SwiperProps } from './Swiper'
 
-const Swiper = lazyScreen(() => import('./Swiper'), ({ first, renderSlide }: SwiperProps) => renderSlide(first))
+const Swiper = lazyPart(() => import('./Swiper'), ({ first, renderSlide }: SwiperProps) => renderSlide(first))
 
 interface GalleryProps {
   title: string
@@ -32,12 +32,23 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
   const styles = useStyles()
   const carousel = useRef<CarouselRef>(null)
   const swiped = useRef(false)
+  const [start, setStart] = useState(first)
   const [shown, setShown] = useState(first)
   const total = photos.length
 
   const settle = (index: number) => {
     swiped.current = false
     setShown(index)
+  }
+
+  // The arrows work before a browser has the carousel, and offline without it.
+  const turn = (way: 'prev' | 'next') => {
+    if (carousel.current) {
+      return carousel.current[way]()
+    }
+    const index = shown + (way === 'next' ? 1 : -1)
+    setStart(index)
+    settle(index)
   }
 
   const slide = (index: number) => {
@@ -64,12 +75,14 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
 
   return (
     <View style={style}>
-      <Swiper count={total} first={first} renderSlide={slide} controls={carousel} onSwipeStart={() => void (swiped.current = true)} onSettle={settle} />
+      {total > 1
+        ? <Swiper count={total} first={start} renderSlide={slide} controls={carousel} onSwipeStart={() => void (swiped.current = true)} onSettle={settle} />
+        : slide(0)}
       {total > 1 && (
         <View style={styles.pager}>
-          <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => carousel.current?.prev()} />
+          <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => turn('prev')} />
           <Text variant="label" color="onHeader" aria-live="polite">{`${shown + 1} / ${total}`}</Text>
-          <HeaderButton icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => carousel.current?.next()} />
+          <HeaderButton icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => turn('next')} />
         </View>
       )}
     </View>
