@@ -94,7 +94,7 @@ it('waits for the second party', async () => {
 
 it('counts unread messages until they are read', async () => {
   const { ana, ben, threadId, path } = await openChat()
-  const unread = async (person) => (await person.get('/threads/unread').expect(200)).body.items
+  const unread = async (person) => (await person.get('/threads/unread').expect(200)).body.items.map(({ id, unread }) => ({ id, unread }))
   for (const clientId of ['a', 'b', 'c']) {
     await ana.post(path, { clientId, text: clientId }).expect(201)
   }
@@ -106,6 +106,25 @@ it('counts unread messages until they are read', async () => {
   expect(await unread(ben)).toEqual([])
   await ana.post(path, { clientId: 'd', text: 'd' }).expect(201)
   expect(await unread(ben)).toEqual([{ id: threadId, unread: 1 }])
+})
+
+it('names each unread chat with its deal and last words, and adds nothing to the pending actions or the events', async () => {
+  const { ana, ben, threadId, path } = await openChat()
+  const chloe = await server.person('chloe')
+  const { id: laterId } = await requestLoan(chloe, ben)
+  const actionsAndEvents = () => Promise.all(['/inbox', `/loans/${threadId}/events`].map(async (list) => (await ben.get(list).expect(200)).body))
+  const before = await actionsAndEvents()
+  await ana.post(path, { clientId: 'a', text: 'Hello' }).expect(201)
+  await ana.post(path, { clientId: 'b', text: 'Any news?' }).expect(201)
+  await chloe.post(`/threads/${laterId}/messages`, { clientId: 'a', text: 'Thank you' }).expect(201)
+
+  const first = (await ben.get('/threads/unread').query({ limit: 1 }).expect(200)).body
+  const second = (await ben.get('/threads/unread').query({ limit: 1, cursor: first.nextCursor }).expect(200)).body
+  expect([...first.items, ...second.items]).toMatchObject([
+    { id: laterId, unread: 1, last: { text: 'Thank you' }, deal: { other: { id: chloe.id } } },
+    { id: threadId, unread: 2, last: { text: 'Any news?', senderId: ana.id }, deal: { kind: 'loan', amountMinor: 30000, other: { id: ana.id } } },
+  ])
+  expect(await actionsAndEvents()).toEqual(before)
 })
 
 it('keeps support chat for Pro and staff, and does not name the reviewer', async () => {
@@ -120,4 +139,5 @@ it('keeps support chat for Pro and staff, and does not name the reviewer', async
   const { body, text } = await pro.get(pathOf(pro)).expect(200)
   expect(body.items[0]).toMatchObject({ text: 'Gladly', senderId: 'support' })
   expect(text).not.toContain(reviewer.id)
+  expect((await pro.get('/threads/unread')).body.items).toEqual([{ id: supportThreadId(pro.id), unread: 1, last: body.items[0] }])
 })

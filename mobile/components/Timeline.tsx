@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import type { DealEvent, DealKind, Profile } from '@slr/contract'
+import type { DealEvent, DealKind, Message, Profile } from '@slr/contract'
 import { historyTexts } from '@slr/lang'
 import { Attachments } from '@/components/attachments'
-import { Button, Pending, Placeholders, Section, Text } from '@/components/ui'
+import { Button, Pending, Placeholders, Section, Text, Touchable } from '@/components/ui'
 import { useEvents } from '@/hooks/useEvents'
 import { useFormat } from '@/hooks/useFormat'
+import { useMessages } from '@/hooks/useMessages'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
+import { conversationTexts } from '@/lang/conversation'
 import { makeStyles, radius, space } from '@/theme'
 
 type Party = Pick<Profile, 'id' | 'username'> | null | undefined
@@ -26,12 +29,19 @@ interface EventWordsProps {
   people: Party[]
 }
 
+interface ChatWordsProps {
+  last: Message
+  people: Party[]
+}
+
+const partyOf = (people: Party[], id: string | null) => people.find((person) => person?.id === id) ?? { username: '' }
+
 const EventWords = ({ event: { type, actorId, at, data }, people }: EventWordsProps) => {
   const history = useTexts(historyTexts)
   const format = useFormat()
   const styles = useStyles()
   const line = history(type, {
-    actor: format.person(people.find((person) => person?.id === actorId) ?? { username: '' }),
+    actor: format.person(partyOf(people, actorId)),
     amount: data.amountMinor !== undefined && data.currency ? format.money(data.amountMinor, data.currency) : '',
     date: data.date ? format.day(data.date) : '',
     number: (data.index ?? 0) + 1,
@@ -45,6 +55,19 @@ const EventWords = ({ event: { type, actorId, at, data }, people }: EventWordsPr
       <Text variant="caption" color="muted">{format.instant(at)}</Text>
       <Attachments items={data.proofIds?.map((proofId) => ({ id: proofId })) ?? []} size={56} />
     </>
+  )
+}
+
+/** The whole chat is one line, at the time of its last message, so that talk never buries the steps. */
+const ChatWords = ({ last: { threadId, number, senderId, sentAt }, people }: ChatWordsProps) => {
+  const t = useTexts(conversationTexts)
+  const format = useFormat()
+  const navigation = useNavigation()
+  return (
+    <Touchable onPress={() => navigation.navigate('Chat', { threadId })}>
+      <Text variant="small" color="primary">{t('summary', { count: number, name: format.person(partyOf(people, senderId)) })}</Text>
+      <Text variant="caption" color="muted">{format.instant(sentAt)}</Text>
+    </Touchable>
   )
 }
 
@@ -66,10 +89,12 @@ export const Timeline = ({ kind, id, people, derived = [] }: TimelineProps) => {
   const t = useTexts(commonTexts)
   const format = useFormat()
   const events = useEvents(kind, id)
+  const last = useMessages(id).items?.[0]
   const { items } = events
   const shownFrom = (events.hasMore && items?.[items.length - 1]?.at) || ''
   const entries = items && [
     ...items.map((event) => ({ key: event.id, at: event.at, words: <EventWords event={event} people={people} /> })),
+    ...last && last.sentAt >= shownFrom ? [{ key: 'chat', at: last.sentAt, words: <ChatWords last={last} people={people} /> }] : [],
     ...derived.filter(({ at }) => at >= shownFrom).map(({ at, day, text }) => ({
       key: text,
       at,

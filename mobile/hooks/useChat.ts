@@ -2,11 +2,11 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import type { Message } from '@slr/contract'
 import { chatService } from '@/services/chatService'
-import { chatKeys, refreshUnread } from '@/stores/chat/history'
+import { refreshUnread } from '@/stores/chat/history'
 import { useOutbox, type WaitingMessage } from '@/stores/chat/outbox'
 import { useOnline } from '@/stores/network'
 import { useInFront } from './useInFront'
-import { usePages } from './useRead'
+import { useMessages } from './useMessages'
 
 export type ChatLine = Message | WaitingMessage
 
@@ -38,7 +38,7 @@ const useReadMark = (threadId: string, readNumber: number | undefined, lastNumbe
 
 /** One chat, newest first, with this device's waiting messages ahead of those that the server has. */
 export const useChat = (threadId: string) => {
-  const pages = usePages({ key: chatKeys.messages(threadId), read: (cursor) => chatService.messages(threadId, cursor) })
+  const pages = useMessages(threadId)
   const outbox = useOutbox(({ messages }) => messages)
   const { items, first, isFetchedAfterMount } = pages
   const readUpTo = useReadMark(threadId, isFetchedAfterMount ? first?.readNumber : undefined, items?.[0]?.number ?? 0)

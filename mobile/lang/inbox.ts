@@ -3,7 +3,9 @@ import { defineTexts } from '@slr/lang'
 export const inboxTexts = defineTexts({
   en: {
     empty: 'Nothing needs your attention',
-    emptyHint: 'Requests, payments to confirm and agreements to sign wait here until you deal with them.',
+    emptyHint: 'Requests, payments to confirm, agreements to sign and new messages wait here until you deal with them.',
+    readMessages: { one: 'Read a new message', other: 'Read %{count} new messages' },
+    loanOf: 'Loan of %{amount}',
     review_loan_request: 'Review a loan request',
     review_loan_offer: 'Review a loan offer',
     send_funds: 'Send the money',
@@ -22,7 +24,9 @@ export const inboxTexts = defineTexts({
   },
   fr: {
     empty: 'Rien ne demande votre attention',
-    emptyHint: 'Les demandes, les paiements à confirmer et les accords à signer vous attendent ici.',
+    emptyHint: 'Les demandes, les paiements à confirmer, les accords à signer et les nouveaux messages vous attendent ici.',
+    readMessages: { one: 'Lire un nouveau message', other: 'Lire %{count} nouveaux messages' },
+    loanOf: 'Prêt de %{amount}',
     review_loan_request: 'Examiner une demande de prêt',
     review_loan_offer: 'Examiner une offre de prêt',
     send_funds: 'Envoyer l’argent',

@@ -22,7 +22,7 @@ export const HomeTabs = () => {
   const { colors } = useTheme()
   const { bottom } = useSafeAreaInsets()
   const { width } = useWindowDimensions()
-  const waiting = useInbox().first?.count ?? 0
+  const waiting = useInbox().count
 
   const optionsOf = (name: TabName) => {
     const count = name === 'Inbox' ? waiting : 0

@@ -1,5 +1,5 @@
 import type { chatApi } from '@slr/contract'
-import { presentMessage, presentSeat, presentSupportThreads } from '@/presenters/chat'
+import { presentMessage, presentSeat, presentSupportThreads, presentUnread } from '@/presenters/chat'
 import * as threads from '@/services/chat/readThreads'
 import { limitMessages, sendMessage } from '@/services/chat/sendMessage'
 import { mapPage } from '@/utils/paging'
@@ -18,7 +18,6 @@ export const send: Handler<Api['send']> = async ({ tx, params, user, body }) => 
 
 export const markRead: Handler<Api['markRead']> = ({ tx, params, user, body }) => threads.markRead(tx, params.id, user, body.number)
 
-export const unread: Handler<Api['unread']> = async ({ user, query }) =>
-  mapPage(await threads.listThreads({ unreadFor: user._id }, query), (thread) => ({ id: thread._id, unread: threads.unreadIn(thread, user._id) }))
+export const unread: Handler<Api['unread']> = async ({ user, query }) => presentUnread(await threads.listUnread(user._id, query), user._id)
 
 export const supportThreads: Handler<Api['supportThreads']> = async ({ query }) => presentSupportThreads(await threads.listThreads({ support: true }, query))

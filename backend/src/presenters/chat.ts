@@ -1,8 +1,9 @@
-import { SUPPORT_SENDER, supportedUserId, type Message, type Page, type SupportThread } from '@slr/contract'
+import { SUPPORT_SENDER, supportedUserId, type Message, type Page, type SupportThread, type UnreadChat } from '@slr/contract'
 import type { MessageRecord } from '@/models/Message'
 import type { ThreadRecord } from '@/models/Thread'
 import type { Seat } from '@/services/chat/enterThread'
-import { unreadIn } from '@/services/chat/readThreads'
+import { unreadIn, type listUnread } from '@/services/chat/readThreads'
+import { otherParty } from '@/services/deal/findDeal'
 import { getUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import { profileIn } from './user'
@@ -15,6 +16,16 @@ export const presentSeat = async ({ otherReader, dealKind, barrier }: Seat) => (
   dealKind,
   other: otherReader && otherReader !== SUPPORT_SENDER ? profileIn(await getUsers([otherReader]), otherReader) : undefined,
 })
+
+export const presentUnread = async (page: Awaited<ReturnType<typeof listUnread>>, viewerId: string): Promise<Page<UnreadChat>> => {
+  const users = await getUsers(page.items.flatMap(({ deal }) => deal?.parties ?? []))
+  return mapPage(page, ({ unread, last, deal }) => ({
+    id: last.threadId,
+    unread,
+    last: presentMessage(last),
+    deal: deal && { ...deal.headline, kind: deal.kind, other: profileIn(users, otherParty(deal, viewerId) ?? viewerId) },
+  }))
+}
 
 export const presentSupportThreads = async (page: Page<ThreadRecord>): Promise<Page<SupportThread>> => {
   const userIdOf = (thread: ThreadRecord) => supportedUserId(thread._id) ?? ''

@@ -1,3 +1,4 @@
+import { ChatCard } from '@/components/inbox/ChatCard'
 import { InboxCard } from '@/components/inbox/InboxCard'
 import { NotificationBell } from '@/components/notifications/NotificationBell'
 import { EmptyState, PagedList, Screen } from '@/components/ui'
@@ -12,7 +13,11 @@ const InboxScreen = () => {
   const inbox = useInbox()
   return (
     <Screen title={tabs('Inbox')} scroll={false} actions={<NotificationBell />}>
-      <PagedList pages={inbox} renderItem={(item) => <InboxCard item={item} />} empty={<EmptyState icon="task-alt" title={t('empty')} message={t('emptyHint')} />} />
+      <PagedList
+        pages={inbox}
+        renderItem={(line) => ('chat' in line ? <ChatCard chat={line.chat} /> : <InboxCard item={line} />)}
+        empty={<EmptyState icon="task-alt" title={t('empty')} message={t('emptyHint')} />}
+      />
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { idSchema, instantSchema, pageOf, pageQuerySchema, textSchema } from './common'
-import { dealKindSchema } from './deal'
+import { dealKindSchema, inboxItemSchema } from './deal'
 import { endpoint } from './endpoint'
 import { refusalSchema } from './refusal'
 import { profileSchema } from './user'
@@ -61,6 +61,15 @@ export const messagePageSchema = pageOf(messageSchema).extend({
 })
 export type MessagePage = z.infer<typeof messagePageSchema>
 
+const unreadChatSchema = z.object({
+  id: idSchema,
+  unread: z.int(),
+  last: messageSchema,
+  /** Absent in a support chat. */
+  deal: inboxItemSchema.pick({ kind: true, other: true, title: true, amountMinor: true, currency: true }).optional(),
+}).meta({ id: 'UnreadChat' })
+export type UnreadChat = z.infer<typeof unreadChatSchema>
+
 const supportThreadSchema = z.object({ id: idSchema, user: profileSchema, unread: z.int(), lastMessageAt: instantSchema }).meta({ id: 'SupportThread' })
 export type SupportThread = z.infer<typeof supportThreadSchema>
 
@@ -95,7 +104,7 @@ export const chatApi = {
     access: 'account',
     summary: 'List your chats that have unread messages, latest first',
     query: pageQuerySchema,
-    response: pageOf(z.object({ id: idSchema, unread: z.int() })),
+    response: pageOf(unreadChatSchema),
   }),
   supportThreads: endpoint({
     method: 'get',

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { PageQuery } from '@slr/contract'
+import { Deal, type DealRecord } from '@/models/Deal'
 import { Message } from '@/models/Message'
 import { Thread, type ThreadRecord } from '@/models/Thread'
 import type { Tx } from '@/models/transaction'
@@ -40,4 +41,21 @@ export const unreadIn = (thread: ThreadRecord, reader: string) => thread.lastNum
 export const listThreads = async (filter: { unreadFor: string } | { support: true }, { cursor, limit }: PageQuery) => {
   const threads = await Thread.find({ ...filter, ...beforeTime('lastMessageAt', cursor) }).sort({ lastMessageAt: -1, _id: -1 }).limit(limit + 1).lean()
   return toPage(threads, limit, (thread) => [thread.lastMessageAt, thread._id])
+}
+
+/** A person's unread chats, with the last message and the deal of each. Both are looked up here, so that sending stores no copy of them. */
+export const listUnread = async (userId: string, query: PageQuery) => {
+  const { items: threads, nextCursor } = await listThreads({ unreadFor: userId }, query)
+  if (threads.length === 0) {
+    return { items: [], nextCursor }
+  }
+  const [messages, deals] = await Promise.all([
+    Message.find({ $or: threads.map(({ _id, lastNumber }) => ({ threadId: _id, number: lastNumber })) }).lean(),
+    Deal.find({ _id: { $in: threads.map(({ _id }) => _id) } }, { kind: 1, parties: 1, headline: 1 }).lean<Pick<DealRecord, '_id' | 'kind' | 'parties' | 'headline'>[]>(),
+  ])
+  const items = threads.flatMap((thread) => {
+    const last = messages.find(({ threadId }) => threadId === thread._id)
+    return last ? { unread: unreadIn(thread, userId), last, deal: deals.find(({ _id }) => _id === thread._id) } : []
+  })
+  return { items, nextCursor }
 }

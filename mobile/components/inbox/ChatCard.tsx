@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
+import type { UnreadChat } from '@slr/contract'
+import { Text } from '@/components/ui'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
+import { conversationTexts } from '@/lang/conversation'
+import { inboxTexts } from '@/lang/inbox'
+import { WaitingCard } from './WaitingCard'
+
+interface ChatCardProps {
+  chat: UnreadChat
+}
+
+/** A chat that has unread messages: how many, from whom, about what, and its last words. */
+export const ChatCard = memo(({ chat: { id, unread, last, deal } }: ChatCardProps) => {
+  const t = useTexts(inboxTexts)
+  const conversation = useTexts(conversationTexts)
+  const format = useFormat()
+  const navigation = useNavigation()
+  const about = deal ? [format.person(deal.other), deal.title ?? t('loanOf', { amount: format.money(deal.amountMinor, deal.currency) })] : [conversation('support')]
+  return (
+    <WaitingCard
+      person={deal?.other ?? { username: null, displayName: conversation('support') }}
+      title={t('readMessages', { count: unread })}
+      about={about}
+      since={last.sentAt}
+      onPress={() => navigation.navigate('Chat', { threadId: id })}
+    >
+      <Text variant="small" numberOfLines={1}>{last.text || conversation('photo')}</Text>
+    </WaitingCard>
+  )
+})

@@ -1,0 +1,6 @@
+import { chatService } from '@/services/chatService'
+import { chatKeys } from '@/stores/chat/history'
+import { usePages } from './useRead'
+
+/** A chat's messages, newest first. A deal's history shares the read, so its chat opens at once, offline too. */
+export const useMessages = (threadId: string) => usePages({ key: chatKeys.messages(threadId), read: (cursor) => chatService.messages(threadId, cursor) })
