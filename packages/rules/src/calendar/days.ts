@@ -1,5 +1,6 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays'
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths'
+import { remember } from './remember'
 
 export type RepeatInterval = 'week' | 'two_weeks' | 'month' | 'year'
 
@@ -18,10 +19,10 @@ export const dayOf = (year: number, month: number, dayOfMonth: number) => {
   return toDay(toNoon(day)) === day ? day : null
 }
 
-export const addDays = (day: string, days: number) => toDay(addDaysToDate(toNoon(day), days))
+export const addDays = remember((day, days: number) => toDay(addDaysToDate(toNoon(day), days)))
 
 /** The same day of the month, or the last day of a month that is too short. */
-export const addMonths = (day: string, months: number) => toDay(addMonthsToDate(toNoon(day), months))
+export const addMonths = remember((day, months: number) => toDay(addMonthsToDate(toNoon(day), months)))
 
 /** Negative when `to` comes first. */
 export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS

@@ -1,3 +1,5 @@
+import { remember } from './remember'
+
 const MINUTE_MS = 60_000
 const DAY_MS = 86_400_000
 
@@ -50,14 +52,16 @@ export const dayIn = (instant: Date | string | number, zone: string) => {
   return day
 }
 
-/** When clocks in a zone show `HH:mm` on a day. A time that they repeat is its first; one that they skip falls just after the gap. */
-export const instantAt = (day: string, time: string, zone: string) => {
-  const wanted = Date.parse(`${day}T${time}:00Z`)
+const timeAt = remember((dayAndTime, zone: string) => {
+  const wanted = Date.parse(`${dayAndTime}:00Z`)
   const withOffsetAt = (near: number) => new Date(wanted - (wallTime(new Date(near), zone) - near))
   const before = withOffsetAt(wanted - DAY_MS)
   if (wallTime(before, zone) === wanted) {
-    return before
+    return before.getTime()
   }
   const after = withOffsetAt(wanted + DAY_MS)
-  return wallTime(after, zone) === wanted ? after : before
-}
+  return (wallTime(after, zone) === wanted ? after : before).getTime()
+})
+
+/** When clocks in a zone show `HH:mm` on a day. A time that they repeat is its first; one that they skip falls just after the gap. */
+export const instantAt = (day: string, time: string, zone: string) => new Date(timeAt(`${day}T${time}`, zone))

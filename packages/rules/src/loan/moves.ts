@@ -113,6 +113,7 @@ export const loanMoves: Record<LoanAction, LoanMove> = {
 }
 
 const actions = Object.keys(loanMoves) as LoanAction[]
+const awaitedMoves = Object.values(loanMoves).filter(({ waits }) => waits)
 
 const rolesOf = (actor: Actor, { creatorRole, proposal }: LoanRecord): LoanRole[] => {
   switch (actor) {
@@ -134,8 +135,10 @@ const rolesOf = (actor: Actor, { creatorRole, proposal }: LoanRecord): LoanRole[
 const isPossible = (move: LoanMove, loan: LoanRecord, standing: LoanStanding) => move.from.includes(loan.state) && (move.when?.(loan, standing) ?? true)
 
 /** What a party may do now. */
-export const loanActions = (loan: LoanRecord, standing: LoanStanding, role: LoanRole) =>
-  actions.filter((action) => rolesOf(loanMoves[action].by, loan).includes(role) && isPossible(loanMoves[action], loan, standing))
+export const loanActions = (loan: LoanRecord, standing: LoanStanding, role: LoanRole) => actions.filter((action) => {
+  const move = loanMoves[action]
+  return isPossible(move, loan, standing) && rolesOf(move.by, loan).includes(role)
+})
 
 /** Refuses a move that is not this party's to make, or not now. */
 export const assertLoanMove = (loan: LoanRecord, standing: LoanStanding, role: LoanRole, action: LoanAction) => {
@@ -150,9 +153,8 @@ export const assertLoanMove = (loan: LoanRecord, standing: LoanStanding, role: L
 }
 
 /** Whom the loan waits for today and why, the most pressing first. */
-export const loanTurns = (loan: LoanRecord, standing: LoanStanding) => actions.flatMap((action) => {
-  const move = loanMoves[action]
-  const wait = move.waits && isPossible(move, loan, standing) ? move.waits(loan, standing) : undefined
+export const loanTurns = (loan: LoanRecord, standing: LoanStanding) => awaitedMoves.filter((move) => isPossible(move, loan, standing)).flatMap((move) => {
+  const wait = move.waits?.(loan, standing)
   return wait ? rolesOf(move.by, loan).filter((role) => role !== loan.departed).map((role) => ({ role, ...wait })) : []
 })
 

@@ -16,7 +16,7 @@ export const checkSplit = (totalMinor: number, count: number) => {
 /** The installments of an offer. The first falls one interval after the start date. */
 export const buildSchedule = (terms: LoanTerms): ScheduledInstallment[] => {
   const { amountMinor, startDate, installmentCount = 1, interval = 'month', lateFeeMinor, graceDays } = terms
-  return Array.from({ length: installmentCount }, (_, key) => {
+  return Array(installmentCount).fill(0).map((_, key) => {
     const dueDate = terms.dueDate ?? nthRepeat(startDate, interval, key + 1)
     const graceEndsOn = graceDays === 0 ? dueDate : addDays(dueDate, graceDays)
     return { key, dueDate, graceEndsOn, amountMinor: shareOf(amountMinor, installmentCount, key), lateFeeMinor }
