@@ -1,9 +1,9 @@
-import compression from 'compression'
 import cors from 'cors'
 import express, { type RequestHandler } from 'express'
 import helmet from 'helmet'
 import { Refusal } from '@slr/contract'
 import { settings } from '@/config/env'
+import { compress } from '@/middlewares/compress'
 import { handleError } from '@/middlewares/handleError'
 import { serveBuild } from '@/middlewares/serveBuild'
 import { traceRequest } from '@/middlewares/traceRequest'
@@ -18,15 +18,15 @@ const probe = (isWell: () => boolean): RequestHandler => (_req, res) => {
 /** `isStopping` turns readiness off, so that a load balancer stops sending before the server stops listening. */
 export const createApp = (isStopping: () => boolean) => {
   const app = express()
-  app.set('etag', false).set('trust proxy', settings.TRUSTED_PROXIES)
+  app.disable('x-powered-by').set('etag', false).set('trust proxy', settings.TRUSTED_PROXIES)
 
   app.use(traceRequest)
   app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ['\'none\''], frameAncestors: ['\'none\''] } } }))
   if (settings.CORS_ORIGINS) {
     app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 3600 }))
   }
-  app.use(compression({ threshold: '4kb' }))
   app.use(mountRoutes(routes))
+  app.use(compress)
 
   app.get('/health', probe(isDatabaseUp))
   app.get('/ready', probe(() => isDatabaseUp() && !isStopping()))

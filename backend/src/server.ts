@@ -7,6 +7,7 @@ import { settings } from '@/config/env'
 import { startJobs } from '@/jobs'
 import { followChanges } from '@/realtime/changes'
 import { attachHub } from '@/realtime/hub'
+import { messageClassesFor } from '@/setup/messageClasses'
 
 const DRAIN_TIME = 10_000
 // Longer than a proxy keeps an idle connection, so that the proxy never reuses one that is being closed.
@@ -15,7 +16,8 @@ const KEEP_ALIVE = 65_000
 /** Serves on a connected database. `close` lets requests in flight finish. */
 export const startServer = async ({ jobs = true } = {}) => {
   let stopping = false
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE, headersTimeout: 20_000 }, createApp(() => stopping))
+  const app = createApp(() => stopping)
+  const server = createServer({ ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE, headersTimeout: 20_000 }, app)
   const closeHub = attachHub(server)
   const stopChanges = await followChanges()
   const stopMetrics = settings.METRICS_PORT ? await (await import('@/setup/metrics')).serveMetrics(server, settings.METRICS_PORT) : undefined

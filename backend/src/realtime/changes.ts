@@ -31,11 +31,13 @@ const dispatch = (change: Change) => {
   }
 }
 
+const heardFields = { operationType: 1, 'ns.coll': 1, documentKey: 1, fullDocument: 1 }
+
 const openStream = async () => {
   const database = mongoose.connection.getClient().db(mongoose.connection.name)
   const { operationTime } = await database.command({ ping: 1 })
   const wanted = listeners.map(({ collection, operations }) => ({ 'ns.coll': collection, operationType: { $in: operations } }))
-  return database.watch<mongo.Document, Change>([{ $match: { $or: wanted } }], { startAtOperationTime: operationTime })
+  return database.watch<mongo.Document, Change>([{ $match: { $or: wanted } }, { $project: heardFields }], { startAtOperationTime: operationTime })
 }
 
 /** Follows the database's one change stream until the returned function is called. */

@@ -3,6 +3,7 @@ import type { Request, RequestHandler, Response } from 'express'
 import type { z } from 'zod'
 import type { Endpoint } from '@slr/contract'
 import type { Call, Handler } from '@/controllers/handler'
+import { COMPRESS_FROM, compressAnswer } from '@/middlewares/compress'
 import { guard, languageOf } from '@/middlewares/guard'
 import { InputError } from '@/middlewares/handleError'
 import { readJson } from '@/middlewares/readJson'
@@ -59,6 +60,9 @@ export const route = <E extends Endpoint, Prepared = undefined>(
       res,
     } as Call<E>
     await limit?.(call)
+    if (endpoint.produces) {
+      await compressAnswer(req, res)
+    }
 
     const json = endpoint.method === 'get'
       ? JSON.stringify(await handle({ ...call, prepared: await prepare?.(call) }))
@@ -69,6 +73,9 @@ export const route = <E extends Endpoint, Prepared = undefined>(
     res.status(status)
     if (json) {
       res.setHeader('Content-Type', 'application/json; charset=utf-8').setHeader('Content-Length', Buffer.byteLength(json))
+    }
+    if (json?.length >= COMPRESS_FROM) {
+      await compressAnswer(req, res)
     }
     res.end(json)
   }

@@ -22,6 +22,8 @@ export const connectDatabase = async (uri = settings.MONGODB_URI ?? '') => {
     connectTimeoutMS: 5000,
     heartbeatFrequencyMS: 2000,
     bufferCommands: false,
+    // The driver wrote every string, so checking each one again on the way back finds nothing.
+    enableUtf8Validation: false,
   }).catch((error: Error) => {
     throw new SettingsError(`The database could not be reached (${error.message}). Check MONGODB_URI.`)
   })
