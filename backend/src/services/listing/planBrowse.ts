@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache'
 import type { mongo } from 'mongoose'
-import { MAX_LISTING_FEATURES, type BrowseQuery } from '@slr/contract'
+import { listingTypeSchema, MAX_LISTING_FEATURES, type BrowseQuery, type ListingType } from '@slr/contract'
 import { readSearch, tidyFeatures } from '@slr/rules'
 import { browseIndexes, Listing } from '@/models/Listing'
 import { MINUTE } from '@/utils/clock'
-import { priceKeyStart, term, type SearchField } from './searchTerms'
+import { priceKeyStart, term, termWithin, type SearchField } from './searchTerms'
 
 type Filters = Omit<BrowseQuery, 'cursor' | 'limit'>
 type Condition = mongo.Document
@@ -15,7 +15,7 @@ const SAMPLE = 200
 const SORTABLE = 1000
 
 // These only steer the choice of index range and never decide a result, so an old value does no harm.
-const estimates = { max: 5000, ttl: 5 * MINUTE }
+const estimates = { max: 20_000, ttl: 5 * MINUTE }
 
 /** The id of a term's 200th newest listing. The older it is, the rarer the term, whatever the collection's size. */
 const reaches = new LRUCache<string, string>({
@@ -31,11 +31,12 @@ const fewInRange = new LRUCache<string, boolean, Condition>({
   fetchMethod: async (_key, _stale, { context }) => await Listing.countDocuments(context, { hint: browseIndexes.price, limit: SORTABLE }) < SORTABLE,
 })
 
-const rarest = async (terms: string[]) => {
+const rarest = async (type: ListingType, terms: string[]) => {
   if (terms.length < 2) {
-    return terms[0] ?? term.everything
+    return termWithin(type, terms[0] ?? term.everything)
   }
-  const ranked = await Promise.all(terms.map(async (name) => ({ name, reach: await reaches.fetch(name) ?? '' })))
+  const names = terms.map((name) => termWithin(type, name))
+  const ranked = await Promise.all(names.map(async (name) => ({ name, reach: reaches.get(name) ?? await reaches.fetch(name) ?? '' })))
   return ranked.reduce((best, next) => (next.reach < best.reach ? next : best)).name
 }
 
@@ -50,7 +51,7 @@ const priceKeyRange = ({ currency, period, minPriceMinor = 0, maxPriceMinor }: F
 }
 
 /** Each filter as the terms that a match must have, and the condition that decides it. Null where nothing can match. */
-const readFilters = ({ type, location, features = '', q, verified, currency, period }: Filters) => {
+const readFilters = ({ location, features = '', q, verified, currency, period }: Filters) => {
   const terms: string[] = []
   const conditions: Condition[] = []
   const need = (condition: Condition, ...names: string[]) => {
@@ -78,9 +79,6 @@ const readFilters = ({ type, location, features = '', q, verified, currency, per
   if (verified === 'identity' || verified === 'both') {
     need({ 'search.identityVerified': true }, term.identityVerified)
   }
-  if (type) {
-    need({ type }, term.type(type))
-  }
   if (currency) {
     need({ currency }, term.currency(currency))
   }
@@ -91,7 +89,7 @@ const readFilters = ({ type, location, features = '', q, verified, currency, per
 }
 
 /**
- * Chooses the one index range that a search walks: that of its rarest term, already in the order asked for.
+ * Chooses the index ranges that a search walks: for each type, that of its rarest term, already in the order asked for.
  * The other filters are checked on the listings met there. Null where nothing can match.
  */
 export const planBrowse = async (filters: Filters) => {
@@ -100,7 +98,8 @@ export const planBrowse = async (filters: Filters) => {
     return null
   }
   const range = priceKeyRange(filters)
-  const walked: Condition = { 'search.terms': await rarest(wanted.terms), ...(range && { 'search.priceKey': range }) }
+  const names = await Promise.all((filters.type ? [filters.type] : listingTypeSchema.options).map((type) => rarest(type, wanted.terms)))
+  const walked: Condition = { 'search.terms': { $in: names }, ...(range && { 'search.priceKey': range }) }
   const hasBounds = (filters.minPriceMinor ?? filters.maxPriceMinor) !== undefined
   const byPrice = filters.sort !== 'newest' || (hasBounds && await fewInRange.fetch(JSON.stringify(walked), { context: walked }))
   return { conditions: [walked, ...wanted.conditions], hint: byPrice ? browseIndexes.price : browseIndexes.newest }

@@ -9,11 +9,13 @@ export const term = {
   everything: '*',
   ownerVerified: 'v:owner',
   identityVerified: 'v:identity',
-  type: (type: ListingType) => `y:${type}`,
   currency: (currency: string) => `c:${currency}`,
   period: (period: Period) => `p:${period}`,
   beginning: (field: SearchField, beginning: string) => `${field.charAt(0)}:${beginning}`,
 }
+
+/** Each type has its own index range for a term. A word that is common among places is often unknown among vehicles. */
+export const termWithin = (type: ListingType, name: string) => type.charAt(0) + name
 
 /** The start of a price key. With fewer parts, it is the start of a wider range of them. */
 export const priceKeyStart = (...parts: [currency?: string, period?: Period, priceMinor?: number]) =>
@@ -29,7 +31,6 @@ export const searchEntryOf = (listing: ListingRecord, identityVerified: boolean)
   return {
     terms: [
       term.everything,
-      term.type(listing.type),
       term.currency(listing.currency),
       term.period(listing.period),
       ...(listing.ownerVerified ? [term.ownerVerified] : []),
@@ -37,7 +38,7 @@ export const searchEntryOf = (listing: ListingRecord, identityVerified: boolean)
       ...termsOf('title', listing.title),
       ...termsOf('location', listing.locationText),
       ...termsOf('features', listing.features.join(' ')),
-    ],
+    ].map((name) => termWithin(listing.type, name)),
     priceKey: priceKeyOf(listing),
     title: searchText(listing.title),
     location: searchText(listing.locationText),
