@@ -7,12 +7,14 @@ import { User } from '@/models/User'
 import { startSession } from '@/services/auth/sessions'
 
 const ownPaths = ['/users/me', '/users/me/verification', '/inbox', '/loans/totals', '/notifications', '/notifications/settings', '/threads/unread', '/blocks']
+const browsePaths = ['/listings', '/listings?sort=price', '/listings?type=place&features=w']
 const staffPaths = ['/staff/documents', '/staff/reports', '/staff/audit', '/staff/support']
 
 const pathsOf = async ({ _id: id, reviewer }) => {
   const [deals, listings, documents] = await Promise.all([Deal.find({ parties: id }), Listing.find({ ownerId: id }), Document.find({ ownerId: id })])
   return [
     ...ownPaths,
+    ...browsePaths,
     ...reviewer ? staffPaths : [],
     ...deals.flatMap(({ _id, kind }) => [`/${kind}s/${_id}`, `/${kind}s/${_id}/events`, `/threads/${_id}/messages`, `/agreements/${_id}`]),
     ...listings.flatMap(({ _id }) => [`/listings/${_id}`, `/listings/${_id}/calendar`, `/listings/${_id}/verification`]),

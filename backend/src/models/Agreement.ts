@@ -14,3 +14,5 @@ const schema = new Schema<AgreementRecord>({ _id: String, refId: String, termsVe
 schema.index({ refId: 1, termsVersion: -1 })
 
 export const Agreement = defineModel('agreements', schema)
+
+export const agreementId = (refId: string, termsVersion: number) => `${refId}:${termsVersion}`

@@ -3,13 +3,14 @@ import { currentTerms, entriesOf, loanActions, loanTurns, totalBalances } from '
 import type { LoanDeal } from '@/models/Loan'
 import type { UserRecord } from '@/models/User'
 import { otherParty } from '@/services/deal/findDeal'
+import type { Shown } from '@/services/deal/listDeals'
 import { partyIn, roleIn, standingOf } from '@/services/loan/findLoan'
 import { getUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import { linkUrl } from './link'
 import { profileIn } from './user'
 
-const present = (loan: LoanDeal, viewerId: string, users: Map<string, UserRecord>, standing = standingOf(loan)): Loan => {
+const present = (loan: Shown<LoanDeal>, viewerId: string, users: Map<string, UserRecord>, standing = standingOf(loan)): Loan => {
   const viewerRole = roleIn(loan, viewerId)
   const otherId = otherParty(loan, viewerId)
   const unclaimed = loan.open && !otherId ? loan.invite : undefined
@@ -45,7 +46,7 @@ const present = (loan: LoanDeal, viewerId: string, users: Map<string, UserRecord
 export const presentLoan = async (loan: LoanDeal, viewerId: string, standing?: LoanStanding) =>
   present(loan, viewerId, await getUsers(loan.parties), standing)
 
-export const presentLoans = async (page: Page<LoanDeal>, viewerId: string) => {
+export const presentLoans = async (page: Page<Shown<LoanDeal>>, viewerId: string) => {
   const users = await getUsers(page.items.flatMap((loan) => loan.parties))
   return mapPage(page, (loan) => present(loan, viewerId, users))
 }

@@ -2,6 +2,7 @@ import type { Page, Rental, RentalSummary } from '@slr/contract'
 import { dayIn, isRentalOpen, quoteRental, rentalActions, rentalOutcome, rentalTurns } from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { UserRecord } from '@/models/User'
+import type { Shown } from '@/services/deal/listDeals'
 import { roleIn } from '@/services/rental/findRental'
 import { readProtectedDetails } from '@/services/rental/readProtectedDetails'
 import { getUsers } from '@/services/user/directory'
@@ -9,7 +10,7 @@ import { clock } from '@/utils/clock'
 import { mapPage } from '@/utils/paging'
 import { profileIn } from './user'
 
-const summarise = (rental: RentalRecord, viewerId: string, users: Map<string, UserRecord>, today: string): RentalSummary => {
+const summarise = (rental: Shown<RentalRecord>, viewerId: string, users: Map<string, UserRecord>, today: string): RentalSummary => {
   const role = roleIn(rental, viewerId)
   return {
     id: rental._id,
@@ -59,7 +60,7 @@ export const presentRental = async (rental: RentalRecord, viewerId: string): Pro
   return { ...summarise(rental, viewerId, users, today), attachments, protectedDetails }
 }
 
-export const presentRentals = async (page: Page<RentalRecord>, viewerId: string) => {
+export const presentRentals = async (page: Page<Shown<RentalRecord>>, viewerId: string) => {
   const users = await getUsers(page.items.flatMap((rental) => rental.parties))
   const now = clock.now()
   return mapPage(page, (rental) => summarise(rental, viewerId, users, dayIn(now, rental.timeZone)))

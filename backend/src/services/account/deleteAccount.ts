@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { transact } from '@/models/transaction'
+import { readIn, transact } from '@/models/transaction'
 import { User } from '@/models/User'
 import { spendSignInLink } from '@/services/auth/emailLinks'
 import { closeAccount } from './closeAccount'
@@ -19,7 +19,7 @@ export const deleteAccount = async (userId: string) => {
 /** Deletes the account of the address that a mailed link proves. Gives false if that address has none. */
 export const deleteAccountByLink = async (token: string) => {
   const blank = await transact(async (tx) => {
-    const user = await User.exists({ email: await spendSignInLink(tx, token) }).session(tx.session)
+    const user = await readIn(tx, User.exists({ email: await spendSignInLink(tx, token) }))
     return user && closeAccount(tx, user._id)
   })
   if (blank) {

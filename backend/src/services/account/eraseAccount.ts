@@ -3,7 +3,7 @@ import { dealKindSchema } from '@slr/contract'
 import { errorFacts, logger } from '@/config/logger'
 import { Deal } from '@/models/Deal'
 import { Erasure } from '@/models/Erasure'
-import { transact, Tx } from '@/models/transaction'
+import { readIn, Snapshot, transact, Tx } from '@/models/transaction'
 import { eraseVerifications } from '@/services/badge'
 import { eraseChat } from '@/services/chat/eraseChat'
 import { behaviourOf } from '@/services/deal/kinds'
@@ -23,8 +23,8 @@ const SETTLING_TIME = 15 * MINUTE
 
 /** Leaving closes a deal, or else marks a loan that goes on as `departed`. Gives true if there may be more. */
 const leaveSomeDeals = async (tx: Tx, userId: string) => {
-  const deals = await Deal.find({ parties: userId, kind: { $in: dealKindSchema.options }, open: true })
-    .where('departed').exists(false).limit(DEALS_AT_ONCE).session(tx.session).lean()
+  const deals = await readIn(tx, Deal.find({ parties: userId, kind: { $in: dealKindSchema.options }, open: true })
+    .where('departed').exists(false).limit(DEALS_AT_ONCE).lean())
   for (const deal of deals) {
     await behaviourOf(deal.kind).leave(tx, deal, userId)
     await recordEvent(tx, deal, 'party_left', userId)
@@ -34,7 +34,7 @@ const leaveSomeDeals = async (tx: Tx, userId: string) => {
 
 /** These can outgrow a transaction, and need none: they read nothing, and are safe to repeat. */
 const eraseInBulk = (userId: string) => mongoose.connection.getClient().withSession(async (session) => {
-  const writes = new Tx(session)
+  const writes = new Tx(new Snapshot(session))
   for (const erase of [eraseChat, eraseVerifications, eraseDocuments, eraseSafety, eraseNotifications, eraseCodeNotes]) {
     erase(writes, userId)
   }

@@ -3,7 +3,7 @@ import type { Language } from '@slr/lang'
 import { providers, tokenRefused, type VerifiedIdentity } from '@/gateways/identity'
 import { Identity } from '@/models/Identity'
 import { SpentNonce } from '@/models/SpentNonce'
-import type { Tx } from '@/models/transaction'
+import { readById, readIn, type Tx } from '@/models/transaction'
 import { User } from '@/models/User'
 import { startSession } from '@/services/auth/sessions'
 import { createUser } from '@/services/user/createUser'
@@ -33,14 +33,14 @@ export const proveIdentity = async (provider: Provider, { token, nonce, authoriz
 
 const spendNonce = async (tx: Tx, { provider, nonce, expiresAt }: Proof) => {
   const _id = digest(`${provider}:${nonce}`)
-  if (await SpentNonce.exists({ _id }).session(tx.session)) {
+  if (await readIn(tx, SpentNonce.exists({ _id }))) {
     throw tokenRefused(providerNames[provider])
   }
   tx.insert(SpentNonce, { _id, expiresAt })
 }
 
 const joinOrCreate = async (tx: Tx, { email, name }: Proof, language: Language) => {
-  const known = email ? await User.findOne({ email }).session(tx.session).lean() : null
+  const known = email ? await readIn(tx, User.findOne({ email }).lean()) : null
   return known ?? createUser(tx, { email, language, displayName: userChangesSchema.shape.displayName.safeParse(name).data ?? '' })
 }
 
@@ -48,14 +48,14 @@ const joinOrCreate = async (tx: Tx, { email, name }: Proof, language: Language) 
 export const signInWithProvider = async (tx: Tx, proof: Proof, language: Language) => {
   await spendNonce(tx, proof)
   const _id = `${proof.provider}:${proof.subject}`
-  const identity = await Identity.findById(_id).session(tx.session).lean()
+  const identity = await readById(Identity, _id, tx)
   const user = identity ? await readUser(identity.userId, tx) : await joinOrCreate(tx, proof, language)
   tx.update(Identity, { _id }, { $set: { userId: user._id, sealedGrant: proof.sealedGrant || identity?.sealedGrant } }, { upsert: true })
   return startSession(tx, user)
 }
 
 export const eraseIdentities = async (tx: Tx, userId: string) => {
-  for (const { sealedGrant } of await Identity.find({ userId }).session(tx.session).lean()) {
+  for (const { sealedGrant } of await readIn(tx, Identity.find({ userId }).lean())) {
     if (sealedGrant) {
       revokeGrant(tx, sealedGrant)
     }

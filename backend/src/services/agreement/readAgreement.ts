@@ -1,10 +1,10 @@
 import { Refusal, type DealKind, type Signature } from '@slr/contract'
 import { productTexts, type Language } from '@slr/lang'
 import { loanAgreementText, rentalAgreementText } from '@slr/rules'
-import { Agreement } from '@/models/Agreement'
+import { Agreement, agreementId } from '@/models/Agreement'
 import type { LoanDeal } from '@/models/Loan'
 import type { RentalRecord } from '@/models/Rental'
-import type { Tx } from '@/models/transaction'
+import { defineLookup, readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { findDeal } from '@/services/deal/findDeal'
 import { behaviourOf } from '@/services/deal/kinds'
@@ -37,6 +37,11 @@ const generateText = (deal: AnyDeal, users: AgreementView['users'], language: La
     : rentalAgreementText(deal, { owner: name(deal.ownerId), renter: name(deal.renterId) }, language)
 }
 
+const signedVersionsOf = defineLookup(
+  (ids: string[]) => Agreement.find({ refId: { $in: ids } }, { _id: 0, refId: 1, termsVersion: 1 }).sort({ refId: 1, termsVersion: -1 }).lean(),
+  ({ refId }, id) => refId === id,
+)
+
 interface ReadOptions {
   kind?: DealKind
   /** Defaults to the current one. */
@@ -51,10 +56,9 @@ export const readAgreement = async (id: string, userId: string, language: Langua
   }
   const termsVersion = version ?? deal.termsVersion
   const isCurrent = termsVersion === deal.termsVersion
-  const options = { session: tx?.session }
-  const signedVersions = await Agreement.find({ refId: id }, { termsVersion: 1 }, options).sort({ termsVersion: -1 }).lean()
+  const signedVersions = await signedVersionsOf(id, tx)
   const isSigned = signedVersions.some((signed) => signed.termsVersion === termsVersion)
-  const signatures = (isSigned ? await Agreement.findOne({ refId: id, termsVersion }, null, options).lean() : undefined)?.signatures ?? []
+  const signatures = (isSigned ? await readById(Agreement, agreementId(id, termsVersion), tx) : undefined)?.signatures ?? []
   const users = await getUsers(deal.parties)
 
   // What was signed is shown as it was signed, whatever has changed in the wording since.

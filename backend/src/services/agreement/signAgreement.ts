@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 import { Refusal, type Signature, type Signing } from '@slr/contract'
 import { agreementTexts, type Language } from '@slr/lang'
-import { Agreement } from '@/models/Agreement'
+import { Agreement, agreementId } from '@/models/Agreement'
 import type { Tx } from '@/models/transaction'
 import { behaviourOf } from '@/services/deal/kinds'
 import { readAgreement, type AgreementView } from './readAgreement'
@@ -28,7 +28,8 @@ export const signAgreement = async (tx: Tx, id: string, userId: string, signing:
     textHash: hash('sha256', text),
     consent: agreementTexts(language, 'consent'),
   }
-  tx.update(Agreement, { _id: `${id}:${termsVersion}` }, { $setOnInsert: { refId: id, termsVersion }, $push: { signatures: signature } }, { upsert: true })
+  const _id = agreementId(id, termsVersion)
+  tx.update(Agreement, { _id }, { $setOnInsert: { refId: id, termsVersion }, $push: { signatures: signature } }, { upsert: true })
   await behaviourOf(deal.kind).sign(tx, deal, userId)
   return { ...agreement, signatures: [...agreement.signatures, signature], canSign: false }
 }

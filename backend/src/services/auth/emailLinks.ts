@@ -6,7 +6,7 @@ import { errorFacts, logger } from '@/config/logger'
 import { sendMail } from '@/gateways/mail'
 import { authTexts } from '@/lang/auth'
 import { SignInLink } from '@/models/SignInLink'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { accountForEmail } from '@/services/user/createUser'
 import { after, clock, MINUTE } from '@/utils/clock'
 import { digest, newToken } from '@/utils/tokens'
@@ -40,8 +40,13 @@ export const mailSignInLink = async (email: string, target: SignInTarget, langua
   })
 }
 
-const spend = async (tx: Tx, filter: { _id: string } | { email: string, codeHash: string }) =>
-  SignInLink.findOneAndDelete({ ...filter, expiresAt: { $gt: tx.now } }, { session: tx.session }).lean()
+const spend = async (tx: Tx, filter: { _id: string } | { email: string, codeHash: string }) => {
+  const link = await readIn(tx, SignInLink.findOne({ ...filter, expiresAt: { $gt: tx.now } }).lean())
+  if (link) {
+    tx.remove(SignInLink, { _id: link._id })
+  }
+  return link
+}
 
 /** Spends a link's token and returns the address that it proves. */
 export const spendSignInLink = async (tx: Tx, token: string) => {

@@ -1,6 +1,6 @@
 import { Refusal } from '@slr/contract'
 import { Session, type SessionRecord } from '@/models/Session'
-import { transact, type Tx } from '@/models/transaction'
+import { readById, readIn, transact, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { cacheRecords } from '@/realtime/recordCache'
 import { forgetDevices } from '@/services/notification/forgetDevices'
@@ -45,10 +45,10 @@ const endSession = async (tx: Tx, session: SessionRecord) => {
   await forgetDevices(tx, session)
 }
 
-const findSession = (tx: Tx, token: string) => Session.findById(sessionIdOf(token)).session(tx.session).lean()
+const findSession = (token: string, tx?: Tx) => readById(Session, sessionIdOf(token), tx)
 
 export const refreshSession = async (tx: Tx, refreshToken: string): Promise<SignedIn> => {
-  const session = await findSession(tx, refreshToken)
+  const session = await findSession(refreshToken, tx)
   if (!session || session.refreshHash !== digest(refreshToken) || session.expiresAt <= tx.now) {
     throw new Refusal('unauthenticated')
   }
@@ -59,15 +59,15 @@ export const refreshSession = async (tx: Tx, refreshToken: string): Promise<Sign
 }
 
 /** A spent refresh token that turns up well after its exchange has been copied, so its session ends. */
-export const endSessionIfCopied = (refreshToken: string) => transact(async (tx) => {
-  const session = await findSession(tx, refreshToken)
-  if (session?.spentRefreshHash === digest(refreshToken) && after(session.refreshedAt, RACE_WINDOW) < tx.now) {
-    await endSession(tx, session)
+export const endSessionIfCopied = async (refreshToken: string) => {
+  const session = await findSession(refreshToken)
+  if (session?.spentRefreshHash === digest(refreshToken) && after(session.refreshedAt, RACE_WINDOW) < clock.now()) {
+    await transact((tx) => endSession(tx, session))
   }
-})
+}
 
 export const signOut = async (tx: Tx, refreshToken: string) => {
-  const session = await findSession(tx, refreshToken)
+  const session = await findSession(refreshToken, tx)
   if (session && [session.refreshHash, session.spentRefreshHash].includes(digest(refreshToken))) {
     await endSession(tx, session)
   }
@@ -75,7 +75,7 @@ export const signOut = async (tx: Tx, refreshToken: string) => {
 
 /** Signs a person out everywhere and returns nothing of their sessions. */
 export const eraseSessions = async (tx: Tx, userId: string) => {
-  for (const { _id } of await Session.find({ userId }, { _id: 1 }).session(tx.session).lean()) {
+  for (const { _id } of await readIn(tx, Session.find({ userId }, { _id: 1 }).lean())) {
     sessions.forgetAfter(tx, _id)
   }
   tx.remove(Session, { userId })

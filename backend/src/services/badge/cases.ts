@@ -1,7 +1,7 @@
 import { invalidField, MAX_REVIEW_PAGES, Refusal, type BadgeKind, type CheckedListing } from '@slr/contract'
 import { Case, type CaseRecord } from '@/models/Case'
 import { Document } from '@/models/Document'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { linkDocuments, toAttachment } from '@/services/document/attachDocuments'
 
 /** What a badge is for, as it stands now: a person's name, or a listing. */
@@ -15,7 +15,7 @@ export interface Subject {
 
 /** The case that says where a subject's badge stands. */
 export const latestCase = (subjectId: string, tx?: Tx) =>
-  Case.findOne({ subjectId }, null, { session: tx?.session }).sort({ uploadedAt: -1, _id: -1 }).lean()
+  readIn(tx, Case.findOne({ subjectId }).sort({ uploadedAt: -1, _id: -1 }).lean())
 
 /** The one way to change a case. Any change ends a reviewer's claim. */
 export const saveCase = (tx: Tx, review: CaseRecord, changes: Partial<CaseRecord>): CaseRecord => {

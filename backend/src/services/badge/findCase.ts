@@ -2,7 +2,7 @@ import { Refusal } from '@slr/contract'
 import { clearsIdentityBadge, clearsOwnerBadge } from '@slr/rules'
 import { Case, type CaseRecord } from '@/models/Case'
 import { Listing } from '@/models/Listing'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { notDeleted } from '@/services/listing/standing'
 import { readUser } from '@/services/user/directory'
 import { digest } from '@/utils/tokens'
@@ -11,7 +11,7 @@ import { listingSubject } from './ownership'
 
 /** The case that holds a document. */
 export const findCase = async (tx: Tx, documentId: string) => {
-  const review = await Case.findOne({ 'pages.id': documentId }).session(tx.session).lean()
+  const review = await readIn(tx, Case.findOne({ 'pages.id': documentId }).lean())
   if (!review) {
     throw new Refusal('not_found')
   }
@@ -21,7 +21,7 @@ export const findCase = async (tx: Tx, documentId: string) => {
 /** What a case is about as it stands now, and how that differs from what the documents were sent for. */
 export const readSubject = async (tx: Tx, review: CaseRecord) => {
   const owner = await readUser(review.ownerId, tx)
-  const listing = review.kind === 'ownership' ? await Listing.findOne({ _id: review.subjectId, ...notDeleted }).session(tx.session).lean() : null
+  const listing = review.kind === 'ownership' ? await readIn(tx, Listing.findOne({ _id: review.subjectId, ...notDeleted }).lean()) : null
   const subject = review.kind === 'id' ? userSubject(owner) : listing && listingSubject(listing)
   const changedSinceSent = review.listing && listing
     ? clearsOwnerBadge(review.listing, listing)

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { BadgeKind, QueueQuery } from '@slr/contract'
 import { CLAIM_MINUTES, claimHolder } from '@slr/rules'
 import { Case, type CaseRecord } from '@/models/Case'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { after, MINUTE } from '@/utils/clock'
 import { beforeTime, readCursor, toPage } from '@/utils/paging'
 import { findCase, readSubject } from './findCase'
@@ -23,7 +23,7 @@ export const listCases = async ({ status, kind, cursor, limit }: QueueQuery) => 
 }
 
 /** A person's latest cases. */
-export const casesOf = (ownerId: string, tx?: Tx) => Case.find({ ownerId }, null, { session: tx?.session }).sort({ uploadedAt: -1 }).limit(MAX_RELATED).lean()
+export const casesOf = (ownerId: string, tx?: Tx) => readIn(tx, Case.find({ ownerId }).sort({ uploadedAt: -1 }).limit(MAX_RELATED).lean())
 
 const claimFor = (tx: Tx, review: CaseRecord, reviewerId: string): CaseRecord => {
   const claim = { reviewerId, until: after(tx.now, CLAIM_MINUTES * MINUTE) }
@@ -32,13 +32,13 @@ const claimFor = (tx: Tx, review: CaseRecord, reviewerId: string): CaseRecord =>
 }
 
 export const claimNextCase = async (tx: Tx, reviewerId: string, { kind, skip }: { kind?: BadgeKind, skip: string[] }) => {
-  const review = await Case.findOne({
+  const review = await readIn(tx, Case.findOne({
     status: 'pending',
     ...(kind && { kind }),
     ownerId: { $ne: reviewerId },
     _id: { $nin: skip },
     $nor: [{ 'claim.until': { $gt: tx.now }, 'claim.reviewerId': { $ne: reviewerId } }],
-  }).sort({ uploadedAt: 1, _id: 1 }).session(tx.session).lean()
+  }).sort({ uploadedAt: 1, _id: 1 }).lean())
   return review && claimFor(tx, review, reviewerId)
 }
 
@@ -50,7 +50,7 @@ export const openCase = async (tx: Tx, id: string, reviewerId: string) => {
     ...await readSubject(tx, found),
     review: free ? claimFor(tx, found, reviewerId) : found,
     earlier: (await casesOf(found.ownerId, tx)).filter(({ _id, status }) => _id !== found._id && status !== 'pending'),
-    sameFile: await Case.find({ fingerprints: { $in: found.fingerprints }, ownerId: { $ne: found.ownerId } }).limit(MAX_RELATED).session(tx.session).lean(),
+    sameFile: await readIn(tx, Case.find({ fingerprints: { $in: found.fingerprints }, ownerId: { $ne: found.ownerId } }).limit(MAX_RELATED).lean()),
   }
 }
 

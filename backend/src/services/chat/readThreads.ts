@@ -3,7 +3,7 @@ import type { PageQuery } from '@slr/contract'
 import { Deal, type DealRecord } from '@/models/Deal'
 import { Message } from '@/models/Message'
 import { Thread, type ThreadRecord } from '@/models/Thread'
-import type { Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { beforeTime, readCursor, toPage } from '@/utils/paging'
 import { enterThread } from './enterThread'
@@ -26,7 +26,7 @@ export const listMessages = async (threadId: string, user: UserRecord, { cursor,
 
 export const markRead = async (tx: Tx, threadId: string, user: UserRecord, number: number) => {
   const { reader } = await enterThread(threadId, user, tx)
-  const thread = await Thread.findById(threadId).session(tx.session).lean()
+  const thread = await readById(Thread, threadId, tx)
   if (thread) {
     tx.update(Thread, { _id: threadId }, {
       $max: { [`read.${reader}`]: Math.min(number, thread.lastNumber) },

@@ -1,7 +1,7 @@
 import { invalidField, SUPPORT_SENDER, type NewMessage } from '@slr/contract'
 import { Message, type MessageRecord } from '@/models/Message'
 import { Thread } from '@/models/Thread'
-import type { Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { attachDocuments } from '@/services/document'
 import { notify } from '@/services/notification/notify'
@@ -16,7 +16,7 @@ export const sendMessage = async (tx: Tx, threadId: string, user: UserRecord, { 
   const { reader, otherReader = '', dealKind, barrier } = await enterThread(threadId, user, tx)
   const _id = digest(JSON.stringify([threadId, user._id, clientId]))
   // Looked for first, so that a message which arrived just before the chat closed is still acknowledged.
-  const earlier = await Message.findById(_id).session(tx.session).lean()
+  const earlier = await readById(Message, _id, tx)
   if (earlier) {
     return earlier
   }
@@ -30,7 +30,7 @@ export const sendMessage = async (tx: Tx, threadId: string, user: UserRecord, { 
     await attachDocuments(tx, { ownerId: user._id, ids: [imageKey], kinds: ['other'], refId: threadId, field: 'imageKey', imagesOnly: true })
   }
 
-  const thread = await Thread.findById(threadId).session(tx.session).lean()
+  const thread = await readById(Thread, threadId, tx)
   const number = (thread?.lastNumber ?? 0) + 1
   const message: MessageRecord = { _id, threadId, number, senderId: reader, clientId, readers: [reader, otherReader], text, imageKey, sentAt: tx.now }
   tx.insert(Message, message)

@@ -1,15 +1,14 @@
 import { Refusal, type DealKind } from '@slr/contract'
 import { Deal, type DealRecord } from '@/models/Deal'
-import type { Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 
 /** Loads a deal for one of its parties. To anyone else it does not exist. */
 export const findDeal = async <Row extends DealRecord = DealRecord>(id: string, userId: string, { kind, tx }: { kind?: DealKind, tx?: Tx } = {}) => {
-  // Nearly every request starts here, so it skips Mongoose's query building. The id is a string, and needs no casting.
-  const deal = await Deal.db.collection<DealRecord>(Deal.collection.name).findOne<Row>({ _id: id }, { session: tx?.session })
+  const deal = await readById(Deal, id, tx)
   if (!deal?.parties.includes(userId) || (kind && deal.kind !== kind)) {
     throw new Refusal('not_found')
   }
-  return deal
+  return deal as Row
 }
 
 /** The party who is not this person, once there is one. */

@@ -1,13 +1,18 @@
 import { Refusal } from '@slr/contract'
 import { hasRoom, planLimits } from '@slr/rules'
 import { Deal } from '@/models/Deal'
-import type { Tx } from '@/models/transaction'
+import { defineLookup, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+
+const activeDealsOf = defineLookup(
+  (userIds: string[]) => Deal.find({ activeFor: { $in: userIds } }, { _id: 0, activeFor: 1 }).lean(),
+  ({ activeFor }, userId) => activeFor.includes(userId),
+)
 
 /** Call before adding a person to a deal's `activeFor` by their own act. It holds under concurrent requests. */
 export const requireDealRoom = async (tx: Tx, { _id, plan }: UserRecord) => {
   const limit = planLimits[plan].deals
-  if (!hasRoom(plan, 'deals', await Deal.countDocuments({ activeFor: _id }, { session: tx.session, limit }))) {
+  if (!hasRoom(plan, 'deals', (await activeDealsOf(_id, tx)).length)) {
     throw new Refusal('plan_limit', 'deal_limit', { values: { kind: 'deals', limit } })
   }
   tx.lock(`deals:${_id}`)

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import { Deal, type DealRecord } from '@/models/Deal'
-import type { Tx } from '@/models/transaction'
+import { setOrUnset, type Tx } from '@/models/transaction'
 
 type Stamp = 'waitingFor' | 'waitingSince' | 'createdAt' | 'updatedAt'
 export type UnsavedDeal<Row extends DealRecord> = Omit<Row, Stamp>
@@ -21,11 +21,7 @@ export const saveDeal = <Row extends DealRecord>(tx: Tx, before: Row, changes: P
     deal.waitingSince = tx.now
   }
   const changed = Object.entries(deal).filter(([field, value]) => field === 'updatedAt' || !isDeepStrictEqual(value, before[field as keyof Row]))
-  tx.update(Deal, { _id: deal._id }, {
-    $set: Object.fromEntries(changed.filter(([, value]) => value !== undefined)),
-    $unset: Object.fromEntries(changed.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
-    // An update that changes nothing would not collide with a rival's.
-    $inc: { revision: 1 },
-  })
+  // An update that changes nothing would not collide with a rival's.
+  tx.update(Deal, { _id: deal._id }, { ...setOrUnset(changed), $inc: { revision: 1 } })
   return deal
 }

@@ -1,12 +1,12 @@
 import { errorFacts, logger } from '@/config/logger'
 import { Deal } from '@/models/Deal'
-import { transact } from '@/models/transaction'
+import { readIn, transact } from '@/models/transaction'
 import { announce } from '@/realtime/announce'
 import { clock } from '@/utils/clock'
 import { behaviourOf } from './kinds'
 
 const wakeDeal = (id: string) => transact(async (tx) => {
-  const deal = await Deal.findOne({ _id: id, wakeAt: { $lte: tx.now } }).session(tx.session).lean()
+  const deal = await readIn(tx, Deal.findOne({ _id: id, wakeAt: { $lte: tx.now } }).lean())
   if (deal) {
     await behaviourOf(deal.kind).wake(tx, deal)
     announce(tx, deal.parties, { type: 'inbox', refId: id })

@@ -1,7 +1,7 @@
 import { invalidField, type Attachment, type DocumentKind } from '@slr/contract'
 import type { DocumentPurpose } from '@slr/rules'
 import { Document, type DocumentRecord } from '@/models/Document'
-import type { Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 
 interface Attaching {
   ownerId: string
@@ -22,10 +22,9 @@ export const toAttachment = ({ _id, kind, contentType }: DocumentRecord): Attach
 
 /** Attaches a person's own uploads to something, which keeps them and opens them to whoever the purpose allows. */
 export const linkDocuments = async (tx: Tx, { ownerId, ids, kinds, refId, field, purpose = 'record', imagesOnly = purpose === 'photo' }: Attaching) => {
-  const found = ids.length > 0 ? await Document.find({ _id: { $in: ids }, ownerId }).session(tx.session).lean() : []
-  return [...new Set(ids)].map((id) => {
-    const document = found.find(({ _id }) => _id === id)
-    if (!document || isErased(document, tx.now)) {
+  const found = await Promise.all([...new Set(ids)].map((id) => readById(Document, id, tx)))
+  return found.map((document) => {
+    if (document?.ownerId !== ownerId || isErased(document, tx.now)) {
       throw invalidField(field, 'file_unknown')
     }
     if (!kinds.includes(document.kind)) {
@@ -39,7 +38,7 @@ export const linkDocuments = async (tx: Tx, { ownerId, ids, kinds, refId, field,
     }
     const links = [...document.links.filter((link) => link.refId !== refId), { refId, purpose }]
     // The day on which a reviewed file is erased is a promise, and no later use moves it.
-    tx.update(Document, { _id: id }, { $set: { refId, links }, ...(!isUnderReview(document) && { $unset: { eraseAt: 1 } }) })
+    tx.update(Document, { _id: document._id }, { $set: { refId, links }, ...(!isUnderReview(document) && { $unset: { eraseAt: 1 } }) })
     return document
   })
 }

@@ -2,7 +2,7 @@ import { Refusal, supportThreadId } from '@slr/contract'
 import { Deal } from '@/models/Deal'
 import { Document, type DocumentRecord } from '@/models/Document'
 import { Listing } from '@/models/Listing'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { startOwnershipReview } from '@/services/badge'
 
 /**
@@ -10,11 +10,10 @@ import { startOwnershipReview } from '@/services/badge'
  * support chat opens to the other side, though it is still erased unless a step or a message then uses it.
  */
 export const placeUpload = async (tx: Tx, { _id, ownerId, kind }: DocumentRecord, refId: string) => {
-  const { session } = tx
-  const listing = await Listing.findOne({ _id: refId, ownerId, deletedAt: { $exists: false } }, null, { session }).lean()
+  const listing = await readIn(tx, Listing.findOne({ _id: refId, ownerId, deletedAt: { $exists: false } }).lean())
   if (listing && kind === 'ownership') {
     await startOwnershipReview(tx, listing, [_id], 'file')
-  } else if (kind !== 'ownership' && (refId === supportThreadId(ownerId) || await Deal.exists({ _id: refId, parties: ownerId }).session(session))) {
+  } else if (kind !== 'ownership' && (refId === supportThreadId(ownerId) || await readIn(tx, Deal.exists({ _id: refId, parties: ownerId })))) {
     tx.update(Document, { _id }, { $set: { refId, links: [{ refId, purpose: 'record' }] } })
   } else if (!listing) {
     throw new Refusal('not_found')

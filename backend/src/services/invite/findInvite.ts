@@ -1,7 +1,7 @@
 import { Refusal } from '@slr/contract'
 import { Invite } from '@/models/Invite'
 import type { LoanDeal } from '@/models/Loan'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { findDeal } from '@/services/deal/findDeal'
 import { viewListing, type ListingView } from '@/services/listing/viewListing'
@@ -14,7 +14,7 @@ const gone = () => new Refusal('not_found', 'invite_gone')
 
 /** An invite whose sender still has an account in good standing. */
 export const findInvite = async (token: string, tx?: Tx) => {
-  const invite = await Invite.findOne({ token }, null, { session: tx?.session }).lean()
+  const invite = await readIn(tx, Invite.findOne({ token }).lean())
   const creator = invite && await getUser(invite.creatorId)
   if (!invite || !creator || creator.deletedAt || creator.suspendedAt) {
     throw gone()

@@ -1,6 +1,6 @@
 import { Refusal, type PageQuery } from '@slr/contract'
 import { Invite, type InviteRecord } from '@/models/Invite'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { viewOwnListing, type ListingView } from '@/services/listing/viewListing'
 import { getUsers } from '@/services/user/directory'
@@ -20,7 +20,7 @@ const inForce = (refId: string) => ({ refId, $or: [{ claimedBy: { $exists: true 
 
 export const inviteToListing = async (tx: Tx, ownerId: string, id: string): Promise<ListingInvite> => {
   const view = await viewOwnListing(ownerId, id, tx)
-  if (await Invite.countDocuments(inForce(id), { session: tx.session }) >= MAX_INVITES) {
+  if (await readIn(tx, Invite.countDocuments(inForce(id))) >= MAX_INVITES) {
     throw new Refusal('forbidden', 'invite_limit', { values: { max: MAX_INVITES } })
   }
   tx.lock(`invites:${id}`)

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { BrowseQuery, Page } from '@slr/contract'
 import { Listing, type ListingRecord } from '@/models/Listing'
+import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
 import { blockedIdsFor } from '@/services/safety'
 import { getUsers } from '@/services/user/directory'
@@ -54,10 +55,8 @@ export const findListed = async (viewerId: string | undefined, { cursor, limit, 
     ...(position ? [{ [field]: { [direction === 1 ? '$gt' : '$lt']: position } }] : []),
     ...(blockedIds.length > 0 ? [{ ownerId: { $nin: blockedIds } }] : []),
   ]
-  // The busiest read of all goes straight to the driver: its conditions need no casting.
-  const rows = await Listing.collection
-    .find<CardFacts>({ $and: conditions }, { projection: cardProjection, sort: { [field]: direction }, limit: limit + 1, hint: plan.hint })
-    .toArray()
+  const options = { projection: cardProjection, sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
+  const rows = await readRows<CardFacts>(Listing, { $and: conditions }, options)
   return toPage(rows, limit, (row) => [filters.sort, positionOf(row)])
 }
 

@@ -1,6 +1,6 @@
 import { Invite } from '@/models/Invite'
 import { Listing, type ListingRecord } from '@/models/Listing'
-import { transact, type Tx } from '@/models/transaction'
+import { readIn, transact, type Tx } from '@/models/transaction'
 import { closeOwnershipReviews } from '@/services/badge'
 import { detachDocuments } from '@/services/document'
 import { withdrawInvites } from '@/services/invite/createInvite'
@@ -32,7 +32,7 @@ export const deleteListing = async (tx: Tx, ownerId: string, id: string) => mark
 /** Removes the listings and invites of an account that is being deleted. */
 export const eraseListings = async (tx: Tx, ownerId: string) => {
   lockListingsOf(tx, ownerId)
-  for (const listing of await Listing.find({ ownerId }, null, { session: tx.session }).lean()) {
+  for (const listing of await readIn(tx, Listing.find({ ownerId }).lean())) {
     await markDeleted(tx, listing)
     await purgeUnlessRented(tx, listing._id)
   }

@@ -1,12 +1,12 @@
 import { Listing, type ListingRecord } from '@/models/Listing'
-import type { Tx } from '@/models/transaction'
+import { readById, readIn, type Tx } from '@/models/transaction'
 import { readUser } from '@/services/user/directory'
 import { notDeleted } from './standing'
 import { lockListingsOf, storeListing } from './storeListing'
 
 const change = async (tx: Tx, id: string, changes: Partial<ListingRecord>) => {
   await tx.flush()
-  const listing = await Listing.findById(id, null, { session: tx.session }).lean()
+  const listing = await readById(Listing, id, tx)
   if (listing) {
     storeListing(tx, { ...listing, ...changes }, await readUser(listing.ownerId, tx))
   }
@@ -25,7 +25,7 @@ export const syncOwnerListings = async (tx: Tx, ownerId: string) => {
   lockListingsOf(tx, ownerId)
   await tx.flush()
   const owner = await readUser(ownerId, tx)
-  for (const listing of await Listing.find({ ownerId, status: 'active', ...notDeleted }, null, { session: tx.session }).lean()) {
+  for (const listing of await readIn(tx, Listing.find({ ownerId, status: 'active', ...notDeleted }).lean())) {
     storeListing(tx, listing, owner)
   }
 }

@@ -1,7 +1,7 @@
 import { invalidField, MAX_LISTING_FEATURES, Refusal, type ListingChanges, type ListingFields, type NewListing } from '@slr/contract'
 import { changesPrice, changesReviewedFacts, checkAmount, hasRoom, isCurrency, planLimits, tidyFeatures } from '@slr/rules'
 import { Listing, type ListingRecord } from '@/models/Listing'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { recheckOwnership, startOwnershipReview } from '@/services/badge'
 import { attachDocuments, detachDocuments } from '@/services/document'
@@ -30,7 +30,7 @@ const checked = <Fields extends ListingFields>(fields: Fields): Fields => {
 }
 
 const countOwn = (tx: Tx, ownerId: string, filter: Partial<Pick<ListingRecord, 'status'>> = {}) =>
-  Listing.countDocuments({ ownerId, ...notDeleted, ...filter }, { session: tx.session })
+  readIn(tx, Listing.countDocuments({ ownerId, ...notDeleted, ...filter }))
 
 const requireListingRoom = async (tx: Tx, { _id, plan }: UserRecord) => {
   if (!hasRoom(plan, 'listings', await countOwn(tx, _id, { status: 'active' }))) {

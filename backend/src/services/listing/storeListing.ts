@@ -1,6 +1,6 @@
 import { isListed } from '@slr/rules'
 import { Listing, type ListingRecord } from '@/models/Listing'
-import type { Tx } from '@/models/transaction'
+import { setOrUnset, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { cacheRecords } from '@/realtime/recordCache'
 import { searchEntryOf } from './searchTerms'
@@ -13,11 +13,7 @@ export const recentListings = cacheRecords(Listing, 5000)
 export const storeListing = (tx: Tx, listing: ListingRecord, owner: UserRecord) => {
   const search = isListed(standingOf(listing, owner)) ? searchEntryOf(listing, Boolean(owner.identityVerifiedAt)) : undefined
   const { _id, ...fields } = listing
-  const entries = Object.entries({ ...fields, search })
-  tx.update(Listing, { _id }, {
-    $set: Object.fromEntries(entries.filter(([, value]) => value !== undefined)),
-    $unset: Object.fromEntries(entries.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
-  }, { upsert: true })
+  tx.update(Listing, { _id }, setOrUnset(Object.entries({ ...fields, search })), { upsert: true })
   recentListings.forgetAfter(tx, _id)
   return listing
 }

@@ -1,5 +1,5 @@
 import type { LoanRole } from '@slr/contract'
-import { dayIn, loanStanding, otherLoanRole } from '@slr/rules'
+import { dayIn, loanStanding, otherLoanRole, type LoanRecord } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import { findDeal, otherParty } from '@/services/deal/findDeal'
@@ -14,4 +14,4 @@ export const roleIn = (loan: Parties, userId: string) => (userId === loan.creato
 /** Who has a role. Nobody has the second until a share link is claimed. */
 export const partyIn = (loan: Parties, role: LoanRole) => (role === loan.creatorRole ? loan.creatorId : otherParty(loan, loan.creatorId))
 
-export const standingOf = (loan: LoanDeal, now = clock.now()) => loanStanding(loan, dayIn(now, loan.timeZone))
+export const standingOf = (loan: LoanRecord, now = clock.now()) => loanStanding(loan, dayIn(now, loan.timeZone))

@@ -2,7 +2,7 @@ import { Refusal } from '@slr/contract'
 import { assertNotOwn } from '@slr/rules'
 import { Listing } from '@/models/Listing'
 import { Report } from '@/models/Report'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
 import { restoreListing, syncOwnerListings, takeDownListing } from '@/services/listing/moderateListing'
 import { notDeleted } from '@/services/listing/standing'
@@ -17,7 +17,7 @@ export interface Warrant {
 
 /** Takes a listing down, which settles its open reports, or lets its owner publish it again. */
 export const setTakenDown = async (tx: Tx, id: string, down: boolean, { reviewerId, note }: Warrant) => {
-  const listing = await Listing.findOne({ _id: id, ...notDeleted }).session(tx.session).lean()
+  const listing = await readIn(tx, Listing.findOne({ _id: id, ...notDeleted }).lean())
   if (!listing) {
     throw new Refusal('not_found')
   }

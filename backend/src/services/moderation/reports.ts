@@ -3,7 +3,7 @@ import { invalidField, Refusal, type ReportOutcome, type ReportQuery } from '@sl
 import { assertNotOwn } from '@slr/rules'
 import { Listing } from '@/models/Listing'
 import { Report, type ReportRecord } from '@/models/Report'
-import type { Tx } from '@/models/transaction'
+import { readById, readIn, type Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
 import { notDeleted } from '@/services/listing/standing'
 import { readCursor, toPage } from '@/utils/paging'
@@ -21,10 +21,10 @@ export const listReports = async ({ status, target, cursor, limit }: ReportQuery
 
 /** The listings that some reports are about, where they still exist. */
 export const reportedListings = (reports: ReportRecord[], tx?: Tx) =>
-  Listing.find({ _id: { $in: reports.map(({ targetId }) => targetId) }, ...notDeleted }, null, { session: tx?.session }).lean()
+  readIn(tx, Listing.find({ _id: { $in: reports.map(({ targetId }) => targetId) }, ...notDeleted }).lean())
 
 export const resolveReport = async (tx: Tx, id: string, outcome: ReportOutcome, warrant: Warrant): Promise<ReportRecord> => {
-  const report = await Report.findById(id).session(tx.session).lean()
+  const report = await readById(Report, id, tx)
   if (report?.status !== 'open') {
     throw report ? new Refusal('wrong_state', 'report_closed') : new Refusal('not_found')
   }

@@ -1,4 +1,4 @@
-import { transact } from '@/models/transaction'
+import { readIn, transact } from '@/models/transaction'
 import { User } from '@/models/User'
 import { accountForEmail } from '@/services/user/createUser'
 import { updateUser } from '@/services/user/directory'
@@ -8,6 +8,6 @@ export const grantReviewer = (email: string) => transact(async (tx) => updateUse
 
 /** Returns whether the address had the role. */
 export const removeReviewer = (email: string) => transact(async (tx) => {
-  const user = await User.findOne({ email, reviewer: true }).session(tx.session).lean()
+  const user = await readIn(tx, User.findOne({ email, reviewer: true }).lean())
   return user !== null && !updateUser(tx, user, { reviewer: false }).reviewer
 })

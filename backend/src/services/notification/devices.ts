@@ -1,7 +1,7 @@
 import { invalidField, type PushPlatform } from '@slr/contract'
 import { isAllowedEndpoint, readSubscription } from '@/gateways/push/webPush'
 import { Device, type DeviceRecord } from '@/models/Device'
-import { transact, type Tx } from '@/models/transaction'
+import { readById, transact, type Tx } from '@/models/transaction'
 import { readUser, updateUser } from '@/services/user/directory'
 import { digest } from '@/utils/tokens'
 import { markShown } from './history'
@@ -33,7 +33,7 @@ export const removeTokens = async (tx: Tx, userId: string, tokens: string[]) => 
 export const registerDevice = async (tx: Tx, userId: string, sessionId: string, given: { token: string, platform: PushPlatform }) => {
   const token = routeOfToken(given.token) === 'web' ? checkedSubscription(given.token) : given.token
   const _id = digest(token)
-  const known = await Device.findById(_id).session(tx.session).lean()
+  const known = await readById(Device, _id, tx)
   const user = await readUser(userId, tx)
   if (known?.sessionId === sessionId) {
     return user

@@ -1,6 +1,6 @@
 import { customAlphabet } from 'nanoid'
 import { invalidField, Refusal, upgradeCodeAlphabet, upgradeCodeLength, type PageQuery } from '@slr/contract'
-import type { Tx } from '@/models/transaction'
+import { readById, readIn, type Tx } from '@/models/transaction'
 import { UpgradeCode, type UpgradeCodeRecord } from '@/models/UpgradeCode'
 import { readUser } from '@/services/user/directory'
 import { beforeId, toPage } from '@/utils/paging'
@@ -19,7 +19,7 @@ export const listCodes = async ({ cursor, limit }: PageQuery) =>
   toPage(await UpgradeCode.find(beforeId(cursor)).sort({ _id: -1 }).limit(limit + 1).lean(), limit, (code) => code._id)
 
 export const withdrawCode = async (tx: Tx, id: string): Promise<UpgradeCodeRecord> => {
-  const code = await UpgradeCode.findById(id).session(tx.session).lean()
+  const code = await readById(UpgradeCode, id, tx)
   if (code?.status !== 'unused') {
     throw code ? new Refusal('wrong_state', 'upgrade_code_spent') : new Refusal('not_found')
   }
@@ -33,10 +33,11 @@ export const redeemCode = async (tx: Tx, userId: string, code: string) => {
   if (user.plan === 'pro') {
     throw new Refusal('wrong_state', 'already_pro', { field: 'code' })
   }
-  const { modifiedCount } = await UpgradeCode.updateOne({ code, status: 'unused' }, { status: 'used', usedBy: userId }, { session: tx.session })
-  if (modifiedCount === 0) {
+  const unused = await readIn(tx, UpgradeCode.exists({ code, status: 'unused' }))
+  if (!unused) {
     throw invalidField('code', 'upgrade_code_refused')
   }
+  tx.update(UpgradeCode, { _id: unused._id }, { $set: { status: 'used', usedBy: userId } })
   return changePlan(tx, user, 'pro')
 }
 

@@ -2,7 +2,7 @@ import { Refusal } from '@slr/contract'
 import { formatWait, nextNudgeAt } from '@slr/rules'
 import type { DealRecord } from '@/models/Deal'
 import { Reminder } from '@/models/Reminder'
-import type { Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 import { otherParty } from '@/services/deal/findDeal'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { findLoan, roleIn } from '@/services/loan/findLoan'
@@ -17,7 +17,7 @@ export const nudge = async (tx: Tx, deal: DealRecord, userId: string, alwaysWait
     throw new Refusal('not_your_turn', 'nudge_not_waiting')
   }
   const _id = `${deal._id}_nudge`
-  const last = await Reminder.findById(_id).session(tx.session).lean()
+  const last = await readById(Reminder, _id, tx)
   const wait = last?.lastSentAt ? nextNudgeAt(last.lastSentAt).getTime() - tx.now.getTime() : 0
   if (wait > 0) {
     throw new Refusal('nudge_limit', 'nudge_wait', { values: { wait: formatWait(wait), retryAfterSeconds: Math.ceil(wait / 1000) } })

@@ -1,20 +1,25 @@
 import { advanceRental, changesRentalPrice, dayIn, isRentalOpen, isRentalPaid, rentalActions } from '@slr/rules'
 import { Rental, type RentalRecord } from '@/models/Rental'
-import type { Tx } from '@/models/transaction'
+import { defineLookup, readIn, type Tx } from '@/models/transaction'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { clock } from '@/utils/clock'
 import { saveRental } from './saveRental'
 
 type PricedListing = Pick<RentalRecord, '_id' | 'priceMinor' | 'depositMinor' | 'period' | 'currency'>
 
+const openRentalsOf = defineLookup(
+  (pairs: Pick<RentalRecord, 'listingId' | 'renterId'>[]) => Rental.find({ $or: pairs.map((pair) => ({ ...pair, open: true })) }).lean(),
+  (rental, { listingId, renterId }) => rental.listingId === listingId && rental.renterId === renterId,
+)
+
 /** Whether a person has a live rental of a listing, and whether one of them is paid for and not yet returned. */
 export const rentalAccess = async (viewerId: string, listingId: string) => {
-  const rentals = await Rental.find({ listingId, open: true, renterId: viewerId }).lean()
+  const rentals = await openRentalsOf({ listingId, renterId: viewerId })
   const live = rentals.filter((rental) => isRentalOpen(rental, dayIn(clock.now(), rental.timeZone)))
   return { live: live.length > 0, paid: live.some(isRentalPaid) }
 }
 
-export const hasLiveRentals = async (listingId: string, tx: Tx) => Boolean(await Rental.exists({ listingId, open: true }).session(tx.session))
+export const hasLiveRentals = async (listingId: string, tx: Tx) => Boolean(await readIn(tx, Rental.exists({ listingId, open: true })))
 
 /** How many requests await an answer, by listing. */
 export const countOpenRequests = async (listingIds: string[]) => {
@@ -27,7 +32,7 @@ export const countOpenRequests = async (listingIds: string[]) => {
 
 const findRepriceable = async (listingId: string, tx?: Tx) => {
   const now = tx?.now ?? clock.now()
-  const rentals = await Rental.find({ listingId, open: true }, null, { session: tx?.session }).lean()
+  const rentals = await readIn(tx, Rental.find({ listingId, open: true }).lean())
   return rentals.filter((rental) => rentalActions(rental, 'owner', dayIn(now, rental.timeZone)).includes('reprice'))
 }
 

@@ -1,23 +1,27 @@
 import { Refusal } from '@slr/contract'
 import { firstFreeDay, rangesOverlap, type DateRange } from '@slr/rules'
 import { Reservation } from '@/models/Reservation'
-import type { Tx } from '@/models/transaction'
+import { defineLookup, readIn, type Tx } from '@/models/transaction'
 import { newId } from '@/utils/tokens'
 
 const MAX_RANGES_LISTED = 1000
 
-const heldFrom = (listingId: string, day: string) => Reservation.find({ listingId, freeFrom: { $gt: day } }).sort({ freeFrom: 1 })
+const heldFrom = (listingId: string, day: string) => ({ listingId, freeFrom: { $gt: day } })
+
+const heldDuring = defineLookup(
+  (wanted: { listingId: string, range: DateRange }[]) =>
+    Reservation.find({ $or: wanted.map(({ listingId, range }) => ({ ...heldFrom(listingId, range.startDate), startDate: { $lte: range.endDate } })) }).lean(),
+  (held, { listingId, range }) => held.listingId === listingId && rangesOverlap(held, range),
+)
 
 /** A listing's held dates from today on, in order. Each `endDate` is the first day that is free again. */
 export const takenDates = async (listingId: string, today: string, tx?: Tx) => {
-  const held = await heldFrom(listingId, today).limit(MAX_RANGES_LISTED).session(tx?.session ?? null).lean()
+  const held = await readIn(tx, Reservation.find(heldFrom(listingId, today)).sort({ freeFrom: 1 }).limit(MAX_RANGES_LISTED).lean())
   return held.map(({ _id, startDate, freeFrom, rentalId }) => ({ id: _id, startDate, endDate: freeFrom, rentalId }))
 }
 
-/** Refuses dates that are held. Reservations never overlap, so only the next one to end can be in the way. */
 export const requireFreeDates = async (tx: Tx, listingId: string, range: DateRange) => {
-  const [next] = await heldFrom(listingId, range.startDate).limit(1).session(tx.session).lean()
-  if (next && rangesOverlap(next, range)) {
+  if ((await heldDuring({ listingId, range }, tx)).length > 0) {
     throw new Refusal('dates_taken', 'dates_taken', { field: 'startDate' })
   }
 }

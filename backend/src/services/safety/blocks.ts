@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache'
 import { invalidField, Refusal, type PageQuery } from '@slr/contract'
 import { Block, type BlockRecord } from '@/models/Block'
-import type { Tx } from '@/models/transaction'
+import { defineLookup, readById, type Tx } from '@/models/transaction'
 import { onChange, onGap, onInsert } from '@/realtime/changes'
 import { readUser } from '@/services/user/directory'
 import { MINUTE } from '@/utils/clock'
@@ -16,10 +16,14 @@ onInsert(Block, ({ _id }) => forget(_id))
 onChange(Block, forget)
 onGap(() => known.clear())
 
-const involving = (userId: string) => ({ $or: [{ blockerId: userId }, { blockedId: userId }] })
+const involving = (userId: string | { $in: string[] }) => ({ $or: [{ blockerId: userId }, { blockedId: userId }] })
 
-const readBlockedIds = async (userId: string) =>
-  (await Block.find(involving(userId)).lean()).map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId))
+const blocksOf = defineLookup(
+  (userIds: string[]) => Block.find(involving({ $in: userIds })).lean(),
+  ({ blockerId, blockedId }, userId) => blockerId === userId || blockedId === userId,
+)
+
+const readBlockedIds = async (userId: string) => (await blocksOf(userId)).map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId))
 
 /** Everyone whom this person has blocked or is blocked by. */
 export const blockedIdsFor = (userId: string) => {
@@ -32,14 +36,14 @@ export const blockedIdsFor = (userId: string) => {
   return ids
 }
 
+export const hasBlocked = async (blockerId: string, blockedId: string) => await readById(Block, blockId(blockerId, blockedId)) !== undefined
+
 /** Refuses a new request between two people if either has blocked the other, without saying which. */
 export const assertNotBlocked = async (one: string, other: string) => {
-  if (await Block.exists({ _id: { $in: [blockId(one, other), blockId(other, one)] } })) {
+  if ((await Promise.all([hasBlocked(one, other), hasBlocked(other, one)])).includes(true)) {
     throw new Refusal('forbidden', 'cannot_reach')
   }
 }
-
-export const hasBlocked = async (blockerId: string, blockedId: string) => await Block.exists({ _id: blockId(blockerId, blockedId) }) !== null
 
 export const blockPerson = async (tx: Tx, blockerId: string, blockedId: string) => {
   if (blockerId === blockedId) {
@@ -47,7 +51,7 @@ export const blockPerson = async (tx: Tx, blockerId: string, blockedId: string) 
   }
   await readUser(blockedId, tx)
   const _id = blockId(blockerId, blockedId)
-  const block: BlockRecord = await Block.findById(_id).session(tx.session).lean() ?? { _id, blockerId, blockedId, createdAt: tx.now }
+  const block: BlockRecord = await readById(Block, _id, tx) ?? { _id, blockerId, blockedId, createdAt: tx.now }
   tx.update(Block, { _id }, { $setOnInsert: block }, { upsert: true })
   tx.afterCommit(() => forget(_id))
   return block

@@ -1,6 +1,6 @@
 import { Refusal, type NewReport } from '@slr/contract'
 import { Report } from '@/models/Report'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { viewListing } from '@/services/listing/viewListing'
 import { readUser } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
@@ -12,7 +12,7 @@ export const fileReport = async (tx: Tx, reporterId: string, { target, targetId,
     throw new Refusal('forbidden', 'report_own')
   }
   tx.lock(`reports:${reporterId}`)
-  const open = await Report.findOne({ targetId, reporterId, status: 'open' }).session(tx.session).lean()
+  const open = await readIn(tx, Report.findOne({ targetId, reporterId, status: 'open' }).lean())
   if (open) {
     tx.update(Report, { _id: open._id }, { $set: { reason, note: open.note.includes(note) ? open.note : `${open.note}\n\n${note}`.trim() } })
     return open._id

@@ -1,6 +1,6 @@
 import { invalidField, Refusal, type UserChanges } from '@slr/contract'
 import { isTimeZone } from '@slr/rules'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { User, type UserRecord } from '@/models/User'
 import { onNameChange } from '@/services/badge/onNameChange'
 import { onTimeZoneChange } from '@/services/notification/settings'
@@ -11,7 +11,7 @@ const claimUsername = async (tx: Tx, user: UserRecord, username: string) => {
   if (user.usernameKey === usernameKey) {
     return user
   }
-  if (await User.exists({ usernameKey }).session(tx.session)) {
+  if (await readIn(tx, User.exists({ usernameKey }))) {
     throw new Refusal('username_taken', 'username_taken', { field: 'username' })
   }
   // Agreements and statements name people by username, so it must always mean the same person.

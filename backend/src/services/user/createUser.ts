@@ -1,5 +1,5 @@
 import type { Language } from '@slr/lang'
-import type { Tx } from '@/models/transaction'
+import { readIn, type Tx } from '@/models/transaction'
 import { User, type UserRecord } from '@/models/User'
 import { newId } from '@/utils/tokens'
 
@@ -11,4 +11,4 @@ export const createUser = (tx: Tx, fields: Pick<UserRecord, 'email' | 'language'
 
 /** The account of a lower-case address that has been proven, made on first use. */
 export const accountForEmail = async (tx: Tx, email: string, language: Language) =>
-  await User.findOne({ email }).session(tx.session).lean() ?? createUser(tx, { email, language })
+  await readIn(tx, User.findOne({ email }).lean()) ?? createUser(tx, { email, language })

@@ -1,5 +1,5 @@
 import { invalidField, Refusal } from '@slr/contract'
-import type { Tx } from '@/models/transaction'
+import { defineLookup, readById, setOrUnset, type Tx } from '@/models/transaction'
 import { User, type UserRecord } from '@/models/User'
 import { cacheRecords } from '@/realtime/recordCache'
 
@@ -11,7 +11,7 @@ export const getUser = users.get
 
 /** A person as the database has them now, for a decision that must not lag. */
 export const readUser = async (id: string, tx?: Tx) => {
-  const user = await User.findById(id, null, { session: tx?.session }).lean()
+  const user = await readById(User, id, tx)
   if (!user) {
     throw new Refusal('not_found')
   }
@@ -20,11 +20,7 @@ export const readUser = async (id: string, tx?: Tx) => {
 
 /** The one way to change a user. `undefined` removes a field. */
 export const updateUser = (tx: Tx, user: UserRecord, changes: Partial<UserRecord>): UserRecord => {
-  const entries = Object.entries(changes)
-  tx.update(User, { _id: user._id }, {
-    $set: Object.fromEntries(entries.filter(([, value]) => value !== undefined)),
-    $unset: Object.fromEntries(entries.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
-  })
+  tx.update(User, { _id: user._id }, setOrUnset(Object.entries(changes)))
   users.forgetAfter(tx, user._id)
   return { ...user, ...changes }
 }
@@ -32,7 +28,12 @@ export const updateUser = (tx: Tx, user: UserRecord, changes: Partial<UserRecord
 /** Accounts that others can find and deal with. */
 export const reachable = { deletedAt: { $exists: false }, suspendedAt: { $exists: false } }
 
-export const findByUsername = (username: string) => User.findOne({ usernameKey: username.toLowerCase(), ...reachable }).lean()
+const usersNamed = defineLookup(
+  (keys: string[]) => User.find({ usernameKey: { $in: keys }, ...reachable }).lean(),
+  ({ usernameKey }, key) => usernameKey === key,
+)
+
+export const findByUsername = async (username: string) => (await usersNamed(username.toLowerCase())).at(0)
 
 /** The person that someone named as the other party, or a refusal beside that field. */
 export const findCounterparty = async (field: string, username: string, viewerId: string) => {

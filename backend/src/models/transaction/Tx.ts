@@ -1,0 +1,60 @@
+import mongoose, { type Model, type mongo, type QueryFilter, type UpdateQuery } from 'mongoose'
+import { clock } from '@/utils/clock'
+import { Lock } from '../Lock'
+import type { Snapshot } from './Snapshot'
+import { sendWrites, type Write } from './writes'
+
+const namespaceOf = ({ collection }: { collection: { name: string } }) => `${mongoose.connection.name}.${collection.name}`
+
+// Undefined fields are left out of what is sent, which would widen a filter.
+const complete = (filter: object): mongo.Document => {
+  if (Object.values(filter).includes(undefined)) {
+    throw new TypeError('A filter holds an undefined value')
+  }
+  return filter
+}
+
+/**
+ * One piece of work that is saved whole and durably, or not at all. Its writes are queued and sent
+ * at the end, so its reads do not see them before a `flush`, and no schema default is applied.
+ */
+export class Tx {
+  readonly now = clock.now()
+  readonly snapshot: Snapshot
+  readonly writes: Write[] = []
+  readonly followUps: (() => void)[] = []
+
+  constructor(snapshot: Snapshot) {
+    this.snapshot = snapshot
+  }
+
+  insert<Row extends object>(model: Model<Row>, document: NoInfer<Row>) {
+    this.writes.push({ name: 'insertOne', namespace: namespaceOf(model), document })
+  }
+
+  update<Row>(model: Model<Row>, filter: QueryFilter<NoInfer<Row>>, update: UpdateQuery<NoInfer<Row>>, { upsert = false, many = false } = {}) {
+    this.writes.push({ name: many ? 'updateMany' : 'updateOne', namespace: namespaceOf(model), filter: complete(filter), update: update as mongo.Document, upsert })
+  }
+
+  /** Deletes every match. */
+  remove<Row>(model: Model<Row>, filter: QueryFilter<NoInfer<Row>>) {
+    this.writes.push({ name: 'deleteMany', namespace: namespaceOf(model), filter: complete(filter) })
+  }
+
+  /** Makes a check followed by a write safe: of the transactions that lock one name at once, one commits and the rest start over. */
+  lock(name: string) {
+    this.update(Lock, { _id: name }, { $inc: { turn: 1 }, $set: { at: new Date() } }, { upsert: true })
+  }
+
+  afterCommit(followUp: () => void) {
+    this.followUps.push(followUp)
+  }
+
+  /** Lets the work read its own writes. Others must not, so work that shares a transaction starts over alone. */
+  async flush() {
+    if (this.snapshot.shared && this.writes.length > 0) {
+      throw new Error('This work needs a transaction of its own')
+    }
+    await sendWrites(this.snapshot, this.writes.splice(0))
+  }
+}

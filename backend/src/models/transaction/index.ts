@@ -1,0 +1,5 @@
+export { defineLookup, readById, readIn } from './reads'
+export { transact } from './transact'
+export { Snapshot } from './Snapshot'
+export { Tx } from './Tx'
+export { isDuplicateKey, setOrUnset } from './writes'

@@ -1,0 +1,27 @@
+import { z } from 'zod'
+import type { DealKind, PageQuery } from '@slr/contract'
+import { Deal, type DealRecord } from '@/models/Deal'
+import { readRows } from '@/models/readRows'
+import { readCursor, toPage } from '@/utils/paging'
+
+const position = z.tuple([z.boolean(), z.string()])
+
+const afterCursor = (cursor?: string) => {
+  const [open, id] = readCursor(cursor, position) ?? []
+  if (!id) {
+    return {}
+  }
+  return open ? { $nor: [{ open, _id: { $gte: id } }] } : { open, _id: { $lt: id } }
+}
+
+// These serve the Inbox, the plan limit and the wake-up job, and are a third of a deal.
+const projection = { activeFor: 0, turns: 0, waitingFor: 0, waitingSince: 0, wakeAt: 0, headline: 0, revision: 0 }
+
+/** A deal with all that its parties are shown. */
+export type Shown<Row extends DealRecord> = Omit<Row, keyof typeof projection>
+
+/** A person's loans or rentals: the open ones, then the closed ones, each newest first. */
+export const listDeals = async <Row extends DealRecord>(filter: { parties: string, kind: DealKind }, { cursor, limit }: PageQuery) => {
+  const deals = await readRows<Shown<Row>>(Deal, { ...filter, ...afterCursor(cursor) }, { projection, sort: { open: -1, _id: -1 }, limit: limit + 1 })
+  return toPage<Shown<Row>>(deals, limit, (deal) => [deal.open, deal._id])
+}
