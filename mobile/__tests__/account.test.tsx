@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import * as Apple from 'expo-apple-authentication'
 import Constants from 'expo-constants'
@@ -8,8 +9,11 @@ import { ProviderButtons } from '@/components/account/ProviderButtons'
 import { commonTexts } from '@/lang/common'
 import { usableProviders } from '@/platform/identity'
 import { accountService } from '@/services/accountService'
+import { deleteAccount, settleDeletion } from '@/stores/accountDeletion'
 import { signOut, useSession } from '@/stores/session'
+import { addItem, openTracker } from '@/stores/tracker'
 import { answer, currentRoute, networkFault, renderApp, renderPart, setOnline, signInAs, signUp, staff } from './support'
+import { setReachable } from './support/network'
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: { googleIosClientId: 'ios-client' } } } }))
 
@@ -94,6 +98,42 @@ describe('Delete account', () => {
       return ana.user
     })
     expect(await accountService.remove()).toMatchObject({ id: ana.user.id })
+  })
+
+  describe('with no answer', () => {
+    const bill = { title: 'Electricity', amountMinor: 4200, currency: 'USD', direction: 'owed_by_me', category: 'bill', schedule: 'once', nextDue: '2099-01-31' }
+    const holdsTracker = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).includes(bill.title)
+
+    const withTracker = async (reply) => {
+      const { user } = await signInAs('ana')
+      await openTracker(user.id)
+      await addItem(bill, 'free')
+      answer(accountApi.remove, async (_, pass) => {
+        await reply(pass)
+        throw networkFault()
+      })
+      return user
+    }
+
+    it('erases the Tracker at once if the server shows that the account is gone', async () => {
+      await deleteAccount(await withTracker((pass) => pass()))
+      expect([signedIn(), await holdsTracker()]).toEqual([null, false])
+    })
+
+    it.each([
+      ['erases it once the network is back', true],
+      ['keeps it if the request never arrived, through a sign-out too', false],
+    ])('%s', async (_, arrives) => {
+      const user = await withTracker(async (pass) => {
+        await (arrives && pass())
+        setReachable(false)
+      })
+      await expect(deleteAccount(user)).rejects.toThrow('network')
+      await signOut()
+      expect(await holdsTracker()).toBe(true)
+      setReachable(true)
+      expect([await settleDeletion(), await holdsTracker()]).toEqual([arrives, !arrives])
+    })
   })
 })
 

@@ -3,9 +3,9 @@ import { upgradeSchema, userChangesSchema } from '@slr/contract'
 import { accountTexts } from '@/lang/account'
 import { accountService } from '@/services/accountService'
 import { userService } from '@/services/userService'
+import { deleteAccount } from '@/stores/accountDeletion'
 import { queryClient } from '@/stores/queries'
-import { refreshUser, setUser, signOut } from '@/stores/session'
-import { eraseTracker } from '@/stores/tracker'
+import { refreshUser, setUser } from '@/stores/session'
 import { useAction } from './useAction'
 import { useTexts } from './useTexts'
 import { useUser } from './useUser'
@@ -39,9 +39,6 @@ export const useUpgrade = (onDone: () => void) => {
 
 export const useDeleteAccount = () => {
   const t = useTexts(accountTexts)
-  return useAction(async () => {
-    const { id } = await accountService.remove()
-    await signOut()
-    await eraseTracker(id)
-  }, { success: t('deleted') })
+  const user = useUser()
+  return useAction(() => deleteAccount(user), { success: t('deleted') })
 }

@@ -4,6 +4,7 @@ import { clearAddress, initialLink, watchLinks } from '@/platform/links'
 import { watchConnection } from '@/platform/network'
 import { authService } from '@/services/authService'
 import { userService } from '@/services/userService'
+import { settleDeletion } from './accountDeletion'
 import { useQuestion } from './confirm'
 import { loadLanguage, useLanguage } from './language'
 import { loadWaitingLink, openLink } from './links'
@@ -24,6 +25,8 @@ const catchUp = async () => {
     await refreshUser()
     shareLanguage()
   }
+  // Offline, this is tried again when the line comes back.
+  await settleDeletion().catch(() => {})
   await authService.endLeftSessions()
 }
 
