@@ -11,8 +11,13 @@ test('Check 5: a payment marked with a photo notifies the lender, who confirms i
   await expect(history).toHaveCount(4)
   await goLive(ben.page)
 
-  await makeMove(ana.page, 'Mark as paid', async () => addPhoto(ana.page, 'Proof', await photo()))
-  await ben.page.getByText(`@${ana.username} marked a payment as paid`).click()
+  // The notice stays for a few seconds only, so Ben is already watching for it.
+  let tapped
+  await makeMove(ana.page, 'Mark as paid', async () => {
+    await addPhoto(ana.page, 'Proof', await photo())
+    tapped = ben.page.getByText(`@${ana.username} marked a payment as paid`).click()
+  })
+  await tapped
   await expect(ben.page.getByRole('button', { name: 'Open Proof 1' }).locator('img')).toBeVisible()
   await makeMove(ben.page, 'Confirm')
 

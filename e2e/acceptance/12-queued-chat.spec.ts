@@ -1,10 +1,10 @@
-import { chatApi, loanApi } from '@slr/contract'
+import { chatApi } from '@slr/contract'
 import { expect, expectAccessible, goOffline, photo, shot, test } from '../support'
+import { askForLoan } from '../support/push'
 
 test('Check 12: a message written offline is queued, then delivered on reconnect', async ({ person }) => {
   const [ana, ben] = await Promise.all([person('ana'), person('ben')])
-  const terms = { amountMinor: 30000, currency: 'USD', startDate: new Date().toISOString().slice(0, 10), installmentCount: 3, interval: 'month' }
-  const { id } = await ana.api(loanApi.create, { body: { role: 'borrower', counterpartyUsername: ben.username, ...terms } })
+  const { id } = await askForLoan(ana, ben)
   for (const { page } of [ana, ben]) {
     await page.goto(`/app/loans/${id}`)
     await expect(page.getByRole('button', { name: /^Chat/ })).toBeVisible()

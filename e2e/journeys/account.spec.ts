@@ -95,7 +95,7 @@ test('deleting an account in the app leaves the other party the whole loan', asy
   const { page } = ana
   const stored = () => page.evaluate('JSON.stringify(localStorage)')
   await page.getByRole('tab', { name: 'Tracker' }).click()
-  await addTrackerItem(page, { title: 'Electricity', amount: '42', due: '2027-01-31' })
+  await addTrackerItem(page, { title: 'Electricity', amount: '42', due: '2098-01-31' })
   await expect.poll(stored).toContain('Electricity')
   await page.getByRole('tab', { name: 'Profile' }).click()
   await button(page, 'Delete account').click()

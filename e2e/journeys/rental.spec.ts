@@ -25,14 +25,16 @@ const sign = async (page: Page, name: string) => {
 test('a renter and an owner go through all nine steps', async ({ person }) => {
   const [olga, remy] = await Promise.all([person('olga'), person('remy')])
   const [owner, renter] = [olga.page, remy.page]
+  // Reckoned once, as midnight may pass during the test.
+  const [blocked, taken, free, last] = [5, 7, 8, 11].map(inDays)
   const listing = await postBike(olga, { requiredDocs: ['id', 'license'] })
-  await olga.api(listingApi.blockDates, { params: { id: listing.id }, body: { startDate: inDays(5), endDate: inDays(8) } })
+  await olga.api(listingApi.blockDates, { params: { id: listing.id }, body: { startDate: blocked, endDate: free } })
 
   await test.step('the request waits for its documents and free dates', async () => {
     await renter.goto(`/app/listings/${listing.id}`)
     await press(renter, 'Request')
-    await renter.getByLabel('First day').fill(inDays(7))
-    await renter.getByLabel('Day of return').fill(inDays(11))
+    await renter.getByLabel('First day').fill(taken)
+    await renter.getByLabel('Day of return').fill(last)
     await expect(renter.getByText('$80.00')).toBeVisible()
     await shot(renter, 'rental-request')
     await renter.getByLabel('Message (optional)').fill('I am moving a few streets away.')
@@ -44,7 +46,7 @@ test('a renter and an owner go through all nine steps', async ({ person }) => {
     await addPhoto(renter, 'Driving licence')
     await press(renter, 'Send request')
     await expect(renter.getByText('These dates are taken.').last()).toBeInViewport()
-    await renter.getByLabel('First day').fill(inDays(8))
+    await renter.getByLabel('First day').fill(free)
     await press(renter, 'Send request')
     await expect(renter.getByText(`Waiting for @${olga.username} to answer.`)).toBeVisible()
     await shot(renter, 'rental-waiting')

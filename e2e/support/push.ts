@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test'
 import { loanApi, loanMoveApi, type PushMessage } from '@slr/contract'
 import type { Account } from '@slr/testkit'
+import { loanRequest } from '@slr/testkit/loans'
 
 /** Loads the page again, and resolves once its socket is up and it has caught up, so that later news arrives live. */
 export const goLive = async (page: Page) => {
@@ -13,19 +14,8 @@ export const goLive = async (page: Page) => {
   await expect(page.getByRole('heading').first()).toBeVisible()
 }
 
-export const askForLoan = (borrower: Account, lender: Account) => borrower.api(loanApi.create, {
-  body: {
-    role: 'borrower',
-    counterpartyUsername: lender.username,
-    amountMinor: 30000,
-    currency: 'USD',
-    startDate: new Date().toISOString().slice(0, 10),
-    installmentCount: 3,
-    interval: 'month',
-    lateFeeMinor: 500,
-    graceDays: 2,
-  },
-})
+export const askForLoan = (borrower: Account, lender: Account) =>
+  borrower.api(loanApi.create, { body: { ...loanRequest(lender), lateFeeMinor: 500, graceDays: 2 } })
 
 export const lendMoney = async (borrower: Account, lender: Account) => {
   const params = { id: (await askForLoan(borrower, lender)).id }
