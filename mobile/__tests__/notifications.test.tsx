@@ -3,15 +3,20 @@ import { registerTaskAsync } from 'expo-background-task'
 import * as Notifications from 'expo-notifications'
 import { tasks } from 'expo-task-manager'
 import { AppState, Linking, Platform } from 'react-native'
+import { notificationApi } from '@slr/contract'
+import { loanRequest } from '@slr/testkit/loans'
 import { setDeviceReminders, topUpDeviceReminders } from '@/platform/deviceReminders'
 import { newsScreens } from '@/navigation/newsScreens'
 import { createPushGateway } from '@/platform/push/gateway'
 import { realtime } from '@/services/realtime'
 import '@/startup/seenNews'
+import { notificationKeys } from '@/stores/notifications/keys'
+import { markSeen, refreshSettings } from '@/stores/notifications/news'
 import { startNotifications } from '@/stores/notifications/start'
+import { queryClient } from '@/stores/queries'
 import { signOut } from '@/stores/session'
 import { toast } from '@/stores/toasts'
-import { currentRoute, renderApp, requests, signInAs, signUp } from './support'
+import { answer, currentRoute, renderApp, requests, signInAs, signUp } from './support'
 import { createLocalPushGateway } from './support/localPushGateway'
 import { useLocalSocket } from './support/localSocket'
 
@@ -30,16 +35,7 @@ const setAppState = (state) => {
   AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state))
 }
 
-const askForLoan = (borrower, lender, terms = {}) => borrower.call('POST', '/loans', {
-  role: 'borrower',
-  counterpartyUsername: lender.username,
-  amountMinor: 30000,
-  currency: 'USD',
-  startDate: new Date().toISOString().slice(0, 10),
-  installmentCount: 3,
-  interval: 'month',
-  ...terms,
-})
+const askForLoan = (borrower, lender, terms = {}) => borrower.call('POST', '/loans', { ...loanRequest(lender), ...terms })
 
 /** Signs in and waits until the app has caught up. */
 const openApp = async (who, link = 'inbox') => {
@@ -115,7 +111,7 @@ describe('news', () => {
   it('is read by looking at its screen, also when it came while the line was down or was muted', async () => {
     const [ana, ben] = await Promise.all([signUp('ana'), signUp('ben')])
     const { id } = await askForLoan(ana, ben)
-    const allRead = () => waitFor(async () => expect(await ben.call('GET', '/notifications/unread')).toEqual({ count: 0 }))
+    const allRead = () => waitFor(async () => expect(await ben.call('GET', '/notifications/unread')).toEqual({ count: 0, targets: [] }))
     await ben.call('PUT', `/notifications/mutes/${id}`, { muted: true })
     await openApp(ben, `loans/${id}`)
     await allRead()
@@ -128,6 +124,30 @@ describe('news', () => {
     await socket.push({ type: 'inbox', refId: id })
     await socket.push({ type: 'notification' })
     await allRead()
+  })
+
+  it('tells the server nothing about a screen that no unread news leads to', async () => {
+    const [ana, ben] = await Promise.all([signUp('ana'), signUp('ben')])
+    const { id } = await askForLoan(ana, ben)
+    await signInAs(ben)
+    await markSeen({ screen: 'chat', refId: id })
+    await markSeen({ screen: 'loan', refId: 'another' })
+    await markSeen({ screen: 'loan', refId: id })
+    expect(asked('/notifications/read').map(({ body }) => body)).toEqual([{ screen: 'loan', refId: id }])
+  })
+
+  it('keeps a switch that is still being saved when the settings are read again', async () => {
+    let save
+    answer(notificationApi.changeSettings, (_, pass) => new Promise((resolve) => {
+      save = () => resolve(pass())
+    }))
+    const ana = await openApp('ana', 'notifications/settings')
+    fireEvent.press(await screen.findByRole('switch', { name: 'Chat messages' }))
+    await waitFor(() => expect(save).toBeDefined())
+    await act(refreshSettings)
+    expect(queryClient.getQueryData(notificationKeys.settings).kindsOff).toEqual(['chat'])
+    save()
+    await waitFor(async () => expect((await ana.call('GET', notificationApi.settings.path)).kindsOff).toEqual(['chat']))
   })
 })
 

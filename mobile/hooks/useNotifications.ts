@@ -32,10 +32,17 @@ interface SettingsWrite {
   save: () => Promise<unknown>
 }
 
+/** A read in the middle of several changes would flick the later switches back, and the next change would then undo them. */
+const readSettings = async () => {
+  const key = notificationKeys.settings
+  const saved = await notificationService.settings()
+  return (queryClient.isMutating({ mutationKey: key }) > 0 && queryClient.getQueryData<NotificationSettings>(key)) || saved
+}
+
 /** The settings, and ways to change them. A change shows at once, is saved in its turn, and is undone with a word if that fails. */
 export const useNotificationSettings = () => {
   const key = notificationKeys.settings
-  const query = useRead({ key, read: notificationService.settings })
+  const query = useRead({ key, read: readSettings })
   const { mutate } = useMutation({
     mutationKey: key,
     scope: { id: 'notificationSettings' },

@@ -21,7 +21,7 @@ type Api = typeof notificationApi
 export const list: Handler<Api['list']> = async ({ user, query }) =>
   mapPage(await history.listNotifications(user, query), (news) => presentNotification(news, user.language))
 
-export const unread: Handler<Api['unread']> = async ({ user }) => ({ count: await history.countUnread(user._id) })
+export const unread: Handler<Api['unread']> = ({ user }) => history.readUnread(user._id)
 
 export const markRead: Handler<Api['markRead']> = ({ tx, user, body }) => history.markRead(tx, user._id, body)
 

@@ -46,7 +46,7 @@ const schema = new Schema<NotificationRecord>({
   web: delivery,
   email: delivery,
 })
-schema.index({ userId: 1, createdAt: -1, _id: -1, read: 1 })
+schema.index({ userId: 1, createdAt: -1, _id: -1, read: 1, screen: 1, refId: 1 })
 schema.index({ createdAt: 1 }, { expireAfterSeconds: KEPT_SECONDS })
 routeNames.forEach((name) => schema.index({ [`${name}.dueAt`]: 1 }, { sparse: true }))
 

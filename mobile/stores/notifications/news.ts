@@ -1,6 +1,6 @@
 import { AppState } from 'react-native'
 import { z } from 'zod'
-import type { PushMessage, ReadMark } from '@slr/contract'
+import { MAX_UNREAD_COUNT, type PushMessage, type ReadMark } from '@slr/contract'
 import { notificationCentre } from '@/platform/push/centre'
 import type { TapTarget } from '@/platform/push/types'
 import { defineStored } from '@/platform/storage'
@@ -54,8 +54,8 @@ export const markRead = async (mark: ReadMark) => {
 
 /** Looking at a screen reads the news that leads to it. The server's frame then brings the new count. */
 export const markSeen = async (mark: Pick<ReadMark, 'refId' | 'screen'>) => {
-  const { count } = await queryClient.fetchQuery({ queryKey: notificationKeys.unread, queryFn: notificationService.unread, staleTime: Infinity })
-  if (count > 0) {
+  const { count, targets } = await queryClient.fetchQuery({ queryKey: notificationKeys.unread, queryFn: notificationService.unread, staleTime: Infinity })
+  if (count === MAX_UNREAD_COUNT || targets.some(({ screen, refId }) => screen === mark.screen && refId === (mark.refId ?? refId))) {
     await sendMark(mark)
   }
 }

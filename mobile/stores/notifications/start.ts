@@ -9,7 +9,6 @@ import { loadLanguage } from '../language'
 import { useNetwork } from '../network'
 import { queryClient, queryKeys, refreshDeal } from '../queries'
 import { onSignIn, onSignOut, refreshUser, restoreSession, useSession } from '../session'
-import { notificationKeys } from './keys'
 import { collectNews, forgetNews, receiveNews, refreshNews, refreshSettings, type Screens } from './news'
 import { askForNotifications, readPermission, setPushGateway, turnOnNotifications } from './permission'
 import { syncReminders } from './reminders'
@@ -39,13 +38,7 @@ const followFrames = (screens: Screens) => {
     justOpened = false
   })
   realtime.on('inbox', ({ refId }) => quietly(refreshDeal(refId), syncReminders()))
-  realtime.on('settings', () => {
-    quietly(syncReminders())
-    // A read in the middle of several changes would flick the later switches back.
-    if (queryClient.isMutating({ mutationKey: notificationKeys.settings }) === 0) {
-      quietly(refreshSettings())
-    }
-  })
+  realtime.on('settings', () => quietly(syncReminders(), refreshSettings()))
   realtime.on('notification', ({ message }) => quietly(refreshNews(), receiveNews(message ? [message] : [], screens)))
   realtime.on('account', () => quietly(refreshUser(), refreshEverything()))
   // Having just acted, the person is now waiting for an answer.

@@ -120,6 +120,15 @@ export const pushPlatformSchema = z.enum(['ios', 'android', 'web'])
 export type PushPlatform = z.infer<typeof pushPlatformSchema>
 
 const ids = z.array(idSchema).max(100)
+/** Unread notifications are counted up to this number. */
+export const MAX_UNREAD_COUNT = 100
+
+const unreadSchema = z.object({
+  count: z.int(),
+  /** The screens that those counted lead to, each once. */
+  targets: z.array(z.object({ screen: newsScreenSchema, refId: idSchema })),
+})
+
 const readMarkSchema = z.object({ ids, refId: idSchema, screen: newsScreenSchema, read: z.boolean() }).partial()
 export type ReadMark = z.infer<typeof readMarkSchema>
 
@@ -127,7 +136,7 @@ const own = { access: 'account' } as const
 
 export const notificationApi = {
   list: endpoint({ ...own, method: 'get', path: '/notifications', summary: 'List your notifications, newest first', query: pageQuerySchema, response: pageOf(notificationSchema) }),
-  unread: endpoint({ ...own, method: 'get', path: '/notifications/unread', summary: 'Count your unread notifications, up to 100', response: z.object({ count: z.int() }) }),
+  unread: endpoint({ ...own, method: 'get', path: '/notifications/unread', summary: 'Count your unread notifications, up to 100', response: unreadSchema }),
   markRead: endpoint({
     ...own,
     method: 'post',

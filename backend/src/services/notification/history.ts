@@ -1,4 +1,4 @@
-import type { PageQuery, ReadMark } from '@slr/contract'
+import { MAX_UNREAD_COUNT, type PageQuery, type ReadMark } from '@slr/contract'
 import { longestFreshness } from '@slr/rules'
 import { Notification, type NotificationRecord } from '@/models/Notification'
 import { readRows } from '@/models/readRows'
@@ -16,7 +16,11 @@ export const listNotifications = async (user: UserRecord, { cursor, limit }: Pag
   return toPage(await withNames(rows, user), limit, (row) => [row.createdAt, row._id])
 }
 
-export const countUnread = (userId: string) => Notification.countDocuments({ userId, read: false }, { limit: MAX_AT_ONCE })
+/** The index alone answers this. */
+export const readUnread = async (userId: string) => {
+  const rows = await Notification.find({ userId, read: false }, { _id: 0, screen: 1, refId: 1 }).limit(MAX_UNREAD_COUNT).lean()
+  return { count: rows.length, targets: [...new Map(rows.map(({ screen, refId }) => [`${screen} ${refId}`, { screen, refId }])).values()] }
+}
 
 export const markRead = (tx: Tx, userId: string, { ids, read = true, ...filters }: ReadMark) => {
   tx.update(Notification, { userId, read: !read, ...filters, ...ids && { _id: { $in: ids } } }, { $set: { read } }, { many: true })
