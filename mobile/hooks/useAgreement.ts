@@ -6,7 +6,7 @@ import { agreementService } from '@/services/agreementService'
 import { queryClient, queryKeys, refreshDeal } from '@/stores/queries'
 import { useAction } from './useAction'
 import { useFormat } from './useFormat'
-import { useRead } from './useRead'
+import { READ_AHEAD_MS, useRead } from './useRead'
 import { useSaveFile } from './useSharing'
 import { useTexts } from './useTexts'
 import { useUser } from './useUser'
@@ -16,7 +16,7 @@ const keyOf = (id: string, language: string, version = 0) => queryKeys.deal(id, 
 
 /** A deal's agreement, or an earlier version of it. */
 export const useAgreement = (id: string, version?: number) =>
-  useRead({ key: keyOf(id, useFormat().language, version), read: () => agreementService.get(id, version) })
+  useRead({ key: keyOf(id, useFormat().language, version), read: () => agreementService.get(id, version), staleTime: READ_AHEAD_MS })
 
 export const useAgreementPdf = () => useSaveFile(async ({ id, termsVersion }: Agreement) =>
   ({ name: `agreement-v${termsVersion}.pdf`, ...await agreementService.pdf(id, termsVersion) }))

@@ -41,7 +41,7 @@ export const useChat = (threadId: string) => {
   const pages = useMessages(threadId)
   const outbox = useOutbox(({ messages }) => messages)
   const { items, first, isFetchedAfterMount } = pages
-  const readUpTo = useReadMark(threadId, isFetchedAfterMount ? first?.readNumber : undefined, items?.[0]?.number ?? 0)
+  const readUpTo = useReadMark(threadId, isFetchedAfterMount() ? first?.readNumber : undefined, items?.[0]?.number ?? 0)
 
   const lines = useMemo((): ChatLine[] => {
     const arrived = new Set(items?.map(({ clientId }) => clientId))

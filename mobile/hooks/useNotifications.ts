@@ -12,7 +12,7 @@ import { setUser } from '@/stores/session'
 import { toast } from '@/stores/toasts'
 import { describeFailure } from './failure'
 import { useAction } from './useAction'
-import { usePages, useRead } from './useRead'
+import { READ_AHEAD_MS, usePages, useRead } from './useRead'
 import { useTexts } from './useTexts'
 
 export const useNotificationHistory = () => usePages({ key: notificationKeys.history, read: notificationService.list })
@@ -42,7 +42,7 @@ const readSettings = async () => {
 /** The settings, and ways to change them. A change shows at once, is saved in its turn, and is undone with a word if that fails. */
 export const useNotificationSettings = () => {
   const key = notificationKeys.settings
-  const query = useRead({ key, read: readSettings })
+  const query = useRead({ key, read: readSettings, staleTime: READ_AHEAD_MS })
   const { mutate } = useMutation({
     mutationKey: key,
     scope: { id: 'notificationSettings' },

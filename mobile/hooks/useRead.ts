@@ -14,6 +14,9 @@ interface ReadOptions {
   staleTime?: number
 }
 
+/** The `staleTime` of what a screen asks for ahead of the part that draws it, so that the part does not ask again. */
+export const READ_AHEAD_MS = 1000
+
 const queryOptions = ({ key, enabled = true, temporary, keepPrevious, staleTime = 0 }: ReadOptions) => ({
   queryKey: key,
   enabled,
@@ -30,11 +33,14 @@ const useRefreshOnReturn = (key: QueryKey) => {
   }), [navigation, key])
 }
 
-/** Reads from the server and paints from the cache first, offline too. */
-export const useRead = <Data>({ read, ...options }: ReadOptions & { read: () => Promise<Data> }) => {
+/** Reads from the server and paints from the cache first, offline too. With nothing cached, it paints from `standIn`. */
+export const useRead = <Data>({ read, standIn, ...options }: ReadOptions & { read: () => Promise<Data>, standIn?: () => Data | undefined }) => {
   useRefreshOnReturn(options.key)
-  const { data, error, isPaused, isFetchedAfterMount, refetch } = useQuery({ ...queryOptions(options), queryFn: read })
-  return { data: isWithdrawn(error) ? undefined : data, error, isPaused, isFetchedAfterMount, refetch }
+  const query = useQuery({ ...queryOptions(options), queryFn: read })
+  const { data, error, isPaused, refetch } = query
+  const shown = isWithdrawn(error) ? undefined : data ?? (error ? undefined : standIn?.())
+  // A screen is drawn again for each property that it has read, so this one is read only on demand.
+  return { data: shown, error, isPaused, refetch, isFetchedAfterMount: () => query.isFetchedAfterMount }
 }
 
 /** What a screen needs in order to draw loading, failure and offline. */
@@ -55,13 +61,14 @@ export interface Pages<Item> extends ReadState {
 /** Reads a list page by page. `first` is the first page, for its counts and totals. */
 export const usePages = <P extends Page<unknown>>({ read, ...options }: ReadOptions & { read: (cursor?: string) => Promise<P> }) => {
   useRefreshOnReturn(options.key)
-  const { data, error, isPaused, isFetchedAfterMount, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...queryOptions(options),
     // The first cursor is empty, as undefined would come back from storage as null.
     queryFn: ({ pageParam }) => read(pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   })
+  const { data, error, isPaused, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query
   const pages = isWithdrawn(error) ? undefined : data?.pages
   const items = useMemo(() => pages?.flatMap((page): P['items'][number][] => page.items), [pages])
 
@@ -74,5 +81,5 @@ export const usePages = <P extends Page<unknown>>({ read, ...options }: ReadOpti
   }
 
   const paging = { hasMore: hasNextPage, loadingMore: isFetchingNextPage, loadMore: () => void loadMore() }
-  return { items, first: pages?.[0], error, isPaused, isFetchedAfterMount, refetch, ...paging }
+  return { items, first: pages?.[0], error, isPaused, refetch, isFetchedAfterMount: () => query.isFetchedAfterMount, ...paging }
 }

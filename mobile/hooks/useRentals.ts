@@ -1,20 +1,26 @@
 import { useEffect } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
-import type { Rental, RentalRole } from '@slr/contract'
+import type { Rental, RentalRole, RentalSummary } from '@slr/contract'
 import type { RentalCommand } from '@slr/rules'
 import { haptics } from '@/platform/haptics'
 import { rentalService } from '@/services/rentalService'
 import { useOnline } from '@/stores/network'
 import { withdrawProtectedDetails } from '@/stores/protectedDetails'
-import { queryKeys, showDeal } from '@/stores/queries'
+import { findListed, queryKeys, showDeal } from '@/stores/queries'
 import { useAction } from './useAction'
 import { usePages, useRead } from './useRead'
 
 export const useRentals = (role?: RentalRole) =>
   usePages({ key: queryKeys.dealList('rentals', role ?? 'all'), read: (cursor) => rentalService.list(role, cursor) })
 
+/** A list's row is the whole rental but for its files and protected details. */
+const listedRental = (id: string) => {
+  const row = findListed<RentalSummary>(queryKeys.dealList('rentals'), id)
+  return row && { ...row, attachments: [] }
+}
+
 export const useRental = (id: string) => {
-  const query = useRead({ key: queryKeys.deal(id), read: () => rentalService.get(id) })
+  const query = useRead({ key: queryKeys.deal(id), read: () => rentalService.get(id), standIn: () => listedRental(id) })
   const { outcome, step } = query.data ?? {}
   const over = outcome === 'cancelled' || step === 'returned' || step === 'closed'
   // Offline, a look at an old rental must not cost the details of a live one, which could not be read again.

@@ -1,4 +1,5 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query'
+import { QueryCache, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query'
+import type { Page } from '@slr/contract'
 import { recheckConnection } from '@/platform/network'
 import { failedWith } from '@/services/apiError'
 import { useNetwork } from './network'
@@ -25,6 +26,12 @@ export const queryKeys = {
   /** Any list or total that a change to some deal can alter. */
   dealList: (...name: unknown[]) => ['dealList', ...name],
 }
+
+/** The row with this id in any cached list under a key, from which its own screen can paint at once. */
+export const findListed = <Row extends { id: string }>(queryKey: QueryKey, id?: string) => queryClient
+  .getQueriesData<Partial<InfiniteData<Page<Row>>>>({ queryKey })
+  .flatMap(([, list]) => list?.pages?.flatMap(({ items }) => items) ?? [])
+  .find((row) => row.id === id)
 
 export const refreshDealLists = () => queryClient.invalidateQueries({ queryKey: queryKeys.dealList() })
 

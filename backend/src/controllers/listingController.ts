@@ -22,7 +22,10 @@ export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({ it
 
 export const mine: Handler<Api['mine']> = async ({ user, query }) => mapPage(await listOwnListings(user, query), presentListing)
 
-export const byLink: Handler<Api['byLink']> = async ({ user, params }) => presentInFull(await viewByLink(user?._id, params.linkToken))
+export const byLink: Handler<Api['byLink']> = async ({ user, params }) => {
+  const listing = await presentInFull(await viewByLink(user?._id, params.linkToken))
+  return { ...listing, calendar: presentCalendar(await calendars.readCalendar(user?._id, listing.id, params.linkToken)) }
+}
 
 export const read: Handler<Api['read']> = async ({ user, params, query }) => presentInFull(await viewListing(user?._id, params.id, query))
 

@@ -2,6 +2,7 @@ import type { Rental } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
 import { Attachments, AttachmentTile } from '@/components/attachments'
 import { DealLinks } from '@/components/conversation/DealLinks'
+import { Later } from '@/components/Later'
 import { DealReminders } from '@/components/notifications/DealReminders'
 import { Timeline } from '@/components/Timeline'
 import { Fact, Notice, Row, Section, Text } from '@/components/ui'
@@ -78,13 +79,15 @@ export const RentalDetail = ({ rental }: RentalProps) => {
       )}
       {step === 'requested' && <Request rental={rental} />}
       <StepTracker rental={rental}><NextStep rental={rental} /></StepTracker>
-      <DealLinks kind="rental" id={id} />
-      <Terms rental={rental} />
-      {step !== 'requested' && <Request rental={rental} />}
-      <Files rental={rental} />
-      {waitingFor.length > 0 && <DealReminders kind="rental" refId={id} />}
-      <Timeline kind="rental" id={id} people={[owner, renter]} />
-      {actions.includes('cancel') && <ActionButton rental={rental} action="cancel" variant="text" />}
+      <Later>
+        <DealLinks kind="rental" id={id} />
+        <Terms rental={rental} />
+        {step !== 'requested' && <Request rental={rental} />}
+        <Files rental={rental} />
+        {waitingFor.length > 0 && <DealReminders kind="rental" refId={id} />}
+        <Timeline kind="rental" id={id} people={[owner, renter]} />
+        {actions.includes('cancel') && <ActionButton rental={rental} action="cancel" variant="text" />}
+      </Later>
     </>
   )
 }

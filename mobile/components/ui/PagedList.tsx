@@ -15,10 +15,12 @@ interface PagedListProps<Item> {
   empty: ReactElement
   header?: ReactNode
   placeholder?: ReactNode
+  /** How many rows fill the screen. The others are drawn after the first paint. */
+  firstRows?: number
 }
 
 /** An endless list with pull to refresh, which mounts only the rows near the screen. Use it in `<Screen scroll={false}>`. */
-export const PagedList = <Item extends { id: string }>({ pages, renderItem, empty, header, placeholder }: PagedListProps<Item>) => {
+export const PagedList = <Item extends { id: string }>({ pages, renderItem, empty, header, placeholder, firstRows = 8 }: PagedListProps<Item>) => {
   const t = useTexts(commonTexts)
   const refreshControl = useRefreshControl(pages.refetch)
   const { items, hasMore, loadingMore, loadMore, error } = pages
@@ -32,7 +34,7 @@ export const PagedList = <Item extends { id: string }>({ pages, renderItem, empt
       ListFooterComponent={hasMore ? <Button shared variant="text" label={t('showMore')} busy={loadingMore} onPress={loadMore} /> : null}
       onEndReached={hasMore && !error ? loadMore : undefined}
       onEndReachedThreshold={1}
-      initialNumToRender={8}
+      initialNumToRender={firstRows}
       windowSize={7}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -1,26 +1,36 @@
-import type { Listing } from '@slr/contract'
+import type { Listing, ListingCard } from '@slr/contract'
 import { hasRoom, planLimits, type DateRange } from '@slr/rules'
 import { ownListingTexts } from '@/lang/ownListings'
 import { navigationRef } from '@/navigation/navigate'
 import { listingService } from '@/services/listingService'
 import { confirm } from '@/stores/confirm'
 import { listingKeys, refreshListings, showListing } from '@/stores/listings'
-import { queryClient } from '@/stores/queries'
+import { findListed, queryClient } from '@/stores/queries'
 import { refreshUser, useSession } from '@/stores/session'
 import { useAction } from '../useAction'
-import { usePages, useRead } from '../useRead'
+import { READ_AHEAD_MS, usePages, useRead } from '../useRead'
 import { useTexts } from '../useTexts'
+
+const readByLink = async (linkToken: string): Promise<Listing> => {
+  const { calendar, ...listing } = await listingService.byLink(linkToken)
+  queryClient.setQueryData(listingKeys.calendar(listing.id), calendar)
+  return listing
+}
+
+/** What browse showed of a listing. */
+export const browsedListing = (id?: string) => findListed<ListingCard>(listingKeys.browse(), id)
 
 /** A listing by its id, its link or both. */
 export const useListing = (id?: string, linkToken?: string) => useRead({
   key: listingKeys.record(id, linkToken),
-  read: () => (id ? listingService.read(id, linkToken) : listingService.byLink(linkToken ?? '')),
+  read: () => (id ? listingService.read(id, linkToken) : readByLink(linkToken ?? '')),
+  standIn: () => findListed<Listing>(listingKeys.mine, id),
   enabled: Boolean(id ?? linkToken),
 })
 
 /** A screen can ask for it beside the listing, before the part that draws it is there. */
 export const useListingCalendar = (id = '', linkToken?: string) =>
-  useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken), enabled: id !== '', staleTime: 2000 })
+  useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken), enabled: id !== '', staleTime: READ_AHEAD_MS })
 
 export const useMyListings = () => usePages({ key: listingKeys.mine, read: listingService.mine })
 

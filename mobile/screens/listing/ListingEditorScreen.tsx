@@ -18,7 +18,7 @@ const ListingEditorScreen = ({ route, navigation }: ScreenProps<'ListingEditor'>
   const id = route.params?.id
   const query = useListing(id)
   // A cached copy has no protected details, and could write old values over an edit from another device.
-  const isCurrent = query.isFetchedAfterMount && (query.data?.protectedDetails !== undefined || query.data?.ownerId !== user.id)
+  const isCurrent = query.isFetchedAfterMount() && (query.data?.protectedDetails !== undefined || query.data?.ownerId !== user.id)
   const listing = isCurrent ? query.data : undefined
   const title = own(id ? 'editListing' : 'rentOut')
 

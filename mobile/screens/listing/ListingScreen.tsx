@@ -1,16 +1,18 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { Listing } from '@slr/contract'
+import type { Listing, ListingCard } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
 import type { PickedDates } from '@slr/rules'
 import { ReportAndBlock } from '@/components/badges'
+import { Later } from '@/components/Later'
 import { OwnerCalendar, RenterCalendar } from '@/components/listing/detail/Availability'
-import { ListingBody } from '@/components/listing/detail/ListingBody'
+import { ListingHead, ListingTerms } from '@/components/listing/detail/ListingBody'
 import { OwnerTools } from '@/components/listing/detail/OwnerTools'
 import { Price } from '@/components/listing/parts'
 import { Button, EmptyState, HeaderButton, Initials, Notice, Pending, Placeholders, Row, Screen, Section } from '@/components/ui'
-import { useListing, useListingCalendar } from '@/hooks/listing/useListing'
+import { browsedListing, useListing, useListingCalendar } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
+import type { ReadState } from '@/hooks/useRead'
 import { useSharing } from '@/hooks/useSharing'
 import { useTexts } from '@/hooks/useTexts'
 import { useUser } from '@/hooks/useUser'
@@ -21,40 +23,54 @@ import { isWithdrawn } from '@/stores/queries'
 import { space } from '@/theme'
 
 interface ViewProps extends Pick<ScreenProps<'Listing'>, 'navigation'> {
-  listing: Listing
-  linkToken?: string
-  onRefresh: () => Promise<unknown>
+  query: ReadState
 }
 
-const photosOf = ({ id, photoKeys, visibility, takesRequests }: Listing, linkToken?: string) =>
+interface RenterViewProps extends ViewProps {
+  /** The listing, or its card from browse until it has been read. */
+  card: ListingCard
+  listing?: Listing
+  linkToken?: string
+}
+
+const photosOf = ({ id, photoKeys, visibility }: ListingCard, takesRequests: boolean, linkToken?: string) =>
   photoKeys.map((photoKey) => ({ listingId: id, photoKey, linkToken, listed: takesRequests && visibility === 'public' }))
 
-const OwnerView = ({ listing, navigation, onRefresh }: ViewProps) => {
+/** Asks for the calendar in the same round trip as the listing. */
+const CalendarRead = ({ id, linkToken }: { id?: string, linkToken?: string }) => {
+  useListingCalendar(id, linkToken)
+  return null
+}
+
+const OwnerView = ({ listing, navigation, query }: ViewProps & { listing: Listing }) => {
   const t = useTexts(listingDetailTexts)
   const own = useTexts(ownListingTexts)
   const { id } = listing
   return (
-    <Screen title={t('listing')} onRefresh={onRefresh} footer={<Button icon="edit" label={own('editListing')} onPress={() => navigation.navigate('ListingEditor', { id })} />}>
-      <ListingBody isOwner listing={listing} photos={photosOf(listing)}>
-        <OwnerTools listing={listing} />
-      </ListingBody>
-      <OwnerCalendar listingId={id} />
+    <Screen title={t('listing')} onRefresh={query.refetch} footer={<Button icon="edit" label={own('editListing')} onPress={() => navigation.navigate('ListingEditor', { id })} />}>
+      <ListingHead listing={listing} photos={photosOf(listing, listing.takesRequests)} />
+      <OwnerTools listing={listing} />
+      <Later>
+        <ListingTerms isOwner listing={listing} />
+        <OwnerCalendar listingId={id} />
+      </Later>
     </Screen>
   )
 }
 
-const RenterView = ({ listing, linkToken, navigation, onRefresh }: ViewProps) => {
+const RenterView = ({ card, listing, linkToken, navigation, query }: RenterViewProps) => {
   const t = useTexts(listingDetailTexts)
   const words = useTexts(listingTexts)
   const { person } = useFormat()
   const { share } = useSharing()
   const [dates, setDates] = useState<PickedDates>({})
-  const { id, title, url, owner, takesRequests } = listing
+  const { id, title, owner } = card
+  const { url, takesRequests = true } = listing ?? {}
 
   return (
     <Screen
       title={t('listing')}
-      onRefresh={onRefresh}
+      onRefresh={query.refetch}
       actions={(
         <>
           {url && <HeaderButton icon="share" label={t('share')} onPress={() => share(url, title)} />}
@@ -63,23 +79,29 @@ const RenterView = ({ listing, linkToken, navigation, onRefresh }: ViewProps) =>
       )}
       footer={takesRequests && (
         <View style={styles.footer}>
-          <View style={styles.part}><Price listing={listing} /></View>
+          <View style={styles.part}><Price listing={card} /></View>
           <Button shared label={t('request')} onPress={() => navigation.navigate('RentalRequest', { listingId: id, ...(linkToken && { linkToken }), ...dates })} style={styles.part} />
         </View>
       )}
     >
-      <ListingBody listing={listing} photos={photosOf(listing, linkToken)}>
-        {!takesRequests && <Notice tone="neutral" message={t('closed')} />}
-      </ListingBody>
-      {takesRequests && <RenterCalendar listing={listing} linkToken={linkToken} value={dates} onChange={setDates} />}
-      <Section icon="person" title={words('owner')}>
-        <Row
-          left={<Initials person={owner} />}
-          title={person(owner)}
-          detail={owner.displayName}
-          onPress={owner.deleted ? undefined : () => navigation.navigate('PersonProfile', { username: owner.username })}
-        />
-      </Section>
+      <ListingHead listing={card} photos={photosOf(card, takesRequests, linkToken)} />
+      {!takesRequests && <Notice tone="neutral" message={t('closed')} />}
+      {listing
+        ? <ListingTerms listing={listing} />
+        : <><Pending query={query} placeholder={<Placeholders count={1} />} /><CalendarRead id={id} /></>}
+      {listing && (
+        <Later>
+          {takesRequests && <RenterCalendar listing={listing} linkToken={linkToken} value={dates} onChange={setDates} />}
+          <Section icon="person" title={words('owner')}>
+            <Row
+              left={<Initials person={owner} />}
+              title={person(owner)}
+              detail={owner.displayName}
+              onPress={owner.deleted ? undefined : () => navigation.navigate('PersonProfile', { username: owner.username })}
+            />
+          </Section>
+        </Later>
+      )}
     </Screen>
   )
 }
@@ -90,19 +112,22 @@ const ListingScreen = ({ route, navigation }: ScreenProps<'Listing'>) => {
   const { id, linkToken } = route.params ?? {}
   const query = useListing(id, linkToken)
   const { data: listing } = query
-  useListingCalendar(id, linkToken)
+  const browsed = listing || isWithdrawn(query.error) ? undefined : browsedListing(id)
+  const card = listing ?? (browsed?.ownerId === user.id ? undefined : browsed)
 
-  if (!listing) {
+  if (!card) {
     return (
       <Screen title={t('listing')}>
         {isWithdrawn(query.error) || !(id ?? linkToken)
           ? <EmptyState icon="search-off" title={t('unavailable')} message={t('unavailableHint')} />
           : <Pending query={query} placeholder={<Placeholders photo count={1} />} />}
+        <CalendarRead id={id} linkToken={linkToken} />
       </Screen>
     )
   }
-  const Details = listing.ownerId === user.id ? OwnerView : RenterView
-  return <Details key={listing.id} listing={listing} linkToken={linkToken} navigation={navigation} onRefresh={query.refetch} />
+  return listing?.ownerId === user.id
+    ? <OwnerView key={card.id} listing={listing} navigation={navigation} query={query} />
+    : <RenterView key={card.id} card={card} listing={listing} linkToken={linkToken} navigation={navigation} query={query} />
 }
 
 const styles = StyleSheet.create({

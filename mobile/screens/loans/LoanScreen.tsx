@@ -2,6 +2,8 @@ import { useState } from 'react'
 import { isLoanClosed } from '@slr/rules'
 import { ReportAndBlock } from '@/components/badges'
 import { DealLinks } from '@/components/conversation/DealLinks'
+import { DealReads } from '@/components/DealReads'
+import { Later } from '@/components/Later'
 import { AmountDialog } from '@/components/loans/detail/AmountDialog'
 import { History } from '@/components/loans/detail/History'
 import { Installments } from '@/components/loans/detail/Installments'
@@ -32,7 +34,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
   const [dialog, setDialog] = useState<OpenDialog>()
   const loan = query.data
   if (!loan) {
-    return <Screen title={t('loan')}><Pending query={query} /></Screen>
+    return <Screen title={t('loan')}><Pending query={query} /><DealReads kind="loan" id={id} /></Screen>
   }
 
   const part = { loan, ask: (move: AskedMove) => setDialog({ move }) }
@@ -52,13 +54,15 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
       {loan.proposal && <Proposal loan={loan} proposal={loan.proposal} />}
       {termsFirst && <Terms loan={loan} />}
       <Installments loan={loan} onOpen={(index) => setDialog({ explained: index })} />
-      {loan.other && <DealLinks kind="loan" id={id} />}
-      <Payments {...part} />
-      <FundsFiles {...part} />
-      {!termsFirst && <Terms loan={loan} />}
-      {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' && !loan.other?.deleted ? loan.recurringOverdue : undefined} />}
-      <History loan={loan} />
-      <Options {...part} />
+      <Later>
+        {loan.other && <DealLinks kind="loan" id={id} />}
+        <Payments {...part} />
+        <FundsFiles {...part} />
+        {!termsFirst && <Terms loan={loan} />}
+        {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' && !loan.other?.deleted ? loan.recurringOverdue : undefined} />}
+        <History loan={loan} />
+        <Options {...part} />
+      </Later>
       {dialog && ('move' in dialog
         ? <MoveDialog loan={loan} move={dialog.move} onClose={close} />
         : <AmountDialog {...part} index={dialog.explained} onClose={close} />)}

@@ -1,9 +1,8 @@
 import { ReportAndBlock } from '@/components/badges'
 import { otherPerson } from '@/components/rental/parts'
+import { DealReads } from '@/components/DealReads'
 import { RentalDetail } from '@/components/rental/RentalDetail'
 import { Pending, Screen } from '@/components/ui'
-import { useAgreement } from '@/hooks/useAgreement'
-import { useEvents } from '@/hooks/useEvents'
 import { useRental } from '@/hooks/useRentals'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
@@ -12,13 +11,10 @@ import type { ScreenProps } from '@/navigation/types'
 const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
   const t = useTexts(rentalTexts)
   const query = useRental(id)
-  // Asked for now, so that the parts which show them need not wait for the rental first.
-  useEvents('rental', id)
-  useAgreement(id)
   const { data: rental } = query
   return (
     <Screen title={t('rental')} actions={rental && <ReportAndBlock person={otherPerson(rental)} />} onRefresh={query.refetch}>
-      {rental ? <RentalDetail key={id} rental={rental} /> : <Pending query={query} />}
+      {rental ? <RentalDetail key={id} rental={rental} /> : <><Pending query={query} /><DealReads kind="rental" id={id} /></>}
     </Screen>
   )
 }

@@ -189,7 +189,13 @@ export const listingApi = {
     query: pageQuerySchema,
     response: pageOf(listingSchema),
   }),
-  byLink: endpoint({ method: 'get', path: '/listings/link/:linkToken', access: 'optional', summary: 'Open a listing by its link', response: listingSchema }),
+  byLink: endpoint({
+    method: 'get',
+    path: '/listings/link/:linkToken',
+    access: 'optional',
+    summary: 'Open a listing by its link, with its calendar',
+    response: listingSchema.extend({ calendar: listingCalendarSchema }),
+  }),
   read: endpoint({ method: 'get', path: '/listings/:id', access: 'optional', summary: 'Read a listing', query: linkQuerySchema, response: listingSchema }),
   create: endpoint({
     method: 'post',

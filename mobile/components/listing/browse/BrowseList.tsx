@@ -15,6 +15,7 @@ export const BrowseList = ({ form, values, filtered, pages }: Browse) => {
   return (
     <PagedList
       pages={pages}
+      firstRows={2}
       header={<Filters form={form} values={values} />}
       renderItem={(listing) => <ListingCard listing={listing} />}
       placeholder={<Placeholders photo count={2} />}

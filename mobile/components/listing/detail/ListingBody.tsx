@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import type { Listing } from '@slr/contract'
+import type { Listing, ListingCard } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
 import { Badges } from '@/components/badges'
 import { Fact, Inline, Notice, Row, Section, Stack, Tag, Text } from '@/components/ui'
@@ -12,31 +11,40 @@ import { space } from '@/theme'
 import { Price, Whereabouts } from '../parts'
 import { Gallery } from './Gallery'
 
-interface ListingBodyProps {
-  listing: Omit<Listing, 'id' | 'ownerId' | 'photoKeys' | 'status' | 'takesRequests' | 'createdAt' | 'updatedAt'>
+type Shown = Omit<Listing, 'id' | 'ownerId' | 'photoKeys' | 'status' | 'takesRequests' | 'createdAt' | 'updatedAt'>
+
+interface ListingHeadProps {
+  listing: Pick<Shown, keyof Shown & keyof ListingCard>
   photos: Omit<PhotoReference, 'size'>[]
-  isOwner?: boolean
-  /** Stands under the title. */
-  children?: ReactNode
 }
 
-/** What a listing says, on its own screen and in the editor's preview. */
-export const ListingBody = ({ listing, photos, isOwner, children }: ListingBodyProps) => {
+interface ListingTermsProps {
+  listing: Shown
+  isOwner?: boolean
+}
+
+/** The top of a listing, on its own screen and in the editor's preview. Its card in a list holds all of this. */
+export const ListingHead = ({ listing, photos }: ListingHeadProps) => (
+  <>
+    <Gallery title={listing.title} photos={photos} />
+    <Stack gap="xs" style={styles.heading}>
+      <Text variant="amount" role="heading" aria-level={2}>{listing.title}</Text>
+      <Whereabouts listing={listing} />
+      <Price small listing={listing} />
+      <Badges owner={listing.owner} listing={listing} />
+    </Stack>
+  </>
+)
+
+/** The rest of what a listing says. */
+export const ListingTerms = ({ listing, isOwner }: ListingTermsProps) => {
   const t = useTexts(listingDetailTexts)
   const words = useTexts(listingTexts)
   const { money } = useFormat()
-  const { title, description, features, requiredDocs, depositMinor, currency, protectedDetails } = listing
+  const { description, features, requiredDocs, depositMinor, currency, protectedDetails } = listing
 
   return (
     <>
-      <Gallery title={title} photos={photos} />
-      <Stack gap="xs" style={styles.heading}>
-        <Text variant="amount" role="heading" aria-level={2}>{title}</Text>
-        <Whereabouts listing={listing} />
-        <Price small listing={listing} />
-        <Badges owner={listing.owner} listing={listing} />
-      </Stack>
-      {children}
       {(description !== '' || features.length > 0) && (
         <Section icon="notes" title={t('about')}>
           {description !== '' && <Text selectable>{description}</Text>}

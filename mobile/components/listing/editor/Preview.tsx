@@ -5,7 +5,7 @@ import { useTexts } from '@/hooks/useTexts'
 import { useUser } from '@/hooks/useUser'
 import { listingEditorTexts } from '@/lang/listingEditor'
 import { column, space } from '@/theme'
-import { ListingBody } from '../detail/ListingBody'
+import { ListingHead, ListingTerms } from '../detail/ListingBody'
 import { FullSheet } from '../FullSheet'
 
 interface PreviewProps {
@@ -32,7 +32,8 @@ export const Preview = ({ values, listing, onClose }: PreviewProps) => {
   return (
     <FullSheet title={t('previewTitle')} onClose={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
-        <ListingBody listing={seen} photos={values.photoKeys.map((key) => editorPhoto(key, listing))} />
+        <ListingHead listing={seen} photos={values.photoKeys.map((key) => editorPhoto(key, listing))} />
+        <ListingTerms listing={seen} />
       </ScrollView>
     </FullSheet>
   )
