@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises'
 import type { listingApi } from '@slr/contract'
-import { presentCalendar, presentCard, presentListing, presentPublicProfile } from '@/presenters/listing'
+import { presentBrowsed, presentCalendar, presentListing, presentPublicProfile } from '@/presenters/listing'
 import { browseListings } from '@/services/listing/browseListings'
 import * as calendars from '@/services/listing/calendar'
 import { deleteListing } from '@/services/listing/deleteListing'
@@ -16,7 +16,7 @@ type Api = typeof listingApi
 
 const presentInFull = async (view: ListingView) => presentListing(view.visitor.id === view.owner._id ? await viewAsOwner(view.listing, view.owner) : view)
 
-export const browse: Handler<Api['browse']> = async ({ user, query }) => mapPage(await browseListings(user?._id, query), presentCard)
+export const browse: Handler<Api['browse']> = async ({ user, query }) => mapPage(await browseListings(user?._id, query), presentBrowsed)
 
 export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({ items: await suggestValues(user?._id, query), nextCursor: null })
 

@@ -17,6 +17,8 @@ export interface ListingRecord extends ListingFields {
 
 /** What browse looks a listing up by. A listing has it only while browse may show it. */
 export interface ListingSearch {
+  /** Its card as JSON, which is read several times quicker than fields are. */
+  card: string
   /** Every single thing that it can be found by. */
   terms: string[]
   /** Sorts by currency, period and price. */
@@ -30,7 +32,7 @@ export interface ListingSearch {
 export type StoredListing = ListingRecord & { search?: ListingSearch }
 
 const searchSchema = new Schema<ListingSearch>(
-  { terms: [String], priceKey: String, title: String, location: String, features: [String], identityVerified: Boolean },
+  { card: String, terms: [String], priceKey: String, title: String, location: String, features: [String], identityVerified: Boolean },
   { _id: false },
 )
 

@@ -1,7 +1,7 @@
 import mongoose, { type mongo } from 'mongoose'
 
 /**
- * One page of a busy list, straight from the driver, since building a Mongoose query is a tenth of such a request.
+ * A busy read, straight from the driver, since building a Mongoose query is a tenth of a request.
  * Nothing is cast or added, so the filter holds only checked values, and names a deal's kind itself.
  */
 export const readRows = <Row extends object>({ collection }: { collection: { name: string } }, filter: mongo.Document, options: mongo.FindOptions) =>

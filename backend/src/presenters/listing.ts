@@ -1,30 +1,16 @@
 import type { Listing, ListingCalendar, ListingCard, PublicProfile } from '@slr/contract'
 import { isListed, maySeeProtectedDetails, takesRequests } from '@slr/rules'
+import type { ListingRecord } from '@/models/Listing'
 import type { UserRecord } from '@/models/User'
-import type { CardFacts } from '@/services/listing/browseListings'
 import type { Calendar } from '@/services/listing/calendar'
+import { cardOf, type CardFacts } from '@/services/listing/card'
 import type { ListingView } from '@/services/listing/viewListing'
 import { linkUrl } from './link'
 import { presentProfile } from './user'
 
-export const presentCard = ({ listing, owner }: { listing: CardFacts, owner: UserRecord }): ListingCard => ({
-  id: listing._id,
-  ownerId: listing.ownerId,
-  type: listing.type,
-  title: listing.title,
-  photoKeys: listing.photoKeys,
-  priceMinor: listing.priceMinor,
-  currency: listing.currency,
-  period: listing.period,
-  depositMinor: listing.depositMinor,
-  locationText: listing.locationText,
-  features: listing.features,
-  visibility: listing.visibility,
-  status: listing.status,
-  ownerVerified: listing.ownerVerified,
-  ownerVerifiedAt: listing.ownerVerifiedAt?.toISOString(),
-  owner: presentProfile(owner),
-})
+export const presentBrowsed = ({ card, owner }: { card: CardFacts, owner: UserRecord }): ListingCard => ({ ...card, owner: presentProfile(owner) })
+
+export const presentCard = ({ listing, owner }: Pick<ListingView, 'listing' | 'owner'>) => presentBrowsed({ card: cardOf(listing), owner })
 
 /** The one place where protected details and a private link can leave the server. */
 export const presentListing = (view: ListingView): Listing => {
@@ -51,7 +37,7 @@ export const presentCalendar = ({ taken, today, isOwner }: Calendar): ListingCal
   taken: taken.map(({ id, startDate, endDate, rentalId }) => ({ startDate, endDate, blockId: isOwner && !rentalId ? id : undefined })),
 })
 
-export const presentPublicProfile = ({ person, listings }: { person: UserRecord, listings: CardFacts[] }): PublicProfile => ({
+export const presentPublicProfile = ({ person, listings }: { person: UserRecord, listings: ListingRecord[] }): PublicProfile => ({
   ...presentProfile(person),
   memberSince: person.createdAt.toISOString().slice(0, 10),
   listings: listings.map((listing) => presentCard({ listing, owner: person })),

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache'
 import type { Model } from 'mongoose'
-import type { Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 import { onChange, onGap } from './changes'
 
 /** Keeps much-read records in memory, and drops each one when any server changes it. */
@@ -36,8 +36,8 @@ export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max
     }
     if (load.ids.length > 0) {
       loads.add(load)
-      const rows = await model.find().where('_id').in(load.ids).lean<Row[]>().finally(() => loads.delete(load))
-      for (const row of rows) {
+      const rows = await Promise.all(load.ids.map((id) => readById(model, id))).finally(() => loads.delete(load))
+      for (const row of rows.filter((read) => read !== undefined)) {
         found.set(row._id, row)
         // A record that changed while it was being read may already be out of date.
         if (!load.stale) {

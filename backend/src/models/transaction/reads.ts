@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader'
-import type { ClientSession, Model } from 'mongoose'
-import type { Snapshot } from './Snapshot'
+import type { ClientSession, Model, QueryFilter } from 'mongoose'
+import { readRows } from '../readRows'
 import type { Tx } from './Tx'
 
 interface Read<Result> {
@@ -8,32 +8,44 @@ interface Read<Result> {
   exec(): Promise<Result>
 }
 
-const runOn = <Result>(snapshot: Snapshot | undefined, query: Read<Result>) => (snapshot
-  ? snapshot.run((session) => {
-      query.session(session)
-      return query.exec()
-    })
-  : query.exec())
-
 /** Runs a query in a transaction, or outside any where there is none. */
-export const readIn = <Result>(tx: Tx | undefined, query: Read<Result>) => runOn(tx?.snapshot, query)
+export const readIn = <Result>(tx: Tx | undefined, query: Read<Result>) => {
+  if (!tx) {
+    return query.exec()
+  }
+  return tx.snapshot.run((session) => {
+    query.session(session)
+    return query.exec()
+  })
+}
+
+interface Lookup<Key, Row, Field extends keyof Row> {
+  /** Matches the rows of all these keys. */
+  filter: (keys: Key[]) => QueryFilter<Row>
+  belongs: (row: Pick<Row, Field>, key: Key) => boolean
+  /** Defaults to all that the schema selects. */
+  fields?: Field[]
+}
 
 // Keys are gathered for one turn of the event loop, which costs a lone request nothing.
 const gathering = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate }
 const outside = {}
 
-/**
- * A read that requests in flight make together, since a round trip costs far more than a row.
- * `find` gets the rows for all their keys, and `belongs` says whose each is. Callers may share a row, so none may change it.
- */
-export const defineLookup = <Key, Row>(find: (keys: Key[]) => Read<Row[]>, belongs: (row: Row, key: Key) => boolean) => {
-  const loaders = new WeakMap<object, DataLoader<Key, Row[]>>()
+const hiddenFields = ({ schema }: { schema: { paths: Record<string, { options: { select?: unknown } }> } }) =>
+  Object.entries(schema.paths).flatMap(([path, { options }]) => (options.select === false ? [path] : []))
+
+/** A read that the requests in flight make together, since a round trip costs far more than a row. They may share a row, so none may change it. */
+export const defineLookup = <Key, Row extends object, Field extends keyof Row = keyof Row>(model: Model<Row>, lookup: Lookup<Key, Row, Field>) => {
+  type Found = Pick<Row, Field>
+  const projection = Object.fromEntries(lookup.fields?.map((field) => [field, 1]) ?? hiddenFields(model).map((field) => [field, 0]))
+  const loaders = new WeakMap<object, DataLoader<Key, Found[]>>()
 
   return (key: Key, tx?: Tx) => {
     const snapshot = tx?.snapshot
     const loader = loaders.get(snapshot ?? outside) ?? new DataLoader(async (keys: readonly Key[]) => {
-      const rows = await runOn(snapshot, find([...keys]))
-      return keys.map((asked) => rows.filter((row) => belongs(row, asked)))
+      const read = (session?: ClientSession) => readRows<Found>(model, lookup.filter([...keys]), { projection, session })
+      const rows = await (snapshot ? snapshot.run(read) : read())
+      return keys.map((asked) => rows.filter((row) => lookup.belongs(row, asked)))
     }, gathering)
     loaders.set(snapshot ?? outside, loader)
     return loader.load(key)
@@ -43,7 +55,8 @@ export const defineLookup = <Key, Row>(find: (keys: Key[]) => Read<Row[]>, belon
 const idLookups = new Map<object, (id: string, tx?: Tx) => Promise<unknown[]>>()
 
 export const readById = async <Row extends { _id: string }>(model: Model<Row>, id: string, tx?: Tx) => {
-  const lookUp = idLookups.get(model) ?? defineLookup((ids: string[]) => model.find().where('_id').in(ids).lean<Row[]>(), ({ _id }, asked) => _id === asked)
+  const lookUp = idLookups.get(model)
+    ?? defineLookup(model, { filter: (ids: string[]) => ({ _id: { $in: ids } }) as QueryFilter<Row>, belongs: ({ _id }, asked) => _id === asked })
   idLookups.set(model, lookUp)
   return (await lookUp(id, tx))[0] as Row | undefined
 }

@@ -37,10 +37,11 @@ const generateText = (deal: AnyDeal, users: AgreementView['users'], language: La
     : rentalAgreementText(deal, { owner: name(deal.ownerId), renter: name(deal.renterId) }, language)
 }
 
-const signedVersionsOf = defineLookup(
-  (ids: string[]) => Agreement.find({ refId: { $in: ids } }, { _id: 0, refId: 1, termsVersion: 1 }).sort({ refId: 1, termsVersion: -1 }).lean(),
-  ({ refId }, id) => refId === id,
-)
+const signedVersionsOf = defineLookup(Agreement, {
+  filter: (ids: string[]) => ({ refId: { $in: ids } }),
+  belongs: ({ refId }, id) => refId === id,
+  fields: ['refId', 'termsVersion'],
+})
 
 interface ReadOptions {
   kind?: DealKind
@@ -56,8 +57,8 @@ export const readAgreement = async (id: string, userId: string, language: Langua
   }
   const termsVersion = version ?? deal.termsVersion
   const isCurrent = termsVersion === deal.termsVersion
-  const signedVersions = await signedVersionsOf(id, tx)
-  const isSigned = signedVersions.some((signed) => signed.termsVersion === termsVersion)
+  const signedVersions = (await signedVersionsOf(id, tx)).map((signed) => signed.termsVersion).sort((a, b) => b - a)
+  const isSigned = signedVersions.includes(termsVersion)
   const signatures = (isSigned ? await readById(Agreement, agreementId(id, termsVersion), tx) : undefined)?.signatures ?? []
   const users = await getUsers(deal.parties)
 
@@ -75,6 +76,6 @@ export const readAgreement = async (id: string, userId: string, language: Langua
     text,
     signatures,
     canSign: isCurrent && !own && behaviourOf(deal.kind).canSign(deal, clock.now()),
-    voidedVersions: signedVersions.map((signed) => signed.termsVersion).filter((signed) => signed < deal.termsVersion),
+    voidedVersions: signedVersions.filter((signed) => signed < deal.termsVersion),
   }
 }

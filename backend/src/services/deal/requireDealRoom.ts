@@ -4,10 +4,11 @@ import { Deal } from '@/models/Deal'
 import { defineLookup, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 
-const activeDealsOf = defineLookup(
-  (userIds: string[]) => Deal.find({ activeFor: { $in: userIds } }, { _id: 0, activeFor: 1 }).lean(),
-  ({ activeFor }, userId) => activeFor.includes(userId),
-)
+const activeDealsOf = defineLookup(Deal, {
+  filter: (userIds: string[]) => ({ activeFor: { $in: userIds } }),
+  belongs: ({ activeFor }, userId) => activeFor.includes(userId),
+  fields: ['activeFor'],
+})
 
 /** Call before adding a person to a deal's `activeFor` by their own act. It holds under concurrent requests. */
 export const requireDealRoom = async (tx: Tx, { _id, plan }: UserRecord) => {

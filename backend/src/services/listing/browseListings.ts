@@ -1,36 +1,17 @@
 import { z } from 'zod'
 import type { BrowseQuery, Page } from '@slr/contract'
-import { Listing, type ListingRecord } from '@/models/Listing'
+import { Listing, type ListingSearch } from '@/models/Listing'
 import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
 import { blockedIdsFor } from '@/services/safety'
 import { getUsers } from '@/services/user/directory'
 import { readCursor, toPage } from '@/utils/paging'
+import type { CardFacts } from './card'
 import { planBrowse } from './planBrowse'
 import { priceKeyOf } from './searchTerms'
 
-const cardFields = [
-  '_id',
-  'ownerId',
-  'type',
-  'title',
-  'photoKeys',
-  'priceMinor',
-  'currency',
-  'period',
-  'depositMinor',
-  'locationText',
-  'features',
-  'visibility',
-  'status',
-  'ownerVerified',
-  'ownerVerifiedAt',
-] as const
-export type CardFacts = Pick<ListingRecord, (typeof cardFields)[number]>
-const cardProjection = Object.fromEntries(cardFields.map((field) => [field, 1]))
-
 const orders = {
-  newest: { field: '_id', direction: -1, positionOf: ({ _id }: CardFacts) => _id },
+  newest: { field: '_id', direction: -1, positionOf: ({ id }: CardFacts) => id },
   price: { field: 'search.priceKey', direction: 1, positionOf: priceKeyOf },
   price_desc: { field: 'search.priceKey', direction: -1, positionOf: priceKeyOf },
 } as const
@@ -55,18 +36,18 @@ export const findListed = async (viewerId: string | undefined, { cursor, limit, 
     ...(position ? [{ [field]: { [direction === 1 ? '$gt' : '$lt']: position } }] : []),
     ...(blockedIds.length > 0 ? [{ ownerId: { $nin: blockedIds } }] : []),
   ]
-  const options = { projection: cardProjection, sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
-  const rows = await readRows<CardFacts>(Listing, { $and: conditions }, options)
-  return toPage(rows, limit, (row) => [filters.sort, positionOf(row)])
+  const options = { projection: { _id: 0, 'search.card': 1 }, sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
+  const rows = await readRows<{ search: Pick<ListingSearch, 'card'> }>(Listing, { $and: conditions }, options)
+  return toPage(rows.map(({ search }): CardFacts => JSON.parse(search.card)), limit, (card) => [filters.sort, positionOf(card)])
 }
 
-export const browseListings = async (viewerId: string | undefined, query: BrowseQuery): Promise<Page<{ listing: CardFacts, owner: UserRecord }>> => {
+export const browseListings = async (viewerId: string | undefined, query: BrowseQuery): Promise<Page<{ card: CardFacts, owner: UserRecord }>> => {
   const { items, nextCursor } = await findListed(viewerId, query)
   const owners = await getUsers(items.map(({ ownerId }) => ownerId))
   return {
-    items: items.flatMap((listing) => {
-      const owner = owners.get(listing.ownerId)
-      return owner ? [{ listing, owner }] : []
+    items: items.flatMap((card) => {
+      const owner = owners.get(card.ownerId)
+      return owner ? [{ card, owner }] : []
     }),
     nextCursor,
   }

@@ -1,6 +1,7 @@
 import type { ListingType, Period } from '@slr/contract'
 import { searchBeginnings, searchText } from '@slr/rules'
 import type { ListingRecord, ListingSearch } from '@/models/Listing'
+import { cardOf, type CardFacts } from './card'
 
 export type SearchField = 'title' | 'location' | 'features'
 
@@ -22,13 +23,14 @@ export const priceKeyStart = (...parts: [currency?: string, period?: Period, pri
   parts.map((part) => `${typeof part === 'number' ? String(part).padStart(9, '0') : part} `).join('')
 
 /** The random end of the id tells equal prices apart, at a third of its size in the index. */
-export const priceKeyOf = ({ currency, period, priceMinor, _id }: Pick<ListingRecord, 'currency' | 'period' | 'priceMinor' | '_id'>) =>
-  priceKeyStart(currency, period, priceMinor) + _id.slice(-12)
+export const priceKeyOf = ({ currency, period, priceMinor, id }: CardFacts) => priceKeyStart(currency, period, priceMinor) + id.slice(-12)
 
-/** Everything that browse needs to find a listing. */
+/** Everything that browse needs to find and show a listing. */
 export const searchEntryOf = (listing: ListingRecord, identityVerified: boolean): ListingSearch => {
   const termsOf = (field: SearchField, text: string) => searchBeginnings(text).map((beginning) => term.beginning(field, beginning))
+  const card = cardOf(listing)
   return {
+    card: JSON.stringify(card),
     terms: [
       term.everything,
       term.currency(listing.currency),
@@ -39,7 +41,7 @@ export const searchEntryOf = (listing: ListingRecord, identityVerified: boolean)
       ...termsOf('location', listing.locationText),
       ...termsOf('features', listing.features.join(' ')),
     ].map((name) => termWithin(listing.type, name)),
-    priceKey: priceKeyOf(listing),
+    priceKey: priceKeyOf(card),
     title: searchText(listing.title),
     location: searchText(listing.locationText),
     features: listing.features.map(searchText),

@@ -7,10 +7,10 @@ import { saveRental } from './saveRental'
 
 type PricedListing = Pick<RentalRecord, '_id' | 'priceMinor' | 'depositMinor' | 'period' | 'currency'>
 
-const openRentalsOf = defineLookup(
-  (pairs: Pick<RentalRecord, 'listingId' | 'renterId'>[]) => Rental.find({ $or: pairs.map((pair) => ({ ...pair, open: true })) }).lean(),
-  (rental, { listingId, renterId }) => rental.listingId === listingId && rental.renterId === renterId,
-)
+const openRentalsOf = defineLookup(Rental, {
+  filter: (pairs: Pick<RentalRecord, 'listingId' | 'renterId'>[]) => ({ $or: pairs.map((pair) => ({ ...pair, open: true })) }),
+  belongs: (rental, { listingId, renterId }) => rental.listingId === listingId && rental.renterId === renterId,
+})
 
 /** Whether a person has a live rental of a listing, and whether one of them is paid for and not yet returned. */
 export const rentalAccess = async (viewerId: string, listingId: string) => {

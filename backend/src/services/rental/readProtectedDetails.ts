@@ -3,7 +3,11 @@ import { Listing } from '@/models/Listing'
 import type { RentalRecord } from '@/models/Rental'
 import { defineLookup } from '@/models/transaction'
 
-const detailsOf = defineLookup((ids: string[]) => Listing.find({ _id: { $in: ids } }, { protectedDetails: 1 }).lean(), ({ _id }, id) => _id === id)
+const detailsOf = defineLookup(Listing, {
+  filter: (ids: string[]) => ({ _id: { $in: ids } }),
+  belongs: ({ _id }, id) => _id === id,
+  fields: ['_id', 'protectedDetails'],
+})
 
 /** The listing's protected details as they stand now, from the confirmed payment until the return. */
 export const readProtectedDetails = async (rental: RentalRecord) => {

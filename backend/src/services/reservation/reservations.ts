@@ -8,11 +8,11 @@ const MAX_RANGES_LISTED = 1000
 
 const heldFrom = (listingId: string, day: string) => ({ listingId, freeFrom: { $gt: day } })
 
-const heldDuring = defineLookup(
-  (wanted: { listingId: string, range: DateRange }[]) =>
-    Reservation.find({ $or: wanted.map(({ listingId, range }) => ({ ...heldFrom(listingId, range.startDate), startDate: { $lte: range.endDate } })) }).lean(),
-  (held, { listingId, range }) => held.listingId === listingId && rangesOverlap(held, range),
-)
+const heldDuring = defineLookup(Reservation, {
+  filter: (wanted: { listingId: string, range: DateRange }[]) =>
+    ({ $or: wanted.map(({ listingId, range }) => ({ ...heldFrom(listingId, range.startDate), startDate: { $lte: range.endDate } })) }),
+  belongs: (held, { listingId, range }) => held.listingId === listingId && rangesOverlap(held, range),
+})
 
 /** A listing's held dates from today on, in order. Each `endDate` is the first day that is free again. */
 export const takenDates = async (listingId: string, today: string, tx?: Tx) => {

@@ -18,10 +18,10 @@ onGap(() => known.clear())
 
 const involving = (userId: string | { $in: string[] }) => ({ $or: [{ blockerId: userId }, { blockedId: userId }] })
 
-const blocksOf = defineLookup(
-  (userIds: string[]) => Block.find(involving({ $in: userIds })).lean(),
-  ({ blockerId, blockedId }, userId) => blockerId === userId || blockedId === userId,
-)
+const blocksOf = defineLookup(Block, {
+  filter: (userIds: string[]) => involving({ $in: userIds }),
+  belongs: ({ blockerId, blockedId }, userId) => blockerId === userId || blockedId === userId,
+})
 
 const readBlockedIds = async (userId: string) => (await blocksOf(userId)).map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId))
 
@@ -40,7 +40,7 @@ export const hasBlocked = async (blockerId: string, blockedId: string) => await 
 
 /** Refuses a new request between two people if either has blocked the other, without saying which. */
 export const assertNotBlocked = async (one: string, other: string) => {
-  if ((await Promise.all([hasBlocked(one, other), hasBlocked(other, one)])).includes(true)) {
+  if ((await blockedIdsFor(one)).includes(other)) {
     throw new Refusal('forbidden', 'cannot_reach')
   }
 }

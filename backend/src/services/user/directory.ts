@@ -28,10 +28,10 @@ export const updateUser = (tx: Tx, user: UserRecord, changes: Partial<UserRecord
 /** Accounts that others can find and deal with. */
 export const reachable = { deletedAt: { $exists: false }, suspendedAt: { $exists: false } }
 
-const usersNamed = defineLookup(
-  (keys: string[]) => User.find({ usernameKey: { $in: keys }, ...reachable }).lean(),
-  ({ usernameKey }, key) => usernameKey === key,
-)
+const usersNamed = defineLookup(User, {
+  filter: (keys: string[]) => ({ usernameKey: { $in: keys }, ...reachable }),
+  belongs: ({ usernameKey }, key) => usernameKey === key,
+})
 
 export const findByUsername = async (username: string) => (await usersNamed(username.toLowerCase())).at(0)
 
