@@ -4,7 +4,7 @@ import { settings } from '@/config/env'
 import { transact } from '@/models/transaction'
 import { syncOwnerListings } from '@/services/listing/moderateListing'
 import { storeListing } from '@/services/listing/storeListing'
-import { readUser, updateUser } from '@/services/user/directory'
+import { readUser, saveUser } from '@/services/user/directory'
 import { newId, newToken } from '@/utils/tokens'
 import { postListing } from './support/listings'
 import { useServer } from './support/server'
@@ -146,7 +146,7 @@ test('browse and the public profile follow the owner’s badge, a suspension and
   const found = async (query = {}) => (await browse({ location: 'quimper', ...query }, viewer)).items.map((card) => card.id)
   const onProfile = async () => (await viewer.get(`/profiles/${owner.username.toUpperCase()}`)).body.listings?.map((card) => card.id)
   const change = (changes) => transact(async (tx) => {
-    updateUser(tx, await readUser(owner.id, tx), changes)
+    saveUser(tx, await readUser(owner.id, tx), changes)
     await syncOwnerListings(tx, owner.id)
   })
 

@@ -1,6 +1,6 @@
 import { Notification } from '@/models/Notification'
 import { transact } from '@/models/transaction'
-import { notify } from '@/services/notification/notify'
+import { tellPerson } from '@/services/notification/tellPerson'
 import { repayingLoan, requestLoan } from './support/loans'
 import { otherDevice } from './support/push'
 import { rentalStory } from './support/rentals'
@@ -40,7 +40,7 @@ describe('the history', () => {
   it('holds nothing from a transaction that failed', async () => {
     const ana = await server.person()
     await expect(transact(async (tx) => {
-      await notify(tx, { userId: ana.id, type: 'test', refId: ana.id })
+      await tellPerson(tx, { userId: ana.id, type: 'test', refId: ana.id })
       await tx.flush()
       throw new Error('undone')
     })).rejects.toThrow('undone')
@@ -64,7 +64,7 @@ describe('the history', () => {
 
   it('collapses a burst of chat messages until it is read', async () => {
     const [ana, ben] = await pair()
-    const say = (text) => transact((tx) => notify(tx, { userId: ben.id, type: 'chat_message', refId: 'thread', otherId: ana.id, details: { text } }))
+    const say = (text) => transact((tx) => tellPerson(tx, { userId: ben.id, type: 'chat_message', refId: 'thread', otherId: ana.id, details: { text } }))
     for (const text of ['one', 'two', 'three']) {
       await say(text)
     }

@@ -13,7 +13,7 @@ export const mailLink = ({ body, language }: Call<Pages['request']>) => mailSign
 
 export const showMailed: Handler<Pages['request'], void> = ({ res, language }) => sendOutcome(res, language, 'mailed')
 
-export const confirm = ({ body }: Call<Pages['confirm']>) => deleteAccountByLink(body.token)
+export const deleteByLink = ({ body }: Call<Pages['confirm']>) => deleteAccountByLink(body.token)
 
 export const showOutcome: Handler<Pages['confirm'], boolean> = ({ tx, prepared: deleted, res, language }) =>
   tx.afterCommit(() => sendOutcome(res, language, deleted ? 'deleted' : 'noAccount'))

@@ -31,9 +31,9 @@ export const read: Handler<Api['read']> = async ({ user, params, query }) => pre
 
 export const preparePhotos = ({ user, body }: Call<Api['create']> | Call<Api['update']>) => sizePhotos(user._id, body.photoKeys)
 
-export const create: Handler<Api['create'], void> = async ({ tx, user, body }) => presentListing(await viewAsOwner(await createListing(tx, user._id, body), user))
+export const post: Handler<Api['create'], void> = async ({ tx, user, body }) => presentListing(await viewAsOwner(await createListing(tx, user._id, body), user))
 
-export const update: Handler<Api['update'], void> = async ({ tx, user, params, body }) =>
+export const edit: Handler<Api['update'], void> = async ({ tx, user, params, body }) =>
   presentListing(await viewAsOwner(await editListing(tx, user._id, params.id, body), user))
 
 export const remove: Handler<Api['remove']> = ({ tx, user, params }) => deleteListing(tx, user._id, params.id)

@@ -10,7 +10,7 @@ import { moveLoan } from '@/services/loan/moveLoan'
 import { readStatement } from '@/services/loan/readStatement'
 import type { Handler } from './handler'
 
-export const create: Handler<typeof loanApi.create> = async ({ tx, user, body }) => presentLoan(await createLoan(tx, user, body), user._id)
+export const offer: Handler<typeof loanApi.create> = async ({ tx, user, body }) => presentLoan(await createLoan(tx, user, body), user._id)
 
 export const list: Handler<typeof loanApi.list> = async ({ user, query }) => presentLoans(await listLoans(user._id, query), user._id)
 

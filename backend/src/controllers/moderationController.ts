@@ -5,7 +5,7 @@ import { presentReport, presentStaffListing, presentStaffUser } from '@/presente
 import { findAccounts, openListingPhoto, readAccount } from '@/services/moderation/lookUp'
 import { setSuspended, setTakenDown } from '@/services/moderation/measures'
 import { listReports, reportedListings, resolveReport } from '@/services/moderation/reports'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import type { Handler } from './handler'
 
@@ -13,14 +13,14 @@ type Api = typeof moderationApi
 
 export const reports: Handler<Api['reports']> = async ({ query }) => {
   const page = await listReports(query)
-  const people = await getUsers(page.items.flatMap(({ reporterId, personId }) => [reporterId, personId]))
+  const people = await recallUsers(page.items.flatMap(({ reporterId, personId }) => [reporterId, personId]))
   const listings = await reportedListings(page.items)
   return mapPage(page, (report) => presentReport(report, people, listings))
 }
 
 export const resolve: Handler<Api['resolve']> = async ({ tx, user, params, body }) => {
   const report = await resolveReport(tx, params.id, body.outcome, { reviewerId: user._id, note: body.note })
-  return presentReport(report, await getUsers([report.reporterId, report.personId]), await reportedListings([report], tx))
+  return presentReport(report, await recallUsers([report.reporterId, report.personId]), await reportedListings([report], tx))
 }
 
 export const users: Handler<Api['users']> = async ({ query }) => mapPage(await findAccounts(query.q, query), presentStaffUser)

@@ -9,7 +9,7 @@ import { countInbox } from '@/services/deal/listInbox'
 import * as devices from '@/services/notification/devices'
 import * as history from '@/services/notification/history'
 import { readerOf } from '@/services/notification/messages'
-import { notify } from '@/services/notification/notify'
+import { tellPerson } from '@/services/notification/tellPerson'
 import * as choices from '@/services/notification/settings'
 import { findUnsubscriber } from '@/services/notification/unsubscribe'
 import { readUser } from '@/services/user/directory'
@@ -30,7 +30,7 @@ export const pending: Handler<Api['pending']> = async ({ user, sessionId }) =>
 
 export const markShown: Handler<Api['markShown']> = ({ tx, user, sessionId, body }) => history.markShown(tx, user._id, sessionId, body.ids)
 
-export const test: Handler<Api['test']> = ({ tx, user }) => notify(tx, { userId: user._id, type: 'test', refId: user._id })
+export const test: Handler<Api['test']> = ({ tx, user }) => tellPerson(tx, { userId: user._id, type: 'test', refId: user._id })
 
 export const settings: Handler<Api['settings']> = async ({ user }) => readerOf(await readUser(user._id)).settings
 

@@ -3,7 +3,7 @@ import { presentUpgradeCode } from '@/presenters/upgradeCode'
 import { presentProfile, presentUser } from '@/presenters/user'
 import { endPro, grantPro, listProMembers } from '@/services/pro/proMembers'
 import * as upgradeCodes from '@/services/pro/upgradeCodes'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import type { Handler } from './handler'
 
@@ -13,7 +13,7 @@ export const upgrade: Handler<Api['upgrade']> = async ({ tx, user, body }) => pr
 
 export const codes: Handler<Api['codes']> = async ({ query }) => {
   const page = await upgradeCodes.listCodes(query)
-  const users = await getUsers(page.items.flatMap(({ usedBy }) => usedBy ?? []))
+  const users = await recallUsers(page.items.flatMap(({ usedBy }) => usedBy ?? []))
   return mapPage(page, (code) => presentUpgradeCode(code, users))
 }
 

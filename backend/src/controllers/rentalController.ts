@@ -8,7 +8,7 @@ import { moveRental } from '@/services/rental/moveRental'
 import { requestRental } from '@/services/rental/requestRental'
 import type { Handler } from './handler'
 
-export const create: Handler<typeof rentalApi.create> = async ({ tx, user, body }) => presentRental(await requestRental(tx, user, body), user._id)
+export const request: Handler<typeof rentalApi.create> = async ({ tx, user, body }) => presentRental(await requestRental(tx, user, body), user._id)
 
 export const list: Handler<typeof rentalApi.list> = async ({ user, query }) => presentRentals(await listRentals(user._id, query), user._id)
 

@@ -4,7 +4,7 @@ import { presentAuditEntry } from '@/presenters/staff'
 import { listAudit } from '@/services/audit/listAudit'
 import { approveCase, rejectCase, revokeBadge } from '@/services/badge/decideCase'
 import { claimNextCase, listCases, openCase, releaseCase } from '@/services/badge/queue'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import type { Handler } from './handler'
 
@@ -29,6 +29,6 @@ export const revoke: Handler<Api['revoke']> = async ({ tx, user, params, body })
 
 export const audit: Handler<typeof auditApi.list> = async ({ query }) => {
   const page = await listAudit(query)
-  const users = await getUsers(page.items.flatMap(({ people }) => people))
+  const users = await recallUsers(page.items.flatMap(({ people }) => people))
   return mapPage(page, (entry) => presentAuditEntry(entry, users))
 }

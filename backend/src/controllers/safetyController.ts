@@ -2,7 +2,7 @@ import type { safetyApi } from '@slr/contract'
 import { presentBlock } from '@/presenters/block'
 import { blockPerson, hasBlocked, listBlocks, unblockPerson } from '@/services/safety/blocks'
 import { fileReport } from '@/services/safety/fileReport'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import type { Handler } from './handler'
 
@@ -12,13 +12,13 @@ export const report: Handler<Api['report']> = async ({ tx, user, body }) => ({ i
 
 export const blocks: Handler<Api['blocks']> = async ({ user, query }) => {
   const page = await listBlocks(user._id, query)
-  const people = await getUsers(page.items.map(({ blockedId }) => blockedId))
+  const people = await recallUsers(page.items.map(({ blockedId }) => blockedId))
   return mapPage(page, (record) => presentBlock(record, people))
 }
 
 export const isBlocked: Handler<Api['isBlocked']> = async ({ user, params }) => ({ blocked: await hasBlocked(user._id, params.userId) })
 
 export const block: Handler<Api['block']> = async ({ tx, user, params }) =>
-  presentBlock(await blockPerson(tx, user._id, params.userId), await getUsers([params.userId]))
+  presentBlock(await blockPerson(tx, user._id, params.userId), await recallUsers([params.userId]))
 
 export const unblock: Handler<Api['unblock']> = ({ tx, user, params }) => unblockPerson(tx, user._id, params.userId)

@@ -14,4 +14,4 @@ export const search: Handler<Api['search']> = async ({ query }) => mapPage(await
 
 export const me: Handler<Api['me']> = async ({ user }) => presentUser(await readUser(user._id))
 
-export const update: Handler<Api['update']> = async ({ tx, user, body }) => presentUser(await changeProfile(tx, user._id, body))
+export const editProfile: Handler<Api['update']> = async ({ tx, user, body }) => presentUser(await changeProfile(tx, user._id, body))

@@ -11,7 +11,7 @@ interface Mail {
 const TIMEOUT = 10_000
 
 /** Sends one mail. With no SMTP server set, it goes to the operator's terminal instead. */
-export const sendMail = async ({ to, subject, text, headers }: Mail) => {
+export const postMail = async ({ to, subject, text, headers }: Mail) => {
   if (!settings.SMTP_URL) {
     process.stdout.write(`\nMail for ${to}: ${subject}\n\n${text}\n\n`)
     return

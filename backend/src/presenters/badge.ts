@@ -2,7 +2,7 @@ import type { Case, CaseDetail, CaseStatus, ReviewStatus, Verification } from '@
 import { claimHolder } from '@slr/rules'
 import type { CaseRecord } from '@/models/Case'
 import type { OpenCase } from '@/services/badge/queue'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { presentStaffListing } from './staff'
 import { presentProfile, profileIn } from './user'
@@ -37,7 +37,7 @@ export const presentVerification = (review: CaseRecord | null): Verification => 
 
 /** Loads the people that some cases name, and gives the presenter of those cases for staff. */
 export const casePresenter = async (cases: CaseRecord[]) => {
-  const users = await getUsers(cases.flatMap(({ ownerId, decidedBy, claim }) => [ownerId, decidedBy ?? ownerId, claim?.reviewerId ?? ownerId]))
+  const users = await recallUsers(cases.flatMap(({ ownerId, decidedBy, claim }) => [ownerId, decidedBy ?? ownerId, claim?.reviewerId ?? ownerId]))
   const person = (id: string | undefined) => (id ? profileIn(users, id) : undefined)
   return (review: CaseRecord): Case => ({
     ...outcomeOf(review),

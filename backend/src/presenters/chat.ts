@@ -4,7 +4,7 @@ import type { ThreadRecord } from '@/models/Thread'
 import type { Seat } from '@/services/chat/enterThread'
 import { unreadIn, type listUnread } from '@/services/chat/readThreads'
 import { otherParty } from '@/services/deal/findDeal'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import { profileIn } from './user'
 
@@ -14,11 +14,11 @@ export const presentMessage = ({ _id, threadId, number, senderId, clientId, text
 export const presentSeat = async ({ otherReader, dealKind, barrier }: Seat) => ({
   open: !barrier,
   dealKind,
-  other: otherReader && otherReader !== SUPPORT_SENDER ? profileIn(await getUsers([otherReader]), otherReader) : undefined,
+  other: otherReader && otherReader !== SUPPORT_SENDER ? profileIn(await recallUsers([otherReader]), otherReader) : undefined,
 })
 
 export const presentUnread = async (page: Awaited<ReturnType<typeof listUnread>>, viewerId: string): Promise<Page<UnreadChat>> => {
-  const users = await getUsers(page.items.flatMap(({ deal }) => deal?.parties ?? []))
+  const users = await recallUsers(page.items.flatMap(({ deal }) => deal?.parties ?? []))
   return mapPage(page, ({ unread, last, deal }) => ({
     id: last.threadId,
     unread,
@@ -29,7 +29,7 @@ export const presentUnread = async (page: Awaited<ReturnType<typeof listUnread>>
 
 export const presentSupportThreads = async (page: Page<ThreadRecord>): Promise<Page<SupportThread>> => {
   const userIdOf = (thread: ThreadRecord) => supportedUserId(thread._id) ?? ''
-  const users = await getUsers(page.items.map(userIdOf))
+  const users = await recallUsers(page.items.map(userIdOf))
   return mapPage(page, (thread) => ({
     id: thread._id,
     user: profileIn(users, userIdOf(thread)),

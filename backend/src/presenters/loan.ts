@@ -5,7 +5,7 @@ import type { UserRecord } from '@/models/User'
 import { otherParty } from '@/services/deal/findDeal'
 import type { Shown } from '@/services/deal/listDeals'
 import { partyIn, roleIn, standingOf } from '@/services/loan/findLoan'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import { linkUrl } from './link'
 import { profileIn } from './user'
@@ -44,15 +44,15 @@ const present = (loan: Shown<LoanDeal>, viewerId: string, users: Map<string, Use
 
 /** A loan as one of its parties sees it. Pass its standing if that is at hand. */
 export const presentLoan = async (loan: LoanDeal, viewerId: string, standing?: LoanStanding) =>
-  present(loan, viewerId, await getUsers(loan.parties), standing)
+  present(loan, viewerId, await recallUsers(loan.parties), standing)
 
 export const presentLoans = async (page: Page<Shown<LoanDeal>>, viewerId: string) => {
-  const users = await getUsers(page.items.flatMap((loan) => loan.parties))
+  const users = await recallUsers(page.items.flatMap((loan) => loan.parties))
   return mapPage(page, (loan) => present(loan, viewerId, users))
 }
 
 export const presentTotals = async (loans: LoanDeal[], viewerId: string): Promise<LoanTotals> => {
-  const users = await getUsers(loans.flatMap((loan) => loan.parties))
+  const users = await recallUsers(loans.flatMap((loan) => loan.parties))
   const balances = loans.map((loan) => ({
     role: roleIn(loan, viewerId),
     currency: loan.terms.currency,

@@ -5,7 +5,7 @@ import type { UserRecord } from '@/models/User'
 import type { Shown } from '@/services/deal/listDeals'
 import { roleIn } from '@/services/rental/findRental'
 import { readProtectedDetails } from '@/services/rental/readProtectedDetails'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { mapPage } from '@/utils/paging'
 import { profileIn } from './user'
@@ -53,7 +53,7 @@ const summarise = (rental: Shown<RentalRecord>, viewerId: string, users: Map<str
 }
 
 export const presentRental = async (rental: RentalRecord, viewerId: string): Promise<Rental> => {
-  const [users, protectedDetails] = await Promise.all([getUsers(rental.parties), readProtectedDetails(rental)])
+  const [users, protectedDetails] = await Promise.all([recallUsers(rental.parties), readProtectedDetails(rental)])
   const today = dayIn(clock.now(), rental.timeZone)
   const seesDocuments = viewerId === rental.renterId || isRentalOpen(rental, today)
   const attachments = rental.attachments.filter(({ id }) => seesDocuments || !rental.docIds.includes(id))
@@ -61,7 +61,7 @@ export const presentRental = async (rental: RentalRecord, viewerId: string): Pro
 }
 
 export const presentRentals = async (page: Page<Shown<RentalRecord>>, viewerId: string) => {
-  const users = await getUsers(page.items.flatMap((rental) => rental.parties))
+  const users = await recallUsers(page.items.flatMap((rental) => rental.parties))
   const now = clock.now()
   return mapPage(page, (rental) => summarise(rental, viewerId, users, dayIn(now, rental.timeZone)))
 }

@@ -12,7 +12,7 @@ export const presentProfile = (user: UserRecord): Profile => user.deletedAt
       identityVerifiedAt: user.identityVerifiedAt?.toISOString(),
     }
 
-/** The profile of one of the people that `getUsers` returned. */
+/** The profile of one of the people that `recallUsers` returned. */
 export const profileIn = (users: Map<string, UserRecord>, id: string): Profile => {
   const user = users.get(id)
   return user ? presentProfile(user) : { id, username: '', displayName: '', identityVerified: false, deleted: true }

@@ -3,7 +3,7 @@ import { Event } from '@/models/Event'
 import { Notification } from '@/models/Notification'
 import { presentEvent } from '@/presenters/deal'
 import { messagesFor } from '@/services/notification/messages'
-import { getUser } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { onInsert } from './changes'
 import { connectionsOf, sendFrame } from './sockets'
 
@@ -19,7 +19,7 @@ onInsert(Notification, async (row) => {
   if (newsRules[row.type].kind === 'badge') {
     sendFrame(row.userId, { type: 'account' })
   }
-  const user = connectionsOf(row.userId).length > 0 ? await getUser(row.userId) : undefined
+  const user = connectionsOf(row.userId).length > 0 ? await recallUser(row.userId) : undefined
   if (user) {
     const [composed] = await messagesFor(user, [row])
     for (const connection of connectionsOf(row.userId)) {

@@ -3,7 +3,7 @@ import { authFrameSchema, pingFrameSchema, Refusal, socketCloseCodes } from '@sl
 import { errorFacts, logger } from '@/config/logger'
 import { Session } from '@/models/Session'
 import { authenticate } from '@/services/auth/sessions'
-import { getUser } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { onChange } from './changes'
 import type { Connection } from './Connection'
 import { addConnection, connectionsOfSession, handleFrame, onFrame } from './sockets'
@@ -36,7 +36,7 @@ const handle = async (connection: Connection, text: string) => {
   if (frame.type === 'auth') {
     return signIn(connection, authFrameSchema.safeParse(frame).data?.token ?? '')
   }
-  const user = connection.identity && await getUser(connection.identity.userId)
+  const user = connection.identity && await recallUser(connection.identity.userId)
   if (!user || user.deletedAt) {
     throw new Refusal('unauthenticated')
   }

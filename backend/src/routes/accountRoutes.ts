@@ -38,6 +38,6 @@ export const accountRoutes = [
       limit: ({ req, body }) => limitSignInMail(req, body.email),
       prepare: deletionPageController.mailLink,
     }),
-    route(deletionPages.confirm, deletionPageController.showOutcome, { readBody: readForm, prepare: deletionPageController.confirm }),
+    route(deletionPages.confirm, deletionPageController.showOutcome, { readBody: readForm, prepare: deletionPageController.deleteByLink }),
   ].map(refusingWithForm),
 ]

@@ -8,7 +8,7 @@ const { move } = rentalController
 const requestLimit = defineLimit({ name: 'rental-request', points: 60, seconds: 3600 })
 
 export const rentalRoutes = [
-  route(rentalApi.create, rentalController.create, { limit: ({ user }) => requestLimit(user._id) }),
+  route(rentalApi.create, rentalController.request, { limit: ({ user }) => requestLimit(user._id) }),
   route(rentalApi.list, rentalController.list),
   route(rentalApi.get, rentalController.get),
   route(rentalApi.reprice, move('reprice')),

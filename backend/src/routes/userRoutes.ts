@@ -6,5 +6,5 @@ export const userRoutes = [
   route(userApi.usernameAvailable, userController.usernameAvailable),
   route(userApi.search, userController.search),
   route(userApi.me, userController.me),
-  route(userApi.update, userController.update),
+  route(userApi.update, userController.editProfile),
 ]

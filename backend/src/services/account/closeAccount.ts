@@ -2,7 +2,7 @@ import { Erasure } from '@/models/Erasure'
 import type { Tx } from '@/models/transaction'
 import { eraseSignInLinks } from '@/services/auth/emailLinks'
 import { eraseSessions } from '@/services/auth/sessions'
-import { readUser, updateUser } from '@/services/user/directory'
+import { readUser, saveUser } from '@/services/user/directory'
 import { eraseIdentities } from './providerSignIn'
 
 /** Ends every way in, and marks the rest for erasure. The record stays as a blank that holds the username, so that nobody else can take it. */
@@ -15,7 +15,7 @@ export const closeAccount = async (tx: Tx, userId: string) => {
     eraseSignInLinks(tx, user.email)
   }
   tx.update(Erasure, { _id: userId }, { $set: { deletedAt } }, { upsert: true })
-  return updateUser(tx, user, {
+  return saveUser(tx, user, {
     email: undefined,
     username: undefined,
     displayName: '',

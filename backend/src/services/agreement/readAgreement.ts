@@ -9,7 +9,7 @@ import type { UserRecord } from '@/models/User'
 import { findDeal } from '@/services/deal/findDeal'
 import { behaviourOf } from '@/services/deal/kinds'
 import { partyIn } from '@/services/loan/findLoan'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 
 type AnyDeal = LoanDeal | RentalRecord
@@ -60,7 +60,7 @@ export const readAgreement = async (id: string, userId: string, language: Langua
   const signedVersions = (await signedVersionsOf(id, tx)).map((signed) => signed.termsVersion).sort((a, b) => b - a)
   const isSigned = signedVersions.includes(termsVersion)
   const signatures = (isSigned ? await readById(Agreement, agreementId(id, termsVersion), tx) : undefined)?.signatures ?? []
-  const users = await getUsers(deal.parties)
+  const users = await recallUsers(deal.parties)
 
   // What was signed is shown as it was signed, whatever has changed in the wording since.
   const own = signatures.find((signature) => signature.userId === userId)

@@ -3,7 +3,7 @@ import { Refusal, type SignInTarget } from '@slr/contract'
 import type { Language } from '@slr/lang'
 import { settings } from '@/config/env'
 import { errorFacts, logger } from '@/config/logger'
-import { sendMail } from '@/gateways/mail'
+import { postMail } from '@/gateways/mail'
 import { authTexts } from '@/lang/auth'
 import { SignInLink } from '@/models/SignInLink'
 import { readIn, type Tx } from '@/models/transaction'
@@ -34,7 +34,7 @@ export const mailSignInLink = async (email: string, target: SignInTarget, langua
     ...(target === 'app' ? [authTexts(language, 'code', { code: `${code.slice(0, 4)} ${code.slice(4)}` })] : []),
     authTexts(language, 'lifetime', { minutes: LIFETIME_MINUTES }),
   ].join('\n\n')
-  await sendMail({ to: email, subject: authTexts(language, `${purpose}Subject`), text }).catch((error: unknown) => {
+  await postMail({ to: email, subject: authTexts(language, `${purpose}Subject`), text }).catch((error: unknown) => {
     logger.error('A sign-in mail was not sent', errorFacts(error))
     throw new Refusal('unavailable', 'mail_failed')
   })

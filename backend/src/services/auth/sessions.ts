@@ -4,7 +4,7 @@ import { readById, readIn, transact, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { cacheRecords } from '@/realtime/recordCache'
 import { forgetDevices } from '@/services/notification/forgetDevices'
-import { getUser, readUser } from '@/services/user/directory'
+import { recallUser, readUser } from '@/services/user/directory'
 import { after, clock, DAY, MINUTE } from '@/utils/clock'
 import { digest, newId, newToken } from '@/utils/tokens'
 
@@ -96,7 +96,7 @@ export const authenticate = async (accessToken: string) => {
     sessions.forget(sessionId)
     found = await find()
   }
-  const user = found && found.expiresAt > clock.now() ? await getUser(found.userId) : undefined
+  const user = found && found.expiresAt > clock.now() ? await recallUser(found.userId) : undefined
   if (!found || !user || user.deletedAt) {
     throw new Refusal('unauthenticated')
   }

@@ -5,7 +5,7 @@ import { Document } from '@/models/Document'
 import type { Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
 import { setOwnerVerified } from '@/services/listing/moderateListing'
-import { notify } from '@/services/notification/notify'
+import { tellPerson } from '@/services/notification/tellPerson'
 import { readUser } from '@/services/user/directory'
 import { after, DAY } from '@/utils/clock'
 import { pagesOf, saveCase } from './cases'
@@ -22,7 +22,7 @@ const conclude = async (tx: Tx, review: CaseRecord, reviewerId: string, outcome:
   const saved = saveCase(tx, review, { ...changes, status: statusAfter[outcome], decidedAt: tx.now, decidedBy: reviewerId })
   const { _id, kind, ownerId, subjectId, label, reason, note } = saved
   recordAudit(tx, { action: `badge_${outcome}`, actorId: reviewerId, personId: ownerId, refId: _id, reason, note })
-  await notify(tx, kind === 'id'
+  await tellPerson(tx, kind === 'id'
     ? { userId: ownerId, type: `identity_${outcome}`, refId: subjectId }
     : { userId: ownerId, type: `ownership_${outcome}`, refId: subjectId, details: { text: label } })
   return saved

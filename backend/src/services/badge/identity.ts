@@ -1,7 +1,7 @@
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { syncOwnerListings } from '@/services/listing/moderateListing'
-import { readUser, updateUser } from '@/services/user/directory'
+import { readUser, saveUser } from '@/services/user/directory'
 import { sendForReview, type Subject } from './cases'
 
 export const userSubject = ({ _id, displayName, username = '' }: UserRecord): Subject =>
@@ -15,7 +15,7 @@ export const startIdentityReview = async (tx: Tx, userId: string, docIds: string
 
 /** Gives or takes the badge, on the account and in browse at once. */
 export const setIdentityVerified = async (tx: Tx, user: UserRecord, at: Date | null) => {
-  const changed = updateUser(tx, user, { identityVerifiedAt: at ?? undefined })
+  const changed = saveUser(tx, user, { identityVerifiedAt: at ?? undefined })
   await syncOwnerListings(tx, user._id)
   return changed
 }

@@ -1,7 +1,7 @@
 import { clearsIdentityBadge } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
-import { notify } from '@/services/notification/notify'
+import { tellPerson } from '@/services/notification/tellPerson'
 import { latestCase, saveCase } from './cases'
 import { setIdentityVerified } from './identity'
 
@@ -17,6 +17,6 @@ export const onNameChange = async (tx: Tx, user: UserRecord) => {
   if (review) {
     saveCase(tx, review, { status: 'cleared' })
   }
-  await notify(tx, { userId: user._id, type: 'identity_cleared', refId: user._id })
+  await tellPerson(tx, { userId: user._id, type: 'identity_cleared', refId: user._id })
   return setIdentityVerified(tx, user, null)
 }

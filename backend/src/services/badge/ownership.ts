@@ -1,7 +1,7 @@
 import type { CheckedListing } from '@slr/contract'
 import { clearsOwnerBadge } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
-import { notify } from '@/services/notification/notify'
+import { tellPerson } from '@/services/notification/tellPerson'
 import { latestCase, saveCase, sendForReview, withdrawCase, type Subject } from './cases'
 
 type OwnedListing = CheckedListing & { _id: string, ownerId: string, title: string }
@@ -26,7 +26,7 @@ export const recheckOwnership = async (tx: Tx, listing: OwnedListing) => {
     return true
   }
   saveCase(tx, review, { status: 'cleared' })
-  await notify(tx, { userId: listing.ownerId, type: 'ownership_cleared', refId: listing._id, details: { text: listing.title } })
+  await tellPerson(tx, { userId: listing.ownerId, type: 'ownership_cleared', refId: listing._id, details: { text: listing.title } })
   return false
 }
 

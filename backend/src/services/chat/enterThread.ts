@@ -4,7 +4,7 @@ import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { findDeal, otherParty } from '@/services/deal/findDeal'
 import { behaviourOf } from '@/services/deal/kinds'
-import { getUser, readUser } from '@/services/user/directory'
+import { recallUser, readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 
 /** A person's place in a chat. */
@@ -22,7 +22,7 @@ const enterSupport = async (supportedId: string, user: UserRecord): Promise<Seat
     const barrier = planLimits[user.plan].supportChat ? undefined : new Refusal('plan_limit', 'support_needs_pro', { values: { kind: 'supportChat', limit: 0 } })
     return { reader: user._id, otherReader: SUPPORT_SENDER, barrier }
   }
-  const supported = (await readUser(user._id)).reviewer && !user.suspendedAt && await getUser(supportedId)
+  const supported = (await readUser(user._id)).reviewer && !user.suspendedAt && await recallUser(supportedId)
   if (!supported || supported.deletedAt) {
     throw new Refusal('not_found')
   }
@@ -37,7 +37,7 @@ const enterDeal = async (threadId: string, user: UserRecord, tx?: Tx): Promise<S
   if (open && !otherReader) {
     return { ...seat, barrier: new Refusal('wrong_state', 'chat_not_open') }
   }
-  return open && !(await getUser(otherReader ?? ''))?.deletedAt ? seat : { ...seat, barrier: new Refusal('wrong_state', 'chat_closed') }
+  return open && !(await recallUser(otherReader ?? ''))?.deletedAt ? seat : { ...seat, barrier: new Refusal('wrong_state', 'chat_closed') }
 }
 
 /** Finds a person's place in a loan's, a rental's or a support chat. To anyone else it does not exist. */

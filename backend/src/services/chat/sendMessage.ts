@@ -4,7 +4,7 @@ import { Thread } from '@/models/Thread'
 import { readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { attachDocuments } from '@/services/document'
-import { notify } from '@/services/notification/notify'
+import { tellPerson } from '@/services/notification/tellPerson'
 import { defineLimit } from '@/utils/rateLimit'
 import { digest } from '@/utils/tokens'
 import { enterThread } from './enterThread'
@@ -39,7 +39,7 @@ export const sendMessage = async (tx: Tx, threadId: string, user: UserRecord, { 
   }, { upsert: true })
   if (otherReader !== SUPPORT_SENDER) {
     const news = dealKind ? { type: 'chat_message', dealKind, otherId: reader } as const : { type: 'support_reply' } as const
-    await notify(tx, { ...news, userId: otherReader, refId: threadId, details: { text } })
+    await tellPerson(tx, { ...news, userId: otherReader, refId: threadId, details: { text } })
   }
   return message
 }

@@ -3,13 +3,13 @@ import { Invite, type InviteRecord } from '@/models/Invite'
 import type { Tx } from '@/models/transaction'
 import { viewListing } from '@/services/listing/viewListing'
 import { joinLoan } from '@/services/loan/joinLoan'
-import { notify } from '@/services/notification/notify'
+import { tellPerson } from '@/services/notification/tellPerson'
 import { assertNotBlocked } from '@/services/safety'
 import { findInvite } from './findInvite'
 
 const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, userId: string) => {
   const { listing } = await viewListing(userId, refId, { inviteToken: token }, tx)
-  await notify(tx, { userId: creatorId, otherId: userId, type: 'invite_claimed', screen: 'listing', refId, details: { text: listing.title } })
+  await tellPerson(tx, { userId: creatorId, otherId: userId, type: 'invite_claimed', screen: 'listing', refId, details: { text: listing.title } })
 }
 
 /** Spends an invite. Of rivals, one commits the write to it and the rest start over and find it claimed. */

@@ -5,7 +5,7 @@ import { readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { findDeal } from '@/services/deal/findDeal'
 import { viewListing, type ListingView } from '@/services/listing/viewListing'
-import { getUser } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 
 export type InviteTarget = { kind: 'loan', loan: LoanDeal, creator: UserRecord } | { kind: 'rental', view: ListingView }
@@ -15,7 +15,7 @@ const gone = () => new Refusal('not_found', 'invite_gone')
 /** An invite whose sender still has an account in good standing. */
 export const findInvite = async (token: string, tx?: Tx) => {
   const invite = await readIn(tx, Invite.findOne({ token }).lean())
-  const creator = invite && await getUser(invite.creatorId)
+  const creator = invite && await recallUser(invite.creatorId)
   if (!invite || !creator || creator.deletedAt || creator.suspendedAt) {
     throw gone()
   }

@@ -3,7 +3,7 @@ import { Invite, type InviteRecord } from '@/models/Invite'
 import { readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { viewOwnListing, type ListingView } from '@/services/listing/viewListing'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { beforeId, mapPage, toPage } from '@/utils/paging'
 import { createInvite } from './createInvite'
@@ -31,6 +31,6 @@ export const inviteToListing = async (tx: Tx, ownerId: string, id: string): Prom
 export const listListingInvites = async (ownerId: string, id: string, { cursor, limit }: PageQuery) => {
   const view = await viewOwnListing(ownerId, id)
   const rows = await Invite.find({ ...inForce(id), ...beforeId(cursor) }).sort({ _id: -1 }).limit(limit + 1).lean()
-  const claimers = await getUsers(rows.flatMap(({ claimedBy }) => claimedBy ?? []))
+  const claimers = await recallUsers(rows.flatMap(({ claimedBy }) => claimedBy ?? []))
   return mapPage(toPage(rows, limit, ({ _id }) => _id), (invite): ListingInvite => ({ invite, view, claimer: claimers.get(invite.claimedBy ?? '') }))
 }

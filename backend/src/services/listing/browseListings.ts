@@ -4,7 +4,7 @@ import { Listing, type ListingSearch } from '@/models/Listing'
 import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
 import { blockedIdsFor } from '@/services/safety'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { readCursor, toPage } from '@/utils/paging'
 import type { CardFacts } from './card'
 import { planBrowse } from './planBrowse'
@@ -43,7 +43,7 @@ export const findListed = async (viewerId: string | undefined, { cursor, limit, 
 
 export const browseListings = async (viewerId: string | undefined, query: BrowseQuery): Promise<Page<{ card: CardFacts, owner: UserRecord }>> => {
   const { items, nextCursor } = await findListed(viewerId, query)
-  const owners = await getUsers(items.map(({ ownerId }) => ownerId))
+  const owners = await recallUsers(items.map(({ ownerId }) => ownerId))
   return {
     items: items.flatMap((card) => {
       const owner = owners.get(card.ownerId)

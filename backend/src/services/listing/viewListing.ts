@@ -6,7 +6,7 @@ import { readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { rentalAccess } from '@/services/rental/listingRentals'
 import { blockedIdsFor } from '@/services/safety'
-import { getUser } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { standingOf } from './standing'
 import { recentListings } from './storeListing'
@@ -40,7 +40,7 @@ const noRental = { live: false, paid: false }
 
 /** Decides whether a visitor may open a listing. To anyone who may not, it does not exist. */
 const admit = async (listing: ListingRecord | null | undefined, viewerId: string | undefined, tokens: Tokens): Promise<ListingView> => {
-  const owner = listing && await getUser(listing.ownerId)
+  const owner = listing && await recallUser(listing.ownerId)
   if (!listing || !owner) {
     throw new Refusal('not_found')
   }

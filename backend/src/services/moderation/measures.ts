@@ -6,8 +6,8 @@ import { readIn, type Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
 import { restoreListing, syncOwnerListings, takeDownListing } from '@/services/listing/moderateListing'
 import { notDeleted } from '@/services/listing/standing'
-import { notify } from '@/services/notification/notify'
-import { readUser, updateUser } from '@/services/user/directory'
+import { tellPerson } from '@/services/notification/tellPerson'
+import { readUser, saveUser } from '@/services/user/directory'
 
 /** Who takes a measure, and why. */
 export interface Warrant {
@@ -31,7 +31,7 @@ export const setTakenDown = async (tx: Tx, id: string, down: boolean, { reviewer
     tx.update(Report, { targetId: id, status: 'open' }, { $set: { status: 'taken_down' } }, { many: true })
   }
   recordAudit(tx, { action, actorId: reviewerId, personId: listing.ownerId, refId: id, note })
-  await notify(tx, { userId: listing.ownerId, type: action, refId: id, details: { text: listing.title } })
+  await tellPerson(tx, { userId: listing.ownerId, type: action, refId: id, details: { text: listing.title } })
   return { ...listing, takenDownAt: down ? tx.now : undefined }
 }
 
@@ -45,7 +45,7 @@ export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { rev
   if (!suspended && !user.suspendedAt) {
     throw new Refusal('wrong_state')
   }
-  const changed = updateUser(tx, user, { suspendedAt: suspended ? user.suspendedAt ?? tx.now : undefined })
+  const changed = saveUser(tx, user, { suspendedAt: suspended ? user.suspendedAt ?? tx.now : undefined })
   await syncOwnerListings(tx, id)
   if (suspended) {
     tx.update(Report, { targetId: id, status: 'open' }, { $set: { status: 'suspended' } }, { many: true })
@@ -53,7 +53,7 @@ export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { rev
   const action = suspended ? 'user_suspended' : 'user_reinstated'
   recordAudit(tx, { action, actorId: reviewerId, personId: id, refId: id, note })
   if (suspended !== Boolean(user.suspendedAt)) {
-    await notify(tx, { userId: id, type: action, refId: id })
+    await tellPerson(tx, { userId: id, type: action, refId: id })
   }
   return changed
 }

@@ -1,6 +1,6 @@
 import { composeMessage, deliveryWindow, isWanted, newsDetail, newsRules, type Reader } from '@slr/rules'
 import { settings } from '@/config/env'
-import { sendMail } from '@/gateways/mail'
+import { postMail } from '@/gateways/mail'
 import type { PushSender } from '@/gateways/push/envelope'
 import { mailTexts } from '@/lang/notification'
 import { Deal } from '@/models/Deal'
@@ -10,7 +10,7 @@ import { Notification, type NotificationRecord } from '@/models/Notification'
 import { Session } from '@/models/Session'
 import type { UserRecord } from '@/models/User'
 import { countInbox } from '@/services/deal/listInbox'
-import { getUser } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { dropDeadDevice } from './devices'
 import { notificationsBetween } from './history'
@@ -25,7 +25,7 @@ type Send = (row: NotificationRecord, user: UserRecord, window: ReturnType<typeo
 
 /** What holds on every route: nothing read, unwanted or stale goes out, and nothing in quiet hours. */
 const whenWelcome = (send: Send): Deliver => async (row) => {
-  const user = await getUser(row.userId)
+  const user = await recallUser(row.userId)
   if (!user || row.read) {
     return undefined
   }
@@ -82,7 +82,7 @@ export const deliverEmail = whenWelcome(async (row, user) => {
   for (const news of await withNames([row], user)) {
     const { title, data } = composeMessage(news, reader)
     const summary = reader.settings.showDetails ? `${title}\n${newsDetail(news, user.language)}` : title
-    await sendMail({
+    await postMail({
       to: user.email,
       subject: title,
       text: mailTexts(user.language, 'body', { summary, link: `${settings.PUBLIC_URL}/app/?${new URLSearchParams(data)}`, unsubscribe }),

@@ -2,7 +2,7 @@ import { invalidField, type PushPlatform } from '@slr/contract'
 import { isAllowedEndpoint, readSubscription } from '@/gateways/push/webPush'
 import { Device, type DeviceRecord } from '@/models/Device'
 import { readById, transact, type Tx } from '@/models/transaction'
-import { readUser, updateUser } from '@/services/user/directory'
+import { readUser, saveUser } from '@/services/user/directory'
 import { digest } from '@/utils/tokens'
 import { markShown } from './history'
 import { routeOfToken } from './pushRoutes'
@@ -25,7 +25,7 @@ export const removeTokens = async (tx: Tx, userId: string, tokens: string[]) => 
   if (tokens.length > 0) {
     const user = await readUser(userId, tx)
     tx.remove(Device, { _id: { $in: tokens.map(digest) }, userId })
-    updateUser(tx, user, { pushTokens: user.pushTokens.filter((token) => !tokens.includes(token)) })
+    saveUser(tx, user, { pushTokens: user.pushTokens.filter((token) => !tokens.includes(token)) })
   }
 }
 
@@ -44,7 +44,7 @@ export const registerDevice = async (tx: Tx, userId: string, sessionId: string, 
   const tokens = [...user.pushTokens.filter((other) => other !== token), token]
   tx.remove(Device, { _id: { $in: [token, ...tokens.slice(0, -MAX_DEVICES)].map(digest) } })
   tx.insert(Device, { _id, userId, sessionId, token, platform: given.platform })
-  return updateUser(tx, user, { pushTokens: tokens.slice(-MAX_DEVICES) })
+  return saveUser(tx, user, { pushTokens: tokens.slice(-MAX_DEVICES) })
 }
 
 export const dropDeadDevice = ({ userId, token }: DeviceRecord) => transact((tx) => removeTokens(tx, userId, [token]))

@@ -2,7 +2,7 @@ import { productTexts } from '@slr/lang'
 import { composeMessages, settingsInForce, type News, type Reader } from '@slr/rules'
 import type { NotificationRecord } from '@/models/Notification'
 import type { UserRecord } from '@/models/User'
-import { getUsers } from '@/services/user/directory'
+import { recallUsers } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 
 export const readerOf = ({ language, timeZone, notifications, plan }: UserRecord): Reader =>
@@ -10,7 +10,7 @@ export const readerOf = ({ language, timeZone, notifications, plan }: UserRecord
 
 /** Looks up who each notification is about. A username, unlike a display name, cannot pose as someone else's. */
 export const withNames = async <Row extends Omit<NotificationRecord, 'userId'>>(rows: Row[], { language }: UserRecord): Promise<(Row & News)[]> => {
-  const people = await getUsers(rows.flatMap(({ otherId }) => otherId ?? []))
+  const people = await recallUsers(rows.flatMap(({ otherId }) => otherId ?? []))
   return rows.map((row) => {
     const other = people.get(row.otherId ?? '')
     return { ...row, id: row._id, name: other?.username && !other.deletedAt ? `@${other.username}` : productTexts(language, 'deletedUser') }

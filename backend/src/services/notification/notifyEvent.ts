@@ -4,7 +4,7 @@ import type { EventRecord } from '@/models/Event'
 import type { Tx } from '@/models/transaction'
 import { otherParty } from '@/services/deal/findDeal'
 import { replanAfterEvent } from '@/services/reminder/replan'
-import { notify } from './notify'
+import { tellPerson } from './tellPerson'
 
 /** Queues what an event causes: a notification for each party who is told, and a fresh look at a loan's reminders. */
 export const notifyEvent = async (tx: Tx, deal: DealRecord, event: EventRecord) => {
@@ -12,7 +12,7 @@ export const notifyEvent = async (tx: Tx, deal: DealRecord, event: EventRecord) 
   const { title } = deal.headline
   for (const userId of whoIsTold(deal.parties, event.actorId)) {
     const isRequest = event.type === 'loan_offered' && deal.turns.some(({ turn }) => turn === 'review_loan_request')
-    await notify(tx, {
+    await tellPerson(tx, {
       userId,
       type: isRequest ? 'loan_requested' : event.type,
       refId: deal._id,

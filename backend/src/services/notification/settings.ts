@@ -6,14 +6,14 @@ import type { UserRecord } from '@/models/User'
 import { announce } from '@/realtime/announce'
 import { findDeal } from '@/services/deal/findDeal'
 import { replanRemindersOf } from '@/services/reminder/replan'
-import { readUser, updateUser } from '@/services/user/directory'
+import { readUser, saveUser } from '@/services/user/directory'
 import { openPushRoutes } from './pushRoutes'
 
 // Well above the deals that one person can have open, so only long-closed ones fall off.
 const MAX_MUTES = 200
 
 const save = (tx: Tx, user: UserRecord, changes: Partial<NotificationSettings>) => {
-  const { notifications } = updateUser(tx, user, { notifications: { ...user.notifications, ...changes } })
+  const { notifications } = saveUser(tx, user, { notifications: { ...user.notifications, ...changes } })
   announce(tx, [user._id], { type: 'settings' })
   return settingsInForce(notifications, user.plan)
 }

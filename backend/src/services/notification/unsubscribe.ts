@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto'
 import { pathOf, unsubscribeApi } from '@slr/contract'
 import { settings } from '@/config/env'
 import { sharedSecret } from '@/config/sharedSecret'
-import { getUser } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { digest, newToken } from '@/utils/tokens'
 
 const key = sharedSecret('unsubscribeKey', newToken)
@@ -15,6 +15,6 @@ export const unsubscribeUrl = async (userId: string) => settings.PUBLIC_URL + pa
 export const findUnsubscriber = async (token: string) => {
   const [userId = ''] = token.split('.')
   const isGenuine = timingSafeEqual(Buffer.from(digest(token)), Buffer.from(digest(await tokenFor(userId))))
-  const user = isGenuine ? await getUser(userId) : undefined
+  const user = isGenuine ? await recallUser(userId) : undefined
   return user?.deletedAt ? undefined : user
 }

@@ -2,11 +2,11 @@ import type { Plan } from '@slr/contract'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { replanRemindersOf } from '@/services/reminder/replan'
-import { updateUser } from '@/services/user/directory'
+import { saveUser } from '@/services/user/directory'
 
 /** Limits apply only when something is added, so a person who drops to Free loses nothing. Their own reminder times follow the plan. */
 export const changePlan = async (tx: Tx, user: UserRecord, plan: Plan) => {
-  const changed = updateUser(tx, user, { plan })
+  const changed = saveUser(tx, user, { plan })
   await replanRemindersOf(tx, user._id)
   return changed
 }

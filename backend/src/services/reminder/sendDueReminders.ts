@@ -5,8 +5,8 @@ import { Loan, type LoanDeal } from '@/models/Loan'
 import { Notification } from '@/models/Notification'
 import { Reminder, type ReminderRecord } from '@/models/Reminder'
 import type { UserRecord } from '@/models/User'
-import { draftNotification } from '@/services/notification/notify'
-import { getUsers } from '@/services/user/directory'
+import { draftNotification } from '@/services/notification/tellPerson'
+import { recallUsers } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
 import { remindersOf } from './loanReminders'
 
@@ -30,7 +30,7 @@ const sendBatch = async (due: ReminderRecord[], now: Date) => {
   const userIds = due.map(({ targetUserId }) => targetUserId)
   const [loans, users, devices] = await Promise.all([
     Loan.find({ _id: { $in: due.map(({ refId }) => refId) } }).lean<LoanDeal[]>(),
-    getUsers(userIds),
+    recallUsers(userIds),
     Device.find({ userId: { $in: userIds } }).lean(),
   ])
   const loanById = new Map(loans.map((loan) => [loan._id, loan]))

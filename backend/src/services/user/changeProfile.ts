@@ -4,7 +4,7 @@ import { readIn, type Tx } from '@/models/transaction'
 import { User, type UserRecord } from '@/models/User'
 import { onNameChange } from '@/services/badge/onNameChange'
 import { onTimeZoneChange } from '@/services/notification/settings'
-import { readUser, updateUser } from './directory'
+import { readUser, saveUser } from './directory'
 
 const claimUsername = async (tx: Tx, user: UserRecord, username: string) => {
   const usernameKey = username.toLowerCase()
@@ -18,7 +18,7 @@ const claimUsername = async (tx: Tx, user: UserRecord, username: string) => {
   if (user.usernameKey) {
     throw invalidField('username', 'username_fixed')
   }
-  return updateUser(tx, user, { username, usernameKey })
+  return saveUser(tx, user, { username, usernameKey })
 }
 
 export const changeProfile = async (tx: Tx, userId: string, { username, ...changes }: UserChanges) => {
@@ -26,7 +26,7 @@ export const changeProfile = async (tx: Tx, userId: string, { username, ...chang
     throw invalidField('timeZone', 'bad_time_zone')
   }
   const before = await readUser(userId, tx)
-  const user = updateUser(tx, username ? await claimUsername(tx, before, username) : before, changes)
+  const user = saveUser(tx, username ? await claimUsername(tx, before, username) : before, changes)
   if (user.timeZone !== before.timeZone) {
     onTimeZoneChange(tx, userId)
   }

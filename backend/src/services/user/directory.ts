@@ -6,8 +6,8 @@ import { cacheRecords } from '@/realtime/recordCache'
 const users = cacheRecords(User, 20_000)
 
 /** People by id, from memory where possible. Deleted accounts are included. */
-export const getUsers = users.getMany
-export const getUser = users.get
+export const recallUsers = users.getMany
+export const recallUser = users.get
 
 /** A person as the database has them now, for a decision that must not lag. */
 export const readUser = async (id: string, tx?: Tx) => {
@@ -19,7 +19,7 @@ export const readUser = async (id: string, tx?: Tx) => {
 }
 
 /** The one way to change a user. `undefined` removes a field. */
-export const updateUser = (tx: Tx, user: UserRecord, changes: Partial<UserRecord>): UserRecord => {
+export const saveUser = (tx: Tx, user: UserRecord, changes: Partial<UserRecord>): UserRecord => {
   tx.update(User, { _id: user._id }, setOrUnset(Object.entries(changes)))
   users.forgetAfter(tx, user._id)
   return { ...user, ...changes }

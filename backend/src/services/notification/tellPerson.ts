@@ -3,7 +3,7 @@ import { newsRules, newsScreen, type NewsDetails } from '@slr/rules'
 import { settings } from '@/config/env'
 import { Notification, type NotificationRecord } from '@/models/Notification'
 import type { Tx } from '@/models/transaction'
-import { getUser } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { after, MINUTE } from '@/utils/clock'
 import { newId } from '@/utils/tokens'
 import { openPushRoutes, routeOfToken } from './pushRoutes'
@@ -38,7 +38,7 @@ export const draftNotification = async ({ dealKind, details = {}, ...fields }: N
     createdAt: now,
   }
   for (const route of openPushRoutes()) {
-    if ((await getUser(fields.userId))?.pushTokens.some((token) => routeOfToken(token) === route)) {
+    if ((await recallUser(fields.userId))?.pushTokens.some((token) => routeOfToken(token) === route)) {
       row[route] = { dueAt: now }
     }
   }
@@ -49,7 +49,7 @@ export const draftNotification = async ({ dealKind, details = {}, ...fields }: N
 }
 
 /** Tells a person, in the transaction of the cause. Chat messages join an unread notification from the last five minutes. */
-export const notify = async (tx: Tx, news: NewNotification) => {
+export const tellPerson = async (tx: Tx, news: NewNotification) => {
   const row = await draftNotification(news, tx.now)
   if (newsRules[news.type].kind !== 'chat') {
     return tx.insert(Notification, { _id: newId(), ...row })
