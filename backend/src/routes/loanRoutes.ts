@@ -8,7 +8,7 @@ const newLoans = defineLimit({ name: 'new-loans', points: 600, seconds: 3600, ba
 const statements = defineLimit({ name: 'statements', points: 30, seconds: 60 })
 
 export const loanRoutes: Route[] = [
-  route(loanApi.create, loans.create, { limit: ({ user }) => newLoans(user._id) }),
+  route(loanApi.create, loans.offer, { limit: ({ user }) => newLoans(user._id) }),
   route(loanApi.list, loans.list),
   route(loanApi.totals, loans.totals),
   route(loanApi.get, loans.get),
