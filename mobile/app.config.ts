@@ -80,6 +80,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: blue }],
     ['react-native-nitro-google-signin', { iosUrlScheme: googleScheme }],
     './plugins/withoutBackups',
+    './plugins/withoutStaleLinks',
   ],
   extra: { googleIosClientId: GOOGLE_IOS_CLIENT_ID },
   experiments: { baseUrl: '/app' },

@@ -8,8 +8,9 @@ import { useLinks } from '@/stores/links'
 import { useSession } from '@/stores/session'
 import { answer, currentRoute, refusal, renderApp, signInAs, signUp } from './support'
 
-const openWhileRunning = (url) => act(() => Linking.addEventListener.mock.calls[0][1]({ url }))
+const openWhileRunning = (url) => act(() => Linking.addEventListener.mock.calls[0][1](Object.assign(Linking.received, { url })))
 const reportNetwork = (state) => act(() => NetInfo.addEventListener.mock.calls[0][0](state))
+const reportHealth = (status) => act(() => NetInfo.configure.mock.calls[0][0].reachabilityTest({ status }))
 
 const requestLoan = (from, to, amountMinor) => from.call('POST', '/loans', {
   role: 'borrower',
@@ -25,9 +26,10 @@ const requestLoan = (from, to, amountMinor) => from.call('POST', '/loans', {
 test('a link that started the app survives a restart and sign-in, and later links open over it', async () => {
   const [ana, ben] = await Promise.all([signUp('ana'), signUp('ben')])
   const [first, second] = [await requestLoan(ben, ana, 100), await requestLoan(ben, ana, 200)]
-  Linking.getInitialURL.mockResolvedValueOnce(`https://loans.example.com/app/loans/${first.id}`)
+  Linking.received.url = `https://loans.example.com/app/loans/${first.id}`
   const { unmount } = render(<App />)
   await screen.findByText(/straight to your link/)
+  expect(Linking.getLinkingURL()).toBeNull()
   unmount()
   useLinks.setState({ path: null })
 
@@ -44,6 +46,7 @@ test('a link that started the app survives a restart and sign-in, and later link
   await waitFor(() => expect(currentRoute().params).toEqual({ id: first.id }))
   await openWhileRunning('sharedloanrental://inbox')
   expect(currentRoute().name).toBe('Inbox')
+  expect(Linking.getLinkingURL()).toBeNull()
 })
 
 test('the Offline bar follows our own server, and the account follows the app’s language', async () => {
@@ -55,7 +58,12 @@ test('the Offline bar follows our own server, and the account follows the app’
   await reportNetwork({ isConnected: true, isInternetReachable: false })
   await reportNetwork({ isConnected: true, isInternetReachable: null })
   expect(await screen.findByText('Offline')).toBeVisible()
+  // Android says this of the internet at large, while our server is still away.
   await reportNetwork({ isConnected: true, isInternetReachable: true })
+  await reportHealth(503)
+  await reportNetwork({ isConnected: true, isInternetReachable: true })
+  expect(screen.getByText('Offline')).toBeVisible()
+  await reportHealth(200)
   expect(screen.queryByText('Offline')).toBeNull()
 
   await act(() => chooseLanguage('fr'))

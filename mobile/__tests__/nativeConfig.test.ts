@@ -42,6 +42,10 @@ const android = () => {
     expect(all(verified, /android:scheme="https" android:host="loans\.example\.com" android:pathPrefix="(.*?)"/g)).toEqual(['/i/', '/l/', '/app/'])
   })
 
+  it('drops the link of a restored start before Expo reads it', () => {
+    expect(read('android/app/src/main/java/com/example/loans/MainActivity.kt')).toMatch(/LAUNCHED_FROM_HISTORY\) != 0\) intent\.data = null\n[^}]*super\.onCreate/)
+  })
+
   it('asks for no permission that the app does not use, whichever library declares it', () => {
     const libraries = Object.keys(require('../package.json').dependencies).map((name) => {
       try {

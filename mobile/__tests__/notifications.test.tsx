@@ -254,6 +254,16 @@ describe('the socket', () => {
     expect(realtime.send({ type: 'ping' })).toBe(false)
   })
 
+  it('leaves no line open when the app hangs up while it connects', async () => {
+    await signInAs('ben')
+    realtime.keepOpen(false)
+    socket.received.length = 0
+    realtime.keepOpen(true)
+    realtime.keepOpen(false)
+    await Promise.resolve()
+    expect([socket.openCount(), socket.received]).toEqual([0, []])
+  })
+
   it('renews its token when the server says that it has expired', async () => {
     await openApp('ben')
     socket.drop(4401)

@@ -78,6 +78,17 @@ describe('a write', () => {
     expect(keysOf(userApi.update).size).toBe(1)
   })
 
+  test('is not tried again once its time is up, though Android calls that a network fault', async () => {
+    await signInAs('ana')
+    const now = jest.spyOn(Date, 'now')
+    answer(userApi.update, () => {
+      now.mockReturnValue(Date.now() + 15_000)
+      throw networkFault()
+    })
+    await expect(rename('Late').finally(() => now.mockRestore())).rejects.toMatchObject({ reason: 'network' })
+    expect(sent(userApi.update)).toHaveLength(1)
+  })
+
   test('is refused in the app’s language, and not retried', async () => {
     await signInAs('ana')
     await chooseLanguage('fr')

@@ -6,15 +6,17 @@ export const watchConnection = (listener: (online: boolean) => void) => {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
+    // Only this check can say "online". Android's states carry the system's own verdict on the internet, whatever is set below.
+    reachabilityTest: async ({ status }) => {
+      listener(status === 200)
+      return status === 200
+    },
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
   })
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Null means that a check is under way: the last answer stands until it ends.
-    const online = isConnected === false ? false : isInternetReachable
-    if (typeof online === 'boolean') {
-      listener(online)
+    if (isConnected === false || isInternetReachable === false) {
+      listener(false)
     }
   })
 }

@@ -9,10 +9,10 @@ const GATEWAY_FAULTS = [502, 503, 504]
 export const http = axios.create({ timeout: 15_000 })
 
 // Writes are safe to repeat because each carries an Idempotency-Key. A timeout has already kept the person waiting.
+// Android reports one as a plain network fault, so all tries share one time limit.
 axiosRetry(http, {
   retries: 2,
   retryDelay: (attempt) => attempt * 300,
-  shouldResetTimeout: true,
   retryCondition: ({ response, code }) => (response ? GATEWAY_FAULTS.includes(response.status) : code !== 'ERR_CANCELED' && code !== 'ECONNABORTED'),
 })
 

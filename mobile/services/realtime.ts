@@ -74,7 +74,8 @@ const open = () => {
   }
   const own = socket = new WebSocket(`${serverUrl().replace(/^http/, 'ws')}/ws`)
   waitThen(ANSWER_TIME_MS, retry)
-  own.onopen = () => own.send(JSON.stringify({ type: 'auth', token } satisfies ClientFrame))
+  // Android ignores a close that comes while a socket is still connecting.
+  own.onopen = () => (own === socket ? own.send(JSON.stringify({ type: 'auth', token } satisfies ClientFrame)) : own.close())
   own.onmessage = ({ data }) => {
     const frame = own === socket && parse(data)
     if (frame) {

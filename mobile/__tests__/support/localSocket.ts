@@ -21,8 +21,8 @@ export const useLocalSocket = () => {
 
   class LocalSocket {
     constructor() {
-      sockets.add(this)
-      Promise.resolve().then(() => this.onopen())
+      // As on Android, it cannot be closed before it has opened.
+      Promise.resolve().then(() => sockets.add(this) && this.onopen())
     }
 
     hear = (frame) => this.onmessage({ data: JSON.stringify(frame) })

@@ -35,7 +35,12 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
 }))
 
-jest.mock('expo-linking', () => ({ getInitialURL: jest.fn(async () => null), addEventListener: jest.fn() }))
+// The library keeps the last link that reached the app until it is cleared.
+jest.mock('expo-linking', () => {
+  const received = { url: null }
+  return { received, getLinkingURL: () => received.url, clearInitialURL: () => Object.assign(received, { url: null }), addEventListener: jest.fn() }
+})
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })) }))
 
@@ -62,6 +67,10 @@ jest.mock('expo-file-system', () => {
     write = (content) => files.set(this.uri, content)
     text = async () => Buffer.from(files.get(this.uri)).toString()
     delete = () => this.within().forEach((uri) => files.delete(uri))
+
+    get contentUri() {
+      return this.uri.replace('file://', 'content://app')
+    }
 
     get exists() {
       return this.within().length > 0
