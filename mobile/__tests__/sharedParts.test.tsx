@@ -5,18 +5,25 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { files } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
+import { startActivityAsync } from 'expo-intent-launcher'
+import { getCalendars } from 'expo-localization'
 import { shareAsync } from 'expo-sharing'
 import { useState } from 'react'
-import { BackHandler, Linking, Platform, Share } from 'react-native'
+import { BackHandler, Linking, Platform, ScrollView, Share } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { getAnimatedStyle } from 'react-native-reanimated'
 import { z } from 'zod'
 import { documentApi, Refusal } from '@slr/contract'
 import { AttachmentPicker, Attachments } from '@/components/attachments'
+import { Zoom } from '@/components/attachments/Zoom'
 import { AmountField, CurrencyField, DateField, DateInput, NumberField, SwitchField, TextField } from '@/components/form'
 import { Button, Dialog, Screen } from '@/components/ui'
 import { useAction } from '@/hooks/useAction'
 import { useSaveFile, useSharing } from '@/hooks/useSharing'
 import { useUploads } from '@/hooks/useUploads'
 import { useZodForm } from '@/hooks/useZodForm'
+import { keepFile, openFile } from '@/platform/files'
+import { deviceTimeZone } from '@/platform/locale'
 import { pickFiles } from '@/platform/pickers'
 import { confirm } from '@/stores/confirm'
 import { signOut } from '@/stores/session'
@@ -227,6 +234,37 @@ test.each([
   expect(await pickFiles('library', 1)).toEqual([{ uri: 'file:///made.jpg', name: 'photo.jpg', type: 'image/jpeg' }])
   expect(context.resize.mock.calls).toEqual(resizes)
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }))
+})
+
+test('a picture can be enlarged up to a limit', async () => {
+  renderPart(<Zoom max={4}><Button label="Picture" onPress={jest.fn()} /></Zoom>)
+  if (Platform.OS === 'ios') {
+    expect(screen.UNSAFE_getByType(ScrollView).props.maximumZoomScale).toBe(4)
+  } else {
+    await screen.findByTestId('zoomed')
+    fireGestureHandler(getByGestureTestId('pinch'), [{ scale: 1 }, { scale: 1 }, { scale: 2 }, { scale: 9 }, { scale: 9 }])
+    await waitFor(() => expect(getAnimatedStyle(screen.getByTestId('zoomed')).transform).toContainEqual({ scale: 4 }))
+  }
+})
+
+test('a PDF opens in a viewer on Android, and in the share sheet on iOS or where there is no viewer', async () => {
+  const file = keepFile({ name: 'proof.pdf', type: 'application/pdf', content: '%PDF' })
+  const view = ['android.intent.action.VIEW', { data: 'content://app/cache/account-files/proof.pdf', type: 'application/pdf', flags: 1 }]
+  shareAsync.mockClear()
+  await openFile(file)
+  expect([startActivityAsync.mock.calls, shareAsync.mock.calls.length]).toEqual(Platform.select({ android: [[view], 0], ios: [[], 1] }))
+
+  startActivityAsync.mockRejectedValueOnce(new Error('No Activity found to handle Intent'))
+  await openFile(file)
+  expect(shareAsync).toHaveBeenLastCalledWith(file.uri, { mimeType: 'application/pdf', dialogTitle: 'proof.pdf' })
+})
+
+test('a device whose zone has no name counts as UTC', () => {
+  const zones = ['Asia/Kolkata', 'Etc/GMT-12', 'GMT+03:00', 'GMT+0300', '+03:00', 'Etc/Unknown', null].map((timeZone) => {
+    getCalendars.mockReturnValueOnce([{ timeZone }])
+    return deviceTimeZone()
+  })
+  expect(zones).toEqual(['Asia/Kolkata', 'Etc/GMT-12', 'UTC', 'UTC', 'UTC', 'UTC', 'UTC'])
 })
 
 test('links and files go to the share sheet and the clipboard', async () => {

@@ -1,8 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system'
+import { startActivityAsync } from 'expo-intent-launcher'
 import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
 import type { FileContent, LocalFile } from './fileTypes'
 
 const OWN_FOLDER = 'account-files'
+const FLAG_GRANT_READ_URI_PERMISSION = 1
 
 /** Where the Expo modules leave their copies of whatever was picked, identity documents included. */
 const PICKER_FOLDERS = ['ImagePicker', 'DocumentPicker', 'ImageManipulator']
@@ -15,8 +18,13 @@ export const keepFile = ({ name, type, content }: FileContent): LocalFile => {
   return { uri: file.uri, name, type }
 }
 
-/** Hands a file to the person: the share sheet can open, save or send it. */
+/** Hands a file to the person: the share sheet can save or send it. */
 export const offerFile = ({ uri, name, type }: LocalFile): Promise<void> => shareAsync(uri, { mimeType: type, dialogTitle: name })
+
+/** Shows a file. The share sheet does so on iOS. Android's lists no viewers, and serves only where the phone has none. */
+export const openFile = async (file: LocalFile): Promise<unknown> => (Platform.OS === 'android'
+  ? startActivityAsync('android.intent.action.VIEW', { data: new File(file.uri).contentUri, type: file.type, flags: FLAG_GRANT_READ_URI_PERMISSION }).catch(() => offerFile(file))
+  : offerFile(file))
 
 /** Erases every file that the account opened or picked. */
 export const forgetFiles = (): void => [OWN_FOLDER, ...PICKER_FOLDERS]

@@ -13,6 +13,8 @@ export const keepFile = ({ name, type, content }: FileContent): LocalFile => {
 export const offerFile = async ({ uri, name }: LocalFile): Promise<void> =>
   Object.assign(document.createElement('a'), { href: uri, download: name }).click()
 
+export const openFile = (file: LocalFile): Promise<unknown> => offerFile(file)
+
 export const forgetFiles = (): void => kept.splice(0).forEach((uri) => URL.revokeObjectURL(uri))
 
 /** Adds a file to a multipart body. */

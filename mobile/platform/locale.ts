@@ -1,6 +1,7 @@
 import countryToCurrency from 'country-to-currency'
 import { getCalendars, getLocales } from 'expo-localization'
 import { languages, type Language } from '@slr/lang'
+import { isTimeZone } from '@slr/rules'
 
 /** The first of the device's languages that the app speaks. */
 export const deviceLanguage = (): Language =>
@@ -9,7 +10,11 @@ export const deviceLanguage = (): Language =>
 /** The tag by which the device writes dates and amounts, without the private variants that Intl refuses. */
 export const deviceLocale = () => getLocales()[0].languageTag.replace(/@.*/, '')
 
-export const deviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC'
+/** The device's zone by name. Some devices give a bare offset such as GMT+03:00, which Hermes on Android and the server refuse. */
+export const deviceTimeZone = () => {
+  const [{ timeZone }] = getCalendars()
+  return timeZone && !/\d\d:?\d\d$/.test(timeZone) && isTimeZone(timeZone) ? timeZone : 'UTC'
+}
 
 const currencyOfRegion: Partial<Record<string, string>> = countryToCurrency
 

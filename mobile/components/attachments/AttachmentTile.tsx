@@ -4,7 +4,7 @@ import { useAction } from '@/hooks/useAction'
 import { useDocumentFile } from '@/hooks/useDocumentFile'
 import { useTexts } from '@/hooks/useTexts'
 import { attachmentTexts } from '@/lang/attachments'
-import { offerFile } from '@/platform/files'
+import { openFile } from '@/platform/files'
 import { useOnline } from '@/stores/network'
 import { sizes } from '@/theme'
 import { Tile } from './Tile'
@@ -37,7 +37,7 @@ export const AttachmentTile = ({ attachment: { id, contentType }, label, size = 
     if (!data) {
       throw failure
     }
-    return data.type === PDF ? offerFile(data) : setViewing(true)
+    return data.type === PDF ? openFile(data) : setViewing(true)
   })
 
   const pictureIcon = error ? 'broken-image' : 'image'

@@ -1,4 +1,4 @@
-import { Image, ScrollView, View } from 'react-native'
+import { Image, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { HeaderButton, Text } from '@/components/ui'
 import { Overlay } from '@/components/ui/Overlay'
@@ -9,6 +9,7 @@ import { commonTexts } from '@/lang/common'
 import { offerFile } from '@/platform/files'
 import type { LocalFile } from '@/platform/fileTypes'
 import { makeStyles, sizes, space } from '@/theme'
+import { Zoom } from './Zoom'
 
 interface ViewerProps {
   file: LocalFile
@@ -31,9 +32,9 @@ export const Viewer = ({ file, label, onClose }: ViewerProps) => {
           <Text variant="strong" numberOfLines={1} style={styles.title}>{label}</Text>
           <HeaderButton icon="file-download" label={t('saveFile')} onPress={save.run} />
         </View>
-        <ScrollView maximumZoomScale={4} contentContainerStyle={styles.picture}>
+        <Zoom max={4}>
           <Image source={{ uri: file.uri }} aria-label={label} resizeMode="contain" style={styles.picture} />
-        </ScrollView>
+        </Zoom>
       </View>
     </Overlay>
   )

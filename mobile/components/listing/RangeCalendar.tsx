@@ -17,7 +17,7 @@ const A_MONDAY = '2024-01-01'
 
 const monthOf = (day: string) => `${day.slice(0, 8)}01`
 
-const write = (day: string, locale: string, options: Intl.DateTimeFormatOptions) => new Date(`${day}T12:00:00Z`).toLocaleDateString(locale, { ...options, timeZone: 'UTC' })
+const write = (day: string, locale: string, options: Intl.DateTimeFormatOptions) => new Date(`${day}T12:00:00Z`).toLocaleDateString(locale, { ...options, timeZone: 'UTC', calendar: 'gregory' })
 
 /** The first day of each week that touches the month. */
 const weeksOf = (month: string, locale: string) => {
