@@ -15,17 +15,18 @@ test('Check 12: a message written offline is queued, then delivered on reconnect
   }
 
   await goOffline(ana.page)
+  await expect(ana.page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible()
   await ana.page.getByRole('button', { name: /^Chat/ }).click()
   const texts = ['Could you take a look?', 'It is for the boiler.', 'Thank you!']
   for (const text of texts) {
     await write(ana, text)
   }
   await expect(ana.page.getByText('Queued')).toHaveCount(3)
+  expect((await ben.api(chatApi.messages, { params: { id }, query: {} })).items).toEqual([])
   await shot(ana.page, 'chat-queued')
 
-  // The app is closed with the three still waiting.
+  // The app is closed with the three still waiting. Chromium may give a page its network back as it leaves, so some can go then.
   await ana.page.goto('about:blank')
-  expect((await ben.api(chatApi.messages, { params: { id }, query: {} })).items).toEqual([])
   await ana.page.context().setOffline(false)
   await ana.page.goto(`/app/chats/${id}`)
 
