@@ -36,8 +36,14 @@ export const useRevisionForm = (loan: Loan, onDone: () => unknown) => {
   useLeaveGuard(form)
   const propose = useAction((revision: LoanMoveBody<'propose'>) => sendMove(loan, 'propose', revision), { form, onDone })
 
-  const { newDates } = useWatch({ control: form.control })
+  const newDates = useWatch({ control: form.control, name: 'newDates' })
+  return { form, newDates, busy: propose.busy, submit: form.handleSubmit(propose.run) }
+}
+export type RevisionForm = ReturnType<typeof useRevisionForm>['form']
+
+/** The new installments, once enough is typed to tell. */
+export const useRevisionPreview = (loan: Loan, form: RevisionForm) => {
+  useWatch({ control: form.control, name: ['firstDueDate', 'installmentCount', 'interval', 'lateFeeMinor', 'graceDays'] })
   const { data: revision } = revisionSchema.safeParse(form.getValues())
-  const preview = previewOf(() => revision && planRevision(loan, loan.currency, revision))
-  return { form, newDates, preview, busy: propose.busy, submit: form.handleSubmit(propose.run) }
+  return previewOf(() => revision && planRevision(loan, loan.currency, revision))
 }

@@ -5,7 +5,7 @@ import { LateFields, SplitFields } from '@/components/loans/form/TermFields'
 import { WhenAllowed } from '@/components/loans/form/WhenAllowed'
 import { Button, Card, Notice, Screen, Section } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
-import { useRevisionForm } from '@/hooks/loans/useRevisionForm'
+import { useRevisionForm, useRevisionPreview, type RevisionForm } from '@/hooks/loans/useRevisionForm'
 import { useTexts } from '@/hooks/useTexts'
 import { loanFormTexts } from '@/lang/loans/form'
 import { loanMoveTexts } from '@/lang/loans/moves'
@@ -16,11 +16,14 @@ interface RevisionEditorProps {
   onDone: () => void
 }
 
+/** It alone follows the typing, so that the rest of the form is not drawn again. */
+const LiveSchedule = ({ loan, form }: { loan: Loan, form: RevisionForm }) => <RevisedSchedule loan={loan} preview={useRevisionPreview(loan, form)} />
+
 const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
   const t = useTexts(loanFormTexts)
   const moves = useTexts(loanMoveTexts)
   const { term, name } = useLoanWords(loan)
-  const { form, newDates, preview, busy, submit } = useRevisionForm(loan, onDone)
+  const { form, newDates, busy, submit } = useRevisionForm(loan, onDone)
   return (
     <Screen title={t('revise')} footer={<Button shared label={t('sendProposal')} busy={busy} onPress={submit} />}>
       <Notice message={t('reviseHint', { name })} />
@@ -30,7 +33,7 @@ const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
           <>
             <DateField form={form} name="firstDueDate" label={t('firstDueDate')} min={loan.today} />
             <SplitFields form={form} />
-            <RevisedSchedule loan={loan} preview={preview} />
+            <LiveSchedule loan={loan} form={form} />
           </>
         )}
       </Section>
