@@ -23,8 +23,9 @@ export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({ it
 export const mine: Handler<Api['mine']> = async ({ user, query }) => mapPage(await listOwnListings(user, query), presentListing)
 
 export const byLink: Handler<Api['byLink']> = async ({ user, params }) => {
-  const listing = await presentInFull(await viewByLink(user?._id, params.linkToken))
-  return { ...listing, calendar: presentCalendar(await calendars.readCalendar(user?._id, listing.id, params.linkToken)) }
+  const view = await viewByLink(user?._id, params.linkToken)
+  const [listing, calendar] = await Promise.all([presentInFull(view), calendars.readCalendar(view)])
+  return { ...listing, calendar: presentCalendar(calendar) }
 }
 
 export const read: Handler<Api['read']> = async ({ user, params, query }) => presentInFull(await viewListing(user?._id, params.id, query))
@@ -58,7 +59,7 @@ export const photo: Handler<Api['photo']> = async ({ user, params, query, res })
   })
 }
 
-export const calendar: Handler<Api['calendar']> = async ({ user, params, query }) => presentCalendar(await calendars.readCalendar(user?._id, params.id, query.linkToken))
+export const calendar: Handler<Api['calendar']> = async ({ user, params, query }) => presentCalendar(await calendars.readCalendar(await viewListing(user?._id, params.id, { linkToken: query.linkToken })))
 
 export const blockDates: Handler<Api['blockDates']> = async ({ tx, user, params, body }) => presentCalendar(await calendars.blockDates(tx, user, params.id, body))
 

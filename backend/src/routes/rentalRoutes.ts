@@ -5,7 +5,7 @@ import { route } from './route'
 
 const { move } = rentalController
 
-const requestLimit = defineLimit({ name: 'rental-request', points: 60, seconds: 3600 })
+const requestLimit = defineLimit({ name: 'rental-request', points: 60, seconds: 3600, batch: 5 })
 
 export const rentalRoutes = [
   route(rentalApi.create, rentalController.request, { limit: ({ user }) => requestLimit(user._id) }),

@@ -1,9 +1,10 @@
 import { z } from 'zod'
 import type { PageQuery } from '@slr/contract'
-import { Deal, type DealRecord } from '@/models/Deal'
-import { Message } from '@/models/Message'
+import { Deal } from '@/models/Deal'
+import { Message, type MessageRecord } from '@/models/Message'
+import { readRows } from '@/models/readRows'
 import { Thread, type ThreadRecord } from '@/models/Thread'
-import { readById, type Tx } from '@/models/transaction'
+import { defineLookup, readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { beforeTime, readCursor, toPage } from '@/utils/paging'
 import { enterThread } from './enterThread'
@@ -14,8 +15,8 @@ export const listMessages = async (threadId: string, user: UserRecord, { cursor,
   const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER
   const seat = await enterThread(threadId, user)
   const [messages, thread] = await Promise.all([
-    Message.find({ threadId, number: { $lt: before } }).sort({ number: -1 }).limit(limit + 1).lean(),
-    Thread.findById(threadId).lean(),
+    readRows<MessageRecord>(Message, { threadId, number: { $lt: before } }, { sort: { number: -1 }, limit: limit + 1 }),
+    readById(Thread, threadId),
   ])
   // Someone who once had Pro can still read what was said.
   if (seat.barrier?.reason === 'plan_limit' && !thread) {
@@ -39,23 +40,30 @@ export const unreadIn = (thread: ThreadRecord, reader: string) => thread.lastNum
 
 /** A reader's unread chats, or every support chat, latest first. */
 export const listThreads = async (filter: { unreadFor: string } | { support: true }, { cursor, limit }: PageQuery) => {
-  const threads = await Thread.find({ ...filter, ...beforeTime('lastMessageAt', cursor) }).sort({ lastMessageAt: -1, _id: -1 }).limit(limit + 1).lean()
+  const threads = await readRows<ThreadRecord>(Thread, { ...filter, ...beforeTime('lastMessageAt', cursor) }, {
+    sort: { lastMessageAt: -1, _id: -1 },
+    limit: limit + 1,
+  })
   return toPage(threads, limit, (thread) => [thread.lastMessageAt, thread._id])
 }
+
+const lastMessageOf = defineLookup(Message, {
+  filter: (threads: ThreadRecord[]) => ({ $or: threads.map(({ _id, lastNumber }) => ({ threadId: _id, number: lastNumber })) }),
+  belongs: ({ threadId, number }, { _id, lastNumber }) => threadId === _id && number === lastNumber,
+})
+
+const dealOf = defineLookup(Deal, {
+  filter: (ids: string[]) => ({ _id: { $in: ids } }),
+  belongs: ({ _id }, id) => _id === id,
+  fields: ['_id', 'kind', 'parties', 'headline'],
+})
 
 /** A person's unread chats, with the last message and the deal of each. Both are looked up here, so that sending stores no copy of them. */
 export const listUnread = async (userId: string, query: PageQuery) => {
   const { items: threads, nextCursor } = await listThreads({ unreadFor: userId }, query)
-  if (threads.length === 0) {
-    return { items: [], nextCursor }
-  }
-  const [messages, deals] = await Promise.all([
-    Message.find({ $or: threads.map(({ _id, lastNumber }) => ({ threadId: _id, number: lastNumber })) }).lean(),
-    Deal.find({ _id: { $in: threads.map(({ _id }) => _id) } }, { kind: 1, parties: 1, headline: 1 }).lean<Pick<DealRecord, '_id' | 'kind' | 'parties' | 'headline'>[]>(),
-  ])
-  const items = threads.flatMap((thread) => {
-    const last = messages.find(({ threadId }) => threadId === thread._id)
-    return last ? { unread: unreadIn(thread, userId), last, deal: deals.find(({ _id }) => _id === thread._id) } : []
-  })
-  return { items, nextCursor }
+  const items = await Promise.all(threads.map(async (thread) => {
+    const [[last], [deal]] = await Promise.all([lastMessageOf(thread), dealOf(thread._id)])
+    return last ? [{ unread: unreadIn(thread, userId), last, deal }] : []
+  }))
+  return { items: items.flat(), nextCursor }
 }

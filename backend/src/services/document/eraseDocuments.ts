@@ -1,11 +1,15 @@
+import { supportThreadId } from '@slr/contract'
 import { files } from '@/gateways/files'
 import { Document } from '@/models/Document'
 import type { Tx } from '@/models/transaction'
 import { clock } from '@/utils/clock'
 
+const supportThreadPattern = new RegExp(`^${supportThreadId('')}`)
+
 /** Erases a deleted account's files, except the proofs, receipts and images that are part of the other party's record. */
 export const eraseDocuments = (tx: Tx, ownerId: string) => {
-  const shared = { kind: { $in: ['proof', 'receipt', 'other'] as const }, links: { $elemMatch: { purpose: 'record', refId: { $not: /^support-/ } } } }
+  const onDeal = { purpose: 'record', refId: { $not: supportThreadPattern } }
+  const shared = { kind: { $in: ['proof', 'receipt', 'other'] as const }, links: { $elemMatch: onDeal } }
   tx.update(Document, { ownerId, $nor: [shared] }, { $set: { eraseAt: tx.now } }, { many: true })
 }
 

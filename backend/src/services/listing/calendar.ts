@@ -4,7 +4,7 @@ import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { releaseBlock, reserve, takenDates } from '@/services/reservation/reservations'
 import { clock } from '@/utils/clock'
-import { findOwnListing, viewListing } from './viewListing'
+import { findOwnListing, type ListingView } from './viewListing'
 
 const MAX_BLOCKS = 100
 
@@ -15,10 +15,7 @@ const calendarOf = async (id: string, owner: UserRecord, isOwner: boolean, tx?: 
 }
 export type Calendar = Awaited<ReturnType<typeof calendarOf>>
 
-export const readCalendar = async (viewerId: string | undefined, id: string, linkToken?: string) => {
-  const { owner } = await viewListing(viewerId, id, { linkToken })
-  return calendarOf(id, owner, viewerId === owner._id)
-}
+export const readCalendar = ({ listing, owner, visitor }: ListingView) => calendarOf(listing._id, owner, visitor.id === owner._id)
 
 export const blockDates = async (tx: Tx, owner: UserRecord, id: string, range: { startDate: string, endDate: string }) => {
   await findOwnListing(owner._id, id, tx)

@@ -14,15 +14,15 @@ const asOwner = (listing: ListingRecord, owner: UserRecord): ListingView =>
 
 /** A listing as its owner sees it, with the counts of its rentals. */
 export const viewAsOwner = async (listing: ListingRecord, owner: UserRecord): Promise<ListingView> => {
-  const [requests, repriceable] = await Promise.all([countOpenRequests([listing._id]), countRepriceable(listing._id)])
-  return { ...asOwner(listing, owner), activity: { openRequests: requests.get(listing._id) ?? 0, repriceable } }
+  const [openRequests, repriceable] = await Promise.all([countOpenRequests(listing._id), countRepriceable(listing._id)])
+  return { ...asOwner(listing, owner), activity: { openRequests, repriceable } }
 }
 
 export const listOwnListings = async (owner: UserRecord, { cursor, limit }: PageQuery): Promise<Page<ListingView>> => {
   const rows = await Listing.find({ ownerId: owner._id, ...notDeleted, ...beforeId(cursor) }).sort({ _id: -1 }).limit(limit + 1).lean()
   const { items, nextCursor } = toPage(rows, limit, ({ _id }) => _id)
-  const requests = await countOpenRequests(items.map(({ _id }) => _id))
-  return { items: items.map((listing) => ({ ...asOwner(listing, owner), activity: { openRequests: requests.get(listing._id) ?? 0 } })), nextCursor }
+  const withRequests = async (listing: ListingRecord) => ({ ...asOwner(listing, owner), activity: { openRequests: await countOpenRequests(listing._id) } })
+  return { items: await Promise.all(items.map(withRequests)), nextCursor }
 }
 
 /** A person and what browse shows of theirs. A block hides the listings, and leaves the profile from which it can be lifted. */

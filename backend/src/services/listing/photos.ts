@@ -16,7 +16,7 @@ const contentTypes = { card: 'image/webp', detail: 'image/webp', preview: 'image
 const sizeKey = (key: string, size: PhotoSize) => `${key}/${size}`
 
 /** A busy picture gives up quality, then pixels, until a list of cards loads quickly on a weak connection. */
-const cardOf = async (source: Buffer) => {
+const cardPhotoOf = async (source: Buffer) => {
   let card = source
   for (const [width, quality] of [[720, 70], [720, 45], [600, 35], [480, 25], [300, 20]] as const) {
     card = await (await openImage(source)).resize(width, width * 2 / 3).webp({ quality, effort: 2 }).toBuffer()
@@ -38,7 +38,7 @@ const makeSizes = async (key: string) => {
   await files.put(sizeKey(key, 'detail'), detail)
   await files.put(sizeKey(key, 'preview'), preview)
   // Last, because having it means having all three.
-  await files.put(sizeKey(key, 'card'), await cardOf(source))
+  await files.put(sizeKey(key, 'card'), await cardPhotoOf(source))
 }
 
 const hasSizes = async (key: string) => {

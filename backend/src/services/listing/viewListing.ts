@@ -2,7 +2,7 @@ import { Refusal } from '@slr/contract'
 import { isListed, mayOpenListing, type ListingStanding, type ListingVisitor } from '@slr/rules'
 import { Invite } from '@/models/Invite'
 import { Listing, type ListingRecord } from '@/models/Listing'
-import { readById, type Tx } from '@/models/transaction'
+import { defineLookup, readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { rentalAccess } from '@/services/rental/listingRentals'
 import { blockedIdsFor } from '@/services/safety'
@@ -39,7 +39,7 @@ const isInvited = async ({ _id: refId, linkToken }: ListingRecord, viewerId: str
 const noRental = { live: false, paid: false }
 
 /** Decides whether a visitor may open a listing. To anyone who may not, it does not exist. */
-const admit = async (listing: ListingRecord | null | undefined, viewerId: string | undefined, tokens: Tokens): Promise<ListingView> => {
+const admit = async (listing: ListingRecord | undefined, viewerId: string | undefined, tokens: Tokens): Promise<ListingView> => {
   const owner = listing && await recallUser(listing.ownerId)
   if (!listing || !owner) {
     throw new Refusal('not_found')
@@ -62,9 +62,14 @@ const admit = async (listing: ListingRecord | null | undefined, viewerId: string
 export const viewListing = async (viewerId: string | undefined, id: string, tokens: Tokens = {}, tx?: Tx) =>
   admit(await (tx ? readById(Listing, id, tx) : recentListings.get(id)), viewerId, tokens)
 
+const listingsLinked = defineLookup(Listing, {
+  filter: (tokens: string[]) => ({ linkToken: { $in: tokens } }),
+  belongs: ({ linkToken }, token) => linkToken === token,
+})
+
 /** The link that others pass on holds the id in place of the token, and so opens only what the id does. */
 export const viewByLink = async (viewerId: string | undefined, linkToken: string) =>
-  admit(await Listing.findOne(linkToken.includes('-') ? { _id: linkToken } : { linkToken }).lean(), viewerId, { linkToken })
+  admit(linkToken.includes('-') ? await readById(Listing, linkToken) : (await listingsLinked(linkToken))[0], viewerId, { linkToken })
 
 /** For what only the owner may do. Someone else who can open the listing is told no, and to the rest it does not exist. */
 export const viewOwnListing = async (userId: string, id: string, tx?: Tx) => {

@@ -7,8 +7,22 @@ import { saveRental } from './saveRental'
 
 type PricedListing = Pick<RentalRecord, '_id' | 'priceMinor' | 'depositMinor' | 'period' | 'currency'>
 
+// The index by listing holds only rentals, so a query must name the kind to use it.
+const openRental = { kind: 'rental', open: true } as const
+
+const openRentalsOn = defineLookup(Rental, {
+  filter: (ids: string[]) => ({ ...openRental, listingId: { $in: ids } }),
+  belongs: ({ listingId }, id) => listingId === id,
+})
+
+const requestsOn = defineLookup(Rental, {
+  filter: (ids: string[]) => ({ ...openRental, listingId: { $in: ids }, step: 'requested' as const }),
+  belongs: ({ listingId }, id) => listingId === id,
+  fields: ['listingId'],
+})
+
 const openRentalsOf = defineLookup(Rental, {
-  filter: (pairs: Pick<RentalRecord, 'listingId' | 'renterId'>[]) => ({ $or: pairs.map((pair) => ({ ...pair, open: true })) }),
+  filter: (pairs: Pick<RentalRecord, 'listingId' | 'renterId'>[]) => ({ $or: pairs.map((pair) => ({ ...openRental, ...pair })) }),
   belongs: (rental, { listingId, renterId }) => rental.listingId === listingId && rental.renterId === renterId,
 })
 
@@ -21,18 +35,12 @@ export const rentalAccess = async (viewerId: string, listingId: string) => {
 
 export const hasLiveRentals = async (listingId: string, tx: Tx) => Boolean(await readIn(tx, Rental.exists({ listingId, open: true })))
 
-/** How many requests await an answer, by listing. */
-export const countOpenRequests = async (listingIds: string[]) => {
-  const counts = await Rental.aggregate<{ _id: string, count: number }>([
-    { $match: { listingId: { $in: listingIds }, open: true, step: 'requested' } },
-    { $group: { _id: '$listingId', count: { $sum: 1 } } },
-  ])
-  return new Map(counts.map(({ _id, count }) => [_id, count]))
-}
+/** How many requests await an answer. */
+export const countOpenRequests = async (listingId: string) => (await requestsOn(listingId)).length
 
 const findRepriceable = async (listingId: string, tx?: Tx) => {
   const now = tx?.now ?? clock.now()
-  const rentals = await readIn(tx, Rental.find({ listingId, open: true }).lean())
+  const rentals = await openRentalsOn(listingId, tx)
   return rentals.filter((rental) => rentalActions(rental, 'owner', dayIn(now, rental.timeZone)).includes('reprice'))
 }
 

@@ -1,27 +1,23 @@
 import { Refusal } from '@slr/contract'
-import { firstFreeDay, rangesOverlap, type DateRange } from '@slr/rules'
+import { daysBetween, firstFreeDay, rangesOverlap, type DateRange } from '@slr/rules'
 import { Reservation } from '@/models/Reservation'
-import { defineLookup, readIn, type Tx } from '@/models/transaction'
+import { defineLookup, type Tx } from '@/models/transaction'
 import { newId } from '@/utils/tokens'
 
-const MAX_RANGES_LISTED = 1000
-
-const heldFrom = (listingId: string, day: string) => ({ listingId, freeFrom: { $gt: day } })
-
-const heldDuring = defineLookup(Reservation, {
-  filter: (wanted: { listingId: string, range: DateRange }[]) =>
-    ({ $or: wanted.map(({ listingId, range }) => ({ ...heldFrom(listingId, range.startDate), startDate: { $lte: range.endDate } })) }),
-  belongs: (held, { listingId, range }) => held.listingId === listingId && rangesOverlap(held, range),
+// There are few: the plan limits an owner's open rentals, and a listing's blocks have a limit too.
+const heldFrom = defineLookup(Reservation, {
+  filter: (wanted: { listingId: string, day: string }[]) => ({ $or: wanted.map(({ listingId, day }) => ({ listingId, freeFrom: { $gt: day } })) }),
+  belongs: (held, { listingId, day }) => held.listingId === listingId && held.freeFrom > day,
 })
 
 /** A listing's held dates from today on, in order. Each `endDate` is the first day that is free again. */
 export const takenDates = async (listingId: string, today: string, tx?: Tx) => {
-  const held = await readIn(tx, Reservation.find(heldFrom(listingId, today)).sort({ freeFrom: 1 }).limit(MAX_RANGES_LISTED).lean())
+  const held = (await heldFrom({ listingId, day: today }, tx)).sort((a, b) => daysBetween(b.freeFrom, a.freeFrom))
   return held.map(({ _id, startDate, freeFrom, rentalId }) => ({ id: _id, startDate, endDate: freeFrom, rentalId }))
 }
 
 export const requireFreeDates = async (tx: Tx, listingId: string, range: DateRange) => {
-  if ((await heldDuring({ listingId, range }, tx)).length > 0) {
+  if ((await heldFrom({ listingId, day: range.startDate }, tx)).some((held) => rangesOverlap(held, range))) {
     throw new Refusal('dates_taken', 'dates_taken', { field: 'startDate' })
   }
 }
