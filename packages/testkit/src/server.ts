@@ -6,8 +6,9 @@ import { freePort, hasExited, waitUntil } from '../../../backend/src/setup/manag
 
 export const builtCommand = projectFile('backend/dist/bin/index.js')
 const keptOutput = 200_000
+const allocatorAsDeployed = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '131072' }
 
-export type Settings = Record<string, string>
+export type Settings = Record<string, string | undefined>
 
 interface ServerOptions {
   /** The script of the `shared-loan-rental` command. */
@@ -20,7 +21,7 @@ interface ServerOptions {
 export const startServerProcess = async (settings: Settings, { command = builtCommand, args = [], cwd }: ServerOptions = {}) => {
   const port = settings.PORT ?? String(await freePort())
   const url = `http://127.0.0.1:${port}`
-  const env = { PATH: process.env.PATH, HOME: process.env.HOME, MALLOC_ARENA_MAX: '2', PORT: port, PUBLIC_URL: url, ...settings }
+  const env = { PATH: process.env.PATH, HOME: process.env.HOME, ...allocatorAsDeployed, PORT: port, PUBLIC_URL: url, ...settings }
   // The IPC channel closes with this process, which stops the server even when a test run is killed.
   const child = spawn(process.execPath, [command, ...args], { env, cwd, stdio: ['ignore', 'pipe', 'pipe', 'ipc'] })
 
