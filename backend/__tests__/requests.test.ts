@@ -1,6 +1,7 @@
 import { refusalSchema } from '@slr/contract'
 import { routes } from '@/routes'
 import { migrate } from '@/setup/migrate'
+import { requestLoan } from './support/loans'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -20,6 +21,12 @@ it('keeps one person’s keys apart from another’s', async () => {
   for (const person of [await server.person(), await server.person()]) {
     expect((await person.patch('/users/me', {}).set('Idempotency-Key', 'same').expect(200)).body.id).toBe(person.id)
   }
+})
+
+it('answers a form that is repeated with a key', async () => {
+  const submit = () => server.visitor.post('/delete-account', 'email=ana@example.com').set('Idempotency-Key', 'form').expect(200)
+  const first = await submit()
+  expect((await submit()).text).toBe(first.text)
 })
 
 it('answers bad requests with a refusal', async () => {
@@ -43,6 +50,15 @@ it('describes every route in the OpenAPI document', async () => {
   const { body } = await server.visitor.get('/openapi.json').expect(200)
   expect(Object.values(body.paths).flatMap(Object.keys)).toHaveLength(routes.length)
   expect(body.paths['/users/me'].get.responses[200].content['application/json'].schema).toEqual({ $ref: '#/components/schemas/User' })
+})
+
+it('compresses a large answer and leaves a small one', async () => {
+  const ana = await server.person('ana', { plan: 'pro' })
+  const list = () => ana.get('/loans').set('Accept-Encoding', 'gzip').expect(200)
+  expect((await list()).headers['content-encoding']).toBeUndefined()
+  await requestLoan(ana, await server.person(), { installmentCount: 100 })
+  const { headers, body } = await list()
+  expect([headers['content-encoding'], body.items.length]).toEqual(['gzip', 1])
 })
 
 it('runs each migration once, resumes after a failure and refuses a later format', async () => {

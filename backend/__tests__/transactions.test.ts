@@ -74,6 +74,33 @@ it('gives each piece of work its own outcome, whatever it is committed with', as
   }), { seed: 7, numRuns: 15, endOnFailure: true })
 })
 
+it('tells the rest of a commit that it was saved, though a follow-up fails', async () => {
+  const followUps = [jest.fn(() => JSON.parse('{')), jest.fn(), jest.fn()]
+  const outcomes = await Promise.allSettled(followUps.map((followUp, number) => transact((tx) => {
+    tx.afterCommit(followUp)
+    return addOne(tx, `followed ${number}`)
+  })))
+  expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled', 'fulfilled'])
+  expect(followUps.map(({ mock }) => mock.calls.length)).toEqual([1, 1, 1])
+})
+
+it('does not wait for a lost database once for each read of a shared transaction', async () => {
+  let sharedTries = 0
+  const values = await Promise.all([0, 1, 2, 3].map((number) => transact(async (tx) => {
+    const query = Meta.findById('none')
+    if (tx.snapshot.shared) {
+      query.pre(() => {
+        sharedTries++
+        throw new mongo.MongoNetworkError('No member answers')
+      })
+    }
+    await readIn(tx, query)
+    return addOne(tx, `cut off ${number}`)
+  })))
+  expect(sharedTries).toBe(1)
+  expect(values).toEqual([1, 1, 1, 1])
+})
+
 it('never runs work again whose commit may have been saved', async () => {
   const { commitTransaction } = mongo.ClientSession.prototype
   const lost = jest.spyOn(mongo.ClientSession.prototype, 'commitTransaction').mockImplementationOnce(async function () {

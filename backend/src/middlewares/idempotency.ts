@@ -4,6 +4,7 @@ import { mongo } from 'mongoose'
 import { invalidField, Refusal } from '@slr/contract'
 import { Answer } from '@/models/Answer'
 import type { Tx } from '@/models/transaction'
+import { requireDatabase } from '@/utils/databaseWatch'
 import { digest, seal, unseal } from '@/utils/tokens'
 
 const MAX_KEY_LENGTH = 255
@@ -30,6 +31,7 @@ export const answerSlot = (req: Request, userId?: string) => {
       tx.insert(Answer, { _id, fingerprint, sealed: new mongo.Binary(seal(sealKey, Buffer.from(json))), at: new Date() }),
 
     recall: async () => {
+      await requireDatabase()
       const answer = await Answer.findById(_id).lean()
       if (answer && answer.fingerprint !== fingerprint) {
         throw new Refusal('key_reused')

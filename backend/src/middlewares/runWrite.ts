@@ -1,17 +1,15 @@
-import type { Request, Response } from 'express'
+import type { Response } from 'express'
 import { Refusal } from '@slr/contract'
 import { isDuplicateKey, transact, type Tx } from '@/models/transaction'
-import { answerSlot } from './idempotency'
+import type { answerSlot } from './idempotency'
 
 /** Runs a write once in a transaction and returns its answer as JSON. A repeat with the same key gets the first answer. */
 export const runWrite = async <Prepared>(
-  req: Request,
   res: Response,
-  userId: string | undefined,
+  slot: ReturnType<typeof answerSlot>,
   prepare: (() => Promise<Prepared>) | undefined,
   write: (tx: Tx, prepared?: Prepared) => unknown,
 ) => {
-  const slot = answerSlot(req, userId)
   const recall = async () => {
     const json = await slot?.recall()
     if (json !== undefined) {

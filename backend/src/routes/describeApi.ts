@@ -16,7 +16,7 @@ const describeEndpoint = ({ method, path, summary, access, query, body, upload, 
   request: {
     params: z.object(Object.fromEntries([...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, z.string()]))),
     query,
-    headers: method === 'get' ? undefined : z.object({ 'Idempotency-Key': z.string().max(255).optional() }),
+    headers: method === 'get' || produces ? undefined : z.object({ 'Idempotency-Key': z.string().max(255).optional() }),
     body: body && {
       content: upload && body instanceof z.ZodObject ? { 'multipart/form-data': { schema: body.extend({ file: binary }) } } : json(body),
     },

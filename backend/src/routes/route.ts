@@ -6,6 +6,7 @@ import type { Call, Handler } from '@/controllers/handler'
 import { COMPRESS_FROM, compressAnswer } from '@/middlewares/compress'
 import { guard, languageOf } from '@/middlewares/guard'
 import { InputError } from '@/middlewares/handleError'
+import { answerSlot } from '@/middlewares/idempotency'
 import { readJson } from '@/middlewares/readJson'
 import { runWrite } from '@/middlewares/runWrite'
 import { requireDatabase } from '@/utils/databaseWatch'
@@ -64,9 +65,11 @@ export const route = <E extends Endpoint, Prepared = undefined>(
       await compressAnswer(req, res)
     }
 
+    // A page is written by its handler, so there is no answer to keep for a repeat.
+    const slot = endpoint.method === 'get' || endpoint.produces ? undefined : answerSlot(req, caller.user?._id)
     const json = endpoint.method === 'get'
       ? JSON.stringify(await handle({ ...call, prepared: await prepare?.(call) }))
-      : await runWrite(req, res, caller.user?._id, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared }))
+      : await runWrite(res, slot, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared }))
     if (endpoint.produces) {
       return
     }

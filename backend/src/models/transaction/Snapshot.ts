@@ -6,6 +6,7 @@ export class Snapshot {
   /** Whether several pieces of work run in it. */
   readonly shared: boolean
   private session?: ClientSession
+  private failure?: unknown
   private readonly inTurn = pLimit(1)
 
   constructor(session: ClientSession, shared = false) {
@@ -13,12 +14,16 @@ export class Snapshot {
     this.shared = shared
   }
 
+  /** After one command fails, those behind it fail at once. Each would otherwise wait its own time for a database that is away. */
   run<Result>(command: (session: ClientSession) => Promise<Result>) {
     return this.inTurn(() => {
-      if (!this.session) {
-        throw new Error('The transaction has ended')
+      if (!this.session || this.failure) {
+        throw this.failure ?? new Error('The transaction has ended')
       }
-      return command(this.session)
+      return command(this.session).catch((error: unknown) => {
+        this.failure = error
+        throw error
+      })
     })
   }
 

@@ -32,9 +32,14 @@ const attempt = async (job: Job, snapshot: Snapshot): Promise<Attempt> => {
   return { job, tx, result: await job.work(tx) }
 }
 
+/** Never throws, since the others of a commit are still to be told that they were saved. */
 const finish = ({ job, tx, result }: Attempt) => {
-  tx.followUps.forEach((followUp) => followUp())
-  job.resolve(result)
+  try {
+    tx.followUps.forEach((followUp) => followUp())
+    job.resolve(result)
+  } catch (error) {
+    job.reject(error)
+  }
 }
 
 export const commitAlone = (job: Job) => inTransaction(false, async (snapshot) => {
