@@ -1,3 +1,4 @@
+import { settings } from '@/config/env'
 import { newsOf, read } from './support/badges'
 import { postListing } from './support/listings'
 import { inDays, rentalStory } from './support/rentals'
@@ -75,12 +76,14 @@ test('a take-down settles every report on the listing, and holds until staff res
 
 test('a suspension stops a person and hides their listings until it ends', async () => {
   const { owner, renter, listing } = await rentalStory(server)
+  settings.CONTACT_EMAIL = 'help@example.com'
   const { body } = await report(renter, 'user', owner).expect(201)
   await resolve(body, 'taken_down').expect(400)
   await resolve(body, 'suspended').expect(200)
   await offerLoan(owner, renter).expect(403)
   expect(await inBrowse(renter, listing)).toBe(false)
-  expect((await read(owner, '/users/me')).suspendedAt).toEqual(expect.any(String))
+  expect(await read(owner, '/users/me')).toMatchObject({ suspendedAt: expect.any(String), appealEmail: 'help@example.com' })
+  expect(await read(renter, '/users/me')).not.toHaveProperty('appealEmail')
   await owner.post('/notifications/read', {}).expect(204)
 
   for (const q of [`@${owner.username.toUpperCase()}`, owner.email]) {

@@ -90,7 +90,10 @@ test('every page of the console works by keyboard alone and is accessible; a sus
     await check('report', dialog.getByRole('radio', { name: 'Suspend', checked: true }))
     await keyboard.press('Enter')
     await expect(bar).toBeVisible()
+    await bar.click()
+    await expect(olga.page.getByRole('dialog')).toContainText('Ask for a second look')
     await shot(olga.page, 'suspended')
+    await olga.page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).last().click()
 
     await goTo('People')
     await expect(staff.getByLabel('Username or email')).toBeFocused()

@@ -150,6 +150,9 @@ test('a borrower whose lender has left is told why nothing is asked of them', as
   renderApp(`loans/${loan.id}`)
   expect(await screen.findByText(/^The lender has deleted their account/)).toBeVisible()
   expect(screen.queryByText('Your turn')).toBeNull()
+  await press('Back')
+  expect(await screen.findByText('No longer collected')).toBeVisible()
+  expect(screen.queryByText('Being repaid')).toBeNull()
 })
 
 test('a loan of 360 installments opens at the first that is owed', async () => {

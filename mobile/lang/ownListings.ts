@@ -3,6 +3,7 @@ import { defineTexts } from '@slr/lang'
 export const ownListingTexts = defineTexts({
   en: {
     rentOut: 'Rent out',
+    rentOutShort: 'Rent out',
     empty: 'No listings yet',
     emptyHint: 'Post a place, a vehicle or an item, for everyone or by private link.',
     yourListing: 'Your listing',
@@ -14,6 +15,8 @@ export const ownListingTexts = defineTexts({
     requests: { one: '%{count} open request', other: '%{count} open requests' },
     answerInInbox: 'Answer in your Inbox',
     pause: 'Pause',
+    pauseShort: 'Pause',
+    share: 'Share',
     resume: 'Resume',
     actionOn: '%{action}: %{title}',
     now_active: 'Your listing is active',
@@ -33,6 +36,7 @@ export const ownListingTexts = defineTexts({
   },
   fr: {
     rentOut: 'Mettre en location',
+    rentOutShort: 'Publier',
     empty: 'Aucune annonce pour l’instant',
     emptyHint: 'Proposez un lieu, un véhicule ou un objet, à tout le monde ou par lien privé.',
     yourListing: 'Votre annonce',
@@ -44,6 +48,8 @@ export const ownListingTexts = defineTexts({
     requests: { one: '%{count} demande en attente', other: '%{count} demandes en attente' },
     answerInInbox: 'Répondez depuis votre boîte de réception',
     pause: 'Mettre en pause',
+    pauseShort: 'Pause',
+    share: 'Partager',
     resume: 'Réactiver',
     actionOn: '%{action} : %{title}',
     now_active: 'Votre annonce est active',

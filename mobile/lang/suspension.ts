@@ -3,10 +3,24 @@ import { defineTexts } from '@slr/lang'
 export const suspensionTexts = defineTexts({
   en: {
     title: 'Our staff have suspended your account',
-    hint: 'You can read your records, but not change them.',
+    options: 'What you can do',
+    meaning: 'You cannot send or change anything, and your listings are hidden. Due dates still run.',
+    appeal: 'Ask for a second look',
+    appealHint: 'Contact whoever runs this service, and give your username.',
+    records: 'Keep your records',
+    recordsHint: 'Open any loan or rental, and save its agreement or statement. The Tracker works as before.',
+    leave: 'Leave',
+    leaveHint: 'Delete your account from Profile.',
   },
   fr: {
     title: 'Notre équipe a suspendu votre compte',
-    hint: 'Vous pouvez consulter vos données, sans les modifier.',
+    options: 'Ce que vous pouvez faire',
+    meaning: 'Vous ne pouvez rien envoyer ni modifier, et vos annonces sont masquées. Les échéances continuent de courir.',
+    appeal: 'Demander un réexamen',
+    appealHint: 'Contactez les responsables de ce service en indiquant votre nom d’utilisateur.',
+    records: 'Garder vos documents',
+    recordsHint: 'Ouvrez un prêt ou une location pour enregistrer son accord ou son relevé. Le Suivi fonctionne comme avant.',
+    leave: 'Partir',
+    leaveHint: 'Supprimez votre compte depuis le Profil.',
   },
 })

@@ -20,8 +20,8 @@ export const ConsoleBar = ({ sections, user }: ConsoleBarProps) => {
   const signOut = useSignOut()
 
   return (
-    <AppBar position="sticky" elevation={0} sx={{ bgcolor: colors.bar }}>
-      <Toolbar sx={{ gap: 1 }}>
+    <AppBar elevation={0} sx={{ bgcolor: colors.bar, position: { xs: 'static', md: 'sticky' } }}>
+      <Toolbar sx={styles.bar}>
         <Typography noWrap sx={styles.brand}>{t('console')}</Typography>
         <Box component="nav" sx={styles.nav}>
           {sections.map(({ path, title }) => title && <Button key={path} component={NavLink} to={path} sx={styles.link}>{title(language)}</Button>)}
@@ -37,10 +37,12 @@ export const ConsoleBar = ({ sections, user }: ConsoleBarProps) => {
 }
 
 const styles = {
-  brand: { fontWeight: 700, mr: 2, flexShrink: 0, display: { xs: 'none', lg: 'block' } },
-  nav: { display: 'flex', flex: 1, overflowX: 'auto' },
+  // On a phone the links take lines of their own, so that none is out of sight.
+  bar: { columnGap: 1, flexWrap: { xs: 'wrap', md: 'nowrap' } },
+  brand: { fontWeight: 700, mr: { xs: 'auto', lg: 2 }, flexShrink: 0, display: { md: 'none', lg: 'block' } },
+  nav: { display: 'flex', flex: { xs: '1 0 100%', md: 1 }, flexWrap: { xs: 'wrap', md: 'nowrap' }, order: { xs: 1, md: 0 }, overflowX: 'auto' },
   link: {
-    height: 56,
+    height: { xs: 44, md: 56 },
     px: 1.5,
     flexShrink: 0,
     borderRadius: 0,

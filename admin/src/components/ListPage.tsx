@@ -31,7 +31,16 @@ export const ListPage = ({ title, action, filters, children }: ListPageProps) =>
 }
 
 const styles = {
-  rail: { width: { md: 260 }, flexShrink: 0, p: 2.5, bgcolor: 'background.paper', borderRight: 1, borderColor: 'divider', overflowY: 'auto' },
+  rail: {
+    width: { md: 260 },
+    flexShrink: 0,
+    p: 2.5,
+    bgcolor: 'background.paper',
+    borderRight: 1,
+    borderColor: 'divider',
+    overflowY: 'auto',
+    '& [role=radiogroup]': { flexDirection: { xs: 'row', md: 'column' } },
+  },
   content: { flex: 1, minWidth: 0, p: 2.5 },
   heading: { display: 'flex', alignItems: 'center', justifyContent: 'space-between', gap: 2, minHeight: 44 },
 }

@@ -1,6 +1,7 @@
 import { Alert, Box, Button, CircularProgress } from '@mui/material'
 import { useTexts } from '@/hooks/useTexts'
 import { shellTexts } from '@/lang/shell'
+import { ApiError } from '@/services/api'
 
 interface WaitingProps {
   query: { error: Error | null, refetch: () => unknown }
@@ -9,10 +10,12 @@ interface WaitingProps {
 /** Stands in for a read that has not arrived: a spinner, or its error with a way to try again. */
 export const Waiting = ({ query: { error, refetch } }: WaitingProps) => {
   const t = useTexts(shellTexts)
+  const isGone = error instanceof ApiError && error.reason === 'not_found'
+  const retry = !isGone && <Button color="inherit" onClick={() => refetch()}>{t('retry')}</Button>
   return (
-    <Box sx={{ display: 'grid', placeItems: 'center', p: 4, flex: 1 }}>
+    <Box sx={{ display: 'grid', placeItems: 'center', p: 2, flex: 1, minHeight: '40dvh' }}>
       {error
-        ? <Alert severity="error" sx={{ alignItems: 'center' }} action={<Button color="inherit" onClick={() => refetch()}>{t('retry')}</Button>}>{error.message}</Alert>
+        ? <Alert severity={isGone ? 'info' : 'error'} sx={{ alignItems: 'center' }} action={retry}>{error.message}</Alert>
         : <CircularProgress aria-label={t('loading')} />}
     </Box>
   )

@@ -30,7 +30,7 @@ export const Person = () => {
     <Stack spacing={2} sx={styles.page}>
       <Card sx={styles.card}>
         <Box sx={styles.row}>
-          <Box sx={{ flex: 1 }}>
+          <Box sx={styles.words}>
             <Typography variant="h1">{name}</Typography>
             {user.username && <Typography color="textSecondary">@{user.username}</Typography>}
           </Box>
@@ -57,7 +57,7 @@ export const Person = () => {
         {user.listings.length === 0 && <Typography color="textSecondary">{t('noListings')}</Typography>}
         {user.listings.map((listing) => (
           <Box key={listing.id} sx={styles.row}>
-            <Box sx={{ flex: 1 }}>
+            <Box sx={styles.words}>
               <Typography>{listing.title}</Typography>
               <Typography variant="body2" color="textSecondary">{listing.locationText}</Typography>
             </Box>
@@ -75,4 +75,5 @@ const styles = {
   page: { maxWidth: 880, mx: 'auto', p: 2.5, overflowWrap: 'anywhere' },
   card: { p: 2.5, display: 'grid', gap: 1.5 },
   row: { display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1.5 },
+  words: { flex: '1 1 240px' },
 }

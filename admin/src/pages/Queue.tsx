@@ -62,7 +62,7 @@ export const Queue = () => {
         listKey={['cases', kind, status]}
         load={(cursor) => call(reviewApi.queue, { query: { kind, status, cursor } })}
         columns={columns}
-        empty={t('empty')}
+        empty={t(status === 'pending' && !kind ? 'nothingWaits' : 'empty')}
         onOpen={({ id }) => navigate({ pathname: `/queue/${id}`, search })}
       />
     </ListPage>

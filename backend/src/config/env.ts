@@ -34,6 +34,7 @@ const schema = z.object({
   SECRET_KEY: z.string().min(32).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
+  CONTACT_EMAIL: z.email().optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).max(10).default(0),
   CORS_ORIGINS: z.string().transform((list) => list.split(/\s*,\s*/)).pipe(z.array(originSchema)).optional(),
   METRICS_PORT: portSchema.optional(),

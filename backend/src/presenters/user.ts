@@ -1,4 +1,5 @@
 import type { Profile, Session, User } from '@slr/contract'
+import { settings } from '@/config/env'
 import type { UserRecord } from '@/models/User'
 import type { SignedIn } from '@/services/auth/sessions'
 
@@ -26,6 +27,7 @@ export const presentUser = (user: UserRecord): User => ({
   plan: user.plan,
   reviewer: user.reviewer,
   suspendedAt: user.suspendedAt?.toISOString(),
+  appealEmail: user.suspendedAt && settings.CONTACT_EMAIL,
   pushTokens: user.pushTokens,
   language: user.language,
   timeZone: user.timeZone,

@@ -32,7 +32,7 @@ export const PlanTable = ({ current, marked }: PlanTableProps) => {
     const limit = planLimits[plan][feature]
     return typeof limit === 'boolean'
       ? <Icon name={limit ? 'check' : 'remove'} size={22} color={limit ? colors.tones.active.text : colors.muted} />
-      : <Text variant={plan === 'pro' ? 'strong' : 'body'} tone={plan === 'pro' ? 'active' : undefined} center>{inWords(limit)}</Text>
+      : <Text variant={plan === 'pro' ? 'strong' : 'body'} tone={plan === 'pro' ? 'active' : undefined} maxFontSizeMultiplier={1.1} center>{inWords(limit)}</Text>
   }
 
   return (

@@ -6,6 +6,7 @@ import { IconButton, Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
 import { useUploads } from '@/hooks/useUploads'
 import { conversationTexts } from '@/lang/conversation'
+import { sendOnEnter } from '@/platform/sendKey'
 import { drafts } from '@/stores/chat/drafts'
 import { queueMessage } from '@/stores/chat/outbox'
 import { toast } from '@/stores/toasts'
@@ -30,6 +31,7 @@ export const Composer = ({ threadId, open, onSend }: ComposerProps) => {
   const photo = useUploads({ kind: 'other', refId: threadId, max: 1 })
   const text = typed.trim()
   const excess = text.length - MAX_MESSAGE_LENGTH
+  const ready = open && excess <= 0 && !photo.pending && (text !== '' || photo.ids.length > 0)
 
   const write = (draft: string) => {
     drafts.set(threadId, draft)
@@ -62,9 +64,10 @@ export const Composer = ({ threadId, open, onSend }: ComposerProps) => {
             placeholderTextColor={colors.muted}
             value={typed}
             onChangeText={write}
+            {...sendOnEnter(() => ready && send())}
             style={styles.input}
           />
-          <IconButton icon="send" label={t('send')} disabled={!open || excess > 0 || photo.pending || (!text && photo.ids.length === 0)} onPress={send} />
+          <IconButton icon="send" label={t('send')} disabled={!ready} onPress={send} />
         </View>
       )}
     </>

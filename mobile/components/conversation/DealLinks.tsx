@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { DealKind } from '@slr/contract'
-import { Card, Divider, Row } from '@/components/ui'
+import { Menu, Row } from '@/components/ui'
 import { useAgreement } from '@/hooks/useAgreement'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -26,15 +26,14 @@ export const DealLinks = ({ kind, id }: DealLinksProps) => {
   const signed = (partyId: string) => (agreement?.signatures.some(({ userId }) => userId === partyId) ? 1 : 0)
 
   return (
-    <Card>
+    <Menu>
       <Row icon="chat-bubble-outline" title={t('chat')} right={<UnreadMark threadId={id} />} onPress={() => navigation.navigate('Chat', { threadId: id })} />
-      <Divider />
       <Row
         icon="draw"
         title={t('agreement')}
         detail={other && t(statuses[signed(user.id)][signed(other.id)], { name: format.person(other) })}
         onPress={() => navigation.navigate('Agreement', { kind, refId: id })}
       />
-    </Card>
+    </Menu>
   )
 }

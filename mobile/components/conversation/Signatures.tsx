@@ -21,7 +21,7 @@ export const Signatures = ({ agreement: { parties, signatures, voided } }: Signa
         return (
           <Stack key={party.id} gap="xs">
             <Inline spread>
-              <Text variant="strong">{format.person(party)}</Text>
+              <Text variant="strong" numberOfLines={1}>{format.person(party)}</Text>
               <Pill label={t(signature ? 'signed' : 'notSigned')} tone={signature && !voided ? 'good' : 'neutral'} />
             </Inline>
             {signature && <Text variant="small">{t('signedAs', { typedName: signature.typedName })}</Text>}

@@ -6,17 +6,15 @@ import { Button, Card, Divider, EmptyState, Inline, PagedList, Pill, Stack, Text
 import { useMyListings, useRentOut, useToggleStatus } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
-import { linkTexts } from '@/lang/links'
 import { ownListingTexts } from '@/lang/ownListings'
 import { radius, space } from '@/theme'
 import { ListingPhoto } from './ListingPhoto'
-import { Price } from './parts'
+import { Price, typeIcons } from './parts'
 import { StatusPills } from './StatusPills'
 
 const OwnListingCard = ({ listing }: { listing: Listing }) => {
   const t = useTexts(ownListingTexts)
   const common = useTexts(commonTexts)
-  const links = useTexts(linkTexts)
   const navigation = useNavigation()
   const toggle = useToggleStatus(listing)
   const { id, title, photoKeys, status, openRequests, takenDown } = listing
@@ -25,7 +23,7 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
   return (
     <Card flush>
       <Touchable onPress={() => navigation.navigate('Listing', { id })} style={styles.summary}>
-        <ListingPhoto listingId={id} photoKey={photoKeys[0] ?? ''} size="card" style={styles.photo} />
+        <ListingPhoto listingId={id} photoKey={photoKeys[0] ?? ''} size="card" standIn={typeIcons[listing.type]} style={styles.photo} />
         <Stack gap="xs" style={styles.words}>
           <Text variant="strong" numberOfLines={2}>{title}</Text>
           <Price small listing={listing} />
@@ -38,9 +36,9 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
       </Touchable>
       <Divider />
       <Inline spread gap="xs" style={styles.actions}>
-        <Button {...labelled(common('edit'))} onPress={() => navigation.navigate('ListingEditor', { id })} />
-        <Button {...labelled(links('share'))} onPress={() => navigation.navigate('ListingLinks', { id })} />
-        {!takenDown && <Button {...labelled(t(status === 'active' ? 'pause' : 'resume'))} shared busy={toggle.busy} onPress={toggle.run} />}
+        <Button {...labelled(common('edit'))} shared onPress={() => navigation.navigate('ListingEditor', { id })} />
+        <Button {...labelled(t('share'))} onPress={() => navigation.navigate('ListingLinks', { id })} />
+        {!takenDown && <Button {...labelled(t(status === 'active' ? 'pauseShort' : 'resume'))} shared busy={toggle.busy} onPress={toggle.run} />}
       </Inline>
     </Card>
   )
@@ -54,7 +52,6 @@ export const MyListings = () => {
   return (
     <PagedList
       pages={pages}
-      header={!!pages.items?.length && <Button small shared variant="secondary" icon="add" label={t('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />}
       renderItem={(listing) => <OwnListingCard listing={listing} />}
       empty={(
         <EmptyState icon="add-home" title={t('empty')} message={t('emptyHint')}>

@@ -70,7 +70,7 @@ export const RangeCalendar = ({ value, onChange, ...availability }: RangeCalenda
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {WEEK.map((index) => (
-          <Text key={index} variant="caption" color="muted" center style={styles.grow}>{write(addDays(weeks[0] ?? month, index), locale, { weekday: 'short' })}</Text>
+          <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={1.3} center style={styles.grow}>{write(addDays(weeks[0] ?? month, index), locale, { weekday: 'short' })}</Text>
         ))}
       </View>
       {weeks.map((first) => <View key={first} style={styles.row}>{WEEK.map((index) => cell(addDays(first, index)))}</View>)}

@@ -19,7 +19,7 @@ export const Price = ({ listing: { priceMinor, currency, period }, small }: Pric
   return (
     <Text variant={small ? 'strong' : 'amount'}>
       {money(priceMinor, currency)}
-      <Text variant="small" color="muted">{` ${t(`per_${period}`)}`}</Text>
+      <Text variant="small" color="muted">{` ${t(`per_${period}`).replaceAll(' ', '\u00A0')}`}</Text>
     </Text>
   )
 }

@@ -46,7 +46,7 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
           <Initials person={person} size={28} />
           <Inline spread style={styles.words}>
             <Text numberOfLines={1}>{nameOf(person)}</Text>
-            <View>
+            <View style={styles.sums}>
               {youOweMinor > 0 && <Text variant="label">{t('youOweAmount', { amount: money(youOweMinor, currency) })}</Text>}
               {owedToYouMinor > 0 && <Text variant="label" color="success">{t('owesYouAmount', { amount: money(owedToYouMinor, currency) })}</Text>}
             </View>
@@ -60,7 +60,8 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
   side: { flexGrow: 1, minWidth: '40%' },
-  toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  person: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: -space.sm },
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, rowGap: 0 },
+  sums: { flexShrink: 1 },
 })

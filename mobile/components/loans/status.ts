@@ -1,5 +1,6 @@
 import type { Loan, LoanState } from '@slr/contract'
 import { isLoanAbandoned, type shownPaymentStatus, type shownStatus } from '@slr/rules'
+import { hasLenderLeft } from '@/hooks/loans/useLoans'
 import type { Tone } from '@/theme'
 
 type Status = LoanState | ReturnType<typeof shownStatus | typeof shownPaymentStatus> | 'disputed' | 'link_expired' | 'lender_left'
@@ -30,11 +31,12 @@ export const toneOf: Record<Status, Tone> = {
 }
 
 /** The one word for how a loan stands. Trouble comes before its state. */
-export const statusOf = ({ state, fundsDisputed, overdueMinor, invite, viewerRole, other }: Loan): Status => {
+export const statusOf = (loan: Loan): Status => {
+  const { state, fundsDisputed, overdueMinor, invite } = loan
   if (invite && Date.parse(invite.expiresAt) <= Date.now()) {
     return 'link_expired'
   }
-  if (state === 'repaying' && viewerRole === 'borrower' && other?.deleted) {
+  if (hasLenderLeft(loan)) {
     return 'lender_left'
   }
   if (fundsDisputed) {

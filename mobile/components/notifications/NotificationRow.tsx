@@ -11,7 +11,7 @@ const ICONS: Record<NotificationKind, IconName> = {
   request: 'move-to-inbox',
   approval: 'how-to-reg',
   payment: 'payments',
-  progress: 'vpn-key',
+  progress: 'checklist',
   agreement: 'draw',
   chat: 'chat-bubble-outline',
   reminder: 'alarm',

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { EmptyState, Inline, PagedList, Tag } from '@/components/ui'
+import { Button, EmptyState, Inline, PagedList, Tag } from '@/components/ui'
 import { useRentals } from '@/hooks/useRentals'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
@@ -7,8 +7,12 @@ import { RentalCard } from './RentalCard'
 
 const ROLES = [undefined, 'renter', 'owner'] as const
 
+interface MyRentalsProps {
+  onBrowse: () => void
+}
+
 /** A person's rentals, as renter and as owner. It fills a screen that does not scroll. */
-export const MyRentals = () => {
+export const MyRentals = ({ onBrowse }: MyRentalsProps) => {
   const t = useTexts(rentalTexts)
   const [shown, setShown] = useState<(typeof ROLES)[number]>()
   const pages = useRentals(shown)
@@ -22,7 +26,11 @@ export const MyRentals = () => {
       pages={pages}
       header={(shown || pages.items?.length !== 0) && filters}
       renderItem={(rental) => <RentalCard rental={rental} />}
-      empty={<EmptyState icon="vpn-key" title={t('empty')} message={t('emptyHint')} />}
+      empty={(
+        <EmptyState icon="vpn-key" title={t('empty')} message={t('emptyHint')}>
+          {shown !== 'owner' && <Button label={t('findSomething')} onPress={onBrowse} />}
+        </EmptyState>
+      )}
     />
   )
 }

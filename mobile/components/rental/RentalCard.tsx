@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
 import { openDeal } from '@/navigation/navigate'
+import { writeDates } from './parts'
 import { RentalHeading } from './RentalHeading'
 import { RentalPill } from './RentalPill'
 
@@ -16,19 +17,19 @@ interface RentalCardProps {
 export const RentalCard = memo(({ rental }: RentalCardProps) => {
   const t = useTexts(rentalTexts)
   const format = useFormat()
-  const { id, role, owner, renter, startDate, endDate, totalMinor, currency, waitingFor } = rental
+  const { id, role, owner, renter, totalMinor, currency, waitingFor } = rental
   return (
     <Card onPress={() => openDeal('rental', id)}>
       <RentalHeading {...rental}>
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" numberOfLines={1}>
           {role === 'renter' ? t('from_owner', { person: format.person(owner) }) : t('to_renter', { person: format.person(renter) })}
         </Text>
-        <Text variant="small" color="muted">{format.day(startDate)} – {format.day(endDate)}</Text>
+        <Text variant="small" color="muted">{writeDates(rental, format.locale)}</Text>
       </RentalHeading>
       <Inline spread>
         <Inline>
           <RentalPill rental={rental} />
-          {waitingFor.includes(role) && <Text variant="label" tone="waiting">{t('yourTurn')}</Text>}
+          {waitingFor.includes(role) && <Text variant="label" color="primary">{t('yourTurn')}</Text>}
           <UnreadMark threadId={id} />
         </Inline>
         <Text variant="title">{format.money(totalMinor, currency)}</Text>

@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
 import { space } from '@/theme'
-import { otherPerson } from './parts'
+import { otherPerson, writeDates } from './parts'
 import { RentalHeading } from './RentalHeading'
 import { RentalPill } from './RentalPill'
 
@@ -20,28 +20,28 @@ export const RentalSummaryCard = ({ rental }: RentalSummaryCardProps) => {
   const t = useTexts(rentalTexts)
   const format = useFormat()
   const navigation = useNavigation()
-  const { listingId, role, startDate, endDate, totalMinor, currency } = rental
+  const { listingId, role, totalMinor, currency } = rental
   const other = otherPerson(rental)
   return (
     <Card>
       <Touchable accessibilityHint={t('openListing')} onPress={() => navigation.navigate('Listing', { id: listingId })}>
         <RentalHeading {...rental}>
-          <Text variant="small" color="muted">{format.day(startDate)} – {format.day(endDate)}</Text>
-          <Inline spread>
-            <Text variant="amount">{format.money(totalMinor, currency)}</Text>
-            <RentalPill rental={rental} />
-          </Inline>
+          <Text variant="small" color="muted">{writeDates(rental, format.locale)}</Text>
         </RentalHeading>
       </Touchable>
+      <Inline spread>
+        <Text variant="amount">{format.money(totalMinor, currency)}</Text>
+        <RentalPill rental={rental} />
+      </Inline>
       <Divider />
       <Inline spread>
-        <View style={styles.person}>
+        <Touchable disabled={other.deleted} onPress={() => navigation.navigate('PersonProfile', { username: other.username })} style={styles.person}>
           <Initials person={other} />
           <View style={styles.name}>
-            <Text variant="strong">{format.person(other)}</Text>
+            <Text variant="strong" numberOfLines={1}>{format.person(other)}</Text>
             <Text variant="small" color="muted">{t(role === 'owner' ? 'renter' : 'owner')}</Text>
           </View>
-        </View>
+        </Touchable>
         <Badges owner={other} />
       </Inline>
     </Card>

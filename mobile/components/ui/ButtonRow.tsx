@@ -13,6 +13,6 @@ export const ButtonRow = ({ children }: ButtonRowProps) => {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gap, rowGap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gap, rowGap: space.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },
 })

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
-import { makeStyles, radius, space, useTheme } from '@/theme'
+import { StyleSheet, View } from 'react-native'
+import { radius, space, useTheme, type Tone } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 
@@ -8,17 +8,17 @@ interface EmptyStateProps {
   icon: IconName
   title: string
   message?: string
+  tone?: Tone
   /** What to do next. */
   children?: ReactNode
 }
 
-export const EmptyState = ({ icon, title, message, children }: EmptyStateProps) => {
-  const styles = useStyles()
-  const { colors } = useTheme()
+export const EmptyState = ({ icon, title, message, tone = 'active', children }: EmptyStateProps) => {
+  const { text, fill } = useTheme().colors.tones[tone]
   return (
     <View style={styles.empty}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={40} color={colors.tones.active.text} />
+      <View style={[styles.disc, { backgroundColor: fill }]}>
+        <Icon name={icon} size={40} color={text} />
       </View>
       <Text variant="title" center>{title}</Text>
       {!!message && <Text color="muted" center>{message}</Text>}
@@ -27,8 +27,8 @@ export const EmptyState = ({ icon, title, message, children }: EmptyStateProps) 
   )
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xxl },
-  disc: { alignSelf: 'center', padding: 22, marginBottom: space.sm, borderRadius: radius.round, backgroundColor: colors.tones.active.fill },
+  disc: { alignSelf: 'center', padding: 22, marginBottom: space.sm, borderRadius: radius.round },
   actions: { gap: space.gap, marginTop: space.lg },
-}))
+})

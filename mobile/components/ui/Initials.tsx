@@ -1,6 +1,7 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Avatar } from 'react-native-paper'
-import { useTheme } from '@/theme'
+import { radius, useTheme } from '@/theme'
+import { Icon } from './Icon'
 
 interface InitialsProps {
   /** Absent for someone who has not joined yet. */
@@ -14,13 +15,24 @@ const TONES = ['active', 'good', 'waiting'] as const
 export const Initials = ({ person, size = 40 }: InitialsProps) => {
   const { tones } = useTheme().colors
   const username = person?.username ?? ''
+  if (!username) {
+    return (
+      <View style={[styles.nobody, { width: size, height: size, backgroundColor: tones.neutral.fill }]}>
+        <Icon name={person ? 'person-off' : 'link'} size={size * 0.55} color={tones.neutral.text} />
+      </View>
+    )
+  }
   const words = (person?.displayName || username).split(/[\s_]+/).filter(Boolean)
-  const initials = words.slice(0, 2).map((word) => [...word][0]).join('').toUpperCase()
-  const tone = username ? TONES[[...username].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TONES.length] : undefined
+  const initials = words.filter((_, index) => index === 0 || index === words.length - 1).map((word) => [...word][0]).join('').toUpperCase()
+  const tone = TONES[[...username].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TONES.length]
   const { text, fill } = tones[tone ?? 'neutral']
   return (
     <View aria-hidden>
-      <Avatar.Text label={initials || '?'} size={size} color={text} maxFontSizeMultiplier={1} style={{ backgroundColor: fill }} labelStyle={{ fontSize: size * 0.4, fontWeight: '600' }} />
+      <Avatar.Text label={initials || username.charAt(0)} size={size} color={text} maxFontSizeMultiplier={1} style={{ backgroundColor: fill }} labelStyle={{ fontSize: size * 0.4, fontWeight: '600' }} />
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  nobody: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+})

@@ -36,6 +36,6 @@ export const Notice = ({ message, title, tone = 'active', icon, action }: Notice
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.gap, padding: space.md, borderRadius: radius.card },
   words: { flex: 1 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -space.md },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: space.md, marginBottom: -space.md },
   link: { textDecorationLine: 'underline' },
 })

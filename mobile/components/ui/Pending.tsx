@@ -3,6 +3,7 @@ import { describeFailure } from '@/hooks/failure'
 import type { ReadState } from '@/hooks/useRead'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
+import { useOnline } from '@/stores/network'
 import { isWithdrawn } from '@/stores/queries'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
@@ -16,17 +17,18 @@ interface PendingProps {
 /** What stands in for data that is not there: placeholders, the offline state, or the failure with a retry. */
 export const Pending = ({ query: { error, isPaused, refetch }, placeholder = <Placeholders /> }: PendingProps) => {
   const t = useTexts(commonTexts)
+  const online = useOnline()
   if (isWithdrawn(error)) {
-    return <EmptyState icon="search-off" title={t('gone')} message={t('goneHint')} />
+    return <EmptyState tone="neutral" icon="search-off" title={t('gone')} message={t('goneHint')} />
   }
-  if (isPaused) {
-    return <EmptyState icon="cloud-off" title={t('offlineEmpty')} message={t('offlineEmptyHint')} />
+  if (isPaused || !online) {
+    return <EmptyState tone="waiting" icon="cloud-off" title={t('offlineEmpty')} message={t('offlineEmptyHint')} />
   }
   if (!error) {
     return placeholder
   }
   return (
-    <EmptyState icon="error-outline" title={t('loadFailed')} message={describeFailure(error).message}>
+    <EmptyState tone="bad" icon="error-outline" title={t('loadFailed')} message={describeFailure(error).message}>
       <Button variant="secondary" label={t('retry')} onPress={refetch} />
     </EmptyState>
   )

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { radius, sizes, space, useTheme, type Tone } from '@/theme'
+import { sizes, space, useTheme, type Tone } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 
@@ -25,6 +25,6 @@ export const Pill = ({ label, tone = 'neutral', icon }: PillProps) => {
 const styles = StyleSheet.create({
   // Keeps the pill at its own width in a column, and centred in a row.
   holder: { flexDirection: 'row', maxWidth: '100%' },
-  pill: { flexShrink: 1, minHeight: sizes.pill, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.gap, borderRadius: radius.round },
+  pill: { flexShrink: 1, minHeight: sizes.pill, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.gap, borderRadius: sizes.pill / 2 },
   label: { flexShrink: 1, fontSize: 13 },
 })

@@ -49,17 +49,17 @@ interface FactProps {
 /** A name and its value, as in a list of terms. */
 export const Fact = ({ label, value, strong }: FactProps) => (
   <View style={styles.fact}>
-    <Text variant={strong ? 'strong' : 'body'} color={strong ? 'text' : 'muted'} style={styles.label}>{label}</Text>
-    <Text variant={strong ? 'strong' : 'body'} style={styles.value}>{value}</Text>
+    <Text variant={strong ? 'strong' : 'body'} color={strong ? 'text' : 'muted'} style={styles.part}>{label}</Text>
+    <Text variant={strong ? 'strong' : 'body'} style={styles.part}>{value}</Text>
   </View>
 )
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   // What stands on the right drops under the words before it can squeeze them.
-  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingVertical: 2 },
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingVertical: space.xs },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  // A value that does not fit beside its name starts the next line.
+  fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+  part: { flexShrink: 1 },
 })

@@ -9,9 +9,13 @@ interface TextProps extends NativeTextProps {
   center?: boolean
 }
 
+// These start large, and a long amount must still fit on one line.
+const LARGEST_SCALE: Partial<Record<keyof typeof typography, number>> = { display: 1.2, amount: 1.5 }
+
 export const Text = ({ variant = 'body', color = 'text', tone, center, style, ...props }: TextProps) => {
   const { colors } = useTheme()
-  return <NativeText {...props} style={[styles[variant], { color: tone ? colors.tones[tone].text : colors[color] }, center && styles.center, style]} />
+  const look = [styles[variant], { color: tone ? colors.tones[tone].text : colors[color] }, center && styles.center, style]
+  return <NativeText maxFontSizeMultiplier={LARGEST_SCALE[variant]} {...props} style={look} />
 }
 
 const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' } })

@@ -4,7 +4,7 @@ import { loanService } from '@/services/loanService'
 import { queryClient, queryKeys } from '@/stores/queries'
 import { usePages, useRead } from '../useRead'
 
-const GROUPS = ['groupPending', 'groupFunding', 'groupRepaying', 'groupClosed'] as const
+const GROUPS = ['groupPending', 'groupFunding', 'groupRepaying', 'groupLenderLeft', 'groupClosed'] as const
 
 const groupOfState: Record<LoanState, (typeof GROUPS)[number]> = {
   draft: 'groupPending',
@@ -18,7 +18,10 @@ const groupOfState: Record<LoanState, (typeof GROUPS)[number]> = {
   cancelled: 'groupClosed',
 }
 
-export const groupOf = ({ state }: Loan) => groupOfState[state]
+/** The borrower still owes, but nobody is left to confirm a payment. */
+export const hasLenderLeft = ({ state, viewerRole, other }: Loan) => state === 'repaying' && viewerRole === 'borrower' && other?.deleted === true
+
+export const groupOf = (loan: Loan) => (hasLenderLeft(loan) ? 'groupLenderLeft' : groupOfState[loan.state])
 
 /** The list holds whole loans, so each opens at once, and offline too. */
 const readLoans = async (cursor?: string) => {

@@ -17,6 +17,7 @@ export const loanListTexts = defineTexts({
     groupPending: 'Waiting for approval',
     groupFunding: 'Waiting for the money',
     groupRepaying: 'Being repaid',
+    groupLenderLeft: 'No longer collected',
     groupClosed: 'Closed',
   },
   fr: {
@@ -34,6 +35,7 @@ export const loanListTexts = defineTexts({
     groupPending: 'En attente d’accord',
     groupFunding: 'En attente des fonds',
     groupRepaying: 'En cours de remboursement',
+    groupLenderLeft: 'Plus réclamés',
     groupClosed: 'Clos',
   },
 })

@@ -4,11 +4,10 @@ import { supportThreadId } from '@slr/contract'
 import { productTexts } from '@slr/lang'
 import { planLimits } from '@slr/rules'
 import { LanguageRow } from '@/components/account/LanguageRow'
-import { Menu } from '@/components/account/Menu'
 import { NameDialog } from '@/components/account/NameDialog'
 import { Badges, IdentityRow } from '@/components/badges'
 import { UnreadMark } from '@/components/conversation/UnreadMark'
-import { Card, HeaderButton, Initials, Inline, Pill, Row, Screen, Text } from '@/components/ui'
+import { Card, HeaderButton, Initials, Inline, Menu, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
@@ -44,7 +43,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
           <View style={styles.names}>
             {!!user.displayName && <Text variant="title">{user.displayName}</Text>}
             <Text variant={user.displayName ? 'body' : 'title'}>@{user.username}</Text>
-            {!!user.email && <Text variant="small" color="muted">{user.email}</Text>}
+            {!!user.email && <Text variant="small" color="muted" numberOfLines={1} ellipsizeMode="middle">{user.email}</Text>}
           </View>
         </View>
         <Inline>

@@ -119,7 +119,7 @@ const ListingScreen = ({ route, navigation }: ScreenProps<'Listing'>) => {
     return (
       <Screen title={t('listing')}>
         {isWithdrawn(query.error) || !(id ?? linkToken)
-          ? <EmptyState icon="search-off" title={t('unavailable')} message={t('unavailableHint')} />
+          ? <EmptyState tone="neutral" icon="search-off" title={t('unavailable')} message={t('unavailableHint')} />
           : <Pending query={query} placeholder={<Placeholders photo count={1} />} />}
         <CalendarRead id={id} linkToken={linkToken} />
       </Screen>

@@ -4,7 +4,7 @@ import { Choice, defaultCurrency } from '@/components/form'
 import { BrowseList } from '@/components/listing/browse/BrowseList'
 import { MyListings } from '@/components/listing/MyListings'
 import { MyRentals } from '@/components/rental/MyRentals'
-import { HeaderButton, Screen, Text, Touchable } from '@/components/ui'
+import { HeaderAction, Screen } from '@/components/ui'
 import { useBrowse } from '@/hooks/listing/useBrowse'
 import { useRentOut } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
@@ -33,23 +33,20 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
       scroll={false}
       actions={(
         <>
-          <Touchable onPress={() => navigation.navigate('EnterCode')} style={styles.code}>
-            <Text variant="label" color="onHeader" maxFontSizeMultiplier={1.5}>{links('enterCode')}</Text>
-          </Touchable>
-          <HeaderButton shared icon="add" label={own('rentOut')} onPress={rentOut.run} />
+          <HeaderAction label={links('enterCode')} onPress={() => navigation.navigate('EnterCode')} />
+          <HeaderAction shared icon="add" label={own('rentOutShort')} onPress={rentOut.run} />
         </>
       )}
     >
       <Choice hideLabel label={t('show')} value={view} onChange={setView} options={VIEWS.map((value) => ({ value, label: t(value) }))} style={styles.views} />
       {view === 'browse' && <BrowseList {...browse} />}
-      {view === 'myRentals' && <MyRentals />}
+      {view === 'myRentals' && <MyRentals onBrowse={() => setView('browse')} />}
       {view === 'myListings' && <MyListings />}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  code: { justifyContent: 'center', paddingHorizontal: space.md },
   views: { ...column, paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
 })
 

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { isLoanClosed } from '@slr/rules'
 import { ReportAndBlock } from '@/components/badges'
+import { ChatShortcut } from '@/components/conversation/ChatShortcut'
 import { DealLinks } from '@/components/conversation/DealLinks'
 import { DealReads } from '@/components/DealReads'
 import { Later } from '@/components/Later'
@@ -44,7 +45,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
   return (
     <Screen
       title={loan.title || t('loan')}
-      actions={loan.other && !loan.other.deleted && <ReportAndBlock person={loan.other} />}
+      actions={loan.other && !loan.other.deleted && <><ChatShortcut threadId={id} /><ReportAndBlock person={loan.other} /></>}
       onRefresh={() => refreshDeal(id)}
       footer={mainMovesOf(loan).length > 0 && <MainMoves {...part} />}
     >

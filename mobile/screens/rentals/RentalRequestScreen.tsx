@@ -44,7 +44,7 @@ const RequestForm = ({ listing, params }: RequestFormProps) => {
   return (
     <Screen title={t('requestTitle')} footer={footer}>
       <Card>
-        <RentalHeading listingId={id} photoKey={cover} linkToken={linkToken} title={title}>
+        <RentalHeading listingId={id} photoKey={cover} linkToken={linkToken} type={listing.type} title={title}>
           <Text variant="small" color="muted">{t('from_owner', { person })}</Text>
           <Text>{format.money(priceMinor, currency)} {words(`per_${period}`)}</Text>
         </RentalHeading>

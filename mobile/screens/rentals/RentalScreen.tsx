@@ -1,4 +1,5 @@
 import { ReportAndBlock } from '@/components/badges'
+import { ChatShortcut } from '@/components/conversation/ChatShortcut'
 import { otherPerson } from '@/components/rental/parts'
 import { DealReads } from '@/components/DealReads'
 import { RentalDetail } from '@/components/rental/RentalDetail'
@@ -12,8 +13,9 @@ const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
   const t = useTexts(rentalTexts)
   const query = useRental(id)
   const { data: rental } = query
+  const actions = rental && <><ChatShortcut threadId={id} /><ReportAndBlock person={otherPerson(rental)} /></>
   return (
-    <Screen title={t('rental')} actions={rental && <ReportAndBlock person={otherPerson(rental)} />} onRefresh={query.refetch}>
+    <Screen title={t('rental')} actions={actions} onRefresh={query.refetch}>
       {rental ? <RentalDetail key={id} rental={rental} /> : <><Pending query={query} /><DealReads kind="rental" id={id} /></>}
     </Screen>
   )

@@ -29,6 +29,8 @@ export const userSchema = profileSchema.omit({ deleted: true }).extend({
   plan: planSchema,
   reviewer: z.boolean(),
   suspendedAt: instantSchema.optional(),
+  /** Where to appeal, while the account is suspended. */
+  appealEmail: z.string().optional(),
   pushTokens: z.array(z.string()),
   language: z.enum(languages),
   timeZone: z.string(),

@@ -1,4 +1,4 @@
-import { useState, type FormEvent } from 'react'
+import { useState, type KeyboardEvent, type SyntheticEvent } from 'react'
 import { Button, Stack, TextField } from '@mui/material'
 import { nanoid } from 'nanoid'
 import { chatApi } from '@slr/contract'
@@ -17,10 +17,14 @@ export const ReplyForm = ({ threadId }: ReplyFormProps) => {
   const t = useTexts(proTexts)
   const send = useWrite(chatApi.send)
   const [draft, setDraft] = useState(() => draftOf(''))
-  const submit = (event: FormEvent) => {
+  const ready = draft.text.trim() !== '' && !send.isPending
+  const submit = (event: SyntheticEvent) => {
     event.preventDefault()
-    send.mutate({ params: { id: threadId }, body: draft }, { onSuccess: () => setDraft((current) => (current === draft ? draftOf('') : current)) })
+    if (ready) {
+      send.mutate({ params: { id: threadId }, body: draft }, { onSuccess: () => setDraft((current) => (current === draft ? draftOf('') : current)) })
+    }
   }
+  const sendOnEnter = (event: KeyboardEvent) => event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing && submit(event)
 
   return (
     <Stack component="form" direction="row" spacing={1} onSubmit={submit} sx={{ alignItems: 'flex-start' }}>
@@ -28,6 +32,7 @@ export const ReplyForm = ({ threadId }: ReplyFormProps) => {
         label={t('reply')}
         value={draft.text}
         onChange={(event) => setDraft(draftOf(event.target.value))}
+        onKeyDown={sendOnEnter}
         error={send.isError}
         helperText={send.error?.message}
         multiline

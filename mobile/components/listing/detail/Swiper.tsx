@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel'
 
 export interface SwiperProps {
@@ -17,9 +17,13 @@ const leaveVerticalDrags = (gesture: CarouselPanGesture) => {
   gesture.config.touchAction = 'pan-y'
 }
 
+// The carousel turns a page only for a drag that is still moving as it ends, and a mouse comes to rest first.
+const snapping = Platform.select({ web: { snapMode: 'nearest', snapMomentum: 0.12, overscrollEnabled: false } as const })
+
 /** Slides to swipe through. It has a file of its own, so that the web loads its animation libraries only when it is shown. */
 const Swiper = ({ count, first, renderSlide, controls, onSwipeStart, onSettle }: SwiperProps) => (
   <Carousel
+    {...snapping}
     ref={controls}
     data={Array.from({ length: count }, (_, index) => index)}
     defaultIndex={first}

@@ -4,7 +4,7 @@ import type { Installment, Loan } from '@slr/contract'
 import { isLoanClosed, shownStatus } from '@slr/rules'
 import { Button, Icon, Inline, Pill, Section, Text, Touchable } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
-import { space } from '@/theme'
+import { space, typography } from '@/theme'
 import { toneOf } from '../status'
 
 interface InstallmentsProps {
@@ -26,7 +26,7 @@ const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { ins
   const due = t('dueOn', { date: day(dueDate) })
   return (
     <Touchable aria-label={[t('installment', { number: index + 1 }), amount, term(status), due].join(', ')} onPress={() => onOpen(index)} style={styles.row}>
-      <Text variant="label" color="muted" style={styles.number}>{index + 1}</Text>
+      <View style={styles.side}><Text variant="label" color="muted">{index + 1}</Text></View>
       <View style={styles.words}>
         <Inline spread>
           <View>
@@ -40,7 +40,7 @@ const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { ins
           <Text variant="small" tone="waiting">{t('waitingAmount', { amount: money(markedMinor) })}</Text>
         )}
       </View>
-      <Icon name="chevron-right" />
+      <View style={styles.side}><Icon name="chevron-right" /></View>
     </Touchable>
   )
 }
@@ -64,7 +64,8 @@ export const Installments = ({ loan, onOpen }: InstallmentsProps) => {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
-  number: { minWidth: space.xl },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, paddingVertical: space.sm },
+  // Level with the amount and its date, however many lines follow them.
+  side: { minWidth: space.xl, minHeight: typography.strong.lineHeight + typography.small.lineHeight, justifyContent: 'center' },
   words: { flex: 1 },
 })

@@ -1,4 +1,5 @@
 import { Fragment, useState } from 'react'
+import { StyleSheet } from 'react-native'
 import type { LoanPayment } from '@slr/contract'
 import { answerablePayments, shownPaymentStatus, sumOf } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
@@ -6,6 +7,7 @@ import { Button, ButtonRow, Divider, Inline, Pill, Section, Stack, Text } from '
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
+import { space } from '@/theme'
 import { toneOf } from '../status'
 import { MoveButton, type LoanPartProps } from './MoveButton'
 
@@ -43,7 +45,7 @@ const Payment = ({ loan, ask, payment }: LoanPartProps & { payment: LoanPayment 
             </ButtonRow>
           )
         : (
-            <Inline>
+            <Inline style={styles.quiet}>
               {answers.map((action) => <MoveButton key={action} small variant="text" ask={ask} move={{ action, payment }} />)}
               {loan.actions.includes('attach') && status !== 'withdrawn' && <MoveButton small variant="text" ask={ask} move={{ action: 'attach', payment }} />}
             </Inline>
@@ -75,3 +77,8 @@ export const Payments = ({ loan, ask, waiting = false }: PaymentsProps) => {
     </Section>
   )
 }
+
+const styles = StyleSheet.create({
+  // Lines the words of a bare button up with the text above it.
+  quiet: { marginHorizontal: -space.sm, marginVertical: -space.xs },
+})

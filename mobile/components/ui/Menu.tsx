@@ -1,7 +1,9 @@
 import { Children, Fragment, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card, Divider, Text } from '@/components/ui'
 import { space } from '@/theme'
+import { Card } from './Card'
+import { Divider } from './Stack'
+import { Text } from './Text'
 
 interface MenuProps {
   title?: string
@@ -19,7 +21,7 @@ export const Menu = ({ title, children }: MenuProps) => (
 )
 
 const styles = StyleSheet.create({
-  group: { gap: space.xs, marginTop: space.xs },
-  title: { paddingHorizontal: space.xs },
+  group: { gap: space.xs },
+  title: { marginTop: space.xs, paddingHorizontal: space.xs },
   card: { gap: space.xs, paddingVertical: space.xs },
 })
