@@ -37,7 +37,8 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
   const total = photos.length
 
   const settle = (index: number) => {
-    swiped.current = false
+    // A drag against the end settles at once, ahead of its click.
+    setTimeout(() => void (swiped.current = false))
     setShown(index)
   }
 
