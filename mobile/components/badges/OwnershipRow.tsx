@@ -16,9 +16,10 @@ export const OwnershipRow = ({ listingId }: OwnershipRowProps) => {
   const nameOf = useTexts(badgeTexts)
   const navigation = useNavigation()
   const verification = useOwnership(listingId).data
+  const openEditor = () => navigation.navigate('ListingEditor', { id: listingId, first: 'ownership' })
   return (
     <>
-      <Row icon="verified" title={t('ownership')} detail={verification && nameOf(verification.status)} onPress={() => navigation.navigate('ListingEditor', { id: listingId })} />
+      <Row shared icon="verified" title={t('ownership')} detail={verification && nameOf(verification.status)} onPress={openEditor} />
       {verification && <Grounds verification={verification} />}
     </>
   )

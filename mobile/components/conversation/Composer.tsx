@@ -84,6 +84,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.md,
     borderWidth: 1,
     borderColor: colors.outline,
+    outlineColor: colors.primary,
     borderRadius: radius.control,
     fontSize: typography.body.fontSize,
     color: colors.text,

@@ -27,12 +27,12 @@ export const RentalSummaryCard = ({ rental }: RentalSummaryCardProps) => {
       <Touchable accessibilityHint={t('openListing')} onPress={() => navigation.navigate('Listing', { id: listingId })}>
         <RentalHeading {...rental}>
           <Text variant="small" color="muted">{writeDates(rental, format.locale)}</Text>
+          <Inline spread>
+            <Text variant="amount" maxFontSizeMultiplier={1.2}>{format.money(totalMinor, currency)}</Text>
+            <RentalPill rental={rental} />
+          </Inline>
         </RentalHeading>
       </Touchable>
-      <Inline spread>
-        <Text variant="amount">{format.money(totalMinor, currency)}</Text>
-        <RentalPill rental={rental} />
-      </Inline>
       <Divider />
       <Inline spread>
         <Touchable disabled={other.deleted} onPress={() => navigation.navigate('PersonProfile', { username: other.username })} style={styles.person}>

@@ -3,7 +3,7 @@ import type { Routes } from '../types'
 export type ListingParams = {
   Rent: undefined
   Listing: { id?: string, linkToken?: string } | undefined
-  ListingEditor: { id?: string } | undefined
+  ListingEditor: { id?: string, first?: 'ownership' } | undefined
   ListingLinks: { id: string }
   Invite: { token: string }
   EnterCode: undefined

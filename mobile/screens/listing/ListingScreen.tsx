@@ -45,10 +45,16 @@ const CalendarRead = ({ id, linkToken }: { id?: string, linkToken?: string }) =>
 const OwnerView = ({ listing, navigation, query }: ViewProps & { listing: Listing }) => {
   const t = useTexts(listingDetailTexts)
   const own = useTexts(ownListingTexts)
-  const { id } = listing
+  const { share } = useSharing()
+  const { id, title, url, takesRequests } = listing
   return (
-    <Screen title={t('listing')} onRefresh={query.refetch} footer={<Button icon="edit" label={own('editListing')} onPress={() => navigation.navigate('ListingEditor', { id })} />}>
-      <ListingHead listing={listing} photos={photosOf(listing, listing.takesRequests)} />
+    <Screen
+      title={t('listing')}
+      onRefresh={query.refetch}
+      actions={takesRequests && url && <HeaderButton icon="share" label={t('share')} onPress={() => share(url, title)} />}
+      footer={<Button shared icon="edit" label={own('editListing')} onPress={() => navigation.navigate('ListingEditor', { id })} />}
+    >
+      <ListingHead listing={listing} photos={photosOf(listing, takesRequests)} />
       <OwnerTools listing={listing} />
       <Later>
         <ListingTerms isOwner listing={listing} />

@@ -20,6 +20,8 @@ interface ListingEditorProps {
   title: string
   /** Absent for a new listing. */
   listing?: Listing
+  /** The owner came to send proof of ownership, which otherwise stands last. */
+  ownershipFirst: boolean
   onSaved: (listing: Listing) => void
 }
 
@@ -28,7 +30,7 @@ interface EditorFormProps extends ListingEditorProps {
   onDiscard: () => unknown
 }
 
-const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormProps) => {
+const EditorForm = ({ title, listing, ownershipFirst, draft, onDiscard, onSaved }: EditorFormProps) => {
   const t = useTexts(listingEditorTexts)
   const common = useTexts(commonTexts)
   const product = useTexts(productTexts)
@@ -56,6 +58,8 @@ const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormPro
     return save.run({ values, repriceRentals })
   }
 
+  const proof = <OwnershipSection listingId={listing?.id} type={type} uploads={ownership} />
+
   return (
     <Screen
       title={title}
@@ -68,6 +72,7 @@ const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormPro
     >
       {draft && <Notice icon="history" message={t('draftRestored')} action={{ label: t('discardDraft'), onPress: onDiscard }} />}
       {photos.expiredCount > 0 && <Notice tone="waiting" message={t('photosExpired', { count: photos.expiredCount })} />}
+      {ownershipFirst && proof}
       <WhatSection form={form} />
       <PhotosSection form={form} photos={photos} listing={listing} />
       <PriceSection form={form} />
@@ -75,7 +80,7 @@ const EditorForm = ({ title, listing, draft, onDiscard, onSaved }: EditorFormPro
       <RequirementsSection form={form} />
       <ProtectedSection form={form} />
       <VisibilitySection form={form} listing={listing} />
-      <OwnershipSection listingId={listing?.id} type={type} uploads={ownership} />
+      {!ownershipFirst && proof}
       <Notice tone="neutral" message={product('disclaimer')} />
 
       {previewed && <Preview values={previewed} listing={listing} onClose={() => setPreviewed(undefined)} />}
