@@ -4,8 +4,8 @@ import { radius, useTheme } from '@/theme'
 import { Icon } from './Icon'
 
 interface InitialsProps {
-  /** Absent for someone who has not joined yet. */
-  person?: { username: string | null, displayName?: string } | null
+  /** Absent for someone who has not joined yet. Support and a deleted account have no username. */
+  person?: { username: string | null, displayName?: string, deleted?: boolean } | null
   size?: number
 }
 
@@ -16,9 +16,10 @@ export const Initials = ({ person, size = 40 }: InitialsProps) => {
   const { tones } = useTheme().colors
   const username = person?.username ?? ''
   if (!username) {
+    const nameless = person?.deleted ? 'person-off' : 'support-agent'
     return (
       <View style={[styles.nobody, { width: size, height: size, backgroundColor: tones.neutral.fill }]}>
-        <Icon name={person ? 'person-off' : 'link'} size={size * 0.55} color={tones.neutral.text} />
+        <Icon name={person ? nameless : 'link'} size={size * 0.55} color={tones.neutral.text} />
       </View>
     )
   }
