@@ -3,6 +3,7 @@ import type { BodyOf, Endpoint, ParamsOf, QueryOf, ResponseOf } from '@slr/contr
 import type { Language } from '@slr/lang'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+import type { Json } from '@/utils/json'
 
 type Caller<E extends Endpoint> = E['access'] extends 'public' | 'optional'
   ? { user?: UserRecord, sessionId?: string }
@@ -24,4 +25,4 @@ export type Call<E extends Endpoint> = Caller<E> & {
  */
 export type Handler<E extends Endpoint, Prepared = undefined> = (
   call: Call<E> & { prepared: Prepared } & (E['method'] extends 'get' ? unknown : { tx: Tx }),
-) => Promise<ResponseOf<E>> | ResponseOf<E>
+) => Promise<ResponseOf<E> | Json<ResponseOf<E>>> | ResponseOf<E>

@@ -16,7 +16,7 @@ type Api = typeof listingApi
 
 const presentInFull = async (view: ListingView) => presentListing(view.visitor.id === view.owner._id ? await viewAsOwner(view.listing, view.owner) : view)
 
-export const browse: Handler<Api['browse']> = async ({ user, query }) => mapPage(await browseListings(user?._id, query), presentBrowsed)
+export const browse: Handler<Api['browse']> = async ({ user, query }) => presentBrowsed(await browseListings(user?._id, query))
 
 export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({ items: await suggestValues(user?._id, query), nextCursor: null })
 

@@ -1,6 +1,7 @@
 import type { Response } from 'express'
 import { Refusal } from '@slr/contract'
 import { isDuplicateKey, transact, type Tx } from '@/models/transaction'
+import { jsonOf } from '@/utils/json'
 import type { answerSlot } from './idempotency'
 
 /** Runs a write once in a transaction and returns its answer as JSON. A repeat with the same key gets the first answer. */
@@ -26,7 +27,7 @@ export const runWrite = async <Prepared>(
   try {
     const prepared = await prepare?.()
     return await transact(async (tx) => {
-      const json: string = JSON.stringify(await write(tx, prepared)) ?? ''
+      const json: string = jsonOf(await write(tx, prepared)) ?? ''
       slot?.keep(tx, json)
       return json
     })

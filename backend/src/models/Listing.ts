@@ -17,7 +17,7 @@ export interface ListingRecord extends ListingFields {
 
 /** What browse looks a listing up by. A listing has it only while browse may show it. */
 export interface ListingSearch {
-  /** Its card as JSON, which is read several times quicker than fields are. */
+  /** Its card as JSON, which goes into an answer as it is. */
   card: string
   /** Every single thing that it can be found by. */
   terms: string[]

@@ -1,16 +1,28 @@
-import type { Listing, ListingCalendar, ListingCard, PublicProfile } from '@slr/contract'
+import type { Listing, ListingCalendar, ListingCard, Page, Profile, PublicProfile } from '@slr/contract'
 import { isListed, maySeeProtectedDetails, takesRequests } from '@slr/rules'
 import type { ListingRecord } from '@/models/Listing'
 import type { UserRecord } from '@/models/User'
+import type { Browsed } from '@/services/listing/browseListings'
 import type { Calendar } from '@/services/listing/calendar'
-import { cardOf, type CardFacts } from '@/services/listing/card'
+import { cardOf } from '@/services/listing/card'
 import type { ListingView } from '@/services/listing/viewListing'
+import { Json } from '@/utils/json'
 import { linkUrl } from './link'
 import { presentProfile } from './user'
 
-export const presentBrowsed = ({ card, owner }: { card: CardFacts, owner: UserRecord }): ListingCard => ({ ...card, owner: presentProfile(owner) })
+export const presentCard = ({ listing, owner }: Pick<ListingView, 'listing' | 'owner'>): ListingCard => ({ ...cardOf(listing), owner: presentProfile(owner) })
 
-export const presentCard = ({ listing, owner }: Pick<ListingView, 'listing' | 'owner'>) => presentBrowsed({ card: cardOf(listing), owner })
+// A changed account is read as a new record, so this cannot go stale.
+const profiles = new WeakMap<UserRecord, Json<Profile>>()
+
+const profileJson = (user: UserRecord) => {
+  const json = profiles.get(user) ?? Json.of(presentProfile(user))
+  profiles.set(user, json)
+  return json
+}
+
+export const presentBrowsed = ({ items, nextCursor }: Browsed): Json<Page<ListingCard>> =>
+  Json.of({ nextCursor }).with('items', Json.list(items.map(({ card, owner }) => card.with('owner', profileJson(owner)))))
 
 /** The one place where protected details and a private link can leave the server. */
 export const presentListing = (view: ListingView): Listing => {

@@ -10,6 +10,7 @@ import { answerSlot } from '@/middlewares/idempotency'
 import { readJson } from '@/middlewares/readJson'
 import { runWrite } from '@/middlewares/runWrite'
 import { requireDatabase } from '@/utils/databaseWatch'
+import { jsonOf } from '@/utils/json'
 
 export interface Route {
   endpoint: Endpoint
@@ -68,7 +69,7 @@ export const route = <E extends Endpoint, Prepared = undefined>(
     // A page is written by its handler, so there is no answer to keep for a repeat.
     const slot = endpoint.method === 'get' || endpoint.produces ? undefined : answerSlot(req, caller.user?._id)
     const json = endpoint.method === 'get'
-      ? JSON.stringify(await handle({ ...call, prepared: await prepare?.(call) }))
+      ? jsonOf(await handle({ ...call, prepared: await prepare?.(call) }))
       : await runWrite(res, slot, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared }))
     if (endpoint.produces) {
       return

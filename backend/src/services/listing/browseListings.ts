@@ -1,10 +1,11 @@
 import { z } from 'zod'
 import type { BrowseQuery, Page } from '@slr/contract'
-import { Listing, type ListingSearch } from '@/models/Listing'
+import { Listing } from '@/models/Listing'
 import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
 import { blockedIdsFor } from '@/services/safety'
 import { recallUsers } from '@/services/user/directory'
+import { Json } from '@/utils/json'
 import { readCursor, toPage } from '@/utils/paging'
 import type { CardFacts } from './card'
 import { planBrowse } from './planBrowse'
@@ -23,8 +24,13 @@ const positions = {
   price_desc: z.tuple([z.literal('price_desc'), z.string()]),
 }
 
+interface Found {
+  ownerId: string
+  card: Json<CardFacts>
+}
+
 /** One page of the public listings that match, without their owners. */
-export const findListed = async (viewerId: string | undefined, { cursor, limit, ...filters }: BrowseQuery): Promise<Page<CardFacts>> => {
+export const findListed = async (viewerId: string | undefined, { cursor, limit, ...filters }: BrowseQuery): Promise<Page<Found>> => {
   const { field, direction, positionOf } = orders[filters.sort]
   const [, position] = readCursor(cursor, positions[filters.sort]) ?? []
   const [plan, blockedIds] = await Promise.all([planBrowse(filters), viewerId ? blockedIdsFor(viewerId) : []])
@@ -36,17 +42,20 @@ export const findListed = async (viewerId: string | undefined, { cursor, limit, 
     ...(position ? [{ [field]: { [direction === 1 ? '$gt' : '$lt']: position } }] : []),
     ...(blockedIds.length > 0 ? [{ ownerId: { $nin: blockedIds } }] : []),
   ]
-  const options = { projection: { _id: 0, 'search.card': 1 }, sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
-  const rows = await readRows<{ search: Pick<ListingSearch, 'card'> }>(Listing, { $and: conditions }, options)
-  return toPage(rows.map(({ search }): CardFacts => JSON.parse(search.card)), limit, (card) => [filters.sort, positionOf(card)])
+  const options = { projection: { _id: 0, ownerId: 1, card: '$search.card' }, sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
+  const rows = await readRows<{ ownerId: string, card: string }>(Listing, { $and: conditions }, options)
+  const found = rows.map(({ ownerId, card }): Found => ({ ownerId, card: new Json(card) }))
+  return toPage(found, limit, ({ card }) => [filters.sort, positionOf(card.parse())])
 }
 
-export const browseListings = async (viewerId: string | undefined, query: BrowseQuery): Promise<Page<{ card: CardFacts, owner: UserRecord }>> => {
+export type Browsed = Page<{ card: Json<CardFacts>, owner: UserRecord }>
+
+export const browseListings = async (viewerId: string | undefined, query: BrowseQuery): Promise<Browsed> => {
   const { items, nextCursor } = await findListed(viewerId, query)
   const owners = await recallUsers(items.map(({ ownerId }) => ownerId))
   return {
-    items: items.flatMap((card) => {
-      const owner = owners.get(card.ownerId)
+    items: items.flatMap(({ ownerId, card }) => {
+      const owner = owners.get(ownerId)
       return owner ? [{ card, owner }] : []
     }),
     nextCursor,
