@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import mongoose from 'mongoose'
+import { listingCardSchema } from '@slr/contract'
 import { settings } from '@/config/env'
 import { transact } from '@/models/transaction'
 import { syncOwnerListings } from '@/services/listing/moderateListing'
@@ -163,4 +164,20 @@ test('browse and the public profile follow the owner’s badge, a suspension and
   await owner.put(`/blocks/${viewer.id}`).expect(200)
   expect([await found(), await onProfile()]).toEqual([[], []])
   await viewer.get(`/listings/${id}`).expect(404)
+})
+
+test('a card holds what its listing and its owner say now, whatever is typed in them', async () => {
+  const owner = await server.person()
+  const typed = '"}],"x":{\\ $search 🏠'
+  const { id } = await postListing(owner, { locationText: 'Roscoff', title: typed, features: ['$card'] })
+  const expectCardToFollow = async () => {
+    const { items } = await browse({ location: 'roscoff' })
+    expect(items).toEqual([listingCardSchema.parse((await server.visitor.get(`/listings/${id}`).expect(200)).body)])
+    return items[0]
+  }
+  expect(await expectCardToFollow()).toMatchObject({ title: typed })
+
+  await owner.patch(`/listings/${id}`, { priceMinor: 4321 }).expect(200)
+  await owner.patch('/users/me', { displayName: typed }).expect(200)
+  expect(await expectCardToFollow()).toMatchObject({ priceMinor: 4321, owner: { displayName: typed } })
 })
