@@ -85,6 +85,7 @@ test('a renter narrows the list, looks through the photos and gets a quote for f
   await expect(page.getByLabel('Show photo 2 of 2 in full')).toBeAttached()
   await page.getByRole('button', { name: 'Next photo' }).click()
   await expect(page.getByText('2 / 2')).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Show photo 2 of 2 in full' })).toBeInViewport({ ratio: 0.9 })
   await page.getByRole('button', { name: 'Show photo 2 of 2 in full' }).click()
   await expect(page.getByRole('dialog').getByRole('img', { name: 'Photo 2 of 2' })).toBeInViewport({ ratio: 0.9 })
   await page.getByRole('button', { name: 'Close' }).click()

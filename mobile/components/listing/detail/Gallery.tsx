@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react'
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native'
-import type { CarouselRef } from 'react-native-reanimated-carousel'
 import { listingTexts } from '@slr/lang'
 import { HeaderButton, Text } from '@/components/ui'
 import type { PhotoReference } from '@/hooks/listing/useListingPhoto'
@@ -30,9 +29,8 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
   const t = useTexts(listingDetailTexts)
   const words = useTexts(listingTexts)
   const styles = useStyles()
-  const carousel = useRef<CarouselRef>(null)
   const swiped = useRef(false)
-  const [start, setStart] = useState(first)
+  const [start, setStart] = useState({ index: first, turns: 0 })
   const [shown, setShown] = useState(first)
   const total = photos.length
 
@@ -42,13 +40,9 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
     setShown(index)
   }
 
-  // The arrows work before a browser has the carousel, and offline without it.
-  const turn = (way: 'prev' | 'next') => {
-    if (carousel.current) {
-      return carousel.current[way]()
-    }
-    const index = shown + (way === 'next' ? 1 : -1)
-    setStart(index)
+  // An arrow starts the carousel anew, since it ignores commands until it has loaded and measured itself.
+  const turnTo = (index: number) => {
+    setStart({ index, turns: start.turns + 1 })
     settle(index)
   }
 
@@ -77,13 +71,13 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
   return (
     <View style={style}>
       {total > 1
-        ? <Swiper count={total} first={start} renderSlide={slide} controls={carousel} onSwipeStart={() => void (swiped.current = true)} onSettle={settle} />
+        ? <Swiper key={start.turns} count={total} first={start.index} renderSlide={slide} onSwipeStart={() => void (swiped.current = true)} onSettle={settle} />
         : slide(0)}
       {total > 1 && (
         <View style={styles.pager}>
-          <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => turn('prev')} />
+          <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => turnTo(shown - 1)} />
           <Text variant="label" color="onHeader" aria-live="polite">{`${shown + 1} / ${total}`}</Text>
-          <HeaderButton icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => turn('next')} />
+          <HeaderButton icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => turnTo(shown + 1)} />
         </View>
       )}
     </View>

@@ -1,12 +1,11 @@
-import type { ReactElement, Ref } from 'react'
+import type { ReactElement } from 'react'
 import { Platform, StyleSheet } from 'react-native'
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel'
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel'
 
 export interface SwiperProps {
   count: number
   first: number
   renderSlide: (index: number) => ReactElement
-  controls: Ref<CarouselRef>
   onSwipeStart: () => void
   onSettle: (index: number) => void
 }
@@ -21,10 +20,9 @@ const leaveVerticalDrags = (gesture: CarouselPanGesture) => {
 const snapping = Platform.select({ web: { snapMode: 'nearest', snapMomentum: 0.12, overscrollEnabled: false } as const })
 
 /** Slides to swipe through. It has a file of its own, so that the web loads its animation libraries only when it is shown. */
-const Swiper = ({ count, first, renderSlide, controls, onSwipeStart, onSettle }: SwiperProps) => (
+const Swiper = ({ count, first, renderSlide, onSwipeStart, onSettle }: SwiperProps) => (
   <Carousel
     {...snapping}
-    ref={controls}
     data={Array.from({ length: count }, (_, index) => index)}
     defaultIndex={first}
     loop={false}
