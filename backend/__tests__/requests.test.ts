@@ -2,6 +2,7 @@ import { refusalSchema } from '@slr/contract'
 import { routes } from '@/routes'
 import { migrate } from '@/setup/migrate'
 import { requestLoan } from './support/loans'
+import { withDeadline } from '@/utils/deadline'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -27,6 +28,12 @@ it('answers a form that is repeated with a key', async () => {
   const submit = () => server.visitor.post('/delete-account', 'email=ana@example.com').set('Idempotency-Key', 'form').expect(200)
   const first = await submit()
   expect((await submit()).text).toBe(first.text)
+})
+
+it('refuses work that never ends, and passes on the outcome of work that does', async () => {
+  await expect(withDeadline(new Promise(() => {}), 1)).rejects.toMatchObject({ reason: 'unavailable' })
+  await expect(withDeadline(Promise.resolve('saved'), 60_000)).resolves.toBe('saved')
+  await expect(withDeadline(Promise.reject(new Error('A bug')), 60_000)).rejects.toThrow('A bug')
 })
 
 it('answers bad requests with a refusal', async () => {

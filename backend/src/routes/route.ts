@@ -10,7 +10,10 @@ import { answerSlot } from '@/middlewares/idempotency'
 import { readJson } from '@/middlewares/readJson'
 import { runWrite } from '@/middlewares/runWrite'
 import { requireDatabase } from '@/utils/databaseWatch'
+import { withDeadline } from '@/utils/deadline'
 import { jsonOf } from '@/utils/json'
+
+const LONGEST_ANSWER = 30_000
 
 export interface Route {
   endpoint: Endpoint
@@ -68,9 +71,11 @@ export const route = <E extends Endpoint, Prepared = undefined>(
 
     // A page is written by its handler, so there is no answer to keep for a repeat.
     const slot = endpoint.method === 'get' || endpoint.produces ? undefined : answerSlot(req, caller.user?._id)
-    const json = endpoint.method === 'get'
+    const answer = async () => (endpoint.method === 'get'
       ? jsonOf(await handle({ ...call, prepared: await prepare?.(call) }))
-      : await runWrite(res, slot, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared }))
+      : runWrite(res, slot, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared })))
+    // Files, photos and mail take as long as they take.
+    const json = await (prepare || endpoint.produces ? answer() : withDeadline(answer(), LONGEST_ANSWER))
     if (endpoint.produces) {
       return
     }
