@@ -1,4 +1,5 @@
 import { refusalSchema } from '@slr/contract'
+import { Meta } from '@/models/Meta'
 import { routes } from '@/routes'
 import { migrate } from '@/setup/migrate'
 import { requestLoan } from './support/loans'
@@ -70,6 +71,7 @@ it('compresses a large answer and leaves a small one', async () => {
 
 it('runs each migration once, resumes after a failure and refuses a later format', async () => {
   const [first, second] = [jest.fn(), jest.fn().mockRejectedValueOnce(new Error('killed'))]
+  await Meta.updateOne({ _id: 'formatVersion' }, { value: 1 })
   await expect(migrate([first, second])).rejects.toThrow('killed')
   await migrate([first, second])
   await migrate([first, second])

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import { gunzipSync } from 'node:zlib'
+import { Listing } from '@/models/Listing'
 import { database, lastingCollections } from '@/setup/backup/collections'
 import { restore } from '@/setup/backup/restore'
 import { readEverything } from './support/readEverything'
@@ -28,5 +29,9 @@ describe.each(releases)('the database of release %s', (release) => {
     expect(await restore(path.join(folder, `${release}.backup.gz`), { replace: true })).toMatchObject({ sameKey: true })
     // Later releases may add fields.
     expect(await readEverything(server.url)).toMatchObject(answers)
+
+    const listed = await Listing.distinct('_id', { 'search.terms': { $exists: true } })
+    expect(listed.length).toBeGreaterThan(0)
+    expect((await server.visitor.get('/listings?limit=100')).body.items.map(({ id }) => id).sort()).toEqual(listed.sort())
   }, 180_000)
 })

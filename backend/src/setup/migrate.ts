@@ -1,11 +1,12 @@
 import { SettingsError } from '@/config/env'
 import { Meta } from '@/models/Meta'
+import { refileListings } from './refileListings'
 
 /** Takes the stored data one format version up. Servers may start together or die midway, so it must be safe to repeat. */
 type Migration = () => Promise<void>
 
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */
-const released: Migration[] = []
+const released: Migration[] = [refileListings]
 
 /** Brings the database to this release's format, and refuses one that a later release wrote. */
 export const migrate = async (migrations = released) => {
