@@ -2,9 +2,21 @@ import mongoose from 'mongoose'
 import { settings, SettingsError } from '@/config/env'
 import { loadSecretKey } from '@/config/secretKey'
 import { watchDatabase } from '@/utils/databaseWatch'
+import { DatabaseConnection } from './DatabaseConnection'
 import { migrate } from './migrate'
 
 const MONGODB_8_WIRE_VERSION = 25
+
+export const driverOptions = {
+  writeConcern: { w: 'majority', journal: true },
+  serverSelectionTimeoutMS: 5000,
+  // Together, how soon a member that has stopped answering is noticed.
+  connectTimeoutMS: 5000,
+  heartbeatFrequencyMS: 2000,
+  // The driver wrote every string, so checking each one again on the way back finds nothing.
+  enableUtf8Validation: false,
+  connectionType: DatabaseConnection,
+} as const
 
 const checkDatabase = async () => {
   const hello = await mongoose.connection.getClient().db().command({ hello: 1 })
@@ -15,16 +27,7 @@ const checkDatabase = async () => {
 
 /** Connects, migrates, and builds the indexes of every model that has been imported. */
 export const connectDatabase = async (uri = settings.MONGODB_URI ?? '') => {
-  await mongoose.connect(uri, {
-    writeConcern: { w: 'majority', journal: true },
-    serverSelectionTimeoutMS: 5000,
-    // Together, how soon a member that has stopped answering is noticed.
-    connectTimeoutMS: 5000,
-    heartbeatFrequencyMS: 2000,
-    bufferCommands: false,
-    // The driver wrote every string, so checking each one again on the way back finds nothing.
-    enableUtf8Validation: false,
-  }).catch((error: Error) => {
+  await mongoose.connect(uri, { ...driverOptions, bufferCommands: false }).catch((error: Error) => {
     throw new SettingsError(`The database could not be reached (${error.message}). Check MONGODB_URI.`)
   })
   watchDatabase(mongoose.connection.getClient())

@@ -23,11 +23,13 @@ export const watchDatabase = (client: mongo.MongoClient) => {
 
 export const isDatabaseUp = () => awaySince === undefined
 
+export const unavailable = () => new Refusal('unavailable', 'unavailable', { values: { retryAfterSeconds: 2 } })
+
 /** Refuses with `unavailable` in place of letting requests pile up behind a database that is away. */
 export const requireDatabase = async () => {
   while (awaySince !== undefined) {
     if (Date.now() - awaySince >= GRACE) {
-      throw new Refusal('unavailable', 'unavailable', { values: { retryAfterSeconds: 2 } })
+      throw unavailable()
     }
     await sleep(POLL)
   }
