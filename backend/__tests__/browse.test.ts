@@ -147,8 +147,7 @@ test('browse and the public profile follow the owner’s badge, a suspension and
   const found = async (query = {}) => (await browse({ location: 'quimper', ...query }, viewer)).items.map((card) => card.id)
   const onProfile = async () => (await viewer.get(`/profiles/${owner.username.toUpperCase()}`)).body.listings?.map((card) => card.id)
   const change = (changes) => transact(async (tx) => {
-    saveUser(tx, await readUser(owner.id, tx), changes)
-    await syncOwnerListings(tx, owner.id)
+    await syncOwnerListings(tx, saveUser(tx, await readUser(owner.id, tx), changes))
   })
 
   expect([await found(), await found({ verified: 'identity' }), await onProfile()]).toEqual([[id], [], [id]])

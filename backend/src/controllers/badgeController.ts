@@ -2,7 +2,7 @@ import type { badgeApi } from '@slr/contract'
 import { presentVerification } from '@/presenters/badge'
 import { presentUser } from '@/presenters/user'
 import { startOwnershipReview } from '@/services/badge'
-import { latestCase, withdrawCase } from '@/services/badge/cases'
+import { latestCase, liveCase, withdrawCase } from '@/services/badge/cases'
 import { startIdentityReview } from '@/services/badge/identity'
 import { findOwnListing } from '@/services/listing/viewListing'
 import type { Handler } from './handler'
@@ -13,7 +13,7 @@ export const identity: Handler<Api['identity']> = async ({ user }) => presentVer
 
 export const sendIdentity: Handler<Api['sendIdentity']> = async ({ tx, user, body }) => presentUser(await startIdentityReview(tx, user._id, body.docIds))
 
-export const withdrawIdentity: Handler<Api['withdrawIdentity']> = async ({ tx, user }) => presentVerification(withdrawCase(tx, await latestCase(user._id, tx)))
+export const withdrawIdentity: Handler<Api['withdrawIdentity']> = async ({ tx, user }) => presentVerification(withdrawCase(tx, await liveCase(tx, user._id)))
 
 export const ownership: Handler<Api['ownership']> = async ({ user, params }) => {
   const listing = await findOwnListing(user._id, params.id)
@@ -25,5 +25,5 @@ export const sendOwnership: Handler<Api['sendOwnership']> = async ({ tx, user, p
 
 export const withdrawOwnership: Handler<Api['withdrawOwnership']> = async ({ tx, user, params }) => {
   const listing = await findOwnListing(user._id, params.id, tx)
-  return presentVerification(withdrawCase(tx, await latestCase(listing._id, tx)))
+  return presentVerification(withdrawCase(tx, await liveCase(tx, listing._id)))
 }

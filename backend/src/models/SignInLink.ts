@@ -1,7 +1,7 @@
 import { Schema } from 'mongoose'
 import { defineModel } from './defineModel'
 
-interface SignInLinkRecord {
+export interface SignInLinkRecord {
   /** The hash of the link's token. */
   _id: string
   email: string

@@ -1,4 +1,4 @@
-export { defineLookup, readById, readIn } from './reads'
+export { defineLookup, lookupBy, readById, readIn } from './reads'
 export { transact } from './transact'
 export { Snapshot } from './Snapshot'
 export { Tx } from './Tx'

@@ -52,11 +52,16 @@ export const defineLookup = <Key, Row extends object, Field extends keyof Row = 
   }
 }
 
+/** A lookup of the rows whose field has one value, and which also match `others`. */
+export const lookupBy = <Row extends object>(model: Model<Row>, field: keyof Row & string, others: QueryFilter<NoInfer<Row>> = {}) => defineLookup(model, {
+  filter: (values: string[]) => ({ [field]: { $in: values }, ...others }) as QueryFilter<Row>,
+  belongs: (row, value) => row[field] === value,
+})
+
 const idLookups = new Map<object, (id: string, tx?: Tx) => Promise<unknown[]>>()
 
 export const readById = async <Row extends { _id: string }>(model: Model<Row>, id: string, tx?: Tx) => {
-  const lookUp = idLookups.get(model)
-    ?? defineLookup(model, { filter: (ids: string[]) => ({ _id: { $in: ids } }) as QueryFilter<Row>, belongs: ({ _id }, asked) => _id === asked })
+  const lookUp = idLookups.get(model) ?? lookupBy(model, '_id')
   idLookups.set(model, lookUp)
   return (await lookUp(id, tx))[0] as Row | undefined
 }

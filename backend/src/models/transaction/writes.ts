@@ -9,8 +9,8 @@ export const setOrUnset = (changes: [field: string, value: unknown][]) => ({
   $unset: Object.fromEntries(changes.filter(([, value]) => value === undefined).map(([field]) => [field, 1])),
 })
 
-// A record has one value of each of these and never changes it.
-const identifyingFields = ['_id', 'userId']
+// A record has one value of each of these, and no write that finds it by one changes that value.
+const identifyingFields = ['_id', 'userId', 'targetUserId', 'targetId', 'creatorId', 'refId', 'email']
 
 const targetOf = (write: Write): mongo.Document => (write.name === 'insertOne' ? write.document : write.filter)
 

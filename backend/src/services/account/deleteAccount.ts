@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { readIn, transact } from '@/models/transaction'
-import { User } from '@/models/User'
+import { transact } from '@/models/transaction'
 import { spendSignInLink } from '@/services/auth/emailLinks'
+import { findByEmail } from '@/services/user/directory'
 import { closeAccount } from './closeAccount'
 import { eraseAccount } from './eraseAccount'
 
@@ -19,7 +19,7 @@ export const deleteAccount = async (userId: string) => {
 /** Deletes the account of the address that a mailed link proves. Gives false if that address has none. */
 export const deleteAccountByLink = async (token: string) => {
   const blank = await transact(async (tx) => {
-    const user = await readIn(tx, User.exists({ email: await spendSignInLink(tx, token) }))
+    const user = await findByEmail(tx, await spendSignInLink(tx, token))
     return user && closeAccount(tx, user._id)
   })
   if (blank) {

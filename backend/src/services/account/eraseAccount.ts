@@ -21,7 +21,7 @@ const DEALS_AT_ONCE = 25
 /** Longer than any request that was let in before the deletion can run. */
 const SETTLING_TIME = 15 * MINUTE
 
-/** Leaving closes a deal, or else marks a loan that goes on as `departed`. Gives true if there may be more. */
+/** Leaving closes a deal, or else marks a loan that goes on as `departed`. Gives true if there were any. */
 const leaveSomeDeals = async (tx: Tx, userId: string) => {
   const deals = await readIn(tx, Deal.find({ parties: userId, kind: { $in: dealKindSchema.options }, open: true })
     .where('departed').exists(false).limit(DEALS_AT_ONCE).lean())
@@ -29,7 +29,7 @@ const leaveSomeDeals = async (tx: Tx, userId: string) => {
     await behaviourOf(deal.kind).leave(tx, deal, userId)
     await recordEvent(tx, deal, 'party_left', userId)
   }
-  return deals.length === DEALS_AT_ONCE
+  return deals.length > 0
 }
 
 /** These can outgrow a transaction, and need none: they read nothing, and are safe to repeat. */
@@ -48,9 +48,8 @@ export const eraseAccount = async (userId: string) => {
     // Deals come first, since leaving one can free a listing or add a notification.
     let more = true
     while (more) {
-      more = await transact((tx) => leaveSomeDeals(tx, userId))
+      more = await transact(async (tx) => await leaveSomeDeals(tx, userId) || eraseListings(tx, userId).then(() => false))
     }
-    await transact((tx) => eraseListings(tx, userId))
     await eraseInBulk(userId)
     await eraseDueDocuments()
     return true

@@ -3,11 +3,10 @@ import type { Language } from '@slr/lang'
 import { providers, tokenRefused, type VerifiedIdentity } from '@/gateways/identity'
 import { Identity } from '@/models/Identity'
 import { SpentNonce } from '@/models/SpentNonce'
-import { readById, readIn, type Tx } from '@/models/transaction'
-import { User } from '@/models/User'
+import { lookupBy, readById, type Tx } from '@/models/transaction'
 import { startSession } from '@/services/auth/sessions'
 import { createUser } from '@/services/user/createUser'
-import { readUser } from '@/services/user/directory'
+import { findByEmail, readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { digest } from '@/utils/tokens'
 import { fetchGrant, revokeGrant } from './appleGrants'
@@ -33,14 +32,14 @@ export const proveIdentity = async (provider: Provider, { token, nonce, authoriz
 
 const spendNonce = async (tx: Tx, { provider, nonce, expiresAt }: Proof) => {
   const _id = digest(`${provider}:${nonce}`)
-  if (await readIn(tx, SpentNonce.exists({ _id }))) {
+  if (await readById(SpentNonce, _id, tx)) {
     throw tokenRefused(providerNames[provider])
   }
   tx.insert(SpentNonce, { _id, expiresAt })
 }
 
 const joinOrCreate = async (tx: Tx, { email, name }: Proof, language: Language) => {
-  const known = email ? await readIn(tx, User.findOne({ email }).lean()) : null
+  const known = email ? await findByEmail(tx, email) : undefined
   return known ?? createUser(tx, { email, language, displayName: userChangesSchema.shape.displayName.safeParse(name).data ?? '' })
 }
 
@@ -54,8 +53,10 @@ export const signInWithProvider = async (tx: Tx, proof: Proof, language: Languag
   return startSession(tx, user)
 }
 
+const identitiesOf = lookupBy(Identity, 'userId')
+
 export const eraseIdentities = async (tx: Tx, userId: string) => {
-  for (const { sealedGrant } of await readIn(tx, Identity.find({ userId }).lean())) {
+  for (const { sealedGrant } of await identitiesOf(userId, tx)) {
     if (sealedGrant) {
       revokeGrant(tx, sealedGrant)
     }

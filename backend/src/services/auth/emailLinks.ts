@@ -5,8 +5,8 @@ import { settings } from '@/config/env'
 import { errorFacts, logger } from '@/config/logger'
 import { postMail } from '@/gateways/mail'
 import { authTexts } from '@/lang/auth'
-import { SignInLink } from '@/models/SignInLink'
-import { readIn, type Tx } from '@/models/transaction'
+import { SignInLink, type SignInLinkRecord } from '@/models/SignInLink'
+import { lookupBy, readById, type Tx } from '@/models/transaction'
 import { accountForEmail } from '@/services/user/createUser'
 import { after, clock, MINUTE } from '@/utils/clock'
 import { digest, newToken } from '@/utils/tokens'
@@ -40,17 +40,19 @@ export const mailSignInLink = async (email: string, target: SignInTarget, langua
   })
 }
 
-const spend = async (tx: Tx, filter: { _id: string } | { email: string, codeHash: string }) => {
-  const link = await readIn(tx, SignInLink.findOne({ ...filter, expiresAt: { $gt: tx.now } }).lean())
-  if (link) {
-    tx.remove(SignInLink, { _id: link._id })
+const linksTo = lookupBy(SignInLink, 'email')
+
+const spend = (tx: Tx, link: SignInLinkRecord | undefined) => {
+  if (!link || link.expiresAt <= tx.now) {
+    return undefined
   }
+  tx.remove(SignInLink, { _id: link._id, email: link.email })
   return link
 }
 
 /** Spends a link's token and returns the address that it proves. */
 export const spendSignInLink = async (tx: Tx, token: string) => {
-  const link = await spend(tx, { _id: digest(token) })
+  const link = spend(tx, await readById(SignInLink, digest(token), tx))
   if (!link) {
     throw new Refusal('unauthenticated', 'link_spent')
   }
@@ -61,7 +63,7 @@ export const signInWithLink = async (tx: Tx, token: string, language: Language) 
   startSession(tx, await accountForEmail(tx, await spendSignInLink(tx, token), language))
 
 export const signInWithCode = async (tx: Tx, email: string, code: string, language: Language) => {
-  if (!await spend(tx, { email, codeHash: digest(email + code) })) {
+  if (!spend(tx, (await linksTo(email, tx)).find(({ codeHash }) => codeHash === digest(email + code)))) {
     throw new Refusal('unauthenticated', 'code_wrong', { field: 'code' })
   }
   return startSession(tx, await accountForEmail(tx, email, language))

@@ -1,6 +1,6 @@
 import { Refusal } from '@slr/contract'
 import { Session, type SessionRecord } from '@/models/Session'
-import { readById, readIn, transact, type Tx } from '@/models/transaction'
+import { lookupBy, readById, transact, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { cacheRecords } from '@/realtime/recordCache'
 import { forgetDevices } from '@/services/notification/forgetDevices'
@@ -73,9 +73,11 @@ export const signOut = async (tx: Tx, refreshToken: string) => {
   }
 }
 
+const sessionsOf = lookupBy(Session, 'userId')
+
 /** Signs a person out everywhere and returns nothing of their sessions. */
 export const eraseSessions = async (tx: Tx, userId: string) => {
-  for (const { _id } of await readIn(tx, Session.find({ userId }, { _id: 1 }).lean())) {
+  for (const { _id } of await sessionsOf(userId, tx)) {
     sessions.forgetAfter(tx, _id)
   }
   tx.remove(Session, { userId })

@@ -1,7 +1,7 @@
 import { invalidField, MAX_REVIEW_PAGES, Refusal, type BadgeKind, type CheckedListing } from '@slr/contract'
 import { Case, type CaseRecord } from '@/models/Case'
-import { Document } from '@/models/Document'
-import { readIn, type Tx } from '@/models/transaction'
+import { Document, type DocumentRecord } from '@/models/Document'
+import { lookupBy, type Tx } from '@/models/transaction'
 import { linkDocuments, toAttachment } from '@/services/document/attachDocuments'
 
 /** What a badge is for, as it stands now: a person's name, or a listing. */
@@ -14,8 +14,12 @@ export interface Subject {
 }
 
 /** The case that says where a subject's badge stands. */
-export const latestCase = (subjectId: string, tx?: Tx) =>
-  readIn(tx, Case.findOne({ subjectId }).sort({ uploadedAt: -1, _id: -1 }).lean())
+export const latestCase = (subjectId: string) => Case.findOne({ subjectId }).sort({ uploadedAt: -1, _id: -1 }).lean()
+
+const liveCasesOf = lookupBy(Case, 'subjectId', { status: { $in: ['pending', 'verified'] } })
+
+/** A subject's case that is waiting or in force. It has at most one. */
+export const liveCase = async (tx: Tx, subjectId: string) => (await liveCasesOf(subjectId, tx)).at(0)
 
 /** The one way to change a case. Any change ends a reviewer's claim. */
 export const saveCase = (tx: Tx, review: CaseRecord, changes: Partial<CaseRecord>): CaseRecord => {
@@ -23,7 +27,8 @@ export const saveCase = (tx: Tx, review: CaseRecord, changes: Partial<CaseRecord
   return { ...review, ...changes, claim: undefined }
 }
 
-export const pagesOf = ({ pages }: CaseRecord) => ({ _id: { $in: pages.map(({ id }) => id) } })
+export const savePages = (tx: Tx, { pages }: CaseRecord, changes: Partial<DocumentRecord>) =>
+  pages.forEach(({ id }) => tx.update(Document, { _id: id }, { $set: changes }))
 
 interface Sending {
   docIds: string[]
@@ -32,12 +37,12 @@ interface Sending {
   join?: boolean
 }
 
-/** Sends a person's uploads for review. A subject has at most one case that is waiting or in force. */
+/** Sends a person's uploads for review. */
 export const sendForReview = async (tx: Tx, subject: Subject, { docIds, field, join = false }: Sending) => {
   tx.lock(`case:${subject.subjectId}`)
-  const latest = await latestCase(subject.subjectId, tx)
-  const waiting = latest?.status === 'pending' ? latest : undefined
-  if (latest?.status === 'verified' || (waiting && !join)) {
+  const live = await liveCase(tx, subject.subjectId)
+  const waiting = live?.status === 'pending' ? live : undefined
+  if (live?.status === 'verified' || (waiting && !join)) {
     throw new Refusal('wrong_state', waiting ? 'badge_pending' : 'badge_held')
   }
   const documents = await linkDocuments(tx, { ownerId: subject.ownerId, ids: docIds, kinds: [subject.kind], refId: subject.subjectId, field, purpose: 'review' })
@@ -55,11 +60,11 @@ export const sendForReview = async (tx: Tx, subject: Subject, { docIds, field, j
 }
 
 /** Takes a waiting case out of the queue and erases its files at once. */
-export const withdrawCase = (tx: Tx, review: CaseRecord | null) => {
+export const withdrawCase = (tx: Tx, review: CaseRecord | undefined) => {
   if (review?.status !== 'pending') {
     throw new Refusal('wrong_state', 'badge_nothing_pending')
   }
-  tx.update(Document, pagesOf(review), { $set: { eraseAt: tx.now } }, { many: true })
+  savePages(tx, review, { eraseAt: tx.now })
   return saveCase(tx, review, { status: 'withdrawn', filesErasedAt: tx.now })
 }
 

@@ -1,14 +1,13 @@
 import { Refusal, type Grounds, type ReviewStatus } from '@slr/contract'
 import { assertDecidable, assertNotOwn, REVIEW_RETENTION_DAYS } from '@slr/rules'
 import type { CaseRecord } from '@/models/Case'
-import { Document } from '@/models/Document'
 import type { Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
 import { setOwnerVerified } from '@/services/listing/moderateListing'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { readUser } from '@/services/user/directory'
 import { after, DAY } from '@/utils/clock'
-import { pagesOf, saveCase } from './cases'
+import { saveCase, savePages } from './cases'
 import { findCase, readSubject } from './findCase'
 import { setIdentityVerified } from './identity'
 
@@ -37,7 +36,7 @@ const decide = async (tx: Tx, id: string, reviewerId: string, reviewStatus: Excl
     throw new Refusal('wrong_state', 'case_changed')
   }
   const filesErasedAt = after(tx.now, REVIEW_RETENTION_DAYS * DAY)
-  tx.update(Document, pagesOf(review), { $set: { reviewStatus, eraseAt: filesErasedAt } }, { many: true })
+  savePages(tx, review, { reviewStatus, eraseAt: filesErasedAt })
   return conclude(tx, review, reviewerId, reviewStatus, { ...current.subject, filesErasedAt, reason, note })
 }
 

@@ -16,6 +16,6 @@ export const startIdentityReview = async (tx: Tx, userId: string, docIds: string
 /** Gives or takes the badge, on the account and in browse at once. */
 export const setIdentityVerified = async (tx: Tx, user: UserRecord, at: Date | null) => {
   const changed = saveUser(tx, user, { identityVerifiedAt: at ?? undefined })
-  await syncOwnerListings(tx, user._id)
+  await syncOwnerListings(tx, changed)
   return changed
 }

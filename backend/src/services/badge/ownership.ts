@@ -2,7 +2,7 @@ import type { CheckedListing } from '@slr/contract'
 import { clearsOwnerBadge } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import { tellPerson } from '@/services/notification/tellPerson'
-import { latestCase, saveCase, sendForReview, withdrawCase, type Subject } from './cases'
+import { liveCase, saveCase, sendForReview, withdrawCase, type Subject } from './cases'
 
 type OwnedListing = CheckedListing & { _id: string, ownerId: string, title: string }
 
@@ -18,7 +18,7 @@ export const startOwnershipReview = async (tx: Tx, listing: OwnedListing, docIds
 
 /** Whether an edited listing is still what the reviewer checked. If not, its case is closed and its owner is told. */
 export const recheckOwnership = async (tx: Tx, listing: OwnedListing) => {
-  const review = await latestCase(listing._id, tx)
+  const review = await liveCase(tx, listing._id)
   if (review?.status !== 'verified' || !review.listing) {
     return false
   }
@@ -32,7 +32,7 @@ export const recheckOwnership = async (tx: Tx, listing: OwnedListing) => {
 
 /** Ends the case of a listing that is being deleted. */
 export const closeOwnershipReviews = async (tx: Tx, listingId: string) => {
-  const review = await latestCase(listingId, tx)
+  const review = await liveCase(tx, listingId)
   if (review?.status === 'pending') {
     withdrawCase(tx, review)
   } else if (review?.status === 'verified') {

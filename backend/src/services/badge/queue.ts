@@ -5,7 +5,7 @@ import { Case, type CaseRecord } from '@/models/Case'
 import { readIn, type Tx } from '@/models/transaction'
 import { after, MINUTE } from '@/utils/clock'
 import { beforeTime, readCursor, toPage } from '@/utils/paging'
-import { findCase, readSubject } from './findCase'
+import { casesHolding, findCase, readSubject } from './findCase'
 
 const MAX_RELATED = 20
 
@@ -56,5 +56,9 @@ export const openCase = async (tx: Tx, id: string, reviewerId: string) => {
 
 export type OpenCase = Awaited<ReturnType<typeof openCase>>
 
-export const releaseCase = (tx: Tx, id: string, reviewerId: string) =>
-  tx.update(Case, { 'pages.id': id, 'claim.reviewerId': reviewerId }, { $unset: { claim: 1 } })
+export const releaseCase = async (tx: Tx, id: string, reviewerId: string) => {
+  const [review] = await casesHolding(id, tx)
+  if (review?.claim?.reviewerId === reviewerId) {
+    tx.update(Case, { _id: review._id }, { $unset: { claim: 1 } })
+  }
+}

@@ -1,7 +1,7 @@
 import { Refusal } from '@slr/contract'
 import { Invite } from '@/models/Invite'
 import type { LoanDeal } from '@/models/Loan'
-import { readIn, type Tx } from '@/models/transaction'
+import { lookupBy, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { findDeal } from '@/services/deal/findDeal'
 import { viewListing, type ListingView } from '@/services/listing/viewListing'
@@ -10,11 +10,13 @@ import { clock } from '@/utils/clock'
 
 export type InviteTarget = { kind: 'loan', loan: LoanDeal, creator: UserRecord } | { kind: 'rental', view: ListingView }
 
+const invitesWith = lookupBy(Invite, 'token')
+
 const gone = () => new Refusal('not_found', 'invite_gone')
 
 /** An invite whose sender still has an account in good standing. */
 export const findInvite = async (token: string, tx?: Tx) => {
-  const invite = await readIn(tx, Invite.findOne({ token }).lean())
+  const [invite] = await invitesWith(token, tx)
   const creator = invite && await recallUser(invite.creatorId)
   if (!invite || !creator || creator.deletedAt || creator.suspendedAt) {
     throw gone()

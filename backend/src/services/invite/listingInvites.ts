@@ -1,6 +1,6 @@
 import { Refusal, type PageQuery } from '@slr/contract'
 import { Invite, type InviteRecord } from '@/models/Invite'
-import { readIn, type Tx } from '@/models/transaction'
+import { defineLookup, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { viewOwnListing, type ListingView } from '@/services/listing/viewListing'
 import { recallUsers } from '@/services/user/directory'
@@ -16,11 +16,13 @@ export interface ListingInvite {
   claimer?: UserRecord
 }
 
-const inForce = (refId: string) => ({ refId, $or: [{ claimedBy: { $exists: true } }, { expiresAt: { $gt: clock.now() } }] })
+const inForce = (refId: string | { $in: string[] }) => ({ refId, $or: [{ claimedBy: { $exists: true } }, { expiresAt: { $gt: clock.now() } }] })
+
+const invitesTo = defineLookup(Invite, { filter: (ids: string[]) => inForce({ $in: ids }), belongs: ({ refId }, id) => refId === id, fields: ['refId'] })
 
 export const inviteToListing = async (tx: Tx, ownerId: string, id: string): Promise<ListingInvite> => {
   const view = await viewOwnListing(ownerId, id, tx)
-  if (await readIn(tx, Invite.countDocuments(inForce(id))) >= MAX_INVITES) {
+  if ((await invitesTo(id, tx)).length >= MAX_INVITES) {
     throw new Refusal('forbidden', 'invite_limit', { values: { max: MAX_INVITES } })
   }
   tx.lock(`invites:${id}`)

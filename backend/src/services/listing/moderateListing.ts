@@ -1,11 +1,17 @@
 import { Listing, type ListingRecord } from '@/models/Listing'
-import { readById, readIn, type Tx } from '@/models/transaction'
+import { lookupBy, readById, type Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
 import { readUser } from '@/services/user/directory'
 import { notDeleted } from './standing'
 import { lockListingsOf, storeListing } from './storeListing'
 
+/** A listing that has not been deleted, whoever may see it. */
+export const keptListing = async (id: string, tx?: Tx) => {
+  const listing = await readById(Listing, id, tx)
+  return listing?.deletedAt ? undefined : listing
+}
+
 const change = async (tx: Tx, id: string, changes: Partial<ListingRecord>) => {
-  await tx.flush()
   const listing = await readById(Listing, id, tx)
   if (listing) {
     storeListing(tx, { ...listing, ...changes }, await readUser(listing.ownerId, tx))
@@ -20,12 +26,12 @@ export const takeDownListing = (tx: Tx, id: string) => change(tx, id, { status: 
 /** Lets the owner resume it, within their plan's limit. */
 export const restoreListing = (tx: Tx, id: string) => change(tx, id, { takenDownAt: undefined })
 
+const activeListingsOf = lookupBy(Listing, 'ownerId', { status: 'active', ...notDeleted })
+
 /** Brings browse up to date after a person's Identity-verified badge or suspension has changed. */
-export const syncOwnerListings = async (tx: Tx, ownerId: string) => {
-  lockListingsOf(tx, ownerId)
-  await tx.flush()
-  const owner = await readUser(ownerId, tx)
-  for (const listing of await readIn(tx, Listing.find({ ownerId, status: 'active', ...notDeleted }).lean())) {
+export const syncOwnerListings = async (tx: Tx, owner: UserRecord) => {
+  lockListingsOf(tx, owner._id)
+  for (const listing of await activeListingsOf(owner._id, tx)) {
     storeListing(tx, listing, owner)
   }
 }

@@ -1,11 +1,9 @@
 import { Refusal } from '@slr/contract'
 import { assertNotOwn } from '@slr/rules'
-import { Listing } from '@/models/Listing'
 import { Report } from '@/models/Report'
-import { readIn, type Tx } from '@/models/transaction'
+import type { Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
-import { restoreListing, syncOwnerListings, takeDownListing } from '@/services/listing/moderateListing'
-import { notDeleted } from '@/services/listing/standing'
+import { keptListing, restoreListing, syncOwnerListings, takeDownListing } from '@/services/listing/moderateListing'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { readUser, saveUser } from '@/services/user/directory'
 
@@ -17,7 +15,7 @@ export interface Warrant {
 
 /** Takes a listing down, which settles its open reports, or lets its owner publish it again. */
 export const setTakenDown = async (tx: Tx, id: string, down: boolean, { reviewerId, note }: Warrant) => {
-  const listing = await readIn(tx, Listing.findOne({ _id: id, ...notDeleted }).lean())
+  const listing = await keptListing(id, tx)
   if (!listing) {
     throw new Refusal('not_found')
   }
@@ -46,7 +44,7 @@ export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { rev
     throw new Refusal('wrong_state')
   }
   const changed = saveUser(tx, user, { suspendedAt: suspended ? user.suspendedAt ?? tx.now : undefined })
-  await syncOwnerListings(tx, id)
+  await syncOwnerListings(tx, changed)
   if (suspended) {
     tx.update(Report, { targetId: id, status: 'open' }, { $set: { status: 'suspended' } }, { many: true })
   }

@@ -1,11 +1,10 @@
 import { z } from 'zod'
 import { invalidField, Refusal, type ReportOutcome, type ReportQuery } from '@slr/contract'
 import { assertNotOwn } from '@slr/rules'
-import { Listing } from '@/models/Listing'
 import { Report, type ReportRecord } from '@/models/Report'
-import { readById, readIn, type Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
-import { notDeleted } from '@/services/listing/standing'
+import { keptListing } from '@/services/listing/moderateListing'
 import { readCursor, toPage } from '@/utils/paging'
 import { setSuspended, setTakenDown, type Warrant } from './measures'
 
@@ -20,8 +19,8 @@ export const listReports = async ({ status, target, cursor, limit }: ReportQuery
 }
 
 /** The listings that some reports are about, where they still exist. */
-export const reportedListings = (reports: ReportRecord[], tx?: Tx) =>
-  readIn(tx, Listing.find({ _id: { $in: reports.map(({ targetId }) => targetId) }, ...notDeleted }).lean())
+export const reportedListings = async (reports: ReportRecord[], tx?: Tx) =>
+  (await Promise.all(reports.map(({ target, targetId }) => (target === 'listing' ? keptListing(targetId, tx) : undefined)))).flatMap((listing) => listing ?? [])
 
 export const resolveReport = async (tx: Tx, id: string, outcome: ReportOutcome, warrant: Warrant): Promise<ReportRecord> => {
   const report = await readById(Report, id, tx)

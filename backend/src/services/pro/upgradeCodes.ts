@@ -1,6 +1,6 @@
 import { customAlphabet } from 'nanoid'
 import { invalidField, Refusal, upgradeCodeAlphabet, upgradeCodeLength, type PageQuery } from '@slr/contract'
-import { readById, readIn, type Tx } from '@/models/transaction'
+import { lookupBy, readById, type Tx } from '@/models/transaction'
 import { UpgradeCode, type UpgradeCodeRecord } from '@/models/UpgradeCode'
 import { readUser } from '@/services/user/directory'
 import { beforeId, toPage } from '@/utils/paging'
@@ -8,6 +8,7 @@ import { newId } from '@/utils/tokens'
 import { changePlan } from './changePlan'
 
 const newCode = customAlphabet(upgradeCodeAlphabet, upgradeCodeLength)
+const unusedCodes = lookupBy(UpgradeCode, 'code', { status: 'unused' })
 
 export const createCode = (tx: Tx, createdBy: string, note: string) => {
   const code: UpgradeCodeRecord = { _id: newId(), code: newCode(), note, status: 'unused', createdBy, createdAt: tx.now }
@@ -33,7 +34,7 @@ export const redeemCode = async (tx: Tx, userId: string, code: string) => {
   if (user.plan === 'pro') {
     throw new Refusal('wrong_state', 'already_pro', { field: 'code' })
   }
-  const unused = await readIn(tx, UpgradeCode.exists({ code, status: 'unused' }))
+  const [unused] = await unusedCodes(code, tx)
   if (!unused) {
     throw invalidField('code', 'upgrade_code_refused')
   }

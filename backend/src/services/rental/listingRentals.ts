@@ -1,6 +1,6 @@
 import { advanceRental, changesRentalPrice, dayIn, isRentalOpen, isRentalPaid, rentalActions } from '@slr/rules'
 import { Rental, type RentalRecord } from '@/models/Rental'
-import { defineLookup, readIn, type Tx } from '@/models/transaction'
+import { defineLookup, type Tx } from '@/models/transaction'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { clock } from '@/utils/clock'
 import { saveRental } from './saveRental'
@@ -33,7 +33,7 @@ export const rentalAccess = async (viewerId: string, listingId: string) => {
   return { live: live.length > 0, paid: live.some(isRentalPaid) }
 }
 
-export const hasLiveRentals = async (listingId: string, tx: Tx) => Boolean(await readIn(tx, Rental.exists({ listingId, open: true })))
+export const hasLiveRentals = async (listingId: string, tx: Tx) => (await openRentalsOn(listingId, tx)).length > 0
 
 /** How many requests await an answer. */
 export const countOpenRequests = async (listingId: string) => (await requestsOn(listingId)).length

@@ -1,6 +1,6 @@
 import { Refusal } from '@slr/contract'
-import { daysBetween, firstFreeDay, rangesOverlap, type DateRange } from '@slr/rules'
-import { Reservation } from '@/models/Reservation'
+import { firstFreeDay, rangesOverlap, type DateRange } from '@slr/rules'
+import { Reservation, type ReservationRecord } from '@/models/Reservation'
 import { defineLookup, type Tx } from '@/models/transaction'
 import { newId } from '@/utils/tokens'
 
@@ -10,11 +10,8 @@ const heldFrom = defineLookup(Reservation, {
   belongs: (held, { listingId, day }) => held.listingId === listingId && held.freeFrom > day,
 })
 
-/** A listing's held dates from today on, in order. Each `endDate` is the first day that is free again. */
-export const takenDates = async (listingId: string, today: string, tx?: Tx) => {
-  const held = (await heldFrom({ listingId, day: today }, tx)).sort((a, b) => daysBetween(b.freeFrom, a.freeFrom))
-  return held.map(({ _id, startDate, freeFrom, rentalId }) => ({ id: _id, startDate, endDate: freeFrom, rentalId }))
-}
+/** A listing's reservations from today on. */
+export const heldDates = (listingId: string, today: string, tx?: Tx) => heldFrom({ listingId, day: today }, tx)
 
 export const requireFreeDates = async (tx: Tx, listingId: string, range: DateRange) => {
   if ((await heldFrom({ listingId, day: range.startDate }, tx)).some((held) => rangesOverlap(held, range))) {
@@ -27,7 +24,9 @@ export const reserve = async (tx: Tx, listingId: string, range: DateRange, renta
   await requireFreeDates(tx, listingId, range)
   tx.lock(`dates:${listingId}`)
   const { startDate, endDate } = range
-  tx.insert(Reservation, { _id: rentalId ?? newId(), listingId, ...(rentalId && { rentalId }), startDate, endDate, freeFrom: firstFreeDay(range) })
+  const reservation: ReservationRecord = { _id: rentalId ?? newId(), listingId, rentalId, startDate, endDate, freeFrom: firstFreeDay(range) }
+  tx.insert(Reservation, reservation)
+  return reservation
 }
 
 export const releaseRental = (tx: Tx, rentalId: string) => tx.remove(Reservation, { _id: rentalId })

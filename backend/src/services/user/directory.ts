@@ -1,5 +1,5 @@
 import { invalidField, Refusal } from '@slr/contract'
-import { defineLookup, readById, setOrUnset, type Tx } from '@/models/transaction'
+import { lookupBy, readById, setOrUnset, type Tx } from '@/models/transaction'
 import { User, type UserRecord } from '@/models/User'
 import { cacheRecords } from '@/realtime/recordCache'
 
@@ -28,10 +28,11 @@ export const saveUser = (tx: Tx, user: UserRecord, changes: Partial<UserRecord>)
 /** Accounts that others can find and deal with. */
 export const reachable = { deletedAt: { $exists: false }, suspendedAt: { $exists: false } }
 
-const usersNamed = defineLookup(User, {
-  filter: (keys: string[]) => ({ usernameKey: { $in: keys }, ...reachable }),
-  belongs: ({ usernameKey }, key) => usernameKey === key,
-})
+const usersNamed = lookupBy(User, 'usernameKey', reachable)
+const usersAt = lookupBy(User, 'email')
+
+/** The account of a lower-case address. */
+export const findByEmail = async (tx: Tx, email: string) => (await usersAt(email, tx)).at(0)
 
 export const findByUsername = async (username: string) => (await usersNamed(username.toLowerCase())).at(0)
 
