@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises'
 import type { listingApi } from '@slr/contract'
 import { presentBrowsed, presentCalendar, presentListing, presentPublicProfile } from '@/presenters/listing'
 import { browseListings } from '@/services/listing/browseListings'
@@ -43,20 +42,14 @@ export const replaceLink: Handler<Api['replaceLink']> = async ({ tx, user, param
   presentListing(await viewAsOwner(await replaceListingLink(tx, user._id, params.id), user))
 
 export const photo: Handler<Api['photo']> = async ({ user, params, query, res }) => {
-  const { stream, size, contentType, isPublic } = await openPhoto(user?._id, params, query)
+  const { bytes, contentType, isPublic } = await openPhoto(user?._id, params, query)
   res.set({
     'Content-Type': contentType,
-    'Content-Length': size,
+    'Content-Length': bytes.length,
     'Cache-Control': isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store',
     'Cross-Origin-Resource-Policy': 'cross-origin',
     ...(!isPublic && { 'X-Robots-Tag': 'noindex' }),
-  })
-  // A list that scrolls on drops the photos it no longer needs, which is no fault.
-  await pipeline(stream, res).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      throw error
-    }
-  })
+  }).end(bytes)
 }
 
 export const calendar: Handler<Api['calendar']> = async ({ user, params, query }) => presentCalendar(await calendars.readCalendar(await viewListing(user?._id, params.id, { linkToken: query.linkToken })))

@@ -51,7 +51,7 @@ export const presentLoans = async (page: Page<Shown<LoanDeal>>, viewerId: string
   return mapPage(page, (loan) => present(loan, viewerId, users))
 }
 
-export const presentTotals = async (loans: LoanDeal[], viewerId: string): Promise<LoanTotals> => {
+export const presentTotals = async (loans: Shown<LoanDeal>[], viewerId: string): Promise<LoanTotals> => {
   const users = await recallUsers(loans.flatMap((loan) => loan.parties))
   const balances = loans.map((loan) => ({
     role: roleIn(loan, viewerId),

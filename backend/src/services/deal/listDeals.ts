@@ -1,3 +1,4 @@
+import type { mongo } from 'mongoose'
 import { z } from 'zod'
 import type { DealKind, PageQuery } from '@slr/contract'
 import { Deal, type DealRecord } from '@/models/Deal'
@@ -20,8 +21,11 @@ const projection = { activeFor: 0, turns: 0, waitingFor: 0, waitingSince: 0, wak
 /** A deal with all that its parties are shown. */
 export type Shown<Row extends DealRecord> = Omit<Row, keyof typeof projection>
 
+export const readShown = <Row extends DealRecord>(filter: { parties: string, kind: DealKind } & mongo.Document, options: mongo.FindOptions = {}) =>
+  readRows<Shown<Row>>(Deal, filter, { projection, ...options })
+
 /** A person's loans or rentals: the open ones, then the closed ones, each newest first. */
 export const listDeals = async <Row extends DealRecord>(filter: { parties: string, kind: DealKind }, { cursor, limit }: PageQuery) => {
-  const deals = await readRows<Shown<Row>>(Deal, { ...filter, ...afterCursor(cursor) }, { projection, sort: { open: -1, _id: -1 }, limit: limit + 1 })
+  const deals = await readShown<Row>({ ...filter, ...afterCursor(cursor) }, { sort: { open: -1, _id: -1 }, limit: limit + 1 })
   return toPage<Shown<Row>>(deals, limit, (deal) => [deal.open, deal._id])
 }

@@ -1,6 +1,7 @@
 import { Refusal, type Page, type PageQuery } from '@slr/contract'
 import { isListed } from '@slr/rules'
 import { Listing, type ListingRecord } from '@/models/Listing'
+import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
 import { countOpenRequests, countRepriceable } from '@/services/rental/listingRentals'
 import { blockedIdsFor } from '@/services/safety'
@@ -8,6 +9,8 @@ import { findByUsername } from '@/services/user/directory'
 import { beforeId, toPage } from '@/utils/paging'
 import { notDeleted, standingOf } from './standing'
 import type { ListingView } from './viewListing'
+
+const readNewest = (filter: object, limit?: number) => readRows<ListingRecord>(Listing, filter, { projection: { search: 0 }, sort: { _id: -1 }, limit })
 
 const asOwner = (listing: ListingRecord, owner: UserRecord): ListingView =>
   ({ listing, owner, standing: standingOf(listing, owner), visitor: { id: owner._id, invited: false, blocked: false, renting: false, paid: false } })
@@ -19,7 +22,7 @@ export const viewAsOwner = async (listing: ListingRecord, owner: UserRecord): Pr
 }
 
 export const listOwnListings = async (owner: UserRecord, { cursor, limit }: PageQuery): Promise<Page<ListingView>> => {
-  const rows = await Listing.find({ ownerId: owner._id, ...notDeleted, ...beforeId(cursor) }).sort({ _id: -1 }).limit(limit + 1).lean()
+  const rows = await readNewest({ ownerId: owner._id, ...notDeleted, ...beforeId(cursor) }, limit + 1)
   const { items, nextCursor } = toPage(rows, limit, ({ _id }) => _id)
   const withRequests = async (listing: ListingRecord) => ({ ...asOwner(listing, owner), activity: { openRequests: await countOpenRequests(listing._id) } })
   return { items: await Promise.all(items.map(withRequests)), nextCursor }
@@ -32,6 +35,6 @@ export const findPublicProfile = async (viewerId: string | undefined, username: 
     throw new Refusal('not_found')
   }
   const blocked = viewerId !== undefined && (await blockedIdsFor(viewerId)).includes(person._id)
-  const listings = blocked ? [] : await Listing.find({ ownerId: person._id, status: 'active' }).sort({ _id: -1 }).lean()
+  const listings = blocked ? [] : await readNewest({ ownerId: person._id, status: 'active' })
   return { person, listings: listings.filter((listing) => isListed(standingOf(listing, person))) }
 }

@@ -1,9 +1,11 @@
 import { buffer } from 'node:stream/consumers'
+import { LRUCache } from 'lru-cache'
 import { invalidField, photoSizeSchema, Refusal, type PhotoSize } from '@slr/contract'
 import { isListed } from '@slr/rules'
 import { files } from '@/gateways/files'
 import { openImage } from '@/gateways/images'
 import { Document } from '@/models/Document'
+import { readById } from '@/models/transaction'
 import { isErased } from '@/services/document/attachDocuments'
 import { clock } from '@/utils/clock'
 import { viewListing, type Tokens } from './viewListing'
@@ -27,12 +29,16 @@ const cardPhotoOf = async (source: Buffer) => {
   return card
 }
 
-const makeSizes = async (key: string) => {
-  const original = await files.open(key)
-  if (!original) {
+const readFile = async (key: string) => {
+  const file = await files.open(key)
+  if (!file) {
     throw new Refusal('not_found')
   }
-  const source = await buffer(original.stream)
+  return buffer(file.stream)
+}
+
+const makeSizes = async (key: string) => {
+  const source = await readFile(key)
   const detail = await (await openImage(source)).resize(1600, 1600, { fit: 'inside', withoutEnlargement: true }).webp({ quality: 76, effort: 2 }).toBuffer()
   const preview = await (await openImage(source)).resize(1200, 630).flatten({ background: 'white' }).jpeg({ quality: 72 }).toBuffer()
   await files.put(sizeKey(key, 'detail'), detail)
@@ -49,8 +55,9 @@ const hasSizes = async (key: string) => {
 
 /** Makes the sizes of each photo that lacks them. It refuses any key that is not the owner's own image. */
 export const sizePhotos = async (ownerId: string, keys: string[] = []) => {
-  const images = await Document.find({ _id: { $in: keys }, ownerId, kind: 'other', contentType: { $ne: 'application/pdf' } }).lean()
-  const unusable = keys.findIndex((key) => !images.some((image) => image._id === key && !isErased(image, clock.now())))
+  const uploads = await Promise.all(keys.map((key) => readById(Document, key)))
+  const unusable = uploads.findIndex((upload) =>
+    upload?.ownerId !== ownerId || upload.kind !== 'other' || upload.contentType === 'application/pdf' || isErased(upload, clock.now()))
   if (unusable >= 0) {
     throw invalidField('photoKeys', 'listing_photo_unusable', { position: unusable + 1 })
   }
@@ -61,13 +68,21 @@ export const sizePhotos = async (ownerId: string, keys: string[] = []) => {
   }
 }
 
+// Everyone's first page of browse shows the same photos, and a size never changes.
+const recentPhotos = new LRUCache<string, Buffer>({ maxSize: 4_000_000, maxEntrySize: MAX_CARD_BYTES, sizeCalculation: ({ length }) => length })
+
+const readSize = async (key: string) => {
+  const bytes = recentPhotos.get(key) ?? await readFile(key)
+  recentPhotos.set(key, bytes)
+  return bytes
+}
+
 /** A photo is for whoever may open its listing. */
 export const openPhoto = async (viewerId: string | undefined, { id, key, size: wanted }: Record<'id' | 'key' | 'size', string>, tokens: Tokens) => {
   const { listing, standing } = await viewListing(viewerId, id, tokens)
   const size = photoSizeSchema.safeParse(wanted).data
-  const file = size && listing.photoKeys.includes(key) && await files.open(sizeKey(key, size))
-  if (!file) {
+  if (!size || !listing.photoKeys.includes(key)) {
     throw new Refusal('not_found')
   }
-  return { ...file, contentType: contentTypes[size], isPublic: isListed(standing) }
+  return { bytes: await readSize(sizeKey(key, size)), contentType: contentTypes[size], isPublic: isListed(standing) }
 }
