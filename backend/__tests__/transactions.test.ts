@@ -1,8 +1,10 @@
 import fc from 'fast-check'
 import { mongo } from 'mongoose'
 import { Refusal } from '@slr/contract'
+import { settings } from '@/config/env'
 import { Meta } from '@/models/Meta'
 import { readById, readIn, transact } from '@/models/transaction'
+import { driverOptions } from '@/setup/database'
 import { useServer } from './support/server'
 
 useServer()
@@ -25,6 +27,23 @@ it('lets one of the rivals for a lock through at a time', async () => {
   await Promise.all(Array.from({ length: 20 }, (_, number) => takeSeat(number)))
   expect(await Meta.countDocuments({ value: 'seat' })).toBe(3)
 })
+
+it('ends a transaction that a dead server left open, and no other program\'s', async () => {
+  const leaveOpen = async (id, options) => {
+    const client = await mongo.MongoClient.connect(settings.MONGODB_URI, options)
+    const session = client.startSession()
+    session.startTransaction()
+    await client.db().collection(Meta.collection.name).insertOne({ _id: id, value: 100 }, { session })
+    return { commit: () => session.commitTransaction().finally(() => client.close()) }
+  }
+  const foreign = await leaveOpen('foreign', { appName: 'another program' })
+  const dead = await leaveOpen('held', driverOptions)
+
+  expect(await transact((tx) => addOne(tx, 'held'))).toBe(1)
+  await expect(dead.commit()).rejects.toMatchObject({ errorLabels: ['TransientTransactionError'] })
+  await foreign.commit()
+  expect([await valueOf('held'), await valueOf('foreign')]).toEqual([1, 100])
+}, 45_000)
 
 it('saves unrelated work that arrives together in one transaction', async () => {
   const snapshots = new Set()

@@ -1,6 +1,7 @@
 import mongoose from 'mongoose'
 import { settings, SettingsError } from '@/config/env'
 import { loadSecretKey } from '@/config/secretKey'
+import { APP_NAME } from '@/models/transaction'
 import { watchDatabase } from '@/utils/databaseWatch'
 import { DatabaseConnection } from './DatabaseConnection'
 import { migrate } from './migrate'
@@ -8,6 +9,7 @@ import { migrate } from './migrate'
 const MONGODB_8_WIRE_VERSION = 25
 
 export const driverOptions = {
+  appName: APP_NAME,
   writeConcern: { w: 'majority', journal: true },
   serverSelectionTimeoutMS: 5000,
   // Together, how soon a member that has stopped answering is noticed.

@@ -1,6 +1,7 @@
 import mongoose from 'mongoose'
 import { Refusal } from '@slr/contract'
 import { requireDatabase } from '@/utils/databaseWatch'
+import { ABANDONED_AFTER, endAbandonedTransactions } from './abandoned'
 import { Snapshot } from './Snapshot'
 import { Tx } from './Tx'
 import { mayCollide, sendWrites, type Write } from './writes'
@@ -19,13 +20,18 @@ interface Attempt {
 }
 
 /** The driver calls `fill` again after a collision, and repeats a commit whose answer was lost. */
-const inTransaction = <Result>(shared: boolean, fill: (snapshot: Snapshot) => Promise<Result>) =>
-  mongoose.connection.getClient().withSession((session) => session.withTransaction(async () => {
+const inTransaction = <Result>(shared: boolean, fill: (snapshot: Snapshot) => Promise<Result>) => {
+  const begun = Date.now()
+  return mongoose.connection.getClient().withSession((session) => session.withTransaction(async () => {
     // The driver would otherwise keep trying for two minutes.
     await requireDatabase()
+    if (Date.now() - begun > ABANDONED_AFTER) {
+      await endAbandonedTransactions()
+    }
     const snapshot = new Snapshot(session, shared)
     return fill(snapshot).finally(() => snapshot.close())
   }))
+}
 
 const attempt = async (job: Job, snapshot: Snapshot): Promise<Attempt> => {
   const tx = new Tx(snapshot)

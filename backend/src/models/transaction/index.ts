@@ -1,3 +1,4 @@
+export { APP_NAME } from './abandoned'
 export { defineLookup, lookupBy, readById, readIn } from './reads'
 export { transact } from './transact'
 export { Snapshot } from './Snapshot'
