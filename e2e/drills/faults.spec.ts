@@ -49,6 +49,17 @@ const injectFaults = async (cluster, sockets, stride, pass) => {
     await progress()
   })
 
+  if (pass > 0) {
+    // Like a cut network: connections stay open, and nothing answers. It is slow, so the short form goes without.
+    await test.step('freeze the primary until another leads', async () => {
+      const frozen = await primaryOf(members)
+      frozen.freeze()
+      await progress()
+      frozen.thaw()
+      await waitUntil('it to step down', async () => !await frozen.isPrimary())
+    })
+  }
+
   await test.step('kill the primary, then its successor, which leaves no majority', async () => {
     const first = await primaryOf(members)
     await first.kill()
@@ -134,6 +145,7 @@ for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
       await expect.poll(() => due.flat().filter((entry) => !relay.delivered.has(entry)), { timeout: 180_000 }).toEqual([])
       console.log(`${tally.writes} writes, ${tally.retries} retries, ${races.length} races, ${thread.acked} messages, ${due.flat().length} notifications`)
     })
-    expect(tally.internalErrors, cluster.servers.map((server) => server.output()).join()).toEqual([])
+    expect(tally.internalErrors, cluster.logs()).toEqual([])
+    expect(cluster.logs()).not.toContain('A request ran out of time')
   })
 }

@@ -26,6 +26,7 @@ export const startCluster = async () => {
   const relay = await openRelay()
   const stack = await startStack({ SECRET_KEY: 'a key that only this drill ever uses', PUSH_RELAY_URL: relay.url, PUSH_RELAY_SECRET: 'relay secret' }, { members: 3 })
   const servers = [stack.server, await startServerProcess({ ...stack.settings, PUBLIC_URL: stack.url })]
+  const killed = []
   const tally = { writes: 0, retries: 0, internalErrors: [] }
   let turn = 0
   let stopped = false
@@ -62,7 +63,9 @@ export const startCluster = async () => {
     nextUrl,
     clientFor,
     isStopped: () => stopped,
+    logs: () => [...killed, ...servers].map((server) => server.output()).join(''),
     restartServer: async (position) => {
+      killed.push(servers[position])
       servers[position] = await startServerProcess({ ...stack.settings, PUBLIC_URL: stack.url, PORT: new URL(servers[position].url).port })
     },
     stop: async () => {

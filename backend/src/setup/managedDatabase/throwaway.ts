@@ -35,10 +35,10 @@ const openMember = async (dbPath: string, tellSweeper: (line: string) => void) =
     return isPrimary(client).finally(() => client.close())
   }
   await start()
-  return { port, start, kill, isPrimary: leads }
+  return { port, start, kill, freeze: () => child.kill('SIGSTOP'), thaw: () => child.kill('SIGCONT'), isPrimary: leads }
 }
 
-/** An empty replica set in a temporary folder, for tests and benchmarks. Each member can be killed and started again. */
+/** An empty replica set in a temporary folder, for tests and benchmarks. Each member can be killed and started again, or frozen and thawed. */
 export const openThrowawayDatabase = async ({ members: count = 1 } = {}) => {
   const dir = await mkdtemp(path.join(tmpdir(), 'slr-database-'))
   const sweeper = spawn(process.execPath, ['-e', sweeperSource, dir], { detached: true, stdio: ['pipe', 'ignore', 'ignore'], windowsHide: true })
