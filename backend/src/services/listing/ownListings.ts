@@ -3,7 +3,7 @@ import { isListed } from '@slr/rules'
 import { Listing, type ListingRecord } from '@/models/Listing'
 import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
-import { countOpenRequests, countRepriceable } from '@/services/rental/listingRentals'
+import { countActivity, countOpenRequests } from '@/services/rental/listingRentals'
 import { blockedIdsFor } from '@/services/safety'
 import { findByUsername } from '@/services/user/directory'
 import { beforeId, toPage } from '@/utils/paging'
@@ -16,10 +16,8 @@ const asOwner = (listing: ListingRecord, owner: UserRecord): ListingView =>
   ({ listing, owner, standing: standingOf(listing, owner), visitor: { id: owner._id, invited: false, blocked: false, renting: false, paid: false } })
 
 /** A listing as its owner sees it, with the counts of its rentals. */
-export const viewAsOwner = async (listing: ListingRecord, owner: UserRecord): Promise<ListingView> => {
-  const [openRequests, repriceable] = await Promise.all([countOpenRequests(listing._id), countRepriceable(listing._id)])
-  return { ...asOwner(listing, owner), activity: { openRequests, repriceable } }
-}
+export const viewAsOwner = async (listing: ListingRecord, owner: UserRecord): Promise<ListingView> =>
+  ({ ...asOwner(listing, owner), activity: await countActivity(listing._id) })
 
 export const listOwnListings = async (owner: UserRecord, { cursor, limit }: PageQuery): Promise<Page<ListingView>> => {
   const rows = await readNewest({ ownerId: owner._id, ...notDeleted, ...beforeId(cursor) }, limit + 1)

@@ -38,20 +38,19 @@ export const hasLiveRentals = async (listingId: string, tx: Tx) => (await openRe
 /** How many requests await an answer. */
 export const countOpenRequests = async (listingId: string) => (await requestsOn(listingId)).length
 
-const findRepriceable = async (listingId: string, tx?: Tx) => {
-  const now = tx?.now ?? clock.now()
-  const rentals = await openRentalsOn(listingId, tx)
-  return rentals.filter((rental) => rentalActions(rental, 'owner', dayIn(now, rental.timeZone)).includes('reprice'))
-}
+const isRepriceable = (rental: RentalRecord, now: Date) => rentalActions(rental, 'owner', dayIn(now, rental.timeZone)).includes('reprice')
 
-/** How many rentals a new price on their listing would reach. */
-export const countRepriceable = async (listingId: string) => (await findRepriceable(listingId)).length
+/** How many requests await an answer, and how many rentals a new price would reach. */
+export const countActivity = async (listingId: string) => {
+  const rentals = await openRentalsOn(listingId)
+  return { openRequests: rentals.filter(({ step }) => step === 'requested').length, repriceable: rentals.filter((rental) => isRepriceable(rental, clock.now())).length }
+}
 
 /** Gives a listing's new price to its rentals that have no payment proof yet. */
 export const repriceRentals = async (tx: Tx, { _id, priceMinor, depositMinor, period, currency }: PricedListing) => {
   const command = { action: 'reprice', priceMinor, depositMinor, period, currency } as const
-  for (const before of await findRepriceable(_id, tx)) {
-    if (changesRentalPrice(before, command)) {
+  for (const before of await openRentalsOn(_id, tx)) {
+    if (isRepriceable(before, tx.now) && changesRentalPrice(before, command)) {
       const { rental, event } = advanceRental(before, command, 'owner', dayIn(tx.now, before.timeZone))
       await recordEvent(tx, await saveRental(tx, before, rental), event.type, before.ownerId, event.data)
     }
