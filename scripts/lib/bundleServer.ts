@@ -19,6 +19,8 @@ export const bundleServer = async () => {
     lineLimit: 200,
     // Non-ASCII comments would double the memory that V8 keeps the source in.
     legalComments: 'external',
+    // So would those characters in a tagged template, the one place where they are not escaped.
+    supported: { 'template-literal': false },
     // Packages with native code or data files cannot be bundled. They are the installed package's only dependencies.
     external: Object.keys(manifest.dependencies),
     banner: { js: 'import { createRequire as createBundleRequire } from "node:module"; const require = createBundleRequire(import.meta.url);' },

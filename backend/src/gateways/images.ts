@@ -7,6 +7,8 @@ export const MAX_INPUT_PIXELS = 64_000_000
 export const openImage = async (bytes: Buffer, options: SharpOptions = {}) => {
   const { default: sharp } = await import('sharp')
   sharp.cache(false)
+  // Pictures are worked on side by side already, and each thread within one holds buffers of its own.
+  sharp.concurrency(1)
   // Many phones write JPEGs that draw a decoder's warning and are sound.
   return sharp(bytes, { failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS, ...options })
 }

@@ -3,7 +3,7 @@ import type { Request } from 'express'
 import { mongo } from 'mongoose'
 import { invalidField, Refusal } from '@slr/contract'
 import { Answer } from '@/models/Answer'
-import type { Tx } from '@/models/transaction'
+import { readById, type Tx } from '@/models/transaction'
 import { requireDatabase } from '@/utils/databaseWatch'
 import { digest, seal, unseal } from '@/utils/tokens'
 
@@ -32,7 +32,7 @@ export const answerSlot = (req: Request, userId?: string) => {
 
     recall: async () => {
       await requireDatabase()
-      const answer = await Answer.findById(_id).lean()
+      const answer = await readById(Answer, _id)
       if (answer && answer.fingerprint !== fingerprint) {
         throw new Refusal('key_reused')
       }

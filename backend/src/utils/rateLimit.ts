@@ -66,28 +66,28 @@ const spend = async (spending: Spending): Promise<Date | undefined> => {
   return undefined
 }
 
+// One for all limits, since a cache takes room for all its entries at once.
+const local = new LRUCache<string, { unreported: number, blockedUntil: number }>({ max: 30_000 })
+
 /** Counts one use by a client, or refuses with `rate_limited`. */
 export type RateLimit = (client: string) => Promise<void>
 
 /** A request-rate limit that all servers share. */
-export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions): RateLimit => {
-  const local = new LRUCache<string, { unreported: number, blockedUntil: number }>({ max: 20_000 })
-
-  return async (client) => {
-    const count = local.get(client) ?? { unreported: 0, blockedUntil: 0 }
-    local.set(client, count)
-    // Decided for each call, since one that got the last point may be answered after one that did not.
-    let refused = count.blockedUntil > Date.now()
-    if (!refused && ++count.unreported >= batch) {
-      count.unreported = 0
-      const fullUntil = await spend({ key: `${name}:${digest(client)}`, cost: batch, room: Math.ceil(points * settings.RATE_LIMIT_FACTOR) - batch, seconds })
-      if (fullUntil) {
-        refused = true
-        count.blockedUntil = Math.max(fullUntil.getTime(), Date.now() + 1000)
-      }
+export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions): RateLimit => async (client) => {
+  const localKey = `${name}:${client}`
+  const count = local.get(localKey) ?? { unreported: 0, blockedUntil: 0 }
+  local.set(localKey, count)
+  // Decided for each call, since one that got the last point may be answered after one that did not.
+  let refused = count.blockedUntil > Date.now()
+  if (!refused && ++count.unreported >= batch) {
+    count.unreported = 0
+    const fullUntil = await spend({ key: `${name}:${digest(client)}`, cost: batch, room: Math.ceil(points * settings.RATE_LIMIT_FACTOR) - batch, seconds })
+    if (fullUntil) {
+      refused = true
+      count.blockedUntil = Math.max(fullUntil.getTime(), Date.now() + 1000)
     }
-    if (refused) {
-      throw new Refusal('rate_limited', 'rate_limited', { values: { retryAfterSeconds: Math.ceil((count.blockedUntil - Date.now()) / 1000) } })
-    }
+  }
+  if (refused) {
+    throw new Refusal('rate_limited', 'rate_limited', { values: { retryAfterSeconds: Math.ceil((count.blockedUntil - Date.now()) / 1000) } })
   }
 }

@@ -22,5 +22,8 @@ export const seal = (key: Buffer, plain: Buffer) => {
 
 export const unseal = (key: Buffer, sealed: Uint8Array) => {
   const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, IV_BYTES)).setAuthTag(sealed.subarray(-TAG_BYTES))
-  return Buffer.concat([decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()])
+  const plain = decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES))
+  // It checks the tag, and in this mode gives no more bytes.
+  decipher.final()
+  return plain
 }

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import mongoose, { mongo } from 'mongoose'
+import { countGarbage } from '@/utils/garbage'
 import type { FileStore } from './fileStore'
 
 const buckets = new WeakMap<mongo.MongoClient, mongo.GridFSBucket>()
@@ -19,7 +20,7 @@ export const gridFsFiles: FileStore = {
 
   open: async (key) => {
     const [file] = await bucket().find({ filename: key }, { limit: 1 }).toArray()
-    return file ? { stream: bucket().openDownloadStream(file._id), size: file.length } : null
+    return file ? { stream: bucket().openDownloadStream(file._id).once('end', () => countGarbage(file)), size: file.length } : null
   },
 
   remove: async (key) => {

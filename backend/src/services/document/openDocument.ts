@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream'
-import { buffer } from 'node:stream/consumers'
 import { Refusal, supportedUserId } from '@slr/contract'
 import { canReadDocument, isGuardedKind, isLoggedView, type DocumentUse } from '@slr/rules'
 import { files } from '@/gateways/files'
@@ -40,7 +39,7 @@ export const openFile = async (document: DocumentRecord | null) => {
     throw new Refusal('not_found')
   }
   // Nothing is sent until the whole file has proved to be unaltered.
-  const plain = isGuardedKind(document.kind) && decryptDocument(document._id, await buffer(file.stream))
+  const plain = isGuardedKind(document.kind) && decryptDocument(document._id, Buffer.concat(await file.stream.toArray()))
   return { contentType: document.contentType, ...(plain ? { stream: Readable.from(plain), size: plain.length } : file) }
 }
 

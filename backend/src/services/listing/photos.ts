@@ -1,5 +1,5 @@
-import { buffer } from 'node:stream/consumers'
 import { LRUCache } from 'lru-cache'
+import pLimit from 'p-limit'
 import { invalidField, photoSizeSchema, Refusal, type PhotoSize } from '@slr/contract'
 import { isListed } from '@slr/rules'
 import { files } from '@/gateways/files'
@@ -14,6 +14,9 @@ const MAX_CARD_BYTES = 39_000
 
 /** Chat apps read only JPEG reliably, so the size that they fetch is one. */
 const contentTypes = { card: 'image/webp', detail: 'image/webp', preview: 'image/jpeg' } as const satisfies Record<PhotoSize, string>
+
+// Only photos whose turn it is are in memory.
+const inTurn = pLimit(2)
 
 const sizeKey = (key: string, size: PhotoSize) => `${key}/${size}`
 
@@ -34,7 +37,7 @@ const readFile = async (key: string) => {
   if (!file) {
     throw new Refusal('not_found')
   }
-  return buffer(file.stream)
+  return Buffer.concat(await file.stream.toArray())
 }
 
 const makeSizes = async (key: string) => {
@@ -63,7 +66,7 @@ export const sizePhotos = async (ownerId: string, keys: string[] = []) => {
   }
   for (const key of keys) {
     if (!await hasSizes(key)) {
-      await makeSizes(key)
+      await inTurn(() => makeSizes(key))
     }
   }
 }
