@@ -5,5 +5,5 @@ const schema = new Schema<{ key: string, points: number, expire: Date }>({ key: 
 schema.index({ key: 1 }, { unique: true })
 schema.index({ expire: -1 }, { expireAfterSeconds: 0 })
 
-/** How much of a rate limit one client has used, until `expire`. */
+/** The counts of rate-limiter-flexible, in its own shape. */
 export const RateCount = defineModel('rateCounts', schema)

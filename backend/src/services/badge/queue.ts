@@ -2,6 +2,7 @@ import { z } from 'zod'
 import type { BadgeKind, QueueQuery } from '@slr/contract'
 import { CLAIM_MINUTES, claimHolder } from '@slr/rules'
 import { Case, type CaseRecord } from '@/models/Case'
+import { readRows } from '@/models/readRows'
 import { readIn, type Tx } from '@/models/transaction'
 import { after, MINUTE } from '@/utils/clock'
 import { beforeTime, readCursor, toPage } from '@/utils/paging'
@@ -23,7 +24,10 @@ export const listCases = async ({ status, kind, cursor, limit }: QueueQuery) => 
 }
 
 /** A person's latest cases. */
-export const casesOf = (ownerId: string, tx?: Tx) => readIn(tx, Case.find({ ownerId }).sort({ uploadedAt: -1 }).limit(MAX_RELATED).lean())
+export const casesOf = (ownerId: string) => readRows<CaseRecord>(Case, { ownerId }, { sort: { uploadedAt: -1 }, limit: MAX_RELATED })
+
+const casesWithSameFile = ({ fingerprints, ownerId }: CaseRecord) =>
+  readRows<CaseRecord>(Case, { fingerprints: { $in: fingerprints }, ownerId: { $ne: ownerId } }, { limit: MAX_RELATED })
 
 const claimFor = (tx: Tx, review: CaseRecord, reviewerId: string): CaseRecord => {
   const claim = { reviewerId, until: after(tx.now, CLAIM_MINUTES * MINUTE) }
@@ -46,11 +50,13 @@ export const claimNextCase = async (tx: Tx, reviewerId: string, { kind, skip }: 
 export const openCase = async (tx: Tx, id: string, reviewerId: string) => {
   const found = await findCase(tx, id)
   const free = found.status === 'pending' && found.ownerId !== reviewerId && (claimHolder(found.claim, tx.now) ?? reviewerId) === reviewerId
+  // The other cases are only shown, so they need not wait their turn in the transaction.
+  const [subject, own, sameFile] = await Promise.all([readSubject(tx, found), casesOf(found.ownerId), casesWithSameFile(found)])
   return {
-    ...await readSubject(tx, found),
+    ...subject,
     review: free ? claimFor(tx, found, reviewerId) : found,
-    earlier: (await casesOf(found.ownerId, tx)).filter(({ _id, status }) => _id !== found._id && status !== 'pending'),
-    sameFile: await readIn(tx, Case.find({ fingerprints: { $in: found.fingerprints }, ownerId: { $ne: found.ownerId } }).limit(MAX_RELATED).lean()),
+    earlier: own.filter(({ _id, status }) => _id !== found._id && status !== 'pending'),
+    sameFile,
   }
 }
 
