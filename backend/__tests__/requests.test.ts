@@ -1,3 +1,4 @@
+import { mongo } from 'mongoose'
 import { refusalSchema } from '@slr/contract'
 import { Meta } from '@/models/Meta'
 import { routes } from '@/routes'
@@ -35,6 +36,13 @@ it('refuses work that never ends, and passes on the outcome of work that does', 
   await expect(withDeadline(new Promise(() => {}), 1)).rejects.toMatchObject({ reason: 'unavailable' })
   await expect(withDeadline(Promise.resolve('saved'), 60_000)).resolves.toBe('saved')
   await expect(withDeadline(Promise.reject(new Error('A bug')), 60_000)).rejects.toThrow('A bug')
+})
+
+it('says when to try again to a request that loses the database midway', async () => {
+  const ana = await server.person()
+  jest.spyOn(mongo.AbstractCursor.prototype, 'toArray').mockRejectedValueOnce(new mongo.MongoNetworkError('Connection closed'))
+  await ana.get('/loans').expect(503).expect('Retry-After', '2')
+  await ana.get('/loans').expect(200)
 })
 
 it('answers bad requests with a refusal', async () => {

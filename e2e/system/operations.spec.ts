@@ -1,14 +1,18 @@
 import { once } from 'node:events'
 import { gzipSync } from 'node:zlib'
 import { expect } from '@playwright/test'
+import sharp from 'sharp'
 import { WebSocket } from 'ws'
 import { authApi, badgeApi, documentApi, inboxApi, userApi } from '@slr/contract'
 import { freePort, startStack } from '@slr/testkit'
 import { photo } from '../support/checks'
 import { test } from '../support/scratch'
 
+// Generous, for a loaded machine. A server that waits for more of a refused request never answers.
+const LONGEST_ANSWER = 20_000
+
 const statusOf = async (url, init?) => {
-  const response = await fetch(url, init)
+  const response = await fetch(url, { ...init, signal: AbortSignal.timeout(LONGEST_ANSWER) })
   await response.arrayBuffer()
   return response.status
 }
@@ -87,6 +91,13 @@ test('refuses what is past each limit of size and nesting, within a small heap',
   expect(await patch(`{"unknown":${nested}}`, { 'idempotency-key': 'nested' })).toBe(400)
   expect(await patch('{}', { 'idempotency-key': 'k'.repeat(256) })).toBe(400)
   expect(await statusOf(`${url}/users?q=${'x'.repeat(20_000)}`)).toBe(431)
+  expect(await statusOf(`${url}/delete-account`, { method: 'POST', body: new URLSearchParams({ email: 'x'.repeat(3000) }) })).toBe(413)
+
+  // Each is a small file that opens into more pixels than its limit.
+  const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: 'white' } })
+  for (const picture of [blank(8001, 8000).jpeg({ optimiseCoding: false }), blank(5001, 5000).jpeg({ progressive: true }), blank(20_001, 1).png()]) {
+    await expect(ana.api(documentApi.upload, { body: { kind: 'proof' }, file: await picture.toBuffer() })).rejects.toThrow(/answered 400.* × /)
+  }
 
   const hugePhoto = Buffer.concat([(await photo()).buffer, Buffer.alloc(11 * 1024 * 1024)])
   await Promise.all(Array.from({ length: 10 }, () =>
@@ -111,4 +122,5 @@ test('serves the app and the console compressed, under a content security policy
     expect(Object.fromEntries(script.headers)).toMatchObject({ 'content-encoding': 'br', 'cache-control': expect.stringContaining('immutable') })
   }
   expect(await statusOf(`${url}/app/missing.js`)).toBe(404)
+  expect(await (await fetch(`${url}/app/`, { method: 'POST' })).json()).toMatchObject({ reason: 'not_found' })
 })

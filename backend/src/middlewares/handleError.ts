@@ -4,7 +4,7 @@ import { describeIssues, reasonStatus, Refusal, type RefusalBody } from '@slr/co
 import type { Language } from '@slr/lang'
 import type { ZodError } from 'zod'
 import { errorFacts, logger } from '@/config/logger'
-import { isDatabaseUp } from '@/utils/databaseWatch'
+import { isDatabaseUp, unavailable } from '@/utils/databaseWatch'
 import { languageOf } from './guard'
 
 const isDatabaseAway = (error: unknown) =>
@@ -26,7 +26,7 @@ const toRefusal = (error: unknown) => {
   if (status >= 400 && status < 500) {
     return new Refusal('invalid_input', error instanceof URIError ? 'not_valid' : 'bad_json', { field: error instanceof URIError ? 'path' : 'body' })
   }
-  return new Refusal(isDatabaseAway(error) ? 'unavailable' : 'internal')
+  return isDatabaseAway(error) ? unavailable() : new Refusal('internal')
 }
 
 /** A request's input that its schema refused. */
@@ -53,6 +53,8 @@ export const handleError: ErrorRequestHandler = (error: unknown, req, res, _next
     res.destroy()
     return
   }
+  // It may have been set for a compressed file that was then not sent.
+  res.removeHeader('Content-Encoding')
   if (refusal.details?.retryAfterSeconds) {
     res.set('Retry-After', String(refusal.details.retryAfterSeconds))
   }
