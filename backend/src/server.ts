@@ -12,12 +12,14 @@ import { messageClassesFor } from '@/setup/messageClasses'
 const DRAIN_TIME = 10_000
 // Longer than a proxy keeps an idle connection, so that the proxy never reuses one that is being closed.
 const KEEP_ALIVE = 65_000
+// Node would look for late requests only every 30 seconds.
+const slowClients = { headersTimeout: 20_000, requestTimeout: 300_000, connectionsCheckingInterval: 1000 }
 
 /** Serves on a connected database. `close` lets requests in flight finish. */
 export const startServer = async ({ jobs = true } = {}) => {
   let stopping = false
   const app = createApp(() => stopping)
-  const server = createServer({ ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE, headersTimeout: 20_000 }, app)
+  const server = createServer({ ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE, ...slowClients }, app)
   const closeHub = attachHub(server)
   const stopChanges = await followChanges()
   const stopMetrics = settings.METRICS_PORT ? await (await import('@/setup/metrics')).serveMetrics(server, settings.METRICS_PORT) : undefined
