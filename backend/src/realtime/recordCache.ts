@@ -1,12 +1,14 @@
 import { LRUCache } from 'lru-cache'
 import type { Model } from 'mongoose'
 import { readById, type Tx } from '@/models/transaction'
+import { MINUTE } from '@/utils/clock'
 import { onChange, onGap } from './changes'
 
-/** Keeps much-read records in memory, and drops each one when any server changes it. */
-export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max: number) => {
-  // The lifetime only matters if the change stream stalls.
-  const cache = new LRUCache<string, Row>({ max, ttl: 300_000 })
+/** Keeps much-read records in memory, and drops each one when any server changes it. `keep` gives what is needed of one. */
+export const cacheParts = <Row extends { _id: string }, Kept extends object>(model: Model<Row>, max: number, keep: (row: Row) => Kept) => {
+  // The lifetime covers a change stream that stalls, and gives back the memory of a busy hour.
+  const cache = new LRUCache<string, Kept>({ max, ttl: 5 * MINUTE })
+  setInterval(() => cache.purgeStale(), MINUTE).unref()
   const loads = new Set<{ stale: boolean, ids: string[] }>()
 
   const forget = (id: string) => {
@@ -24,7 +26,7 @@ export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max
   })
 
   const getMany = async (ids: Iterable<string>) => {
-    const found = new Map<string, Row>()
+    const found = new Map<string, Kept>()
     const load = { stale: false, ids: [] as string[] }
     for (const id of new Set(ids)) {
       const row = cache.get(id)
@@ -38,10 +40,11 @@ export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max
       loads.add(load)
       const rows = await Promise.all(load.ids.map((id) => readById(model, id))).finally(() => loads.delete(load))
       for (const row of rows.filter((read) => read !== undefined)) {
-        found.set(row._id, row)
+        const kept = keep(row)
+        found.set(row._id, kept)
         // A record that changed while it was being read may already be out of date.
         if (!load.stale) {
-          cache.set(row._id, row)
+          cache.set(row._id, kept)
         }
       }
     }
@@ -56,3 +59,5 @@ export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max
     forgetAfter: (tx: Tx, id: string) => tx.afterCommit(() => forget(id)),
   }
 }
+
+export const cacheRecords = <Row extends { _id: string }>(model: Model<Row>, max: number) => cacheParts(model, max, (row) => row)

@@ -2,7 +2,7 @@ import { Refusal } from '@slr/contract'
 import { Session, type SessionRecord } from '@/models/Session'
 import { lookupBy, readById, transact, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
-import { cacheRecords } from '@/realtime/recordCache'
+import { cacheParts } from '@/realtime/recordCache'
 import { forgetDevices } from '@/services/notification/forgetDevices'
 import { recallUser, readUser } from '@/services/user/directory'
 import { after, clock, DAY, MINUTE } from '@/utils/clock'
@@ -12,7 +12,9 @@ const ACCESS_LIFETIME = 15 * MINUTE
 const IDLE_LIFETIME = 180 * DAY
 const RACE_WINDOW = MINUTE
 
-const sessions = cacheRecords(Session, 20_000)
+// A third of the whole record's memory.
+const sessions = cacheParts(Session, 20_000, ({ userId, access }) =>
+  ({ userId, access: access.map(({ hash, expiresAt }) => ({ hash, until: expiresAt.getTime() })) }))
 
 export interface SignedIn {
   accessToken: string
@@ -90,7 +92,7 @@ export const authenticate = async (accessToken: string) => {
   const find = async () => {
     const session = await sessions.get(sessionId)
     const access = session?.access.find((candidate) => candidate.hash === hash)
-    return session && access && { userId: session.userId, expiresAt: access.expiresAt }
+    return session && access && { userId: session.userId, expiresAt: new Date(access.until) }
   }
   let found = await find()
   if (!found) {
