@@ -181,6 +181,15 @@ describe('provider sign-in', () => {
     expect(posted).toEqual([{ token: 'from-google', nonce: second.nonce }])
   })
 
+  it('signs in even if Google’s own session cannot be ended', async () => {
+    const { user } = await accept(accountApi.signInWithGoogle)
+    Google.presentExplicitSignIn.mockResolvedValueOnce({ type: 'success', data: { idToken: 'from-google' } })
+    Google.signOut.mockRejectedValueOnce(new Error('Failed to clear credential state'))
+    show()
+    await press('Sign in with Google')
+    await waitFor(() => expect(signedIn()?.id).toBe(user.id))
+  })
+
   it('shows the server’s refusal, and offers a retry when it cannot be reached', async () => {
     Google.presentExplicitSignIn.mockResolvedValue({ type: 'success', data: { idToken: 'from-google' } })
     show()

@@ -27,8 +27,8 @@ const askGoogle = async (nonce: string, clients: NonNullable<Providers['google']
   if (!isSuccessResponse(response)) {
     return null
   }
-  // Our own session takes over from here, so the phone keeps nothing of Google's.
-  await GoogleOneTapSignIn.signOut()
+  // Our own session takes over from here, so the phone keeps nothing of Google's. The token is good even if that fails.
+  await GoogleOneTapSignIn.signOut().catch(() => {})
   return { token: response.data.idToken, nonce }
 }
 

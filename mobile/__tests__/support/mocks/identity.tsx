@@ -12,6 +12,6 @@ jest.mock('expo-apple-authentication', () => ({
 
 // The Google library's own JavaScript runs over these.
 jest.mock('react-native-nitro-modules', () => {
-  const google = { configure: jest.fn(), checkPlayServices: jest.fn(), presentExplicitSignIn: jest.fn(), signOut: jest.fn() }
+  const google = { configure: jest.fn(), checkPlayServices: jest.fn(), presentExplicitSignIn: jest.fn(), signOut: jest.fn(async () => {}) }
   return { NitroModules: { createHybridObject: () => google }, getHostComponent: () => mockButton, callback: (handler) => handler }
 })
