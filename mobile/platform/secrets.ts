@@ -25,3 +25,6 @@ export const withSecretsLock = <Result>(work: () => Promise<Result>): Promise<Re
   queue = result
   return result
 }
+
+/** Whether the system guards these secrets, so that they can include another person's. */
+export const hasKeychain: boolean = true

@@ -23,3 +23,5 @@ export const watchSecret = (name: string, listener: () => void): void => {
 /** Runs one read-then-write of the secrets at a time, across tabs. Browsers offer no locks to plain HTTP on a home network. */
 export const withSecretsLock = async <Result>(work: () => Promise<Result>): Promise<Result> =>
   (window.isSecureContext ? navigator.locks.request('slr:secrets', work) : work())
+
+export const hasKeychain: boolean = false

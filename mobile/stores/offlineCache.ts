@@ -3,12 +3,14 @@ import type { InfiniteData, Query } from '@tanstack/react-query'
 import Constants from 'expo-constants'
 import debounce from 'lodash.debounce'
 import { z } from 'zod'
+import { hasKeychain } from '@/platform/secrets'
+import { openKeptDetails } from './keptDetails'
 import { isWithdrawn, queryClient } from './queries'
 
 /** A tenth of what a browser allows, so that the cache never crowds out the Tracker. */
 const MAX_CHARACTERS = 500_000
 
-/** Fields that are never written to the device, wherever they stand in an answer. */
+/** Fields that are never written to this copy, wherever they stand in an answer. */
 const UNSTORED_FIELDS = new Set(['protectedDetails'])
 
 // Answers can change shape between releases, so each release starts its own copy.
@@ -49,7 +51,8 @@ export const openOfflineCache = async (accountId: string) => {
   const storageKey = `slr:cache:${accountId}`
   // All of it can be read again from the server, so a broken copy or a full store costs nothing.
   await restoreCopy(storageKey).catch(() => {})
-  const save = debounce(() => void AsyncStorage.setItem(storageKey, encodeCopy()).catch(() => {}), 300, { maxWait: 1500 })
+  const details = hasKeychain ? await openKeptDetails() : undefined
+  const save = debounce(() => void Promise.allSettled([AsyncStorage.setItem(storageKey, encodeCopy()), details?.save()]), 300, { maxWait: 1500 })
 
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {
     const settled = event.type === 'updated' && (event.action.type === 'success' || event.action.type === 'error')
@@ -62,6 +65,6 @@ export const openOfflineCache = async (accountId: string) => {
     stopSaving()
     save.cancel()
     queryClient.clear()
-    await AsyncStorage.removeItem(storageKey)
+    await Promise.all([AsyncStorage.removeItem(storageKey), details?.erase()])
   }
 }
