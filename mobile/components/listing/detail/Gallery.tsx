@@ -11,7 +11,7 @@ import { lazyPart } from '../lazyPart'
 import { ListingPhoto } from '../ListingPhoto'
 import type { SwiperProps } from './Swiper'
 
-const Swiper = lazyPart(() => import('./Swiper'), ({ first, renderSlide }: SwiperProps) => renderSlide(first))
+const Swiper = lazyPart(() => import('./Swiper'), ({ turn, renderSlide }: SwiperProps) => renderSlide(turn.index))
 
 interface GalleryProps {
   title: string
@@ -30,7 +30,7 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
   const words = useTexts(listingTexts)
   const styles = useStyles()
   const swiped = useRef(false)
-  const [start, setStart] = useState({ index: first, turns: 0 })
+  const [turn, setTurn] = useState({ index: first })
   const [shown, setShown] = useState(first)
   const total = photos.length
 
@@ -40,9 +40,8 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
     setShown(index)
   }
 
-  // An arrow starts the carousel anew, since it ignores commands until it has loaded and measured itself.
   const turnTo = (index: number) => {
-    setStart({ index, turns: start.turns + 1 })
+    setTurn({ index })
     settle(index)
   }
 
@@ -71,7 +70,7 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
   return (
     <View style={style}>
       {total > 1
-        ? <Swiper key={start.turns} count={total} first={start.index} renderSlide={slide} onSwipeStart={() => void (swiped.current = true)} onSettle={settle} />
+        ? <Swiper count={total} turn={turn} renderSlide={slide} onSwipeStart={() => void (swiped.current = true)} onSettle={settle} />
         : slide(0)}
       {total > 1 && (
         <View style={styles.pager}>
