@@ -23,12 +23,14 @@ test('the app starts offline from its cache, and the next person on the device s
     await goBack(page)
     await expect(page.getByRole('button', { name: /\$432\.10/ }).last()).toBeVisible()
     await page.getByRole('tab', { name: 'Rent' }).click()
+    await page.getByRole('radio', { name: 'My rentals' }).click()
     await expect(page.getByText('You are offline')).toBeVisible()
     await shot(page, 'offline-unseen')
   })
 
   await test.step('back online, still signed in', async () => {
     await page.context().setOffline(false)
+    await page.getByRole('radio', { name: 'My rentals' }).click()
     await expect(page.getByText('You are offline')).toBeHidden()
     await expect(page.getByText('Offline', { exact: true })).toHaveCount(0)
   })
@@ -82,4 +84,29 @@ test('an invite opened in one tab is reached from the mail’s link in another, 
   await second.getByRole('button', { name: 'Sign out' }).click()
   await second.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
   await expect(page.getByLabel('Email address')).toBeVisible()
+})
+
+test.describe('with a server of its own', () => {
+  test.use({ ownServer: {} })
+
+  test('the app says that the service is down while the database is away, and recovers by itself', async ({ person, stack, allowBrowserError }) => {
+    allowBrowserError(/status of 503|WebSocket/)
+    const { page } = await person('ana')
+    await expect(page.getByText('No loans yet')).toBeVisible()
+    const bar = page.getByRole('status').getByText('Service unavailable').filter({ visible: true })
+    const [member] = stack.database.members
+    await member.kill()
+    await expect.poll(async () => (await fetch(`${stack.url}/health`)).status).toBe(503)
+
+    await page.getByRole('tab', { name: 'Rent' }).click()
+    await expect(bar).toBeVisible()
+    await page.getByRole('radio', { name: 'My rentals' }).click()
+    await expect(page.getByText(/^The fault is not on your side/)).toBeVisible()
+    await expect(page.getByRole('button', { name: 'Rent out' })).toBeDisabled()
+    await shot(page, 'service-down')
+
+    await member.start()
+    await expect(bar).toBeHidden({ timeout: 60_000 })
+    await expect(page.getByText('No rentals yet')).toBeVisible()
+  })
 })

@@ -60,11 +60,12 @@ test('the Offline bar follows our own server, and the account follows the app’
   expect(await screen.findByText('Offline')).toBeVisible()
   // Android says this of the internet at large, while our server is still away.
   await reportNetwork({ isConnected: true, isInternetReachable: true })
-  await reportHealth(503)
-  await reportNetwork({ isConnected: true, isInternetReachable: true })
   expect(screen.getByText('Offline')).toBeVisible()
+  await reportHealth(503)
+  await reportNetwork({ isConnected: true, isInternetReachable: false })
+  expect(screen.getAllByText('Service unavailable')[0]).toBeVisible()
   await reportHealth(200)
-  expect(screen.queryByText('Offline')).toBeNull()
+  expect(screen.queryByText(/^(Offline|Service unavailable)$/)).toBeNull()
 
   await act(() => chooseLanguage('fr'))
   await screen.findByLabelText('À traiter')

@@ -1,17 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import Clipboard from '@react-native-clipboard/clipboard'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { Share } from 'react-native'
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker'
+import { Platform, Share } from 'react-native'
+import { Carousel } from 'react-native-reanimated-carousel'
 import { documentApi } from '@slr/contract'
 import { addDays, formatDay } from '@slr/rules'
 import { listingService } from '@/services/listingService'
 import { documentService } from '@/services/documentService'
+import { Gallery } from '@/components/listing/detail/Gallery'
 import { pickFiles } from '@/platform/pickers'
 import { openLink } from '@/stores/links'
 import { editorValuesOf, listingDrafts } from '@/stores/listingDrafts'
 import { signOut } from '@/stores/session'
 import '@/startup/listings'
-import { answer, currentRoute, nextPhoto, refusal, renderApp, signInAs, signUp } from './support'
+import { answer, currentRoute, nextPhoto, refusal, renderApp, renderPart, signInAs, signUp } from './support'
 
 const today = new Date().toISOString().slice(0, 10)
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
@@ -149,4 +152,44 @@ test('browse narrows by location and clears its filters', async () => {
   await type('City or region', town)
   fireEvent.press(await screen.findByText('Kayak for two'))
   expect(await screen.findByText('Your listing')).toBeVisible()
+})
+
+test('a photo taken while Android ended the app comes back to its form, once', async () => {
+  await signInAs('olga')
+  const first = renderApp('rent-out')
+  await type('Title', 'Tent')
+  launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}))
+  await press('Camera: Add photos')
+  await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled())
+  const isNoted = async () => (await AsyncStorage.getAllKeys()).some((key) => key.includes('openPicker'))
+  expect(await isNoted()).toBe(Platform.OS === 'android')
+  first.unmount()
+
+  if (Platform.OS === 'android') {
+    nextPhoto({ camera: true })
+    getPendingResultAsync.mockResolvedValueOnce(await launchCameraAsync())
+    renderApp()
+    expect(await screen.findByRole('radio', { name: 'Photo 1 of 1' })).toBeVisible()
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tent')
+    expect(await isNoted()).toBe(false)
+  }
+})
+
+test('the photo arrows slide the carousel, and no tap is lost before it is measured or while it moves', async () => {
+  await signInAs('olga')
+  renderPart(<Gallery title="Tent" photos={['a', 'b', 'c'].map((photoKey) => ({ listingId: 'tent', photoKey, listed: true }))} />)
+  await press('Next photo')
+  fireEvent(await screen.findByTestId('slides'), 'layout', { nativeEvent: { layout: { width: 300, height: 200 } } })
+  const carousel = screen.UNSAFE_getByType(Carousel)
+  const offset = carousel.props.scrollOffsetValue
+  expect(offset.get()).toBe(-300)
+
+  for (const name of ['Next photo', 'Previous photo', 'Previous photo']) {
+    fireEvent.press(screen.getByRole('button', { name }))
+  }
+  expect(screen.getByText('1 / 3')).toBeVisible()
+  // No frame has been drawn since the taps, so a jump would be there already.
+  expect(offset.get()).toBeLessThan(0)
+  await waitFor(() => expect(Math.abs(offset.get())).toBe(0))
+  expect(screen.UNSAFE_getByType(Carousel) === carousel).toBe(true)
 })

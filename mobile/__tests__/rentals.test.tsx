@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { entries } from 'react-native-keychain'
 import { listingApi, rentalApi } from '@slr/contract'
 import { addDays } from '@slr/rules'
 import { call } from '@/services/call'
@@ -7,12 +9,16 @@ import { MyRentals } from '@/components/rental/MyRentals'
 import { pickFiles } from '@/platform/pickers'
 import { chooseLanguage } from '@/stores/language'
 import { listingKeys } from '@/stores/listings'
-import { queryClient, refreshDeal } from '@/stores/queries'
+import { openOfflineCache } from '@/stores/offlineCache'
+import { queryClient, queryKeys, refreshDeal } from '@/stores/queries'
+import { setUser } from '@/stores/session'
 import { answer, currentRoute, nextPhoto, refusal, renderApp, renderPart, setOnline, signInAs, signUp } from './support'
 
 const doorCode = 'Door code 4821'
 const inDays = (count) => addDays(new Date().toISOString().slice(0, 10), count)
 const dates = { startDate: inDays(10), endDate: inDays(13) }
+
+const keychain = () => JSON.stringify([...entries.values()])
 
 const button = (name) => screen.findByRole('button', { name })
 const press = async (name) => fireEvent.press(await button(name))
@@ -114,6 +120,7 @@ test('a renter proves payment, sees the protected details once it is confirmed, 
 
   await ownerElsewhere('confirm-payment')
   expect(await screen.findByText(doorCode)).toBeVisible()
+  await waitFor(() => expect(keychain()).toContain(doorCode))
   const cachedListing = listingKeys.record(listing.id)
   queryClient.setQueryData(cachedListing, await renter.call('GET', `/listings/${listing.id}`))
   expect(queryClient.getQueryData(cachedListing).protectedDetails).toBe(doorCode)
@@ -125,6 +132,44 @@ test('a renter proves payment, sees the protected details once it is confirmed, 
   await screen.findByText(/to close the rental/)
   expect(screen.queryByText(doorCode)).toBeNull()
   await waitFor(() => expect(queryClient.getQueryData(cachedListing)).not.toHaveProperty('protectedDetails'))
+  await waitFor(() => expect(keychain()).not.toContain(doorCode))
+})
+
+test('a door code outlives a restart in the keychain alone, until the day of return or a sign-out', async () => {
+  const rentalEnding = (id, endDate) => ({ id, endDate, timeZone: 'UTC' })
+  const [live, ending] = [rentalEnding('live', inDays(5)), rentalEnding('ending', inDays(2))]
+  const eraseFirst = await openOfflineCache('remy')
+  queryClient.setQueryData(queryKeys.deal('live'), { ...live, protectedDetails: doorCode })
+  queryClient.setQueryData(queryKeys.deal('ending'), { ...ending, protectedDetails: 'Lock 3058' })
+  await waitFor(() => expect(keychain()).toContain('Lock 3058'))
+  const [copy, secrets] = [await AsyncStorage.getItem('slr:cache:remy'), [...entries]]
+  expect(copy).not.toMatch(/Door code|Lock 3058/)
+  await eraseFirst()
+  expect(entries.size).toBe(0)
+
+  await AsyncStorage.setItem('slr:cache:remy', copy)
+  secrets.forEach(([service, entry]) => entries.set(service, entry))
+  jest.useFakeTimers({ now: new Date(inDays(4)), advanceTimers: true })
+  const erase = await openOfflineCache('remy').finally(jest.useRealTimers)
+  expect(queryClient.getQueryData(queryKeys.deal('live'))).toEqual({ ...live, protectedDetails: doorCode })
+  expect(queryClient.getQueryData(queryKeys.deal('ending'))).toEqual(ending)
+  expect(keychain()).not.toContain('Lock 3058')
+  await erase()
+})
+
+test('a suspended owner can read and mute a rental, and its other buttons are disabled up front', async () => {
+  const { owner, id } = await requested()
+  renderApp(`rentals/${id}`)
+  expect(await button('Approve')).toBeEnabled()
+
+  await act(() => setUser({ ...owner.user, suspendedAt: owner.user.createdAt }))
+  expect(screen.getByText('Our staff have suspended your account')).toBeVisible()
+  for (const name of ['Approve', 'Decline', 'Change price']) {
+    expect(await button(name)).toBeDisabled()
+  }
+  await waitFor(() => expect(screen.getByRole('switch', { name: /^Mute/ })).toBeEnabled())
+  await press(/^Agreement/)
+  expect(await button(/PDF/)).toBeEnabled()
 })
 
 test('the list says whose turn it is and filters by role, in French too', async () => {

@@ -1,19 +1,26 @@
+import { memo } from 'react'
 import type { DealKind } from '@slr/contract'
 import { useAgreement } from '@/hooks/useAgreement'
 import { useEvents } from '@/hooks/useEvents'
-import { useMessages } from '@/hooks/useMessages'
+import { useLastMessage } from '@/hooks/useMessages'
 import { useNotificationSettings } from '@/hooks/useNotifications'
 
 interface DealReadsProps {
   kind: DealKind
   id: string
+  /** Nobody has claimed the deal yet, so it has no agreement. */
+  unclaimed?: boolean
 }
 
-/** Stands in for a deal's parts while its record loads, so that all they show comes in the same round trip. */
-export const DealReads = ({ kind, id }: DealReadsProps) => {
-  useEvents(kind, id)
-  useMessages(id)
+const AgreementRead = ({ id }: { id: string }) => {
   useAgreement(id)
-  useNotificationSettings()
   return null
 }
+
+/** Asks for all that a deal's lower parts show in the same round trip as its record, before those parts are drawn. */
+export const DealReads = memo(({ kind, id, unclaimed }: DealReadsProps) => {
+  useEvents(kind, id)
+  useLastMessage(id)
+  useNotificationSettings()
+  return !unclaimed && <AgreementRead id={id} />
+})

@@ -4,10 +4,10 @@ import { View } from 'react-native'
 import type { DealEvent, DealKind, Message, Profile } from '@slr/contract'
 import { historyTexts } from '@slr/lang'
 import { Attachments } from '@/components/attachments'
-import { Button, Pending, Placeholders, Section, Text, Touchable } from '@/components/ui'
+import { Pending, Placeholders, RowWindow, Section, Text, Touchable } from '@/components/ui'
 import { useEvents } from '@/hooks/useEvents'
 import { useFormat } from '@/hooks/useFormat'
-import { useMessages } from '@/hooks/useMessages'
+import { useLastMessage } from '@/hooks/useMessages'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
 import { conversationTexts } from '@/lang/conversation'
@@ -33,6 +33,8 @@ interface ChatWordsProps {
   last: Message
   people: Party[]
 }
+
+const FIRST_SHOWN = 24
 
 const partyOf = (people: Party[], id: string | null) => people.find((person) => person?.id === id) ?? { username: '' }
 
@@ -89,7 +91,7 @@ export const Timeline = ({ kind, id, people, derived = [] }: TimelineProps) => {
   const t = useTexts(commonTexts)
   const format = useFormat()
   const events = useEvents(kind, id)
-  const last = useMessages(id).items?.[0]
+  const last = useLastMessage(id)
   const { items } = events
   const shownFrom = (events.hasMore && items?.[items.length - 1]?.at) || ''
   const entries = items && [
@@ -104,9 +106,17 @@ export const Timeline = ({ kind, id, people, derived = [] }: TimelineProps) => {
   return (
     <Section title={t('history')} icon="history">
       {entries
-        ? <View role="list" aria-label={t('history')}>{entries.map(({ key, words }, index) => <Entry key={key} last={index === entries.length - 1}>{words}</Entry>)}</View>
+        ? (
+            <RowWindow
+              role="list"
+              aria-label={t('history')}
+              rows={entries}
+              first={FIRST_SHOWN}
+              pages={events}
+              renderRow={({ key, words }, { isLast }) => <Entry key={key} last={isLast}>{words}</Entry>}
+            />
+          )
         : <Pending query={events} placeholder={<Placeholders count={1} />} />}
-      {events.hasMore && <Button small shared variant="text" label={t('showMore')} busy={events.loadingMore} onPress={events.loadMore} />}
     </Section>
   )
 }

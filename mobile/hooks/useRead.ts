@@ -58,16 +58,25 @@ export interface Pages<Item> extends ReadState {
   loadMore: () => void
 }
 
+const pageOptions = <P extends Page<unknown>>(read: (cursor?: string) => Promise<P>) => ({
+  // The first cursor is empty, as undefined would come back from storage as null.
+  queryFn: ({ pageParam }: { pageParam: string }) => read(pageParam || undefined),
+  initialPageParam: '',
+  getNextPageParam: (page: P) => page.nextCursor,
+})
+
+/** Reads what a screen is likely to need soon, unless the cache can already paint it. */
+export const readAhead = ({ key, read }: { key: QueryKey, read: () => Promise<unknown> }) =>
+  void queryClient.prefetchQuery({ queryKey: key, queryFn: read, staleTime: 'static' })
+
+/** The same for the first page of a list. */
+export const readPageAhead = <P extends Page<unknown>>({ key, read }: { key: QueryKey, read: (cursor?: string) => Promise<P> }) =>
+  void queryClient.prefetchInfiniteQuery({ queryKey: key, ...pageOptions(read), staleTime: 'static' })
+
 /** Reads a list page by page. `first` is the first page, for its counts and totals. */
 export const usePages = <P extends Page<unknown>>({ read, ...options }: ReadOptions & { read: (cursor?: string) => Promise<P> }) => {
   useRefreshOnReturn(options.key)
-  const query = useInfiniteQuery({
-    ...queryOptions(options),
-    // The first cursor is empty, as undefined would come back from storage as null.
-    queryFn: ({ pageParam }) => read(pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-  })
+  const query = useInfiniteQuery({ ...queryOptions(options), ...pageOptions(read) })
   const { data, error, isPaused, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query
   const pages = isWithdrawn(error) ? undefined : data?.pages
   const items = useMemo(() => pages?.flatMap((page): P['items'][number][] => page.items), [pages])

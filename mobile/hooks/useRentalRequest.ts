@@ -9,7 +9,7 @@ import { toast } from '@/stores/toasts'
 import { useAction } from './useAction'
 import { useTexts } from './useTexts'
 import { useUploads } from './useUploads'
-import { useLeaveGuard, useZodForm } from './useZodForm'
+import { useZodForm } from './useZodForm'
 
 const formSchema = rentalRequestSchema.pick({ startDate: true, endDate: true, message: true })
 type Typed = Pick<RentalRequest, 'startDate' | 'endDate' | 'message'>
@@ -27,8 +27,6 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
   const t = useTexts(rentalTexts)
   const navigation = useNavigation()
   const form = useZodForm(formSchema, { startDate: wholeDay(picked.startDate), endDate: wholeDay(picked.endDate), message: '' })
-  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] }).map(wholeDay)
-  useLeaveGuard(form)
 
   const uploads = {
     id: useUploads({ kind: 'id', max: FILES_PER_DOCUMENT }),
@@ -57,6 +55,16 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
   return {
     form,
     uploads,
+    blocked: missingDocuments(listing.requiredDocs, given).length > 0 || asked.some(({ pending }) => pending),
+    busy: send.busy,
+    submit: form.handleSubmit(send.run, (errors) => warnOfDates((errors.startDate ?? errors.endDate) && t('chooseDates'))),
+  }
+}
+export type RequestForm = ReturnType<typeof useRentalRequest>['form']
+
+export const useRequestDates = (form: RequestForm) => {
+  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] }).map(wholeDay)
+  return {
     /** Each is there once it is a whole date. */
     dates: { startDate, endDate },
     pickDates: (dates: PickedDates) => {
@@ -64,8 +72,5 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
       form.setValue('startDate', dates.startDate ?? '', { shouldDirty: true })
       form.setValue('endDate', dates.endDate ?? '', { shouldDirty: true })
     },
-    blocked: missingDocuments(listing.requiredDocs, given).length > 0 || asked.some(({ pending }) => pending),
-    busy: send.busy,
-    submit: form.handleSubmit(send.run, (errors) => warnOfDates((errors.startDate ?? errors.endDate) && t('chooseDates'))),
   }
 }

@@ -1,12 +1,15 @@
 import { nanoid } from 'nanoid'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { MAX_FILE_BYTES, type DocumentKind, type Upload } from '@slr/contract'
 import { attachmentTexts } from '@/lang/attachments'
+import { currentPath, followPath } from '@/navigation/linking'
 import { pickFiles, type FileSource, type PickedFile } from '@/platform/pickers'
 import { documentService } from '@/services/documentService'
+import { pickFor, recoverPick, takeRecovered, useRecovered } from '@/stores/interruptedPick'
 import { toast } from '@/stores/toasts'
 import { describeFailure } from './failure'
 import { useTexts } from './useTexts'
+import { useUser } from './useUser'
 
 export interface UploadItem {
   key: string
@@ -28,6 +31,7 @@ const FINAL_REASONS = ['too_large', 'unsupported_type', 'invalid_input']
 /** Picks files and uploads each at once, with progress and retry. */
 export const useUploads = (options: UploadOptions) => {
   const t = useTexts(attachmentTexts)
+  const accountId = useUser().id
   const { kind, refId, max = 5 } = options
   const [items, setItems] = useState<UploadItem[]>([])
   const [preparing, setPreparing] = useState(false)
@@ -62,16 +66,25 @@ export const useUploads = (options: UploadOptions) => {
   }
 
   const room = max - items.length
+  const place = () => ({ path: currentPath(), field: kind })
 
-  const pick = async (source: FileSource) => {
-    setPreparing(true)
-    const files = await pickFiles(source, room).catch(() => toast.error(t('unreadable')))
-    setPreparing(false)
-    setDenied(files === 'denied')
-    const added = Array.isArray(files) ? files.map((file) => ({ key: nanoid(), file, progress: 0 })) : []
+  const add = async (files: PickedFile[]) => {
+    const added = files.map((file) => ({ key: nanoid(), file, progress: 0 }))
     setItems((all) => [...all, ...added])
     await Promise.all(added.map(send))
   }
+
+  const pick = async (source: FileSource) => {
+    setPreparing(true)
+    const files = await pickFor(accountId, place(), () => pickFiles(source, room)).catch(() => toast.error(t('unreadable')))
+    setPreparing(false)
+    setDenied(files === 'denied')
+    await add(Array.isArray(files) ? files : [])
+  }
+
+  const recovered = useRecovered(({ waiting }) => waiting?.field === kind)
+  const addRecovered = useEffectEvent(() => add(takeRecovered(place()).slice(0, room)))
+  useEffect(() => void (recovered && addRecovered()), [recovered])
 
   const remove = (key: string) => {
     transfers.get(key)?.abort()
@@ -95,3 +108,17 @@ export const useUploads = (options: UploadOptions) => {
 }
 
 export type Uploads = ReturnType<typeof useUploads>
+
+/** Goes back to the screen whose picker was open when Android ended the app. Its field then uploads what was picked. */
+export const useInterruptedPick = () => {
+  const t = useTexts(attachmentTexts)
+  const accountId = useUser().id
+  const resume = useEffectEvent(async () => {
+    const path = await recoverPick(accountId).catch(() => void toast.error(t('unreadable')))
+    if (path) {
+      followPath(path)
+      toast.info(t('recovered'), { detail: t('recoveredHint') })
+    }
+  })
+  useEffect(() => void resume(), [])
+}

@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { usernameSchema } from '@slr/contract'
 import { deviceTimeZone } from '@/platform/locale'
@@ -13,7 +12,7 @@ import { useZodForm } from './useZodForm'
 const formSchema = z.object({ username: usernameSchema })
 
 /** What is known of a name as it is typed. A failed check says nothing: saving decides. */
-const useAvailability = (typed: string) => {
+export const useAvailability = (typed: string) => {
   const username = usernameSchema.safeParse(typed).data
   const asked = useDebounced(username)
   const { data: free, error, isPaused } = useRead({ key: ['usernameFree', asked], read: () => userService.isAvailable(asked ?? ''), enabled: !!asked, temporary: true })
@@ -30,10 +29,9 @@ const useAvailability = (typed: string) => {
 
 export const useUsernameSetup = () => {
   const form = useZodForm(formSchema, { username: '' })
-  const availability = useAvailability(useWatch({ control: form.control, name: 'username' }))
   const save = useAction(
     ({ username }: z.output<typeof formSchema>) => userService.update({ username, timeZone: deviceTimeZone(), language: useLanguage.getState().language }),
     { form, onDone: setUser },
   )
-  return { form, availability, submit: form.handleSubmit(save.run), busy: save.busy }
+  return { form, submit: form.handleSubmit(save.run), busy: save.busy }
 }

@@ -10,7 +10,10 @@ import { useTexts } from './useTexts'
 
 export type Form<Values extends FieldValues, Output = Values> = UseFormReturn<Values, unknown, Output>
 
-/** A form checked by the same schema, and in the same words, as the server uses. */
+/**
+ * A form checked by the same schema, and in the same words, as the server uses.
+ * The library draws its caller a second time before the first paint, so a long form keeps its fields in a `memo`.
+ */
 export const useZodForm = <Values extends FieldValues, Output>(schema: z.ZodType<Output, Values>, defaultValues: DefaultValues<NoInfer<Values>>) =>
   useForm<Values, unknown, Output>({
     defaultValues,

@@ -1,9 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useMemo, useState, type ComponentType } from 'react'
-import { productTexts } from '@slr/lang'
 import { CrashBoundary } from '@/components/shell/Broken'
-import { useTexts } from '@/hooks/useTexts'
+import { useInterruptedPick } from '@/hooks/useUploads'
 import { dropWaitingLink, useLinks } from '@/stores/links'
 import { useTheme } from '@/theme'
 import { HomeTabs } from './HomeTabs'
@@ -18,7 +17,6 @@ const HOME = { routes: [{ name: 'Home' }] }
 
 /** The signed-in app. It opens on the link that was waiting, and follows later ones. */
 export const AppNavigator = () => {
-  const appName = useTexts(productTexts)('appName')
   const { dark, colors } = useTheme()
   const [initialState] = useState(() => stateOfPath(useLinks.getState().path ?? '') ?? HOME)
 
@@ -31,6 +29,7 @@ export const AppNavigator = () => {
       }
     })
   }, [])
+  useInterruptedPick()
 
   const theme = useMemo(() => {
     const { primary, page, card, text, border, error } = colors
@@ -43,7 +42,7 @@ export const AppNavigator = () => {
       theme={theme}
       linking={linking}
       initialState={initialState}
-      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName) }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}>
         <Stack.Screen name="Home" component={HomeTabs} />

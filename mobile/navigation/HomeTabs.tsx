@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import type { ComponentType } from 'react'
+import { useEffect, type ComponentType } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CrashBoundary } from '@/components/shell/Broken'
 import { Icon, type IconName } from '@/components/ui'
+import { readBrowseAhead } from '@/hooks/listing/useBrowse'
 import { useInbox } from '@/hooks/useInbox'
 import { useTexts } from '@/hooks/useTexts'
 import { tabTexts } from '@/lang/navigation'
@@ -23,6 +24,7 @@ export const HomeTabs = () => {
   const { bottom } = useSafeAreaInsets()
   const { width } = useWindowDimensions()
   const waiting = useInbox().count
+  useEffect(readBrowseAhead, [])
 
   const optionsOf = (name: TabName) => {
     const count = name === 'Inbox' ? waiting : 0

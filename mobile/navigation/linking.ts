@@ -1,4 +1,4 @@
-import { CommonActions, getStateFromPath, StackActions, type LinkingOptions } from '@react-navigation/native'
+import { CommonActions, getPathFromState, getStateFromPath, StackActions, type LinkingOptions } from '@react-navigation/native'
 import { navigationRef } from './navigate'
 import { stackRoutes, tabRoutes } from './routes'
 import type { Route, RootParams } from './types'
@@ -24,6 +24,12 @@ export const stateOfPath = (path: string) => {
   } catch {
     return undefined
   }
+}
+
+/** The path of the screen in front. */
+export const currentPath = () => {
+  const { name = 'Home', params } = navigationRef.getCurrentRoute() ?? {}
+  return getPathFromState({ routes: [{ name, params }] }, config)
 }
 
 /** Opens a path over the current screens, unless it is the one in front. */

@@ -2,21 +2,23 @@ import NetInfo from '@react-native-community/netinfo'
 import { serverUrl } from './server'
 
 /** Reports whether our own server can be reached. No other host is ever polled. */
-export const watchConnection = (listener: (online: boolean) => void) => {
+export const watchConnection = (listener: (state: { online: boolean, serviceDown?: boolean }) => void) => {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/health`,
     reachabilityMethod: 'GET',
     // Only this check can say "online". Android's states carry the system's own verdict on the internet, whatever is set below.
     reachabilityTest: async ({ status }) => {
-      listener(status === 200)
+      listener({ online: status === 200, serviceDown: status >= 500 })
       return status === 200
     },
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
   })
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false || isInternetReachable === false) {
-      listener(false)
+    if (isConnected === false) {
+      listener({ online: false, serviceDown: false })
+    } else if (isInternetReachable === false) {
+      listener({ online: false })
     }
   })
 }

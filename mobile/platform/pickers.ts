@@ -40,6 +40,15 @@ const launchPicker = (source: FileSource, limit: number) => (source === 'camera'
 /** The picker's own refusals have codes such as ERR_MISSING_CAMERA_PERMISSION and ERR_USER_REJECTED_PERMISSIONS. */
 const isDenial = (error: unknown) => error instanceof Error && 'code' in error && String(error.code).includes('PERMISSION')
 
+const prepareAll = async (assets: ImagePicker.ImagePickerAsset[]) => {
+  // One at a time: ten decoded photos at once can exhaust a small phone's memory.
+  const files: PickedFile[] = []
+  for (const asset of assets) {
+    files.push(await prepare(asset))
+  }
+  return files
+}
+
 /** Lets the person choose up to `limit` files, ready to upload. The system's photo picker asks for no permission; the camera does. */
 export const pickFiles = async (source: FileSource, limit: number): Promise<PickedFile[] | 'denied'> => {
   if (source === 'pdf') {
@@ -49,14 +58,11 @@ export const pickFiles = async (source: FileSource, limit: number): Promise<Pick
     return 'denied'
   }
   const picked = await launchPicker(source, limit).catch((error: unknown) => (isDenial(error) ? undefined : Promise.reject(error)))
-  if (!picked) {
-    return 'denied'
-  }
+  return picked ? prepareAll((picked.assets ?? []).slice(0, limit)) : 'denied'
+}
 
-  // One at a time: ten decoded photos at once can exhaust a small phone's memory.
-  const files: PickedFile[] = []
-  for (const asset of (picked.assets ?? []).slice(0, limit)) {
-    files.push(await prepare(asset))
-  }
-  return files
+/** The photos that the camera or the library gave after Android had ended the app behind it. They are given once. */
+export const orphanedPhotos = async () => {
+  const result = await ImagePicker.getPendingResultAsync()
+  return prepareAll((result && 'assets' in result && result.assets) || [])
 }

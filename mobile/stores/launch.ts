@@ -33,12 +33,13 @@ const catchUp = async () => {
 const followDevice = () => {
   // NetInfo alone decides, in place of the library's own browser events.
   onlineManager.setEventListener((setOnline) => useNetwork.subscribe(({ online }) => setOnline(online)))
-  watchConnection((online) => {
-    if (online !== useNetwork.getState().online) {
-      useNetwork.setState({ online })
-      if (online) {
-        void catchUp()
-      }
+  watchConnection((found) => {
+    const { online, serviceDown } = useNetwork.getState()
+    if (found.online !== online || (found.serviceDown ?? serviceDown) !== serviceDown) {
+      useNetwork.setState(found)
+    }
+    if (found.online && !online) {
+      void catchUp()
     }
   })
   AppState.addEventListener('change', (state) => {

@@ -6,9 +6,9 @@ import { useNetwork } from './network'
 
 const WEEK_MS = 7 * 24 * 60 * 60_000
 
-/** After a request got no answer, finds out at once whether the device is offline. */
+/** After a request got no answer or a 503, finds out at once whether the device is offline or the service is down. */
 export const noticeFault = (error: unknown) => {
-  if (failedWith(error, 'network') && useNetwork.getState().online) {
+  if (failedWith(error, 'network', 'unavailable') && useNetwork.getState().online) {
     recheckConnection()
   }
 }

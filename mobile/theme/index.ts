@@ -1,3 +1,4 @@
+import { createContext, use } from 'react'
 import { StyleSheet, useColorScheme } from 'react-native'
 import { darkColors, lightColors, type Colors } from './colors'
 
@@ -12,8 +13,13 @@ export interface Look {
 const dayLook: Look = { dark: false, colors: lightColors }
 const nightLook: Look = { dark: true, colors: darkColors }
 
+/** Nearly every component needs the look, so the root alone listens to the device and hands it down. */
+export const LookContext = createContext(dayLook)
+
+export const useDeviceLook = () => (useColorScheme() === 'dark' ? nightLook : dayLook)
+
 /** The light or dark theme, as the device asks. */
-export const useTheme = (): Look => (useColorScheme() === 'dark' ? nightLook : dayLook)
+export const useTheme = () => use(LookContext)
 
 /** Turns a style sheet that needs colours into a hook. Each theme's sheet is built once. */
 export const makeStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles) => {

@@ -15,7 +15,7 @@ import { forgetAnswers, setReachable } from './network'
 /** Takes the device off the network, or puts it back. */
 export const setOnline = (online) => act(() => {
   setReachable(online)
-  useNetwork.setState({ online })
+  useNetwork.setState({ online, serviceDown: false })
   onlineManager.setOnline(online)
 })
 

@@ -41,7 +41,7 @@ export const Choice = <Value extends string | number | boolean>({ label, hideLab
               style={[styles.segment, chosen && styles.chosen]}
             >
               {option.icon && <Icon name={option.icon} size={sizes.smallIcon} color={color} />}
-              <Text variant={chosen ? 'label' : 'small'} center style={[styles.text, { color }]}>{option.label}</Text>
+              <Text variant={chosen ? 'label' : 'small'} tone={chosen ? 'active' : undefined} center style={styles.text}>{option.label}</Text>
             </Touchable>
           )
         })}

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form'
 import { Switch as NativeSwitch, StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { useOnline } from '@/stores/network'
+import { useBarred, type Shared } from '@/hooks/useBarred'
 import { space, useTheme } from '@/theme'
 import { Bound, type Binding } from './Bound'
 import { Decoration } from './Decoration'
@@ -13,14 +13,13 @@ interface ToggleProps extends FieldLook {
   value: boolean
   onChange: (value: boolean) => unknown
   disabled?: boolean
-  /** The change needs the server, so it is disabled offline. */
-  shared?: boolean
+  shared?: Shared
 }
 
 /** The whole line is the control, so the mark itself only has to be drawn. */
 const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, shared }: ToggleProps & { role: 'checkbox' | 'switch' }) => {
   const { colors } = useTheme()
-  const online = useOnline()
+  const barred = useBarred(shared)
   // The browser's switch has its own name for the thumb's colour when on.
   const thumb = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader }
   // The library fills an unticked box with white, in the dark too.
@@ -32,7 +31,7 @@ const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, 
         aria-label={label}
         aria-checked={value}
         accessibilityHint={helper}
-        disabled={disabled || (shared && !online)}
+        disabled={disabled || barred}
         onPress={() => onChange(!value)}
         style={styles.line}
       >

@@ -2,10 +2,11 @@ import { useState } from 'react'
 import { MAX_LISTING_FEATURES } from '@slr/contract'
 import { tidyFeatures } from '@slr/rules'
 import { Input } from '@/components/form'
-import { IconButton, Inline, Stack, Tag } from '@/components/ui'
+import { IconButton, Inline, Stack } from '@/components/ui'
 import { useSuggestions } from '@/hooks/listing/useBrowse'
 import { useTexts } from '@/hooks/useTexts'
 import { browseTexts } from '@/lang/browse'
+import { WordTags } from './WordTags'
 
 interface FeatureInputProps {
   value: string[]
@@ -60,8 +61,8 @@ export const FeatureInput = ({ value, onChange, error, inForm }: FeatureInputPro
         right={typed !== '' && <IconButton icon="add" label={t('addNamed', { name: typed })} onPress={() => add(typed)} />}
       />
       <Inline gap="xs">
-        {inForm && chosen.map((feature) => <Tag key={feature} label={feature} onRemove={() => remove(feature)} />)}
-        {suggestions.map((feature) => <Tag key={feature} icon="add" label={feature} onPress={() => add(feature)} />)}
+        {inForm && <WordTags words={chosen} onPress={remove} />}
+        <WordTags icon="add" words={suggestions} onPress={add} />
       </Inline>
     </Stack>
   )

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { ListingCard as ListingFacts } from '@slr/contract'
 import { Badges } from '@/components/badges'
 import { Card, Inline, Stack, Tag, Text, Touchable } from '@/components/ui'
+import { readListingAhead } from '@/hooks/listing/useListing'
 import { space } from '@/theme'
 import { ListingPhoto } from './ListingPhoto'
 import { Price, Whereabouts } from './parts'
@@ -22,7 +23,7 @@ export const ListingCard = memo(({ listing }: ListingCardProps) => {
 
   return (
     <Card flush>
-      <Touchable onPress={() => navigation.navigate('Listing', { id })}>
+      <Touchable onPressIn={() => readListingAhead(id)} onPress={() => navigation.navigate('Listing', { id })}>
         <ListingPhoto listed listingId={id} photoKey={photoKeys[0] ?? ''} size="card" style={styles.photo} />
         <Stack gap="sm" style={styles.words}>
           <Stack gap="xs">

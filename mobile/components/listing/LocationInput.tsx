@@ -2,11 +2,12 @@ import { useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { foldText } from '@slr/rules'
 import { Input, type InputProps } from '@/components/form'
-import { IconButton, Inline, Tag } from '@/components/ui'
+import { IconButton, Inline } from '@/components/ui'
 import { useSuggestions } from '@/hooks/listing/useBrowse'
 import { useTexts } from '@/hooks/useTexts'
 import { browseTexts } from '@/lang/browse'
 import { space } from '@/theme'
+import { WordTags } from './WordTags'
 
 interface LocationInputProps extends Pick<InputProps, 'helper' | 'error' | 'ref' | 'placeholder'> {
   value: string
@@ -46,7 +47,7 @@ export const LocationInput = ({ value, onChange, ...props }: LocationInputProps)
         right={value !== '' && <IconButton icon="close" color="muted" label={t('clearLocation')} onPress={() => onChange('')} />}
       />
       <Inline gap="xs" style={styles.suggestions}>
-        {suggestions.slice(0, MOST_SUGGESTIONS).map((location) => <Tag key={location} icon="place" label={location} onPress={() => choose(location)} />)}
+        <WordTags icon="place" words={suggestions.slice(0, MOST_SUGGESTIONS)} onPress={choose} />
       </Inline>
     </View>
   )

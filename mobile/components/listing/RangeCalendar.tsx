@@ -17,8 +17,6 @@ const A_MONDAY = '2024-01-01'
 
 const monthOf = (day: string) => `${day.slice(0, 8)}01`
 
-const write = (day: string, locale: string, options: Intl.DateTimeFormatOptions) => new Date(`${day}T12:00:00Z`).toLocaleDateString(locale, { ...options, timeZone: 'UTC', calendar: 'gregory' })
-
 /** The first day of each week that touches the month. */
 const weeksOf = (month: string, locale: string) => {
   const startsOnSunday = /-(US|CA|MX|BR|JP)\b/.test(locale)
@@ -65,12 +63,12 @@ export const RangeCalendar = ({ value, onChange, ...availability }: RangeCalenda
     <View>
       <View style={styles.row}>
         <IconButton icon="chevron-left" label={t('previousMonth')} disabled={month <= today} onPress={() => setMonth(addMonths(month, -1))} />
-        <Text variant="strong" center aria-live="polite" style={styles.grow}>{write(month, locale, { month: 'long', year: 'numeric' })}</Text>
+        <Text variant="strong" center aria-live="polite" style={styles.grow}>{writeDay(month, 'month')}</Text>
         <IconButton icon="chevron-right" label={t('nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {WEEK.map((index) => (
-          <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={1.3} center style={styles.grow}>{write(addDays(weeks[0] ?? month, index), locale, { weekday: 'short' })}</Text>
+          <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={1.3} center style={styles.grow}>{writeDay(addDays(weeks[0] ?? month, index), 'weekday')}</Text>
         ))}
       </View>
       {weeks.map((first) => <View key={first} style={styles.row}>{WEEK.map((index) => cell(addDays(first, index)))}</View>)}

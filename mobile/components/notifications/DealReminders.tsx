@@ -22,7 +22,7 @@ export const DealReminders = ({ kind, refId, overdue }: DealRemindersProps) => {
       <PermissionNotice offerOnly />
       {overdue !== undefined && <Switch shared label={t('overdue')} helper={t('overdueHint')} value={overdue} onChange={recurring.run} />}
       <Switch
-        shared
+        shared="evenSuspended"
         label={t(`mute_${kind}`)}
         helper={t('muteHint')}
         disabled={!settings}

@@ -8,7 +8,7 @@ import { Dialog, Text } from '@/components/ui'
 import { useRentalMove } from '@/hooks/useRentals'
 import { useTexts } from '@/hooks/useTexts'
 import { useUploads } from '@/hooks/useUploads'
-import { useZodForm } from '@/hooks/useZodForm'
+import { useZodForm, type Form } from '@/hooks/useZodForm'
 import { commonTexts } from '@/lang/common'
 import { rentalTexts } from '@/lang/rental'
 import { Quote } from './Quote'
@@ -50,12 +50,16 @@ export const FilesDialog = ({ rental, label, onClose, action }: DialogProps & { 
 
 const priceFormSchema = z.object({ priceMinor: z.int(), depositMinor: z.int() })
 
+const LiveQuote = ({ rental, form }: Pick<DialogProps, 'rental'> & { form: Form<z.infer<typeof priceFormSchema>> }) => {
+  const { priceMinor, depositMinor } = useWatch({ control: form.control })
+  return !!priceMinor && <Quote terms={{ ...rental, priceMinor, depositMinor: depositMinor || 0 }} dates={rental} />
+}
+
 export const PriceDialog = ({ rental, label, onClose }: DialogProps) => {
   const t = useTexts(rentalTexts)
   const common = useTexts(commonTexts)
   const period = useTexts(listingTexts)(`per_${rental.period}`)
   const form = useZodForm(priceFormSchema, { priceMinor: rental.priceMinor, depositMinor: rental.depositMinor })
-  const { priceMinor, depositMinor } = useWatch({ control: form.control })
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit((price) => run({ action: 'reprice', ...price }))
   return (
@@ -63,7 +67,7 @@ export const PriceDialog = ({ rental, label, onClose }: DialogProps) => {
       <Text color="muted">{t('repriceHint')}</Text>
       <AmountField form={form} name="priceMinor" label={t('pricePer', { period })} currency={rental.currency} />
       <AmountField form={form} name="depositMinor" label={t('deposit')} currency={rental.currency} allowZero />
-      {!!priceMinor && <Quote terms={{ ...rental, priceMinor, depositMinor: depositMinor || 0 }} dates={rental} />}
+      <LiveQuote rental={rental} form={form} />
     </Dialog>
   )
 }

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { useOnline } from '@/stores/network'
+import { useBarred, type Shared } from '@/hooks/useBarred'
 import { radius, sizes, space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -14,8 +14,7 @@ interface ButtonProps {
   icon?: IconName
   busy?: boolean
   disabled?: boolean
-  /** The action needs the server, so it is disabled offline. */
-  shared?: boolean
+  shared?: Shared
   /** For a screen reader, where the label alone is ambiguous. */
   accessibilityLabel?: string
   style?: StyleProp<ViewStyle>
@@ -23,11 +22,11 @@ interface ButtonProps {
 
 export const Button = ({ label, onPress, variant = 'primary', danger, small, icon, busy, disabled, shared, accessibilityLabel, style }: ButtonProps) => {
   const { colors } = useTheme()
-  const online = useOnline()
+  const barred = useBarred(shared)
   const [accent, onAccent] = danger ? [colors.error, colors.onError] : [colors.primary, colors.onPrimary]
   const color = variant === 'primary' ? onAccent : accent
   const face = { primary: { backgroundColor: accent }, secondary: { borderWidth: 1, borderColor: accent }, text: styles.bare }[variant]
-  const unusable = busy || disabled || (shared && !online)
+  const unusable = busy || disabled || barred
 
   return (
     <Touchable aria-label={accessibilityLabel ?? label} aria-busy={busy} disabled={unusable} onPress={onPress} style={[styles.area, style]}>

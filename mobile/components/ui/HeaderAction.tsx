@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { useOnline } from '@/stores/network'
+import { useBarred, type Shared } from '@/hooks/useBarred'
 import { makeStyles, radius, sizes, space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -10,17 +10,16 @@ interface HeaderActionProps {
   onPress: () => unknown
   /** Marks the screen's main action, which is outlined. */
   icon?: IconName
-  /** The action needs the server, so it is disabled offline. */
-  shared?: boolean
+  shared?: Shared
 }
 
 /** A button with words for a screen's `actions`, where an icon alone would leave people guessing. */
 export const HeaderAction = ({ label, onPress, icon, shared }: HeaderActionProps) => {
   const styles = useStyles()
   const { colors } = useTheme()
-  const online = useOnline()
+  const barred = useBarred(shared)
   return (
-    <Touchable aria-label={label} disabled={shared && !online} onPress={onPress} style={styles.area}>
+    <Touchable aria-label={label} disabled={barred} onPress={onPress} style={styles.area}>
       <View style={icon && styles.outlined}>
         {icon && <Icon name={icon} size={sizes.smallIcon} color={colors.onHeader} />}
         <Text variant="label" color="onHeader" maxFontSizeMultiplier={1.2}>{label}</Text>

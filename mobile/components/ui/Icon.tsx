@@ -4,7 +4,7 @@ import { sizes, useTheme } from '@/theme'
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name']
 
-interface IconProps {
+export interface IconProps {
   name: IconName
   size?: number
   color?: string

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { useOnline } from '@/stores/network'
+import { useBarred, type Shared } from '@/hooks/useBarred'
 import { radius, sizes, space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -13,15 +13,14 @@ interface IconButtonProps {
   /** A red count on the icon. Say it in the label too. */
   count?: number
   disabled?: boolean
-  /** The action needs the server, so it is disabled offline. */
-  shared?: boolean
+  shared?: Shared
 }
 
 export const IconButton = ({ icon, label, onPress, color = 'primary', count, disabled, shared }: IconButtonProps) => {
   const { colors } = useTheme()
-  const online = useOnline()
+  const barred = useBarred(shared)
   return (
-    <Touchable aria-label={label} disabled={disabled || (shared && !online)} onPress={onPress} style={styles.area}>
+    <Touchable aria-label={label} disabled={disabled || barred} onPress={onPress} style={styles.area}>
       <Icon name={icon} color={colors[color]} />
       {!!count && (
         <View style={[styles.count, { backgroundColor: colors.error }]}>

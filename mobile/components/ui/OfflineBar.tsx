@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
-import { useOnline } from '@/stores/network'
+import { useNetwork } from '@/stores/network'
 import { makeStyles, sizes, space, useTheme } from '@/theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -10,13 +10,14 @@ export const OfflineBar = () => {
   const t = useTexts(commonTexts)
   const styles = useStyles()
   const { colors } = useTheme()
-  if (useOnline()) {
+  const { online, serviceDown } = useNetwork()
+  if (online) {
     return null
   }
   return (
     <View role="status" aria-live="polite" style={styles.bar}>
       <Icon name="cloud-off" size={sizes.smallIcon} color={colors.tones.waiting.text} />
-      <Text variant="label" tone="waiting">{t('offline')}</Text>
+      <Text variant="label" tone="waiting">{t(serviceDown ? 'serviceDown' : 'offline')}</Text>
       <Text variant="small" tone="waiting">{t('offlineBar')}</Text>
     </View>
   )

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { memo, type ReactElement, type ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import type { Pages } from '@/hooks/useRead'
 import { useTexts } from '@/hooks/useTexts'
@@ -19,6 +19,17 @@ interface PagedListProps<Item> {
   firstRows?: number
 }
 
+interface LineProps<Item> {
+  item: Item
+  index: number
+  draw: PagedListProps<Item>['renderItem']
+}
+
+const drawLine = <Item extends object>({ item, index, draw }: LineProps<Item>) => draw(item, index)
+
+/** The list draws all its rows again each time that it mounts a few more. */
+const Line = memo(drawLine) as typeof drawLine
+
 /** An endless list with pull to refresh, which mounts only the rows near the screen. Use it in `<Screen scroll={false}>`. */
 export const PagedList = <Item extends { id: string }>({ pages, renderItem, empty, header, placeholder, firstRows = 8 }: PagedListProps<Item>) => {
   const t = useTexts(commonTexts)
@@ -28,10 +39,10 @@ export const PagedList = <Item extends { id: string }>({ pages, renderItem, empt
     <FlatList
       data={items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index }) => <Line item={item} index={index} draw={renderItem} />}
       ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
       ListEmptyComponent={items ? empty : <Pending query={pages} placeholder={placeholder} />}
-      ListFooterComponent={hasMore ? <Button shared variant="text" label={t('showMore')} busy={loadingMore} onPress={loadMore} /> : null}
+      ListFooterComponent={hasMore ? <Button shared="evenSuspended" variant="text" label={t('showMore')} busy={loadingMore} onPress={loadMore} /> : null}
       onEndReached={hasMore && !error ? loadMore : undefined}
       onEndReachedThreshold={1}
       initialNumToRender={firstRows}

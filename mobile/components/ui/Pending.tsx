@@ -3,7 +3,7 @@ import { describeFailure } from '@/hooks/failure'
 import type { ReadState } from '@/hooks/useRead'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
-import { useOnline } from '@/stores/network'
+import { useNetwork } from '@/stores/network'
 import { isWithdrawn } from '@/stores/queries'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
@@ -17,12 +17,12 @@ interface PendingProps {
 /** What stands in for data that is not there: placeholders, the offline state, or the failure with a retry. */
 export const Pending = ({ query: { error, isPaused, refetch }, placeholder = <Placeholders /> }: PendingProps) => {
   const t = useTexts(commonTexts)
-  const online = useOnline()
+  const { online, serviceDown } = useNetwork()
   if (isWithdrawn(error)) {
     return <EmptyState tone="neutral" icon="search-off" title={t('gone')} message={t('goneHint')} />
   }
   if (isPaused || !online) {
-    return <EmptyState tone="waiting" icon="cloud-off" title={t('offlineEmpty')} message={t('offlineEmptyHint')} />
+    return <EmptyState tone="waiting" icon="cloud-off" title={t(serviceDown ? 'serviceDown' : 'offlineEmpty')} message={t(serviceDown ? 'serviceDownHint' : 'offlineEmptyHint')} />
   }
   if (!error) {
     return placeholder

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useOnline } from '@/stores/network'
+import { useBarred, type Shared } from '@/hooks/useBarred'
 import { space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -14,14 +14,13 @@ interface RowProps {
   right?: ReactNode
   onPress?: () => unknown
   danger?: boolean
-  /** The action needs the server, so it is disabled offline. */
-  shared?: boolean
+  shared?: Shared
 }
 
 /** One line of a menu or list. With `onPress` it is a button and shows a chevron. */
 export const Row = ({ title, detail, icon, left, right, onPress, danger, shared }: RowProps) => {
   const { colors } = useTheme()
-  const online = useOnline()
+  const barred = useBarred(shared)
   const content = (
     <>
       {left ?? (icon && <Icon name={icon} color={danger ? colors.error : colors.muted} />)}
@@ -36,7 +35,7 @@ export const Row = ({ title, detail, icon, left, right, onPress, danger, shared 
     </>
   )
   return onPress
-    ? <Touchable onPress={onPress} disabled={shared && !online} style={styles.row}>{content}</Touchable>
+    ? <Touchable onPress={onPress} disabled={barred} style={styles.row}>{content}</Touchable>
     : <View style={styles.row}>{content}</View>
 }
 

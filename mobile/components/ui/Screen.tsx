@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { NavigationContext } from '@react-navigation/native'
 import { use, type ReactNode } from 'react'
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -27,7 +27,7 @@ interface ScreenProps {
 export const Screen = ({ title, actions, children, footer, scroll = true, onRefresh, local }: ScreenProps) => {
   const styles = useStyles()
   const { bottom, left, right } = useSafeAreaInsets()
-  const isTab = use(BottomTabBarHeightContext) !== undefined
+  const isTab = use(NavigationContext)?.getState().type === 'tab'
   const refreshControl = useRefreshControl(onRefresh)
 
   // Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms pad.

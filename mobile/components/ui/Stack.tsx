@@ -6,14 +6,16 @@ interface StackProps extends ViewProps {
 }
 
 /** Children one under another. */
-export const Stack = ({ gap = 'gap', style, ...props }: StackProps) => <View {...props} style={[{ gap: space[gap] }, style]} />
+export const Stack = ({ gap = 'gap', style, ...props }: StackProps) => <View {...props} style={[gaps[gap], style]} />
 
 /** Children side by side, wrapping when text is long or large. `spread` pushes them to the two ends. */
 export const Inline = ({ gap = 'sm', spread, style, ...props }: StackProps & { spread?: boolean }) => (
-  <View {...props} style={[styles.inline, { gap: space[gap] }, spread && styles.spread, style]} />
+  <View {...props} style={[styles.inline, gaps[gap], spread && styles.spread, style]} />
 )
 
 export const Divider = () => <View style={[styles.divider, { backgroundColor: useTheme().colors.border }]} />
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])))
 
 const styles = StyleSheet.create({
   inline: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

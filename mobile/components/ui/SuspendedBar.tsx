@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { Linking, View } from 'react-native'
+import { useSuspended } from '@/hooks/useBarred'
 import { useTexts } from '@/hooks/useTexts'
 import { suspensionTexts } from '@/lang/suspension'
 import { useSession } from '@/stores/session'
@@ -13,7 +14,7 @@ import { Touchable } from './Touchable'
 export const SuspendedBar = () => {
   const t = useTexts(suspensionTexts)
   const styles = useStyles()
-  const suspended = useSession(({ user }) => Boolean(user?.suspendedAt))
+  const suspended = useSuspended()
   const email = useSession(({ user }) => user?.appealEmail)
   const [explaining, setExplaining] = useState(false)
   return suspended && (

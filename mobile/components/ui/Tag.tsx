@@ -26,7 +26,7 @@ export const Tag = ({ label, icon, selected, onPress, onRemove }: TagProps) => {
   const face = (
     <View style={[styles.tag, (onPress ?? onRemove) && styles.tappable, lit && styles.lit]}>
       {leading && <Icon name={leading} size={16} color={color} />}
-      <Text variant="small" style={[styles.label, { color }]}>{label}</Text>
+      <Text variant="small" tone={lit ? 'active' : undefined} style={styles.label}>{label}</Text>
       {onRemove && <Icon name="close" size={16} color={color} />}
     </View>
   )

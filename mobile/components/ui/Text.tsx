@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
-import { typography, useTheme, type Tone } from '@/theme'
+import { makeStyles, typography, type Tone } from '@/theme'
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography
@@ -13,9 +13,23 @@ interface TextProps extends NativeTextProps {
 const LARGEST_SCALE: Partial<Record<keyof typeof typography, number>> = { display: 1.2, amount: 1.5 }
 
 export const Text = ({ variant = 'body', color = 'text', tone, center, style, ...props }: TextProps) => {
-  const { colors } = useTheme()
-  const look = [styles[variant], { color: tone ? colors.tones[tone].text : colors[color] }, center && styles.center, style]
+  const look = [styles[variant], useInks()[tone ?? color], center && styles.center, style]
   return <NativeText maxFontSizeMultiplier={LARGEST_SCALE[variant]} {...props} style={look} />
 }
+
+// In a browser, a style from a sheet is a class, while one written in place is worked out at every drawing.
+const useInks = makeStyles(({ text, muted, primary, error, success, onHeader, tones }) => ({
+  text: { color: text },
+  muted: { color: muted },
+  primary: { color: primary },
+  error: { color: error },
+  success: { color: success },
+  onHeader: { color: onHeader },
+  neutral: { color: tones.neutral.text },
+  waiting: { color: tones.waiting.text },
+  active: { color: tones.active.text },
+  good: { color: tones.good.text },
+  bad: { color: tones.bad.text },
+}))
 
 const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' } })

@@ -2,8 +2,10 @@ import { NavigationContext } from '@react-navigation/native'
 import { use, useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { productTexts } from '@slr/lang'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
+import { setPageTitle } from '@/platform/pageTitle'
 import { column, makeStyles, sizes, space } from '@/theme'
 import { HeaderButton } from './IconButton'
 import { Text } from './Text'
@@ -22,8 +24,13 @@ export const TitleBar = ({ title, actions, isTab }: TitleBarProps) => {
   const navigation = use(NavigationContext)
   const hasBack = navigation && !isTab
 
-  // Names the browser's tab.
-  useEffect(() => navigation?.setOptions({ title }), [navigation, title])
+  // Setting the title as a screen option would draw the whole navigator again.
+  const appName = useTexts(productTexts)('appName')
+  useEffect(() => {
+    const name = () => navigation?.isFocused() && setPageTitle(title ? `${title} · ${appName}` : appName)
+    name()
+    return navigation?.addListener('focus', name)
+  }, [navigation, title, appName])
 
   return (
     <View style={[styles.header, { paddingTop: top }]}>

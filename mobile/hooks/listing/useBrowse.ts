@@ -1,10 +1,11 @@
-import { useMemo } from 'react'
-import { useForm, useWatch } from 'react-hook-form'
+import debounce from 'lodash.debounce'
+import { useEffect, useMemo, useState } from 'react'
+import { useForm } from 'react-hook-form'
 import type { BrowseFilters, BrowseQuery, ListingType, Period, SuggestionQuery } from '@slr/contract'
 import { listingService } from '@/services/listingService'
 import { listingKeys } from '@/stores/listings'
 import { useDebounced } from '../useDebounced'
-import { usePages, useRead } from '../useRead'
+import { readPageAhead, usePages, useRead } from '../useRead'
 
 /** The filters as their controls hold them. A price of 0 is no bound. */
 export interface FilterValues {
@@ -47,37 +48,52 @@ const filtersOf = (values: FilterValues): BrowseFilters => ({
   }),
 })
 
-/** The filters, and the listings that match them once the typing has settled. */
-export const useBrowse = (currency: string) => {
-  const form = useForm<FilterValues>({
-    defaultValues: {
-      location: '',
-      q: '',
-      type: null,
-      features: [],
-      ownerVerified: false,
-      identityVerified: false,
-      currency,
-      period: 'day',
-      minPriceMinor: 0,
-      maxPriceMinor: 0,
-      sort: 'newest',
-    },
-  })
-  const values = useWatch({ control: form.control, compute: (all: FilterValues) => all })
-  const filters = useDebounced(useMemo(() => filtersOf(values), [values]), 200)
+/** The filters' form. Nothing here follows it, so each control is drawn again on its own. */
+export const useFilterForm = (currency: string) => useForm<FilterValues>({
+  defaultValues: {
+    location: '',
+    q: '',
+    type: null,
+    features: [],
+    ownerVerified: false,
+    identityVerified: false,
+    currency,
+    period: 'day',
+    minPriceMinor: 0,
+    maxPriceMinor: 0,
+    sort: 'newest',
+  },
+})
+export type FilterForm = ReturnType<typeof useFilterForm>
+
+const SETTLE_MS = 200
+
+const browseRead = (filters: BrowseFilters) => ({ key: listingKeys.browse(filters), read: (cursor?: string) => listingService.browse(filters, cursor) })
+
+/** Gives the Rent tab something to paint from at its first visit. */
+export const readBrowseAhead = () => readPageAhead(browseRead({}))
+
+/** The listings that match the filters once the typing has settled. */
+export const useBrowse = (form: FilterForm) => {
+  const [filters, setFilters] = useState(() => filtersOf(form.getValues()))
+  useEffect(() => {
+    const settle = debounce(() => setFilters(filtersOf(form.getValues())), SETTLE_MS)
+    const stop = form.subscribe({ formState: { values: true }, callback: settle })
+    return () => {
+      stop()
+      settle.cancel()
+    }
+  }, [form])
   const filtered = Object.values(filters).some((value) => value !== undefined)
-  const read = (cursor?: string) => listingService.browse(filters, cursor)
-  const pages = usePages({ key: listingKeys.browse(filters), read, temporary: filtered, keepPrevious: true })
+  const pages = usePages({ ...browseRead(filters), temporary: filtered, keepPrevious: true })
   // A price that is edited during a scroll by price can bring its card round again.
   const items = useMemo(() => pages.items && [...new Map(pages.items.map((item) => [item.id, item])).values()], [pages.items])
-  return { form, values, filtered, pages: { ...pages, items } }
+  return { filtered, pages: { ...pages, items } }
 }
-export type Browse = ReturnType<typeof useBrowse>
 
 /** Locations or features that public listings use and that begin as typed. */
 export const useSuggestions = (field: SuggestionQuery['field'], typed: string, enabled: boolean) => {
-  const q = useDebounced(typed.trim(), 200)
+  const q = useDebounced(typed.trim(), SETTLE_MS)
   const { data } = useRead({
     key: ['suggestions', field, q],
     read: () => listingService.suggest({ field, q }),

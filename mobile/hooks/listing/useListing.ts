@@ -8,7 +8,7 @@ import { listingKeys, refreshListings, showListing } from '@/stores/listings'
 import { findListed, queryClient } from '@/stores/queries'
 import { refreshUser, useSession } from '@/stores/session'
 import { useAction } from '../useAction'
-import { READ_AHEAD_MS, usePages, useRead } from '../useRead'
+import { READ_AHEAD_MS, readAhead, usePages, useRead } from '../useRead'
 import { useTexts } from '../useTexts'
 
 const readByLink = async (linkToken: string): Promise<Listing> => {
@@ -19,6 +19,12 @@ const readByLink = async (linkToken: string): Promise<Listing> => {
 
 /** What browse showed of a listing. */
 export const browsedListing = (id?: string) => findListed<ListingCard>(listingKeys.browse(), id)
+
+/** Asks for a listing as a finger lands on its card, so that the answer travels while its screen is drawn. */
+export const readListingAhead = (id: string) => {
+  readAhead({ key: listingKeys.record(id), read: () => listingService.read(id) })
+  readAhead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id) })
+}
 
 /** A listing by its id, its link or both. */
 export const useListing = (id?: string, linkToken?: string) => useRead({

@@ -5,7 +5,7 @@ import { deviceTimeZone } from '@/platform/locale'
 import { loanService } from '@/services/loanService'
 import { showDeal } from '@/stores/queries'
 import { useAction } from '../useAction'
-import { useLeaveGuard, useZodForm, type Form } from '../useZodForm'
+import { useZodForm, type Form } from '../useZodForm'
 import { formSchemaFor, previewOf } from './formSchema'
 import { sendMove } from './useLoan'
 
@@ -59,7 +59,6 @@ export const useNewLoan = (start: Pick<OfferValues, 'role' | 'counterpartyUserna
     priorPayments: [],
     timeZone,
   })
-  useLeaveGuard(form)
   const create = useAction(loanService.create, {
     form,
     onDone: (loan) => {
@@ -91,14 +90,13 @@ export const useEditedOffer = (loan: Loan, onDone: () => unknown) => {
     inInstallments: !dueDate,
     alreadyFunded: alreadyFunded || priorPayments.length > 0,
   })
-  useLeaveGuard(form)
   const save = useAction((terms: NewLoan) => sendMove(loan, 'edit', terms), { form, onDone })
   return { form, busy: save.busy, submit: form.handleSubmit(save.run) }
 }
 
 /** The loan as it would stand today, once enough is typed to tell. */
 export const useOfferPreview = (form: OfferForm) => {
-  useWatch({ control: form.control })
+  useWatch({ control: form.control, compute: ({ title, counterpartyUsername, ...terms }: OfferValues) => terms })
   const { data: terms } = offerSchema.safeParse({ ...form.getValues(), shareLink: true })
   return previewOf(() => {
     const { role, timeZone } = form.getValues()

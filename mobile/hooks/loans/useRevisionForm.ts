@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form'
 import { loanMoveSchemas, type Loan, type LoanInterval, type LoanMoveBody } from '@slr/contract'
 import { nthRepeat, planRevision } from '@slr/rules'
 import { useAction } from '../useAction'
-import { useLeaveGuard, useZodForm } from '../useZodForm'
+import { useZodForm } from '../useZodForm'
 import { formSchemaFor, previewOf } from './formSchema'
 import { sendMove } from './useLoan'
 
@@ -33,11 +33,8 @@ export const useRevisionForm = (loan: Loan, onDone: () => unknown) => {
     lateFeeMinor,
     graceDays,
   })
-  useLeaveGuard(form)
   const propose = useAction((revision: LoanMoveBody<'propose'>) => sendMove(loan, 'propose', revision), { form, onDone })
-
-  const newDates = useWatch({ control: form.control, name: 'newDates' })
-  return { form, newDates, busy: propose.busy, submit: form.handleSubmit(propose.run) }
+  return { form, busy: propose.busy, submit: form.handleSubmit(propose.run) }
 }
 export type RevisionForm = ReturnType<typeof useRevisionForm>['form']
 

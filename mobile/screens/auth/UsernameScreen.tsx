@@ -4,19 +4,18 @@ import { AuthFrame } from '@/components/auth/AuthFrame'
 import { Input } from '@/components/form/Input'
 import { Button, Icon } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
-import { useUsernameSetup } from '@/hooks/useUsernameSetup'
+import { useAvailability, useUsernameSetup } from '@/hooks/useUsernameSetup'
 import { authTexts } from '@/lang/auth'
 import { commonTexts } from '@/lang/common'
 import { signOut } from '@/stores/session'
 import { useTheme } from '@/theme'
 
-export const UsernameScreen = () => {
+const UsernameField = ({ form, submit }: Pick<ReturnType<typeof useUsernameSetup>, 'form' | 'submit'>) => {
   const t = useTexts(authTexts)
-  const common = useTexts(commonTexts)
   const problems = useTexts(problemTexts)
   const { colors } = useTheme()
-  const { form, availability: { state, username = '' }, submit, busy } = useUsernameSetup()
   const { field, fieldState } = useController({ control: form.control, name: 'username' })
+  const { state, username = '' } = useAvailability(field.value)
 
   const notes: { helper?: string, error?: string } = {
     unknown: { helper: t('usernameHelp') },
@@ -28,21 +27,30 @@ export const UsernameScreen = () => {
   const error = fieldState.error?.message ?? notes.error
 
   return (
+    <Input
+      ref={field.ref}
+      label={t('username')}
+      icon="alternate-email"
+      value={field.value}
+      onChangeText={field.onChange}
+      helper={notes.helper}
+      error={error}
+      right={state === 'free' && !error && <Icon name="check-circle" color={colors.success} />}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="done"
+      onSubmitEditing={() => submit()}
+    />
+  )
+}
+
+export const UsernameScreen = () => {
+  const t = useTexts(authTexts)
+  const common = useTexts(commonTexts)
+  const { form, submit, busy } = useUsernameSetup()
+  return (
     <AuthFrame title={t('usernameTitle')} intro={t('usernameIntro')}>
-      <Input
-        ref={field.ref}
-        label={t('username')}
-        icon="alternate-email"
-        value={field.value}
-        onChangeText={field.onChange}
-        helper={notes.helper}
-        error={error}
-        right={state === 'free' && !error && <Icon name="check-circle" color={colors.success} />}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => submit()}
-      />
+      <UsernameField form={form} submit={submit} />
       <Button label={common('continue')} busy={busy} onPress={submit} />
       <Button small variant="text" label={t('signOut')} onPress={signOut} />
     </AuthFrame>

@@ -7,7 +7,7 @@ import { useTexts } from '@/hooks/useTexts'
 import { linkTexts } from '@/lang/links'
 import type { ScreenProps } from '@/navigation/types'
 
-const EnterCodeScreen = ({ navigation }: ScreenProps<'EnterCode'>) => {
+const CodeForm = ({ navigation }: Pick<ScreenProps<'EnterCode'>, 'navigation'>) => {
   const t = useTexts(linkTexts)
   const problems = useTexts(problemTexts)
   const [text, setText] = useState('')
@@ -25,22 +25,31 @@ const EnterCodeScreen = ({ navigation }: ScreenProps<'EnterCode'>) => {
   }
 
   return (
+    <>
+      <Input
+        label={t('codeLabel')}
+        value={text}
+        error={refused === text ? problems('invite_code_format') : undefined}
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="characters"
+        returnKeyType="go"
+        onChangeText={setText}
+        onSubmitEditing={open}
+      />
+      <Button shared="evenSuspended" label={t('open')} onPress={open} />
+    </>
+  )
+}
+
+const EnterCodeScreen = ({ navigation }: ScreenProps<'EnterCode'>) => {
+  const t = useTexts(linkTexts)
+  return (
     <Screen title={t('enterCode')}>
       <Card>
         <Stack gap="md">
           <Text color="muted">{t('codeHint')}</Text>
-          <Input
-            label={t('codeLabel')}
-            value={text}
-            error={refused === text ? problems('invite_code_format') : undefined}
-            autoFocus
-            autoCorrect={false}
-            autoCapitalize="characters"
-            returnKeyType="go"
-            onChangeText={setText}
-            onSubmitEditing={open}
-          />
-          <Button shared label={t('open')} onPress={open} />
+          <CodeForm navigation={navigation} />
         </Stack>
       </Card>
     </Screen>

@@ -56,6 +56,7 @@ const OwnerView = ({ listing, navigation, query }: ViewProps & { listing: Listin
     >
       <ListingHead listing={listing} photos={photosOf(listing, takesRequests)} />
       <OwnerTools listing={listing} />
+      <CalendarRead id={id} />
       <Later>
         <ListingTerms isOwner listing={listing} />
         <OwnerCalendar listingId={id} />
@@ -92,9 +93,8 @@ const RenterView = ({ card, listing, linkToken, navigation, query }: RenterViewP
     >
       <ListingHead listing={card} photos={photosOf(card, takesRequests, linkToken)} />
       {!takesRequests && <Notice tone="neutral" message={t('closed')} />}
-      {listing
-        ? <ListingTerms listing={listing} />
-        : <><Pending query={query} placeholder={<Placeholders count={1} />} /><CalendarRead id={id} /></>}
+      {listing ? <ListingTerms listing={listing} /> : <Pending query={query} placeholder={<Placeholders count={1} />} />}
+      <CalendarRead id={id} linkToken={linkToken} />
       {listing && (
         <Later>
           {takesRequests && <RenterCalendar listing={listing} linkToken={linkToken} value={dates} onChange={setDates} />}

@@ -5,7 +5,7 @@ import { BrowseList } from '@/components/listing/browse/BrowseList'
 import { MyListings } from '@/components/listing/MyListings'
 import { MyRentals } from '@/components/rental/MyRentals'
 import { HeaderAction, Screen } from '@/components/ui'
-import { useBrowse } from '@/hooks/listing/useBrowse'
+import { useFilterForm } from '@/hooks/listing/useBrowse'
 import { useRentOut } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
 import { browseTexts } from '@/lang/browse'
@@ -24,7 +24,7 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
   const own = useTexts(ownListingTexts)
   const [view, setView] = useState<(typeof VIEWS)[number]>('browse')
   // Held here, so that the filters outlast a look at the other views.
-  const browse = useBrowse(defaultCurrency())
+  const filters = useFilterForm(defaultCurrency())
   const rentOut = useRentOut()
 
   return (
@@ -39,7 +39,7 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
       )}
     >
       <Choice hideLabel label={t('show')} value={view} onChange={setView} options={VIEWS.map((value) => ({ value, label: t(value) }))} style={styles.views} />
-      {view === 'browse' && <BrowseList {...browse} />}
+      {view === 'browse' && <BrowseList form={filters} />}
       {view === 'myRentals' && <MyRentals onBrowse={() => setView('browse')} />}
       {view === 'myListings' && <MyListings />}
     </Screen>

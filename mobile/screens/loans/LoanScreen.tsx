@@ -35,7 +35,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
   const [dialog, setDialog] = useState<OpenDialog>()
   const loan = query.data
   if (!loan) {
-    return <Screen title={t('loan')}><Pending query={query} /><DealReads kind="loan" id={id} /></Screen>
+    return <Screen title={t('loan')}><DealReads kind="loan" id={id} /><Pending query={query} /></Screen>
   }
 
   const part = { loan, ask: (move: AskedMove) => setDialog({ move }) }
@@ -49,6 +49,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
       onRefresh={() => refreshDeal(id)}
       footer={mainMovesOf(loan).length > 0 && <MainMoves {...part} />}
     >
+      <DealReads kind="loan" id={id} unclaimed={!loan.other} />
       <Summary loan={loan} onExplain={() => setDialog({})} />
       <Turns loan={loan} />
       <Payments {...part} waiting />

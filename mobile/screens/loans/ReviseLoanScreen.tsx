@@ -1,5 +1,8 @@
+import { memo } from 'react'
+import { useWatch } from 'react-hook-form'
 import type { Loan } from '@slr/contract'
-import { DateField, SwitchField, TextField } from '@/components/form'
+import { DateField, LeaveGuard, SwitchField, TextField } from '@/components/form'
+import { Later } from '@/components/Later'
 import { RevisedSchedule } from '@/components/loans/form/RevisedSchedule'
 import { LateFields, SplitFields } from '@/components/loans/form/TermFields'
 import { WhenAllowed } from '@/components/loans/form/WhenAllowed'
@@ -16,16 +19,22 @@ interface RevisionEditorProps {
   onDone: () => void
 }
 
-/** It alone follows the typing, so that the rest of the form is not drawn again. */
-const LiveSchedule = ({ loan, form }: { loan: Loan, form: RevisionForm }) => <RevisedSchedule loan={loan} preview={useRevisionPreview(loan, form)} />
+interface FieldsProps {
+  loan: Loan
+  form: RevisionForm
+}
 
-const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
+/** It alone follows the typing, so that the rest of the form is not drawn again. */
+const LiveSchedule = ({ loan, form }: FieldsProps) => <RevisedSchedule loan={loan} preview={useRevisionPreview(loan, form)} />
+
+const RevisionFields = memo(({ loan, form }: FieldsProps) => {
   const t = useTexts(loanFormTexts)
   const moves = useTexts(loanMoveTexts)
   const { term, name } = useLoanWords(loan)
-  const { form, newDates, busy, submit } = useRevisionForm(loan, onDone)
+  const newDates = useWatch({ control: form.control, name: 'newDates' })
   return (
-    <Screen title={t('revise')} footer={<Button shared label={t('sendProposal')} busy={busy} onPress={submit} />}>
+    <>
+      <LeaveGuard form={form} />
       <Notice message={t('reviseHint', { name })} />
       <Section title={term('repayment')} icon="event">
         <SwitchField form={form} name="newDates" label={t('newDates')} />
@@ -37,10 +46,22 @@ const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
           </>
         )}
       </Section>
-      <LateFields form={form} currency={loan.currency} />
-      <Card>
-        <TextField form={form} name="note" label={moves('note')} maxLength={280} multiline />
-      </Card>
+      <Later>
+        <LateFields form={form} currency={loan.currency} />
+        <Card>
+          <TextField form={form} name="note" label={moves('note')} maxLength={280} multiline />
+        </Card>
+      </Later>
+    </>
+  )
+})
+
+const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
+  const t = useTexts(loanFormTexts)
+  const { form, busy, submit } = useRevisionForm(loan, onDone)
+  return (
+    <Screen title={t('revise')} footer={<Button shared label={t('sendProposal')} busy={busy} onPress={submit} />}>
+      <RevisionFields loan={loan} form={form} />
     </Screen>
   )
 }

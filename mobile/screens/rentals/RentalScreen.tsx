@@ -16,7 +16,8 @@ const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
   const actions = rental && <><ChatShortcut threadId={id} /><ReportAndBlock person={otherPerson(rental)} /></>
   return (
     <Screen title={t('rental')} actions={actions} onRefresh={query.refetch}>
-      {rental ? <RentalDetail key={id} rental={rental} /> : <><Pending query={query} /><DealReads kind="rental" id={id} /></>}
+      <DealReads kind="rental" id={id} />
+      {rental ? <RentalDetail key={id} rental={rental} /> : <Pending query={query} />}
     </Screen>
   )
 }

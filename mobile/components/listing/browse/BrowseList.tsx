@@ -1,5 +1,6 @@
+import { memo } from 'react'
 import { Button, EmptyState, PagedList, Placeholders } from '@/components/ui'
-import type { Browse } from '@/hooks/listing/useBrowse'
+import { useBrowse, type FilterForm } from '@/hooks/listing/useBrowse'
 import { useRentOut } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
 import { browseTexts } from '@/lang/browse'
@@ -8,15 +9,16 @@ import { ListingCard } from '../ListingCard'
 import { Filters } from './Filters'
 
 /** Public listings under their filters. */
-export const BrowseList = ({ form, values, filtered, pages }: Browse) => {
+export const BrowseList = memo(({ form }: { form: FilterForm }) => {
   const t = useTexts(browseTexts)
   const own = useTexts(ownListingTexts)
+  const { filtered, pages } = useBrowse(form)
   const rentOut = useRentOut()
   return (
     <PagedList
       pages={pages}
       firstRows={2}
-      header={<Filters form={form} values={values} />}
+      header={<Filters form={form} />}
       renderItem={(listing) => <ListingCard listing={listing} />}
       placeholder={<Placeholders photo count={2} />}
       empty={(
@@ -28,4 +30,4 @@ export const BrowseList = ({ form, values, filtered, pages }: Browse) => {
       )}
     />
   )
-}
+})

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { periodSchema } from '@slr/contract'
 import { badgeTexts, listingTexts, problemTexts } from '@slr/lang'
 import { AmountField, CheckboxField, ChoiceField, CurrencyField, TextField } from '@/components/form'
 import { Card, Divider, Icon, Notice, Stack, Text, Touchable, type IconName } from '@/components/ui'
-import { isRangeReversed, type Browse } from '@/hooks/listing/useBrowse'
+import { isRangeReversed, type FilterForm } from '@/hooks/listing/useBrowse'
 import { useTexts } from '@/hooks/useTexts'
 import { browseTexts } from '@/lang/browse'
 import { space } from '@/theme'
@@ -32,25 +33,27 @@ const Fold = ({ title, icon, children }: FoldProps) => {
 }
 
 /** The filters beyond location and type, each in a section that folds. */
-export const FilterSections = ({ form, values }: Pick<Browse, 'form' | 'values'>) => {
+export const FilterSections = ({ form }: { form: FilterForm }) => {
   const t = useTexts(browseTexts)
   const words = useTexts(listingTexts)
   const badges = useTexts(badgeTexts)
   const problems = useTexts(problemTexts)
-  const bound = { form, currency: values.currency, allowZero: true, placeholder: t('any'), style: styles.grow }
+  const [currency, features, sort] = useWatch({ control: form.control, name: ['currency', 'features', 'sort'] })
+  const reversed = useWatch({ control: form.control, compute: isRangeReversed })
+  const bound = { form, currency, allowZero: true, placeholder: t('any'), style: styles.grow }
 
   return (
     <Card flush>
       <TextField form={form} name="q" label={t('words')} icon="search" maxLength={80} autoCorrect={false} style={styles.words} />
       <Fold icon="sell" title={words('features')}>
-        <FeatureInput value={values.features} onChange={(features) => form.setValue('features', features)} />
+        <FeatureInput value={features} onChange={(chosen) => form.setValue('features', chosen)} />
       </Fold>
       <Fold icon="payments" title={t('price')}>
         <View style={styles.pair}>
           <AmountField {...bound} name="minPriceMinor" label={t('lowest')} />
           <AmountField {...bound} name="maxPriceMinor" label={t('highest')} />
         </View>
-        {isRangeReversed(values) && <Notice tone="bad" message={problems('listing_range_reversed')} />}
+        {reversed && <Notice tone="bad" message={problems('listing_range_reversed')} />}
         <CurrencyField form={form} name="currency" />
         <ChoiceField form={form} name="period" hideLabel label={t('period')} options={periodSchema.options.map((value) => ({ value, label: words(`per_${value}`) }))} />
       </Fold>
@@ -64,7 +67,7 @@ export const FilterSections = ({ form, values }: Pick<Browse, 'form' | 'values'>
           name="sort"
           hideLabel
           label={t('sort')}
-          helper={values.sort === 'newest' ? undefined : t('sortHint')}
+          helper={sort === 'newest' ? undefined : t('sortHint')}
           options={[{ value: 'newest', label: t('newest') }, { value: 'price', label: t('sort_price') }, { value: 'price_desc', label: t('sort_price_desc') }]}
         />
       </Fold>

@@ -5,7 +5,8 @@ import { productTexts } from '@slr/lang'
 import { changesPrice } from '@slr/rules'
 import { OwnershipSection } from '@/components/badges'
 import { defaultCurrency } from '@/components/form'
-import { Button, ButtonRow, Dialog, Notice, Screen, Text } from '@/components/ui'
+import { Later } from '@/components/Later'
+import { Button, ButtonRow, Dialog, Notice, Placeholders, Screen, Text } from '@/components/ui'
 import { useListingEditor, useStoredDraft, type EditorValues } from '@/hooks/listing/useListingEditor'
 import { useTexts } from '@/hooks/useTexts'
 import { useOwnerBadgeWarning } from '@/hooks/useVerification'
@@ -76,12 +77,14 @@ const EditorForm = ({ title, listing, ownershipFirst, draft, onDiscard, onSaved 
       <WhatSection form={form} />
       <PhotosSection form={form} photos={photos} listing={listing} />
       <PriceSection form={form} />
-      <WhereSection form={form} />
-      <RequirementsSection form={form} />
-      <ProtectedSection form={form} />
-      <VisibilitySection form={form} listing={listing} />
-      {!ownershipFirst && proof}
-      <Notice tone="neutral" message={product('disclaimer')} />
+      <Later>
+        <WhereSection form={form} />
+        <RequirementsSection form={form} />
+        <ProtectedSection form={form} />
+        <VisibilitySection form={form} listing={listing} />
+        {!ownershipFirst && proof}
+        <Notice tone="neutral" message={product('disclaimer')} />
+      </Later>
 
       {previewed && <Preview values={previewed} listing={listing} onClose={() => setPreviewed(undefined)} />}
       {repriced && (
@@ -98,5 +101,7 @@ const EditorForm = ({ title, listing, ownershipFirst, draft, onDiscard, onSaved 
 /** The listing editor, going on from a draft where there is one. */
 export const ListingEditor = (props: ListingEditorProps) => {
   const { draft, discard } = useStoredDraft(props.listing)
-  return draft === undefined ? <Screen title={props.title} /> : <EditorForm key={draft ? 'draft' : 'fresh'} {...props} draft={draft} onDiscard={discard} />
+  return draft === undefined
+    ? <Screen title={props.title}><Placeholders count={0} /></Screen>
+    : <EditorForm key={draft ? 'draft' : 'fresh'} {...props} draft={draft} onDiscard={discard} />
 }

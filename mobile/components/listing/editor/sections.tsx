@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { listingTypeSchema, periodSchema, requiredDocSchema, type Listing } from '@slr/contract'
@@ -17,7 +18,7 @@ interface SectionProps {
   form: EditorForm
 }
 
-export const WhatSection = ({ form }: SectionProps) => {
+export const WhatSection = memo(({ form }: SectionProps) => {
   const t = useTexts(listingEditorTexts)
   const words = useTexts(listingTexts)
   const types = listingTypeSchema.options.map((value) => ({ value, label: words(value), icon: typeIcons[value] }))
@@ -28,9 +29,9 @@ export const WhatSection = ({ form }: SectionProps) => {
       <TextField form={form} name="description" label={t('description')} helper={t('optional')} multiline />
     </Section>
   )
-}
+})
 
-export const PriceSection = ({ form }: SectionProps) => {
+export const PriceSection = memo(({ form }: SectionProps) => {
   const t = useTexts(listingEditorTexts)
   const words = useTexts(listingTexts)
   const currency = useWatch({ control: form.control, name: 'currency' })
@@ -44,21 +45,30 @@ export const PriceSection = ({ form }: SectionProps) => {
       <AmountField form={form} name="depositMinor" label={words('deposit')} helper={t('depositHint')} currency={currency} allowZero />
     </Section>
   )
-}
+})
 
-export const WhereSection = ({ form }: SectionProps) => {
+const LocationField = ({ form }: SectionProps) => {
   const t = useTexts(listingEditorTexts)
   const { field: { ref, value, onChange }, fieldState } = useController({ control: form.control, name: 'locationText' })
-  const features = useController({ control: form.control, name: 'features' })
-  return (
-    <Section icon="place" title={t('where')}>
-      <LocationInput ref={ref} value={value} onChange={onChange} helper={t('locationHint')} error={fieldState.error?.message} />
-      <FeatureInput inForm value={features.field.value} onChange={features.field.onChange} error={features.fieldState.error?.message} />
-    </Section>
-  )
+  return <LocationInput ref={ref} value={value} onChange={onChange} helper={t('locationHint')} error={fieldState.error?.message} />
 }
 
-export const RequirementsSection = ({ form }: SectionProps) => {
+const FeaturesField = ({ form }: SectionProps) => {
+  const { field: { value, onChange }, fieldState } = useController({ control: form.control, name: 'features' })
+  return <FeatureInput inForm value={value} onChange={onChange} error={fieldState.error?.message} />
+}
+
+export const WhereSection = memo(({ form }: SectionProps) => {
+  const t = useTexts(listingEditorTexts)
+  return (
+    <Section icon="place" title={t('where')}>
+      <LocationField form={form} />
+      <FeaturesField form={form} />
+    </Section>
+  )
+})
+
+export const RequirementsSection = memo(({ form }: SectionProps) => {
   const t = useTexts(listingEditorTexts)
   const words = useTexts(listingTexts)
   const { value, onChange } = useController({ control: form.control, name: 'requiredDocs' }).field
@@ -77,9 +87,9 @@ export const RequirementsSection = ({ form }: SectionProps) => {
       </View>
     </Section>
   )
-}
+})
 
-export const ProtectedSection = ({ form }: SectionProps) => {
+export const ProtectedSection = memo(({ form }: SectionProps) => {
   const t = useTexts(listingEditorTexts)
   const protects = useWatch({ control: form.control, name: 'protectOnlyAfterPayment' })
   return (
@@ -88,9 +98,9 @@ export const ProtectedSection = ({ form }: SectionProps) => {
       <SwitchField form={form} name="protectOnlyAfterPayment" label={t('protect')} helper={t(protects ? 'protectOn' : 'protectOff')} />
     </Section>
   )
-}
+})
 
-export const VisibilitySection = ({ form, listing }: SectionProps & { listing?: Listing }) => {
+export const VisibilitySection = memo(({ form, listing }: SectionProps & { listing?: Listing }) => {
   const t = useTexts(listingEditorTexts)
   const own = useTexts(ownListingTexts)
   const isPublic = useWatch({ control: form.control, name: 'visibility' }) === 'public'
@@ -107,7 +117,7 @@ export const VisibilitySection = ({ form, listing }: SectionProps & { listing?: 
       />
     </Section>
   )
-}
+})
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.gap },

@@ -1,8 +1,7 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Installment, Loan } from '@slr/contract'
 import { isLoanClosed, shownStatus } from '@slr/rules'
-import { Button, Icon, Inline, Pill, Section, Text, Touchable } from '@/components/ui'
+import { Icon, Inline, Pill, RowWindow, Section, Text, Touchable } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { space, typography } from '@/theme'
 import { toneOf } from '../status'
@@ -13,7 +12,6 @@ interface InstallmentsProps {
 }
 
 const FIRST_SHOWN = 12
-const STEP = 36
 
 const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { installment: Installment }) => {
   const { t, term, money, day } = useLoanWords(loan)
@@ -49,16 +47,16 @@ const InstallmentRow = ({ loan, installment, onOpen }: InstallmentsProps & { ins
 export const Installments = ({ loan, onOpen }: InstallmentsProps) => {
   const { t, term } = useLoanWords(loan)
   const { installments } = loan
-  const [extra, setExtra] = useState({ before: 0, after: 0 })
   const start = Math.max(0, Math.min(installments.findIndex(({ owedMinor }) => owedMinor > 0) - 2, installments.length - FIRST_SHOWN))
-  const [from, to] = [Math.max(0, start - extra.before), start + FIRST_SHOWN + extra.after]
   return (
     <Section title={term('installments')} icon="event">
-      <View>
-        {from > 0 && <Button small variant="text" label={t('showEarlier')} onPress={() => setExtra({ ...extra, before: extra.before + STEP })} />}
-        {installments.slice(from, to).map((installment) => <InstallmentRow key={installment.index} loan={loan} installment={installment} onOpen={onOpen} />)}
-        {to < installments.length && <Button small variant="text" label={t('showLater')} onPress={() => setExtra({ ...extra, after: extra.after + STEP })} />}
-      </View>
+      <RowWindow
+        rows={installments}
+        start={start}
+        first={FIRST_SHOWN}
+        labels={{ before: t('showEarlier'), after: t('showLater') }}
+        renderRow={(installment) => <InstallmentRow key={installment.index} loan={loan} installment={installment} onOpen={onOpen} />}
+      />
     </Section>
   )
 }

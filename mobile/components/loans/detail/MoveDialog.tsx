@@ -32,7 +32,7 @@ interface PaymentFieldsProps extends Omit<MoveDialogProps, 'onClose'> {
 const PaymentFields = ({ loan, move: { action, index = 0 }, form }: PaymentFieldsProps) => {
   const t = useTexts(loanMoveTexts)
   const { money } = useLoanWords(loan)
-  const { amountMinor, paidOn } = useWatch({ control: form.control })
+  const [amountMinor, paidOn] = useWatch({ control: form.control, name: ['amountMinor', 'paidOn'] })
   const allMinor = loan.balanceMinor - loan.markedMinor
   const thenMinor = owedAsOf(loan, index, paidOn ?? loan.today)
   const feeWaits = unpaidFee(loan, index) > 0 && (amountMinor ?? 0) < dueNow(loan) && dueNow(loan) > (loan.installments[index]?.owedMinor ?? 0)

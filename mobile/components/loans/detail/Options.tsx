@@ -30,7 +30,7 @@ const StatementRow = ({ loan, format }: { loan: Loan, format: 'pdf' | 'csv' }) =
   const { t } = useLoanWords(loan)
   const { run, busy } = useStatement(loan, format)
   const look = format === 'pdf' ? { icon: 'picture-as-pdf', title: t('statementPdf') } as const : { icon: 'table-chart', title: t('statementCsv') } as const
-  return <Row shared {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
+  return <Row shared="evenSuspended" {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
 }
 
 /** Statements, and the moves that are seldom needed. */

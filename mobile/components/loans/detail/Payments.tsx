@@ -1,12 +1,10 @@
-import { Fragment, useState } from 'react'
+import { Fragment } from 'react'
 import { StyleSheet } from 'react-native'
 import type { LoanPayment } from '@slr/contract'
 import { answerablePayments, shownPaymentStatus, sumOf } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
-import { Button, ButtonRow, Divider, Inline, Pill, Section, Stack, Text } from '@/components/ui'
+import { ButtonRow, Divider, Inline, Pill, RowWindow, Section, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
-import { useTexts } from '@/hooks/useTexts'
-import { commonTexts } from '@/lang/common'
 import { space } from '@/theme'
 import { toneOf } from '../status'
 import { MoveButton, type LoanPartProps } from './MoveButton'
@@ -62,23 +60,26 @@ interface PaymentsProps extends LoanPartProps {
 /** Payments, newest first, each with its proofs and the answers that it can get. */
 export const Payments = ({ loan, ask, waiting = false }: PaymentsProps) => {
   const { t, term } = useLoanWords(loan)
-  const common = useTexts(commonTexts)
-  const [shown, setShown] = useState(FIRST_SHOWN)
   const payments = loan.payments.filter(({ status }) => (status === 'marked' && loan.state === 'repaying') === waiting).reverse()
   return payments.length > 0 && (
     <Section title={waiting ? t('toConfirm') : term('payments')} icon={waiting ? 'pending-actions' : 'receipt-long'}>
-      {payments.slice(0, shown).map((payment, position) => (
-        <Fragment key={payment.id}>
-          {position > 0 && <Divider />}
-          <Payment loan={loan} ask={ask} payment={payment} />
-        </Fragment>
-      ))}
-      {payments.length > shown && <Button small variant="text" label={common('showMore')} onPress={() => setShown(shown + 4 * FIRST_SHOWN)} />}
+      <RowWindow
+        rows={payments}
+        first={FIRST_SHOWN}
+        style={styles.list}
+        renderRow={(payment, { isFirst }) => (
+          <Fragment key={payment.id}>
+            {!isFirst && <Divider />}
+            <Payment loan={loan} ask={ask} payment={payment} />
+          </Fragment>
+        )}
+      />
     </Section>
   )
 }
 
 const styles = StyleSheet.create({
+  list: { gap: space.md },
   // Lines the words of a bare button up with the text above it.
   quiet: { marginHorizontal: -space.sm, marginVertical: -space.xs },
 })

@@ -1,4 +1,6 @@
+import { memo } from 'react'
 import { useWatch } from 'react-hook-form'
+import type { Profile } from '@slr/contract'
 import { Badges } from '@/components/badges'
 import { ChoiceField, TextField } from '@/components/form'
 import { Icon, Initials, Inline, Row, Section, Text } from '@/components/ui'
@@ -15,31 +17,35 @@ interface CounterpartyFieldsProps {
 
 const MAX_SUGGESTIONS = 5
 
-const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
-  const t = useTexts(loanFormTexts)
+const Suggestion = memo(({ form, person, chosen }: CounterpartyFieldsProps & { person: Profile, chosen: boolean }) => {
   const format = useFormat()
   const { colors } = useTheme()
+  return (
+    <Row
+      left={<Initials person={person} />}
+      title={format.person(person)}
+      detail={person.displayName}
+      right={(
+        <Inline>
+          <Badges owner={person} compact plain />
+          {chosen && <Icon name="check-circle" color={colors.success} />}
+        </Inline>
+      )}
+      onPress={chosen ? undefined : () => form.setValue('counterpartyUsername', person.username, { shouldDirty: true, shouldValidate: true })}
+    />
+  )
+})
+
+const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
+  const t = useTexts(loanFormTexts)
   const typed = useWatch({ control: form.control, name: 'counterpartyUsername' })
   const { people, settled } = useUserSearch(typed)
-  const chosen = people.find(({ username }) => username.toLowerCase() === typed.trim().replace(/^@/, '').toLowerCase())
-  const choose = (username: string) => form.setValue('counterpartyUsername', username, { shouldDirty: true, shouldValidate: true })
+  const name = typed.trim().replace(/^@/, '').toLowerCase()
   return (
     <>
       <TextField form={form} name="counterpartyUsername" label={t('username')} icon="search" autoCapitalize="none" autoCorrect={false} autoComplete="off" maxLength={40} />
       {people.slice(0, MAX_SUGGESTIONS).map((person) => (
-        <Row
-          key={person.id}
-          left={<Initials person={person} />}
-          title={format.person(person)}
-          detail={person.displayName}
-          right={(
-            <Inline>
-              <Badges owner={person} compact plain />
-              {person === chosen && <Icon name="check-circle" color={colors.success} />}
-            </Inline>
-          )}
-          onPress={person === chosen ? undefined : () => choose(person.username)}
-        />
+        <Suggestion key={person.id} form={form} person={person} chosen={person.username.toLowerCase() === name} />
       ))}
       {settled && people.length === 0 && <Text variant="small" color="muted">{t('nobody')}</Text>}
     </>
@@ -47,7 +53,7 @@ const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
 }
 
 /** Who the loan is with: someone found by username, or whoever gets the link. */
-export const CounterpartyFields = ({ form }: CounterpartyFieldsProps) => {
+export const CounterpartyFields = memo(({ form }: CounterpartyFieldsProps) => {
   const t = useTexts(loanFormTexts)
   const [role, shareLink] = useWatch({ control: form.control, name: ['role', 'shareLink'] })
   const ways = [{ value: false, label: t('byUsername'), icon: 'alternate-email' }, { value: true, label: t('byLink'), icon: 'link' }] as const
@@ -57,4 +63,4 @@ export const CounterpartyFields = ({ form }: CounterpartyFieldsProps) => {
       {shareLink ? <Text variant="small" color="muted">{t('linkHint')}</Text> : <PersonSearch form={form} />}
     </Section>
   )
-}
+})

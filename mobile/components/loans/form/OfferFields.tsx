@@ -1,6 +1,8 @@
+import { memo } from 'react'
 import { useWatch } from 'react-hook-form'
 import { loanTexts, productTexts } from '@slr/lang'
-import { AmountField, ChoiceField, CurrencyField, DateField, TextField } from '@/components/form'
+import { AmountField, ChoiceField, CurrencyField, DateField, LeaveGuard, TextField } from '@/components/form'
+import { Later } from '@/components/Later'
 import { Notice, Section } from '@/components/ui'
 import { useOfferPreview, type OfferForm } from '@/hooks/loans/useOfferForm'
 import { useFormat } from '@/hooks/useFormat'
@@ -31,7 +33,7 @@ const OfferPreview = ({ form }: OfferFieldsProps) => {
 }
 
 /** The terms of an offer, with the schedule that they make. */
-export const OfferFields = ({ form }: OfferFieldsProps) => {
+export const OfferFields = memo(({ form }: OfferFieldsProps) => {
   const t = useTexts(loanFormTexts)
   const term = useTexts(loanTexts)
   const product = useTexts(productTexts)
@@ -39,6 +41,7 @@ export const OfferFields = ({ form }: OfferFieldsProps) => {
   const ways = [{ value: false, label: t('once') }, { value: true, label: t('inInstallments') }]
   return (
     <>
+      <LeaveGuard form={form} />
       <Section title={t('howMuch')} icon="payments">
         <FieldPair>
           <AmountField form={form} name="amountMinor" label={term('amount')} currency={currency} right={null} />
@@ -52,9 +55,11 @@ export const OfferFields = ({ form }: OfferFieldsProps) => {
         {inInstallments ? <SplitFields form={form} /> : <DateField form={form} name="dueDate" label={term('dueDate')} min={startDate} />}
         <OfferPreview form={form} />
       </Section>
-      <LateFields form={form} currency={currency} />
-      <PriorPayments form={form} />
-      <Notice tone="neutral" message={product('disclaimer')} />
+      <Later>
+        <LateFields form={form} currency={currency} />
+        <PriorPayments form={form} />
+        <Notice tone="neutral" message={product('disclaimer')} />
+      </Later>
     </>
   )
-}
+})

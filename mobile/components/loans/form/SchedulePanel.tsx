@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { sumOf } from '@slr/rules'
 import { Card, Inline, Notice, Stack, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
@@ -22,12 +22,12 @@ interface PanelLineProps {
   strong?: boolean
 }
 
-export const PanelLine = ({ label, value, strong }: PanelLineProps) => (
+export const PanelLine = memo(({ label, value, strong }: PanelLineProps) => (
   <Inline spread accessible>
     <Text tone="good" variant={strong ? 'strong' : 'body'}>{label}</Text>
     <Text tone="good" variant="strong">{value}</Text>
   </Inline>
-)
+))
 
 /** A schedule that is not agreed yet. A long one shows its first lines and its last, which takes the remainder. */
 export const SchedulePanel = ({ lines, currency, problem, children }: SchedulePanelProps) => {
