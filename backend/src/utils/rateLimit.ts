@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache'
-import mongoose from 'mongoose'
+import mongoose, { type mongo } from 'mongoose'
 import { RateLimiterMongo, RateLimiterRes } from 'rate-limiter-flexible'
 import { Refusal } from '@slr/contract'
 import { settings } from '@/config/env'
@@ -22,7 +22,8 @@ export type RateLimit = (client: string) => Promise<void>
 
 /** A request-rate limit that all servers share. */
 export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions): RateLimit => {
-  let shared: RateLimiterMongo | undefined
+  // A limiter keeps the connection that it was made on, and a process can open another.
+  const limiters = new WeakMap<mongo.MongoClient, RateLimiterMongo>()
 
   return async (client) => {
     const localKey = `${name}:${client}`
@@ -32,15 +33,17 @@ export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions):
     let refused = count.blockedUntil > Date.now()
     if (!refused && ++count.unreported >= batch) {
       count.unreported = 0
-      shared ??= new RateLimiterMongo({
+      const database = mongoose.connection.getClient()
+      const shared = limiters.get(database) ?? new RateLimiterMongo({
         // A count does not wait for the disk. The commit of the work that it lets through saves it too.
-        storeClient: mongoose.connection.getClient().db(mongoose.connection.name, { writeConcern: { w: 1, journal: false } }),
+        storeClient: database.db(mongoose.connection.name, { writeConcern: { w: 1, journal: false } }),
         tableName: RateCount.collection.name,
         disableIndexesCreation: true,
         keyPrefix: name,
         points: Math.ceil(points * settings.RATE_LIMIT_FACTOR),
         duration: seconds,
       })
+      limiters.set(database, shared)
       await shared.consume(digest(client), batch).catch((outcome: unknown) => {
         if (!(outcome instanceof RateLimiterRes)) {
           throw outcome
