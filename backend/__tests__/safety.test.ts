@@ -63,7 +63,7 @@ test('a take-down settles every report on the listing, and holds until staff res
   const { owner, renter, listing } = await rentalStory(server)
   const { body: first } = await report(renter, 'listing', listing).expect(201)
   await report(await server.person('bo'), 'listing', listing).expect(201)
-  await resolve(first, 'taken_down').expect(200)
+  expect((await resolve(first, 'taken_down').expect(200)).body.listing).toMatchObject({ id: listing.id, takenDown: true })
   await resolve(first, 'dismissed').expect(409)
 
   expect(await openReportsOn(listing)).toEqual([])

@@ -19,8 +19,8 @@ export const reports: Handler<Api['reports']> = async ({ query }) => {
 }
 
 export const resolve: Handler<Api['resolve']> = async ({ tx, user, params, body }) => {
-  const report = await resolveReport(tx, params.id, body.outcome, { reviewerId: user._id, note: body.note })
-  return presentReport(report, await recallUsers([report.reporterId, report.personId]), await reportedListings([report], tx))
+  const { report, listings } = await resolveReport(tx, params.id, body.outcome, { reviewerId: user._id, note: body.note })
+  return presentReport(report, await recallUsers([report.reporterId, report.personId]), listings)
 }
 
 export const users: Handler<Api['users']> = async ({ query }) => mapPage(await findAccounts(query.q, query), presentStaffUser)
