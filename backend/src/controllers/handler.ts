@@ -5,7 +5,7 @@ import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import type { Json } from '@/utils/json'
 
-type Caller<E extends Endpoint> = E['access'] extends 'public' | 'optional'
+export type Caller<E extends Endpoint> = E['access'] extends 'public' | 'optional'
   ? { user?: UserRecord, sessionId?: string }
   : { user: UserRecord, sessionId: string }
 

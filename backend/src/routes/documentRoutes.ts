@@ -7,6 +7,6 @@ import { route } from './route'
 const uploads = defineLimit({ name: 'uploads', points: 300, seconds: 3600 })
 
 export const documentRoutes = [
-  route(documentApi.upload, documentController.upload, { readBody: receiveUpload, limit: ({ user }) => uploads(user._id), prepare: documentController.store }),
+  route(documentApi.upload, documentController.upload, { admit: ({ user }) => uploads(user._id), readBody: receiveUpload, prepare: documentController.store }),
   route(documentApi.file, documentController.file),
 ]

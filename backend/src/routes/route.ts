@@ -2,7 +2,7 @@ import { promisify } from 'node:util'
 import type { Request, RequestHandler, Response } from 'express'
 import type { z } from 'zod'
 import type { Endpoint } from '@slr/contract'
-import type { Call, Handler } from '@/controllers/handler'
+import type { Call, Caller, Handler } from '@/controllers/handler'
 import { COMPRESS_FROM, compressAnswer } from '@/middlewares/compress'
 import { guard, languageOf } from '@/middlewares/guard'
 import { InputError } from '@/middlewares/handleError'
@@ -21,6 +21,8 @@ export interface Route {
 }
 
 interface RouteOptions<E extends Endpoint, Prepared> {
+  /** Counts the call before a large body is read, so that one which is then refused counts too. */
+  admit?: (caller: Caller<E>) => Promise<unknown>
   /** Reads the body in place of the JSON parser, once the caller is known. */
   readBody?: RequestHandler
   /** Counts the call against a rate limit of its own. */
@@ -41,7 +43,7 @@ const parse = (schema: z.ZodType | undefined, input: unknown) => {
 export const route = <E extends Endpoint, Prepared = undefined>(
   endpoint: E,
   handler: Handler<NoInfer<E>, NoInfer<Prepared>>,
-  { readBody = readJson, limit, prepare }: RouteOptions<NoInfer<E>, Prepared> = {},
+  { admit, readBody = readJson, limit, prepare }: RouteOptions<NoInfer<E>, Prepared> = {},
 ): Route => {
   const read = promisify(readBody as (req: Request, res: Response, done: (error?: unknown) => void) => void)
   const status = endpoint.status ?? (endpoint.response || endpoint.produces ? 200 : 204)
@@ -52,6 +54,7 @@ export const route = <E extends Endpoint, Prepared = undefined>(
     res.setHeader('Cache-Control', 'no-store')
     await requireDatabase()
     const caller = await guard(req, endpoint)
+    await admit?.(caller as Caller<E>)
     if (endpoint.body) {
       await read(req, res)
     }
