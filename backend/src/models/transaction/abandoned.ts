@@ -10,7 +10,7 @@ export const ABANDONED_AFTER = 3000
 const findAndEnd = async (admin: mongo.Db) => {
   const abandoned = await admin.aggregate<{ lsid: { id: mongo.UUID } }>([
     { $currentOp: {} },
-    { $match: { 'appName': APP_NAME, 'active': false, 'transaction.timeInactiveMicros': { $gt: ABANDONED_AFTER * 1000 } } },
+    { $match: { appName: APP_NAME, active: false, 'transaction.timeInactiveMicros': { $gt: ABANDONED_AFTER * 1000 } } },
   ]).toArray()
   // An empty list would end every session.
   if (abandoned.length > 0) {
