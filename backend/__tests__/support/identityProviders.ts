@@ -1,4 +1,4 @@
-import { generateKeyPairSync, randomUUID } from 'node:crypto'
+import { createPrivateKey, createPublicKey, generateKeyPairSync, randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -15,12 +15,19 @@ const defaults = {
   google: { iss: 'https://accounts.google.com', aud: 'web-client' },
 }
 
-export const newSigningKey = () => generateKeyPairSync('rsa', { modulusLength: 2048 })
+// By way of text, since Node 20 can deadlock while it exports the very key object that it generated.
+const newKeyPair = (type, options) => {
+  const asText = { privateKeyEncoding: { type: 'pkcs8', format: 'pem' }, publicKeyEncoding: { type: 'spki', format: 'pem' } }
+  const { privateKey, publicKey } = generateKeyPairSync(type, { ...options, ...asText })
+  return { privateKey: createPrivateKey(privateKey), publicKey: createPublicKey(publicKey) }
+}
+
+export const newSigningKey = () => newKeyPair('rsa', { modulusLength: 2048 })
 
 /** Stands in for Apple and Google on loopback: their keys, and Apple's token and revoke routes. */
 export const useIdentityProviders = () => {
   const signing = newSigningKey()
-  const team = generateKeyPairSync('ec', { namedCurve: 'P-256' })
+  const team = newKeyPair('ec', { namedCurve: 'P-256' })
   let listener, folder
 
   const standIn = {
