@@ -3,6 +3,7 @@ import { once } from 'node:events'
 import { mkdtemp } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { MongoNetworkError } from 'mongodb'
 import { connectToMember, databaseName, freePort, hasExited, isPrimary, loopback, replicaSet, startMongod, waitUntil } from './mongod'
 
 // Runs in a process of its own. Its input closes however its parent ends, so a killed test run leaves nothing behind.
@@ -31,8 +32,16 @@ const openMember = async (dbPath: string, tellSweeper: (line: string) => void) =
     if (hasExited(child)) {
       return false
     }
-    const client = await connectToMember(port)
-    return isPrimary(client).finally(() => client.close())
+    try {
+      const client = await connectToMember(port)
+      return await isPrimary(client).finally(() => client.close())
+    } catch (error) {
+      // A member hangs up on everyone as it gives way to another.
+      if (error instanceof MongoNetworkError) {
+        return false
+      }
+      throw error
+    }
   }
   await start()
   return { port, start, kill, freeze: () => child.kill('SIGSTOP'), thaw: () => child.kill('SIGCONT'), isPrimary: leads }
