@@ -2,7 +2,7 @@ import { Refusal } from '@slr/contract'
 import { isListed, mayOpenListing, type ListingStanding, type ListingVisitor } from '@slr/rules'
 import { Invite } from '@/models/Invite'
 import { Listing, type ListingRecord } from '@/models/Listing'
-import { defineLookup, readById, type Tx } from '@/models/transaction'
+import { lookupBy, readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { rentalAccess } from '@/services/rental/listingRentals'
 import { blockedIdsFor } from '@/services/safety'
@@ -62,10 +62,7 @@ const admit = async (listing: ListingRecord | undefined, viewerId: string | unde
 export const viewListing = async (viewerId: string | undefined, id: string, tokens: Tokens = {}, tx?: Tx) =>
   admit(await (tx ? readById(Listing, id, tx) : recentListings.get(id)), viewerId, tokens)
 
-const listingsLinked = defineLookup(Listing, {
-  filter: (tokens: string[]) => ({ linkToken: { $in: tokens } }),
-  belongs: ({ linkToken }, token) => linkToken === token,
-})
+const listingsLinked = lookupBy(Listing, 'linkToken')
 
 /** The link that others pass on holds the id in place of the token, and so opens only what the id does. */
 export const viewByLink = async (viewerId: string | undefined, linkToken: string) =>

@@ -1,6 +1,6 @@
 import { advanceRental, changesRentalPrice, dayIn, isRentalOpen, isRentalPaid, rentalActions } from '@slr/rules'
 import { Rental, type RentalRecord } from '@/models/Rental'
-import { defineLookup, type Tx } from '@/models/transaction'
+import { defineLookup, lookupBy, type Tx } from '@/models/transaction'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { clock } from '@/utils/clock'
 import { saveRental } from './saveRental'
@@ -10,10 +10,7 @@ type PricedListing = Pick<RentalRecord, '_id' | 'priceMinor' | 'depositMinor' | 
 // The index by listing holds only rentals, so a query must name the kind to use it.
 const openRental = { kind: 'rental', open: true } as const
 
-const openRentalsOn = defineLookup(Rental, {
-  filter: (ids: string[]) => ({ ...openRental, listingId: { $in: ids } }),
-  belongs: ({ listingId }, id) => listingId === id,
-})
+const openRentalsOn = lookupBy(Rental, 'listingId', openRental)
 
 const requestsOn = defineLookup(Rental, {
   filter: (ids: string[]) => ({ ...openRental, listingId: { $in: ids }, step: 'requested' as const }),
