@@ -1,12 +1,21 @@
 import { SettingsError } from '@/config/env'
 import { Meta } from '@/models/Meta'
-import { refileListings } from './refileListings'
+import { refileListings } from './migrations/refileListings'
 
 /** Takes the stored data one format version up. Servers may start together or die midway, so it must be safe to repeat. */
 type Migration = () => Promise<void>
 
+const inOrder = (steps: Migration[]): Migration => async () => {
+  for (const step of steps) {
+    await step()
+  }
+}
+
+const toFormat3 = inOrder([
+])
+
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */
-const released: Migration[] = [refileListings]
+const released: Migration[] = [refileListings, toFormat3]
 
 /** Brings the database to this release's format, and refuses one that a later release wrote. */
 export const migrate = async (migrations = released) => {
