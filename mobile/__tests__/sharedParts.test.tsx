@@ -49,7 +49,7 @@ describe('a form', () => {
         <DateField form={form} name="day" label="Due" />
         <SwitchField form={form} name="remind" label="Remind me" />
         <Button label="Fill" onPress={() => form.setValue('amount', 4200)} />
-        <Button shared label="Save" onPress={form.handleSubmit(save.run)} />
+        <Button needsServer label="Save" onPress={form.handleSubmit(save.run)} />
       </Screen>
     )
   }

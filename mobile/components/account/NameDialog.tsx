@@ -16,7 +16,7 @@ export const NameDialog = ({ onClose }: NameDialogProps) => {
   const user = useUser()
   const { form, submit, busy } = useRename(user.displayName, onClose)
   return (
-    <Dialog title={t('editName')} onClose={onClose} action={{ label: common('save'), onPress: submit, busy, shared: true }}>
+    <Dialog title={t('editName')} onClose={onClose} action={{ label: common('save'), onPress: submit, busy, needsServer: true }}>
       <TextField form={form} name="displayName" label={t('displayName')} helper={t('displayNameHelp')} autoComplete="name" autoCapitalize="words" onSubmitEditing={() => submit()} />
       {user.identityVerified && <Notice tone="waiting" icon="warning-amber" message={t('renameClearsBadge')} />}
     </Dialog>

@@ -35,7 +35,7 @@ export const AttachmentPicker = ({ uploads, label, helper, error, imagesOnly }: 
             <Button
               key={source}
               small
-              shared
+              needsServer
               variant="secondary"
               icon={icon}
               label={t(source)}

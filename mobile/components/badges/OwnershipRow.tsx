@@ -19,7 +19,7 @@ export const OwnershipRow = ({ listingId }: OwnershipRowProps) => {
   const openEditor = () => navigation.navigate('ListingEditor', { id: listingId, first: 'ownership' })
   return (
     <>
-      <Row shared icon="verified" title={t('ownership')} detail={verification && nameOf(verification.status)} onPress={openEditor} />
+      <Row needsServer icon="verified" title={t('ownership')} detail={verification && nameOf(verification.status)} onPress={openEditor} />
       {verification && <Grounds verification={verification} />}
     </>
   )

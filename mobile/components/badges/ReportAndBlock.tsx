@@ -18,8 +18,8 @@ interface BlockRowProps {
 const BlockRow = ({ userId, name, onBlock, onUnblock }: BlockRowProps) => {
   const t = useTexts(safetyTexts)
   return useIsBlocked(userId)
-    ? <Row shared icon="undo" title={t('unblockPerson', { name })} onPress={onUnblock} />
-    : <Row shared danger icon="block" title={t('blockPerson', { name })} onPress={onBlock} />
+    ? <Row needsServer icon="undo" title={t('unblockPerson', { name })} onPress={onUnblock} />
+    : <Row needsServer danger icon="block" title={t('blockPerson', { name })} onPress={onBlock} />
 }
 
 interface ReportAndBlockProps {
@@ -51,8 +51,8 @@ export const ReportAndBlock = ({ person, listingId, linkToken }: ReportAndBlockP
       <HeaderButton icon="outlined-flag" label={t('menu')} onPress={() => setShowing('menu')} />
       {showing === 'menu' && (
         <Dialog title={t('menu')} onClose={close}>
-          {!!listingId && <Row shared icon="outlined-flag" title={t('reportListing')} onPress={() => setShowing('listing')} />}
-          <Row shared icon="person-outline" title={t('reportPerson', { name })} onPress={() => setShowing('user')} />
+          {!!listingId && <Row needsServer icon="outlined-flag" title={t('reportListing')} onPress={() => setShowing('listing')} />}
+          <Row needsServer icon="person-outline" title={t('reportPerson', { name })} onPress={() => setShowing('user')} />
           <BlockRow userId={person.id} name={name} onBlock={closeAnd(block)} onUnblock={closeAnd(unblock)} />
         </Dialog>
       )}

@@ -17,7 +17,7 @@ export const ReportDialog = ({ title, reported, onClose }: ReportDialogProps) =>
   const reasonName = useTexts(reportReasonTexts)
   const { form, submit, busy } = useReport(reported, onClose)
   return (
-    <Dialog title={title} onClose={onClose} action={{ label: t('sendReport'), onPress: submit, busy, shared: true }}>
+    <Dialog title={title} onClose={onClose} action={{ label: t('sendReport'), onPress: submit, busy, needsServer: true }}>
       <Text variant="small" color="muted">{t('reportHint')}</Text>
       <SelectField form={form} name="reason" label={t('reason')} options={reportReasonSchema.options.map((value) => ({ value, label: reasonName(value) }))} />
       <TextField form={form} name="note" label={t('details')} multiline />

@@ -44,7 +44,7 @@ export const VerificationStatus = ({ verification, listingId }: VerificationStat
       {status === 'pending' && (
         <>
           <Attachments items={pages} label={t('page')} />
-          <Button small shared variant="secondary" label={t('withdraw')} busy={busy} onPress={withdraw} />
+          <Button small needsServer variant="secondary" label={t('withdraw')} busy={busy} onPress={withdraw} />
         </>
       )}
       {!!filesErasedAt && <Text variant="small" color="muted">{pages.length > 0 ? t('filesUntil', { day: format.dayOf(filesErasedAt) }) : t('filesGone')}</Text>}

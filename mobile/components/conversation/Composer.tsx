@@ -55,7 +55,7 @@ export const Composer = ({ threadId, open, onSend }: ComposerProps) => {
       {excess > 0 && <Text role="alert" variant="small" color="error">{t('tooLong', { count: excess, max: MAX_MESSAGE_LENGTH })}</Text>}
       {(open || !!text) && (
         <View style={styles.row}>
-          <IconButton shared icon="add-photo-alternate" label={t('addPhoto')} disabled={!open} onPress={() => setPicking(!picking)} />
+          <IconButton needsServer icon="add-photo-alternate" label={t('addPhoto')} disabled={!open} onPress={() => setPicking(!picking)} />
           <TextInput
             multiline
             numberOfLines={Platform.OS === 'web' ? guessRows(typed) : undefined}

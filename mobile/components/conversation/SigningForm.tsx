@@ -32,7 +32,7 @@ export const SigningForm = ({ agreement }: SigningFormProps) => {
       )}
       <TextField form={form} name="typedName" label={t('legalName')} autoComplete="name" autoCapitalize="words" autoCorrect={false} />
       <CheckboxField form={form} name="accepted" label={words('consent')} />
-      <Button shared label={t('sign')} busy={busy} onPress={submit} />
+      <Button needsServer label={t('sign')} busy={busy} onPress={submit} />
     </Section>
   )
 }

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form'
 import { Switch as NativeSwitch, StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
-import { useBarred, type Shared } from '@/hooks/useBarred'
+import { useBarred, type NeedsServer } from '@/hooks/useBarred'
 import { space, useTheme } from '@/theme'
 import { Bound, type Binding } from './Bound'
 import { Decoration } from './Decoration'
@@ -13,13 +13,13 @@ interface ToggleProps extends FieldLook {
   value: boolean
   onChange: (value: boolean) => unknown
   disabled?: boolean
-  shared?: Shared
+  needsServer?: NeedsServer
 }
 
 /** The whole line is the control, so the mark itself only has to be drawn. */
-const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, shared }: ToggleProps & { role: 'checkbox' | 'switch' }) => {
+const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, needsServer }: ToggleProps & { role: 'checkbox' | 'switch' }) => {
   const { colors } = useTheme()
-  const barred = useBarred(shared)
+  const barred = useBarred(needsServer)
   // The browser's switch has its own name for the thumb's colour when on.
   const thumb = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader }
   // The library fills an unticked box with white, in the dark too.

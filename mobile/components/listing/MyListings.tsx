@@ -36,9 +36,9 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
       </Touchable>
       <Divider />
       <Inline spread gap="xs" style={styles.actions}>
-        <Button {...labelled(common('edit'))} shared onPress={() => navigation.navigate('ListingEditor', { id })} />
+        <Button {...labelled(common('edit'))} needsServer onPress={() => navigation.navigate('ListingEditor', { id })} />
         <Button {...labelled(t('share'))} onPress={() => navigation.navigate('ListingLinks', { id })} />
-        {!takenDown && <Button {...labelled(t(status === 'active' ? 'pauseShort' : 'resume'))} shared busy={toggle.busy} onPress={toggle.run} />}
+        {!takenDown && <Button {...labelled(t(status === 'active' ? 'pauseShort' : 'resume'))} needsServer busy={toggle.busy} onPress={toggle.run} />}
       </Inline>
     </Card>
   )
@@ -55,7 +55,7 @@ export const MyListings = () => {
       renderItem={(listing) => <OwnListingCard listing={listing} />}
       empty={(
         <EmptyState icon="add-home" title={t('empty')} message={t('emptyHint')}>
-          <Button shared label={t('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />
+          <Button needsServer label={t('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />
         </EmptyState>
       )}
     />

@@ -20,9 +20,9 @@ export const DealReminders = ({ kind, refId, overdue }: DealRemindersProps) => {
   return (
     <Section title={t('title')} icon="notifications-none">
       <PermissionNotice offerOnly />
-      {overdue !== undefined && <Switch shared label={t('overdue')} helper={t('overdueHint')} value={overdue} onChange={recurring.run} />}
+      {overdue !== undefined && <Switch needsServer label={t('overdue')} helper={t('overdueHint')} value={overdue} onChange={recurring.run} />}
       <Switch
-        shared="evenSuspended"
+        needsServer="evenSuspended"
         label={t(`mute_${kind}`)}
         helper={t('muteHint')}
         disabled={!settings}

@@ -45,7 +45,7 @@ export const NotificationRow = ({ item }: NotificationRowProps) => {
         </View>
       </Touchable>
       <IconButton
-        shared="evenSuspended"
+        needsServer="evenSuspended"
         icon={read ? 'mail-outline' : 'mark-email-unread'}
         color={read ? 'muted' : 'primary'}
         label={t(read ? 'markUnread' : 'markRead', { title })}

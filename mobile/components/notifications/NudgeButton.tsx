@@ -13,5 +13,5 @@ interface NudgeButtonProps {
 export const NudgeButton = ({ kind, refId }: NudgeButtonProps) => {
   const t = useTexts(reminderTexts)
   const { run, busy } = useNudge(kind, refId)
-  return <Button shared variant="secondary" icon="notifications-active" label={t('nudge')} busy={busy} onPress={() => run()} />
+  return <Button needsServer variant="secondary" icon="notifications-active" label={t('nudge')} busy={busy} onPress={() => run()} />
 }

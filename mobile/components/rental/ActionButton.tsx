@@ -46,7 +46,7 @@ export const ActionButton = ({ rental, action, variant = 'secondary' }: ActionBu
   const dialog = { rental, label, onClose: () => setAsking(false) }
   return (
     <>
-      <Button shared small={variant !== 'primary'} variant={variant} danger={action === 'cancel'} label={label} busy={move.busy} onPress={press} />
+      <Button needsServer small={variant !== 'primary'} variant={variant} danger={action === 'cancel'} label={label} busy={move.busy} onPress={press} />
       {asking && (action === 'decline' || action === 'cancel' || action === 'payment_not_received') && <NoteDialog {...dialog} action={action} />}
       {asking && (action === 'payment_proof' || action === 'add_receipt') && <FilesDialog {...dialog} action={action} />}
       {asking && action === 'reprice' && <PriceDialog {...dialog} />}

@@ -26,7 +26,7 @@ export const NoteDialog = ({ rental, label, onClose, action }: DialogProps & { a
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit(({ note }) => run({ action, note: note || undefined }))
   return (
-    <Dialog title={t(`${action}Title`)} closeLabel={t('keep')} onClose={onClose} action={{ label, onPress, busy, shared: true, danger: true }}>
+    <Dialog title={t(`${action}Title`)} closeLabel={t('keep')} onClose={onClose} action={{ label, onPress, busy, needsServer: true, danger: true }}>
       <Text color="muted">{t(`${action}Hint`)}</Text>
       <TextField form={form} name="note" label={t('note')} multiline />
     </Dialog>
@@ -41,7 +41,7 @@ export const FilesDialog = ({ rental, label, onClose, action }: DialogProps & { 
   const { run, busy } = useRentalMove(rental, { onDone: onClose })
   const onPress = () => run(action === 'payment_proof' ? { action, proofIds: ids } : { action, receiptIds: ids })
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, shared: true, disabled: pending || ids.length === 0 }}>
+    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, needsServer: true, disabled: pending || ids.length === 0 }}>
       {action === 'payment_proof' && <Quote terms={rental} dates={rental} />}
       <AttachmentPicker uploads={uploads} label={t(kind)} />
     </Dialog>
@@ -63,7 +63,7 @@ export const PriceDialog = ({ rental, label, onClose }: DialogProps) => {
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit((price) => run({ action: 'reprice', ...price }))
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: common('save'), onPress, busy, shared: true }}>
+    <Dialog title={label} onClose={onClose} action={{ label: common('save'), onPress, busy, needsServer: true }}>
       <Text color="muted">{t('repriceHint')}</Text>
       <AmountField form={form} name="priceMinor" label={t('pricePer', { period })} currency={rental.currency} />
       <AmountField form={form} name="depositMinor" label={t('deposit')} currency={rental.currency} allowZero />
@@ -82,7 +82,7 @@ export const CloseDialog = ({ rental, label, onClose }: DialogProps) => {
   const onPress = form.handleSubmit(({ depositOutcome, note }) => run({ action: 'close', depositOutcome, note: note || undefined }))
   const options = depositOutcomes.map((value) => ({ value, label: t(`deposit_${value}`) }))
   return (
-    <Dialog title={label} onClose={onClose} action={{ label, onPress, busy, shared: true }}>
+    <Dialog title={label} onClose={onClose} action={{ label, onPress, busy, needsServer: true }}>
       {hasDeposit && <ChoiceField form={form} name="depositOutcome" label={t('depositOutcome')} options={options} />}
       <TextField form={form} name="note" label={t('note')} multiline />
     </Dialog>

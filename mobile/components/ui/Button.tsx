@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { useBarred, type Shared } from '@/hooks/useBarred'
+import { useBarred, type NeedsServer } from '@/hooks/useBarred'
 import { radius, sizes, space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -14,15 +14,15 @@ interface ButtonProps {
   icon?: IconName
   busy?: boolean
   disabled?: boolean
-  shared?: Shared
+  needsServer?: NeedsServer
   /** For a screen reader, where the label alone is ambiguous. */
   accessibilityLabel?: string
   style?: StyleProp<ViewStyle>
 }
 
-export const Button = ({ label, onPress, variant = 'primary', danger, small, icon, busy, disabled, shared, accessibilityLabel, style }: ButtonProps) => {
+export const Button = ({ label, onPress, variant = 'primary', danger, small, icon, busy, disabled, needsServer, accessibilityLabel, style }: ButtonProps) => {
   const { colors } = useTheme()
-  const barred = useBarred(shared)
+  const barred = useBarred(needsServer)
   const [accent, onAccent] = danger ? [colors.error, colors.onError] : [colors.primary, colors.onPrimary]
   const color = variant === 'primary' ? onAccent : accent
   const face = { primary: { backgroundColor: accent }, secondary: { borderWidth: 1, borderColor: accent }, text: styles.bare }[variant]

@@ -16,7 +16,7 @@ interface DialogProps {
   onClose: () => void
   children?: ReactNode
   /** The main button. A dialog with one may hold typed text, so a tap outside does not close it. */
-  action?: { label: string, onPress: () => unknown, busy?: boolean, disabled?: boolean, shared?: boolean, danger?: boolean }
+  action?: { label: string, onPress: () => unknown, busy?: boolean, disabled?: boolean, needsServer?: boolean, danger?: boolean }
   closeLabel?: string
   /** False where the content scrolls by itself. */
   scroll?: boolean

@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { useBarred, type Shared } from '@/hooks/useBarred'
+import { useBarred, type NeedsServer } from '@/hooks/useBarred'
 import { makeStyles, radius, sizes, space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -10,14 +10,14 @@ interface HeaderActionProps {
   onPress: () => unknown
   /** Marks the screen's main action, which is outlined. */
   icon?: IconName
-  shared?: Shared
+  needsServer?: NeedsServer
 }
 
 /** A button with words for a screen's `actions`, where an icon alone would leave people guessing. */
-export const HeaderAction = ({ label, onPress, icon, shared }: HeaderActionProps) => {
+export const HeaderAction = ({ label, onPress, icon, needsServer }: HeaderActionProps) => {
   const styles = useStyles()
   const { colors } = useTheme()
-  const barred = useBarred(shared)
+  const barred = useBarred(needsServer)
   return (
     <Touchable aria-label={label} disabled={barred} onPress={onPress} style={styles.area}>
       <View style={icon && styles.outlined}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { useBarred, type Shared } from '@/hooks/useBarred'
+import { useBarred, type NeedsServer } from '@/hooks/useBarred'
 import { radius, sizes, space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -13,12 +13,12 @@ interface IconButtonProps {
   /** A red count on the icon. Say it in the label too. */
   count?: number
   disabled?: boolean
-  shared?: Shared
+  needsServer?: NeedsServer
 }
 
-export const IconButton = ({ icon, label, onPress, color = 'primary', count, disabled, shared }: IconButtonProps) => {
+export const IconButton = ({ icon, label, onPress, color = 'primary', count, disabled, needsServer }: IconButtonProps) => {
   const { colors } = useTheme()
-  const barred = useBarred(shared)
+  const barred = useBarred(needsServer)
   return (
     <Touchable aria-label={label} disabled={disabled || barred} onPress={onPress} style={styles.area}>
       <Icon name={icon} color={colors[color]} />

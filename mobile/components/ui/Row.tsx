@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useBarred, type Shared } from '@/hooks/useBarred'
+import { useBarred, type NeedsServer } from '@/hooks/useBarred'
 import { space, useTheme } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -14,13 +14,13 @@ interface RowProps {
   right?: ReactNode
   onPress?: () => unknown
   danger?: boolean
-  shared?: Shared
+  needsServer?: NeedsServer
 }
 
 /** One line of a menu or list. With `onPress` it is a button and shows a chevron. */
-export const Row = ({ title, detail, icon, left, right, onPress, danger, shared }: RowProps) => {
+export const Row = ({ title, detail, icon, left, right, onPress, danger, needsServer }: RowProps) => {
   const { colors } = useTheme()
-  const barred = useBarred(shared)
+  const barred = useBarred(needsServer)
   const content = (
     <>
       {left ?? (icon && <Icon name={icon} color={danger ? colors.error : colors.muted} />)}

@@ -33,7 +33,7 @@ const DeleteAccountScreen = () => {
       footer={(
         <>
           <Checkbox label={t('understand')} value={understood} onChange={setUnderstood} />
-          <Button label={facts('confirm')} danger shared="evenSuspended" disabled={!understood} busy={busy} onPress={run} />
+          <Button label={facts('confirm')} danger needsServer="evenSuspended" disabled={!understood} busy={busy} onPress={run} />
         </>
       )}
     >

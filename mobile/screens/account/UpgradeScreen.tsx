@@ -42,7 +42,7 @@ const UpgradeScreen = ({ navigation, route }: ScreenProps<'Upgrade'>) => {
             enterKeyHint="go"
             onSubmitEditing={() => submit()}
           />
-          <Button label={t('redeem')} shared busy={busy} onPress={submit} />
+          <Button label={t('redeem')} needsServer busy={busy} onPress={submit} />
         </Section>
       )}
       {reached && <Button small variant="text" label={t('notNow')} onPress={navigation.goBack} />}

@@ -20,7 +20,7 @@ const BlockedPerson = ({ block: { person, createdAt } }: BlockedPersonProps) => 
         left={<Initials person={person} />}
         title={name}
         detail={t('blockedOn', { day: format.dayOf(createdAt) })}
-        right={<Button small shared variant="secondary" label={t('unblock')} accessibilityLabel={t('unblockPerson', { name })} busy={busy} onPress={unblock} />}
+        right={<Button small needsServer variant="secondary" label={t('unblock')} accessibilityLabel={t('unblockPerson', { name })} busy={busy} onPress={unblock} />}
       />
     </Card>
   )

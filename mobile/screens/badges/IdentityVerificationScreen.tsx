@@ -29,7 +29,7 @@ const IdentityVerificationScreen = () => {
   if (open && looking) {
     const buttons = (
       <>
-        <Button shared label={t('send')} busy={busy} onPress={async () => await send() && setLooking(false)} />
+        <Button needsServer label={t('send')} busy={busy} onPress={async () => await send() && setLooking(false)} />
         <Button small variant="text" label={t('changePages')} onPress={() => setLooking(false)} />
       </>
     )
@@ -57,7 +57,7 @@ const IdentityVerificationScreen = () => {
             title={name || t('nameMissing')}
             detail={name && t('nameToMatch')}
             icon="person-outline"
-            right={<Button small shared variant="text" label={t(name ? 'changeName' : 'addName')} onPress={() => setNaming(true)} />}
+            right={<Button small needsServer variant="text" label={t(name ? 'changeName' : 'addName')} onPress={() => setNaming(true)} />}
           />
           <Divider />
           <Row icon="badge" title={t('needed')} detail={t('neededHint')} />

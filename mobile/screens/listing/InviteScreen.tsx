@@ -19,7 +19,7 @@ const InviteScreen = ({ route, navigation }: ScreenProps<'Invite'>) => {
             <EmptyState icon="link-off" title={t('notClaimed')} message={failure.message}>
               {FINAL_REASONS.includes(failure.reason)
                 ? <Button label={t('goHome')} onPress={() => navigation.popTo('Home')} />
-                : <Button shared label={common('retry')} onPress={run} />}
+                : <Button needsServer label={common('retry')} onPress={run} />}
             </EmptyState>
           )
         : <Placeholders count={1} />}

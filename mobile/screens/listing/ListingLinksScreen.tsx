@@ -29,7 +29,7 @@ const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingL
       <Section icon="link" title={t('listingLink')}>
         <Text variant="small" color="muted">{t(`${listing.visibility}Hint`)}</Text>
         <ShareLinkPanel url={listing.url} message={listing.title} />
-        <Button small shared variant="text" icon="autorenew" label={t('replace')} onPress={replace} />
+        <Button small needsServer variant="text" icon="autorenew" label={t('replace')} onPress={replace} />
       </Section>
 
       <Section icon="person-add" title={t('invites')}>
@@ -43,12 +43,12 @@ const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingL
             right={(
               <>
                 {!item.claimer && <IconButton icon="share" label={t('showInvite')} onPress={() => setShown(item)} />}
-                <IconButton shared icon="close" color="muted" label={t('withdrawLabel')} onPress={() => withdraw(item.token)} />
+                <IconButton needsServer icon="close" color="muted" label={t('withdrawLabel')} onPress={() => withdraw(item.token)} />
               </>
             )}
           />
         ))}
-        <Button small shared variant="secondary" icon="add" label={t('newInvite')} busy={invite.busy} onPress={async () => setShown(await invite.run())} />
+        <Button small needsServer variant="secondary" icon="add" label={t('newInvite')} busy={invite.busy} onPress={async () => setShown(await invite.run())} />
       </Section>
 
       {shown && (

@@ -52,7 +52,7 @@ const OwnerView = ({ listing, navigation, query }: ViewProps & { listing: Listin
       title={t('listing')}
       onRefresh={query.refetch}
       actions={takesRequests && url && <HeaderButton icon="share" label={t('share')} onPress={() => share(url, title)} />}
-      footer={<Button shared icon="edit" label={own('editListing')} onPress={() => navigation.navigate('ListingEditor', { id })} />}
+      footer={<Button needsServer icon="edit" label={own('editListing')} onPress={() => navigation.navigate('ListingEditor', { id })} />}
     >
       <ListingHead listing={listing} photos={photosOf(listing, takesRequests)} />
       <OwnerTools listing={listing} />
@@ -87,7 +87,7 @@ const RenterView = ({ card, listing, linkToken, navigation, query }: RenterViewP
       footer={takesRequests && (
         <View style={styles.footer}>
           <View style={styles.part}><Price listing={card} /></View>
-          <Button shared label={t('request')} onPress={() => navigation.navigate('RentalRequest', { listingId: id, ...(linkToken && { linkToken }), ...dates })} style={styles.part} />
+          <Button needsServer label={t('request')} onPress={() => navigation.navigate('RentalRequest', { listingId: id, ...(linkToken && { linkToken }), ...dates })} style={styles.part} />
         </View>
       )}
     >

@@ -34,7 +34,7 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
       actions={(
         <>
           <HeaderAction label={links('enterCode')} onPress={() => navigation.navigate('EnterCode')} />
-          <HeaderAction shared icon="add" label={own('rentOutShort')} onPress={rentOut.run} />
+          <HeaderAction needsServer icon="add" label={own('rentOutShort')} onPress={rentOut.run} />
         </>
       )}
     >

@@ -18,7 +18,7 @@ const OfferEditor = ({ loan, onDone }: OfferEditorProps) => {
   const common = useTexts(commonTexts)
   const { form, busy, submit } = useEditedOffer(loan, onDone)
   return (
-    <Screen title={t('editOffer')} footer={<Button shared label={common('save')} busy={busy} onPress={submit} />}>
+    <Screen title={t('editOffer')} footer={<Button needsServer label={common('save')} busy={busy} onPress={submit} />}>
       <Notice message={t('editHint')} />
       <OfferFields form={form} />
     </Screen>

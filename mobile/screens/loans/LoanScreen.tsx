@@ -5,7 +5,7 @@ import { ChatShortcut } from '@/components/conversation/ChatShortcut'
 import { DealLinks } from '@/components/conversation/DealLinks'
 import { DealReads } from '@/components/DealReads'
 import { Later } from '@/components/Later'
-import { AmountDialog } from '@/components/loans/detail/AmountDialog'
+import { ExplanationDialog } from '@/components/loans/detail/ExplanationDialog'
 import { History } from '@/components/loans/detail/History'
 import { Installments } from '@/components/loans/detail/Installments'
 import { MainMoves, mainMovesOf } from '@/components/loans/detail/MainMoves'
@@ -67,7 +67,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
       </Later>
       {dialog && ('move' in dialog
         ? <MoveDialog loan={loan} move={dialog.move} onClose={close} />
-        : <AmountDialog {...part} index={dialog.explained} onClose={close} />)}
+        : <ExplanationDialog {...part} index={dialog.explained} onClose={close} />)}
     </Screen>
   )
 }

@@ -13,8 +13,8 @@ const LoansScreen = ({ navigation }: ScreenProps<'Loans'>) => {
   const { pages, totals } = useLoans()
   const { items = [] } = pages
   const small = items.length > 0
-  const request = <Button shared small={small} icon="call-received" label={t('request')} onPress={() => navigation.navigate('NewLoan', { role: 'borrower' })} />
-  const lend = <Button shared small={small} variant="secondary" icon="call-made" label={t('lend')} onPress={() => navigation.navigate('NewLoan', { role: 'lender' })} />
+  const request = <Button needsServer small={small} icon="call-received" label={t('request')} onPress={() => navigation.navigate('NewLoan', { role: 'borrower' })} />
+  const lend = <Button needsServer small={small} variant="secondary" icon="call-made" label={t('lend')} onPress={() => navigation.navigate('NewLoan', { role: 'lender' })} />
   return (
     <Screen title={t('loans')} scroll={false} footer={items.length > 0 && <ButtonRow>{request}{lend}</ButtonRow>}>
       <PagedList

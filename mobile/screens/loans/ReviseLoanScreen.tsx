@@ -60,7 +60,7 @@ const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
   const t = useTexts(loanFormTexts)
   const { form, busy, submit } = useRevisionForm(loan, onDone)
   return (
-    <Screen title={t('revise')} footer={<Button shared label={t('sendProposal')} busy={busy} onPress={submit} />}>
+    <Screen title={t('revise')} footer={<Button needsServer label={t('sendProposal')} busy={busy} onPress={submit} />}>
       <RevisionFields loan={loan} form={form} />
     </Screen>
   )

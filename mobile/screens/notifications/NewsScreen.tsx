@@ -13,7 +13,7 @@ const NewsScreen = ({ navigation }: ScreenProps<'Notifications'>) => {
   const mark = useMarkRead()
   const actions = (
     <>
-      {unread > 0 && <HeaderButton shared="evenSuspended" icon="done-all" label={t('readAll')} onPress={() => mark.run({})} />}
+      {unread > 0 && <HeaderButton needsServer="evenSuspended" icon="done-all" label={t('readAll')} onPress={() => mark.run({})} />}
       <HeaderButton icon="settings" label={settings('title')} onPress={() => navigation.navigate('NotificationSettings')} />
     </>
   )

@@ -36,12 +36,12 @@ const NotificationSettingsScreen = () => {
         <Notice icon="public" message={t('otherZone', zones)} action={{ label: t('useZone', zones), onPress: () => move.run(deviceZone) }} />
       )}
       <Section title={t('privacy')} icon="lock-outline">
-        <Switch shared="evenSuspended" label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
-        <Switch shared="evenSuspended" label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />
+        <Switch needsServer="evenSuspended" label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
+        <Switch needsServer="evenSuspended" label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />
       </Section>
       <Section title={t('quiet')} icon="bedtime">
         <Switch
-          shared="evenSuspended"
+          needsServer="evenSuspended"
           label={t('quietOn')}
           helper={t('quietHint', zones)}
           value={!!quietHours}
@@ -66,7 +66,7 @@ const NotificationSettingsScreen = () => {
         {notificationKinds.map((kind) => (
           <Switch
             key={kind}
-            shared="evenSuspended"
+            needsServer="evenSuspended"
             label={t(kind)}
             value={!kindsOff.includes(kind)}
             onChange={(on) => change({ kindsOff: on ? kindsOff.filter((other) => other !== kind) : [...kindsOff, kind] })}
@@ -74,7 +74,7 @@ const NotificationSettingsScreen = () => {
         ))}
         <Text variant="small" color="muted">{t('kindsHint')}</Text>
       </Section>
-      <Button shared="evenSuspended" variant="secondary" icon="send" label={t('test')} busy={test.busy} onPress={() => test.run()} />
+      <Button needsServer="evenSuspended" variant="secondary" icon="send" label={t('test')} busy={test.busy} onPress={() => test.run()} />
     </Screen>
   )
 }

@@ -35,7 +35,7 @@ const RequestForm = ({ listing, calendar, params }: RequestFormProps) => {
   const footer = (
     <>
       {blocked && <Text variant="small" color="muted" center>{problems('documents_missing')}</Text>}
-      <Button shared label={t('sendRequest')} disabled={blocked || !takesRequests} busy={busy} onPress={submit} />
+      <Button needsServer label={t('sendRequest')} disabled={blocked || !takesRequests} busy={busy} onPress={submit} />
     </>
   )
 

@@ -25,7 +25,7 @@ export const BrowseList = memo(({ form }: { form: FilterForm }) => {
         <EmptyState icon="search-off" title={t('noMatch')} message={t(filtered ? 'noMatchHint' : 'noneYetHint')}>
           {filtered
             ? <Button label={t('clearFilters')} onPress={() => form.reset()} />
-            : <Button shared label={own('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />}
+            : <Button needsServer label={own('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />}
         </EmptyState>
       )}
     />

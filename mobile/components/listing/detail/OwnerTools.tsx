@@ -28,8 +28,8 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
         )}
         <OwnershipRow listingId={id} />
         <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />
-        {!takenDown && <Row shared icon={paused ? 'play-circle-outline' : 'pause-circle-outline'} title={t(paused ? 'resume' : 'pause')} onPress={toggle.run} />}
-        <Row shared danger icon="delete-outline" title={t('deleteListing')} onPress={remove} />
+        {!takenDown && <Row needsServer icon={paused ? 'play-circle-outline' : 'pause-circle-outline'} title={t(paused ? 'resume' : 'pause')} onPress={toggle.run} />}
+        <Row needsServer danger icon="delete-outline" title={t('deleteListing')} onPress={remove} />
       </Stack>
     </Section>
   )

@@ -67,7 +67,7 @@ const EditorForm = ({ title, listing, ownershipFirst, draft, onDiscard, onSaved 
       footer={(
         <ButtonRow>
           <Button variant="secondary" label={t('preview')} onPress={whenReady(setPreviewed)} />
-          <Button shared label={listing ? common('save') : t('publish')} busy={save.busy} onPress={whenReady(submit)} />
+          <Button needsServer label={listing ? common('save') : t('publish')} busy={save.busy} onPress={whenReady(submit)} />
         </ButtonRow>
       )}
     >

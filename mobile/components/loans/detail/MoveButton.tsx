@@ -16,7 +16,7 @@ type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'small' | 'icon' | '
 
 export const MoveButton = ({ ask, move, ...look }: Look & Pick<LoanPartProps, 'ask'> & { move: AskedMove }) => {
   const t = useTexts(loanMoveTexts)
-  return <Button shared {...look} label={t(move.action)} onPress={() => ask(move)} />
+  return <Button needsServer {...look} label={t(move.action)} onPress={() => ask(move)} />
 }
 
 interface QuickMoveButtonProps extends Look {
@@ -27,5 +27,5 @@ interface QuickMoveButtonProps extends Look {
 export const QuickMoveButton = ({ loan, action, ...look }: QuickMoveButtonProps) => {
   const t = useTexts(loanMoveTexts)
   const move = useQuickMove(loan, action)
-  return <Button shared {...look} label={t(action)} busy={move.busy} onPress={move.run} />
+  return <Button needsServer {...look} label={t(action)} busy={move.busy} onPress={move.run} />
 }

@@ -64,7 +64,7 @@ export const MoveDialog = ({ loan, move, onClose }: MoveDialogProps) => {
   }
   const disabled = files.pending || (action === 'attach' && files.ids.length === 0)
   return (
-    <Dialog title={t(action)} closeLabel={t('back')} onClose={onClose} action={{ label: t(action), onPress: submit, busy, disabled, shared: true, danger: DRASTIC.includes(action) }}>
+    <Dialog title={t(action)} closeLabel={t('back')} onClose={onClose} action={{ label: t(action), onPress: submit, busy, disabled, needsServer: true, danger: DRASTIC.includes(action) }}>
       <Text>{t(`${action}_hint`, { name, amount: money(amountAtStake(loan, move)), number: index + 1 })}</Text>
       {missedDate && loan.actions.includes('propose') && (
         <Notice tone="waiting" message={t('scheduleBehind', { date: day(missedDate) })} action={{ label: t('moveSchedule'), onPress: moveSchedule }} />

@@ -30,7 +30,7 @@ const StatementRow = ({ loan, format }: { loan: Loan, format: 'pdf' | 'csv' }) =
   const { t } = useLoanWords(loan)
   const { run, busy } = useStatement(loan, format)
   const look = format === 'pdf' ? { icon: 'picture-as-pdf', title: t('statementPdf') } as const : { icon: 'table-chart', title: t('statementCsv') } as const
-  return <Row shared="evenSuspended" {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
+  return <Row needsServer="evenSuspended" {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
 }
 
 /** Statements, and the moves that are seldom needed. */
@@ -45,7 +45,7 @@ export const Options = ({ loan, ask }: LoanPartProps) => {
         <StatementRow loan={loan} format="pdf" />
         <StatementRow loan={loan} format="csv" />
         {RARE.map(({ action, icon }) => loan.actions.includes(action) && !shownElsewhere.includes(action) && (
-          <Row key={action} shared danger icon={icon} title={moves(action)} onPress={() => ask({ action })} />
+          <Row key={action} needsServer danger icon={icon} title={moves(action)} onPress={() => ask({ action })} />
         ))}
       </View>
     </Section>

@@ -26,7 +26,7 @@ export const Terms = ({ loan }: TermsProps) => {
         {describeLoanTerms(loan, language, locale).map(([label, value]) => <Fact key={label} label={label} value={value} />)}
       </Stack>
       {CHANGES.map(({ action, route }) => loan.actions.includes(action) && (
-        <Button key={action} small shared variant="secondary" label={moves(action)} onPress={() => navigation.navigate(route, { id: loan.id })} />
+        <Button key={action} small needsServer variant="secondary" label={moves(action)} onPress={() => navigation.navigate(route, { id: loan.id })} />
       ))}
     </Section>
   )

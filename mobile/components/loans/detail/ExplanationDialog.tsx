@@ -6,14 +6,14 @@ import type { AskedAction } from '@/hooks/loans/useMoveForm'
 import { space } from '@/theme'
 import { MoveButton, type LoanPartProps } from './MoveButton'
 
-interface AmountDialogProps extends LoanPartProps {
+interface ExplanationDialogProps extends LoanPartProps {
   /** An installment; without it, the whole balance. */
   index?: number
   onClose: () => void
 }
 
 /** Shows how an amount adds up, line by line, and what can be done about an installment. */
-export const AmountDialog = ({ loan, index, ask, onClose }: AmountDialogProps) => {
+export const ExplanationDialog = ({ loan, index, ask, onClose }: ExplanationDialogProps) => {
   const { t, term, money, day } = useLoanWords(loan)
   const installment = index === undefined ? undefined : loan.installments[index]
   const lines = installment ? explainInstallment(loan, installment.index) : explainBalance(loan)
