@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test'
-import { chatApi, documentApi, notificationApi, safetyApi } from '@slr/contract'
+import { auditApi, chatApi, documentApi, moderationApi, notificationApi, safetyApi } from '@slr/contract'
 import { expect, expectAccessible, photo, shot, test } from '../support'
 import { postListing } from '../support/listings'
 import { desk, enterConsole } from '../support/staff'
@@ -129,4 +129,49 @@ test('every page of the console works by keyboard alone and is accessible; a sus
     await goTo('Audit log')
     await check('audit', staff.getByRole('row', { name: new RegExp(`Document viewed.*@${sam.username}`) }))
   })
+})
+
+test('a dialog keeps its action when an answer is lost or a colleague acts first', async ({ visitor, stack, allowBrowserError }) => {
+  allowBrowserError(/net::ERR_FAILED/)
+  const [olga, rob, staff] = await Promise.all([stack.signUp('olga'), stack.signUp('rob'), visitor(desk)])
+  await Promise.all([postListing(olga), stack.staff('grant-reviewer', rob.email), enterConsole(stack, staff)])
+  await staff.goto(`/admin/people/${olga.id}`)
+  const dialog = staff.getByRole('dialog')
+  const behind = (name: string) => staff.locator('main').getByText(name, { exact: true })
+  const actions = async () => (await rob.api(auditApi.list, { query: { userId: olga.id } })).items.map(({ action }) => action)
+
+  await staff.route('**/take-down*', async (route) => {
+    await route.fetch()
+    await route.abort()
+  }, { times: 1 })
+  await staff.getByRole('button', { name: 'Take down' }).click()
+  await dialog.getByRole('textbox').fill('A known trick.')
+  await dialog.getByRole('textbox').press('Enter')
+  await expect(dialog.getByRole('alert')).toBeVisible()
+  await expect(behind('Restore')).toBeVisible()
+  await dialog.getByRole('textbox').press('Enter')
+  await expect(dialog).toBeHidden()
+  expect(await actions()).toEqual(['listing_taken_down'])
+
+  await staff.getByRole('button', { name: 'Suspend' }).click()
+  await rob.api(moderationApi.suspend, { params: { id: olga.id }, body: { note: 'Seen first.' } })
+  await staff.evaluate(() => window.dispatchEvent(new Event('visibilitychange')))
+  await expect(behind('Reinstate')).toBeVisible()
+  await dialog.getByRole('textbox').fill('The same trick.')
+  await dialog.getByRole('button', { name: 'Suspend' }).click()
+  await expect(dialog).toBeHidden()
+  expect(await actions()).not.toContain('user_reinstated')
+})
+
+test('every tab of the French console is in sight on a small laptop', async ({ visitor, stack }) => {
+  const staff = await visitor(desk)
+  await enterConsole(stack, staff)
+  await staff.getByRole('button', { name: 'Français' }).click()
+  for (const width of [900, 1200, 1024]) {
+    await staff.setViewportSize({ width, height: 768 })
+    for (const tab of await staff.getByRole('navigation').getByRole('link').all()) {
+      await expect(tab).toBeInViewport({ ratio: 0.99 })
+    }
+  }
+  await shot(staff, 'console-french-1024')
 })

@@ -37,16 +37,16 @@ export const ConsoleBar = ({ sections, user }: ConsoleBarProps) => {
 }
 
 const styles = {
-  // On a phone the links take lines of their own, so that none is out of sight.
+  // The links wrap where they must, so that none is out of sight.
   bar: { columnGap: 1, flexWrap: { xs: 'wrap', md: 'nowrap' } },
   brand: { fontWeight: 700, mr: { xs: 'auto', lg: 2 }, flexShrink: 0, display: { md: 'none', lg: 'block' } },
-  nav: { display: 'flex', flex: { xs: '1 0 100%', md: 1 }, flexWrap: { xs: 'wrap', md: 'nowrap' }, order: { xs: 1, md: 0 }, overflowX: 'auto' },
+  nav: { display: 'flex', flex: { xs: '1 0 100%', md: 1 }, flexWrap: 'wrap', order: { xs: 1, md: 0 } },
   link: {
     height: { xs: 44, md: 56 },
-    px: 1.5,
+    px: { xs: 1.5, md: 0.75, xl: 1.5 },
     flexShrink: 0,
     borderRadius: 0,
-    fontSize: 15,
+    fontSize: { xs: 15, md: 14, xl: 15 },
     textTransform: 'none',
     color: colors.onBarMuted,
     '&.active': { color: colors.onBar, boxShadow: `inset 0 -3px ${colors.onBar}` },

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { nanoid } from 'nanoid'
 import type { Endpoint, ResponseOf } from '@slr/contract'
 import { call, download, type Input } from '@/services/api'
 
@@ -7,11 +8,19 @@ import { call, download, type Input } from '@/services/api'
 export const useRead = <E extends Endpoint>(endpoint: E, input: Input<E> = {}, everyMs?: number) =>
   useQuery({ queryKey: ['read', endpoint.path, input], queryFn: () => call(endpoint, input), refetchInterval: everyMs })
 
-/** Writes to an endpoint, then refreshes whatever is on screen. */
+/** Writes to an endpoint, then refreshes whatever is on screen. A request that is repeated until it succeeds has one effect. */
 export const useWrite = <E extends Endpoint>(endpoint: E) => {
   const client = useQueryClient()
+  const keys = useRef(new Map<string, string>())
   return useMutation<ResponseOf<E>, Error, Input<E>>({
-    mutationFn: (input) => call(endpoint, input),
+    mutationFn: async (input) => {
+      const request = JSON.stringify([endpoint.path, input])
+      const idempotencyKey = keys.current.get(request) ?? nanoid()
+      keys.current.set(request, idempotencyKey)
+      const answer = await call(endpoint, { ...input, idempotencyKey })
+      keys.current.clear()
+      return answer
+    },
     onSettled: () => void client.invalidateQueries({ queryKey: ['read'] }),
   })
 }

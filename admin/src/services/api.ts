@@ -7,6 +7,7 @@ export interface Input<E extends Endpoint> {
   params?: ParamsOf<E>
   query?: QueryInput<E>
   body?: BodyInput<E>
+  idempotencyKey?: string
 }
 
 /** A refusal by the server, or `unavailable` where it gave none. Its message is ready to show. */
@@ -21,7 +22,7 @@ export class ApiError extends Error {
 
 const unavailable = (): RefusalBody => ({ reason: 'unavailable', message: problemTexts(useLanguageStore.getState().language, 'unavailable') })
 
-const send = async <E extends Endpoint>(endpoint: E, { params, query, body }: Input<E>) => {
+const send = async <E extends Endpoint>(endpoint: E, { params, query, body, idempotencyKey }: Input<E>) => {
   const { session } = useSession.getState()
   const search = new URLSearchParams(Object.entries(query ?? {}).flatMap(([name, value]) => (value === undefined ? [] : [[name, String(value)]])))
   const response = await fetch(`${pathOf(endpoint, params)}?${search}`, {
@@ -29,6 +30,7 @@ const send = async <E extends Endpoint>(endpoint: E, { params, query, body }: In
     headers: {
       'Accept-Language': useLanguageStore.getState().language,
       ...(body === undefined ? {} : { 'Content-Type': 'application/json' }),
+      ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       ...(session && { Authorization: `Bearer ${session.accessToken}` }),
     },
     body: JSON.stringify(body),

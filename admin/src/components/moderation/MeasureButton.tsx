@@ -7,45 +7,56 @@ import { useTexts } from '@/hooks/useTexts'
 import { moderationTexts } from '@/lang/moderation'
 import { showNotice } from '@/stores/notice'
 
-interface MeasureButtonProps {
+interface MeasureProps {
   measure: 'suspend' | 'reinstate' | 'takeDown' | 'restore'
   /** The account or the listing. */
   id: string
   label: string
 }
 
-/** Takes or lifts a measure against an account or a listing, after asking for a note. */
-export const MeasureButton = ({ measure, id, label }: MeasureButtonProps) => {
+const isHarsh = ({ measure }: MeasureProps) => measure === 'suspend' || measure === 'takeDown'
+
+interface MeasureDialogProps {
+  asked: MeasureProps
+  onClose: () => void
+}
+
+const MeasureDialog = ({ asked, onClose }: MeasureDialogProps) => {
+  const { measure, id, label } = asked
   const t = useTexts(moderationTexts)
   const write = useWrite(moderationApi[measure])
-  const [note, setNote] = useState<string>()
-  const danger = measure === 'suspend' || measure === 'takeDown'
-
-  const close = () => {
-    setNote(undefined)
-    write.reset()
-  }
+  const [note, setNote] = useState('')
   const onSuccess = () => {
     showNotice(t('saved'))
-    close()
+    onClose()
   }
 
   return (
+    <ConfirmDialog
+      title={`${t(measure)} · ${label}`}
+      confirmLabel={t(measure)}
+      danger={isHarsh(asked)}
+      write={write}
+      onConfirm={() => write.mutate({ params: { id }, body: { note } }, { onSuccess })}
+      onClose={onClose}
+    >
+      <Typography>{t(`${measure}Help`)}</Typography>
+      <TextField label={t('staffNote')} value={note} onChange={(event) => setNote(event.target.value)} autoFocus required />
+    </ConfirmDialog>
+  )
+}
+
+/** Takes or lifts a measure against an account or a listing, after asking for a note. */
+export const MeasureButton = (props: MeasureProps) => {
+  const t = useTexts(moderationTexts)
+  // The page behind can change, and offer the opposite measure. The dialog keeps the one that it was opened for.
+  const [asked, setAsked] = useState<MeasureProps>()
+  return (
     <>
-      <Button variant="outlined" color={danger ? 'error' : 'primary'} onClick={() => setNote('')} sx={{ flexShrink: 0 }}>{t(measure)}</Button>
-      {note !== undefined && (
-        <ConfirmDialog
-          title={`${t(measure)} · ${label}`}
-          confirmLabel={t(measure)}
-          danger={danger}
-          write={write}
-          onConfirm={() => write.mutate({ params: { id }, body: { note } }, { onSuccess })}
-          onClose={close}
-        >
-          <Typography>{t(`${measure}Help`)}</Typography>
-          <TextField label={t('staffNote')} value={note} onChange={(event) => setNote(event.target.value)} autoFocus required />
-        </ConfirmDialog>
-      )}
+      <Button variant="outlined" color={isHarsh(props) ? 'error' : 'primary'} onClick={() => setAsked(props)} sx={{ flexShrink: 0 }}>
+        {t(props.measure)}
+      </Button>
+      {asked && <MeasureDialog asked={asked} onClose={() => setAsked(undefined)} />}
     </>
   )
 }
