@@ -62,9 +62,9 @@ export const RangeCalendar = ({ value, onChange, ...availability }: RangeCalenda
   return (
     <View>
       <View style={styles.row}>
-        <IconButton icon="chevron-left" label={t('previousMonth')} disabled={month <= today} onPress={() => setMonth(addMonths(month, -1))} />
+        <IconButton repeats icon="chevron-left" label={t('previousMonth')} disabled={month <= today} onPress={() => setMonth(addMonths(month, -1))} />
         <Text variant="strong" center aria-live="polite" style={styles.grow}>{writeDay(month, 'month')}</Text>
-        <IconButton icon="chevron-right" label={t('nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
+        <IconButton repeats icon="chevron-right" label={t('nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {WEEK.map((index) => (

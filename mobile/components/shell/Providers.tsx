@@ -6,6 +6,7 @@ import { queryClient } from '@/stores/queries'
 import { LookContext, useDeviceLook } from '@/theme'
 import { Question } from './Question'
 import { Root } from './Root'
+import { TapShield } from './TapShield'
 import { Toasts } from './Toasts'
 
 /** What every screen stands on: safe areas, the look, the cache, Paper, questions and toasts. */
@@ -13,7 +14,7 @@ export const Providers = ({ children }: PropsWithChildren) => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>
     <LookContext value={useDeviceLook()}>
       <QueryClientProvider client={queryClient}>
-        <Root topmost={<Toasts />}>
+        <Root topmost={<><Toasts /><TapShield /></>}>
           <PaperProvider>
             {children}
             <Question />

@@ -13,14 +13,15 @@ interface IconButtonProps {
   /** A red count on the icon. Say it in the label too. */
   count?: number
   disabled?: boolean
+  repeats?: boolean
   needsServer?: NeedsServer
 }
 
-export const IconButton = ({ icon, label, onPress, color = 'primary', count, disabled, needsServer }: IconButtonProps) => {
+export const IconButton = ({ icon, label, onPress, color = 'primary', count, disabled, repeats, needsServer }: IconButtonProps) => {
   const { colors } = useTheme()
   const barred = useBarred(needsServer)
   return (
-    <Touchable aria-label={label} disabled={disabled || barred} onPress={onPress} style={styles.area}>
+    <Touchable aria-label={label} disabled={disabled || barred} repeats={repeats} onPress={onPress} style={styles.area}>
       <Icon name={icon} color={colors[color]} />
       {!!count && (
         <View style={[styles.count, { backgroundColor: colors.error }]}>

@@ -1,6 +1,3 @@
-import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import type { PrivateItem } from '@slr/contract'
 import { planLimits } from '@slr/rules'
 import { ItemList } from '@/components/tracker/ItemList'
 import { UndoBar } from '@/components/tracker/UndoBar'
@@ -14,28 +11,11 @@ import type { ScreenProps } from '@/navigation/types'
 import { haptics } from '@/platform/haptics'
 import { checkRoom, dismissDamage, markDone, useTracker } from '@/stores/tracker'
 
-const DOUBLE_TAP_MS = 400
-
-/** Marking moves the rows at once, so the second half of a double tap would mark another occurrence. The list ignores it. */
-const useMarkDone = () => {
-  const [settling, setSettling] = useState(false)
-  useEffect(() => {
-    const timer = settling ? setTimeout(() => setSettling(false), DOUBLE_TAP_MS) : undefined
-    return () => clearTimeout(timer)
-  }, [settling])
-
-  const { run } = useTrackerAction((item: PrivateItem) => {
-    setSettling(true)
-    return markDone(item)
-  }, { onDone: haptics.success })
-  return { mark: run, settling }
-}
-
 const TrackerScreen = ({ navigation }: ScreenProps<'Tracker'>) => {
   const t = useTexts(trackerTexts)
   const { plan } = useUser()
   const { active, damaged, undoable } = useTracker()
-  const { mark, settling } = useMarkDone()
+  const mark = useTrackerAction(markDone, { onDone: haptics.success })
   const add = useTrackerAction(async () => checkRoom(plan), { onDone: () => navigation.navigate('TrackerItem') })
   const limit = planLimits[plan].privateItems
 
@@ -62,22 +42,15 @@ const TrackerScreen = ({ navigation }: ScreenProps<'Tracker'>) => {
   return (
     <WhenOpen>
       <Screen local scroll={false} title={t('tracker')} actions={actions} footer={footer}>
-        <View style={[styles.list, settling && styles.still]}>
-          <ItemList
-            items={active}
-            header={header}
-            empty={<EmptyState icon="event-note" title={t('empty')} message={t('emptyHint')} />}
-            renderButton={(item) => <IconButton icon="check-circle-outline" label={t('markDone', { title: item.title })} onPress={() => mark(item)} />}
-          />
-        </View>
+        <ItemList
+          items={active}
+          header={header}
+          empty={<EmptyState icon="event-note" title={t('empty')} message={t('emptyHint')} />}
+          renderButton={(item) => <IconButton icon="check-circle-outline" label={t('markDone', { title: item.title })} onPress={() => mark.run(item)} />}
+        />
       </Screen>
     </WhenOpen>
   )
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  still: { pointerEvents: 'none' },
-})
 
 export default TrackerScreen

@@ -74,9 +74,9 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
         : slide(0)}
       {total > 1 && (
         <View style={styles.pager}>
-          <HeaderButton icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => turnTo(shown - 1)} />
+          <HeaderButton repeats icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => turnTo(shown - 1)} />
           <Text variant="label" color="onHeader" aria-live="polite">{`${shown + 1} / ${total}`}</Text>
-          <HeaderButton icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => turnTo(shown + 1)} />
+          <HeaderButton repeats icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => turnTo(shown + 1)} />
         </View>
       )}
     </View>
