@@ -1,20 +1,30 @@
-import type { RentalSummary } from '@slr/contract'
-import { addMonths, daysBetween } from '../calendar'
-import type { DateRange } from './dates'
+import { addDays, daysBetween } from '../calendar'
+import { firstFreeDay, type DateRange } from './dates'
+import { monthsPassed, rentPeriods, type RentCycle } from './rent'
 
-type Rate = Pick<RentalSummary, 'priceMinor' | 'period'>
-
-const monthNumber = (day: string) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7))
-
-const monthsStarted = ({ startDate, endDate }: DateRange) => {
-  const months = monthNumber(endDate) - monthNumber(startDate)
-  return addMonths(startDate, months) < endDate ? months + 1 : months
+/** What a listing or a rental charges. */
+export interface Rate extends Pick<RentCycle, 'period' | 'rentDay'> {
+  priceMinor: number
+  billing?: 'upfront' | 'each_period'
 }
 
-/** What a range costs: whole periods, at least one, without the day of return or the deposit. */
-export const quoteRental = ({ priceMinor, period }: Rate, range: DateRange) => {
-  const days = daysBetween(range.startDate, range.endDate)
-  const started = period === 'month' ? monthsStarted(range) : Math.ceil(days / (period === 'week' ? 7 : 1))
+/** A price by the day is always paid up front. */
+export const isPaidEachPeriod = ({ billing, period }: Pick<Rate, 'billing' | 'period'>) => billing === 'each_period' && period !== 'day'
+
+/**
+ * What a stay costs, without the day of return or the deposit. Paid up front, it is whole periods, at least one.
+ * Paid each period, a part period costs its share. `firstMinor` is the rent that is due before the handover.
+ */
+export const quoteRental = (rate: Rate, range: DateRange) => {
+  const { priceMinor, period, rentDay } = rate
+  const { startDate, endDate } = range
+  const days = daysBetween(startDate, endDate)
+  if (isPaidEachPeriod(rate)) {
+    const rents = rentPeriods({ startDate, period, rentDay }, { startDate, endDate: firstFreeDay(range) }, () => priceMinor)
+    const totalMinor = rents.reduce((total, { amountMinor }) => total + amountMinor, 0)
+    return { days, periods: rents.length, totalMinor, firstMinor: rents[0]?.amountMinor ?? 0 }
+  }
+  const started = period === 'month' ? monthsPassed(startDate, addDays(endDate, -1)) + 1 : Math.ceil(days / (period === 'week' ? 7 : 1))
   const periods = Math.max(1, started)
-  return { days, periods, totalMinor: periods * priceMinor }
+  return { days, periods, totalMinor: periods * priceMinor, firstMinor: periods * priceMinor }
 }
