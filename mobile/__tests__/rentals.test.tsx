@@ -6,6 +6,7 @@ import { addDays } from '@slr/rules'
 import { call } from '@/services/call'
 import { documentService } from '@/services/documentService'
 import { MyRentals } from '@/components/rental/MyRentals'
+import { navigationRef, openDeal } from '@/navigation/navigate'
 import { pickFiles } from '@/platform/pickers'
 import { chooseLanguage } from '@/stores/language'
 import { listingKeys } from '@/stores/listings'
@@ -131,12 +132,39 @@ test('a renter proves payment, sees the protected details once it is confirmed, 
   await agree('Mark returned')
   await screen.findByText(/to close the rental/)
   expect(screen.queryByText(doorCode)).toBeNull()
-  await waitFor(() => expect(queryClient.getQueryData(cachedListing)).not.toHaveProperty('protectedDetails'))
+  await waitFor(() => expect(queryClient.getQueryData(cachedListing).protectedDetails).toBeUndefined())
   await waitFor(() => expect(keychain()).not.toContain(doorCode))
 })
 
+test('a look at a closed rental leaves another’s door code on the phone, and the listing shows it offline', async () => {
+  const { owner, renter, listing, id } = await requested()
+  await owner.call('POST', `/rentals/${id}/approve`)
+  await signBoth(id, [renter, owner])
+  const old = await renter.call('POST', '/rentals', { listingId: listing.id, startDate: inDays(20), endDate: inDays(21) })
+  await renter.call('POST', `/rentals/${old.id}/cancel`)
+  answer({ method: 'post', path: '/auth/sign-out' }, {})
+  await signInAs(renter)
+  await renter.call('POST', `/rentals/${id}/payment-proof`, { proofIds: [await uploadPhoto('proof')] })
+  await owner.call('POST', `/rentals/${id}/confirm-payment`)
+
+  renderApp(`rentals/${id}`)
+  expect(await screen.findByText(/keeps them in its keychain/)).toBeVisible()
+  act(() => navigationRef.goBack())
+  act(() => openDeal('rental', old.id))
+  await screen.findByText('This rental was cancelled.')
+  await setOnline(false)
+  expect(queryClient.getQueryData(queryKeys.deal(id)).protectedDetails).toBe(doorCode)
+  await waitFor(() => expect(keychain()).toContain(doorCode))
+
+  const { protectedDetails, ...stored } = await renter.call('GET', `/listings/${listing.id}`)
+  queryClient.setQueryData(listingKeys.record(listing.id), stored)
+  act(() => navigationRef.navigate('Listing', { id: listing.id }))
+  expect(await screen.findByText(protectedDetails)).toBeVisible()
+  expect(screen.queryByText(/once the owner confirms your payment/)).toBeNull()
+})
+
 test('a door code outlives a restart in the keychain alone, until the day of return or a sign-out', async () => {
-  const rentalEnding = (id, endDate) => ({ id, endDate, timeZone: 'UTC' })
+  const rentalEnding = (id, endDate) => ({ id, renterId: 'remy', endDate, timeZone: 'UTC' })
   const [live, ending] = [rentalEnding('live', inDays(5)), rentalEnding('ending', inDays(2))]
   const eraseFirst = await openOfflineCache('remy')
   queryClient.setQueryData(queryKeys.deal('live'), { ...live, protectedDetails: doorCode })

@@ -1,11 +1,8 @@
-import { useEffect } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 import type { Rental, RentalRole, RentalSummary } from '@slr/contract'
 import type { RentalCommand } from '@slr/rules'
 import { haptics } from '@/platform/haptics'
 import { rentalService } from '@/services/rentalService'
-import { useOnline } from '@/stores/network'
-import { withdrawProtectedDetails } from '@/stores/protectedDetails'
 import { findListed, queryKeys, showDeal } from '@/stores/queries'
 import { useAction } from './useAction'
 import { usePages, useRead } from './useRead'
@@ -19,15 +16,7 @@ const listedRental = (id: string) => {
   return row && { ...row, attachments: [] }
 }
 
-export const useRental = (id: string) => {
-  const query = useRead({ key: queryKeys.deal(id), read: () => rentalService.get(id), standIn: () => listedRental(id) })
-  const { outcome, step } = query.data ?? {}
-  const over = outcome === 'cancelled' || step === 'returned' || step === 'closed'
-  // Offline, a look at an old rental must not cost the details of a live one, which could not be read again.
-  const withdrawn = useOnline() && over
-  useEffect(() => (withdrawn ? withdrawProtectedDetails() : undefined), [withdrawn])
-  return query
-}
+export const useRental = (id: string) => useRead({ key: queryKeys.deal(id), read: () => rentalService.get(id), standIn: () => listedRental(id) })
 
 interface MoveOptions<Values extends FieldValues> {
   form?: Pick<UseFormReturn<Values>, 'setError' | 'getValues'>

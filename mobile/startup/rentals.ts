@@ -1,6 +1,4 @@
-import { withdrawProtectedDetails } from '@/stores/protectedDetails'
 import { realtime } from '@/services/realtime'
+import { recheckDetails } from '@/stores/protectedDetails'
 
-const ENDINGS = ['rental_returned', 'rental_cancelled', 'party_left']
-
-realtime.on('event', ({ event }) => ENDINGS.includes(event.type) && withdrawProtectedDetails())
+realtime.on('event', ({ event }) => recheckDetails(event.refId))

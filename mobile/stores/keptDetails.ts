@@ -2,7 +2,8 @@ import { z } from 'zod'
 import type { Rental } from '@slr/contract'
 import { dayIn } from '@slr/rules'
 import { readSecret, writeSecret } from '@/platform/secrets'
-import { isWithdrawn, queryClient, queryKeys } from './queries'
+import { cachedRentals } from './protectedDetails'
+import { queryClient, queryKeys } from './queries'
 
 const SECRET = 'rentalDetails'
 const NONE = '{}'
@@ -12,10 +13,9 @@ const keptSchema = z.record(z.string(), z.string())
 /** A phone that stays offline cannot learn of the return, so the last day ends its copy. */
 const isUnderWay = ({ endDate, timeZone }: Rental) => dayIn(new Date(), timeZone) <= endDate
 
-const detailsInCache = () => JSON.stringify(Object.fromEntries(queryClient.getQueryCache().findAll({ queryKey: ['deal'] }).flatMap(({ state }) => {
-  const rental = state.data as Rental | undefined
-  return rental?.protectedDetails && isUnderWay(rental) && !isWithdrawn(state.error) ? [[rental.id, rental.protectedDetails]] : []
-})))
+const detailsInCache = () => JSON.stringify(Object.fromEntries(
+  cachedRentals().flatMap((rental) => (rental.protectedDetails && isUnderWay(rental) ? [[rental.id, rental.protectedDetails]] : [])),
+))
 
 /** Puts the keychain's protected details back into the cached rentals, so that a door code opens with no network. */
 const restore = async () => {

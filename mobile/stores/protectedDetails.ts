@@ -1,16 +1,45 @@
-import { queryClient } from './queries'
+import type { Query } from '@tanstack/react-query'
+import type { Listing, Rental } from '@slr/contract'
+import { isRentalPaid } from '@slr/rules'
+import { rentalService } from '@/services/rentalService'
+import { isWithdrawn, queryClient, queryKeys } from './queries'
 
-/** Someone else's listing, or a rental, that came with protected details. Only its owner gets a listing's link token. */
-const holdsDetails = (data: unknown): data is { protectedDetails: unknown } =>
-  typeof data === 'object' && data !== null && 'protectedDetails' in data && !('linkToken' in data)
+const isRecord = (data: unknown): data is object => typeof data === 'object' && data !== null
 
-/** Drops other people's protected details from memory when a rental ends. The server gives back those that may still be seen. */
-export const withdrawProtectedDetails = () => {
-  for (const { queryKey, state: { data } } of queryClient.getQueryCache().getAll()) {
-    if (holdsDetails(data)) {
-      const { protectedDetails, ...rest } = data
-      queryClient.setQueryData(queryKey, rest)
+const rentalIn = ({ queryKey, state: { data, error } }: Query) =>
+  (queryKey[0] === 'deal' && isRecord(data) && 'renterId' in data && !isWithdrawn(error) ? data as Rental : undefined)
+
+export const cachedRentals = () => queryClient.getQueryCache().getAll().flatMap((query) => rentalIn(query) ?? [])
+
+/** The rental by which this person may see a listing's protected details, as far as this device knows. */
+export const paidRentalOf = (listingId?: string) =>
+  cachedRentals().find((rental) => rental.listingId === listingId && rental.role === 'renter' && isRentalPaid(rental))
+
+/** Once a rental is seen to be over, its listing's copy loses the details too. No other rental or listing is touched. */
+const withdrawEndedDetails = (changed: Query) => {
+  const rental = rentalIn(changed)
+  if (rental?.role !== 'renter' || paidRentalOf(rental.listingId)) {
+    return
+  }
+  for (const [queryKey, data] of queryClient.getQueriesData<Partial<Listing>>({})) {
+    if (data?.id === rental.listingId && data.protectOnlyAfterPayment && data.protectedDetails) {
+      queryClient.setQueryData(queryKey, { ...data, protectedDetails: undefined })
       void queryClient.invalidateQueries({ queryKey, exact: true })
     }
+  }
+}
+
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type === 'updated' && event.action.type === 'success') {
+    withdrawEndedDetails(event.query)
+  }
+})
+
+/** A rental that no screen shows is not read again on news, so its details would outlive it on the device. */
+export const recheckDetails = (id: string) => {
+  const queryKey = queryKeys.deal(id)
+  const query = queryClient.getQueryCache().find({ queryKey })
+  if (query && !query.isActive() && rentalIn(query)?.protectedDetails) {
+    void queryClient.prefetchQuery({ queryKey, queryFn: () => rentalService.get(id) })
   }
 }

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
 import { turnTexts } from '@/lang/rentalSteps'
+import { hasKeychain } from '@/platform/secrets'
 import { ActionButton } from './ActionButton'
 import { NextStep } from './NextStep'
 import { attachmentsOf } from './parts'
@@ -74,7 +75,7 @@ export const RentalDetail = ({ rental }: RentalProps) => {
       {!!protectedDetails && (
         <Section title={t('protectedDetails')} icon="lock-open">
           <Text selectable>{protectedDetails}</Text>
-          <Text variant="caption" color="muted">{t('protectedHint')}</Text>
+          <Text variant="caption" color="muted">{t(hasKeychain ? 'protectedKept' : 'protectedNotKept')}</Text>
         </Section>
       )}
       {step === 'requested' && <Request rental={rental} />}

@@ -5,8 +5,10 @@ import { Badges } from '@/components/badges'
 import { Fact, Inline, Notice, Row, Section, Stack, Tag, Text } from '@/components/ui'
 import type { PhotoReference } from '@/hooks/listing/useListingPhoto'
 import { useFormat } from '@/hooks/useFormat'
+import { usePaidRental } from '@/hooks/usePaidRental'
 import { useTexts } from '@/hooks/useTexts'
 import { listingDetailTexts } from '@/lang/listingDetail'
+import { rentalTexts } from '@/lang/rental'
 import { space } from '@/theme'
 import { Price, Whereabouts } from '../parts'
 import { Gallery } from './Gallery'
@@ -19,7 +21,7 @@ interface ListingHeadProps {
 }
 
 interface ListingTermsProps {
-  listing: Shown
+  listing: Shown & Partial<Pick<Listing, 'id'>>
   isOwner?: boolean
 }
 
@@ -40,8 +42,12 @@ export const ListingHead = ({ listing, photos }: ListingHeadProps) => (
 export const ListingTerms = ({ listing, isOwner }: ListingTermsProps) => {
   const t = useTexts(listingDetailTexts)
   const words = useTexts(listingTexts)
+  const rental = useTexts(rentalTexts)
   const { money } = useFormat()
-  const { description, features, requiredDocs, depositMinor, currency, protectedDetails } = listing
+  const { description, features, requiredDocs, depositMinor, currency } = listing
+  const paid = usePaidRental(listing.id)
+  const protectedDetails = listing.protectedDetails ?? paid?.protectedDetails
+  const isWithheld = listing.protectOnlyAfterPayment && !isOwner && !paid
 
   return (
     <>
@@ -57,7 +63,9 @@ export const ListingTerms = ({ listing, isOwner }: ListingTermsProps) => {
       </Section>
       {listing.hasProtectedDetails && (
         <Section icon={protectedDetails ? 'lock-open' : 'lock'} title={t('protectedDetails')}>
-          {protectedDetails ? <Text selectable>{protectedDetails}</Text> : <Text color="muted">{t('protectedHidden')}</Text>}
+          {protectedDetails
+            ? <Text selectable>{protectedDetails}</Text>
+            : <Text color="muted">{isWithheld ? t('protectedHidden') : rental('protectedOffline')}</Text>}
           {isOwner && (listing.protectOnlyAfterPayment ? <Notice tone="neutral" message={t('protectedForOwner')} /> : <Notice tone="waiting" icon="visibility" message={t('protectedOpen')} />)}
         </Section>
       )}
