@@ -6,6 +6,8 @@ import { monthsPassed, rentPeriods, type RentCycle } from './rent'
 export interface Rate extends Pick<RentCycle, 'period' | 'rentDay'> {
   priceMinor: number
   billing?: 'upfront' | 'each_period'
+  /** A stay of this many days or more pays this price for all its periods. */
+  longStay?: { fromDays: number, priceMinor: number } | null
 }
 
 /** A price by the day is always paid up front. */
@@ -16,15 +18,16 @@ export const isPaidEachPeriod = ({ billing, period }: Pick<Rate, 'billing' | 'pe
  * Paid each period, a part period costs its share. `firstMinor` is the rent that is due before the handover.
  */
 export const quoteRental = (rate: Rate, range: DateRange) => {
-  const { priceMinor, period, rentDay } = rate
+  const { period, rentDay, longStay } = rate
   const { startDate, endDate } = range
   const days = daysBetween(startDate, endDate)
+  const { priceMinor } = longStay && days >= longStay.fromDays ? longStay : rate
   if (isPaidEachPeriod(rate)) {
     const rents = rentPeriods({ startDate, period, rentDay }, { startDate, endDate: firstFreeDay(range) }, () => priceMinor)
     const totalMinor = rents.reduce((total, { amountMinor }) => total + amountMinor, 0)
-    return { days, periods: rents.length, totalMinor, firstMinor: rents[0]?.amountMinor ?? 0 }
+    return { days, priceMinor, periods: rents.length, totalMinor, firstMinor: rents[0]?.amountMinor ?? 0 }
   }
   const started = period === 'month' ? monthsPassed(startDate, addDays(endDate, -1)) + 1 : Math.ceil(days / (period === 'week' ? 7 : 1))
   const periods = Math.max(1, started)
-  return { days, periods, totalMinor: periods * priceMinor, firstMinor: periods * priceMinor }
+  return { days, priceMinor, periods, totalMinor: periods * priceMinor, firstMinor: periods * priceMinor }
 }
