@@ -6,6 +6,7 @@ import { documentProblems } from './document'
 import { listingProblems } from './listing'
 import { loanProblems } from './loan'
 import { notificationProblems } from './notification'
+import { payingProblems } from './paying'
 import { rentalProblems } from './rental'
 
 const inLanguage = <L extends 'en' | 'fr'>(language: L) => ({
@@ -16,6 +17,7 @@ const inLanguage = <L extends 'en' | 'fr'>(language: L) => ({
   ...listingProblems[language],
   ...loanProblems[language],
   ...notificationProblems[language],
+  ...payingProblems[language],
   ...rentalProblems[language],
 })
 
