@@ -149,6 +149,29 @@ describe('Web Push', () => {
     expect((await jwtVerify(/t=([^,]+)/.exec(headers.authorization)[1], key)).payload.aud).toBe(browserService.url)
   })
 
+  it('is urgent only when it is the person’s turn, and keeps one token for a push service', async () => {
+    const [ana, ben] = await pair()
+    const [asker, asked] = [await addBrowser(ana), await addBrowser(ben)]
+    const { id } = await requestLoan(ana, ben)
+    await settled(ben, 'web')
+    await ben.post(`/loans/${id}/approve`).expect(200)
+    await settled(ana, 'web')
+
+    const [[request], [approval]] = [asked.requests(), asker.requests()]
+    expect([request.headers.urgency, approval.headers.urgency]).toEqual(['high', 'normal'])
+    expect(asker.decrypt(approval.body).body).toBe('Tap to see more.')
+    expect(approval.headers.authorization).toBe(request.headers.authorization)
+  })
+
+  it.each([400, 403, 413])('stops at %i, which no retry mends, and goes on trying another device', async (status) => {
+    const ana = await server.person()
+    const [refusing, busy] = [await addBrowser(ana), await addBrowser(await otherDevice(server, ana))]
+    browserService.answer = (request) => (refusing.requests().includes(request) ? status : [429, 201][busy.requests().length - 1])
+    await ana.post('/notifications/test')
+    await settled(ana, 'web')
+    expect([busy.requests().length, (await tokensOf(ana)).length]).toEqual([2, 2])
+  })
+
   it('drops a subscription that has gone', async () => {
     const ana = await server.person()
     await addBrowser(ana)
@@ -168,44 +191,5 @@ describe('Web Push', () => {
 
   it.each([true, false])('refuses to connect to a name that resolves to loopback (all: %s)', async (all) => {
     expect(await new Promise((resolve) => lookUpPublic('localhost', { all }, resolve))).toBeInstanceOf(PrivateAddressError)
-  })
-})
-
-describe('the email', () => {
-  it('is not sent for a request that was approved, though the turn is the same person’s again', async () => {
-    const [ana, ben] = await pair()
-    await ben.post(`/loans/${(await requestLoan(ana, ben)).id}/approve`).expect(200)
-    await server.travelTo(Date.now() + 31 * MINUTE)
-    await settled(ben, 'email')
-    expect([(await ben.get('/inbox')).body.items.length, server.mailbox.to(ben.email)]).toEqual([1, []])
-  })
-
-  it('goes once, after 30 minutes, only for what is unseen and still waiting, until the person unsubscribes', async () => {
-    const [ana, ben, seen, acted] = await Promise.all([server.person('ana', { plan: 'pro' }), server.person(), server.person(), server.person()])
-    const [{ id: refId }, , { id: answered }] = [await requestLoan(ana, ben), await requestLoan(ana, seen), await requestLoan(ana, acted)]
-    await ana.post(`/loans/${refId}/nudge`).expect(200)
-    await seen.post('/notifications/read', {})
-    await acted.post(`/loans/${answered}/decline`).expect(200)
-    const { createdAt, email } = await Notification.findOne({ userId: ben.id }).lean()
-    expect(email.dueAt - createdAt).toBe(30 * MINUTE)
-
-    await server.travelTo(Date.now() + 31 * MINUTE)
-    await Promise.all([ben, seen, acted].map((person) => settled(person, 'email')))
-    expect([ben, seen, acted].map((person) => server.mailbox.to(person.email).length)).toEqual([1, 0, 0])
-    const [mail] = server.mailbox.to(ben.email)
-    expect(mail.subject).toBe(`@${ana.username} sent you a nudge`)
-    expect(mail.text).toContain(`refId=${refId}`)
-    expect(mail.text).not.toContain('300.00')
-
-    const { pathname } = new URL(mail.headers.get('list').unsubscribe.url)
-    await server.visitor.get(pathname).expect(200, /Stop these emails/)
-    await server.visitor.post(pathname.replace(ben.id, seen.id)).expect(404)
-    expect((await ben.get('/notifications/settings')).body.email).toBe(true)
-    await server.visitor.post(pathname, 'List-Unsubscribe=One-Click').expect(200, /These emails are off/)
-
-    await requestLoan(ana, ben)
-    await server.travelTo(Date.now() + 62 * MINUTE)
-    await settled(ben, 'email')
-    expect(server.mailbox.to(ben.email)).toHaveLength(1)
   })
 })

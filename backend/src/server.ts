@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { createApp } from '@/app'
 import { settings } from '@/config/env'
+import { closeMail } from '@/gateways/mail'
 import { startJobs } from '@/jobs'
 import { followChanges } from '@/realtime/changes'
 import { attachHub } from '@/realtime/hub'
@@ -39,7 +40,7 @@ export const startServer = async ({ jobs = true } = {}) => {
     clearInterval(sweep)
     server.closeAllConnections()
     stopMetrics?.()
-    await stopChanges()
+    await Promise.all([stopChanges(), closeMail()])
   }
   return { port, close }
 }

@@ -9,7 +9,7 @@ import { transact } from '@/models/transaction'
 import { startSession } from '@/services/auth/sessions'
 import { eventually } from './server'
 
-const certificate = () => generate([{ name: 'commonName', value: 'localhost' }], {
+export const certificate = () => generate([{ name: 'commonName', value: 'localhost' }], {
   keyType: 'ec',
   algorithm: 'sha256',
   extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],

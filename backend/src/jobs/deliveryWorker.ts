@@ -1,8 +1,8 @@
 import { errorFacts, logger } from '@/config/logger'
-import { PushRefused } from '@/gateways/push/envelope'
+import { isLastingRefusal, SendRefused } from '@/gateways/outcomes'
 import { Notification, type NotificationRecord, type RouteName } from '@/models/Notification'
 import { onInsert } from '@/realtime/changes'
-import type { Deliver } from '@/services/notification/deliver'
+import type { Deliver } from '@/services/notification/deliverPush'
 import { after, clock, HOUR, MINUTE } from '@/utils/clock'
 import { newId } from '@/utils/tokens'
 import type { Worker } from './job'
@@ -46,8 +46,11 @@ const attempt = async (route: RouteName, deliver: Deliver, row: NotificationReco
     const dueAt = await deliver(row)
     return dueAt && { dueAt }
   } catch (error) {
+    if (isLastingRefusal(error)) {
+      return undefined
+    }
     const failures = row[route]?.failures ?? 0
-    const asked = error instanceof PushRefused ? Math.min(error.retryAfter, HOUR) : 0
+    const asked = error instanceof SendRefused ? Math.min(error.retryAfter, HOUR) : 0
     logger.log(failures === 0 ? 'warn' : 'debug', 'A delivery failed and will be retried', { route, notificationId: row._id, ...errorFacts(error) })
     return { dueAt: after(clock.now(), Math.max(asked, Math.min(FIRST_RETRY * 2 ** failures, LONGEST_RETRY))), failures: failures + 1 }
   }

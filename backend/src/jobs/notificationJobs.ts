@@ -1,6 +1,8 @@
+import { MAIL_CONNECTIONS } from '@/gateways/mail'
 import { sendToRelay } from '@/gateways/push/relay'
 import { sendWebPush } from '@/gateways/push/webPush'
-import { deliverEmail, deliverPush } from '@/services/notification/deliver'
+import { deliverEmail } from '@/services/notification/deliverEmail'
+import { deliverPush } from '@/services/notification/deliverPush'
 import { openPushRoutes } from '@/services/notification/pushRoutes'
 import { sendDueReminders } from '@/services/reminder/sendDueReminders'
 import { deliveryWorker } from './deliveryWorker'
@@ -13,4 +15,7 @@ const deliverPushes: Worker = async (signal) => {
   await Promise.all(openPushRoutes().map((route) => deliveryWorker(route, 200, deliverPush(route, senders[route]))(signal)))
 }
 
-export const notificationJobs = [deliverPushes, deliveryWorker('email', 10, deliverEmail), defineJob('reminders', 5000, sendDueReminders)]
+// Half the connections stay free for sign-in mail.
+const deliverEmails = deliveryWorker('email', MAIL_CONNECTIONS / 2, deliverEmail)
+
+export const notificationJobs = [deliverPushes, deliverEmails, defineJob('reminders', 5000, sendDueReminders)]

@@ -25,6 +25,8 @@ export interface NotificationRecord extends Partial<Record<RouteName, Delivery>>
   read: boolean
   /** The sessions whose device has shown it, or has been sent it. */
   shownOn?: string[]
+  /** The notification whose mail carries this one, which may be itself. */
+  mailId?: string
   createdAt: Date
 }
 
@@ -41,6 +43,7 @@ const schema = new Schema<NotificationRecord>({
   details: Schema.Types.Mixed,
   read: Boolean,
   shownOn: [String],
+  mailId: String,
   createdAt: Date,
   relay: delivery,
   web: delivery,

@@ -2,10 +2,10 @@ import type { Request } from 'express'
 import { authApi } from '@slr/contract'
 import * as authController from '@/controllers/authController'
 import { addressOf } from '@/middlewares/guard'
+import { mailsToAddress } from '@/services/auth/postSignInMail'
 import { defineLimit } from '@/utils/rateLimit'
 import { route } from './route'
 
-const mailsToAddress = defineLimit({ name: 'sign-in-mail', points: 10, seconds: 15 * 60 })
 const mailsFromClient = defineLimit({ name: 'sign-in-client', points: 300, seconds: 3600 })
 const codeGuesses = defineLimit({ name: 'sign-in-code', points: 10, seconds: 3600 })
 

@@ -1,8 +1,9 @@
 import { once } from 'node:events'
 import { createServer, type Server } from 'node:http'
 import type { Request } from 'express'
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client'
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client'
 import { settings } from '@/config/env'
+import { routeHealth } from '@/gateways/outcomes'
 import { Case } from '@/models/Case'
 import { Notification, type RouteName } from '@/models/Notification'
 import { clock } from '@/utils/clock'
@@ -22,8 +23,15 @@ const defineGauges = (registers: Registry[]) => {
   const outbox = new Gauge({ name: 'slr_outbox_age_seconds', help: 'How long the next notification to send has waited', labelNames: ['route'], registers })
   const queue = new Gauge({ name: 'slr_review_queue', help: 'Badge requests that wait for a reviewer', registers })
   const queueAge = new Gauge({ name: 'slr_review_queue_age_seconds', help: 'How long the oldest badge request has waited', registers })
+  const sends = new Counter({ name: 'slr_sends_total', help: 'Mails and pushes tried', labelNames: ['route', 'outcome'], registers })
+  const failing = new Gauge({ name: 'slr_send_failures_in_a_row', help: 'Sends not taken since one was', labelNames: ['route'], registers })
 
   return async () => {
+    sends.reset()
+    for (const [route, { outcomes, failuresInARow }] of Object.entries(routeHealth)) {
+      Object.entries(outcomes).forEach(([outcome, count]) => sends.inc({ route, outcome }, count))
+      failing.set({ route }, failuresInARow)
+    }
     up.set(Number(isDatabaseUp()))
     if (isDatabaseUp()) {
       for (const route of ['relay', 'web', 'email'] as const) {

@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto'
 import { pushSettings } from '@/config/push'
 import { clock } from '@/utils/clock'
-import { PUSH_TIMEOUT, PushRefused, type PushSender } from './envelope'
+import { SendRefused } from '../outcomes'
+import { PUSH_TIMEOUT, waitAskedBy, type PushSender } from './envelope'
 
 /** Posts one signed message to the operator's own relay. */
 export const sendToRelay: PushSender = async ({ token, platform, message, badge, expiresAt }) => {
@@ -20,7 +21,7 @@ export const sendToRelay: PushSender = async ({ token, platform, message, badge,
     return 'gone'
   }
   if (!response.ok) {
-    throw new PushRefused(response.status, response.headers.get('retry-after'))
+    throw new SendRefused(response.status, { retryAfter: waitAskedBy(response.headers.get('retry-after')) })
   }
   return 'sent'
 }

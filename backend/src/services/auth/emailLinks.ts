@@ -2,14 +2,13 @@ import { customAlphabet } from 'nanoid'
 import { Refusal, type SignInTarget } from '@slr/contract'
 import type { Language } from '@slr/lang'
 import { settings } from '@/config/env'
-import { errorFacts, logger } from '@/config/logger'
-import { postMail } from '@/gateways/mail'
 import { authTexts } from '@/lang/auth'
 import { SignInLink, type SignInLinkRecord } from '@/models/SignInLink'
 import { lookupBy, readById, type Tx } from '@/models/transaction'
 import { accountForEmail } from '@/services/user/createUser'
 import { after, clock, MINUTE } from '@/utils/clock'
 import { digest, newToken } from '@/utils/tokens'
+import { postSignInMail } from './postSignInMail'
 import { startSession } from './sessions'
 
 const LIFETIME_MINUTES = 30
@@ -26,7 +25,7 @@ export const createSignInLink = async (email: string, target: SignInTarget = 'ap
 }
 
 export const mailSignInLink = async (email: string, target: SignInTarget, language: Language) => {
-  const { url, code } = await createSignInLink(email, target)
+  const { url, token, code } = await createSignInLink(email, target)
   const purpose = target === 'delete-account' ? 'delete' : 'signIn'
   const text = [
     authTexts(language, `${purpose}Lead`),
@@ -34,10 +33,7 @@ export const mailSignInLink = async (email: string, target: SignInTarget, langua
     ...(target === 'app' ? [authTexts(language, 'code', { code: `${code.slice(0, 4)} ${code.slice(4)}` })] : []),
     authTexts(language, 'lifetime', { minutes: LIFETIME_MINUTES }),
   ].join('\n\n')
-  await postMail({ to: email, subject: authTexts(language, `${purpose}Subject`), text }).catch((error: unknown) => {
-    logger.error('A sign-in mail was not sent', errorFacts(error))
-    throw new Refusal('unavailable', 'mail_failed')
-  })
+  await postSignInMail({ to: email, subject: authTexts(language, `${purpose}Subject`), text }, token)
 }
 
 const linksTo = lookupBy(SignInLink, 'email')

@@ -18,7 +18,7 @@ export const notifyEvent = async (tx: Tx, deal: DealRecord, event: EventRecord) 
       refId: deal._id,
       dealKind: deal.kind,
       otherId: otherParty(deal, userId),
-      details: { amountMinor, currency, ...title && { text: title } },
+      details: { amountMinor, currency, ...title && { text: title }, ...!deal.waitingFor.includes(userId) && { nothingToDo: true } },
     })
   }
   replanAfterEvent(tx, deal, event)

@@ -19,7 +19,7 @@ const save = (tx: Tx, user: UserRecord, changes: Partial<NotificationSettings>) 
 }
 
 /** Has what was waiting for the old quiet hours to end looked at again. */
-const releaseHeld = (tx: Tx, userId: string) => openPushRoutes().forEach((route) => tx.update(
+const releaseHeld = (tx: Tx, userId: string) => [...openPushRoutes(), 'email'].forEach((route) => tx.update(
   Notification,
   { userId, [`${route}.dueAt`]: { $gt: tx.now }, [`${route}.holder`]: { $exists: false } },
   { $set: { [`${route}.dueAt`]: tx.now } },

@@ -1,5 +1,5 @@
 import type { DealKind, NewsScreen, NewsType } from '@slr/contract'
-import { newsRules, newsScreen, type NewsDetails } from '@slr/rules'
+import { asksForAnswer, newsRules, newsScreen, type NewsDetails } from '@slr/rules'
 import { settings } from '@/config/env'
 import { Notification, type NotificationRecord } from '@/models/Notification'
 import type { Tx } from '@/models/transaction'
@@ -8,7 +8,8 @@ import { after, MINUTE } from '@/utils/clock'
 import { newId } from '@/utils/tokens'
 import { openPushRoutes, routeOfToken } from './pushRoutes'
 
-const EMAIL_AFTER = 30 * MINUTE
+/** Leaves the time to send it within two minutes. */
+export const EMAIL_AFTER = 2 * MINUTE - 10_000
 const BURST = 5 * MINUTE
 const MAX_TEXT = 140
 
@@ -42,7 +43,7 @@ export const draftNotification = async ({ dealKind, details = {}, ...fields }: N
       row[route] = { dueAt: now }
     }
   }
-  if (settings.SMTP_URL && newsRules[fields.type].asks) {
+  if (settings.SMTP_URL && asksForAnswer(row)) {
     row.email = { dueAt: after(now, EMAIL_AFTER) }
   }
   return row

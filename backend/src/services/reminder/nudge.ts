@@ -20,7 +20,8 @@ export const nudge = async (tx: Tx, deal: DealRecord, userId: string, alwaysWait
   const last = await readById(Reminder, _id, tx)
   const wait = last?.lastSentAt ? nextNudgeAt(last.lastSentAt).getTime() - tx.now.getTime() : 0
   if (wait > 0) {
-    throw new Refusal('nudge_limit', 'nudge_wait', { values: { wait: formatWait(wait), retryAfterSeconds: Math.ceil(wait / 1000) } })
+    const problem = last?.targetUserId === userId ? 'nudge_wait_other' : 'nudge_wait'
+    throw new Refusal('nudge_limit', problem, { values: { wait: formatWait(wait), retryAfterSeconds: Math.ceil(wait / 1000) } })
   }
   tx.update(Reminder, { _id }, { $set: { refId: deal._id, targetUserId, kind: 'nudge', lastSentAt: tx.now } }, { upsert: true })
   await recordEvent(tx, deal, 'nudged', userId)

@@ -62,5 +62,5 @@ it('applies a person’s own reminder timing only on Pro', () => {
 })
 
 it('words a wait', () => {
-  expect([1, 3_600_000, 86_399_000, 5_400_000].map(formatWait)).toEqual(['1 min', '1 h', '24 h', '1 h 30 min'])
+  expect([1, 59_001, 3_600_000, 86_399_000, 5_400_000].map(formatWait)).toEqual(['1 s', '1 min', '1 h', '24 h', '1 h 30 min'])
 })

@@ -14,6 +14,8 @@ export interface NewsDetails {
   text?: string
   /** How many messages a burst holds. */
   count?: number
+  /** It did not make it the reader's turn, whatever its type usually does. */
+  nothingToDo?: boolean
 }
 
 /** A notification with the other person's name looked up. */
@@ -39,6 +41,8 @@ const freshFor = 24 * 3_600_000
 /** The longest that news can stay fresh: a day of quiet hours, then a day. */
 export const longestFreshness = 2 * freshFor
 
+export const asksForAnswer = ({ type, details }: Pick<News, 'type' | 'details'>) => !!newsRules[type].asks && !details.nothingToDo
+
 export const newsTitle = ({ type, name, details: { date, count = 1 } }: News, language: Language) =>
   newsTexts(language, type, { name, count, date: date ? formatDay(date, language, 'medium') : '' })
 
@@ -48,10 +52,10 @@ export const newsDetail = ({ details: { amountMinor, currency, text } }: News, l
 
 /** One piece of news as a device shows it. */
 export const composeMessage = (news: News, { language, settings }: Reader): PushMessage => {
-  const { kind, asks } = newsRules[news.type]
+  const { kind } = newsRules[news.type]
   return {
     title: newsTitle(news, language),
-    body: (settings.showDetails && newsDetail(news, language)) || newsTexts(language, asks ? 'openToAct' : 'openToSee'),
+    body: (settings.showDetails && newsDetail(news, language)) || newsTexts(language, asksForAnswer(news) ? 'openToAct' : 'openToSee'),
     collapseId: kind === 'chat' ? `chat_${news.refId}` : news.id,
     data: { notificationId: news.id, kind, refId: news.refId, screen: news.screen },
   }
@@ -90,6 +94,7 @@ export const composeMessages = <Item extends News>(items: Item[], reader: Reader
   }
   return [...groups.values()].filter(({ newest }) => !newest.read).map(({ parts, newest }) => {
     const unread = parts.filter((news) => !news.read)
-    return { newest, message: unread.length > 1 ? composeDigest(unread, newest, reader) : composeMessage(newest, reader) }
+    const message = unread.length > 1 ? composeDigest(unread, newest, reader) : composeMessage(newest, reader)
+    return { newest, message, urgent: unread.some(asksForAnswer) }
   })
 }

@@ -4,7 +4,7 @@ interface NewsRule {
   kind: NotificationKind
   /** `deal` and `agreement` stand for the loan's or the rental's own screen. */
   opens: 'deal' | 'agreement' | NewsScreen
-  /** The person is asked to do something, so an email follows if they don't see it. */
+  /** It can make it the person's turn. If it does, it is urgent, and an email follows unless they see it. */
   asks?: true
 }
 
