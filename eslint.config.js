@@ -15,7 +15,8 @@ const forbid = (files, group, message) => ({
 const layers = (...names) => names.flatMap((name) => [`@/${name}/**`, `**/../${name}/**`])
 const io = ['node:*', 'react', 'react-native', 'express', 'mongoose', 'axios', '**/backend/**', '**/mobile/**', '**/admin/**']
 
-const serverOrder = 'Imports run routes → controllers → services → models.'
+const serverOrder = 'Imports run routes → controllers → services → realtime → models → utils → config.'
+const aboveRealtime = ['routes', 'controllers', 'sockets', 'jobs', 'services', 'presenters']
 const appOrder = 'Imports run screens → components → hooks → stores → services → platform.'
 const aboveStores = ['screens', 'components', 'hooks']
 
@@ -59,8 +60,11 @@ export default tseslint.config(
   forbid(['packages/rules/**'], io, 'Rules are pure.'),
   forbid(['backend/src/routes/**'], layers('services', 'models', 'presenters'), serverOrder),
   forbid(['backend/src/controllers/**'], layers('routes', 'models'), serverOrder),
-  forbid(['backend/src/services/**'], layers('routes', 'controllers'), serverOrder),
-  forbid(['backend/src/models/**', 'backend/src/gateways/**'], layers('routes', 'controllers', 'services', 'presenters'), serverOrder),
+  forbid(['backend/src/services/**'], layers('routes', 'controllers', 'sockets', 'jobs'), serverOrder),
+  forbid(['backend/src/realtime/**', 'backend/src/gateways/**'], layers(...aboveRealtime), serverOrder),
+  forbid(['backend/src/models/**'], layers(...aboveRealtime, 'realtime', 'gateways'), serverOrder),
+  forbid(['backend/src/utils/**'], layers(...aboveRealtime, 'realtime', 'gateways', 'models'), serverOrder),
+  forbid(['backend/src/config/**'], layers(...aboveRealtime, 'realtime', 'gateways', 'models', 'utils'), serverOrder),
   forbid(['mobile/screens/**'], layers('services'), appOrder),
   forbid(['mobile/components/**'], layers('screens', 'services'), appOrder),
   forbid(['mobile/hooks/**'], layers('screens', 'components'), appOrder),

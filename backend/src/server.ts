@@ -7,7 +7,7 @@ import { settings } from '@/config/env'
 import { closeMail } from '@/gateways/mail'
 import { startJobs } from '@/jobs'
 import { followChanges } from '@/realtime/changes'
-import { attachHub } from '@/realtime/hub'
+import { attachHub } from '@/sockets/hub'
 import { messageClassesFor } from '@/setup/messageClasses'
 
 const DRAIN_TIME = 10_000

@@ -1,33 +1,12 @@
-import { createHmac, randomBytes } from 'node:crypto'
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs'
-import path from 'node:path'
+import { createHmac } from 'node:crypto'
 import { Refusal } from '@slr/contract'
-import { Meta } from '@/models/Meta'
-import { settings } from './env'
-import { logger } from './logger'
 
 let secret: string | undefined
 
-const readOrCreate = () => {
-  const file = path.join(settings.DATA_DIR, 'secret.key')
-  if (!existsSync(file)) {
-    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 })
-    writeFileSync(file, randomBytes(32).toString('base64url'), { mode: 0o600, flag: 'wx', flush: true })
-  }
-  return readFileSync(file, 'utf8').trim()
-}
+export const deriveFrom = (from: string, purpose: string) => createHmac('sha256', from).update(purpose).digest()
 
-const derive = (from: string, purpose: string) => createHmac('sha256', from).update(purpose).digest()
-
-/** Loads the key that stays outside the database, unless this database was sealed with another. */
-export const loadSecretKey = async () => {
-  const candidate = settings.SECRET_KEY ?? readOrCreate()
-  const fingerprint = derive(candidate, 'fingerprint').toString('hex')
-  const known = await Meta.findByIdAndUpdate('keyFingerprint', { $setOnInsert: { value: fingerprint } }, { upsert: true, returnDocument: 'after' }).lean()
-  secret = known?.value === fingerprint ? candidate : undefined
-  if (!secret) {
-    logger.error('This database was set up with another key. Set SECRET_KEY to it. Until then this server refuses to store or open encrypted documents.')
-  }
+export const adoptSecret = (adopted?: string) => {
+  secret = adopted
 }
 
 /** A 32-byte key for one purpose. */
@@ -35,5 +14,5 @@ export const deriveKey = (purpose: string) => {
   if (!secret) {
     throw new Refusal('unavailable')
   }
-  return derive(secret, purpose)
+  return deriveFrom(secret, purpose)
 }

@@ -1,4 +1,5 @@
 import { Schema } from 'mongoose'
+import { RATE_COUNTS } from '@/utils/rateLimit'
 import { defineModel } from './defineModel'
 
 const schema = new Schema<{ key: string, points: number, expire: Date }>({ key: String, points: Number, expire: Date })
@@ -6,4 +7,4 @@ schema.index({ key: 1 }, { unique: true })
 schema.index({ expire: -1 }, { expireAfterSeconds: 0 })
 
 /** The counts of rate-limiter-flexible, in its own shape. */
-export const RateCount = defineModel('rateCounts', schema)
+export const RateCount = defineModel(RATE_COUNTS, schema)

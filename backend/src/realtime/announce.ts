@@ -3,7 +3,7 @@ import { Announcement } from '@/models/Announcement'
 import type { Tx } from '@/models/transaction'
 import { newId } from '@/utils/tokens'
 import { onInsert } from './changes'
-import { sendFrame } from './sockets'
+import { sendFrame } from './connections'
 
 onInsert(Announcement, ({ userIds, frame }) => userIds.forEach((userId) => sendFrame(userId, frame)))
 

@@ -1,6 +1,5 @@
 import { chatApi } from '@slr/contract'
 import * as chatController from '@/controllers/chatController'
-import '@/realtime/chatFrames'
 import { route } from './route'
 
 export const chatRoutes = [

@@ -1,10 +1,11 @@
 import mongoose from 'mongoose'
 import { settings, SettingsError } from '@/config/env'
-import { loadSecretKey } from '@/config/secretKey'
+import '@/models/RateCount'
 import { APP_NAME } from '@/models/transaction'
 import { watchDatabase } from '@/utils/databaseWatch'
 import { DatabaseConnection } from './DatabaseConnection'
 import { migrate } from './migrate'
+import { loadSecretKey } from './secretKey'
 
 const MONGODB_8_WIRE_VERSION = 25
 

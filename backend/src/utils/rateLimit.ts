@@ -4,8 +4,9 @@ import { RateLimiterMongo, RateLimiterRes } from 'rate-limiter-flexible'
 import { Refusal } from '@slr/contract'
 import { formatWait } from '@slr/rules'
 import { settings } from '@/config/env'
-import { RateCount } from '@/models/RateCount'
 import { digest } from './tokens'
+
+export const RATE_COUNTS = 'rateCounts'
 
 interface LimitOptions {
   name: string
@@ -28,7 +29,7 @@ export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions) 
     const limiter = limiters.get(database) ?? new RateLimiterMongo({
       // A count does not wait for the disk. The commit of the work that it lets through saves it too.
       storeClient: database.db(mongoose.connection.name, { writeConcern: { w: 1, journal: false } }),
-      tableName: RateCount.collection.name,
+      tableName: RATE_COUNTS,
       disableIndexesCreation: true,
       keyPrefix: name,
       points: Math.ceil(points * settings.RATE_LIMIT_FACTOR),

@@ -1,6 +1,5 @@
 import DataLoader from 'dataloader'
-import type { ClientSession, Model, QueryFilter } from 'mongoose'
-import { readRows } from '../readRows'
+import mongoose, { type ClientSession, type Model, type mongo, type QueryFilter } from 'mongoose'
 import type { Tx } from './Tx'
 
 interface Read<Result> {
@@ -43,7 +42,8 @@ export const defineLookup = <Key, Row extends object, Field extends keyof Row = 
   return (key: Key, tx?: Tx) => {
     const snapshot = tx?.snapshot
     const loader = loaders.get(snapshot ?? outside) ?? new DataLoader(async (keys: readonly Key[]) => {
-      const read = (session?: ClientSession) => readRows<Found>(model, lookup.filter([...keys]), { projection, session })
+      const read = (session?: ClientSession) => (mongoose.connection.db as mongo.Db).collection(model.collection.name)
+        .find<Found>(lookup.filter([...keys]) as mongo.Document, { projection, session }).toArray()
       const rows = await (snapshot ? snapshot.run(read) : read())
       return keys.map((asked) => rows.filter((row) => lookup.belongs(row, asked)))
     }, gathering)

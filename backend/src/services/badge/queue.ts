@@ -2,7 +2,6 @@ import { z } from 'zod'
 import type { BadgeKind, QueueQuery } from '@slr/contract'
 import { CLAIM_MINUTES, claimHolder } from '@slr/rules'
 import { Case, type CaseRecord } from '@/models/Case'
-import { readRows } from '@/models/readRows'
 import { readIn, type Tx } from '@/models/transaction'
 import { after, MINUTE } from '@/utils/clock'
 import { beforeTime, readCursor, toPage } from '@/utils/paging'
@@ -24,10 +23,10 @@ export const listCases = async ({ status, kind, cursor, limit }: QueueQuery) => 
 }
 
 /** A person's latest cases. */
-export const casesOf = (ownerId: string) => readRows<CaseRecord>(Case, { ownerId }, { sort: { uploadedAt: -1 }, limit: MAX_RELATED })
+export const casesOf = (ownerId: string) => Case.find({ ownerId }).sort({ uploadedAt: -1 }).limit(MAX_RELATED).lean()
 
 const casesWithSameFile = ({ fingerprints, ownerId }: CaseRecord) =>
-  readRows<CaseRecord>(Case, { fingerprints: { $in: fingerprints }, ownerId: { $ne: ownerId } }, { limit: MAX_RELATED })
+  Case.find({ fingerprints: { $in: fingerprints }, ownerId: { $ne: ownerId } }).limit(MAX_RELATED).lean()
 
 const claimFor = (tx: Tx, review: CaseRecord, reviewerId: string): CaseRecord => {
   const claim = { reviewerId, until: after(tx.now, CLAIM_MINUTES * MINUTE) }

@@ -1,8 +1,7 @@
 import { z } from 'zod'
 import type { PageQuery } from '@slr/contract'
 import { Deal } from '@/models/Deal'
-import { Message, type MessageRecord } from '@/models/Message'
-import { readRows } from '@/models/readRows'
+import { Message } from '@/models/Message'
 import { Thread, type ThreadRecord } from '@/models/Thread'
 import { defineLookup, readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -15,7 +14,7 @@ export const listMessages = async (threadId: string, user: UserRecord, { cursor,
   const before = readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER
   const seat = await enterThread(threadId, user)
   const [messages, thread] = await Promise.all([
-    readRows<MessageRecord>(Message, { threadId, number: { $lt: before } }, { sort: { number: -1 }, limit: limit + 1 }),
+    Message.find({ threadId, number: { $lt: before } }).sort({ number: -1 }).limit(limit + 1).lean(),
     readById(Thread, threadId),
   ])
   // Someone who once had Pro can still read what was said.
@@ -40,10 +39,8 @@ export const unreadIn = (thread: ThreadRecord, reader: string) => thread.lastNum
 
 /** A reader's unread chats, or every support chat, latest first. */
 export const listThreads = async (filter: { unreadFor: string } | { support: true }, { cursor, limit }: PageQuery) => {
-  const threads = await readRows<ThreadRecord>(Thread, { ...filter, ...beforeTime('lastMessageAt', cursor) }, {
-    sort: { lastMessageAt: -1, _id: -1 },
-    limit: limit + 1,
-  })
+  const threads = await Thread.find({ ...filter, ...beforeTime('lastMessageAt', cursor) })
+    .sort({ lastMessageAt: -1, _id: -1 }).limit(limit + 1).lean()
   return toPage(threads, limit, (thread) => [thread.lastMessageAt, thread._id])
 }
 

@@ -1,8 +1,7 @@
-import type { mongo } from 'mongoose'
+import type { mongo, QueryOptions } from 'mongoose'
 import { z } from 'zod'
 import type { DealKind, PageQuery } from '@slr/contract'
 import { Deal, type DealRecord } from '@/models/Deal'
-import { readRows } from '@/models/readRows'
 import { readCursor, toPage } from '@/utils/paging'
 
 const position = z.tuple([z.boolean(), z.string()])
@@ -21,8 +20,8 @@ const projection = { activeFor: 0, turns: 0, waitingFor: 0, waitingSince: 0, wak
 /** A deal with all that its parties are shown. */
 export type Shown<Row extends DealRecord> = Omit<Row, keyof typeof projection>
 
-export const readShown = <Row extends DealRecord>(filter: { parties: string, kind: DealKind } & mongo.Document, options: mongo.FindOptions = {}) =>
-  readRows<Shown<Row>>(Deal, filter, { projection, ...options })
+export const readShown = <Row extends DealRecord>(filter: { parties: string, kind: DealKind } & mongo.Document, options: QueryOptions = {}) =>
+  Deal.find(filter, projection, options).lean<Shown<Row>[]>()
 
 /** A person's loans or rentals: the open ones, then the closed ones, each newest first. */
 export const listDeals = async <Row extends DealRecord>(filter: { parties: string, kind: DealKind }, { cursor, limit }: PageQuery) => {

@@ -1,7 +1,6 @@
 import { z } from 'zod'
 import type { BrowseQuery, Page } from '@slr/contract'
 import { Listing } from '@/models/Listing'
-import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
 import { blockedIdsFor } from '@/services/safety'
 import { recallUsers } from '@/services/user/directory'
@@ -42,8 +41,8 @@ export const findListed = async (viewerId: string | undefined, { cursor, limit, 
     ...(position ? [{ [field]: { [direction === 1 ? '$gt' : '$lt']: position } }] : []),
     ...(blockedIds.length > 0 ? [{ ownerId: { $nin: blockedIds } }] : []),
   ]
-  const options = { projection: { _id: 0, ownerId: 1, card: '$search.card' }, sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
-  const rows = await readRows<{ ownerId: string, card: string }>(Listing, { $and: conditions }, options)
+  const options = { sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
+  const rows = await Listing.find({ $and: conditions }, { _id: 0, ownerId: 1, card: '$search.card' }, options).lean<{ ownerId: string, card: string }[]>()
   const found = rows.map(({ ownerId, card }): Found => ({ ownerId, card: new Json(card) }))
   return toPage(found, limit, ({ card }) => [filters.sort, positionOf(card.parse())])
 }

@@ -1,7 +1,6 @@
 import { Refusal, type Page, type PageQuery } from '@slr/contract'
 import { isListed } from '@slr/rules'
 import { Listing, type ListingRecord } from '@/models/Listing'
-import { readRows } from '@/models/readRows'
 import type { UserRecord } from '@/models/User'
 import { countActivity, countOpenRequests } from '@/services/rental/listingRentals'
 import { blockedIdsFor } from '@/services/safety'
@@ -10,7 +9,7 @@ import { beforeId, toPage } from '@/utils/paging'
 import { notDeleted, standingOf } from './standing'
 import type { ListingView } from './viewListing'
 
-const readNewest = (filter: object, limit?: number) => readRows<ListingRecord>(Listing, filter, { projection: { search: 0 }, sort: { _id: -1 }, limit })
+const readNewest = (filter: object, limit?: number) => Listing.find(filter, null, { sort: { _id: -1 }, limit }).lean<ListingRecord[]>()
 
 const asOwner = (listing: ListingRecord, owner: UserRecord): ListingView =>
   ({ listing, owner, standing: standingOf(listing, owner), visitor: { id: owner._id, invited: false, blocked: false, renting: false, paid: false } })

@@ -1,7 +1,6 @@
 import { MAX_UNREAD_COUNT, type PageQuery, type ReadMark } from '@slr/contract'
 import { longestFreshness } from '@slr/rules'
-import { Notification, type NotificationRecord } from '@/models/Notification'
-import { readRows } from '@/models/readRows'
+import { Notification } from '@/models/Notification'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { announce } from '@/realtime/announce'
@@ -12,7 +11,8 @@ import { messagesFor, withNames } from './messages'
 const MAX_AT_ONCE = 100
 
 export const listNotifications = async (user: UserRecord, { cursor, limit }: PageQuery) => {
-  const rows = await readRows<NotificationRecord>(Notification, { userId: user._id, ...beforeTime('createdAt', cursor) }, { sort: { createdAt: -1, _id: -1 }, limit: limit + 1 })
+  const rows = await Notification.find({ userId: user._id, ...beforeTime('createdAt', cursor) })
+    .sort({ createdAt: -1, _id: -1 }).limit(limit + 1).lean()
   return toPage(await withNames(rows, user), limit, (row) => [row.createdAt, row._id])
 }
 

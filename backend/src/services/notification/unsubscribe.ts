@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto'
 import { pathOf, unsubscribeApi } from '@slr/contract'
 import { settings } from '@/config/env'
-import { sharedSecret } from '@/config/sharedSecret'
+import { sharedSecret } from '@/models/sharedSecret'
 import { recallUser } from '@/services/user/directory'
 import { digest, newToken } from '@/utils/tokens'
 

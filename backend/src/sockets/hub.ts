@@ -3,11 +3,12 @@ import type { Server } from 'node:http'
 import { WebSocketServer, type WebSocket } from 'ws'
 import { socketCloseCodes } from '@slr/contract'
 import { settings } from '@/config/env'
-import { onGap } from './changes'
-import { Connection } from './Connection'
+import { onGap } from '@/realtime/changes'
+import { Connection } from '@/realtime/Connection'
+import './chatFrames'
 import './liveNews'
 import { receive } from './receive'
-import { removeConnection } from './sockets'
+import { removeConnection } from '@/realtime/connections'
 
 const MAX_FRAME_BYTES = 64 * 1024
 const MAX_STRANGERS = 2000

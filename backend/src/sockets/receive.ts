@@ -4,9 +4,9 @@ import { errorFacts, logger } from '@/config/logger'
 import { Session } from '@/models/Session'
 import { authenticate } from '@/services/auth/sessions'
 import { recallUser } from '@/services/user/directory'
-import { onChange } from './changes'
-import type { Connection } from './Connection'
-import { addConnection, connectionsOfSession, handleFrame, onFrame } from './sockets'
+import { onChange } from '@/realtime/changes'
+import type { Connection } from '@/realtime/Connection'
+import { addConnection, connectionsOfSession, handleFrame, onFrame } from '@/realtime/connections'
 
 const SERVER_ERROR = 1011
 

@@ -4,8 +4,8 @@ import { Notification } from '@/models/Notification'
 import { presentEvent } from '@/presenters/deal'
 import { messagesFor } from '@/services/notification/messages'
 import { recallUser } from '@/services/user/directory'
-import { onInsert } from './changes'
-import { connectionsOf, sendFrame } from './sockets'
+import { onInsert } from '@/realtime/changes'
+import { connectionsOf, sendFrame } from '@/realtime/connections'
 
 onInsert(Event, (event) => {
   for (const userId of event.parties) {

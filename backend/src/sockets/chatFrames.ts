@@ -3,8 +3,8 @@ import { Message } from '@/models/Message'
 import { transact } from '@/models/transaction'
 import { presentMessage } from '@/presenters/chat'
 import { limitMessages, sendMessage } from '@/services/chat/sendMessage'
-import { onInsert } from './changes'
-import { onFrame, sendFrame } from './sockets'
+import { onInsert } from '@/realtime/changes'
+import { onFrame, sendFrame } from '@/realtime/connections'
 
 onInsert(Message, (message) => message.readers.forEach((reader) => sendFrame(reader, { type: 'message', message: presentMessage(message) })))
 

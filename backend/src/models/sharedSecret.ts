@@ -1,4 +1,4 @@
-import { Meta } from '@/models/Meta'
+import { Meta } from './Meta'
 
 /** A secret that the first server to need it makes, and that all servers then read from the database. */
 export const sharedSecret = <Secret>(name: string, make: () => Secret | Promise<Secret>) => {
