@@ -1,9 +1,10 @@
-import { eventApi, inboxApi } from '@slr/contract'
+import { allowanceApi, eventApi, inboxApi } from '@slr/contract'
 import * as dealController from '@/controllers/dealController'
 import { route } from './route'
 
 export const dealRoutes = [
   route(inboxApi.list, dealController.inbox),
+  route(allowanceApi.get, dealController.allowance),
   route(eventApi.loan, dealController.events('loan')),
   route(eventApi.rental, dealController.events('rental')),
 ]

@@ -10,6 +10,7 @@ import { listingRoutes } from './listingRoutes'
 import { loanRoutes } from './loanRoutes'
 import { notificationRoutes } from './notificationRoutes'
 import { pageRoutes } from './pageRoutes'
+import { payToRoutes } from './payToRoutes'
 import { proRoutes } from './proRoutes'
 import { rentalRoutes } from './rentalRoutes'
 import { safetyRoutes } from './safetyRoutes'
@@ -30,6 +31,7 @@ export const routes = [
   ...loanRoutes,
   ...notificationRoutes,
   ...pageRoutes,
+  ...payToRoutes,
   ...proRoutes,
   ...rentalRoutes,
   ...safetyRoutes,

@@ -4,7 +4,9 @@ import { endpoint } from './endpoint'
 import { loanEventTypes } from './loan'
 import { rentalEventTypes } from './rental'
 
-export const eventTypeSchema = z.enum([...loanEventTypes, ...rentalEventTypes, 'invite_claimed', 'nudged', 'agreement_signed', 'party_left'])
+const dealEventTypes = ['invite_claimed', 'nudged', 'agreement_signed', 'party_left', 'pay_to_changed'] as const
+
+export const eventTypeSchema = z.enum([...loanEventTypes, ...rentalEventTypes, ...dealEventTypes])
 export type EventType = z.infer<typeof eventTypeSchema>
 
 export const eventDataSchema = z.object({

@@ -1,5 +1,6 @@
 export * from './account'
 export * from './agreement'
+export * from './allowance'
 export * from './auth'
 export * from './badge'
 export * from './chat'

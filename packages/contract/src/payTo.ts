@@ -6,6 +6,9 @@ import { problem } from './issues'
 
 export const MAX_PAY_LINES = 5
 
+/** The id of details that were never given, or that the reader may not see. */
+export const NO_PAY_TO_ID = 'none'
+
 const packed = (text: string) => text.replace(/\s/g, '').toUpperCase()
 
 const startsAsIban = (value: string) =>
@@ -39,7 +42,7 @@ export type PayToChange = z.output<typeof payToChangeSchema>
 export const payToSchema = z.object({
   id: idSchema,
   lines: payLinesSchema,
-  changedAt: instantSchema.optional().describe('When these replaced other details'),
+  changedAt: instantSchema.optional().describe('When they changed, if that was after the deal began'),
 }).meta({ id: 'PayTo' })
 export type PayTo = z.infer<typeof payToSchema>
 

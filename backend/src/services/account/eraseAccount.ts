@@ -11,6 +11,7 @@ import { recordEvent } from '@/services/deal/recordEvent'
 import { eraseDocuments, eraseDueDocuments } from '@/services/document/eraseDocuments'
 import { eraseListings } from '@/services/listing/deleteListing'
 import { eraseNotifications } from '@/services/notification/eraseNotifications'
+import { erasePayTo } from '@/services/payTo/changePayTo'
 import { eraseCodeNotes } from '@/services/pro/upgradeCodes'
 import { eraseSafety } from '@/services/safety'
 import { after, clock, MINUTE } from '@/utils/clock'
@@ -35,7 +36,7 @@ const leaveSomeDeals = async (tx: Tx, userId: string) => {
 /** These can outgrow a transaction, and need none: they read nothing, and are safe to repeat. */
 const eraseInBulk = (userId: string) => mongoose.connection.getClient().withSession(async (session) => {
   const writes = new Tx(new Snapshot(session))
-  for (const erase of [eraseChat, eraseVerifications, eraseDocuments, eraseSafety, eraseNotifications, eraseCodeNotes]) {
+  for (const erase of [eraseChat, eraseVerifications, eraseDocuments, eraseSafety, eraseNotifications, eraseCodeNotes, erasePayTo]) {
     erase(writes, userId)
   }
   await writes.flush()

@@ -4,7 +4,7 @@ import { Deal } from '@/models/Deal'
 import { defineLookup, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 
-const activeDealsOf = defineLookup(Deal, {
+export const activeDealsOf = defineLookup(Deal, {
   filter: (userIds: string[]) => ({ activeFor: { $in: userIds } }),
   belongs: ({ activeFor }, userId) => activeFor.includes(userId),
   fields: ['activeFor'],

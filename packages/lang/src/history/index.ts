@@ -10,6 +10,7 @@ export const historyTexts = defineTexts({
     invite_claimed: '%{actor} joined through the link',
     nudged: '%{actor} sent a nudge',
     agreement_signed: '%{actor} signed version %{version} of the agreement',
+    pay_to_changed: '%{actor} changed how to pay them',
     party_left: 'The other person deleted their account',
   },
   fr: {
@@ -18,6 +19,7 @@ export const historyTexts = defineTexts({
     invite_claimed: '%{actor} a rejoint grâce au lien',
     nudged: '%{actor} a envoyé une relance',
     agreement_signed: '%{actor} a signé la version %{version} de l’accord',
+    pay_to_changed: '%{actor} a changé ses coordonnées de paiement',
     party_left: 'L’autre personne a supprimé son compte',
   },
 })

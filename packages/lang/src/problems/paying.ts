@@ -4,6 +4,7 @@ import { definePhrases } from '../defineTexts'
 export const payingProblems = definePhrases({
   en: {
     iban_wrong: 'This is not a valid IBAN. Check it for a mistyped or missing character.',
+    pay_to_changed_elsewhere: 'These details were changed on another device. Check them before you save.',
     sheet_too_large: 'This is too long for a list of payments. The most is %{max} kB.',
     sheet_too_many: 'At most %{max} payments can be entered.',
     sheet_no_payments: 'No payments were found. Each row needs a day and an amount, such as 2025-03-01; 350.00',
@@ -15,6 +16,7 @@ export const payingProblems = definePhrases({
   },
   fr: {
     iban_wrong: 'Cet IBAN n’est pas valide. Vérifiez qu’aucun caractère n’est erroné ou manquant.',
+    pay_to_changed_elsewhere: 'Ces coordonnées ont été modifiées sur un autre appareil. Vérifiez-les avant d’enregistrer.',
     sheet_too_large: 'C’est trop long pour une liste de paiements. Le maximum est de %{max} ko.',
     sheet_too_many: 'Vous pouvez saisir %{max} paiements au plus.',
     sheet_no_payments: 'Aucun paiement trouvé. Chaque ligne doit porter un jour et un montant, comme 2025-03-01 ; 350,00',

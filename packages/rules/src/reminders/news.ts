@@ -36,6 +36,7 @@ export const newsRules: Record<NewsType, NewsRule> = {
   payment_not_received: { kind: 'payment', opens: 'deal', asks: true },
   payment_retracted: { kind: 'payment', opens: 'deal' },
   payment_recorded: { kind: 'payment', opens: 'deal' },
+  pay_to_changed: { kind: 'payment', opens: 'deal', asks: true },
   receipt_added: { kind: 'payment', opens: 'deal' },
   fee_waived: { kind: 'payment', opens: 'deal' },
   loan_forgiven: { kind: 'payment', opens: 'deal' },
