@@ -4,6 +4,7 @@ import { useAgreement } from '@/hooks/useAgreement'
 import { useEvents } from '@/hooks/useEvents'
 import { useLastMessage } from '@/hooks/useMessages'
 import { useNotificationSettings } from '@/hooks/useNotifications'
+import { usePayTo } from '@/hooks/usePayTo'
 
 interface DealReadsProps {
   kind: DealKind
@@ -21,6 +22,7 @@ const AgreementRead = ({ id }: { id: string }) => {
 export const DealReads = memo(({ kind, id, unclaimed }: DealReadsProps) => {
   useEvents(kind, id)
   useLastMessage(id)
+  usePayTo(id)
   useNotificationSettings()
   return !unclaimed && <AgreementRead id={id} />
 })

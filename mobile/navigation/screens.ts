@@ -1,4 +1,5 @@
 import DeleteAccountScreen from '@/screens/account/DeleteAccountScreen'
+import PayToScreen from '@/screens/account/PayToScreen'
 import ProfileScreen from '@/screens/account/ProfileScreen'
 import UpgradeScreen from '@/screens/account/UpgradeScreen'
 import BlockedPeopleScreen from '@/screens/badges/BlockedPeopleScreen'
@@ -32,6 +33,7 @@ import type { Screens } from './types'
 /** All of them are in a browser's first load, so that none has to be fetched, and any opens offline. */
 export const screens: Screens = {
   DeleteAccount: DeleteAccountScreen,
+  PayTo: PayToScreen,
   Profile: ProfileScreen,
   Upgrade: UpgradeScreen,
   BlockedPeople: BlockedPeopleScreen,

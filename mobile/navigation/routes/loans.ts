@@ -7,6 +7,7 @@ export type LoanParams = {
   NewLoan: { role?: LoanRole, username?: string } | undefined
   EditLoan: { id: string }
   ReviseLoan: { id: string }
+  PayTo: undefined
 }
 
 export const loanRoutes: Routes<LoanParams> = {
@@ -15,4 +16,5 @@ export const loanRoutes: Routes<LoanParams> = {
   Loan: { path: 'loans/:id' },
   EditLoan: { path: 'loans/:id/edit' },
   ReviseLoan: { path: 'loans/:id/terms' },
+  PayTo: { path: 'how-to-pay-me' },
 }

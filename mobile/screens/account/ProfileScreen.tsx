@@ -11,6 +11,7 @@ import { Card, HeaderButton, Initials, Inline, Menu, Pill, Row, Screen, Text } f
 import { useFreshUser } from '@/hooks/useAccount'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
+import { payToTexts } from '@/lang/payTo'
 import type { ScreenProps } from '@/navigation/types'
 import { confirm } from '@/stores/confirm'
 import { refreshUser, signOut } from '@/stores/session'
@@ -19,6 +20,7 @@ import { space } from '@/theme'
 const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   const t = useTexts(accountTexts)
   const product = useTexts(productTexts)
+  const payTo = useTexts(payToTexts)
   const user = useFreshUser()
   const [renaming, setRenaming] = useState(false)
   const threadId = supportThreadId(user.id)
@@ -54,6 +56,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
 
       <Menu title={t('account')}>
         <IdentityRow />
+        <Row icon="account-balance" title={payTo('own')} onPress={() => navigation.navigate('PayTo')} />
         <Row icon="workspace-premium" title={t(isPro ? 'yourPlan' : 'upgrade')} onPress={() => navigation.navigate('Upgrade')} />
         <Row icon="support-agent" title={t('supportChat')} right={proMark || <UnreadMark threadId={threadId} />} onPress={openSupport} />
       </Menu>
