@@ -54,6 +54,24 @@ test('a very large photo is scaled down, and a file of exactly 10 MB is kept who
   expect((await fetchFile((await upload(ana, 'id', { bytes })).id)).body.equals(bytes)).toBe(true)
 })
 
+test('dark text on a transparent page is stored on white', async () => {
+  const page = sharp({ create: { width: 2480, height: 3508, channels: 4, background: '#00000000' } })
+    .composite([{ input: { create: { width: 400, height: 400, channels: 3, background: '#111' } }, top: 0, left: 0 }])
+  const { id } = await upload(ana, 'proof', { bytes: await page.png().toBuffer() })
+  const pixels = await sharp((await fetchFile(id)).body).raw().toBuffer()
+  expect([...pixels.subarray(0, 3), ...pixels.subarray(-3)]).toEqual([17, 17, 17, 255, 255, 255])
+})
+
+test.each([['a blank line', '\r\n'], ['a byte order mark', '\ufeff'], ['a 128-byte header', '\0'.repeat(128)]])(
+  'a PDF that starts with %s is accepted',
+  async (_, lead) => {
+    const bytes = Buffer.concat([Buffer.from(lead), pdf()])
+    const { id, contentType } = await upload(ana, 'proof', { bytes })
+    expect(contentType).toBe('application/pdf')
+    expect((await fetchFile(id)).body.equals(bytes)).toBe(true)
+  },
+)
+
 test.each([
   ['one byte over 10 MB', () => pdfOfSize(MAX_FILE_BYTES + 1), 'a.pdf', 413, /over 10 MB/],
   ['a web page', () => Buffer.from('<html><script>alert(1)</script></html>'), 'a.png', 415, /Only JPEG, PNG and PDF/],

@@ -20,3 +20,13 @@ test('a long table runs over pages and repeats its column titles', async () => {
   expect(text.match(/Column/g)).toHaveLength(2)
   expect(text).toContain('row 59.Footer2 / 2')
 })
+
+test.each([['Myanmar', 'အောင်ဆန်းစုကြည်'], ['Sinhala', 'ශ්‍රී ප්‍රියන්ත'], ['Khmer', 'សុខ ស្រីពៅ']])(
+  'a name in the %s script is set in a font that shapes it',
+  async (script, text) => {
+    const pdf = await renderPdf({ title: 'Title', footer: 'Footer', language: 'en', blocks: [{ type: 'paragraph', text }] })
+    expect(pdf.toString('latin1')).toContain(`NotoSans${script}`)
+    expect(pdf.toString('latin1')).not.toMatch(/unifont/i)
+    expect(pdfText(pdf)).not.toContain('\0')
+  },
+)

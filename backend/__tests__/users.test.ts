@@ -44,3 +44,11 @@ it('changes only what a person may change', async () => {
     .toMatchObject({ displayName: 'Ana Lima', timeZone: 'Asia/Kolkata', language: 'fr', plan: 'free', reviewer: false, identityVerified: false })
   expect((await ana.patch('/users/me', { timeZone: 'Mars/Olympus' }).expect(400)).body.fields).toHaveProperty('timeZone')
 })
+
+test('text pasted with direction marks is kept without them', async () => {
+  const [ana, ben] = await Promise.all([server.person('ana'), server.person('ben')])
+  const { body } = await ana.patch('/users/me', { displayName: '\u202d+33 6 12 34 56 78 \u202c' }).expect(200)
+  expect(body.displayName).toBe('+33 6 12 34 56 78')
+  const found = await ana.get('/users').query({ q: `\u202a@${ben.username}\u202c\u200b` }).expect(200)
+  expect(found.body.items).toMatchObject([{ id: ben.id }])
+})

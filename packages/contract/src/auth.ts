@@ -1,13 +1,13 @@
 import isEmail from 'validator/lib/isEmail.js'
 import { z } from 'zod'
-import { textSchema } from './common'
+import { textSchema, withoutInvisibles } from './common'
 import { endpoint } from './endpoint'
 import { problem } from './issues'
 import { userSchema } from './user'
 
 // A quoted local part may hold commas and line breaks, and nobody's real address has one.
 const addressSchema = z.string().refine((email) => isEmail(email, { blacklisted_chars: '"', allow_utf8_local_part: false }), problem('bad_email'))
-export const emailSchema = textSchema(254).toLowerCase().pipe(addressSchema)
+export const emailSchema = z.string().overwrite(withoutInvisibles).pipe(textSchema(254).toLowerCase()).pipe(addressSchema)
 
 const tokenSchema = z.string().trim().min(1).max(200)
 
@@ -23,7 +23,7 @@ export type SignInTarget = z.output<typeof emailSignInSchema>['target']
 
 export const signInCodeSchema = z.object({
   email: emailSchema,
-  code: z.string().max(40).overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{8}$/, problem('code_wrong')),
+  code: z.string().max(40).overwrite((code) => withoutInvisibles(code).replace(/[\s-]/g, '')).regex(/^\d{8}$/, problem('code_wrong')),
 })
 
 export const authApi = {

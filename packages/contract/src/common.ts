@@ -14,13 +14,20 @@ export const currencySchema = z.string().trim().toUpperCase().length(3)
 /** An IANA name. The server checks that it knows the zone. */
 export const timeZoneSchema = z.string().trim().regex(/^[A-Za-z][\w+/-]{0,63}$/, problem('bad_time_zone'))
 
-// Control characters, direction overrides and lone surrogates can disguise text or break storage.
+/** Phones wrap a copied number or name in these. They can also disguise text, so they are never kept. */
+export const withoutDirectionMarks = (text: string) => text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+
+/** For addresses, usernames and codes. Other text keeps its joiners, which some scripts and emoji need. */
+export const withoutInvisibles = (text: string) =>
+  withoutDirectionMarks(text).replace(/[\u00ad\u180e\u200b-\u200d\u2060-\u2064\ufeff]|\u034f|[\ufe00-\ufe0f]/g, '')
+
+// Control characters and lone surrogates can disguise text or break storage.
 // eslint-disable-next-line no-control-regex
-const unsafeCharacters = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\u202d\u202e\ud800-\udfff]/u
+const unsafeCharacters = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]/u
 
 /** Text that a person typed, on any number of lines. */
 export const textSchema = (max: number) =>
-  z.string().trim().max(max).refine((text) => !unsafeCharacters.test(text), problem('bad_characters'))
+  z.string().overwrite(withoutDirectionMarks).trim().max(max).refine((text) => !unsafeCharacters.test(text), problem('bad_characters'))
 
 /** Text that a person typed, on one line with single spaces. */
 export const lineSchema = (max: number) => textSchema(max).overwrite((text) => text.replace(/\s+/g, ' '))

@@ -4,6 +4,11 @@ import { endpoint } from './endpoint'
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024
 
+/** The most that is stored of a picture: 2400 × 1800, or an A4 page at about 200 dots an inch. */
+export const MAX_IMAGE_PIXELS = 4_320_000
+/** The largest picture of any kind that the server takes. A progressive or interlaced one must be held whole while it is decoded. */
+export const imageLimits = { progressivePixels: 25_000_000, side: 20_000 }
+
 export const documentKindSchema = z.enum(['proof', 'receipt', 'id', 'license', 'ownership', 'other'])
 export type DocumentKind = z.infer<typeof documentKindSchema>
 

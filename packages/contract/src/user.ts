@@ -1,12 +1,12 @@
 import { z } from 'zod'
 import { languages } from '@slr/lang'
-import { idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, timeZoneSchema } from './common'
+import { idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, timeZoneSchema, withoutInvisibles } from './common'
 import { endpoint } from './endpoint'
 import { problem } from './issues'
 
-const withoutAt = (text: string) => text.replace(/^@/, '')
+const bareName = z.string().overwrite((text) => withoutInvisibles(text).trim().replace(/^@/, ''))
 
-export const usernameSchema = z.string().trim().overwrite(withoutAt).regex(/^\w{3,20}$/, problem('username_format'))
+export const usernameSchema = bareName.regex(/^\w{3,20}$/, problem('username_format'))
 
 export const planSchema = z.enum(['free', 'pro'])
 export type Plan = z.infer<typeof planSchema>
@@ -46,7 +46,7 @@ export const userChangesSchema = z.object({
 }).partial()
 export type UserChanges = z.output<typeof userChangesSchema>
 
-const typedUsername = z.string().trim().overwrite(withoutAt).max(100)
+const typedUsername = bareName.max(100)
 
 export const userApi = {
   usernameAvailable: endpoint({

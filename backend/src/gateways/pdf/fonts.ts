@@ -24,7 +24,8 @@ const faces: Face[] = [
   inNotoSans('greek', 'Greek'),
   inNotoSans('greek-ext', 'Greek'),
   inNotoSans('devanagari', 'Devanagari'),
-  ...['Arabic', 'Hebrew', 'Thai', 'Bengali', 'Tamil', 'Telugu', 'Gujarati', 'Gurmukhi', 'Kannada', 'Malayalam'].map(inOwnFamily),
+  ...['Arabic', 'Hebrew', 'Thai', 'Khmer', 'Myanmar'].map(inOwnFamily),
+  ...['Bengali', 'Tamil', 'Telugu', 'Gujarati', 'Gurmukhi', 'Kannada', 'Malayalam', 'Sinhala'].map(inOwnFamily),
 ]
 
 const opened = new Map<string, Font>()

@@ -1,16 +1,10 @@
-import { invalidField, Refusal, type FileType } from '@slr/contract'
+import { imageLimits, invalidField, MAX_IMAGE_PIXELS, Refusal, type FileType } from '@slr/contract'
 import { MAX_INPUT_PIXELS, openImage } from '@/gateways/images'
 
-/** How much of a file's start tells its type. */
-export const HEAD_BYTES = 12
+/** How much of a file's start tells its type. Readers look this far for a PDF's first line. */
+export const HEAD_BYTES = 1024
 
-/** 2400 × 1800, as the app sends: an A4 page at about 200 dots an inch. */
-const MAX_STORED_PIXELS = 4_320_000
-/** A progressive or interlaced image must be held whole while it is decoded. */
-const MAX_PROGRESSIVE_PIXELS = 25_000_000
-const MAX_SIDE = 20_000
-
-const signatures: [FileType, string][] = [['image/jpeg', '\xff\xd8\xff'], ['image/png', '\x89PNG\r\n\x1a\n'], ['application/pdf', '%PDF-']]
+const signatures: [FileType, string][] = [['image/jpeg', '\xff\xd8\xff'], ['image/png', '\x89PNG\r\n\x1a\n']]
 const heicSignature = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|mif1|msf1)/s
 
 /** The type of a file from its first bytes. What the sender called it only words the refusal. */
@@ -22,6 +16,9 @@ export const typeOfFile = (head: Buffer, claimsPdf: boolean) => {
   const [type] = signatures.find(([, signature]) => start.startsWith(signature)) ?? []
   if (type) {
     return type
+  }
+  if (start.includes('%PDF-')) {
+    return 'application/pdf'
   }
   const otherwise = claimsPdf ? 'file_not_pdf' : 'unsupported_type'
   throw new Refusal('unsupported_type', heicSignature.test(start) ? 'file_heic' : otherwise, { field: 'file' })
@@ -43,14 +40,14 @@ const damaged = () => {
   throw invalidField('file', 'file_image_truncated')
 }
 
-/** Draws the image again, which turns it upright and leaves every piece of metadata behind. */
+/** Draws the image again, which turns it upright and leaves every piece of metadata behind. What was transparent is white, as paper. */
 const redrawImage = async (bytes: Buffer, type: FileType) => {
   const { width, height, isProgressive } = await (await openImage(bytes, { limitInputPixels: false })).metadata().catch(damaged)
-  if (width * height > (isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_INPUT_PIXELS) || Math.max(width, height) > MAX_SIDE) {
+  if (width * height > (isProgressive ? imageLimits.progressivePixels : MAX_INPUT_PIXELS) || Math.max(width, height) > imageLimits.side) {
     throw invalidField('file', 'file_dimensions', { width, height })
   }
-  const side = Math.round(Math.max(width, height) * Math.min(1, Math.sqrt(MAX_STORED_PIXELS / (width * height))))
-  const image = (await openImage(bytes, { autoOrient: true })).resize(side, side, { fit: 'inside' })
+  const side = Math.round(Math.max(width, height) * Math.min(1, Math.sqrt(MAX_IMAGE_PIXELS / (width * height))))
+  const image = (await openImage(bytes, { autoOrient: true })).resize(side, side, { fit: 'inside' }).flatten({ background: 'white' })
   // `toBuffer` would leave the picture in the decoding thread's own heap until the next full collection.
   const { data } = await (type === 'image/png' ? image.png() : image.jpeg({ quality: 86, optimiseCoding: false })).toUint8Array().catch(damaged)
   return Buffer.from(data.buffer, data.byteOffset, data.byteLength)

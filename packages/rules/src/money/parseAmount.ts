@@ -8,8 +8,26 @@ export type ParsedAmount = { minor: number, problem?: undefined } | ({ minor?: u
 // Only known signs are dropped, so that "2k" or "1e3" is never read as 2 or 13.
 const signs = '[a-z]{0,3}[$¢£¥֏؋৳฿៛\u20a0-\u20c0﷼＄￡￥](?:[a-z]{2})?|f?\\s?cf[ap]f?|(?:cg|kr|fr|rs|rp|rm|ft|zł|kč|lei|руб|грн)\\.?|[r円元원]'
 
+/** What people call a currency in English and French, after the codes that it fits. */
+const names: [codes: RegExp, name: string][] = [
+  [/EUR/, 'euros?'],
+  [/USD|CAD|AUD|NZD|SGD|HKD|TWD|JMD|TTD|XCD/, 'dollars?'],
+  [/GBP|EGP|LBP/, 'pounds?|livres?'],
+  [/CHF|XOF|XAF|XPF|CDF|GNF|RWF/, 'francs?'],
+  [/MXN|ARS|CLP|COP|PHP|DOP|UYU/, 'pesos?'],
+  [/INR|PKR|LKR|NPR|MUR/, 'rupees?|roupies?'],
+  [/MAD|AED/, 'dirhams?|dhs?'],
+  [/DZD|TND|JOD|KWD|IQD|BHD|RSD/, 'dinars?'],
+  [/JPY/, 'yens?'],
+]
+
 const withoutCurrency = (text: string, currency: string) => {
-  const sign = `(?:${currency}|${signs})`
+  const sign = `(?:${[currency, ...names.filter(([codes]) => codes.test(currency)).map(([, name]) => name), signs].join('|')})`
+  // In "12€50" the sign stands for the decimal mark.
+  const [, whole, cents] = new RegExp(`^([\\d.,\\s]*\\d)\\s?${sign}\\s?(\\d\\d)$`, 'i').exec(text) ?? []
+  if (whole && currencyDecimals(currency) === 2) {
+    return `${whole}${whole.includes('.') ? ',' : '.'}${cents}`
+  }
   return text.replace(new RegExp(`^${sign}\\s*|\\s*${sign}$`, 'gi'), '')
 }
 
@@ -38,6 +56,9 @@ export const parseAmount = (typed: string, currency: string, locale: string, opt
     .replace(/[．。]/g, '.')
     .replace(/[，،]/g, ',')
     .replace('٫', decimalMark(locale))
+    // A dash says that there are no cents: "1.899,-" or "500/-".
+    .replace(/(\d[.,])[-–—]{1,2}$/, (_, start: string) => `${start}0`)
+    .replace(/\/-$/, '')
   if (text === '') {
     return { problem: 'required' }
   }
