@@ -16,7 +16,7 @@ const project = (platform) => {
       // Jest has no XMLHttpRequest, so axios goes through Node's own HTTP.
       '^axios$': require.resolve('axios'),
     },
-    transformIgnorePatterns: [ignored.replace('(.pnpm|', '(.pnpm|nanoid|country-to-currency|@sentry|make-plural|'), ...alsoIgnored, '/node_modules/axios/'],
+    transformIgnorePatterns: [ignored.replace('(.pnpm|', '(.pnpm|nanoid|@noble|country-to-currency|@sentry|make-plural|'), ...alsoIgnored, '/node_modules/axios/'],
     setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [...mocks, '<rootDir>/__tests__/support/setup.ts'],
   }

@@ -1,11 +1,14 @@
 import NetInfo from '@react-native-community/netinfo'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import * as Linking from 'expo-linking'
-import { inboxApi } from '@slr/contract'
+import { AppState } from 'react-native'
+import { inboxApi, userApi } from '@slr/contract'
 import { App } from '@/App'
-import { chooseLanguage } from '@/stores/language'
+import { call } from '@/services/call'
+import { chooseOwnLanguage, shareLanguage } from '@/stores/accountLanguage'
+import { useLanguage } from '@/stores/language'
 import { useLinks } from '@/stores/links'
-import { useSession } from '@/stores/session'
+import { signOut, useSession } from '@/stores/session'
 import { answer, currentRoute, refusal, renderApp, signInAs, signUp } from './support'
 
 const openWhileRunning = (url) => act(() => Linking.addEventListener.mock.calls[0][1](Object.assign(Linking.received, { url })))
@@ -49,7 +52,7 @@ test('a link that started the app survives a restart and sign-in, and later link
   expect(Linking.getLinkingURL()).toBeNull()
 })
 
-test('the Offline bar follows our own server, and the account follows the app’s language', async () => {
+test('the Offline bar follows our own server', async () => {
   await signInAs('ana')
   render(<App />)
   await screen.findByLabelText('Inbox')
@@ -66,10 +69,38 @@ test('the Offline bar follows our own server, and the account follows the app’
   expect(screen.getAllByText('Service unavailable')[0]).toBeVisible()
   await reportHealth(200)
   expect(screen.queryByText(/^(Offline|Service unavailable)$/)).toBeNull()
+})
 
-  await act(() => chooseLanguage('fr'))
+test('the app comes back online by itself when NetInfo misses the return, and any answer counts', async () => {
+  await signInAs('ana')
+  render(<App />)
+  await screen.findByLabelText('Inbox')
+  AppState.currentState = 'active'
+  await reportNetwork({ isConnected: false })
+  expect(screen.getByText('Offline')).toBeVisible()
+  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull())
+
+  await reportNetwork({ isConnected: false })
+  await act(() => call(userApi.update, { body: { username: '!' } }).catch(() => {}))
+  expect(screen.queryByText('Offline')).toBeNull()
+})
+
+test('an account follows its own person’s language, and nobody else’s', async () => {
+  const [ana, ben, chloe] = await Promise.all([signInAs('ana'), signUp('ben'), signUp('chloe')])
+  await chloe.call('PATCH', '/users/me', { language: 'fr' })
+  render(<App />)
+  await screen.findByLabelText('Inbox')
+  await act(() => chooseOwnLanguage(ana.user.id, 'fr'))
   await screen.findByLabelText('À traiter')
-  await waitFor(() => expect(useSession.getState().user.language).toBe('fr'))
+  expect(useSession.getState().user.language).toBe('fr')
+
+  await act(signOut)
+  expect(useLanguage.getState().language).toBe('en')
+  for (const [person, language] of [[ben, 'en'], [chloe, 'fr']]) {
+    await signInAs({ ...person, user: await person.call('GET', '/users/me') })
+    await shareLanguage()
+    expect((await person.call('GET', '/users/me')).language).toBe(language)
+  }
 })
 
 describe('the Inbox', () => {

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { waitFor } from '@testing-library/react-native'
+import Constants from 'expo-constants'
 import { entries } from 'react-native-keychain'
 import { z } from 'zod'
-import { authApi, inboxApi, userApi } from '@slr/contract'
+import { authApi, inboxApi, loanApi, userApi } from '@slr/contract'
 import { defineStored } from '@/platform/storage'
 import { authService } from '@/services/authService'
 import { call } from '@/services/call'
 import { currentSession } from '@/services/credentials'
+import { replayCount } from '@/services/idempotency'
 import { chooseLanguage } from '@/stores/language'
 import { appPathOf } from '@/stores/links'
 import { openOfflineCache } from '@/stores/offlineCache'
@@ -76,6 +78,44 @@ describe('a write', () => {
     await rename('Ana')
     expect(sent(userApi.update)).toHaveLength(4)
     expect(keysOf(userApi.update).size).toBe(1)
+  })
+
+  const loseAnswers = (endpoint) => {
+    const line = { losing: true }
+    answer(endpoint, async (_, pass) => {
+      const reply = await pass()
+      return line.losing ? Promise.reject(networkFault()) : reply
+    })
+    return line
+  }
+
+  test('whose answer was lost is made anew once the person has changed that record', async () => {
+    await signInAs('ana')
+    const line = loseAnswers(userApi.update)
+    await expect(rename('Ana')).rejects.toMatchObject({ reason: 'network' })
+    line.losing = false
+    await rename('Anna')
+    await rename('Ana')
+    expect((await call(userApi.me)).displayName).toBe('Ana')
+  })
+
+  test('whose answer was lost has one effect after a restart, hours later, and says so', async () => {
+    const ana = await signInAs('ana')
+    const body = { role: 'lender', shareLink: true, amountMinor: 4711, currency: 'USD', startDate: '2099-01-01', dueDate: '2099-02-01' }
+    const line = loseAnswers(loanApi.create)
+    await expect(call(loanApi.create, { body })).rejects.toMatchObject({ reason: 'network' })
+    line.losing = false
+    await rename('Ana')
+    const stored = await AsyncStorage.getItem('slr:unansweredWrites')
+    expect(stored).toContain([...keysOf(loanApi.create)][0])
+    expect(stored).not.toContain('amountMinor')
+
+    const replays = replayCount()
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3 * 3_600_000)
+    await call(loanApi.create, { body }).finally(() => now.mockRestore())
+    expect((await ana.call('GET', '/loans')).items).toHaveLength(1)
+    expect(replayCount()).toBe(replays + 1)
+    expect(await AsyncStorage.getItem('slr:unansweredWrites')).toBeNull()
   })
 
   test('is not tried again once its time is up, though Android calls that a network fault', async () => {
@@ -157,6 +197,16 @@ describe('the offline cache', () => {
     const eraseAgain = await openOfflineCache('ana')
     expect(Object.fromEntries(queryClient.getQueriesData({}))).toEqual({ rental: { listing: { title: 'Flat' } }, list: { pages: ['first'], pageParams: [''] } })
     await eraseAgain()
+  })
+
+  test('that another release left is not opened', async () => {
+    const entry = { key: ['deal', 'loan'], data: { installments: 'as they were' }, updatedAt: Date.now() }
+    for (const release of ['1.0.0', Constants.expoConfig?.version ?? '']) {
+      await AsyncStorage.setItem('slr:cache:ana', JSON.stringify({ release, entries: [entry] }))
+      const erase = await openOfflineCache('ana')
+      expect(queryClient.getQueryData(entry.key)).toBeUndefined()
+      await erase()
+    }
   })
 
   test('keeps the newest answers that fit', async () => {

@@ -3,6 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 import { files } from 'expo-file-system'
+import { Image } from 'expo-image'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
 import { startActivityAsync } from 'expo-intent-launcher'
@@ -197,8 +198,18 @@ describe('attachments', () => {
     const [uri, { mimeType }] = shareAsync.mock.lastCall
     expect(mimeType).toMatch(/^image\//)
     expect(files.get(uri).length).toBeGreaterThan(0)
+    const clearings = ['clearDiskCache', 'clearMemoryCache'].map((name) => jest.spyOn(Image, name).mockClear())
     await act(signOut)
     expect([...files.keys()]).toEqual([])
+    clearings.forEach((clear) => expect(clear).toHaveBeenCalled())
+  })
+
+  test('more files than there is room for says how many were left out', async () => {
+    const assets = Array.from({ length: 7 }, (_, n) => ({ uri: `file:///${n}.pdf`, name: `${n}.pdf`, size: 11 * 1024 * 1024 }))
+    getDocumentAsync.mockResolvedValueOnce({ assets })
+    await press('PDF: Proof')
+    await screen.findByText('That is too many files: 2 were left out.')
+    expect(await screen.findAllByText(/over 10 MB/)).toHaveLength(5)
   })
 
   test('a file of the wrong kind or size says why, and offers no retry', async () => {
@@ -224,16 +235,24 @@ describe('attachments', () => {
 })
 
 test.each([
-  ['HEIC is converted', { mimeType: 'image/heic', width: 800, height: 600 }, []],
-  ['a tall photo is shrunk', { mimeType: 'image/jpeg', width: 3000, height: 4000 }, [[{ height: 2400 }]]],
-])('%s before upload', async (_, asset, resizes) => {
-  const image = { saveAsync: jest.fn(async () => ({ uri: 'file:///made.jpg' })), release: jest.fn() }
+  ['HEIC is converted', { mimeType: 'image/heic', width: 800, height: 600 }, 'jpeg', []],
+  ['a tall photo is shrunk', { mimeType: 'image/jpeg', width: 3000, height: 4000 }, 'jpeg', [[{ width: 1800 }]]],
+  ['a long screenshot keeps half its width', { mimeType: 'image/jpeg', width: 1080, height: 16_000 }, 'jpeg', [[{ width: 540 }]]],
+  ['a WebP keeps its transparency', { mimeType: 'image/webp', width: 800, height: 600 }, 'png', []],
+  ['a heavy PNG is shrunk as a PNG', { width: 4000, height: 4000, fileSize: 20_000_000 }, 'png', [[{ width: 1599 }]]],
+])('%s before upload', async (_, asset, format, resizes) => {
+  const image = { saveAsync: jest.fn(async () => ({ uri: 'file:///made' })), release: jest.fn() }
   const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() }
   ImageManipulator.manipulate.mockReturnValueOnce(context)
   nextPhoto(asset)
-  expect(await pickFiles('library', 1)).toEqual([{ uri: 'file:///made.jpg', name: 'photo.jpg', type: 'image/jpeg' }])
+  expect(await pickFiles('library', 1)).toMatchObject([{ uri: 'file:///made', type: `image/${format}` }])
   expect(context.resize.mock.calls).toEqual(resizes)
-  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }))
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format }))
+})
+
+test.each([[2480, 3508], [1080, 16_000]])('a PNG of %d × %d is sent as it is', async (width, height) => {
+  nextPhoto({ width, height })
+  expect(await pickFiles('library', 1)).toMatchObject([{ name: 'photo.png', type: 'image/png' }])
 })
 
 test('a picture can be enlarged up to a limit', async () => {

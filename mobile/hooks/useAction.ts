@@ -1,8 +1,11 @@
 import { useRef, useState } from 'react'
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form'
+import { commonTexts } from '@/lang/common'
 import { openUpgrade } from '@/navigation/navigate'
 import { haptics } from '@/platform/haptics'
 import { reportCrash } from '@/platform/crashReports'
+import { replayCount } from '@/services/idempotency'
+import { useLanguage } from '@/stores/language'
 import { noticeFault, queryClient } from '@/stores/queries'
 import { toast } from '@/stores/toasts'
 import { describeFailure, type Failure } from './failure'
@@ -36,6 +39,12 @@ const show = <Values extends FieldValues>(failure: Failure, form?: FormErrors<Va
   } else {
     toast.error(Object.values(failure.fields ?? {})[0] ?? failure.message)
   }
+}
+
+/** The repeat may have been meant as a second entry, so it does not pass for a new one. */
+const showReplay = () => {
+  const { language } = useLanguage.getState()
+  toast.info(commonTexts(language, 'alreadySaved'), { detail: commonTexts(language, 'alreadySavedHint') })
 }
 
 /** Something that a person does. `run` never throws: it shows the failure and gives undefined. A second tap while busy does nothing. */
@@ -72,11 +81,16 @@ export const useAction = <Input = void, Result = unknown, Values extends FieldVa
     setBusy(true)
     setFailure(undefined)
     try {
+      const replaysBefore = replayCount()
       const result = await act(input)
+      const replayed = replayCount() > replaysBefore
       if (success) {
         toast.success(success)
       }
       await onDone?.(result, input)
+      if (replayed) {
+        showReplay()
+      }
       return result
     } catch (error) {
       fail(error)

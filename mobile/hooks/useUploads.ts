@@ -1,48 +1,40 @@
 import { nanoid } from 'nanoid'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { MAX_FILE_BYTES, type DocumentKind, type Upload } from '@slr/contract'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { useStore } from 'zustand'
+import { MAX_FILE_BYTES, type DocumentKind } from '@slr/contract'
 import { attachmentTexts } from '@/lang/attachments'
 import { currentPath, followPath } from '@/navigation/linking'
 import { pickFiles, type FileSource, type PickedFile } from '@/platform/pickers'
 import { documentService } from '@/services/documentService'
 import { pickFor, recoverPick, takeRecovered, useRecovered } from '@/stores/interruptedPick'
 import { toast } from '@/stores/toasts'
+import { uploadField, type UploadItem } from '@/stores/uploads'
 import { describeFailure } from './failure'
 import { useTexts } from './useTexts'
 import { useUser } from './useUser'
 
-export interface UploadItem {
-  key: string
-  file: PickedFile
-  progress: number
-  upload?: Upload
-  failure?: { message: string, canRetry: boolean }
-}
+export type { UploadItem }
 
 interface UploadOptions {
   kind: DocumentKind
   refId?: string
   max?: number
-  onUploaded?: (upload: Upload, key: string) => void
+  /** Under this name the files outlast their screen, and go on uploading. Otherwise the screen must ask before it is left. */
+  keepAs?: string
 }
 
 const FINAL_REASONS = ['too_large', 'unsupported_type', 'invalid_input']
 
 /** Picks files and uploads each at once, with progress and retry. */
-export const useUploads = (options: UploadOptions) => {
+export const useUploads = ({ kind, refId, max = 5, keepAs }: UploadOptions) => {
   const t = useTexts(attachmentTexts)
   const accountId = useUser().id
-  const { kind, refId, max = 5 } = options
-  const [items, setItems] = useState<UploadItem[]>([])
+  const [{ store, transfers, setItems, abort }] = useState(() => uploadField(keepAs))
+  const items = useStore(store)
   const [preparing, setPreparing] = useState(false)
   const [denied, setDenied] = useState(false)
-  const [transfers] = useState(() => new Map<string, AbortController>())
-  const onUploaded = useRef(options.onUploaded)
 
-  useEffect(() => {
-    onUploaded.current = options.onUploaded
-  })
-  useEffect(() => () => transfers.forEach((transfer) => transfer.abort()), [transfers])
+  useEffect(() => (keepAs ? undefined : abort), [keepAs, abort])
 
   const change = (key: string, changes: Partial<UploadItem>) => setItems((all) => all.map((item) => (item.key === key ? { ...item, ...changes } : item)))
 
@@ -56,7 +48,6 @@ export const useUploads = (options: UploadOptions) => {
     try {
       const upload = await documentService.upload(file, { kind, refId }, { signal: transfer.signal, onProgress: (progress) => change(key, { progress }) })
       change(key, { upload })
-      onUploaded.current?.(upload, key)
     } catch (error) {
       const { reason, message, fields } = describeFailure(error)
       change(key, { failure: { message: fields?.file ?? message, canRetry: !FINAL_REASONS.includes(reason) } })
@@ -76,7 +67,8 @@ export const useUploads = (options: UploadOptions) => {
 
   const pick = async (source: FileSource) => {
     setPreparing(true)
-    const files = await pickFor(accountId, place(), () => pickFiles(source, room)).catch(() => toast.error(t('unreadable')))
+    const onTooMany = (count: number) => toast.error(t('leftOut', { count }))
+    const files = await pickFor(accountId, place(), () => pickFiles(source, room, onTooMany)).catch(() => toast.error(t('unreadable')))
     setPreparing(false)
     setDenied(files === 'denied')
     await add(Array.isArray(files) ? files : [])
@@ -98,6 +90,8 @@ export const useUploads = (options: UploadOptions) => {
     ids: done.map(({ id }) => id),
     /** Something is still on its way or has failed: sending the form now would leave it out. */
     pending: preparing || done.length < items.length,
+    /** Whether leaving now would lose a file. */
+    held: preparing || items.length > 0,
     room,
     denied,
     pick,

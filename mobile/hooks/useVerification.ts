@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { badgeApi, MAX_REVIEW_PAGES, type CheckedListing, type Verification } from '@slr/contract'
+import { MAX_REVIEW_PAGES, type CheckedListing, type Verification } from '@slr/contract'
 import { clearsOwnerBadge } from '@slr/rules'
 import { verificationTexts } from '@/lang/badges'
 import { commonTexts } from '@/lang/common'
@@ -12,7 +12,7 @@ import { useRead } from './useRead'
 import { useTexts } from './useTexts'
 import { useUploads } from './useUploads'
 import { useUser } from './useUser'
-import { useLeaveGuard, useZodForm } from './useZodForm'
+import { useAskBeforeLeaving } from './useZodForm'
 
 const refresh = () => queryClient.invalidateQueries({ queryKey: ['verification'] })
 
@@ -36,17 +36,14 @@ export const useIdentity = () => {
 /** The pages of an ID on their way to review. Leaving with some unsent asks first. */
 export const useIdentityPages = () => {
   const uploads = useUploads({ kind: 'id', max: MAX_REVIEW_PAGES })
-  const form = useZodForm(badgeApi.sendIdentity.body, { docIds: [] })
-  const ids = uploads.ids.join()
-  useLeaveGuard(form)
-  useEffect(() => form.setValue('docIds', ids ? ids.split(',') : [], { shouldDirty: true }), [form, ids])
+  useAskBeforeLeaving(uploads.held)
 
   const onDone = async () => {
     await refresh()
     uploads.clear()
   }
   const send = useAction(badgeService.sendIdentity, { onDone })
-  return { uploads, busy: send.busy, send: () => send.run(form.getValues()) }
+  return { uploads, busy: send.busy, send: () => send.run({ docIds: uploads.ids }) }
 }
 
 /** Where a listing's ownership review stands. A listing that is not saved yet has none. */

@@ -27,17 +27,22 @@ export const useZodForm = <Values extends FieldValues, Output>(schema: z.ZodType
     },
   })
 
-/** Asks before a screen with unsaved input is left. Leaving during or after a successful submit is free. */
-export const useLeaveGuard = <Values extends FieldValues, Output>({ control }: Form<Values, Output>) => {
+/** While `unsaved`, asks before the screen is left. `lost` says whether that is all its input or only its files. */
+export const useAskBeforeLeaving = (unsaved: boolean, lost: 'discard' | 'dropFiles' = 'discard') => {
   const t = useTexts(commonTexts)
   const navigation = useNavigation()
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control })
 
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ data: { action } }) => {
-    const question = { title: t('discardTitle'), message: t('discardMessage'), confirmLabel: t('discard'), cancelLabel: t('keepEditing'), danger: true }
+  usePreventRemove(unsaved, async ({ data: { action } }) => {
+    const question = { title: t(`${lost}Title`), message: t(`${lost}Message`), confirmLabel: t('discard'), cancelLabel: t('keepEditing') }
     // Only the screen itself replaces, once it has saved.
-    if (action.type === 'REPLACE' || await confirm(question)) {
+    if (action.type === 'REPLACE' || await confirm({ ...question, danger: true })) {
       navigation.dispatch(action)
     }
   })
+}
+
+/** Asks before a form with unsaved input or files is left. Leaving during or after a successful submit is free. */
+export const useLeaveGuard = <Values extends FieldValues, Output>({ control }: Form<Values, Output>, holdsFiles = false) => {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control })
+  useAskBeforeLeaving((isDirty || holdsFiles) && !isSubmitting && !isSubmitSuccessful)
 }

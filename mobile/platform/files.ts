@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system'
+import { Image } from 'expo-image'
 import { startActivityAsync } from 'expo-intent-launcher'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
@@ -26,11 +27,12 @@ export const openFile = async (file: LocalFile): Promise<unknown> => (Platform.O
   ? startActivityAsync('android.intent.action.VIEW', { data: new File(file.uri).contentUri, type: file.type, flags: FLAG_GRANT_READ_URI_PERMISSION }).catch(() => offerFile(file))
   : offerFile(file))
 
-/** Erases every file that the account opened or picked. */
-export const forgetFiles = (): void => [OWN_FOLDER, ...PICKER_FOLDERS]
-  .map((name) => new Directory(Paths.cache, name))
-  .filter((folder) => folder.exists)
-  .forEach((folder) => folder.delete())
+/** Erases every file that the account opened or picked, and the copies that the image library keeps of what it has shown. */
+export const forgetFiles = async (): Promise<void> => {
+  const folders = [OWN_FOLDER, ...PICKER_FOLDERS].map((name) => new Directory(Paths.cache, name))
+  folders.filter((folder) => folder.exists).forEach((folder) => folder.delete())
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
+}
 
 /** Adds a file to a multipart body. React Native streams it from its address. */
 export const appendFile = async (form: FormData, file: LocalFile): Promise<void> =>

@@ -15,7 +15,7 @@ export const offerFile = async ({ uri, name }: LocalFile): Promise<void> =>
 
 export const openFile = (file: LocalFile): Promise<unknown> => offerFile(file)
 
-export const forgetFiles = (): void => kept.splice(0).forEach((uri) => URL.revokeObjectURL(uri))
+export const forgetFiles = async (): Promise<void> => kept.splice(0).forEach((uri) => URL.revokeObjectURL(uri))
 
 /** Adds a file to a multipart body. */
 export const appendFile = async (form: FormData, { uri, name }: LocalFile): Promise<void> =>

@@ -1,12 +1,17 @@
 import NetInfo from '@react-native-community/netinfo'
 import { serverUrl } from './server'
 
+export interface Connection {
+  online: boolean
+  serviceDown?: boolean
+}
+
 /** Reports whether our own server can be reached. No other host is ever polled. */
-export const watchConnection = (listener: (state: { online: boolean, serviceDown?: boolean }) => void) => {
+export const watchConnection = (listener: (state: Connection) => void) => {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/health`,
     reachabilityMethod: 'GET',
-    // Only this check can say "online". Android's states carry the system's own verdict on the internet, whatever is set below.
+    // Of NetInfo's reports, only this one can say "online". Android's states carry the system's own verdict on the internet, whatever is set below.
     reachabilityTest: async ({ status }) => {
       listener({ online: status === 200, serviceDown: status >= 500 })
       return status === 200

@@ -60,9 +60,20 @@ const authorised = async <Data>({ access }: Endpoint, config: AxiosRequestConfig
   return response
 }
 
-const write = <Data>(endpoint: Endpoint, config: AxiosRequestConfig, identity: unknown) =>
-  once(JSON.stringify([currentSession()?.user.id, config.method, config.url, config.params, identity]), (key) =>
-    authorised<Data>(endpoint, { ...config, headers: { ...config.headers, 'Idempotency-Key': key } }))
+const write = <Data>(endpoint: Endpoint, config: AxiosRequestConfig, identity: unknown) => {
+  const accountId = currentSession()?.user.id
+  const creates = endpoint.method === 'post' && endpoint.access === 'member' && !endpoint.path.includes(':')
+  return once({
+    signature: JSON.stringify([accountId, config.method, config.url, config.params, identity]),
+    kind: creates ? 'creation' : 'change',
+    recordId: config.url?.split('/')[2],
+  }, async (key) => {
+    if (endpoint.access !== 'public' && currentSession()?.user.id !== accountId) {
+      throw new ApiError('unauthenticated')
+    }
+    return authorised<Data>(endpoint, { ...config, headers: { ...config.headers, 'Idempotency-Key': key } })
+  })
+}
 
 /** Calls one of the contract's endpoints. It fails with an ApiError. */
 export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Arguments<E>): Promise<ResponseOf<E>> => {

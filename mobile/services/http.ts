@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from 'axios'
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios'
 import axiosRetry from 'axios-retry'
 import type { Language } from '@slr/lang'
 import { serverUrl } from '@/platform/server'
@@ -21,11 +21,24 @@ export const setRequestLanguage = (language: Language) => {
   http.defaults.headers.common['Accept-Language'] = language
 }
 
+let hearAnswer: (sentAt: number) => unknown = () => {}
+
+/** Hears of each answer from a working server, refusals included. */
+export const onAnswer = (listener: typeof hearAnswer) => {
+  hearAnswer = listener
+}
+
 /** Sends one request to our server. It fails with an ApiError. */
 export const send = async <Data>(config: AxiosRequestConfig) => {
+  const sentAt = Date.now()
   try {
-    return await http.request<Data>({ baseURL: serverUrl(), ...config })
+    const response = await http.request<Data>({ baseURL: serverUrl(), ...config })
+    hearAnswer(sentAt)
+    return response
   } catch (error) {
+    if (isAxiosError(error) && error.response && error.response.status < 500) {
+      hearAnswer(sentAt)
+    }
     throw toApiError(error)
   }
 }

@@ -18,7 +18,7 @@ export const useLanguage = create(() => settle(null))
 
 export const loadLanguage = async () => useLanguage.setState(settle(await storedChoice.read()))
 
-/** Chooses a language on this device; null follows the device again. The account follows by itself. */
+/** Chooses a language on this device; null follows the device again. */
 export const chooseLanguage = (choice: Language | null) => {
   useLanguage.setState(settle(choice))
   return storedChoice.write(choice)

@@ -1,29 +1,20 @@
-import { focusManager, onlineManager } from '@tanstack/react-query'
+import { focusManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { clearAddress, initialLink, watchLinks } from '@/platform/links'
-import { watchConnection } from '@/platform/network'
 import { authService } from '@/services/authService'
-import { userService } from '@/services/userService'
+import { forgetAttempts } from '@/services/idempotency'
 import { settleDeletion } from './accountDeletion'
+import { forgetLanguage, shareLanguage } from './accountLanguage'
 import { useQuestion } from './confirm'
-import { loadLanguage, useLanguage } from './language'
+import { followConnection } from './connection'
+import { loadLanguage } from './language'
 import { loadWaitingLink, openLink } from './links'
-import { useNetwork } from './network'
-import { onSignIn, onSignOut, refreshUser, restoreSession, setUser, useSession } from './session'
-
-/** Mail and notifications are written in the language that the app was last used in. */
-const shareLanguage = () => {
-  const { user } = useSession.getState()
-  const { language } = useLanguage.getState()
-  if (user?.username && user.language !== language) {
-    userService.update({ language }).then(setUser, () => {})
-  }
-}
+import { onSignIn, onSignOut, refreshUser, restoreSession, useSession } from './session'
 
 const catchUp = async () => {
   if (useSession.getState().user) {
     await refreshUser()
-    shareLanguage()
+    await shareLanguage()
   }
   // Offline, this is tried again when the line comes back.
   await settleDeletion().catch(() => {})
@@ -31,29 +22,20 @@ const catchUp = async () => {
 }
 
 const followDevice = () => {
-  // NetInfo alone decides, in place of the library's own browser events.
-  onlineManager.setEventListener((setOnline) => useNetwork.subscribe(({ online }) => setOnline(online)))
-  watchConnection((found) => {
-    const { online, serviceDown } = useNetwork.getState()
-    if (found.online !== online || (found.serviceDown ?? serviceDown) !== serviceDown) {
-      useNetwork.setState(found)
-    }
-    if (found.online && !online) {
-      void catchUp()
-    }
-  })
+  followConnection(catchUp)
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active')
     if (state === 'active') {
       void catchUp()
     }
   })
-  useLanguage.subscribe(shareLanguage)
   watchLinks(openLink)
 }
 
 onSignIn(shareLanguage)
 
+onSignOut(({ id }) => forgetLanguage(id))
+onSignOut(forgetAttempts)
 onSignOut(() => {
   useQuestion.getState().open?.answer(false)
   clearAddress()
@@ -67,7 +49,8 @@ export const launch = async () => {
     following = true
     followDevice()
   }
-  const [link] = await Promise.all([initialLink(), Promise.allSettled([loadLanguage(), loadWaitingLink(), restoreSession()])])
+  // The language comes before the account, which would take its arrival for a change.
+  const [link] = await Promise.all([initialLink(), Promise.allSettled([loadLanguage().finally(restoreSession), loadWaitingLink()])])
   if (link) {
     openLink(link)
   }

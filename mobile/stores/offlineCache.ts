@@ -13,8 +13,11 @@ const MAX_CHARACTERS = 500_000
 /** Fields that are never written to this copy, wherever they stand in an answer. */
 const UNSTORED_FIELDS = new Set(['protectedDetails'])
 
-// Answers can change shape between releases, so each release starts its own copy.
-const release = Constants.expoConfig?.version ?? ''
+/** Raised whenever an answer changes shape, since a build need not change the app's version. */
+const ANSWER_FORMAT = 2
+
+// Screens trust the shape of what is cached, so a copy that another release left is never opened.
+const release = `${Constants.expoConfig?.version}/${ANSWER_FORMAT}`
 const copySchema = z.object({
   release: z.literal(release),
   entries: z.array(z.object({ key: z.array(z.unknown()), data: z.unknown(), updatedAt: z.number() })),

@@ -28,7 +28,7 @@ export const Composer = ({ threadId, open, onSend }: ComposerProps) => {
   const { colors } = useTheme()
   const [typed, setTyped] = useState(drafts.get(threadId) ?? '')
   const [picking, setPicking] = useState(false)
-  const photo = useUploads({ kind: 'other', refId: threadId, max: 1 })
+  const photo = useUploads({ kind: 'other', refId: threadId, max: 1, keepAs: `chat/${threadId}` })
   const text = typed.trim()
   const excess = text.length - MAX_MESSAGE_LENGTH
   const ready = open && excess <= 0 && !photo.pending && (text !== '' || photo.ids.length > 0)

@@ -11,7 +11,7 @@ import { useAction } from '../useAction'
 import { useTexts } from '../useTexts'
 import { useUploads } from '../useUploads'
 import { useUser } from '../useUser'
-import { useZodForm, type Form } from '../useZodForm'
+import { useAskBeforeLeaving, useZodForm, type Form } from '../useZodForm'
 
 export type { EditorValues }
 export type EditorForm = Form<EditorValues>
@@ -117,6 +117,9 @@ export const useListingEditor = ({ listing, draft, currency, onSaved }: EditorOp
     await stored.remove(accountId)
     return result
   }, { form, onDone: onSaved })
+
+  // The draft holds only photos that have arrived.
+  useAskBeforeLeaving((photos.uploads.held || ownership.held) && !save.busy, 'dropFiles')
 
   /** Calls back with the values once they are valid and every file has arrived. */
   const whenReady = (proceed: (values: EditorValues) => unknown) => () => {

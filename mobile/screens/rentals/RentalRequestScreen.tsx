@@ -41,7 +41,7 @@ const RequestForm = ({ listing, calendar, params }: RequestFormProps) => {
 
   return (
     <Screen title={t('requestTitle')} footer={footer}>
-      <LeaveGuard form={form} />
+      <LeaveGuard form={form} holdsFiles={Object.values(uploads).some(({ held }) => held)} />
       <Card>
         <RentalHeading listingId={id} photoKey={cover} linkToken={linkToken} type={listing.type} title={title}>
           <Text variant="small" color="muted">{t('from_owner', { person })}</Text>
