@@ -71,6 +71,27 @@ describe('posting', () => {
     await owner.post('/listings', good).expect(201)
   })
 
+  test('an edit of an older version is refused', async () => {
+    const owner = await server.person()
+    const { id, updatedAt } = await postListing(owner)
+    await owner.patch(`/listings/${id}`, { visibility: 'private', updatedAt }).expect(200)
+    expect((await owner.patch(`/listings/${id}`, { visibility: 'public', updatedAt }).expect(409)).body.reason).toBe('stale_terms')
+    expect(await isBrowsable({ id })).toBe(false)
+  })
+
+  test('stay terms must fit the price, and a new period drops those that no longer do', async () => {
+    const owner = await server.person()
+    const { id, billing } = await postListing(owner)
+    const edit = (changes) => owner.patch(`/listings/${id}`, changes)
+    expect(billing).toBe('upfront')
+    const bad = { billing: 'each_period', rentDay: 5, pickUpTime: '25:00', minDays: 0, longStay: { fromDays: 7, priceMinor: 5000 } }
+    for (const [field, value] of Object.entries(bad)) {
+      expect(Object.keys((await edit({ [field]: value }).expect(400)).body.fields).join()).toContain(field)
+    }
+    await edit({ period: 'month', billing: 'each_period', rentDay: 5 }).expect(200)
+    expect((await edit({ period: 'day' }).expect(200)).body).toMatchObject({ billing: 'upfront', rentDay: null })
+  })
+
   test('an edit changes only what it names', async () => {
     const owner = await server.person()
     const { updatedAt, ...listing } = await postListing(owner, { visibility: 'private', features: ['Oven'], requiredDocs: ['id'] })

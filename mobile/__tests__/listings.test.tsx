@@ -7,26 +7,15 @@ import { Carousel } from 'react-native-reanimated-carousel'
 import { documentApi } from '@slr/contract'
 import { addDays, formatDay } from '@slr/rules'
 import { listingService } from '@/services/listingService'
-import { documentService } from '@/services/documentService'
 import { Gallery } from '@/components/listing/detail/Gallery'
-import { pickFiles } from '@/platform/pickers'
 import { openLink } from '@/stores/links'
-import { editorValuesOf, listingDrafts } from '@/stores/listingDrafts'
+import { editorValuesOf, keepListingDraft } from '@/stores/listingDrafts'
 import { signOut } from '@/stores/session'
 import '@/startup/listings'
 import { answer, currentRoute, nextPhoto, refusal, renderApp, renderPart, signInAs, signUp } from './support'
+import { post, press, type } from './support/listings'
 
 const today = new Date().toISOString().slice(0, 10)
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
-
-/** Posts a listing as whoever is signed in. */
-const post = async (fields = {}) => {
-  nextPhoto()
-  const [file] = await pickFiles('library', 1)
-  const { storageKey } = await documentService.upload(file, { kind: 'other' })
-  return listingService.create({ type: 'item', title: 'Tent', priceMinor: 1000, currency: 'USD', period: 'day', locationText: 'Lyon', photoKeys: [storageKey], ...fields })
-}
 
 test('a photo that fails is retried, and a draft outlives the screen and a full plan, but not a sign-out', async () => {
   const owner = await signInAs('olga')
@@ -60,7 +49,7 @@ test('a photo that fails is retried, and a draft outlives the screen and a full 
 test('a draft says which photos have expired, and keeps the rest', async () => {
   const owner = await signInAs('olga')
   const values = editorValuesOf(await post({ title: 'Canoe', status: 'paused' }))
-  await listingDrafts.new.write({ values: { ...values, photoKeys: ['erased-1', ...values.photoKeys, 'erased-2'] } }, owner.user.id)
+  await keepListingDraft(owner.user.id, undefined, { ...values, photoKeys: ['erased-1', ...values.photoKeys, 'erased-2'] })
 
   renderApp('rent-out')
   expect(await screen.findByText(/^2 photos have expired/)).toBeVisible()

@@ -12,7 +12,7 @@ import { openOutbox, queueMessage, useOutbox } from '@/stores/chat/outbox'
 import { useQuestion } from '@/stores/confirm'
 import { chooseLanguage, loadLanguage, useLanguage } from '@/stores/language'
 import { keepWaitingLink, loadWaitingLink, useLinks } from '@/stores/links'
-import { listingDrafts } from '@/stores/listingDrafts'
+import { keepListingDraft, readListingDraft } from '@/stores/listingDrafts'
 import { receiveNews } from '@/stores/notifications/news'
 import { askForNotifications } from '@/stores/notifications/permission'
 import { restoreSession, signIn, useSession } from '@/stores/session'
@@ -71,8 +71,8 @@ const fillDevice = async () => {
   }
   await openOutbox(user.id)
   queueMessage(queued)
-  await listingDrafts.new.write({ values: draft }, user.id)
-  await listingDrafts.edit.write({ values: draft, basedOn: savedAt }, user.id)
+  await keepListingDraft(user.id, undefined, draft)
+  await keepListingDraft(user.id, { id: 'tent', updatedAt: savedAt }, draft)
   await installToken()
   await setDeviceReminders('tracker', [{ id: 'bill', at: new Date('2027-02-28T08:00:00Z'), title: bill.title, body: 'Pour aujourd’hui' }])
   await receiveNews([news])
@@ -113,8 +113,8 @@ test.each(readdirSync(folder))('what a device held in %s opens whole', async (fi
   expect(useLanguage.getState().choice).toBe('fr')
   expect(useLinks.getState().path).toBe('/app/i/example')
   expect(useOutbox.getState().messages).toMatchObject([queued])
-  expect(await listingDrafts.new.read(user.id)).toMatchObject({ values: draft })
-  expect(await listingDrafts.edit.read(user.id)).toMatchObject({ values: draft, basedOn: savedAt })
+  expect(await readListingDraft(user.id)).toEqual(draft)
+  expect(await readListingDraft(user.id, { id: 'tent', updatedAt: savedAt })).toEqual(draft)
   expect(await installToken()).toContain(JSON.parse(storage['slr:installId']).data)
   expect([...centre.scheduled.keys()]).toEqual(['bill'])
 

@@ -1,5 +1,5 @@
 import { Schema } from 'mongoose'
-import type { ListingFields } from '@slr/contract'
+import type { ListingFields, ReportReason } from '@slr/contract'
 import { defineModel } from './defineModel'
 
 export interface ListingRecord extends ListingFields {
@@ -9,6 +9,9 @@ export interface ListingRecord extends ListingFields {
   ownerVerified: boolean
   ownerVerifiedAt?: Date
   takenDownAt?: Date
+  takenDownFor?: ReportReason
+  /** The operator's word list caught it, and staff have yet to look. */
+  heldAt?: Date
   /** A deleted listing is kept until its last live rental ends. */
   deletedAt?: Date
   createdAt: Date
@@ -47,6 +50,16 @@ const schema = new Schema<StoredListing>({
   currency: String,
   period: String,
   depositMinor: Number,
+  billing: String,
+  rentDay: Number,
+  lateFeeMinor: Number,
+  graceDays: Number,
+  minDays: Number,
+  longStay: new Schema({ fromDays: Number, priceMinor: Number }, { _id: false }),
+  pickUpTime: String,
+  returnTime: String,
+  houseRules: String,
+  acceptsVerifiedIdentity: Boolean,
   locationText: String,
   features: [String],
   requiredDocs: [String],
@@ -58,6 +71,8 @@ const schema = new Schema<StoredListing>({
   ownerVerified: Boolean,
   ownerVerifiedAt: Date,
   takenDownAt: Date,
+  takenDownFor: String,
+  heldAt: Date,
   deletedAt: Date,
   createdAt: Date,
   updatedAt: Date,

@@ -1,6 +1,6 @@
 import { listingApi, pathOf, type Listing, type PhotoSize } from '@slr/contract'
 import { badgeTexts, listingTexts, type Language } from '@slr/lang'
-import { formatMoney, type SharedLink } from '@slr/rules'
+import { formatMoney, neededDocuments, stayFacts, type SharedLink } from '@slr/rules'
 import { settings } from '@/config/env'
 import { linkPageTexts } from '@/lang/links'
 import { html } from './html'
@@ -20,6 +20,7 @@ export const listingPage = (language: Language, link: SharedLink, listing: Listi
   const price = formatMoney(listing.priceMinor, currency, language)
   const period = listingTexts(language, `per_${listing.period}`)
   const place = `${listingTexts(language, listing.type)} · ${listing.locationText}`
+  const rulesName = listingTexts(language, listing.type === 'place' ? 'rules_place' : 'rules_thing')
   const [cover] = photoKeys
   const badges = [
     ...(listing.ownerVerified ? [badgeTexts(language, 'ownerVerified')] : []),
@@ -51,10 +52,10 @@ export const listingPage = (language: Language, link: SharedLink, listing: Listi
       <section class="card">
         ${listing.description && html`<p class="prose" dir="auto">${listing.description}</p>`}
         ${listing.features.length > 0 && html`<h2>${listingTexts(language, 'features')}</h2>${tags(listing.features)}`}
-        <h2>${listingTexts(language, 'deposit')}</h2>
-        <p>${listing.depositMinor > 0 ? formatMoney(listing.depositMinor, currency, language) : listingTexts(language, 'noDeposit')}</p>
+        ${stayFacts(listing, language, language).map(([name, value]) => html`<h2>${name}</h2><p>${value}</p>`)}
         <h2>${listingTexts(language, 'requirements')}</h2>
-        <p>${listing.requiredDocs.map((kind) => listingTexts(language, `needs_${kind}`)).join(' · ') || listingTexts(language, 'noRequirements')}</p>
+        <p>${neededDocuments(listing, language).join(' · ') || listingTexts(language, 'noRequirements')}</p>
+        ${listing.houseRules && html`<h2>${rulesName}</h2><p class="prose" dir="auto">${listing.houseRules}</p>`}
       </section>
       ${link.token !== listing.id && codeCard(language, link)}
       ${disclaimer(language)}`,

@@ -24,6 +24,16 @@ const profileJson = (user: UserRecord) => {
 export const presentBrowsed = ({ items, nextCursor }: Browsed): Json<Page<ListingCard>> =>
   Json.of({ nextCursor }).with('items', Json.list(items.map(({ card, owner }) => card.with('owner', profileJson(owner)))))
 
+const withheldOf = ({ listing, standing }: ListingView): Listing['withheld'] => {
+  if (listing.takenDownAt) {
+    return { cause: 'taken_down', reason: listing.takenDownFor }
+  }
+  if (standing.ownerSuspended) {
+    return { cause: 'suspended' }
+  }
+  return standing.held ? { cause: 'held' } : undefined
+}
+
 /** The one place where protected details and a private link can leave the server. */
 export const presentListing = (view: ListingView): Listing => {
   const { listing, standing, visitor, activity } = view
@@ -31,6 +41,16 @@ export const presentListing = (view: ListingView): Listing => {
   return {
     ...presentCard(view),
     description: listing.description,
+    billing: listing.billing,
+    rentDay: listing.rentDay,
+    lateFeeMinor: listing.lateFeeMinor,
+    graceDays: listing.graceDays,
+    minDays: listing.minDays,
+    longStay: listing.longStay,
+    pickUpTime: listing.pickUpTime,
+    returnTime: listing.returnTime,
+    houseRules: listing.houseRules,
+    acceptsVerifiedIdentity: listing.acceptsVerifiedIdentity,
     requiredDocs: listing.requiredDocs,
     protectOnlyAfterPayment: listing.protectOnlyAfterPayment,
     hasProtectedDetails: listing.protectedDetails !== '',
@@ -39,7 +59,7 @@ export const presentListing = (view: ListingView): Listing => {
     url: isOwner || isListed(standing) ? linkUrl({ kind: 'listing', token: isOwner ? listing.linkToken : listing._id }) : undefined,
     createdAt: listing.createdAt.toISOString(),
     updatedAt: listing.updatedAt.toISOString(),
-    ...(isOwner && { linkToken: listing.linkToken, takenDown: Boolean(listing.takenDownAt), ...activity }),
+    ...(isOwner && { linkToken: listing.linkToken, takenDown: Boolean(listing.takenDownAt), withheld: withheldOf(view), ...activity }),
   }
 }
 

@@ -1,5 +1,6 @@
 import { SettingsError } from '@/config/env'
 import { Meta } from '@/models/Meta'
+import { addStayTerms } from './migrations/addStayTerms'
 import { refileListings } from './migrations/refileListings'
 
 /** Takes the stored data one format version up. Servers may start together or die midway, so it must be safe to repeat. */
@@ -12,6 +13,7 @@ const inOrder = (steps: Migration[]): Migration => async () => {
 }
 
 const toFormat3 = inOrder([
+  addStayTerms,
 ])
 
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */

@@ -35,7 +35,7 @@ export const Input = ({ label, helper, error, style, icon, right, onFocus, onBlu
           setFocused(false)
           onBlur?.(event)
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && (props.numberOfLines === 1 ? styles.wrapping : styles.multiline)]}
       />
       {right && <View style={styles.right}>{right}</View>}
     </Outline>
@@ -53,6 +53,7 @@ const useStyles = makeStyles((colors) => ({
   // The box shows the focus, so the browser's own ring is turned off.
   input: { flex: 1, minWidth: 0, minHeight: sizes.control - 4, paddingHorizontal: space.md, fontSize: typography.body.fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
   multiline: { minHeight: 2 * sizes.control, paddingVertical: space.md, textAlignVertical: 'top' },
+  wrapping: { paddingVertical: space.lg - 1 },
   icon: { paddingLeft: space.md, marginRight: -space.xs },
   right: { paddingRight: space.md },
 }))

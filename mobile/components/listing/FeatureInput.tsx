@@ -1,6 +1,7 @@
 import { useState } from 'react'
-import { MAX_LISTING_FEATURES } from '@slr/contract'
-import { tidyFeatures } from '@slr/rules'
+import { MAX_FEATURE_LENGTH, MAX_LISTING_FEATURES } from '@slr/contract'
+import { problemTexts } from '@slr/lang'
+import { featureSeparator, tidyFeatures } from '@slr/rules'
 import { Input } from '@/components/form'
 import { IconButton, Inline, Stack } from '@/components/ui'
 import { useSuggestions } from '@/hooks/listing/useBrowse'
@@ -19,6 +20,7 @@ interface FeatureInputProps {
 /** Adds feature tags, typed or chosen from those in use. */
 export const FeatureInput = ({ value, onChange, error, inForm }: FeatureInputProps) => {
   const t = useTexts(browseTexts)
+  const problems = useTexts(problemTexts)
   const [typed, setTyped] = useState('')
   const [settled, setSettled] = useState(value)
   const full = value.length >= MAX_LISTING_FEATURES && typed === ''
@@ -32,12 +34,14 @@ export const FeatureInput = ({ value, onChange, error, inForm }: FeatureInputPro
   }
 
   const type = (text: string) => {
-    setSettled(chosen)
-    setTyped(text)
-    if (text.endsWith(',')) {
-      add(text)
-    } else if (inForm) {
-      onChange(tidyFeatures([...chosen, text]))
+    // Of a pasted list, all but what follows the last separator is settled at once.
+    const parts = text.split(featureSeparator)
+    const rest = parts.length > 1 ? parts.at(-1)?.trimStart() ?? '' : text
+    const next = tidyFeatures([...chosen, ...parts.slice(0, -1)])
+    setSettled(next)
+    setTyped(rest)
+    if (inForm || parts.length > 1) {
+      onChange(inForm ? tidyFeatures([...next, rest]) : next)
     }
   }
 
@@ -46,13 +50,18 @@ export const FeatureInput = ({ value, onChange, error, inForm }: FeatureInputPro
     onChange(value.filter((other) => other !== feature))
   }
 
+  const tooLong = value.find(({ length }) => length > MAX_FEATURE_LENGTH)
+  const tooMany = value.length > MAX_LISTING_FEATURES ? problems('too_many', { max: MAX_LISTING_FEATURES }) : undefined
+
   return (
     <Stack gap="xs">
       <Input
         label={t('addFeature')}
         value={typed}
-        error={error}
-        maxLength={40}
+        error={tooLong ? problems('listing_feature_long', { name: tooLong, max: MAX_FEATURE_LENGTH }) : tooMany ?? error}
+        // A one-line box would join the lines of a pasted list.
+        multiline
+        numberOfLines={1}
         editable={!full}
         submitBehavior="submit"
         returnKeyType="done"

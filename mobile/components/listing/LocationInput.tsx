@@ -40,7 +40,6 @@ export const LocationInput = ({ value, onChange, ...props }: LocationInputProps)
         label={t('location')}
         icon="place"
         value={value}
-        maxLength={120}
         autoCorrect={false}
         onChangeText={type}
         onSubmitEditing={() => setSuggesting(false)}

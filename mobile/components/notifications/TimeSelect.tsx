@@ -8,17 +8,20 @@ const HALF_HOURS = Array.from({ length: 48 }, (_, n) => `${String(Math.floor(n /
 interface TimeSelectProps {
   label: string
   value: string
+  /** Offers no time at all, as the empty value, under this name. */
+  none?: string
   onChange: (time: string) => void
   disabled?: boolean
   style?: StyleProp<ViewStyle>
 }
 
 /** A time of day by the half hour, written as the person's locale writes it. */
-export const TimeSelect = ({ value, ...props }: TimeSelectProps) => {
+export const TimeSelect = ({ value, none, ...props }: TimeSelectProps) => {
   const format = useFormat()
   const options = useMemo(
-    () => [...new Set([...HALF_HOURS, value])].sort().map((time) => ({ value: time, label: format.time(`2000-01-01T${time}:00`) })),
-    [format, value],
+    () => [...new Set([...HALF_HOURS, value, ...none ? [''] : []])].sort()
+      .map((time) => ({ value: time, label: time ? format.time(`2000-01-01T${time}:00`) : none ?? '' })),
+    [format, value, none],
   )
   return <Select {...props} options={options} value={value} />
 }

@@ -34,7 +34,7 @@ const verifiedOf = ({ ownerVerified, identityVerified }: FilterValues) => {
 }
 
 const filtersOf = (values: FilterValues): BrowseFilters => ({
-  location: values.location.trim() || undefined,
+  location: values.location.trim().slice(0, 200) || undefined,
   q: values.q.trim() || undefined,
   type: values.type ?? undefined,
   features: values.features.join(',') || undefined,
@@ -85,7 +85,7 @@ export const useBrowse = (form: FilterForm) => {
     }
   }, [form])
   const filtered = Object.values(filters).some((value) => value !== undefined)
-  const pages = usePages({ ...browseRead(filters), temporary: filtered, keepPrevious: true })
+  const pages = usePages({ ...browseRead(filters), temporary: filtered })
   // A price that is edited during a scroll by price can bring its card round again.
   const items = useMemo(() => pages.items && [...new Map(pages.items.map((item) => [item.id, item])).values()], [pages.items])
   return { filtered, pages: { ...pages, items } }
@@ -93,7 +93,7 @@ export const useBrowse = (form: FilterForm) => {
 
 /** Locations or features that public listings use and that begin as typed. */
 export const useSuggestions = (field: SuggestionQuery['field'], typed: string, enabled: boolean) => {
-  const q = useDebounced(typed.trim(), SETTLE_MS)
+  const q = useDebounced(typed.trim().slice(0, 200), SETTLE_MS)
   const { data } = useRead({
     key: ['suggestions', field, q],
     read: () => listingService.suggest({ field, q }),

@@ -1,10 +1,14 @@
 import { useEffect, useRef, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { z } from 'zod'
-import { MAX_LISTING_PHOTOS, MAX_REVIEW_PAGES, newListingSchema, problem, type Listing } from '@slr/contract'
+import { MAX_LISTING_PHOTOS, MAX_REVIEW_PAGES, newListingSchema, plainStayTerms, problem, type Listing } from '@slr/contract'
 import { problemTexts } from '@slr/lang'
+import { editedFields } from '@slr/rules'
+import { commonTexts } from '@/lang/common'
+import { listingEditorTexts } from '@/lang/listingEditor'
 import { listingService } from '@/services/listingService'
-import { editorValuesOf, listingDrafts, type EditorValues, type ListingDraft } from '@/stores/listingDrafts'
+import { confirm } from '@/stores/confirm'
+import { editorValuesOf, keepListingDraft, readListingDraft, type EditorValues, type ListingDraft } from '@/stores/listingDrafts'
 import { showListing } from '@/stores/listings'
 import { toast } from '@/stores/toasts'
 import { useAction } from '../useAction'
@@ -23,6 +27,8 @@ const editorSchema: z.ZodType<EditorValues, EditorValues> = newListingSchema
   .required()
 
 const blankValues = (currency: string): EditorValues => ({
+  ...plainStayTerms,
+  acceptsVerifiedIdentity: true,
   type: 'place',
   title: '',
   description: '',
@@ -39,19 +45,21 @@ const blankValues = (currency: string): EditorValues => ({
   visibility: 'public',
 })
 
-/** The draft to go on from: undefined while it is read, and null where there is none. One that its listing has outrun is ignored. */
+/** The draft to go on from: undefined while it is read, and null where there is none. */
 export const useStoredDraft = (listing?: Listing) => {
+  const t = useTexts(listingEditorTexts)
+  const common = useTexts(commonTexts)
   const accountId = useUser().id
   const [draft, setDraft] = useState<ListingDraft | null>()
-  const [basedOn] = useState(listing?.updatedAt)
-  const stored = listingDrafts[listing ? 'edit' : 'new']
-  useEffect(() => {
-    void stored.read(accountId).then((found) => setDraft(found?.basedOn === basedOn ? found : null))
-  }, [stored, accountId, basedOn])
+  const [opened] = useState(listing)
+  useEffect(() => void readListingDraft(accountId, opened).then(setDraft), [accountId, opened])
 
   const discard = async () => {
-    await stored.remove(accountId)
-    setDraft(null)
+    const question = { title: t('discardTitle'), message: t(listing ? 'discardEdits' : 'discardNew'), cancelLabel: common('keepEditing') }
+    if (await confirm({ ...question, confirmLabel: common('discard'), danger: true })) {
+      await keepListingDraft(accountId, opened, {})
+      setDraft(null)
+    }
   }
   return { draft, discard }
 }
@@ -88,38 +96,51 @@ interface EditorOptions {
   onSaved: (listing: Listing) => void
 }
 
-/** The editor's form and uploads. Every change goes to the draft, until the listing is saved. */
+/** The editor's form and uploads. Every change goes to the draft, and only changes are saved. */
 export const useListingEditor = ({ listing, draft, currency, onSaved }: EditorOptions) => {
   const problems = useTexts(problemTexts)
   const accountId = useUser().id
-  const [start] = useState(() => (listing ? editorValuesOf(listing) : blankValues(currency)))
-  const [basedOn] = useState(listing?.updatedAt)
-  const form = useZodForm(editorSchema, draft?.values ?? start)
+  const [base, setBase] = useState(() => ({ listing, values: listing ? editorValuesOf(listing) : blankValues(currency), renewed: false }))
+  const form = useZodForm(editorSchema, { ...base.values, ...draft })
   const photos = usePhotoUploads(form)
   const ownership = useUploads({ kind: 'ownership', max: MAX_REVIEW_PAGES })
-  const stored = listingDrafts[listing ? 'edit' : 'new']
   const saved = useRef(false)
 
   useEffect(() => form.subscribe({
     formState: { values: true },
-    callback: ({ values }) => {
-      const changed = JSON.stringify({ ...start, ...values }) !== JSON.stringify(start)
-      if (!saved.current) {
-        void (changed ? stored.write({ values, basedOn }, accountId) : stored.remove(accountId))
-      }
-    },
-  }), [form, stored, accountId, start, basedOn])
+    callback: ({ values }) => void (saved.current || keepListingDraft(accountId, base.listing, editedFields(base.values, values))),
+  }), [form, accountId, base])
 
   const save = useAction(async ({ values, repriceRentals }: { values: EditorValues, repriceRentals?: boolean }) => {
-    const body = { ...values, ownershipDocIds: ownership.ids }
-    const result = showListing(await (listing ? listingService.update(listing.id, { ...body, repriceRentals }) : listingService.create(body)))
+    const ownershipDocIds = ownership.ids
+    const result = await (base.listing
+      ? listingService.update(base.listing.id, {
+          ...editedFields(base.values, values),
+          updatedAt: base.listing.updatedAt,
+          ownershipDocIds,
+          repriceRentals,
+        })
+      : listingService.create({ ...values, ownershipDocIds }))
     saved.current = true
-    await stored.remove(accountId)
-    return result
+    await keepListingDraft(accountId, base.listing, {})
+    return showListing(result)
   }, { form, onDone: onSaved })
 
   // The draft holds only photos that have arrived.
   useAskBeforeLeaving((photos.uploads.held || ownership.held) && !save.busy, 'dropFiles')
+
+  // A version saved elsewhere takes the place of whatever was not edited here.
+  const [renewal, setRenewal] = useState<EditorValues>()
+  if (listing && base.listing && listing.updatedAt > base.listing.updatedAt && !save.busy) {
+    const values = editorValuesOf(listing)
+    setRenewal({ ...values, ...editedFields(base.values, form.getValues()) })
+    setBase({ listing, values, renewed: base.renewed || Object.keys(editedFields(base.values, values)).length > 0 })
+  }
+  useEffect(() => {
+    if (renewal && !saved.current) {
+      form.reset(renewal)
+    }
+  }, [form, renewal])
 
   /** Calls back with the values once they are valid and every file has arrived. */
   const whenReady = (proceed: (values: EditorValues) => unknown) => () => {
@@ -129,6 +150,6 @@ export const useListingEditor = ({ listing, draft, currency, onSaved }: EditorOp
     return form.handleSubmit(proceed, ({ photoKeys }) => toast.error(photoKeys?.message ?? problems('invalid_input')))()
   }
 
-  return { form, photos, ownership, save, whenReady }
+  return { form, photos, ownership, save, whenReady, renewed: base.renewed && !save.busy }
 }
 export type ListingEditor = ReturnType<typeof useListingEditor>

@@ -3,10 +3,13 @@ import { MAX_REVIEW_PAGES } from './badge'
 import { currencySchema, daySchema, idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, textSchema } from './common'
 import { endpoint } from './endpoint'
 import { problem } from './issues'
+import { reportReasonSchema } from './safety'
 import { profileSchema } from './user'
 
 export const MAX_LISTING_PHOTOS = 10
 export const MAX_LISTING_FEATURES = 20
+export const MAX_FEATURE_LENGTH = 40
+export const MAX_RENT_DAY = 28
 
 export const listingTypeSchema = z.enum(['place', 'vehicle', 'item'])
 export type ListingType = z.infer<typeof listingTypeSchema>
@@ -25,7 +28,43 @@ export type PhotoSize = z.infer<typeof photoSizeSchema>
 
 const distinct = <Item>(items: Item[]) => [...new Set(items)]
 
-const editableFields = z.object({
+export const billingSchema = z.enum(['upfront', 'each_period'])
+
+const MAX_STAY_DAYS = 730
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('listing_bad_time'))
+
+/** How a stay is paid for, and what its renter agrees to. */
+export const stayTermsSchema = z.object({
+  billing: billingSchema,
+  /** The day of the month on which monthly rent is due. Null for the day on which the rental starts. */
+  rentDay: z.int().min(1).max(MAX_RENT_DAY).nullable(),
+  lateFeeMinor: z.int(),
+  graceDays: z.int().min(0).max(30),
+  minDays: z.int().min(1).max(MAX_STAY_DAYS),
+  /** A stay of this many days or more pays this price for every period. */
+  longStay: z.object({ fromDays: z.int().min(2).max(MAX_STAY_DAYS), priceMinor: z.int() }).nullable(),
+  pickUpTime: timeOfDaySchema.nullable(),
+  returnTime: timeOfDaySchema.nullable(),
+  houseRules: textSchema(2000),
+  /** A renter who is Identity-verified need not send the `id` document. */
+  acceptsVerifiedIdentity: z.boolean(),
+})
+export type StayTerms = z.output<typeof stayTermsSchema>
+
+export const plainStayTerms: StayTerms = {
+  billing: 'upfront',
+  rentDay: null,
+  lateFeeMinor: 0,
+  graceDays: 0,
+  minDays: 1,
+  longStay: null,
+  pickUpTime: null,
+  returnTime: null,
+  houseRules: '',
+  acceptsVerifiedIdentity: false,
+}
+
+const editableFields = stayTermsSchema.extend({
   type: listingTypeSchema,
   title: lineSchema(80).min(1),
   description: textSchema(2000),
@@ -39,7 +78,7 @@ const editableFields = z.object({
   period: periodSchema,
   depositMinor: z.int(),
   locationText: lineSchema(120).min(1),
-  features: z.array(lineSchema(40).min(1)).max(MAX_LISTING_FEATURES),
+  features: z.array(lineSchema(MAX_FEATURE_LENGTH).min(1)).max(MAX_LISTING_FEATURES),
   requiredDocs: z.array(requiredDocSchema).max(10).overwrite(distinct),
   protectedDetails: textSchema(2000),
   protectOnlyAfterPayment: z.boolean(),
@@ -59,6 +98,16 @@ export const newListingSchema = editableFields.extend({
   protectOnlyAfterPayment: editable.protectOnlyAfterPayment.default(true),
   visibility: editable.visibility.default('public'),
   status: editable.status.default('active'),
+  billing: editable.billing.default(plainStayTerms.billing),
+  rentDay: editable.rentDay.default(plainStayTerms.rentDay),
+  lateFeeMinor: editable.lateFeeMinor.default(plainStayTerms.lateFeeMinor),
+  graceDays: editable.graceDays.default(plainStayTerms.graceDays),
+  minDays: editable.minDays.default(plainStayTerms.minDays),
+  longStay: editable.longStay.default(plainStayTerms.longStay),
+  pickUpTime: editable.pickUpTime.default(plainStayTerms.pickUpTime),
+  returnTime: editable.returnTime.default(plainStayTerms.returnTime),
+  houseRules: editable.houseRules.default(plainStayTerms.houseRules),
+  acceptsVerifiedIdentity: editable.acceptsVerifiedIdentity.default(plainStayTerms.acceptsVerifiedIdentity),
 })
 export type NewListing = z.output<typeof newListingSchema>
 export type ListingFields = Omit<NewListing, 'ownershipDocIds'>
@@ -66,6 +115,8 @@ export type ListingFields = Omit<NewListing, 'ownershipDocIds'>
 export const listingChangesSchema = editableFields.partial().extend({
   /** Whether a new price also applies to rentals that have no payment proof yet. */
   repriceRentals: z.boolean().default(true),
+  /** As last read. The edit is refused if the listing has changed since. */
+  updatedAt: instantSchema.optional(),
 })
 export type ListingChanges = z.output<typeof listingChangesSchema>
 
@@ -91,6 +142,7 @@ export const listingCardSchema = z.object({
 export type ListingCard = z.infer<typeof listingCardSchema>
 
 export const listingSchema = listingCardSchema.extend({
+  ...stayTermsSchema.shape,
   description: z.string(),
   requiredDocs: z.array(requiredDocSchema),
   protectOnlyAfterPayment: z.boolean(),
@@ -106,6 +158,8 @@ export const listingSchema = listingCardSchema.extend({
   // The rest is for the owner alone.
   linkToken: z.string().optional(),
   takenDown: z.boolean().optional(),
+  /** Why nobody new can open it, where that is not the owner's choice. */
+  withheld: z.object({ cause: z.enum(['taken_down', 'suspended', 'held']), reason: reportReasonSchema.optional() }).optional(),
   openRequests: z.int().optional(),
   /** How many rentals a new price would reprice. */
   repriceable: z.int().optional(),
@@ -196,7 +250,14 @@ export const listingApi = {
     summary: 'Open a listing by its link, with its calendar',
     response: listingSchema.extend({ calendar: listingCalendarSchema }),
   }),
-  read: endpoint({ method: 'get', path: '/listings/:id', access: 'optional', summary: 'Read a listing', query: linkQuerySchema, response: listingSchema }),
+  read: endpoint({
+    method: 'get',
+    path: '/listings/:id',
+    access: 'optional',
+    summary: 'Read a listing',
+    query: linkQuerySchema,
+    response: listingSchema,
+  }),
   create: endpoint({
     method: 'post',
     path: '/listings',

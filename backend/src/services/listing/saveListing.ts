@@ -1,5 +1,5 @@
 import { invalidField, MAX_LISTING_FEATURES, Refusal, type ListingChanges, type ListingFields, type NewListing } from '@slr/contract'
-import { changesPrice, changesReviewedFacts, checkAmount, hasRoom, isCurrency, planLimits, tidyFeatures } from '@slr/rules'
+import { billingWithin, changesPrice, changesReviewedFacts, checkListingPrice, hasRoom, planLimits, tidyFeatures } from '@slr/rules'
 import { Listing, type ListingRecord } from '@/models/Listing'
 import { readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -16,17 +16,20 @@ import { findOwnListing } from './viewListing'
 /** Paused listings are outside the plan's limit, but not without end. */
 const MAX_KEPT_LISTINGS = 200
 
-const checked = <Fields extends ListingFields>(fields: Fields): Fields => {
-  if (!isCurrency(fields.currency)) {
-    throw invalidField('currency', 'currency_unknown')
+const checked = <Fields extends ListingFields>(fields: Fields, asked: Partial<ListingFields>): Fields => {
+  checkListingPrice(fields)
+  const billing = billingWithin(fields)
+  if (asked.billing && asked.billing !== billing.billing) {
+    throw invalidField('billing', 'listing_billing_daily')
   }
-  checkAmount('priceMinor', fields.priceMinor, fields.currency)
-  checkAmount('depositMinor', fields.depositMinor, fields.currency, { allowZero: true })
+  if (asked.rentDay && !billing.rentDay) {
+    throw invalidField('rentDay', 'listing_rent_day_monthly')
+  }
   const features = tidyFeatures(fields.features)
   if (features.length > MAX_LISTING_FEATURES) {
     throw invalidField('features', 'too_many', { max: MAX_LISTING_FEATURES })
   }
-  return { ...fields, features }
+  return { ...fields, ...billing, features }
 }
 
 const countOwn = (tx: Tx, ownerId: string, filter: Partial<Pick<ListingRecord, 'status'>> = {}) =>
@@ -50,7 +53,7 @@ const sendForReview = async (tx: Tx, listing: ListingRecord, docIds: string[] = 
 
 export const createListing = async (tx: Tx, ownerId: string, { ownershipDocIds, ...fields }: NewListing) => {
   const listing: ListingRecord = {
-    ...checked(fields),
+    ...checked(fields, fields),
     _id: newId(),
     ownerId,
     linkToken: newLinkToken(),
@@ -72,10 +75,17 @@ export const createListing = async (tx: Tx, ownerId: string, { ownershipDocIds, 
   return listing
 }
 
-export const editListing = async (tx: Tx, ownerId: string, id: string, { ownershipDocIds, repriceRentals: reprice, ...changes }: ListingChanges) => {
+/** It serves as the listing's version, so it rises with each edit whatever the clock says. */
+const nextUpdatedAt = (tx: Tx, { updatedAt }: ListingRecord) => new Date(Math.max(tx.now.getTime(), updatedAt.getTime() + 1))
+
+export const editListing = async (tx: Tx, ownerId: string, id: string, edit: ListingChanges) => {
+  const { ownershipDocIds, repriceRentals: reprice, updatedAt: seenAt, ...changes } = edit
   const before = await findOwnListing(ownerId, id, tx)
+  if (seenAt && Date.parse(seenAt) !== before.updatedAt.getTime()) {
+    throw new Refusal('stale_terms', 'listing_changed')
+  }
   const owner = await readUser(ownerId, tx)
-  const listing: ListingRecord = checked({ ...before, ...changes, updatedAt: tx.now })
+  const listing: ListingRecord = checked({ ...before, ...changes, updatedAt: nextUpdatedAt(tx, before) }, changes)
 
   if (listing.status === 'active' && before.status === 'paused') {
     if (before.takenDownAt) {
@@ -106,6 +116,7 @@ export const editListing = async (tx: Tx, ownerId: string, id: string, { ownersh
 }
 
 export const replaceListingLink = async (tx: Tx, ownerId: string, id: string) => {
-  const listing = { ...await findOwnListing(ownerId, id, tx), linkToken: newLinkToken(), updatedAt: tx.now }
+  const before = await findOwnListing(ownerId, id, tx)
+  const listing = { ...before, linkToken: newLinkToken(), updatedAt: nextUpdatedAt(tx, before) }
   return storeListing(tx, listing, await readUser(ownerId, tx))
 }

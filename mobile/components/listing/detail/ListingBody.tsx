@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 import type { Listing, ListingCard } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
+import { neededDocuments, stayFacts } from '@slr/rules'
 import { Badges } from '@/components/badges'
 import { Fact, Inline, Notice, Row, Section, Stack, Tag, Text } from '@/components/ui'
 import type { PhotoReference } from '@/hooks/listing/useListingPhoto'
@@ -43,8 +44,8 @@ export const ListingTerms = ({ listing, isOwner }: ListingTermsProps) => {
   const t = useTexts(listingDetailTexts)
   const words = useTexts(listingTexts)
   const rental = useTexts(rentalTexts)
-  const { money } = useFormat()
-  const { description, features, requiredDocs, depositMinor, currency } = listing
+  const { locale, language } = useFormat()
+  const { description, features, houseRules } = listing
   const paid = usePaidRental(listing.id)
   const protectedDetails = listing.protectedDetails ?? paid?.protectedDetails
   const isWithheld = listing.protectOnlyAfterPayment && !isOwner && !paid
@@ -58,9 +59,12 @@ export const ListingTerms = ({ listing, isOwner }: ListingTermsProps) => {
         </Section>
       )}
       <Section icon="fact-check" title={t('terms')}>
-        <Fact label={words('deposit')} value={depositMinor > 0 ? money(depositMinor, currency) : words('noDeposit')} />
-        <Row title={words('requirements')} detail={requiredDocs.map((kind) => words(`needs_${kind}`)).join(' · ') || words('noRequirements')} />
+        {stayFacts(listing, locale, language).map(([label, value]) => <Fact key={label} label={label} value={value} />)}
+        <Row title={words('requirements')} detail={neededDocuments(listing, language).join(' · ') || words('noRequirements')} />
       </Section>
+      {houseRules !== '' && (
+        <Section icon="rule" title={words(listing.type === 'place' ? 'rules_place' : 'rules_thing')}><Text selectable>{houseRules}</Text></Section>
+      )}
       {listing.hasProtectedDetails && (
         <Section icon={protectedDetails ? 'lock-open' : 'lock'} title={t('protectedDetails')}>
           {protectedDetails

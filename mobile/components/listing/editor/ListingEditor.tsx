@@ -15,7 +15,9 @@ import { listingEditorTexts } from '@/lang/listingEditor'
 import type { ListingDraft } from '@/stores/listingDrafts'
 import { PhotosSection } from './PhotosSection'
 import { Preview } from './Preview'
-import { PriceSection, ProtectedSection, RequirementsSection, VisibilitySection, WhatSection, WhereSection } from './sections'
+import { PriceSection } from './PriceSection'
+import { ProtectedSection, RequirementsSection, VisibilitySection, WhatSection, WhereSection } from './sections'
+import { StaySection } from './StaySection'
 
 interface ListingEditorProps {
   title: string
@@ -35,7 +37,7 @@ const EditorForm = ({ title, listing, ownershipFirst, draft, onDiscard, onSaved 
   const t = useTexts(listingEditorTexts)
   const common = useTexts(commonTexts)
   const product = useTexts(productTexts)
-  const { form, photos, ownership, save, whenReady } = useListingEditor({ listing, draft, currency: defaultCurrency(), onSaved })
+  const { form, photos, ownership, save, whenReady, renewed } = useListingEditor({ listing, draft, currency: defaultCurrency(), onSaved })
   const type = useWatch({ control: form.control, name: 'type' })
   const acceptsBadgeLoss = useOwnerBadgeWarning(listing?.id)
   const [previewed, setPreviewed] = useState<EditorValues>()
@@ -72,6 +74,7 @@ const EditorForm = ({ title, listing, ownershipFirst, draft, onDiscard, onSaved 
       )}
     >
       {draft && <Notice icon="history" message={t('draftRestored')} action={{ label: t('discardDraft'), onPress: onDiscard }} />}
+      {renewed && <Notice tone="waiting" icon="sync" message={t('renewed')} />}
       {photos.expiredCount > 0 && <Notice tone="waiting" message={t('photosExpired', { count: photos.expiredCount })} />}
       {ownershipFirst && proof}
       <WhatSection form={form} />
@@ -79,6 +82,7 @@ const EditorForm = ({ title, listing, ownershipFirst, draft, onDiscard, onSaved 
       <PriceSection form={form} />
       <Later>
         <WhereSection form={form} />
+        <StaySection form={form} />
         <RequirementsSection form={form} />
         <ProtectedSection form={form} />
         <VisibilitySection form={form} listing={listing} />

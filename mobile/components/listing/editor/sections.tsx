@@ -1,15 +1,14 @@
 import { memo } from 'react'
 import { useController, useWatch } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
-import { listingTypeSchema, periodSchema, requiredDocSchema, type Listing } from '@slr/contract'
+import { View } from 'react-native'
+import { listingTypeSchema, requiredDocSchema, type Listing } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
-import { AmountField, Checkbox, ChoiceField, CurrencyField, SwitchField, TextField } from '@/components/form'
+import { Checkbox, ChoiceField, SwitchField, TextField } from '@/components/form'
 import { Section } from '@/components/ui'
 import type { EditorForm } from '@/hooks/listing/useListingEditor'
 import { useTexts } from '@/hooks/useTexts'
 import { listingEditorTexts } from '@/lang/listingEditor'
 import { ownListingTexts } from '@/lang/ownListings'
-import { space } from '@/theme'
 import { FeatureInput } from '../FeatureInput'
 import { LocationInput } from '../LocationInput'
 import { typeIcons } from '../parts'
@@ -27,22 +26,6 @@ export const WhatSection = memo(({ form }: SectionProps) => {
       <ChoiceField form={form} name="type" hideLabel label={t('type')} options={types} />
       <TextField form={form} name="title" label={t('title')} />
       <TextField form={form} name="description" label={t('description')} helper={t('optional')} multiline />
-    </Section>
-  )
-})
-
-export const PriceSection = memo(({ form }: SectionProps) => {
-  const t = useTexts(listingEditorTexts)
-  const words = useTexts(listingTexts)
-  const currency = useWatch({ control: form.control, name: 'currency' })
-  return (
-    <Section icon="payments" title={t('price')}>
-      <View style={styles.pair}>
-        <AmountField form={form} name="priceMinor" label={t('price')} currency={currency} right={null} style={styles.wide} />
-        <CurrencyField form={form} name="currency" style={styles.narrow} />
-      </View>
-      <ChoiceField form={form} name="period" hideLabel label={t('period')} options={periodSchema.options.map((value) => ({ value, label: words(`per_${value}`) }))} />
-      <AmountField form={form} name="depositMinor" label={words('deposit')} helper={t('depositHint')} currency={currency} allowZero />
     </Section>
   )
 })
@@ -85,6 +68,7 @@ export const RequirementsSection = memo(({ form }: SectionProps) => {
           />
         ))}
       </View>
+      {value.includes('id') && <SwitchField form={form} name="acceptsVerifiedIdentity" label={t('acceptBadge')} helper={t('acceptBadgeHint')} />}
     </Section>
   )
 })
@@ -117,10 +101,4 @@ export const VisibilitySection = memo(({ form, listing }: SectionProps & { listi
       />
     </Section>
   )
-})
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.gap },
-  wide: { flex: 3 },
-  narrow: { flex: 2 },
 })

@@ -1,3 +1,4 @@
+export * from './describe'
 export * from './edits'
 export * from './links'
 export * from './picking'

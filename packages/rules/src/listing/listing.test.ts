@@ -71,7 +71,7 @@ describe('search', () => {
 })
 
 describe('who sees a listing', () => {
-  const listing = { ownerId: 'owner', status: 'active', visibility: 'public', protectOnlyAfterPayment: true, deleted: false, ownerSuspended: false } as const
+  const listing = { ownerId: 'owner', status: 'active', visibility: 'public', protectOnlyAfterPayment: true, deleted: false, ownerSuspended: false, held: false } as const
   const stranger = { id: 'stranger', invited: false, blocked: false, renting: false, paid: false }
 
   test.each([
@@ -81,6 +81,7 @@ describe('who sees a listing', () => {
     ['a link holder, paused', { status: 'paused' }, { invited: true }, false, false],
     ['a blocked link holder', {}, { invited: true, blocked: true }, false, false],
     ['a stranger, suspended owner', { ownerSuspended: true }, {}, false, false],
+    ['a link holder, held for review', { held: true }, { invited: true }, false, false],
     ['a renter who has not paid', {}, { renting: true }, true, false],
     ['a renter who has paid, deleted', { deleted: true }, { renting: true, paid: true }, true, true],
     ['a stranger, unprotected', { protectOnlyAfterPayment: false }, {}, true, true],

@@ -70,9 +70,12 @@ export const readSearch = (typed: string): Search | null => {
   return { beginnings: clusters.map(([first = '']) => indexedBeginning(first)), pattern: new RegExp(`^${tests.join('')}`) }
 }
 
-/** Splits tags at commas, as the browse filter does, and drops those that repeat an earlier one. */
+/** What divides a typed or pasted list of tags. */
+export const featureSeparator = /[,，、،;；•\t\r\n]/
+
+/** Splits tags as the browse filter does, and drops those that repeat an earlier one. */
 export const tidyFeatures = (typed: string[]) => {
-  const tags = typed.flatMap((text) => text.split(/[,，、]/)).map((tag) => tag.trim()).filter(Boolean)
+  const tags = typed.flatMap((text) => text.split(featureSeparator)).map((tag) => tag.trim().replace(/^[-–*]\s+/, '')).filter(Boolean)
   const folded = tags.map((tag) => foldText(tag) || tag)
   return tags.filter((tag, index) => folded.indexOf(folded[index] ?? tag) === index)
 }

@@ -4,6 +4,8 @@ import type { Listing } from '@slr/contract'
 export interface ListingStanding extends Pick<Listing, 'ownerId' | 'status' | 'visibility' | 'protectOnlyAfterPayment'> {
   deleted: boolean
   ownerSuspended: boolean
+  /** Staff have to look at it first. */
+  held: boolean
 }
 
 /** How someone stands toward a listing. */
@@ -20,7 +22,8 @@ export interface ListingVisitor {
   paid: boolean
 }
 
-export const takesRequests = ({ status, deleted, ownerSuspended }: ListingStanding) => status === 'active' && !deleted && !ownerSuspended
+export const takesRequests = ({ status, deleted, ownerSuspended, held }: ListingStanding) =>
+  status === 'active' && !deleted && !ownerSuspended && !held
 
 /** Whether browse may show it. */
 export const isListed = (listing: ListingStanding) => takesRequests(listing) && listing.visibility === 'public'
