@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 
-const { APP_ID, APP_BUILD, APPLE_TEAM_ID, EXPO_PUBLIC_API_URL, GOOGLE_IOS_CLIENT_ID } = process.env
+const { APP_ID, APP_BUILD, APPLE_TEAM_ID, EXPO_PUBLIC_API_URL, GOOGLE_IOS_CLIENT_ID, GOOGLE_SERVICES_FILE } = process.env
+const { SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } = process.env
 
 const appId = APP_ID || 'com.example.sharedloanrental'
 const build = APP_BUILD || '1'
@@ -33,6 +34,11 @@ const unusedPermissions = [
   'USE_FINGERPRINT',
 ]
 
+// It makes each release build upload its source maps, and fail if it cannot, so it is there only for those who have a project.
+const sourceMapUpload: ExpoConfig['plugins'] = SENTRY_PROJECT
+  ? [['@sentry/react-native/expo', { organization: SENTRY_ORG, project: SENTRY_PROJECT, url: SENTRY_URL || undefined }]]
+  : []
+
 const config: ExpoConfig = {
   name: 'Shared Loan Rental',
   slug: 'shared-loan-rental',
@@ -56,6 +62,8 @@ const config: ExpoConfig = {
     versionCode: Number(build),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: blue },
     allowBackup: false,
+    // Android issues the token that a relay needs only to a build with this file.
+    googleServicesFile: GOOGLE_SERVICES_FILE || undefined,
     blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
@@ -68,8 +76,12 @@ const config: ExpoConfig = {
   plugins: [
     'expo-apple-authentication',
     'expo-background-task',
-    // Before Android 10, the picker opens the camera only with a storage permission, which Play denies to loan apps.
-    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+    ['expo-build-properties', {
+      // Before Android 10, the picker opens the camera only with a storage permission, which Play denies to loan apps.
+      android: { minSdkVersion: 29 },
+      // iOS 27 stops an app at launch unless it uses the scene life cycle.
+      ios: { enableSceneSupport: true },
+    }],
     ['expo-image-picker', {
       cameraPermission: permissionTexts.en.NSCameraUsageDescription,
       photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
@@ -81,6 +93,7 @@ const config: ExpoConfig = {
     ['react-native-nitro-google-signin', { iosUrlScheme: googleScheme }],
     './plugins/withoutBackups',
     './plugins/withoutStaleLinks',
+    ...sourceMapUpload,
   ],
   extra: { googleIosClientId: GOOGLE_IOS_CLIENT_ID },
   experiments: { baseUrl: '/app' },

@@ -1,6 +1,8 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro')
 const { getDefaultConfig } = require('expo/metro-config')
 
-const config = getDefaultConfig(__dirname)
+// Sentry's gives a bundle and its source map one id, by which a crash report finds the map.
+const config = (process.env.EXPO_PUBLIC_SENTRY_DSN ? getSentryExpoConfig : getDefaultConfig)(__dirname)
 
 // Babel writes these settings into the code, and Metro would otherwise reuse what it built with the old ones.
 config.cacheVersion += Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')).sort().join()

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process'
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { Platform } from 'react-native'
@@ -17,6 +17,7 @@ beforeAll(() => {
     cpSync(path.join(source, name), path.join(project, name), { recursive: true })
   }
   symlinkSync(modules, path.join(project, 'node_modules'), 'junction')
+  writeFileSync(path.join(project, 'relay.json'), '{"project_info":{}}')
   const env = {
     ...process.env,
     EXPO_OFFLINE: '1',
@@ -25,6 +26,9 @@ beforeAll(() => {
     APP_BUILD: '7',
     EXPO_PUBLIC_API_URL: 'https://loans.example.com',
     GOOGLE_IOS_CLIENT_ID: '123-abc.apps.googleusercontent.com',
+    GOOGLE_SERVICES_FILE: './relay.json',
+    SENTRY_ORG: 'example',
+    SENTRY_PROJECT: 'loans',
   }
   const options = ['--no-install', '--platform', Platform.OS, '--template', path.join(modules, 'expo/template.tgz')]
   execFileSync(process.execPath, [path.join(modules, 'expo/bin/cli'), 'prebuild', ...options], { cwd: project, env, stdio: 'pipe' })
@@ -80,6 +84,16 @@ const android = () => {
     }
   })
 
+  it('takes the file that a relay’s token needs', () => {
+    expect(read('android/app/google-services.json')).toBe(read('relay.json'))
+    expect(read('android/app/build.gradle')).toContain('com.google.gms.google-services')
+  })
+
+  it('uploads its source maps to the operator’s Sentry project', () => {
+    expect(read('android/app/build.gradle')).toContain('sentry.gradle')
+    expect(read('android/sentry.properties')).toContain('defaults.project=loans')
+  })
+
   it('has our icon, splash and notification icon', () => {
     expect(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome')
     expect(read('android/app/src/main/res/values/colors.xml')).toContain('<color name="splashscreen_background">#0D63C9</color>')
@@ -106,6 +120,18 @@ const ios = () => {
   it('can sign in with Apple, take pushes and fetch news in the background', () => {
     expect(all(entitlements(), /<key>(.*?)</g)).toEqual(['aps-environment', 'com.apple.developer.applesignin', 'com.apple.developer.associated-domains'])
     expect(info()).toMatch(/BGTaskSchedulerPermittedIdentifiers[^]*<string>processing</)
+  })
+
+  it('uses the scene life cycle, without which iOS 27 stops it at launch', () => {
+    expect(info()).toMatch(/UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</)
+    const delegate = read('ios/SharedLoanRental/AppDelegate.swift')
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider')
+    expect(delegate).not.toContain('startReactNative')
+  })
+
+  it('uploads its source maps to the operator’s Sentry project', () => {
+    expect(read('ios/SharedLoanRental.xcodeproj/project.pbxproj')).toContain('sentry-xcode.sh')
+    expect(read('ios/sentry.properties')).toContain('defaults.project=loans')
   })
 
   it('keeps its storage out of backups', () => {
