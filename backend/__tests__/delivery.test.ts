@@ -132,6 +132,15 @@ describe('the relay', () => {
   })
 })
 
+it('tells each device whether a push can wake it', async () => {
+  const ana = await server.person()
+  const tablet = await otherDevice(server, ana)
+  await addPhone(ana)
+  await tablet.post('/users/me/push-tokens', { token: 'install:tablet', platform: 'android' }).expect(200)
+  await ana.get('/notifications/reach').expect(200, { push: true, email: true })
+  await tablet.get('/notifications/reach').expect(200, { push: false, email: true })
+})
+
 describe('Web Push', () => {
   it('sends a message that the subscription’s key decrypts, signed with the published key', async () => {
     const [ana, ben] = await pair()

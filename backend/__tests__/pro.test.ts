@@ -1,5 +1,6 @@
 import { proCommands } from '@/setup/proCommands'
 import { listingFields, postListing } from './support/listings'
+import { openSocket } from './support/push'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -34,6 +35,15 @@ it('gives one code to one of several people who enter it at once', async () => {
   const { code } = await makeCode()
   await Promise.all(people.map((person) => upgrade(person, code)))
   expect((await Promise.all(people.map(planOf))).sort()).toEqual(['free', 'free', 'free', 'pro'])
+})
+
+it('tells the open app of a plan that staff grant', async () => {
+  const ana = await server.person('ana')
+  const line = await openSocket(server.url, ana.accessToken)
+  await staff.post('/staff/pro', { username: ana.username }).expect(200)
+  await line.sees({ type: 'account' })
+  expect(await planOf(ana)).toBe('pro')
+  line.socket.close()
 })
 
 it('does not spend a code on someone who has Pro', async () => {

@@ -66,6 +66,8 @@ export const useNotificationSettings = () => {
   }
 }
 
+export const useReach = () => useRead({ key: notificationKeys.reach, read: notificationService.reach }).data
+
 /** Moves the account to another time zone, and the device's reminders with it. */
 export const useTimeZoneChange = () => useAction((timeZone: string) => userService.update({ timeZone }), {
   onDone: (user) => Promise.allSettled([setUser(user), syncReminders()]),

@@ -66,7 +66,7 @@ export const settingTexts = defineTexts({
     showDetails: 'Show amounts and messages',
     showDetailsHint: 'When off, your lock screen shows only who and what kind.',
     email: 'Email me what I miss',
-    emailHint: 'One email when something has waited 30 minutes for you unseen.',
+    emailHint: 'One email when it is your turn and you have not seen it in the app.',
     quiet: 'Quiet hours',
     quietOn: 'Hold notifications',
     quietHint: 'They are sent as one when quiet hours end. Times are in %{zone}.',
@@ -93,7 +93,7 @@ export const settingTexts = defineTexts({
     showDetails: 'Afficher montants et messages',
     showDetailsHint: 'Sinon, l’écran verrouillé indique seulement qui et de quoi il s’agit.',
     email: 'Recevoir par e-mail ce que je manque',
-    emailHint: 'Un e-mail quand une action vous attend depuis 30 minutes sans que vous l’ayez vue.',
+    emailHint: 'Un e-mail quand c’est à vous et que vous ne l’avez pas vu dans l’application.',
     quiet: 'Heures calmes',
     quietOn: 'Retenir les notifications',
     quietHint: 'Elles arrivent en une seule fois à la fin des heures calmes. Fuseau\u00a0: %{zone}.',
@@ -102,6 +102,35 @@ export const settingTexts = defineTexts({
     from: 'De',
     to: 'À',
     test: 'M’envoyer un test',
+  },
+})
+
+export const reachTexts = defineTexts({
+  en: {
+    title: 'How soon this device hears',
+    open: 'App open: at once.',
+    closedPush: 'App closed: at once.',
+    closedIos: 'App closed: when iOS lets the app check, often hours later, and maybe not until you open it.',
+    closedAndroid: 'App closed: when Android lets the app check, 15 minutes at best.',
+    closedBrowser: 'App closed: not until you open it.',
+    closedOff: 'App closed: not at all, as notifications are off here.',
+    reminders: 'Reminders: at their time, even offline.',
+    emailSoon: 'Email: within 2 minutes when it is your turn, or after 30 if a device has already shown it.',
+    emailLater: 'Email: after 30 minutes, if it is your turn and you have not looked.',
+    emailNever: 'Email: none is sent to you.',
+  },
+  fr: {
+    title: 'Délai sur cet appareil',
+    open: 'Application ouverte\u00a0: aussitôt.',
+    closedPush: 'Application fermée\u00a0: aussitôt.',
+    closedIos: 'Application fermée\u00a0: quand iOS la laisse vérifier, souvent des heures après, voire seulement à son ouverture.',
+    closedAndroid: 'Application fermée\u00a0: quand Android la laisse vérifier, au mieux 15 minutes après.',
+    closedBrowser: 'Application fermée\u00a0: pas avant son ouverture.',
+    closedOff: 'Application fermée\u00a0: jamais, car les notifications sont désactivées ici.',
+    reminders: 'Rappels\u00a0: à leur heure, même hors ligne.',
+    emailSoon: 'E-mail\u00a0: sous 2 minutes quand c’est à vous, ou après 30 si un appareil l’a déjà affiché.',
+    emailLater: 'E-mail\u00a0: après 30 minutes, si c’est à vous et que vous n’avez pas regardé.',
+    emailNever: 'E-mail\u00a0: aucun ne vous est envoyé.',
   },
 })
 

@@ -9,6 +9,7 @@ export const notificationService = {
   markShown: (ids: string[]) => call(notificationApi.markShown, { body: { ids } }),
   sendTest: () => call(notificationApi.test),
   settings: () => call(notificationApi.settings),
+  reach: () => call(notificationApi.reach),
   changeSettings: (body: NotificationChanges) => call(notificationApi.changeSettings, { body }),
   mute: (refId: string, muted: boolean) => call(notificationApi.mute, { params: { refId }, body: { muted } }),
   webPushKey: async () => (await call(notificationApi.webPushKey)).publicKey,

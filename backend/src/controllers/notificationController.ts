@@ -36,6 +36,8 @@ export const settings: Handler<Api['settings']> = async ({ user }) => readerOf(a
 
 export const changeSettings: Handler<Api['changeSettings']> = ({ tx, user, body }) => choices.changeSettings(tx, user._id, body)
 
+export const reach: Handler<Api['reach']> = ({ user, sessionId }) => devices.readReach(user, sessionId)
+
 export const mute: Handler<Api['mute']> = ({ tx, user, params, body }) => choices.setMuted(tx, user._id, params.refId, body.muted)
 
 export const webPushKey: Handler<Api['webPushKey']> = async () => ({ publicKey: pushSettings.WEB_PUSH === 'on' ? (await vapidKeys()).publicKey : null })

@@ -35,7 +35,7 @@ export const accountRoutes = [
     route(deletionPages.show, deletionPageController.show),
     route(deletionPages.request, deletionPageController.showMailed, {
       readBody: readForm,
-      limit: ({ req, body }) => limitSignInMail(req, body.email),
+      limit: limitSignInMail,
       prepare: deletionPageController.mailLink,
     }),
     route(deletionPages.confirm, deletionPageController.showOutcome, { readBody: readForm, prepare: deletionPageController.deleteByLink }),

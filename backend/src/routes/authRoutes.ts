@@ -2,18 +2,17 @@ import type { Request } from 'express'
 import { authApi } from '@slr/contract'
 import * as authController from '@/controllers/authController'
 import { addressOf } from '@/middlewares/guard'
-import { mailsToAddress } from '@/services/auth/postSignInMail'
 import { defineLimit } from '@/utils/rateLimit'
 import { route } from './route'
 
 const mailsFromClient = defineLimit({ name: 'sign-in-client', points: 300, seconds: 3600 })
 const codeGuesses = defineLimit({ name: 'sign-in-code', points: 10, seconds: 3600 })
 
-export const limitSignInMail = (req: Request, email: string) => Promise.all([mailsFromClient(addressOf(req)), mailsToAddress(email)])
+export const limitSignInMail = ({ req }: { req: Request }) => mailsFromClient(addressOf(req))
 
 export const authRoutes = [
   route(authApi.sendLink, () => ({}), {
-    limit: ({ req, body }) => limitSignInMail(req, body.email),
+    limit: limitSignInMail,
     prepare: authController.mailLink,
   }),
   route(authApi.verifyLink, authController.verifyLink),

@@ -15,6 +15,7 @@ export const notificationRoutes = [
   route(notificationApi.test, notificationController.test, { limit: ({ user }) => testLimit(user._id) }),
   route(notificationApi.settings, notificationController.settings),
   route(notificationApi.changeSettings, notificationController.changeSettings),
+  route(notificationApi.reach, notificationController.reach),
   route(notificationApi.mute, notificationController.mute),
   route(notificationApi.webPushKey, notificationController.webPushKey),
   route(notificationApi.addPushToken, notificationController.addPushToken),

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native'
 import { Dialog } from '@/components/ui/Dialog'
@@ -25,26 +25,39 @@ interface SelectProps<Value> extends FieldLook {
   disabled?: boolean
   /** A second line for an option. It is asked only for the rows that are shown or searched. */
   describe?: (value: Value) => string
+  /** Whether typed text finds an option, where its words alone would not. */
+  finds?: (typed: string, value: Value) => boolean
 }
 
 const SEARCH_FROM = 30
+const DRAWN_WHOLE = 50
 
 const plain = (text: string) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim()
 
-const Options = <Value extends string | number>({ label, options, value, onChange, describe }: SelectProps<Value>) => {
+const Options = <Value extends string | number>({ label, options, value, onChange, describe, finds }: SelectProps<Value>) => {
   const t = useTexts(commonTexts)
   const { colors } = useTheme()
   const [search, setSearch] = useState('')
-  const matches = search ? options.filter((option) => plain(`${option.label} ${describe?.(option.value) ?? ''}`).includes(plain(search))) : options
+  const list = useRef<FlatList<SelectOption<Value>>>(null)
+  const isFound = (option: SelectOption<Value>) =>
+    finds?.(search, option.value) ?? plain(`${option.label} ${describe?.(option.value) ?? ''}`).includes(plain(search))
+  const matches = search.trim() ? options.filter(isFound) : options
+  const isWhole = options.length <= DRAWN_WHOLE
+  const showChosen = (_width: number, height: number) => {
+    const rowsAbove = matches.findIndex((option) => option.value === value) - 2
+    list.current?.scrollToOffset({ offset: rowsAbove > 0 ? height * rowsAbove / matches.length : 0, animated: false })
+  }
   return (
     <>
       {options.length >= SEARCH_FROM && <Input label={t('search')} icon="search" autoCorrect={false} value={search} onChangeText={setSearch} />}
       <FlatList
+        ref={list}
         role="radiogroup"
         aria-label={label}
         data={matches}
         keyExtractor={(option) => String(option.value)}
-        initialNumToRender={SEARCH_FROM}
+        initialNumToRender={isWhole ? DRAWN_WHOLE : SEARCH_FROM}
+        onContentSizeChange={isWhole ? showChosen : undefined}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Text color="muted">{t('noMatch')}</Text>}
         renderItem={({ item }) => (
@@ -62,7 +75,7 @@ const Options = <Value extends string | number>({ label, options, value, onChang
 }
 
 /** One choice from a list, in a dialog. A long list can be searched. */
-export const Select = <Value extends string | number>({ options, value, onChange, describe, ...look }: SelectProps<Value>) => {
+export const Select = <Value extends string | number>({ options, value, onChange, describe, finds, ...look }: SelectProps<Value>) => {
   const [open, setOpen] = useState(false)
   const show = () => {
     Keyboard.dismiss()
@@ -76,7 +89,7 @@ export const Select = <Value extends string | number>({ options, value, onChange
     <>
       <PickerBox {...look} icon="arrow-drop-down" shown={options.find((option) => option.value === value)?.label} onPress={show} />
       <Dialog visible={open} title={look.label} scroll={false} onClose={() => setOpen(false)}>
-        <Options label={look.label} options={options} value={value} onChange={choose} describe={describe} />
+        <Options label={look.label} options={options} value={value} onChange={choose} describe={describe} finds={finds} />
       </Dialog>
     </>
   )

@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
+import { canMeanTime } from '@slr/rules'
 import { Select } from '@/components/form'
 import { useFormat } from '@/hooks/useFormat'
 
@@ -23,5 +24,5 @@ export const TimeSelect = ({ value, none, ...props }: TimeSelectProps) => {
       .map((time) => ({ value: time, label: time ? format.time(`2000-01-01T${time}:00`) : none ?? '' })),
     [format, value, none],
   )
-  return <Select {...props} options={options} value={value} />
+  return <Select {...props} options={options} value={value} finds={canMeanTime} />
 }

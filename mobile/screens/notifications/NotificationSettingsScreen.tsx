@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native'
 import { notificationKinds } from '@slr/contract'
 import { Switch } from '@/components/form'
+import { HowSoon } from '@/components/notifications/HowSoon'
 import { PermissionNotice } from '@/components/notifications/PermissionNotice'
 import { TimeSelect } from '@/components/notifications/TimeSelect'
 import { Button, Inline, Notice, Pending, Screen, Section, Text } from '@/components/ui'
-import { useNotificationSettings, useTestNotification, useTimeZoneChange } from '@/hooks/useNotifications'
+import { useNotificationSettings, useReach, useTestNotification, useTimeZoneChange } from '@/hooks/useNotifications'
 import { useTexts } from '@/hooks/useTexts'
 import { useUser } from '@/hooks/useUser'
 import { settingTexts } from '@/lang/notifications'
@@ -20,6 +21,7 @@ const NotificationSettingsScreen = () => {
   const { timeZone } = useUser()
   const online = useOnline()
   const { query, change } = useNotificationSettings()
+  const reach = useReach()
   const test = useTestNotification()
   const move = useTimeZoneChange()
   const deviceZone = deviceTimeZone()
@@ -35,6 +37,7 @@ const NotificationSettingsScreen = () => {
       {deviceZone !== timeZone && (
         <Notice icon="public" message={t('otherZone', zones)} action={{ label: t('useZone', zones), onPress: () => move.run(deviceZone) }} />
       )}
+      <HowSoon email={email} reach={reach} />
       <Section title={t('privacy')} icon="lock-outline">
         <Switch needsServer="evenSuspended" label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
         <Switch needsServer="evenSuspended" label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />

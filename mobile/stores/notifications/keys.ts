@@ -6,5 +6,6 @@ export const notificationKeys = {
   history: ['notifications', 'news', 'history'],
   unread: ['notifications', 'news', 'unread'],
   settings: ['notifications', 'settings'],
+  reach: ['notifications', 'reach'],
   reminders: queryKeys.dealList('reminders'),
 }

@@ -13,7 +13,7 @@ import { notificationKeys } from './keys'
 const REMEMBERED = 300
 
 const shownIds = defineStored({ name: 'shownNotifications', schema: z.array(z.string()), empty: [] })
-let lastClaim: Promise<unknown> = Promise.resolve()
+let lastShowing: Promise<unknown> = Promise.resolve()
 
 /** What news needs of the navigator. */
 export interface Screens {
@@ -21,16 +21,19 @@ export interface Screens {
   isInFront: (target: TapTarget) => boolean
 }
 
-/** Records messages as shown on this device, and gives those that no route had brought before. */
-const claim = (messages: PushMessage[]) => {
-  const claimed = lastClaim.then(async () => {
-    const known = await shownIds.read()
-    const fresh = messages.filter(({ data }) => !known.includes(data.notificationId))
-    await shownIds.write([...known, ...fresh.map(({ data }) => data.notificationId)].slice(-REMEMBERED))
-    return fresh
+/** Shows the messages that no route had brought before. One that the system refuses is not recorded, so it comes again. */
+const showOnce = (messages: PushMessage[], showOne: (message: PushMessage) => Promise<unknown>) => {
+  const showing = lastShowing.then(async () => {
+    for (const message of messages) {
+      const known = await shownIds.read()
+      if (!known.includes(message.data.notificationId)) {
+        await showOne(message)
+        await shownIds.write([...known, message.data.notificationId].slice(-REMEMBERED))
+      }
+    }
   })
-  lastClaim = claimed.catch(() => {})
-  return claimed
+  lastShowing = showing.catch(() => {})
+  return showing
 }
 
 export const refreshNews = () => queryClient.invalidateQueries({ queryKey: notificationKeys.news })
@@ -67,7 +70,8 @@ const show = async (message: PushMessage, screens: Screens) => {
   }
   await notificationCentre.noteShown(data.notificationId)
   if (data.kind !== 'test' && screens.isInFront(data)) {
-    return sendMark({ ids: [data.notificationId] })
+    // Later news must not wait for the network. Should this fail, the screen's own look marks it.
+    return void sendMark({ ids: [data.notificationId] }).catch(() => {})
   }
   // In the history, a toast would cover the very line that it announces.
   const isListed = data.kind !== 'test' && screens.isInFront({ screen: 'notifications', refId: data.refId })
@@ -79,9 +83,11 @@ export const receiveNews = async (messages: PushMessage[], screens?: Screens) =>
   if (messages.length === 0 || !useSession.getState().user) {
     return
   }
-  for (const message of await claim(messages)) {
-    await (screens ? show(message, screens) : notificationCentre.noteShown(message.data.notificationId))
+  // What nobody could see must not count as shown, or its email would wait for half an hour.
+  if (AppState.currentState === 'background' && await notificationCentre.permission() !== 'granted') {
+    return
   }
+  await showOnce(messages, (message) => (screens ? show(message, screens) : notificationCentre.noteShown(message.data.notificationId)))
   await notificationService.markShown(messages.map(({ data }) => data.notificationId))
 }
 

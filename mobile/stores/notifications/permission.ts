@@ -10,7 +10,9 @@ import { defineStored } from '@/platform/storage'
 import { notificationService } from '@/services/notificationService'
 import { confirm, useQuestion } from '../confirm'
 import { useLanguage } from '../language'
+import { queryClient } from '../queries'
 import { setUser, useSession } from '../session'
+import { notificationKeys } from './keys'
 import { syncReminders } from './reminders'
 
 const asked = defineStored({ name: 'askedForNotifications', schema: z.boolean(), empty: false })
@@ -33,6 +35,7 @@ export const readPermission = async () => {
 export const savePushToken = async (token: string) => {
   if (useSession.getState().user) {
     await setUser(await notificationService.addPushToken(token, pushPlatformSchema.parse(Platform.OS)))
+    void queryClient.invalidateQueries({ queryKey: notificationKeys.reach })
   }
 }
 

@@ -168,6 +168,13 @@ export const notificationApi = {
     body: notificationChangesSchema,
     response: notificationSettingsSchema,
   }),
+  reach: endpoint({
+    ...own,
+    method: 'get',
+    path: '/notifications/reach',
+    summary: 'Read whether a push route can wake this device, and whether email can reach you',
+    response: z.object({ push: z.boolean(), email: z.boolean() }),
+  }),
   mute: endpoint({
     ...own,
     method: 'put',

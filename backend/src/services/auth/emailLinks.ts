@@ -8,7 +8,7 @@ import { lookupBy, readById, type Tx } from '@/models/transaction'
 import { accountForEmail } from '@/services/user/createUser'
 import { after, clock, MINUTE } from '@/utils/clock'
 import { digest, newToken } from '@/utils/tokens'
-import { postSignInMail } from './postSignInMail'
+import { mailsToAddress, postSignInMail } from './postSignInMail'
 import { startSession } from './sessions'
 
 const LIFETIME_MINUTES = 30
@@ -25,6 +25,7 @@ export const createSignInLink = async (email: string, target: SignInTarget = 'ap
 }
 
 export const mailSignInLink = async (email: string, target: SignInTarget, language: Language) => {
+  await mailsToAddress(email)
   const { url, token, code } = await createSignInLink(email, target)
   const purpose = target === 'delete-account' ? 'delete' : 'signIn'
   const text = [

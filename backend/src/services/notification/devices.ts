@@ -1,11 +1,13 @@
 import { invalidField, type PushPlatform } from '@slr/contract'
+import { settings } from '@/config/env'
 import { isAllowedEndpoint, readSubscription } from '@/gateways/push/webPush'
 import { Device, type DeviceRecord } from '@/models/Device'
 import { readById, transact, type Tx } from '@/models/transaction'
+import type { UserRecord } from '@/models/User'
 import { readUser, saveUser } from '@/services/user/directory'
 import { digest } from '@/utils/tokens'
 import { markShown } from './history'
-import { routeOfToken } from './pushRoutes'
+import { openPushRoutes, routeOfToken } from './pushRoutes'
 
 const MAX_DEVICES = 20
 
@@ -45,6 +47,12 @@ export const registerDevice = async (tx: Tx, userId: string, sessionId: string, 
   tx.remove(Device, { _id: { $in: [token, ...tokens.slice(0, -MAX_DEVICES)].map(digest) } })
   tx.insert(Device, { _id, userId, sessionId, token, platform: given.platform })
   return saveUser(tx, user, { pushTokens: tokens.slice(-MAX_DEVICES) })
+}
+
+/** Which routes can bring news to a session's device while the app is closed. */
+export const readReach = async ({ _id: userId, email }: UserRecord, sessionId: string) => {
+  const tokens = await Device.distinct('token', { userId, sessionId })
+  return { push: openPushRoutes().some((route) => tokens.map(routeOfToken).includes(route)), email: !!settings.SMTP_URL && !!email }
 }
 
 export const dropDeadDevice = ({ userId, token }: DeviceRecord) => transact((tx) => removeTokens(tx, userId, [token]))

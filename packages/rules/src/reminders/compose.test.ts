@@ -1,5 +1,5 @@
 import { newsTypeSchema } from '@slr/contract'
-import { composeMessage, composeMessages, formatWait, newsScreen, quietPeriodAt, settingsInForce, whoIsTold } from '.'
+import { canMeanTime, composeMessage, composeMessages, formatWait, newsScreen, quietPeriodAt, settingsInForce, whoIsTold } from '.'
 
 const reader = (chosen = {}, language = 'en') => ({ language, timeZone: 'Europe/Paris', settings: settingsInForce(chosen, 'free') })
 const news = (id, at, more = {}) => ({
@@ -63,4 +63,17 @@ it('applies a person’s own reminder timing only on Pro', () => {
 
 it('words a wait', () => {
   expect([1, 59_001, 3_600_000, 86_399_000, 5_400_000].map(formatWait)).toEqual(['1 s', '1 min', '1 h', '24 h', '1 h 30 min'])
+})
+
+it.each([
+  [['6 pm', '6PM', '6 p.m.', '18', '18h', '١٨'], ['18:00', '18:30']],
+  [['18:00', '1800', '18 h 00', '6:00 pm', '18.00', '18:0'], ['18:00']],
+  [['6:30', '630'], ['06:30', '18:30']],
+  [['06', '6 am'], ['06:00', '06:30']],
+  [['12 am', '0', '00:'], ['00:00', '00:30']],
+  [['12 pm'], ['12:00', '12:30']],
+  [['25', '6:15', 'soon'], []],
+])('finds a time of day however it is typed: %j', (spellings, expected) => {
+  const times = ['00', '01', '06', '12', '18'].flatMap((hour) => [`${hour}:00`, `${hour}:30`])
+  expect(spellings.map((typed) => times.filter((time) => canMeanTime(typed, time)))).toEqual(spellings.map(() => expected))
 })

@@ -1,3 +1,4 @@
+export * from './clockTime'
 export * from './compose'
 export * from './loanFacts'
 export * from './news'
