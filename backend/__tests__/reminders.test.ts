@@ -212,7 +212,10 @@ describe('a nudge', () => {
     const { lastSentAt } = await Reminder.findOne({ refId: id, kind: 'nudge' }).lean()
     await server.travelTo(lastSentAt.getTime() + 22.5 * HOUR)
     await ana.post(`/loans/${id}/installments/0/paid`).expect(200)
-    expect((await ana.post(`/loans/${id}/nudge`).expect(409)).body).toMatchObject({ reason: 'nudge_limit', message: 'Try again later. You can nudge again in 1 h 30 min.' })
+    expect((await ana.post(`/loans/${id}/nudge`).expect(409)).body).toMatchObject({
+      reason: 'nudge_limit',
+      message: 'Try again later. The other person sent the last nudge, so you can send one in 1 h 30 min.',
+    })
     await server.travelTo(lastSentAt.getTime() + 24 * HOUR + 1000)
     await ana.post(`/loans/${id}/nudge`).expect(200)
   })
