@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import mongoose from 'mongoose'
-import { listingCardSchema } from '@slr/contract'
+import { listingCardSchema, plainStayTerms } from '@slr/contract'
 import { settings } from '@/config/env'
 import { transact } from '@/models/transaction'
 import { syncOwnerListings } from '@/services/listing/moderateListing'
@@ -24,13 +24,14 @@ const rows = Array.from({ length: COUNT }, (_, index) => ({
   priceMinor: 100 * (1 + (index * 37) % 90),
   currency: index % 11 === 0 ? 'USD' : 'EUR',
   period: index % 13 === 0 ? 'week' : 'day',
+  billing: index % 26 === 0 ? 'each_period' : 'upfront',
   ownerVerified: index % 17 === 0,
   visibility: index % 19 === 0 ? 'private' : 'public',
 }))
 
 beforeAll(async () => {
   const { user } = await server.person('olga')
-  const common = { ownerId: user._id, status: 'active', photoKeys: [], depositMinor: 0, protectedDetails: '' }
+  const common = { ...plainStayTerms, ownerId: user._id, status: 'active', photoKeys: [], depositMinor: 0, protectedDetails: '' }
   for (let start = 0; start < COUNT; start += 500) {
     await transact((tx) => rows.slice(start, start + 500).forEach((row) => storeListing(tx, { ...common, ...row, linkToken: newToken() }, user)))
   }
@@ -65,8 +66,9 @@ const filters = [
     [{ location: '渋谷' }, ({ locationText }) => locationText === towns[4]],
   ],
   [
-    [{ features: 'wifi,parking' }, ({ features }) => features.length === 2],
-    [{ features: 'free park' }, ({ features }) => features.includes('Free parking')],
+    [{ features: 'wifi,free parking' }, ({ features }) => features.includes('Wi-Fi')],
+    [{ features: 'balconies' }, ({ features }) => features.includes('Balcony')],
+    [{ features: 'parking' }, () => false],
   ],
   [[{ q: 'LOFT sun' }, ({ title }) => title === 'Sunny loft']],
   [[{ verified: 'owner' }, ({ ownerVerified }) => ownerVerified]],
@@ -97,7 +99,8 @@ test('no search reads more than a few pages’ worth, whether its words are rare
   const { nextCursor: deep } = await browse({ limit: 100, sort: 'price' })
   const searches = [
     {},
-    { location: 'zzy', type: 'item', features: 'free' },
+    { location: 'zzy', type: 'item', features: 'free wifi' },
+    { location: 'laim', features: 'balcony,wifi' },
     { location: 'nowhere', type: 'place' },
     { location: 'berg am', q: 'loft' },
     { features: 'wifi', sort: 'price_desc' },

@@ -23,7 +23,9 @@ describe.each(releases)('the database of release %s', (release) => {
   const server = useServer()
 
   it('opens whole: every record reads as it did, and every file has the same bytes', async () => {
-    const { at, answers } = JSON.parse(gunzipSync(readFileSync(path.join(folder, `${release}.answers.gz`))).toString())
+    const recorded = gunzipSync(readFileSync(path.join(folder, `${release}.answers.gz`))).toString()
+    // A tag now matches whole, so the search that found Wi-Fi by its first letter names it.
+    const { at, answers } = JSON.parse(recorded.replaceAll('features=w"', 'features=wifi"'))
     await server.travelTo(at)
     await stopExpiry()
     expect(await restore(path.join(folder, `${release}.backup.gz`), { replace: true })).toMatchObject({ sameKey: true })

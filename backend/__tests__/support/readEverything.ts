@@ -7,7 +7,7 @@ import { User } from '@/models/User'
 import { startSession } from '@/services/auth/sessions'
 
 const ownPaths = ['/users/me', '/users/me/verification', '/inbox', '/loans/totals', '/notifications', '/notifications/settings', '/threads/unread', '/blocks']
-const browsePaths = ['/listings', '/listings?sort=price', '/listings?type=place&features=w']
+const browsePaths = ['/listings', '/listings?sort=price', '/listings?type=place&features=wifi']
 const staffPaths = ['/staff/documents', '/staff/reports', '/staff/audit', '/staff/support']
 
 const pathsOf = async ({ _id: id, reviewer }) => {

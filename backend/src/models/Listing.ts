@@ -22,20 +22,50 @@ export interface ListingRecord extends ListingFields {
 export interface ListingSearch {
   /** Its card as JSON, which goes into an answer as it is. */
   card: string
-  /** Every single thing that it can be found by. */
+  /** Every single thing that it can be found by, and pairs of them. */
   terms: string[]
   /** Sorts by currency, period and price. */
   priceKey: string
+  /** The same with the price for long stays, where there is one. */
+  longPriceKey?: string
+  /** How it is billed. With one plan and period, a stay's total rises with the price. */
+  plan: string
+  /** Its currency, period and plan, so that a search can list those that are in use. */
+  tariff: string
   title: string
   location: string
+  /** The words of each tag, for suggestions. */
   features: string[]
+  tags: string[]
   identityVerified: boolean
 }
 
-export type StoredListing = ListingRecord & { search?: ListingSearch }
+/** A copy of one reservation, so that a search by dates reads no other collection. */
+export interface TakenDates {
+  id: string
+  startDate: string
+  freeFrom: string
+  out?: boolean
+}
+
+export type StoredListing = ListingRecord & { search?: ListingSearch, taken?: TakenDates[] }
+
+const takenSchema = new Schema<TakenDates>({ id: String, startDate: String, freeFrom: String, out: Boolean }, { _id: false })
 
 const searchSchema = new Schema<ListingSearch>(
-  { card: String, terms: [String], priceKey: String, title: String, location: String, features: [String], identityVerified: Boolean },
+  {
+    card: String,
+    terms: [String],
+    priceKey: String,
+    longPriceKey: String,
+    plan: String,
+    tariff: String,
+    title: String,
+    location: String,
+    features: [String],
+    tags: [String],
+    identityVerified: Boolean,
+  },
   { _id: false },
 )
 
@@ -77,14 +107,20 @@ const schema = new Schema<StoredListing>({
   createdAt: Date,
   updatedAt: Date,
   search: { type: searchSchema, select: false },
+  taken: { type: [takenSchema], select: false },
 })
 
 /** Each holds, for every term, its listings in one of browse's orders. */
-export const browseIndexes = { newest: 'browse_newest', price: 'browse_price' }
+export const browseIndexes = { newest: 'browse_newest', price: 'browse_by_price', longPrice: 'browse_by_long_price' }
 const listedOnly = { partialFilterExpression: { 'search.terms': { $exists: true } } }
 
 schema.index({ 'search.terms': 1, _id: -1 }, { name: browseIndexes.newest, ...listedOnly })
-schema.index({ 'search.terms': 1, 'search.priceKey': 1 }, { name: browseIndexes.price, ...listedOnly })
+schema.index({ 'search.terms': 1, 'search.plan': 1, 'search.priceKey': 1 }, { name: browseIndexes.price, ...listedOnly })
+schema.index(
+  { 'search.terms': 1, 'search.plan': 1, 'search.longPriceKey': 1 },
+  { name: browseIndexes.longPrice, partialFilterExpression: { 'search.longPriceKey': { $exists: true } } },
+)
+schema.index({ 'search.tariff': 1 })
 schema.index({ ownerId: 1, _id: -1 })
 schema.index({ linkToken: 1 }, { unique: true })
 schema.index({ deletedAt: 1 }, { sparse: true })

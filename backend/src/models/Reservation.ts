@@ -2,16 +2,26 @@ import { Schema } from 'mongoose'
 import type { DateRange } from '@slr/rules'
 import { defineModel } from './defineModel'
 
-/** Dates that an approved rental or the owner holds. Those of one listing never overlap. */
+/** Dates that an approved rental or the owner holds. Those of one listing never overlap, but for imported ones. */
 export interface ReservationRecord extends DateRange {
   _id: string
   listingId: string
   /** Absent where the owner blocked the dates. */
   rentalId?: string
+  /** The outside calendar that the dates were imported from. */
+  feedId?: string
   freeFrom: string
 }
 
-const schema = new Schema<ReservationRecord>({ _id: String, listingId: String, rentalId: String, startDate: String, endDate: String, freeFrom: String })
+const schema = new Schema<ReservationRecord>({
+  _id: String,
+  listingId: String,
+  rentalId: String,
+  feedId: String,
+  startDate: String,
+  endDate: String,
+  freeFrom: String,
+})
 schema.index({ listingId: 1, freeFrom: 1 })
 
 export const Reservation = defineModel('reservations', schema)

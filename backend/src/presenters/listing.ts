@@ -1,4 +1,4 @@
-import type { Listing, ListingCalendar, ListingCard, Page, Profile, PublicProfile } from '@slr/contract'
+import type { FoundListing, Listing, ListingCalendar, ListingCard, Page, Profile, PublicProfile } from '@slr/contract'
 import { isListed, maySeeProtectedDetails, takesRequests } from '@slr/rules'
 import type { ListingRecord } from '@/models/Listing'
 import type { UserRecord } from '@/models/User'
@@ -21,8 +21,9 @@ const profileJson = (user: UserRecord) => {
   return json
 }
 
-export const presentBrowsed = ({ items, nextCursor }: Browsed): Json<Page<ListingCard>> =>
-  Json.of({ nextCursor }).with('items', Json.list(items.map(({ card, owner }) => card.with('owner', profileJson(owner)))))
+export const presentBrowsed = ({ items, nextCursor }: Browsed): Json<Page<FoundListing>> =>
+  Json.of({ nextCursor }).with('items', Json.list(items.map(({ card, owner, stayTotalMinor }) =>
+    (stayTotalMinor === undefined ? card : card.with('stayTotalMinor', Json.of(stayTotalMinor))).with('owner', profileJson(owner)))))
 
 const withheldOf = ({ listing, standing }: ListingView): Listing['withheld'] => {
   if (listing.takenDownAt) {
@@ -66,7 +67,7 @@ export const presentListing = (view: ListingView): Listing => {
 /** Says which dates are taken, and never by whom. */
 export const presentCalendar = ({ taken, today, isOwner }: Calendar): ListingCalendar => ({
   today,
-  taken: taken.map(({ id, startDate, endDate, rentalId }) => ({ startDate, endDate, blockId: isOwner && !rentalId ? id : undefined })),
+  taken: taken.map(({ startDate, endDate, blockId }) => ({ startDate, endDate, blockId: isOwner ? blockId : undefined })),
 })
 
 export const presentPublicProfile = ({ person, listings }: { person: UserRecord, listings: ListingRecord[] }): PublicProfile => ({

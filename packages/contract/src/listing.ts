@@ -172,7 +172,7 @@ const priceBound = z.coerce.number<number>().int().min(0).max(999_999_999)
 export const browseQuerySchema = pageQuerySchema.extend({
   type: listingTypeSchema.optional(),
   location: typedFilter.optional(),
-  /** Comma-separated. All must match. */
+  /** Comma-separated. Each must match a whole tag. */
   features: z.string().trim().max(900).optional(),
   /** Words of the title. */
   q: typedFilter.optional(),
@@ -183,8 +183,13 @@ export const browseQuerySchema = pageQuerySchema.extend({
   minPriceMinor: priceBound.optional(),
   maxPriceMinor: priceBound.optional(),
   sort: z.enum(['newest', 'price', 'price_desc']).default('newest'),
+  /** The first day of a stay. With dates, `period` is only the unit of the price range, and prices compare by the stay's total. */
+  from: daySchema.optional(),
+  /** The day of return. */
+  to: daySchema.optional(),
 })
-  .refine(({ minPriceMinor, maxPriceMinor, currency, period }) => (minPriceMinor ?? maxPriceMinor) === undefined || Boolean(currency && period), {
+  .refine(({ from, to }) => Boolean(from) === Boolean(to), { path: ['to'], message: problem('listing_dates_both') })
+  .refine((query) => (query.minPriceMinor ?? query.maxPriceMinor) === undefined || Boolean(query.currency && (query.period ?? query.from)), {
     path: ['currency'],
     message: problem('listing_range_needs_unit'),
   })
@@ -192,6 +197,12 @@ export const browseQuerySchema = pageQuerySchema.extend({
     path: ['maxPriceMinor'],
     message: problem('listing_range_reversed'),
   })
+export const foundListingSchema = listingCardSchema.extend({
+  /** What the stay costs without the deposit, where the search has dates. */
+  stayTotalMinor: z.int().optional(),
+})
+export type FoundListing = z.infer<typeof foundListingSchema>
+
 export type BrowseQuery = z.output<typeof browseQuerySchema>
 export type BrowseFilters = Omit<z.input<typeof browseQuerySchema>, 'cursor' | 'limit'>
 
@@ -225,7 +236,7 @@ export const listingApi = {
     access: 'optional',
     summary: 'Browse public listings',
     query: browseQuerySchema,
-    response: pageOf(listingCardSchema),
+    response: pageOf(foundListingSchema),
   }),
   suggest: endpoint({
     method: 'get',

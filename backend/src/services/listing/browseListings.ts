@@ -1,61 +1,134 @@
 import { z } from 'zod'
-import type { BrowseQuery, Page } from '@slr/contract'
+import { invalidField, Refusal, type Page, type PageQuery } from '@slr/contract'
+import { addDays, checkRentalDates, dayIn, daysBetween, firstFreeDay, quoteRental, rangesOverlap, type DateRange, type Rate } from '@slr/rules'
 import { Listing } from '@/models/Listing'
 import type { UserRecord } from '@/models/User'
+import { heldDates } from '@/services/reservation/reservations'
 import { blockedIdsFor } from '@/services/safety'
 import { recallUsers } from '@/services/user/directory'
+import { clock } from '@/utils/clock'
 import { Json } from '@/utils/json'
 import { readCursor, toPage } from '@/utils/paging'
 import type { CardFacts } from './card'
-import { planBrowse } from './planBrowse'
-import { priceKeyOf } from './searchTerms'
-
-const orders = {
-  newest: { field: '_id', direction: -1, positionOf: ({ id }: CardFacts) => id },
-  price: { field: 'search.priceKey', direction: 1, positionOf: priceKeyOf },
-  price_desc: { field: 'search.priceKey', direction: -1, positionOf: priceKeyOf },
-} as const
+import { matchFilters, type Condition, type Filters } from './matchFilters'
+import { planBrowse, type Position, type Walk } from './planBrowse'
 
 // A cursor names its order, so that one from another order is refused and not misread.
-const positions = {
-  newest: z.tuple([z.literal('newest'), z.string()]),
-  price: z.tuple([z.literal('price'), z.string()]),
-  price_desc: z.tuple([z.literal('price_desc'), z.string()]),
+const cursorSchema = z.tuple([z.string(), z.string(), z.number()])
+
+interface Row extends Rate {
+  _id: string
+  ownerId: string
+  card: string
+  priceKey: string
+  /** Only rentals that may be late. */
+  taken?: unknown[]
 }
 
-interface Found {
+interface Found extends Position {
+  id: string
   ownerId: string
   card: Json<CardFacts>
+  mayBeLate: boolean
+}
+
+const utcToday = () => clock.now().toISOString().slice(0, 10)
+
+const stayOf = ({ from, to }: Filters) => {
+  if (!from || !to) {
+    return undefined
+  }
+  const stay = { startDate: from, endDate: to }
+  try {
+    // It is still yesterday in some owners' zones.
+    checkRentalDates(stay, addDays(utcToday(), -1))
+  } catch (error) {
+    throw error instanceof Refusal ? invalidField(error.options.field === 'startDate' ? 'from' : 'to', error.problem, error.options.values) : error
+  }
+  return stay
+}
+
+const openTo = (stay: DateRange): Condition => ({
+  minDays: { $lte: Math.max(1, daysBetween(stay.startDate, stay.endDate)) },
+  taken: { $not: { $elemMatch: { startDate: { $lt: firstFreeDay(stay) }, freeFrom: { $gt: stay.startDate } } } },
+})
+
+const fieldsFor = (stay?: DateRange) => {
+  const latestToday = addDays(utcToday(), 1)
+  return {
+    ownerId: 1,
+    card: '$search.card',
+    ...(stay && { priceMinor: 1, period: 1, billing: 1, rentDay: 1, longStay: 1 }),
+    ...(stay && stay.startDate <= latestToday && { taken: { $elemMatch: { out: true, freeFrom: { $lte: latestToday } } } }),
+  }
 }
 
 /** One page of the public listings that match, without their owners. */
-export const findListed = async (viewerId: string | undefined, { cursor, limit, ...filters }: BrowseQuery): Promise<Page<Found>> => {
-  const { field, direction, positionOf } = orders[filters.sort]
-  const [, position] = readCursor(cursor, positions[filters.sort]) ?? []
-  const [plan, blockedIds] = await Promise.all([planBrowse(filters), viewerId ? blockedIdsFor(viewerId) : []])
-  if (!plan) {
+export const findListed = async (viewerId: string | undefined, { cursor, limit, ...filters }: Filters & PageQuery): Promise<Page<Found>> => {
+  const stay = stayOf(filters)
+  const newest = filters.sort === 'newest'
+  const order = newest || !stay ? filters.sort : `${filters.sort} total`
+  const direction = filters.sort === 'price' ? 1 : -1
+  const [lastOrder = order, key, totalMinor = 0] = readCursor(cursor, cursorSchema) ?? []
+  if (lastOrder !== order) {
+    throw invalidField('cursor', 'bad_cursor')
+  }
+  const [match, blockedIds] = await Promise.all([matchFilters(filters), viewerId ? blockedIdsFor(viewerId) : []])
+  if (!match) {
     return { items: [], nextCursor: null }
   }
   const conditions = [
-    ...plan.conditions,
-    ...(position ? [{ [field]: { [direction === 1 ? '$gt' : '$lt']: position } }] : []),
+    match.ranges,
+    ...match.conditions,
+    ...(stay ? [openTo(stay)] : []),
+    ...(newest && key ? [{ _id: { $lt: key } }] : []),
     ...(blockedIds.length > 0 ? [{ ownerId: { $nin: blockedIds } }] : []),
   ]
-  const options = { sort: { [field]: direction }, limit: limit + 1, hint: plan.hint }
-  const rows = await Listing.find({ $and: conditions }, { _id: 0, ownerId: 1, card: '$search.card' }, options).lean<{ ownerId: string, card: string }[]>()
-  const found = rows.map(({ ownerId, card }): Found => ({ ownerId, card: new Json(card) }))
-  return toPage(found, limit, ({ card }) => [filters.sort, positionOf(card.parse())])
+
+  // Straight from the driver: casting these conditions would cost more than the query.
+  const read = async ({ where, hint, priceField }: Walk) => {
+    const projection = { ...fieldsFor(stay), ...(!newest && { priceKey: `$${priceField}` }) }
+    const sort = { [newest ? '_id' : priceField]: direction } as const
+    const rows = await Listing.collection.find<Row>({ $and: [...conditions, where] }, { projection, sort, limit: limit + 1, hint }).toArray()
+    return rows.map((row): Found => ({
+      id: row._id,
+      ownerId: row.ownerId,
+      card: new Json(row.card),
+      key: newest ? row._id : row.priceKey,
+      totalMinor: stay ? quoteRental(row, stay).totalMinor : 0,
+      mayBeLate: row.taken !== undefined,
+    }))
+  }
+  const inOrder = (one: Found, other: Found) => direction * ((newest ? 0 : one.totalMinor - other.totalMinor) || (one.key > other.key ? 1 : -1))
+
+  const found: Found[] = []
+  for (const walks of await planBrowse(filters, match.ranges, stay, key ? { key, totalMinor } : undefined)) {
+    if (found.length <= limit) {
+      found.push(...(await Promise.all(walks.map(read))).flat().sort(inOrder))
+    }
+  }
+  return toPage(found, limit, (last) => [order, last.key, last.totalMinor])
 }
 
-export type Browsed = Page<{ card: Json<CardFacts>, owner: UserRecord }>
+export type Browsed = Page<{ card: Json<CardFacts>, owner: UserRecord, stayTotalMinor?: number }>
 
-export const browseListings = async (viewerId: string | undefined, query: BrowseQuery): Promise<Browsed> => {
+/** What is late holds the owner's today, which no index knows. */
+const isHeldLate = async (listingId: string, owner: UserRecord, stay: DateRange) =>
+  (await heldDates(listingId, dayIn(clock.now(), owner.timeZone)))
+    .some(({ startDate, freeFrom }) => rangesOverlap({ startDate, endDate: freeFrom }, stay))
+
+export const browseListings = async (viewerId: string | undefined, query: Filters & PageQuery): Promise<Browsed> => {
   const { items, nextCursor } = await findListed(viewerId, query)
+  const stay = stayOf(query)
   const owners = await recallUsers(items.map(({ ownerId }) => ownerId))
+  const late = new Set(await Promise.all(items.filter(({ mayBeLate }) => mayBeLate).map(async ({ id, ownerId }) => {
+    const owner = owners.get(ownerId)
+    return stay && owner && await isHeldLate(id, owner, stay) && id
+  })))
   return {
-    items: items.flatMap(({ ownerId, card }) => {
+    items: items.flatMap(({ id, ownerId, card, totalMinor }) => {
       const owner = owners.get(ownerId)
-      return owner ? [{ card, owner }] : []
+      return owner && !late.has(id) ? [{ card, owner, stayTotalMinor: stay && totalMinor }] : []
     }),
     nextCursor,
   }

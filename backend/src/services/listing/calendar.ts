@@ -3,7 +3,7 @@ import { dayIn, daysBetween } from '@slr/rules'
 import type { ReservationRecord } from '@/models/Reservation'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
-import { heldDates, releaseBlock, reserve } from '@/services/reservation/reservations'
+import { heldDates, isBlock, releaseBlock, reserve } from '@/services/reservation/reservations'
 import { clock } from '@/utils/clock'
 import { findOwnListing, type ListingView } from './viewListing'
 
@@ -14,7 +14,7 @@ const calendarOf = (today: string, held: ReservationRecord[], isOwner: boolean) 
   today,
   isOwner,
   taken: held.toSorted((a, b) => daysBetween(b.freeFrom, a.freeFrom))
-    .map(({ _id, startDate, freeFrom, rentalId }) => ({ id: _id, startDate, endDate: freeFrom, rentalId })),
+    .map((dates) => ({ startDate: dates.startDate, endDate: dates.freeFrom, blockId: isBlock(dates) ? dates._id : undefined })),
 })
 export type Calendar = ReturnType<typeof calendarOf>
 
@@ -34,7 +34,7 @@ export const blockDates = async (tx: Tx, owner: UserRecord, id: string, range: {
   if (range.endDate <= today) {
     throw invalidField('endDate', 'listing_block_past')
   }
-  if (held.filter(({ rentalId }) => !rentalId).length >= MAX_BLOCKS) {
+  if (held.filter(isBlock).length >= MAX_BLOCKS) {
     throw new Refusal('forbidden', 'listing_block_limit', { values: { max: MAX_BLOCKS } })
   }
   return calendarOf(today, [...held, await reserve(tx, id, range)], true)
@@ -43,6 +43,6 @@ export const blockDates = async (tx: Tx, owner: UserRecord, id: string, range: {
 export const unblockDates = async (tx: Tx, owner: UserRecord, id: string, blockId: string) => {
   await findOwnListing(owner._id, id, tx)
   const { today, held } = await readHeld(id, owner, tx)
-  releaseBlock(tx, id, blockId)
-  return calendarOf(today, held.filter(({ _id, rentalId }) => rentalId || _id !== blockId), true)
+  await releaseBlock(tx, id, blockId)
+  return calendarOf(today, held.filter((dates) => !isBlock(dates) || dates._id !== blockId), true)
 }

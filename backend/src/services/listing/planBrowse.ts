@@ -1,106 +1,107 @@
 import { LRUCache } from 'lru-cache'
-import type { mongo } from 'mongoose'
-import { listingTypeSchema, MAX_LISTING_FEATURES, type BrowseQuery, type ListingType } from '@slr/contract'
-import { readSearch, tidyFeatures } from '@slr/rules'
+import { daysBetween, priceReaching, quoteRental, type DateRange } from '@slr/rules'
 import { browseIndexes, Listing } from '@/models/Listing'
-import { MINUTE } from '@/utils/clock'
-import { priceKeyStart, term, termWithin, type SearchField } from './searchTerms'
+import { estimates, type Condition, type Filters } from './matchFilters'
+import { priceKeyStart, readTariff, type Tariff } from './searchTerms'
 
-type Filters = Omit<BrowseQuery, 'cursor' | 'limit'>
-type Condition = mongo.Document
+/** One query along an index. The price keys that it meets are in the field `priceField`. */
+export interface Walk {
+  where: Condition
+  hint: string
+  priceField: string
+}
 
-/** How many of a term's newest listings tell how common it is. */
-const SAMPLE = 200
+/** Where the last page ended: at an id, or at a price key, and with dates at that listing's total too. */
+export interface Position {
+  key: string
+  totalMinor: number
+}
+
 /** Up to this many listings in a price range are quicker to sort than to find among the newest. */
 const SORTABLE = 1000
+/** Sorts after any price key that begins as it does. */
+const LAST = '~'
 
-// These only steer the choice of index range and never decide a result, so an old value does no harm.
-const estimates = { max: 20_000, ttl: 5 * MINUTE }
+const byPrice = { hint: browseIndexes.price, priceField: 'search.priceKey' }
+const byLongPrice = { hint: browseIndexes.longPrice, priceField: 'search.longPriceKey' }
+const newestWhere = (where: Condition): Walk => ({ ...byPrice, hint: browseIndexes.newest, where })
 
-/** The id of a term's 200th newest listing. The older it is, the rarer the term, whatever the collection's size. */
-const reaches = new LRUCache<string, string>({
+const fewAlong = new LRUCache<string, boolean, Walk>({
   ...estimates,
-  fetchMethod: async (name) => {
-    const row = await Listing.findOne({ 'search.terms': name }, '_id').sort({ _id: -1 }).skip(SAMPLE - 1).hint(browseIndexes.newest).lean()
-    return row?._id ?? ''
-  },
+  fetchMethod: async (_key, _stale, { context: { where, hint } }) => await Listing.countDocuments(where, { hint, limit: SORTABLE }) < SORTABLE,
 })
 
-const fewInRange = new LRUCache<string, boolean, Condition>({
-  ...estimates,
-  fetchMethod: async (_key, _stale, { context }) => await Listing.countDocuments(context, { hint: browseIndexes.price, limit: SORTABLE }) < SORTABLE,
-})
+const tariffsIn = async (currency = '') =>
+  (await Listing.distinct('search.tariff', { 'search.tariff': { $gt: currency, $lt: currency + LAST } })).map(readTariff)
 
-const rarest = async (type: ListingType, terms: string[]) => {
-  if (terms.length < 2) {
-    return termWithin(type, terms[0] ?? term.everything)
-  }
-  const names = terms.map((name) => termWithin(type, name))
-  const ranked = await Promise.all(names.map(async (name) => ({ name, reach: reaches.get(name) ?? await reaches.fetch(name) ?? '' })))
-  return ranked.reduce((best, next) => (next.reach < best.reach ? next : best)).name
+const later = (one: string, other: string) => (one > other ? one : other)
+const earlier = (one: string, other: string) => (one < other ? one : other)
+
+/** The price keys within a range of prices, and after the last page. */
+const keysBetween = (low: string, high: string, { sort }: Filters, last?: string) =>
+  ({ $gt: sort === 'price' && last ? later(low, last) : low, $lt: sort === 'price_desc' && last ? earlier(high, last) : high })
+
+/** Without dates, prices compare within one currency and period, whatever their plan. */
+const walkPrices = (filters: Filters, tariffs: Tariff[], position?: Position): Walk => {
+  const { currency, period, minPriceMinor, maxPriceMinor } = filters
+  const keyAt = (priceMinor?: number) =>
+    priceKeyStart(...[currency, currency && period, priceMinor].filter((part) => part !== undefined) as Parameters<typeof priceKeyStart>)
+  const keys = keysBetween(keyAt(minPriceMinor), keyAt(maxPriceMinor) + LAST, filters, position?.key)
+  return { ...byPrice, where: { 'search.plan': { $in: [...new Set(tariffs.map(({ plan }) => plan))] }, [byPrice.priceField]: keys } }
 }
 
-const priceKeyRange = ({ currency, period, minPriceMinor = 0, maxPriceMinor }: Filters) => {
-  if (!currency) {
-    return undefined
+/** With dates, each tariff has a walk of its own, along which the stay's total only rises. */
+const walkTotals = (filters: Filters, stay: DateRange, { currency, plan, rate }: Tariff, long: boolean, position?: Position): Walk => {
+  const { period = 'day', minPriceMinor, maxPriceMinor, sort } = filters
+  const totalAt = (priceMinor: number) => quoteRental({ priceMinor, period }, stay).totalMinor
+  const keyAt = (totalMinor: number) => priceKeyStart(currency, rate.period, priceReaching(totalMinor, rate, stay))
+  const all = priceKeyStart(currency, rate.period)
+  const low = minPriceMinor ? keyAt(totalAt(minPriceMinor)) : all
+  const high = maxPriceMinor === undefined ? all + LAST : keyAt(totalAt(maxPriceMinor) + 1)
+  // Equal totals are in the order of their price keys.
+  const last = sort !== 'newest' && position?.key.startsWith(currency)
+    ? earlier(later(keyAt(position.totalMinor), position.key), keyAt(position.totalMinor + 1))
+    : undefined
+  const index = long ? byLongPrice : byPrice
+  const reached = { $lte: daysBetween(stay.startDate, stay.endDate) }
+  return {
+    ...index,
+    where: { 'search.plan': plan, [index.priceField]: keysBetween(low, high, filters, last), 'longStay.fromDays': long ? reached : { $not: reached } },
   }
-  const unit: Parameters<typeof priceKeyStart> = period ? [currency, period] : [currency]
-  const low = period ? priceKeyStart(currency, period, minPriceMinor) : priceKeyStart(...unit)
-  const high = maxPriceMinor === undefined ? priceKeyStart(...unit) : priceKeyStart(currency, period, maxPriceMinor)
-  return { $gte: low, $lt: `${high}~` }
 }
 
-/** Each filter as the terms that a match must have, and the condition that decides it. Null where nothing can match. */
-const readFilters = ({ location, features = '', q, verified, currency, period }: Filters) => {
-  const terms: string[] = []
-  const conditions: Condition[] = []
-  const need = (condition: Condition, ...names: string[]) => {
-    conditions.push(condition)
-    terms.push(...names)
-  }
-
-  const typed: [SearchField, string | undefined][] = [
-    ['location', location],
-    ['title', q],
-    ...tidyFeatures([features]).slice(0, MAX_LISTING_FEATURES).map((tag): [SearchField, string] => ['features', tag]),
-  ]
-  for (const [field, text] of typed) {
-    const search = text ? readSearch(text) : undefined
-    if (search === null) {
-      return null
-    }
-    if (search) {
-      need({ [`search.${field}`]: search.pattern }, ...search.beginnings.map((beginning) => term.beginning(field, beginning)))
-    }
-  }
-  if (verified === 'owner' || verified === 'both') {
-    need({ ownerVerified: true }, term.ownerVerified)
-  }
-  if (verified === 'identity' || verified === 'both') {
-    need({ 'search.identityVerified': true }, term.identityVerified)
-  }
-  if (currency) {
-    need({ currency }, term.currency(currency))
-  }
-  if (period) {
-    need({ period }, term.period(period))
-  }
-  return { terms: [...new Set(terms)].slice(0, 16), conditions }
+/** The walks of each currency, in the order asked for, from the last page's currency on. */
+const walkCurrencies = (filters: Filters, stay: DateRange, tariffs: Tariff[], position?: Position) => {
+  const currencies = [...new Set(tariffs.map(({ currency }) => currency))].sort()
+  const reached = filters.sort === 'newest' ? undefined : position?.key.slice(0, 3)
+  const ahead = filters.sort === 'price_desc'
+    ? currencies.reverse().filter((currency) => !reached || currency <= reached)
+    : currencies.filter((currency) => !reached || currency >= reached)
+  return ahead.map((currency) => {
+    const own = tariffs.filter((tariff) => tariff.currency === currency)
+    const usual = new Map(own.map((tariff) => [tariff.rate.period + tariff.plan, tariff]))
+    return [
+      ...[...usual.values()].map((tariff) => walkTotals(filters, stay, tariff, false, position)),
+      ...own.filter(({ long }) => long).map((tariff) => walkTotals(filters, stay, tariff, true, position)),
+    ]
+  })
 }
 
-/**
- * Chooses the index ranges that a search walks: for each type, that of its rarest term, already in the order asked for.
- * The other filters are checked on the listings met there. Null where nothing can match.
- */
-export const planBrowse = async (filters: Filters) => {
-  const wanted = readFilters(filters)
-  if (!wanted) {
-    return null
+/** Chooses how a search walks its index ranges. The walks of one group are merged, and the groups follow each other. */
+export const planBrowse = async (filters: Filters, ranges: Condition, stay?: DateRange, position?: Position): Promise<Walk[][]> => {
+  const newest = filters.sort === 'newest'
+  if (newest && (filters.minPriceMinor ?? filters.maxPriceMinor) === undefined) {
+    return [[newestWhere({})]]
   }
-  const range = priceKeyRange(filters)
-  const names = await Promise.all((filters.type ? [filters.type] : listingTypeSchema.options).map((type) => rarest(type, wanted.terms)))
-  const walked: Condition = { 'search.terms': { $in: names }, ...(range && { 'search.priceKey': range }) }
-  const hasBounds = (filters.minPriceMinor ?? filters.maxPriceMinor) !== undefined
-  const byPrice = filters.sort !== 'newest' || (hasBounds && await fewInRange.fetch(JSON.stringify(walked), { context: walked }))
-  return { conditions: [walked, ...wanted.conditions], hint: byPrice ? browseIndexes.price : browseIndexes.newest }
+  const tariffs = await tariffsIn(filters.currency)
+  const groups = stay ? walkCurrencies(filters, stay, tariffs, position) : [[walkPrices(filters, tariffs, position)]]
+  if (!newest) {
+    return groups
+  }
+  const walks = groups.flat()
+  const few = await Promise.all(walks.map((walk) => {
+    const context = { ...walk, where: { ...ranges, ...walk.where } }
+    return fewAlong.fetch(JSON.stringify(context), { context })
+  }))
+  return few.every(Boolean) ? [walks] : [[newestWhere({ $or: walks.map(({ where }) => where) })]]
 }

@@ -25,7 +25,7 @@ export const saveRental = async (tx: Tx, before: RentalRecord, next: RentalRecor
     await reserve(tx, next.listingId, next, next._id)
   }
   if (holdsDates(before) && !holdsDates(next)) {
-    releaseRental(tx, next._id)
+    releaseRental(tx, next.listingId, next._id)
   }
   return saveDeal(tx, before, { ...next, ...standingOf(next, tx.now) })
 }

@@ -1,7 +1,8 @@
 import { Refusal } from '@slr/contract'
 import { firstFreeDay, rangesOverlap, type DateRange } from '@slr/rules'
 import { Reservation, type ReservationRecord } from '@/models/Reservation'
-import { defineLookup, type Tx } from '@/models/transaction'
+import { defineLookup, readById, type Tx } from '@/models/transaction'
+import { noteFreed, noteTaken } from '@/services/listing/takenDates'
 import { newId } from '@/utils/tokens'
 
 // There are few: the plan limits an owner's open rentals, and a listing's blocks have a limit too.
@@ -26,12 +27,24 @@ export const reserve = async (tx: Tx, listingId: string, range: DateRange, renta
   const { startDate, endDate } = range
   const reservation: ReservationRecord = { _id: rentalId ?? newId(), listingId, rentalId, startDate, endDate, freeFrom: firstFreeDay(range) }
   tx.insert(Reservation, reservation)
+  noteTaken(tx, reservation)
   return reservation
 }
 
-export const releaseRental = (tx: Tx, rentalId: string) => tx.remove(Reservation, { _id: rentalId })
+export const releaseRental = (tx: Tx, listingId: string, rentalId: string) => {
+  tx.remove(Reservation, { _id: rentalId })
+  noteFreed(tx, listingId, rentalId)
+}
 
-/** Frees dates that the owner blocked. A rental's dates cannot be freed this way. */
-export const releaseBlock = (tx: Tx, listingId: string, id: string) => tx.remove(Reservation, { _id: id, listingId, rentalId: { $exists: false } })
+export const isBlock = ({ rentalId, feedId }: ReservationRecord) => !rentalId && !feedId
+
+/** Frees dates that the owner blocked. A rental's dates and imported ones cannot be freed this way. */
+export const releaseBlock = async (tx: Tx, listingId: string, id: string) => {
+  const held = await readById(Reservation, id, tx)
+  if (held?.listingId === listingId && isBlock(held)) {
+    tx.remove(Reservation, { _id: id })
+    noteFreed(tx, listingId, id)
+  }
+}
 
 export const releaseListing = (tx: Tx, listingId: string) => tx.remove(Reservation, { listingId })

@@ -24,6 +24,7 @@ export const listingProblems = definePhrases({
     listing_long_stay_dearer: 'The price for long stays must be lower than the usual price.',
     listing_min_days: 'The shortest stay here is %{count} days.',
     listing_feature_long: '“%{name}” is over %{max} characters. Shorten it, or separate the features with commas.',
+    listing_dates_both: 'Give both the first day and the day of return.',
   },
   fr: {
     listing_limit: { one: 'Votre offre permet une seule annonce active.', other: 'Votre offre permet %{count} annonces actives.' },
@@ -48,5 +49,6 @@ export const listingProblems = definePhrases({
     listing_long_stay_dearer: 'Le prix des longues durées doit être inférieur au prix habituel.',
     listing_min_days: 'La durée minimale est ici de %{count} jours.',
     listing_feature_long: '« %{name} » dépasse %{max} caractères. Raccourcissez-le, ou séparez les équipements par des virgules.',
+    listing_dates_both: 'Indiquez le premier jour et le jour du retour.',
   },
 })

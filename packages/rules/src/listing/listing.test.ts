@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import {
   changesReviewedFacts,
+  featureKey,
   isListed,
   LINK_ALPHABET,
   LINK_TOKEN_LENGTH,
@@ -14,6 +15,7 @@ import {
   searchBeginnings,
   searchText,
   tidyFeatures,
+  widerSearches,
 } from '.'
 
 const seeded = { seed: 3, numRuns: 300 }
@@ -45,9 +47,47 @@ describe('search', () => {
     ['ｶﾒﾗ', '一眼カメラ'],
     ['เทพ', 'กรุงเทพมหานคร'],
     ['wifi', '無料WiFi'],
+    ['SW1A1AA', 'London SW1A 1AA'],
+    ['Koln', 'Koeln'],
+    ['قاهره', 'القاهرة'],
   ])('%s finds %s', (typed, stored) => expect(finds(typed, stored)).toBe(true))
 
   test.each([
+    ['Koeln', 'Köln'],
+    ['Aarhus', 'Århus'],
+    ['St-Etienne', 'Saint-Étienne'],
+    ['Sankt Pölten', 'St. Poelten'],
+    ['bikes', 'bike'],
+    ['batteries', 'battery'],
+    ['boxes', 'box'],
+    ['jeux vélos', 'jeu velo'],
+    ['chevaux', 'cheval'],
+    ['SW1A1AA', 'SW1A 1AA'],
+    ['1012AB', '1012 AB'],
+    ['11455', '114 55'],
+    ['شيراز', 'شیراز'],
+    ['كرج ١٢', 'کرج ۱۲'],
+    ['تهـران 12', 'تهران ۱۲'],
+  ])('%s and %s find each other', (one, other) => expect([finds(one, other), finds(other, one)]).toEqual([true, true]))
+
+  test.each([
+    ['Parking', 'No parking', false],
+    ['Parking', 'parkings', true],
+    ['Spare batteries', 'spare battery', true],
+    ['Küche', 'Kueche', true],
+    ['Wi Fi', 'wi-fi', true],
+    ['🐶', '🐶\ufe0f', true],
+    ['🐶', '🐱', false],
+  ])('the tags %s and %s are the same: %s', (one, other, same) => expect(featureKey(one) === featureKey(other)).toBe(same))
+
+  test('a wider search leaves out the last part first', () => {
+    expect(widerSearches('Saint Malo, France')).toEqual([{ text: 'Saint Malo', leftOut: 'France' }, { text: 'France', leftOut: 'Saint Malo' }])
+    expect([widerSearches('red van')[0], widerSearches('Lyon,')]).toEqual([{ text: 'red', leftOut: 'van' }, []])
+  })
+
+  test.each([
+    ['Nantes', 'Nanterre'],
+    ['blue', 'Bluff'],
     ['sendling', 'Obersendling'],
     ['schwanthalerhoxx', 'Schwanthalerhöhe'],
     ['berg west', 'Berg am Laim'],

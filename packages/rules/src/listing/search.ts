@@ -1,8 +1,4 @@
-const plainLetters: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ħ: 'h', ı: 'i', ς: 'σ' }
-const specialLetters = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g')
-
-// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and emoji selectors. Marks that spell a word, as in Hindi or Thai, stay.
-const accents = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|[\ufe00-\ufe0f]/g
+import { otherSpellings, plainText, spellOutUmlauts, wordKey } from './spelling'
 
 // Thai, Lao, Burmese, Khmer, kana and Han are written without spaces, so a word can begin at any character.
 const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005\\u3040-\\u30ff\\u3400-\\u9fff'
@@ -11,14 +7,16 @@ const startsUnspaced = new RegExp(`^[${UNSPACED}]`)
 const separators = /[^\p{L}\p{N}\p{M}]+/u
 
 /** Longer beginnings are rare enough that the search text can settle them. */
-const LONGEST_BEGINNING = 10
+const LONGEST_BEGINNING = 8
 const LONGEST_UNSPACED_BEGINNING = 3
 const MOST_TYPED_WORDS = 12
 
+// The two halves of a postcode count as one hyphenated word: SW1A 1AA, 1012 AB, 114 55.
+const splitPostcode = /\b([a-z]{1,2}\d[a-z\d]?|\d{3,4})\s+(?=(?:\d[a-z\d]{1,3}|[a-z]{2})\b)/g
+
 /** Each run of text between spaces, as the words that punctuation divides it into, without case or accents. */
-const clustersOf = (text: string) => text
-  .normalize('NFKD').toLowerCase().replace(accents, '').normalize('NFC')
-  .replace(specialLetters, (letter) => plainLetters[letter] ?? letter)
+const clustersOf = (text: string) => plainText(text)
+  .replace(splitPostcode, '$1-')
   .replace(unspacedRuns, ' $& ')
   .split(/\s+/)
   .map((cluster) => cluster.split(separators).filter(Boolean))
@@ -27,8 +25,11 @@ const clustersOf = (text: string) => text
 /** The same for any two spellings that differ only in case, accents, spacing or punctuation. */
 export const foldText = (text: string) => clustersOf(text).flat().join('')
 
-/** "Wi-Fi" gives "wi", "fi" and "wifi". */
-const wordsOf = (text: string) => [...new Set(clustersOf(text).flatMap((words) => [...words, words.join('')]))]
+/** A stored text's words in every spelling, so that typed ones can be taken as they are. "Wi-Fi" gives "wi", "fi" and "wifi". */
+const wordsOf = (text: string) => {
+  const written = [...new Set([text.toLowerCase(), spellOutUmlauts(text)])].flatMap(clustersOf).flatMap((words) => [...words, words.join('')])
+  return [...new Set([...written, ...written.flatMap(otherSpellings)])]
+}
 
 /** A stored text in the form that a search pattern is matched against: each word after a space. */
 export const searchText = (text: string) => wordsOf(text).map((word) => ` ${word}`).join('')
@@ -43,6 +44,13 @@ export const searchBeginnings = (text: string) => [...new Set(wordsOf(text).flat
     ? letters.flatMap((_, start) => beginningsOf(letters.slice(start), LONGEST_UNSPACED_BEGINNING))
     : beginningsOf(letters, LONGEST_BEGINNING)
 }))]
+
+/** The short start of a beginning, under which it is indexed in pairs with others. A number or a shorter beginning has none. */
+export const headOf = (beginning: string) => {
+  const letters = [...beginning]
+  const length = startsUnspaced.test(beginning) ? 2 : 3
+  return letters.length < length || /^\d/.test(beginning) ? undefined : letters.slice(0, length).join('')
+}
 
 /** What a person typed, ready to look up. */
 export interface Search {
@@ -70,12 +78,23 @@ export const readSearch = (typed: string): Search | null => {
   return { beginnings: clusters.map(([first = '']) => indexedBeginning(first)), pattern: new RegExp(`^${tests.join('')}`) }
 }
 
+/** The same search with one part or word left out, the last first, for when it finds nothing. */
+export const widerSearches = (typed: string) => {
+  const divider = /[,،]/.test(typed) ? /[,،]/ : /\s/
+  const parts = typed.split(divider).map((part) => part.trim()).filter(Boolean)
+  const without = (index: number) => parts.filter((_, other) => other !== index).join(divider.test(' ') ? ' ' : ', ')
+  return parts.length < 2 ? [] : parts.map((leftOut, index) => ({ text: without(index), leftOut })).reverse()
+}
+
+/** The same for two spellings of one tag. A tag of symbols alone, such as an emoji, is its own key. */
+export const featureKey = (tag: string) => clustersOf(tag).map((words) => wordKey(words.join(''))).join('') || plainText(tag).trim()
+
 /** What divides a typed or pasted list of tags. */
 export const featureSeparator = /[,，、،;；•\t\r\n]/
 
 /** Splits tags as the browse filter does, and drops those that repeat an earlier one. */
 export const tidyFeatures = (typed: string[]) => {
   const tags = typed.flatMap((text) => text.split(featureSeparator)).map((tag) => tag.trim().replace(/^[-–*]\s+/, '')).filter(Boolean)
-  const folded = tags.map((tag) => foldText(tag) || tag)
+  const folded = tags.map(featureKey)
   return tags.filter((tag, index) => folded.indexOf(folded[index] ?? tag) === index)
 }
