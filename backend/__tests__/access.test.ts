@@ -45,6 +45,7 @@ it('opens only sign-in, pages and listings to a visitor', async () => {
     'GET /listings/link/:linkToken',
     'GET /listings/suggestions',
     'GET /notifications/web-push-key',
+    'GET /operator',
     'GET /profiles/:username',
     'GET /unsubscribe/:token',
     'GET /users/username-available',
@@ -91,6 +92,7 @@ it('lets a suspended person only read, manage their news and leave', async () =>
   expect(allBut(closed, ({ method, access }) => method !== 'get' && access !== 'public')).toEqual([
     'DELETE /users/me',
     'PATCH /notifications/settings',
+    'POST /documents',
     'POST /notifications/read',
     'POST /notifications/shown',
     'POST /notifications/test',

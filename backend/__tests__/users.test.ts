@@ -1,4 +1,8 @@
-import { useServer } from './support/server'
+import { settings } from '@/config/env'
+import { operatorSettings } from '@/config/operator'
+import { decide, read, sendIdentity } from './support/badges'
+import { inDays, rentalStory } from './support/rentals'
+import { eventually, useServer } from './support/server'
 
 const server = useServer()
 const newcomer = () => server.person('new', { username: undefined, usernameKey: undefined })
@@ -16,6 +20,54 @@ it('matches usernames without regard to case or spaces', async () => {
 it.each(['ab', 'a'.repeat(21), 'a b c', 'zoé', '.*'])('refuses the username %s', async (username) => {
   expect(await isFree(username)).toBe(false)
   expect((await (await newcomer()).patch('/users/me', { username }).expect(400)).body.fields.username).toMatch(/3 to 20/)
+})
+
+it('refuses a name that passes for staff', async () => {
+  expect(await isFree('Support')).toBe(false)
+  const { body } = await (await newcomer()).patch('/users/me', { username: 'Support' }).expect(409)
+  expect(body).toMatchObject({ reason: 'username_taken', fields: { username: expect.stringMatching(/staff/) } })
+})
+
+it('shows everyone the operator’s terms and address, and takes a first username only with the terms accepted', async () => {
+  expect(await read(server.visitor, '/operator')).toEqual({})
+  const earlier = await server.person()
+  Object.assign(operatorSettings, { TERMS_URL: 'https://example.com/terms', PRIVACY_URL: 'https://example.com/privacy' })
+  settings.CONTACT_EMAIL = 'help@example.com'
+  try {
+    expect(await read(server.visitor, '/operator'))
+      .toEqual({ termsUrl: 'https://example.com/terms', privacyUrl: 'https://example.com/privacy', contactEmail: 'help@example.com' })
+    const nina = await newcomer()
+    expect((await nina.patch('/users/me', { username: 'nina' }).expect(400)).body.fields).toHaveProperty('acceptTerms')
+    expect((await nina.patch('/users/me', { username: 'nina', acceptTerms: true }).expect(200)).body).toHaveProperty('termsAcceptedAt')
+    await earlier.patch('/users/me', { username: earlier.username, displayName: 'Still Here' }).expect(200)
+  } finally {
+    Object.assign(operatorSettings, { TERMS_URL: undefined, PRIVACY_URL: undefined })
+  }
+})
+
+it('finds only people one has dealt with until three letters are typed', async () => {
+  const { owner, renter, request } = await rentalStory(server)
+  const stranger = await server.person('olaf')
+  const found = async (q) => (await read(renter, `/users?q=${q}`)).items.map(({ id }) => id)
+  expect(await found('o')).toEqual([])
+  await request().expect(201)
+  expect([await found('o'), await found('@OL'), await found('r')]).toEqual([[owner.id], [owner.id], []])
+  expect(await found('ola')).toEqual([stranger.id])
+})
+
+it('counts completed rentals, the people they were with and those who are verified', async () => {
+  const { owner, renter, rentalAt } = await rentalStory(server)
+  const recordOf = (person) => read(renter, `/users/${person.id}/track-record`)
+  expect(await recordOf(owner)).toEqual({ asOwner: 0, asRenter: 0, people: 0, verifiedPeople: 0 })
+  await decide(await server.person('rita', { reviewer: true }), await sendIdentity(renter), 'approve').expect(200)
+  await renter.post(`/rentals/${(await rentalAt('approved')).id}/cancel`).expect(200)
+  await rentalAt('closed')
+  await rentalAt('closed', { startDate: inDays(20), endDate: inDays(22) })
+  await rentalAt('returned', { startDate: inDays(30), endDate: inDays(32) })
+  await eventually(async () => expect(await recordOf(owner)).toEqual({ asOwner: 2, asRenter: 0, people: 1, verifiedPeople: 1 }))
+  expect(await recordOf(renter)).toEqual({ asOwner: 0, asRenter: 2, people: 1, verifiedPeople: 0 })
+  await owner.delete('/users/me').expect(200)
+  await renter.get(`/users/${owner.id}/track-record`).expect(404)
 })
 
 it('gives a name that many want at once to one of them', async () => {

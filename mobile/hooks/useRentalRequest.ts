@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useWatch } from 'react-hook-form'
 import { daySchema, rentalRequestSchema, requiredDocSchema, type Listing, type RentalRequest } from '@slr/contract'
-import { missingDocuments, quoteRental, type PickedDates } from '@slr/rules'
+import { documentsAskedOf, missingDocuments, quoteRental, type PickedDates } from '@slr/rules'
 import { rentalTexts } from '@/lang/rental'
 import { rentalService } from '@/services/rentalService'
 import { showDeal } from '@/stores/queries'
@@ -9,6 +9,7 @@ import { toast } from '@/stores/toasts'
 import { useAction } from './useAction'
 import { useTexts } from './useTexts'
 import { useUploads } from './useUploads'
+import { useUser } from './useUser'
 import { useZodForm } from './useZodForm'
 
 const formSchema = rentalRequestSchema.pick({ startDate: true, endDate: true, message: true })
@@ -33,7 +34,8 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
     license: useUploads({ kind: 'license', max: FILES_PER_DOCUMENT }),
     other: useUploads({ kind: 'other', max: FILES_PER_DOCUMENT }),
   }
-  const asked = listing.requiredDocs.map((kind) => uploads[kind])
+  const requiredDocs = documentsAskedOf(listing, useUser())
+  const asked = requiredDocs.map((kind) => uploads[kind])
   const given = requiredDocSchema.options.filter((kind) => uploads[kind].ids.length > 0)
 
   const send = useAction((typed: Typed) => rentalService.request({
@@ -55,7 +57,8 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
   return {
     form,
     uploads,
-    blocked: missingDocuments(listing.requiredDocs, given).length > 0 || asked.some(({ pending }) => pending),
+    requiredDocs,
+    blocked: missingDocuments(requiredDocs, given).length > 0 || asked.some(({ pending }) => pending),
     busy: send.busy,
     submit: form.handleSubmit(send.run, (errors) => warnOfDates((errors.startDate ?? errors.endDate) && t('chooseDates'))),
   }

@@ -1,6 +1,7 @@
 import { newReportSchema, type NewReport, type Profile } from '@slr/contract'
 import { safetyTexts } from '@/lang/safety'
 import { safetyService } from '@/services/safetyService'
+import { userService } from '@/services/userService'
 import { confirm } from '@/stores/confirm'
 import { queryClient } from '@/stores/queries'
 import { useAction } from './useAction'
@@ -17,6 +18,9 @@ export const useReport = (reported: Reported, onDone: () => void) => {
   const report = useAction(safetyService.report, { form, success: t('reported'), onDone })
   return { form, busy: report.busy, submit: form.handleSubmit(report.run) }
 }
+
+export const useTrackRecord = ({ id, deleted }: Pick<Profile, 'id' | 'deleted'>) =>
+  useRead({ key: ['trackRecord', id], read: () => userService.trackRecord(id), enabled: !deleted }).data
 
 export const useBlockedPeople = () => usePages({ key: ['blocks'], read: safetyService.blocks })
 

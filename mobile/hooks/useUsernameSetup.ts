@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { usernameSchema } from '@slr/contract'
+import { passesForStaff } from '@slr/rules'
 import { deviceTimeZone } from '@/platform/locale'
 import { userService } from '@/services/userService'
 import { useLanguage } from '@/stores/language'
@@ -9,7 +10,7 @@ import { useDebounced } from './useDebounced'
 import { useRead } from './useRead'
 import { useZodForm } from './useZodForm'
 
-const formSchema = z.object({ username: usernameSchema })
+const formSchema = z.object({ username: usernameSchema, acceptTerms: z.boolean() })
 
 /** What is known of a name as it is typed. A failed check says nothing: saving decides. */
 export const useAvailability = (typed: string) => {
@@ -21,6 +22,9 @@ export const useAvailability = (typed: string) => {
     // Too short is only unfinished; a wrong character or one too many is worth saying at once.
     return { state: usernameSchema.safeParse(typed.trim().padEnd(4, 'a')).success ? 'unknown' : 'invalid' } as const
   }
+  if (passesForStaff(username)) {
+    return { state: 'reserved' } as const
+  }
   if (asked === username && free !== undefined) {
     return { state: free ? 'free' : 'taken', username } as const
   }
@@ -28,9 +32,9 @@ export const useAvailability = (typed: string) => {
 }
 
 export const useUsernameSetup = () => {
-  const form = useZodForm(formSchema, { username: '' })
+  const form = useZodForm(formSchema, { username: '', acceptTerms: false })
   const save = useAction(
-    ({ username }: z.output<typeof formSchema>) => userService.update({ username, timeZone: deviceTimeZone(), language: useLanguage.getState().language }),
+    (chosen: z.output<typeof formSchema>) => userService.update({ ...chosen, timeZone: deviceTimeZone(), language: useLanguage.getState().language }),
     { form, onDone: setUser },
   )
   return { form, submit: form.handleSubmit(save.run), busy: save.busy }

@@ -1,4 +1,5 @@
-import { useEffect } from 'react'
+import { usePreventRemove } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
 import { MAX_REVIEW_PAGES, type CheckedListing, type Verification } from '@slr/contract'
 import { clearsOwnerBadge } from '@slr/rules'
 import { verificationTexts } from '@/lang/badges'
@@ -17,13 +18,13 @@ import { useAskBeforeLeaving } from './useZodForm'
 const refresh = () => queryClient.invalidateQueries({ queryKey: ['verification'] })
 
 /** Whether documents can be sent now. */
-export const takesDocuments = ({ status }: Verification) => status !== 'pending' && status !== 'verified'
+export const takesDocuments = ({ status, renewable = false }: Verification) => status !== 'pending' && (status !== 'verified' || renewable)
 
 /** Where the person's identity review stands. It and the account's badge each bring the other up to date. */
 export const useIdentity = () => {
   const { identityVerified } = useUser()
   const identity = useRead({ key: ['verification', 'identity'], read: () => badgeService.verification() })
-  const disagree = identity.data !== undefined && (identity.data.status === 'verified') !== identityVerified
+  const disagree = identity.data !== undefined && (identity.data.status === 'verified' || !!identity.data.expiresOn) !== identityVerified
 
   useEffect(() => {
     if (disagree) {
@@ -33,17 +34,20 @@ export const useIdentity = () => {
   return identity
 }
 
-/** The pages of an ID on their way to review. Leaving with some unsent asks first. */
+/** The pages of an ID on their way to review. Back leads from the last look to the pages, and leaving those unsent asks first. */
 export const useIdentityPages = () => {
   const uploads = useUploads({ kind: 'id', max: MAX_REVIEW_PAGES })
-  useAskBeforeLeaving(uploads.held)
+  const [looking, setLooking] = useState(false)
+  useAskBeforeLeaving(uploads.held && !looking)
+  usePreventRemove(looking, () => setLooking(false))
 
   const onDone = async () => {
     await refresh()
     uploads.clear()
+    setLooking(false)
   }
   const send = useAction(badgeService.sendIdentity, { onDone })
-  return { uploads, busy: send.busy, send: () => send.run({ docIds: uploads.ids }) }
+  return { uploads, looking, setLooking, busy: send.busy, send: () => send.run({ docIds: uploads.ids }) }
 }
 
 /** Where a listing's ownership review stands. A listing that is not saved yet has none. */

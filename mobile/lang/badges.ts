@@ -24,6 +24,43 @@ export const badgeMeaningTexts = defineTexts({
   },
 })
 
+export const requestDocumentTexts = defineTexts({
+  en: {
+    title: 'Documents',
+    lent: 'Only %{person} can open them, while this request or rental is live. A photo is stamped with their username and the date, and the app does not let them save it, though they could take a screenshot. A PDF is not stamped and can be saved, so prefer a photo.',
+    badgeServes: '%{person} accepts your Identity-verified badge, so you send no ID.',
+    badgeWouldServe: '%{person} accepts the Identity-verified badge in place of your ID. Only our reviewers then see it.',
+    getVerified: 'Get verified',
+  },
+  fr: {
+    title: 'Documents',
+    lent: 'Personne d’autre que %{person} ne peut les ouvrir, tant que la demande ou la location est en cours. Une photo est marquée de son nom d’utilisateur et de la date, et l’application ne permet pas de l’enregistrer, mais une capture d’écran reste possible. Un PDF n’est pas marqué et peut être enregistré : préférez une photo.',
+    badgeServes: '%{person} accepte votre badge « Identité vérifiée » : vous n’envoyez aucune pièce d’identité.',
+    badgeWouldServe: '%{person} accepte le badge « Identité vérifiée » à la place de votre pièce d’identité. Seule notre équipe la voit alors.',
+    getVerified: 'Faire vérifier mon identité',
+  },
+})
+
+export const trackRecordTexts = defineTexts({
+  en: {
+    none: 'No completed rentals yet.',
+    completed: { one: '1 completed rental (%{roles}),', other: '%{count} completed rentals (%{roles}),' },
+    asOwner: '%{count} as owner',
+    asRenter: '%{count} as renter',
+    people: { one: 'with 1 person (%{verified} Identity-verified).', other: 'with %{count} different people (%{verified} Identity-verified).' },
+  },
+  fr: {
+    none: 'Aucune location terminée pour l’instant.',
+    completed: { one: '1 location terminée (%{roles}),', other: '%{count} locations terminées (%{roles}),' },
+    asOwner: '%{count} comme propriétaire',
+    asRenter: '%{count} comme locataire',
+    people: {
+      one: 'avec 1 personne (%{verified} à l’identité vérifiée).',
+      other: 'avec %{count} personnes différentes (%{verified} à l’identité vérifiée).',
+    },
+  },
+})
+
 export const verificationTexts = defineTexts({
   en: {
     identity: 'Identity verification',
@@ -51,6 +88,9 @@ export const verificationTexts = defineTexts({
     revoked: 'A reviewer took the badge away on %{day}. You can send new documents below.',
     idCleared: 'Your name changed after it was checked. Send your ID again to get the badge back.',
     ownershipCleared: 'The listing changed after it was checked. Send a document again to get the badge back.',
+    expired: 'Your ID has expired, and the badge with it. Send a valid one to get it back.',
+    validUntil: 'Your badge lasts until %{day}, when your ID expires.',
+    renewNow: 'Your badge ends on %{day}, when your ID expires. Send a new ID below to keep it.',
     idKeeps: 'Changing your display name removes the badge.',
     ownershipKeeps: 'Changing the type or the location, or replacing most of the photos, removes the badge.',
     reviewerNote: 'Reviewer’s note: %{note}',
@@ -96,6 +136,9 @@ export const verificationTexts = defineTexts({
     revoked: 'Notre équipe a retiré le badge le %{day}. Vous pouvez envoyer de nouveaux documents ci-dessous.',
     idCleared: 'Votre nom a changé depuis la vérification. Renvoyez votre pièce d’identité pour retrouver le badge.',
     ownershipCleared: 'L’annonce a changé depuis la vérification. Renvoyez un document pour retrouver le badge.',
+    expired: 'Votre pièce d’identité a expiré, et le badge avec elle. Envoyez-en une valide pour le retrouver.',
+    validUntil: 'Votre badge vaut jusqu’au %{day}, date d’expiration de votre pièce d’identité.',
+    renewNow: 'Votre badge prend fin le %{day}, avec votre pièce d’identité. Envoyez-en une nouvelle ci-dessous pour le garder.',
     idKeeps: 'Modifier votre nom affiché retire le badge.',
     ownershipKeeps: 'Changer le type ou le lieu, ou remplacer la plupart des photos, retire le badge.',
     reviewerNote: 'Note de l’équipe : %{note}',

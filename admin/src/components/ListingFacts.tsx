@@ -1,8 +1,10 @@
 import { Box, ButtonBase, Skeleton, Stack, Typography } from '@mui/material'
 import { useState } from 'react'
-import { moderationApi, type StaffListing } from '@slr/contract'
+import { moderationApi, type ListingCopy } from '@slr/contract'
+import { listingTexts } from '@slr/lang'
+import { formatMoney } from '@slr/rules'
 import { useFile, useObjectUrl } from '@/hooks/useApi'
-import { useTexts } from '@/hooks/useTexts'
+import { useLanguage, useTexts } from '@/hooks/useTexts'
 import { reviewTexts } from '@/lang/review'
 
 interface PhotoProps {
@@ -24,20 +26,28 @@ const Photo = ({ id, photoKey, label }: PhotoProps) => {
 }
 
 interface ListingFactsProps {
-  listing: StaffListing
+  listing: ListingCopy
 }
 
-/** What a listing claims to be: its title, type, location, words and photos. */
+/** What a listing claims to be: its title, type, location, price, words and photos. */
 export const ListingFacts = ({ listing }: ListingFactsProps) => {
   const t = useTexts(reviewTexts)
+  const language = useLanguage()
+  const word = (key: string) => (listingTexts.has(key) ? listingTexts(language, key) : key)
+  const money = (minor: number) => formatMoney(minor, listing.currency, language)
   return (
     <Stack spacing={1} sx={{ overflowWrap: 'anywhere' }}>
       <Typography sx={{ fontSize: 20, fontWeight: 700 }}>{listing.title}</Typography>
-      <Typography>{reviewTexts.has(listing.type) && t(listing.type)} · {listing.locationText}</Typography>
+      <Typography>{word(listing.type)} · {listing.locationText}</Typography>
+      <Typography>
+        {money(listing.priceMinor)} {word(`per_${listing.period}`)}
+        {listing.depositMinor > 0 && ` · ${word('deposit')} ${money(listing.depositMinor)}`}
+      </Typography>
       <Box sx={styles.photos}>
         {listing.photoKeys.map((key, index) => <Photo key={key} id={listing.id} photoKey={key} label={t('photo', { number: index + 1 })} />)}
       </Box>
       <Typography variant="body2" color="textSecondary" sx={{ whiteSpace: 'pre-line' }}>{listing.description}</Typography>
+      {listing.features.length > 0 && <Typography variant="body2" color="textSecondary">{listing.features.join(' · ')}</Typography>}
     </Stack>
   )
 }

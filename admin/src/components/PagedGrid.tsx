@@ -39,11 +39,12 @@ const Pages = <Row extends { id: string }>({ label, listKey, load, columns, empt
               localeText={{ noRowsLabel: empty }}
               onRowClick={({ row }) => onOpen?.(row)}
               onCellKeyDown={({ row }, event) => event.key === 'Enter' && event.target === event.currentTarget && onOpen?.(row)}
+              getRowHeight={() => 'auto'}
               hideFooter
               disableColumnMenu
               disableColumnSorting
               disableRowSelectionOnClick
-              sx={{ border: 0, '& .MuiDataGrid-row': { cursor: onOpen && 'pointer' }, '& .MuiDataGrid-columnHeaderTitle': { fontWeight: 700 } }}
+              sx={{ ...styles.grid, '& .MuiDataGrid-row': { cursor: onOpen && 'pointer' } }}
             />
           )
         : <Waiting query={page} />}
@@ -61,5 +62,11 @@ export const PagedGrid = <Row extends { id: string }>(props: PagedGridProps<Row>
 
 const styles = {
   card: { flex: 1, minHeight: 360, display: 'flex', flexDirection: 'column' },
+  // Rows grow to fit their words, so that no name or note is cut off.
+  grid: {
+    border: 0,
+    '& .MuiDataGrid-cell': { display: 'flex', alignItems: 'center', minHeight: 52, py: 0.5, overflowWrap: 'anywhere' },
+    '& .MuiDataGrid-columnHeaderTitle': { fontWeight: 700 },
+  },
   footer: { alignItems: 'center', justifyContent: 'flex-end', px: 1, borderTop: 1, borderColor: 'divider' },
 }

@@ -1,8 +1,8 @@
-import { Chip } from '@mui/material'
+import { Chip, Link } from '@mui/material'
 import type { GridColDef } from '@mui/x-data-grid'
-import { useSearchParams } from 'react-router'
+import { Link as RouterLink, useSearchParams } from 'react-router'
 import { auditActionSchema, auditApi, type AuditEntry } from '@slr/contract'
-import { describeGround } from '@slr/lang'
+import { badgeTexts, describeGround } from '@slr/lang'
 import { Choice } from '@/components/Choice'
 import { ListPage } from '@/components/ListPage'
 import { PagedGrid } from '@/components/PagedGrid'
@@ -12,6 +12,25 @@ import { useLanguage, useTexts, useTimes } from '@/hooks/useTexts'
 import { auditTexts } from '@/lang/audit'
 import { shellTexts } from '@/lang/shell'
 import { call } from '@/services/api'
+
+interface SubjectProps {
+  entry: AuditEntry
+}
+
+/** The badge, listing or kind of document that an entry is about. A badge leads to its case. */
+const Subject = ({ entry: { subject, refId, person } }: SubjectProps) => {
+  const t = useTexts(auditTexts)
+  const badgeName = useTexts(badgeTexts)
+  if (!subject) {
+    return refId === person.id ? t('account') : refId
+  }
+  const { kind, title } = subject
+  if (kind !== 'identityVerified' && kind !== 'ownerVerified') {
+    return title ?? t(kind)
+  }
+  const words = [badgeName(kind), title].filter(Boolean).join(' · ')
+  return person.deleted ? words : <Link component={RouterLink} to={`/queue/${refId}`}>{words}</Link>
+}
 
 export const Audit = () => {
   const t = useTexts(auditTexts)
@@ -29,8 +48,8 @@ export const Audit = () => {
     { field: 'action', headerName: t('action'), width: 170, valueGetter: (_, row) => t(row.action) },
     { field: 'actor', headerName: t('actor'), width: 140, renderCell: ({ row }) => <PersonLink person={row.actor} /> },
     { field: 'person', headerName: t('person'), width: 140, renderCell: ({ row }) => <PersonLink person={row.person} /> },
-    { field: 'details', headerName: t('details'), flex: 2, minWidth: 180, valueGetter: (_, row) => details(row) },
-    { field: 'refId', headerName: t('record'), flex: 1, minWidth: 110 },
+    { field: 'subject', headerName: t('subject'), flex: 1, minWidth: 160, renderCell: ({ row }) => <Subject entry={row} /> },
+    { field: 'details', headerName: t('details'), flex: 1, minWidth: 160, valueGetter: (_, row) => details(row) },
   ]
 
   return (

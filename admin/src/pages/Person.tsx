@@ -63,6 +63,8 @@ export const Person = () => {
             </Box>
             {listing.ownerVerified && <Pill label={badgeName('ownerVerified')} tone="good" />}
             {listing.takenDown && <Pill label={t('taken_down')} tone="bad" />}
+            {listing.held && <Pill label={t('held')} tone="waiting" />}
+            {listing.held && <MeasureButton measure="restore" id={listing.id} label={listing.title} />}
             <MeasureButton measure={listing.takenDown ? 'restore' : 'takeDown'} id={listing.id} label={listing.title} />
           </Box>
         ))}

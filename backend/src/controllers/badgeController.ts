@@ -2,18 +2,25 @@ import type { badgeApi } from '@slr/contract'
 import { presentVerification } from '@/presenters/badge'
 import { presentUser } from '@/presenters/user'
 import { startOwnershipReview } from '@/services/badge'
-import { latestCase, liveCase, withdrawCase } from '@/services/badge/cases'
-import { startIdentityReview } from '@/services/badge/identity'
+import { latestCase, liveCases, withdrawCase } from '@/services/badge/cases'
+import { readIdentity, startIdentityReview } from '@/services/badge/identity'
 import { findOwnListing } from '@/services/listing/viewListing'
 import type { Handler } from './handler'
 
 type Api = typeof badgeApi
 
-export const identity: Handler<Api['identity']> = async ({ user }) => presentVerification(await latestCase(user._id))
+export const identity: Handler<Api['identity']> = async ({ user }) => {
+  const { review, expiry } = await readIdentity(user)
+  return { ...presentVerification(review), ...expiry }
+}
 
 export const sendIdentity: Handler<Api['sendIdentity']> = async ({ tx, user, body }) => presentUser(await startIdentityReview(tx, user._id, body.docIds))
 
-export const withdrawIdentity: Handler<Api['withdrawIdentity']> = async ({ tx, user }) => presentVerification(withdrawCase(tx, await liveCase(tx, user._id)))
+export const withdrawIdentity: Handler<Api['withdrawIdentity']> = async ({ tx, user }) => {
+  const { waiting, held } = await liveCases(tx, user._id)
+  const withdrawn = withdrawCase(tx, waiting)
+  return presentVerification(held ?? withdrawn)
+}
 
 export const ownership: Handler<Api['ownership']> = async ({ user, params }) => {
   const listing = await findOwnListing(user._id, params.id)
@@ -25,5 +32,5 @@ export const sendOwnership: Handler<Api['sendOwnership']> = async ({ tx, user, p
 
 export const withdrawOwnership: Handler<Api['withdrawOwnership']> = async ({ tx, user, params }) => {
   const listing = await findOwnListing(user._id, params.id, tx)
-  return presentVerification(withdrawCase(tx, await liveCase(tx, listing._id)))
+  return presentVerification(withdrawCase(tx, (await liveCases(tx, listing._id)).waiting))
 }

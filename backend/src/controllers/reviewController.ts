@@ -21,7 +21,7 @@ export const open: Handler<Api['open']> = async ({ tx, user, params }) => presen
 
 export const release: Handler<Api['release']> = ({ tx, user, params }) => releaseCase(tx, params.id, user._id)
 
-export const approve: Handler<Api['approve']> = async ({ tx, user, params, body }) => presentCase(await approveCase(tx, params.id, user._id, body.version))
+export const approve: Handler<Api['approve']> = async ({ tx, user, params, body }) => presentCase(await approveCase(tx, params.id, user._id, body))
 
 export const reject: Handler<Api['reject']> = async ({ tx, user, params, body }) => presentCase(await rejectCase(tx, params.id, user._id, body))
 

@@ -2,6 +2,7 @@ import type { Request } from 'express'
 import ipaddr from 'ipaddr.js'
 import { Refusal, type Endpoint } from '@slr/contract'
 import { languages, type Language } from '@slr/lang'
+import { allowedWhileSuspended } from '@slr/rules'
 import { authenticate } from '@/services/auth/sessions'
 import { readUser } from '@/services/user/directory'
 import { defineLimit } from '@/utils/rateLimit'
@@ -20,10 +21,6 @@ export const addressOf = ({ ip = '' }: Request) => {
 export const languageOf = (req: Request): Language =>
   (req.headers['accept-language'] && req.acceptsLanguages(...languages) === 'fr' ? 'fr' : 'en')
 
-// A suspended person can still read their records, get their news and leave.
-const allowedWhileSuspended = ({ method, path }: Endpoint) =>
-  method === 'get' || (method === 'delete' && path === '/users/me') || /^\/(notifications|reminders)\/|\/(read|push-tokens)$/.test(path)
-
 /** Identifies the caller, counts the request and applies the endpoint's access rule. */
 export const guard = async (req: Request, endpoint: Endpoint) => {
   const { access } = endpoint
@@ -41,7 +38,7 @@ export const guard = async (req: Request, endpoint: Endpoint) => {
     throw error
   })
   await requestLimit(user._id)
-  if (user.suspendedAt && (access === 'staff' || !allowedWhileSuspended(endpoint))) {
+  if (user.suspendedAt && !allowedWhileSuspended(endpoint)) {
     throw new Refusal('forbidden', 'suspended')
   }
   if (access === 'member' && !user.username) {

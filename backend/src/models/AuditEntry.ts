@@ -1,8 +1,8 @@
 import { Schema } from 'mongoose'
-import type { AuditAction } from '@slr/contract'
+import type { AuditAction, AuditSubject } from '@slr/contract'
 import { defineModel } from './defineModel'
 
-/** One document view or staff decision. Entries are only ever added. */
+/** One document view or staff decision. Entries are never removed, and lose only a deleted account's listing titles. */
 export interface AuditRecord {
   _id: string
   at: Date
@@ -12,6 +12,7 @@ export interface AuditRecord {
   /** The actor and the person, for one index over both. */
   people: string[]
   refId: string
+  subject?: AuditSubject
   reason?: string
   note?: string
 }
@@ -24,6 +25,7 @@ const schema = new Schema<AuditRecord>({
   personId: String,
   people: [String],
   refId: String,
+  subject: Schema.Types.Mixed,
   reason: String,
   note: String,
 })

@@ -24,6 +24,10 @@ export interface CaseRecord {
   reason?: string
   note?: string
   filesErasedAt?: Date
+  /** The ID's last day. */
+  expiresOn?: string
+  /** When its holder is next told: that it soon expires, then that it has. */
+  wakeAt?: Date
 }
 
 const schema = new Schema<CaseRecord>({
@@ -43,6 +47,8 @@ const schema = new Schema<CaseRecord>({
   reason: String,
   note: String,
   filesErasedAt: Date,
+  expiresOn: String,
+  wakeAt: Date,
 })
 schema.index({ status: 1, uploadedAt: 1, _id: 1 })
 schema.index({ status: 1, kind: 1, uploadedAt: 1, _id: 1 })
@@ -50,5 +56,6 @@ schema.index({ subjectId: 1, uploadedAt: -1, _id: -1 })
 schema.index({ ownerId: 1, uploadedAt: -1 })
 schema.index({ 'pages.id': 1 })
 schema.index({ fingerprints: 1 })
+schema.index({ wakeAt: 1 }, { partialFilterExpression: { status: 'verified', wakeAt: { $exists: true } } })
 
 export const Case = defineModel('cases', schema)

@@ -18,6 +18,7 @@ export interface UserRecord {
   notifications?: Partial<NotificationSettings>
   language: Language
   timeZone: string
+  termsAcceptedAt?: Date
   suspendedAt?: Date
   deletedAt?: Date
   createdAt: Date
@@ -36,6 +37,7 @@ const schema = new Schema<UserRecord>({
   notifications: Schema.Types.Mixed,
   language: String,
   timeZone: String,
+  termsAcceptedAt: Date,
   suspendedAt: Date,
   deletedAt: Date,
   createdAt: Date,

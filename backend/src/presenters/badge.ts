@@ -11,6 +11,8 @@ const reviewStatuses: Record<CaseStatus, ReviewStatus> = {
   pending: 'pending',
   verified: 'approved',
   cleared: 'approved',
+  expired: 'approved',
+  renewed: 'approved',
   rejected: 'rejected',
   revoked: 'rejected',
   withdrawn: 'rejected',
@@ -22,7 +24,7 @@ const outcomeOf = ({ decidedAt, reason, note }: CaseRecord) => ({ decidedAt: dec
 
 /** A case for the person who sent it. It never names the reviewer. */
 export const presentVerification = (review: CaseRecord | null): Verification => {
-  if (!review || review.status === 'withdrawn') {
+  if (!review || review.status === 'withdrawn' || review.status === 'renewed') {
     return { status: 'none', pages: [] }
   }
   return {
@@ -52,6 +54,7 @@ export const casePresenter = async (cases: CaseRecord[]) => {
     pages: review.pages,
     filesErased: filesErased(review),
     uploadedAt: review.uploadedAt.toISOString(),
+    expiresOn: review.expiresOn,
     decidedBy: person(review.decidedBy),
     claimedBy: person(claimHolder(review.claim, clock.now())),
   })

@@ -3,13 +3,15 @@ import type { AuditRecord } from '@/models/AuditEntry'
 import type { ListingRecord } from '@/models/Listing'
 import type { ReportRecord } from '@/models/Report'
 import type { UserRecord } from '@/models/User'
-import { presentProfile, profileIn } from './user'
+import { copyOfListing } from '@/services/safety/reportCopies'
+import { presentBadge, presentProfile, profileIn } from './user'
 
-export const presentStaffListing = ({ _id, title, description, type, locationText, photoKeys, ownerVerified, takenDownAt }: ListingRecord): StaffListing =>
-  ({ id: _id, title, description, type, locationText, photoKeys, ownerVerified, takenDown: Boolean(takenDownAt) })
+export const presentStaffListing = (listing: ListingRecord): StaffListing =>
+  ({ ...copyOfListing(listing), ownerVerified: listing.ownerVerified, takenDown: Boolean(listing.takenDownAt), held: Boolean(listing.heldAt) })
 
 export const presentStaffUser = (user: UserRecord): StaffUser => ({
   ...presentProfile(user),
+  ...presentBadge(user.identityVerifiedAt),
   email: user.email,
   plan: user.plan,
   reviewer: user.reviewer,
@@ -18,8 +20,8 @@ export const presentStaffUser = (user: UserRecord): StaffUser => ({
 })
 
 export const presentReport = (report: ReportRecord, users: Map<string, UserRecord>, listings: ListingRecord[]): Report => {
-  const { _id, target, targetId, reason, note, status } = report
-  const listing = listings.find((candidate) => candidate._id === targetId)
+  const { _id, reporterId, target, targetId, reason, note, status, copy, heldWords } = report
+  const listing = listings.find((candidate) => candidate._id === targetId && !candidate.deletedAt)
   return {
     id: _id,
     target,
@@ -27,12 +29,17 @@ export const presentReport = (report: ReportRecord, users: Map<string, UserRecor
     reason,
     note,
     status,
-    reporter: profileIn(users, report.reporterId),
+    copy,
+    heldWords,
+    reporter: reporterId ? profileIn(users, reporterId) : undefined,
     person: profileIn(users, report.personId),
     listing: listing && presentStaffListing(listing),
     createdAt: report.createdAt.toISOString(),
   }
 }
 
-export const presentAuditEntry = ({ _id, at, action, actorId, personId, refId, reason, note }: AuditRecord, users: Map<string, UserRecord>): AuditEntry =>
-  ({ id: _id, at: at.toISOString(), action, actor: profileIn(users, actorId), person: profileIn(users, personId), refId, reason, note: note || undefined })
+export const presentAuditEntry = (entry: AuditRecord, users: Map<string, UserRecord>): AuditEntry => {
+  const { _id, at, action, actorId, personId, refId, subject, reason, note } = entry
+  const people = { actor: profileIn(users, actorId), person: profileIn(users, personId) }
+  return { id: _id, at: at.toISOString(), action, ...people, refId, subject, reason, note: note || undefined }
+}

@@ -1,7 +1,10 @@
-import type { Profile, Session, User } from '@slr/contract'
+import type { Operator, Profile, Session, User } from '@slr/contract'
 import { settings } from '@/config/env'
+import { operatorSettings } from '@/config/operator'
 import type { UserRecord } from '@/models/User'
 import type { SignedIn } from '@/services/auth/sessions'
+
+export const presentBadge = (at: Date | undefined) => ({ identityVerified: Boolean(at), identityVerifiedAt: at?.toISOString() })
 
 export const presentProfile = (user: UserRecord): Profile => user.deletedAt
   ? { id: user._id, username: '', displayName: '', identityVerified: false, deleted: true }
@@ -9,8 +12,8 @@ export const presentProfile = (user: UserRecord): Profile => user.deletedAt
       id: user._id,
       username: user.username ?? '',
       displayName: user.displayName,
-      identityVerified: Boolean(user.identityVerifiedAt),
-      identityVerifiedAt: user.identityVerifiedAt?.toISOString(),
+      ...presentBadge(user.suspendedAt ? undefined : user.identityVerifiedAt),
+      suspended: user.suspendedAt && true,
     }
 
 /** The profile of one of the people that `recallUsers` returned. */
@@ -22,12 +25,14 @@ export const profileIn = (users: Map<string, UserRecord>, id: string): Profile =
 /** For the account's owner only. */
 export const presentUser = (user: UserRecord): User => ({
   ...presentProfile(user),
+  ...presentBadge(user.identityVerifiedAt),
   username: user.username ?? null,
   email: user.email,
   plan: user.plan,
   reviewer: user.reviewer,
   suspendedAt: user.suspendedAt?.toISOString(),
   appealEmail: user.suspendedAt && settings.CONTACT_EMAIL,
+  termsAcceptedAt: user.termsAcceptedAt?.toISOString(),
   pushTokens: user.pushTokens,
   language: user.language,
   timeZone: user.timeZone,
@@ -35,3 +40,6 @@ export const presentUser = (user: UserRecord): User => ({
 })
 
 export const presentSession = ({ user, ...tokens }: SignedIn): Session => ({ ...tokens, user: presentUser(user) })
+
+export const presentOperator = (): Operator =>
+  ({ termsUrl: operatorSettings.TERMS_URL, privacyUrl: operatorSettings.PRIVACY_URL, contactEmail: settings.CONTACT_EMAIL })

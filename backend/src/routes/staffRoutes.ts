@@ -18,7 +18,7 @@ export const staffRoutes = [
   route(moderationApi.user, moderationController.account),
   route(moderationApi.suspend, moderationController.suspension(true)),
   route(moderationApi.reinstate, moderationController.suspension(false)),
-  route(moderationApi.takeDown, moderationController.takeDown(true)),
-  route(moderationApi.restore, moderationController.takeDown(false)),
+  route(moderationApi.takeDown, moderationController.takeListingDown),
+  route(moderationApi.restore, moderationController.restoreListing),
   route(moderationApi.photo, moderationController.photo),
 ]

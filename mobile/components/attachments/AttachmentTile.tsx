@@ -20,12 +20,14 @@ interface AttachmentTileProps {
   attachment: StoredFile
   label: string
   size?: number
+  /** It is only lent, so a picture cannot be saved. */
+  viewOnly?: boolean
 }
 
 const PDF = 'application/pdf'
 
 /** A stored document. A picture opens in the viewer, a PDF in the device's own apps. */
-export const AttachmentTile = ({ attachment: { id, contentType }, label, size = sizes.tile }: AttachmentTileProps) => {
+export const AttachmentTile = ({ attachment: { id, contentType }, label, size = sizes.tile, viewOnly }: AttachmentTileProps) => {
   const t = useTexts(attachmentTexts)
   const online = useOnline()
   const [viewing, setViewing] = useState(false)
@@ -46,7 +48,7 @@ export const AttachmentTile = ({ attachment: { id, contentType }, label, size = 
       <Touchable aria-label={t('open', { name: label })} disabled={open.busy || (!file && !online)} onPress={open.run}>
         <Tile size={size} uri={isPdf ? undefined : file?.uri} icon={isPdf ? 'description' : pictureIcon} caption={isPdf ? t('pdf') : undefined} />
       </Touchable>
-      {viewing && file && <Viewer file={file} label={label} onClose={() => setViewing(false)} />}
+      {viewing && file && <Viewer file={file} label={label} viewOnly={viewOnly} onClose={() => setViewing(false)} />}
     </>
   )
 }

@@ -19,12 +19,14 @@ export const Tile = ({ size, uri, icon, caption, children }: TileProps) => {
     <View style={[styles.tile, { width: size, height: size }]}>
       <Icon name={icon} size={28} />
       {!!caption && <Text variant="caption" color="muted">{caption}</Text>}
-      {!!uri && <Image source={{ uri }} resizeMethod="resize" aria-hidden style={StyleSheet.absoluteFill} />}
+      {!!uri && <View style={styles.picture}><Image source={{ uri }} resizeMethod="resize" aria-hidden style={StyleSheet.absoluteFill} /></View>}
       {children}
     </View>
   )
 }
 
 const useStyles = makeStyles((colors) => ({
+  // Out of reach, or a browser would offer to save it.
+  picture: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   tile: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, backgroundColor: colors.placeholder, overflow: 'hidden' },
 }))

@@ -14,11 +14,12 @@ import { Zoom } from './Zoom'
 interface ViewerProps {
   file: LocalFile
   label: string
+  viewOnly?: boolean
   onClose: () => void
 }
 
 /** A picture over the whole screen. */
-export const Viewer = ({ file, label, onClose }: ViewerProps) => {
+export const Viewer = ({ file, label, viewOnly, onClose }: ViewerProps) => {
   const t = useTexts(attachmentTexts)
   const common = useTexts(commonTexts)
   const styles = useStyles()
@@ -30,10 +31,12 @@ export const Viewer = ({ file, label, onClose }: ViewerProps) => {
         <View style={styles.bar}>
           <HeaderButton icon="close" label={common('close')} onPress={onClose} />
           <Text variant="strong" numberOfLines={1} style={styles.title}>{label}</Text>
-          <HeaderButton icon="file-download" label={t('saveFile')} onPress={save.run} />
+          {!viewOnly && <HeaderButton icon="file-download" label={t('saveFile')} onPress={save.run} />}
         </View>
         <Zoom max={4}>
-          <Image source={{ uri: file.uri }} aria-label={label} resizeMode="contain" style={styles.picture} />
+          <View style={[styles.picture, viewOnly && styles.outOfReach]}>
+            <Image source={{ uri: file.uri }} aria-label={label} resizeMode="contain" style={styles.picture} />
+          </View>
         </Zoom>
       </View>
     </Overlay>
@@ -45,4 +48,6 @@ const useStyles = makeStyles((colors) => ({
   bar: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
   title: { flex: 1, color: colors.onViewer },
   picture: { flex: 1 },
+  // A browser offers to save any picture that can be pressed.
+  outOfReach: { pointerEvents: 'none' },
 }))

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { productTexts } from '@slr/lang'
+import { OperatorLinks } from '@/components/operator/OperatorLinks'
 import { Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
 import { authTexts } from '@/lang/auth'
@@ -37,6 +38,7 @@ export const AuthFrame = ({ title, intro, children }: AuthFrameProps) => {
           </View>
           {children}
         </View>
+        <OperatorLinks />
         <Text variant="caption" color="muted" center style={styles.disclaimer}>{product('disclaimer')}</Text>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -8,7 +8,7 @@ import { useWithdrawal } from '@/hooks/useVerification'
 import { verificationTexts } from '@/lang/badges'
 import { Grounds } from './Grounds'
 
-const TONES = { none: 'neutral', pending: 'waiting', verified: 'good', rejected: 'bad', revoked: 'bad', cleared: 'waiting' } as const
+const TONES = { none: 'neutral', pending: 'waiting', verified: 'good', rejected: 'bad', revoked: 'bad', cleared: 'waiting', expired: 'waiting' } as const
 
 interface StatusPillProps {
   status: Verification['status']
@@ -30,7 +30,7 @@ export const VerificationStatus = ({ verification, listingId }: VerificationStat
   const t = useTexts(verificationTexts)
   const format = useFormat()
   const { withdraw, busy } = useWithdrawal(listingId)
-  const { status, pages, submittedAt = '', decidedAt = submittedAt, filesErasedAt } = verification
+  const { status, pages, submittedAt = '', decidedAt = submittedAt, filesErasedAt, expiresOn, renewable } = verification
   const kind = listingId ? 'ownership' : 'id'
   if (status === 'none') {
     return null
@@ -40,6 +40,9 @@ export const VerificationStatus = ({ verification, listingId }: VerificationStat
     <Stack gap="md">
       <Grounds verification={verification} />
       <Text>{status === 'cleared' ? t(`${kind}Cleared`) : t(status, { day: format.dayOf(decidedAt) })}</Text>
+      {!!expiresOn && (renewable && status !== 'pending'
+        ? <Notice tone="waiting" message={t('renewNow', { day: format.day(expiresOn) })} />
+        : <Text>{t('validUntil', { day: format.day(expiresOn) })}</Text>)}
       {status === 'verified' && <Notice tone="neutral" message={t(`${kind}Keeps`)} />}
       {status === 'pending' && (
         <>

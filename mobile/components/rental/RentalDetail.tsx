@@ -31,7 +31,7 @@ const Request = ({ rental }: RentalProps) => {
       {!!rental.message && <Text selectable>{rental.message}</Text>}
       {documents.map((document) => {
         const name = listing(document.kind === 'id' || document.kind === 'license' ? `needs_${document.kind}` : 'needs_other')
-        return <Row key={document.id} title={name} left={<AttachmentTile attachment={document} label={name} size={56} />} />
+        return <Row key={document.id} title={name} left={<AttachmentTile attachment={document} label={name} size={56} viewOnly={rental.role === 'owner'} />} />
       })}
     </Section>
   )

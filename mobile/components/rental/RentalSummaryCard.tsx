@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import type { Rental } from '@slr/contract'
-import { Badges } from '@/components/badges'
+import { Badges, TrackRecord } from '@/components/badges'
 import { Card, Divider, Initials, Inline, Text, Touchable } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -44,6 +44,7 @@ export const RentalSummaryCard = ({ rental }: RentalSummaryCardProps) => {
         </Touchable>
         <Badges owner={other} />
       </Inline>
+      {rental.step === 'requested' && !rental.outcome && <TrackRecord person={other} />}
     </Card>
   )
 }

@@ -7,6 +7,7 @@ import { LanguageRow } from '@/components/account/LanguageRow'
 import { NameDialog } from '@/components/account/NameDialog'
 import { Badges, IdentityRow } from '@/components/badges'
 import { UnreadMark } from '@/components/conversation/UnreadMark'
+import { OperatorMenu } from '@/components/operator/OperatorLinks'
 import { Card, HeaderButton, Initials, Inline, Menu, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
 import { useTexts } from '@/hooks/useTexts'
@@ -67,6 +68,8 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
         <LanguageRow />
         <Row icon="block" title={t('blockedPeople')} onPress={() => navigation.navigate('BlockedPeople')} />
       </Menu>
+
+      <OperatorMenu />
 
       <Menu>
         <Row icon="logout" title={t('signOut')} onPress={askToSignOut} />

@@ -2,11 +2,13 @@ import { supportThreadId } from '@slr/contract'
 import { planLimits } from '@slr/rules'
 import { planFeatures, PlanTable } from '@/components/account/PlanTable'
 import { TextField } from '@/components/form'
+import { AskForPro } from '@/components/operator/AskForPro'
 import { Button, Notice, Screen, Section, Text } from '@/components/ui'
 import { useFreshUser, useUpgrade } from '@/hooks/useAccount'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
 import type { ScreenProps } from '@/navigation/types'
+import { takesUpgradeCodes } from '@/platform/upgradeCodes'
 
 const UpgradeScreen = ({ navigation, route }: ScreenProps<'Upgrade'>) => {
   const t = useTexts(accountTexts)
@@ -29,7 +31,7 @@ const UpgradeScreen = ({ navigation, route }: ScreenProps<'Upgrade'>) => {
         ? <Notice tone="waiting" icon="lock-outline" title={t(limit ? 'limitReached' : 'proFeature')} message={t(`${hit}Limit`, { count: Number(limit) })} />
         : <Notice tone={plan === 'pro' ? 'good' : 'active'} icon="workspace-premium" message={t(plan === 'pro' ? 'onPro' : 'pitch')} />}
       <PlanTable current={plan} marked={hit} />
-      {plan === 'free' && (
+      {plan === 'free' && takesUpgradeCodes() && (
         <Section title={t('haveCode')} icon="confirmation-number">
           <Text variant="small" color="muted">{t('codeHelp')}</Text>
           <TextField
@@ -45,6 +47,7 @@ const UpgradeScreen = ({ navigation, route }: ScreenProps<'Upgrade'>) => {
           <Button label={t('redeem')} needsServer busy={busy} onPress={submit} />
         </Section>
       )}
+      {plan === 'free' && <AskForPro />}
       {reached && <Button small variant="text" label={t('notNow')} onPress={navigation.goBack} />}
     </Screen>
   )

@@ -1,12 +1,15 @@
-import { useController } from 'react-hook-form'
+import { useController, useFormState } from 'react-hook-form'
 import { problemTexts } from '@slr/lang'
 import { AuthFrame } from '@/components/auth/AuthFrame'
 import { Input } from '@/components/form/Input'
+import { CheckboxField } from '@/components/form/Toggles'
 import { Button, Icon } from '@/components/ui'
+import { useOperator } from '@/hooks/useOperator'
 import { useTexts } from '@/hooks/useTexts'
 import { useAvailability, useUsernameSetup } from '@/hooks/useUsernameSetup'
 import { authTexts } from '@/lang/auth'
 import { commonTexts } from '@/lang/common'
+import { operatorTexts } from '@/lang/operator'
 import { signOut } from '@/stores/session'
 import { useTheme } from '@/theme'
 
@@ -22,6 +25,7 @@ const UsernameField = ({ form, submit }: Pick<ReturnType<typeof useUsernameSetup
     checking: { helper: t('checking') },
     free: { helper: t('available', { username }) },
     taken: { error: problems('username_taken') },
+    reserved: { error: problems('username_reserved') },
     invalid: { error: problems('username_format') },
   }[state]
   const error = fieldState.error?.message ?? notes.error
@@ -44,6 +48,16 @@ const UsernameField = ({ form, submit }: Pick<ReturnType<typeof useUsernameSetup
   )
 }
 
+/** Shown where the server has terms. If they could not be read, its refusal to go on says so. */
+const TermsField = ({ form }: Pick<ReturnType<typeof useUsernameSetup>, 'form'>) => {
+  const t = useTexts(operatorTexts)
+  const { termsUrl, privacyUrl } = useOperator()
+  const { errors } = useFormState({ control: form.control, name: 'acceptTerms' })
+  const withPrivacy = termsUrl ? 'acceptBoth' : 'acceptPrivacy'
+  return !!(termsUrl ?? privacyUrl ?? errors.acceptTerms ?? form.getValues('acceptTerms'))
+    && <CheckboxField form={form} name="acceptTerms" label={t(privacyUrl ? withPrivacy : 'acceptTerms')} />
+}
+
 export const UsernameScreen = () => {
   const t = useTexts(authTexts)
   const common = useTexts(commonTexts)
@@ -51,6 +65,7 @@ export const UsernameScreen = () => {
   return (
     <AuthFrame title={t('usernameTitle')} intro={t('usernameIntro')}>
       <UsernameField form={form} submit={submit} />
+      <TermsField form={form} />
       <Button label={common('continue')} busy={busy} onPress={submit} />
       <Button small variant="text" label={t('signOut')} onPress={signOut} />
     </AuthFrame>

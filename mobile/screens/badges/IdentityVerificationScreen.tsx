@@ -15,8 +15,7 @@ const IdentityVerificationScreen = () => {
   const t = useTexts(verificationTexts)
   const { displayName: name } = useUser()
   const identity = useIdentity()
-  const { uploads, send, busy } = useIdentityPages()
-  const [looking, setLooking] = useState(false)
+  const { uploads, looking, setLooking, send, busy } = useIdentityPages()
   const [naming, setNaming] = useState(false)
   const verification = identity.data
 
@@ -29,7 +28,7 @@ const IdentityVerificationScreen = () => {
   if (open && looking) {
     const buttons = (
       <>
-        <Button needsServer label={t('send')} busy={busy} onPress={async () => await send() && setLooking(false)} />
+        <Button needsServer label={t('send')} busy={busy} onPress={send} />
         <Button small variant="text" label={t('changePages')} onPress={() => setLooking(false)} />
       </>
     )

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Listing, ListingCard } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
 import type { PickedDates } from '@slr/rules'
-import { ReportAndBlock } from '@/components/badges'
+import { ReportAndBlock, TrackRecord } from '@/components/badges'
 import { Later } from '@/components/Later'
 import { OwnerCalendar, RenterCalendar } from '@/components/listing/detail/Availability'
 import { ListingHead, ListingTerms } from '@/components/listing/detail/ListingBody'
@@ -105,6 +105,7 @@ const RenterView = ({ card, listing, linkToken, navigation, query }: RenterViewP
               detail={owner.displayName}
               onPress={owner.deleted ? undefined : () => navigation.navigate('PersonProfile', { username: owner.username })}
             />
+            <TrackRecord person={owner} />
           </Section>
         </Later>
       )}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { Badges, ReportAndBlock } from '@/components/badges'
+import { Badges, ReportAndBlock, TrackRecord } from '@/components/badges'
 import { ListingCard } from '@/components/listing/ListingCard'
 import { Card, Initials, Pending, Screen, Text } from '@/components/ui'
 import { usePublicProfile } from '@/hooks/listing/useListing'
@@ -27,6 +27,7 @@ const PersonProfileScreen = ({ route }: ScreenProps<'PersonProfile'>) => {
         <Text variant="title" center>{person.displayName || format.person(person)}</Text>
         <Text variant="small" color="muted" center>{t('memberSince', { day: format.day(person.memberSince) })}</Text>
         <View><Badges owner={person} /></View>
+        <TrackRecord person={person} />
       </Card>
       <Text variant="strong" role="heading" aria-level={2}>{t('theirListings')}</Text>
       {person.listings.map((listing) => <ListingCard key={listing.id} listing={listing} />)}

@@ -1,12 +1,12 @@
 import type { Listing } from '@slr/contract'
 import { listingTexts, problemTexts, productTexts } from '@slr/lang'
 import type { Availability } from '@slr/rules'
-import { AttachmentPicker } from '@/components/attachments'
+import { RequestDocuments } from '@/components/badges/RequestDocuments'
 import { LeaveGuard, TextField } from '@/components/form'
 import { Later } from '@/components/Later'
 import { RentalHeading } from '@/components/rental/RentalHeading'
 import { RequestDates } from '@/components/rental/RequestDates'
-import { Button, Card, Notice, Pending, Screen, Section, Text } from '@/components/ui'
+import { Button, Card, Notice, Pending, Screen, Text } from '@/components/ui'
 import { useListing, useListingCalendar } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
 import { useRentalRequest } from '@/hooks/useRentalRequest'
@@ -27,9 +27,9 @@ const RequestForm = ({ listing, calendar, params }: RequestFormProps) => {
   const problems = useTexts(problemTexts)
   const product = useTexts(productTexts)
   const format = useFormat()
-  const { id, title, photoKeys: [cover = ''], priceMinor, currency, period, requiredDocs, takesRequests } = listing
+  const { id, title, photoKeys: [cover = ''], priceMinor, currency, period, takesRequests } = listing
   const { linkToken } = params
-  const { form, uploads, blocked, busy, submit } = useRentalRequest(listing, linkToken, params)
+  const { form, uploads, requiredDocs, blocked, busy, submit } = useRentalRequest(listing, linkToken, params)
   const person = format.person(listing.owner)
 
   const footer = (
@@ -51,12 +51,7 @@ const RequestForm = ({ listing, calendar, params }: RequestFormProps) => {
       {!takesRequests && <Notice tone="waiting" message={problems('rental_listing_paused')} />}
       <RequestDates form={form} listing={listing} calendar={calendar} />
       <Later inSight={!calendar?.taken.length}>
-        {requiredDocs.length > 0 && (
-          <Section title={t('documents')} icon="badge">
-            <Text variant="small" color="muted">{t('documentsHint', { person })}</Text>
-            {requiredDocs.map((kind) => <AttachmentPicker key={kind} uploads={uploads[kind]} label={words(`needs_${kind}`)} />)}
-          </Section>
-        )}
+        <RequestDocuments listing={listing} asked={requiredDocs} uploads={uploads} />
         <Card>
           <TextField form={form} name="message" label={t('message')} multiline />
         </Card>

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema, instantSchema } from './common'
+import { daySchema, idSchema, instantSchema } from './common'
 import { attachmentSchema } from './document'
 import { endpoint } from './endpoint'
 import { userSchema } from './user'
@@ -10,8 +10,8 @@ export const MAX_REVIEW_PAGES = 6
 export const badgeKindSchema = z.enum(['id', 'ownership'])
 export type BadgeKind = z.infer<typeof badgeKindSchema>
 
-/** `cleared` means that the name or the listing changed after it was verified. */
-export const caseStatusSchema = z.enum(['pending', 'verified', 'rejected', 'withdrawn', 'revoked', 'cleared'])
+/** `cleared` means that the name or the listing changed after it was verified, and `renewed` that a newer ID took its place. */
+export const caseStatusSchema = z.enum(['pending', 'verified', 'rejected', 'withdrawn', 'revoked', 'cleared', 'expired', 'renewed'])
 export type CaseStatus = z.infer<typeof caseStatusSchema>
 
 /** The parts of a listing that an Owner-verified badge vouches for. */
@@ -20,7 +20,7 @@ export type CheckedListing = z.infer<typeof checkedListingSchema>
 
 /** Where a person's latest request for a badge stands. */
 export const verificationSchema = z.object({
-  status: z.enum(['none', ...caseStatusSchema.exclude(['withdrawn']).options]),
+  status: z.enum(['none', ...caseStatusSchema.exclude(['withdrawn', 'renewed']).options]),
   /** Empty once the files are erased. */
   pages: z.array(attachmentSchema),
   submittedAt: instantSchema.optional(),
@@ -29,6 +29,10 @@ export const verificationSchema = z.object({
   reason: z.string().optional(),
   note: z.string().optional(),
   checkedListing: checkedListingSchema.optional(),
+  /** The last day of the badge in force, which can be an earlier request's. */
+  expiresOn: daySchema.optional(),
+  /** That day is near, so a new ID can be sent. */
+  renewable: z.boolean().optional(),
 }).meta({ id: 'Verification' })
 export type Verification = z.infer<typeof verificationSchema>
 

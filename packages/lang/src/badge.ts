@@ -12,6 +12,8 @@ export const badgeTexts = defineTexts({
     withdrawn: 'Withdrawn',
     revoked: 'Revoked',
     cleared: 'Needs a new check',
+    expired: 'Expired',
+    renewed: 'Renewed',
   },
   fr: {
     identityVerified: 'Identité vérifiée',
@@ -23,6 +25,8 @@ export const badgeTexts = defineTexts({
     withdrawn: 'Retiré',
     revoked: 'Révoqué',
     cleared: 'À revérifier',
+    expired: 'Expiré',
+    renewed: 'Renouvelé',
   },
 })
 

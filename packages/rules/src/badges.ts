@@ -1,4 +1,5 @@
 import { Refusal, type BadgeKind, type CaseStatus, type CheckedListing } from '@slr/contract'
+import { addDays, addMonths } from './calendar'
 
 /** How long the files of a decided case are kept. */
 export const REVIEW_RETENTION_DAYS = 30
@@ -20,6 +21,15 @@ const plain = (text: string) => text.normalize('NFC').toLowerCase().replace(/[\s
 
 /** Whether a new display name ends Identity-verified. Case and spacing alone do not. */
 export const clearsIdentityBadge = (checkedName: string, name: string) => plain(checkedName) !== plain(name)
+
+/** The day from which the holder of an expiring ID is asked for a new one, and may send it. */
+export const renewalDay = (expiresOn: string) => addMonths(expiresOn, -1)
+
+/** An ID is good through its day of expiry. */
+export const lapseDay = (expiresOn: string) => addDays(expiresOn, 1)
+
+export const isRenewable = ({ expiresOn }: { expiresOn?: string }, today: string) =>
+  expiresOn !== undefined && today >= renewalDay(expiresOn)
 
 const replacesMostPhotos = (checked: string[], edited: string[]) => {
   const gone = checked.filter((key) => !edited.includes(key)).length

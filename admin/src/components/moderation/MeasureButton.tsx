@@ -1,11 +1,12 @@
 import { useState } from 'react'
 import { Button, TextField, Typography } from '@mui/material'
-import { moderationApi } from '@slr/contract'
+import { moderationApi, type ReportReason } from '@slr/contract'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { useWrite } from '@/hooks/useApi'
 import { useTexts } from '@/hooks/useTexts'
 import { moderationTexts } from '@/lang/moderation'
 import { showNotice } from '@/stores/notice'
+import { ReasonField } from './ReasonField'
 
 interface MeasureProps {
   measure: 'suspend' | 'reinstate' | 'takeDown' | 'restore'
@@ -26,6 +27,7 @@ const MeasureDialog = ({ asked, onClose }: MeasureDialogProps) => {
   const t = useTexts(moderationTexts)
   const write = useWrite(moderationApi[measure])
   const [note, setNote] = useState('')
+  const [reason, setReason] = useState<ReportReason>('other')
   const onSuccess = () => {
     showNotice(t('saved'))
     onClose()
@@ -37,11 +39,12 @@ const MeasureDialog = ({ asked, onClose }: MeasureDialogProps) => {
       confirmLabel={t(measure)}
       danger={isHarsh(asked)}
       write={write}
-      onConfirm={() => write.mutate({ params: { id }, body: { note } }, { onSuccess })}
+      onConfirm={() => write.mutate({ params: { id }, body: { note, ...measure === 'takeDown' && { reason } } }, { onSuccess })}
       onClose={onClose}
     >
       <Typography>{t(`${measure}Help`)}</Typography>
       <TextField label={t('staffNote')} value={note} onChange={(event) => setNote(event.target.value)} autoFocus required />
+      {measure === 'takeDown' && <ReasonField value={reason} onChange={setReason} />}
     </ConfirmDialog>
   )
 }

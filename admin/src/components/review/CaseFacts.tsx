@@ -59,6 +59,7 @@ export const CaseFacts = ({ review }: CaseFactsProps) => {
       {decidedBy && decidedAt && (
         <Part title={t('decidedBy')}>
           <Typography><PersonLink person={decidedBy} /> · {times.at(decidedAt)}</Typography>
+          {review.expiresOn && <Typography>{t('validUntil', { day: times.day(review.expiresOn) })}</Typography>}
           {reason && <Typography>{describeGround(language, reason)} {review.note}</Typography>}
         </Part>
       )}

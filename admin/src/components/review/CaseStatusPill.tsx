@@ -8,9 +8,9 @@ interface CaseStatusPillProps {
   status: CaseStatus
 }
 
-const statusTones: Record<CaseStatus, Tone> = { pending: 'waiting', verified: 'good', rejected: 'bad', revoked: 'bad', withdrawn: 'neutral', cleared: 'neutral' }
+const statusTones: Partial<Record<CaseStatus, Tone>> = { pending: 'waiting', verified: 'good', rejected: 'bad', revoked: 'bad' }
 
 export const CaseStatusPill = ({ status }: CaseStatusPillProps) => {
   const t = useTexts(badgeTexts)
-  return <Pill label={t(status)} tone={statusTones[status]} />
+  return <Pill label={t(status)} tone={statusTones[status] ?? 'neutral'} />
 }

@@ -1,15 +1,13 @@
 import { useState } from 'react'
-import { Alert, Button, Stack, Typography } from '@mui/material'
-import { reviewApi, type CaseDetail } from '@slr/contract'
-import { badgeTexts } from '@slr/lang'
-import { ConfirmDialog } from '@/components/ConfirmDialog'
-import { useWrite } from '@/hooks/useApi'
+import { Alert, Button, Stack } from '@mui/material'
+import type { CaseDetail } from '@slr/contract'
 import { useNextCase } from '@/hooks/useNextCase'
 import { useShortcuts } from '@/hooks/useShortcuts'
 import { useTexts } from '@/hooks/useTexts'
 import { reviewTexts } from '@/lang/review'
 import { showNotice } from '@/stores/notice'
 import { useSession } from '@/stores/session'
+import { ApprovalDialog } from './ApprovalDialog'
 import { GroundsDialog } from './GroundsDialog'
 import { Key } from './Key'
 
@@ -21,9 +19,7 @@ interface DecisionProps {
 /** The buttons and keys that decide a case. A decision opens the next case. */
 export const Decision = ({ review, onChanged }: DecisionProps) => {
   const t = useTexts(reviewTexts)
-  const badgeName = useTexts(badgeTexts)
   const myId = useSession((state) => state.session?.user.id)
-  const approve = useWrite(reviewApi.approve)
   const next = useNextCase()
   // The dialog keeps the case as it was when it opened, so that a later change is refused rather than decided unseen.
   const [asking, setAsking] = useState<{ action: 'approve' | 'reject' | 'revoke', seen: CaseDetail }>()
@@ -37,7 +33,6 @@ export const Decision = ({ review, onChanged }: DecisionProps) => {
 
   const close = () => {
     setAsking(undefined)
-    approve.reset()
     onChanged()
   }
   const moveOn = (outcome: 'approved' | 'rejected') => () => {
@@ -65,18 +60,7 @@ export const Decision = ({ review, onChanged }: DecisionProps) => {
         </Stack>
       )}
       {review.status === 'verified' && <Button variant="outlined" color="error" disabled={own} onClick={ask('revoke')}>{t('revoke')}</Button>}
-      {asking?.action === 'approve' && (
-        <ConfirmDialog
-          title={t('approveTitle', { badge: badgeName(review.kind === 'id' ? 'identityVerified' : 'ownerVerified') })}
-          confirmLabel={t('approve')}
-          focusConfirm
-          write={approve}
-          onConfirm={() => approve.mutate({ params: { id: review.id }, body: { version: asking.seen.version } }, { onSuccess: moveOn('approved') })}
-          onClose={close}
-        >
-          <Typography>{t('approveHelp', { label: asking.seen.label })}</Typography>
-        </ConfirmDialog>
-      )}
+      {asking?.action === 'approve' && <ApprovalDialog review={asking.seen} onDone={moveOn('approved')} onClose={close} />}
       {asking?.action === 'reject' && <GroundsDialog action="reject" review={asking.seen} onDone={moveOn('rejected')} onClose={close} />}
       {asking?.action === 'revoke' && <GroundsDialog action="revoke" review={asking.seen} onDone={revoked} onClose={close} />}
     </Stack>

@@ -2,6 +2,7 @@ import { Erasure } from '@/models/Erasure'
 import type { Tx } from '@/models/transaction'
 import { eraseSignInLinks } from '@/services/auth/emailLinks'
 import { eraseSessions } from '@/services/auth/sessions'
+import { keepSuspension } from '@/services/safety/suspensionMarks'
 import { readUser, saveUser } from '@/services/user/directory'
 import { eraseIdentities } from './providerSignIn'
 
@@ -9,6 +10,7 @@ import { eraseIdentities } from './providerSignIn'
 export const closeAccount = async (tx: Tx, userId: string) => {
   const user = await readUser(userId, tx)
   const deletedAt = user.deletedAt ?? tx.now
+  await keepSuspension(tx, user)
   await eraseIdentities(tx, userId)
   await eraseSessions(tx, userId)
   if (user.email) {

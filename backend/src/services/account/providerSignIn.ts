@@ -5,7 +5,7 @@ import { Identity } from '@/models/Identity'
 import { SpentNonce } from '@/models/SpentNonce'
 import { lookupBy, readById, type Tx } from '@/models/transaction'
 import { startSession } from '@/services/auth/sessions'
-import { createUser } from '@/services/user/createUser'
+import { admitUser } from '@/services/user/createUser'
 import { findByEmail, readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { digest } from '@/utils/tokens'
@@ -38,9 +38,9 @@ const spendNonce = async (tx: Tx, { provider, nonce, expiresAt }: Proof) => {
   tx.insert(SpentNonce, { _id, expiresAt })
 }
 
-const joinOrCreate = async (tx: Tx, { email, name }: Proof, language: Language) => {
+const joinOrCreate = async (tx: Tx, { email, name }: Proof, identityId: string, language: Language) => {
   const known = email ? await findByEmail(tx, email) : undefined
-  return known ?? createUser(tx, { email, language, displayName: userChangesSchema.shape.displayName.safeParse(name).data ?? '' })
+  return known ?? admitUser(tx, { email, language, displayName: userChangesSchema.shape.displayName.safeParse(name).data ?? '' }, identityId)
 }
 
 /** Opens the account of a proven identity. A new identity joins an account only through an address that the provider vouches for. */
@@ -48,7 +48,7 @@ export const signInWithProvider = async (tx: Tx, proof: Proof, language: Languag
   await spendNonce(tx, proof)
   const _id = `${proof.provider}:${proof.subject}`
   const identity = await readById(Identity, _id, tx)
-  const user = identity ? await readUser(identity.userId, tx) : await joinOrCreate(tx, proof, language)
+  const user = identity ? await readUser(identity.userId, tx) : await joinOrCreate(tx, proof, _id, language)
   tx.update(Identity, { _id }, { $set: { userId: user._id, sealedGrant: proof.sealedGrant || identity?.sealedGrant } }, { upsert: true })
   return startSession(tx, user)
 }

@@ -1,4 +1,5 @@
 import { invalidField, MAX_REVIEW_PAGES, Refusal, type BadgeKind, type CheckedListing } from '@slr/contract'
+import { isRenewable } from '@slr/rules'
 import { Case, type CaseRecord } from '@/models/Case'
 import { Document, type DocumentRecord } from '@/models/Document'
 import { lookupBy, type Tx } from '@/models/transaction'
@@ -18,8 +19,11 @@ export const latestCase = (subjectId: string) => Case.findOne({ subjectId }).sor
 
 const liveCasesOf = lookupBy(Case, 'subjectId', { status: { $in: ['pending', 'verified'] } })
 
-/** A subject's case that is waiting or in force. It has at most one. */
-export const liveCase = async (tx: Tx, subjectId: string) => (await liveCasesOf(subjectId, tx)).at(0)
+/** A subject's case that is waiting, and the one in force. It has both only while an ID is being renewed. */
+export const liveCases = async (tx: Tx | undefined, subjectId: string) => {
+  const cases = await liveCasesOf(subjectId, tx)
+  return { waiting: cases.find(({ status }) => status === 'pending'), held: cases.find(({ status }) => status === 'verified') }
+}
 
 /** The one way to change a case. Any change ends a reviewer's claim. */
 export const saveCase = (tx: Tx, review: CaseRecord, changes: Partial<CaseRecord>): CaseRecord => {
@@ -35,14 +39,15 @@ interface Sending {
   field: string
   /** Adds the pages to a case that is waiting, in place of refusing. */
   join?: boolean
+  /** The sender's day, where the badge is one that can be renewed. */
+  today?: string
 }
 
 /** Sends a person's uploads for review. */
-export const sendForReview = async (tx: Tx, subject: Subject, { docIds, field, join = false }: Sending) => {
+export const sendForReview = async (tx: Tx, subject: Subject, { docIds, field, join = false, today }: Sending) => {
   tx.lock(`case:${subject.subjectId}`)
-  const live = await liveCase(tx, subject.subjectId)
-  const waiting = live?.status === 'pending' ? live : undefined
-  if (live?.status === 'verified' || (waiting && !join)) {
+  const { waiting, held } = await liveCases(tx, subject.subjectId)
+  if (waiting ? !join : held && !(today && isRenewable(held, today))) {
     throw new Refusal('wrong_state', waiting ? 'badge_pending' : 'badge_held')
   }
   const documents = await linkDocuments(tx, { ownerId: subject.ownerId, ids: docIds, kinds: [subject.kind], refId: subject.subjectId, field, purpose: 'review' })
@@ -61,7 +66,7 @@ export const sendForReview = async (tx: Tx, subject: Subject, { docIds, field, j
 
 /** Takes a waiting case out of the queue and erases its files at once. */
 export const withdrawCase = (tx: Tx, review: CaseRecord | undefined) => {
-  if (review?.status !== 'pending') {
+  if (!review) {
     throw new Refusal('wrong_state', 'badge_nothing_pending')
   }
   savePages(tx, review, { eraseAt: tx.now })

@@ -1,13 +1,14 @@
-import { Refusal, type Grounds, type ReviewStatus } from '@slr/contract'
-import { assertDecidable, assertNotOwn, REVIEW_RETENTION_DAYS } from '@slr/rules'
+import { invalidField, Refusal, type Approval, type Grounds, type ReviewStatus } from '@slr/contract'
+import { assertDecidable, assertNotOwn, dayIn, REVIEW_RETENTION_DAYS } from '@slr/rules'
 import type { CaseRecord } from '@/models/Case'
 import type { Tx } from '@/models/transaction'
-import { recordAudit } from '@/services/audit/recordAudit'
+import { badgeSubject, recordAudit } from '@/services/audit/recordAudit'
 import { setOwnerVerified } from '@/services/listing/moderateListing'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { readUser } from '@/services/user/directory'
 import { after, DAY } from '@/utils/clock'
-import { saveCase, savePages } from './cases'
+import { liveCases, saveCase, savePages } from './cases'
+import { noticeTime } from './expiry'
 import { findCase, readSubject } from './findCase'
 import { setIdentityVerified } from './identity'
 
@@ -20,7 +21,7 @@ const setBadge = async (tx: Tx, { kind, subjectId }: CaseRecord, at: Date | null
 const conclude = async (tx: Tx, review: CaseRecord, reviewerId: string, outcome: keyof typeof statusAfter, changes: Partial<CaseRecord>) => {
   const saved = saveCase(tx, review, { ...changes, status: statusAfter[outcome], decidedAt: tx.now, decidedBy: reviewerId })
   const { _id, kind, ownerId, subjectId, label, reason, note } = saved
-  recordAudit(tx, { action: `badge_${outcome}`, actorId: reviewerId, personId: ownerId, refId: _id, reason, note })
+  recordAudit(tx, { action: `badge_${outcome}`, actorId: reviewerId, personId: ownerId, refId: _id, subject: badgeSubject(saved), reason, note })
   await tellPerson(tx, kind === 'id'
     ? { userId: ownerId, type: `identity_${outcome}`, refId: subjectId }
     : { userId: ownerId, type: `ownership_${outcome}`, refId: subjectId, details: { text: label } })
@@ -40,10 +41,21 @@ const decide = async (tx: Tx, id: string, reviewerId: string, reviewStatus: Excl
   return conclude(tx, review, reviewerId, reviewStatus, { ...current.subject, filesErasedAt, reason, note })
 }
 
-export const approveCase = async (tx: Tx, id: string, reviewerId: string, version: string | undefined) => {
+export const approveCase = async (tx: Tx, id: string, reviewerId: string, { version, expiresOn }: Approval) => {
   const review = await decide(tx, id, reviewerId, 'approved', { version })
+  const { held } = await liveCases(tx, review.subjectId)
+  if (held) {
+    saveCase(tx, held, { status: 'renewed' })
+  }
   await setBadge(tx, review, tx.now)
-  return review
+  if (!expiresOn) {
+    return review
+  }
+  const { timeZone } = await readUser(review.ownerId, tx)
+  if (review.kind !== 'id' || expiresOn < dayIn(tx.now, timeZone)) {
+    throw invalidField('expiresOn', review.kind === 'id' ? 'expiry_past' : 'expiry_not_id')
+  }
+  return saveCase(tx, review, { expiresOn, wakeAt: noticeTime(expiresOn, timeZone) })
 }
 
 export const rejectCase = (tx: Tx, id: string, reviewerId: string, grounds: Grounds) => decide(tx, id, reviewerId, 'rejected', grounds)

@@ -2,7 +2,7 @@ import { clearsIdentityBadge } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { tellPerson } from '@/services/notification/tellPerson'
-import { liveCase, saveCase } from './cases'
+import { liveCases, saveCase } from './cases'
 import { setIdentityVerified } from './identity'
 
 /** Returns the user as the badge rules leave them after a change of display name. */
@@ -10,7 +10,7 @@ export const onNameChange = async (tx: Tx, user: UserRecord) => {
   if (!user.identityVerifiedAt) {
     return user
   }
-  const review = await liveCase(tx, user._id)
+  const { held: review } = await liveCases(tx, user._id)
   if (review && !clearsIdentityBadge(review.label, user.displayName)) {
     return user
   }

@@ -2,7 +2,7 @@ import type { CheckedListing } from '@slr/contract'
 import { clearsOwnerBadge } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import { tellPerson } from '@/services/notification/tellPerson'
-import { liveCase, saveCase, sendForReview, withdrawCase, type Subject } from './cases'
+import { liveCases, saveCase, sendForReview, withdrawCase, type Subject } from './cases'
 
 type OwnedListing = CheckedListing & { _id: string, ownerId: string, title: string }
 
@@ -18,8 +18,8 @@ export const startOwnershipReview = async (tx: Tx, listing: OwnedListing, docIds
 
 /** Whether an edited listing is still what the reviewer checked. If not, its case is closed and its owner is told. */
 export const recheckOwnership = async (tx: Tx, listing: OwnedListing) => {
-  const review = await liveCase(tx, listing._id)
-  if (review?.status !== 'verified' || !review.listing) {
+  const { held: review } = await liveCases(tx, listing._id)
+  if (!review?.listing) {
     return false
   }
   if (!clearsOwnerBadge(review.listing, listing)) {
@@ -32,10 +32,10 @@ export const recheckOwnership = async (tx: Tx, listing: OwnedListing) => {
 
 /** Ends the case of a listing that is being deleted. */
 export const closeOwnershipReviews = async (tx: Tx, listingId: string) => {
-  const review = await liveCase(tx, listingId)
-  if (review?.status === 'pending') {
-    withdrawCase(tx, review)
-  } else if (review?.status === 'verified') {
-    saveCase(tx, review, { status: 'cleared' })
+  const { waiting, held } = await liveCases(tx, listingId)
+  if (waiting) {
+    withdrawCase(tx, waiting)
+  } else if (held) {
+    saveCase(tx, held, { status: 'cleared' })
   }
 }

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream'
 import { Refusal, supportedUserId } from '@slr/contract'
-import { canReadDocument, isGuardedKind, isLoggedView, type DocumentUse } from '@slr/rules'
+import { canReadDocument, dayIn, isGuardedKind, isLoggedView, isStampedView, type DocumentUse } from '@slr/rules'
 import { files } from '@/gateways/files'
 import { Deal } from '@/models/Deal'
 import { Document, type DocumentLink, type DocumentRecord } from '@/models/Document'
@@ -11,6 +11,7 @@ import { readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { isErased } from './attachDocuments'
 import { decryptDocument } from './encryption'
+import { stampImage } from './stampImage'
 
 const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
   const deals = await Deal.find({ _id: { $in: links.map(({ refId }) => refId) } }, { ledger: 0 }).lean()
@@ -25,11 +26,12 @@ const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
 
 const accessTo = async (document: DocumentRecord, viewerId: string) => {
   if (document.ownerId === viewerId) {
-    return { allowed: true, logged: false }
+    return { allowed: true, logged: false, stamp: undefined }
   }
-  const [{ reviewer, suspendedAt }, uses] = await Promise.all([readUser(viewerId), usesOf(document.links)])
-  const viewer = { id: viewerId, reviewer: reviewer && !suspendedAt }
-  return { allowed: canReadDocument(document, uses, viewer), logged: isLoggedView(document, uses, viewer) }
+  const [{ reviewer, suspendedAt, username, timeZone }, uses] = await Promise.all([readUser(viewerId), usesOf(document.links)])
+  const viewer = { id: viewerId, reviewer, suspended: Boolean(suspendedAt) }
+  const stamp = isStampedView(document, uses, viewer) ? `@${username} · ${dayIn(clock.now(), timeZone)}` : undefined
+  return { allowed: canReadDocument(document, uses, viewer), logged: isLoggedView(document, uses, viewer), stamp }
 }
 
 /** A stored file's type and plain bytes. The caller has decided that it may be read. */
@@ -45,6 +47,11 @@ export const openFile = async (document: DocumentRecord | null) => {
 
 export type OpenFile = Awaited<ReturnType<typeof openFile>>
 
+const withStamp = async ({ contentType, stream }: OpenFile, words: string): Promise<OpenFile> => {
+  const bytes = await stampImage(Buffer.concat(await stream.toArray()), contentType, words)
+  return { contentType, stream: Readable.from(bytes), size: bytes.length }
+}
+
 /** Opens a document for someone who may read it, and logs the view where the rules ask for it. To anyone else it does not exist. */
 export const openDocument = async (id: string, viewerId: string) => {
   const document = await Document.findById(id).lean()
@@ -52,9 +59,11 @@ export const openDocument = async (id: string, viewerId: string) => {
   if (!access || !access.allowed) {
     throw new Refusal('not_found')
   }
-  const file = await openFile(document)
+  const { ownerId: personId, kind, contentType } = document
+  const { stamp } = access
+  const file = stamp && contentType !== 'application/pdf' ? await withStamp(await openFile(document), stamp) : await openFile(document)
   if (access.logged) {
-    await transact((tx) => recordAudit(tx, { action: 'document_viewed', actorId: viewerId, personId: document.ownerId, refId: id }))
+    await transact((tx) => recordAudit(tx, { action: 'document_viewed', actorId: viewerId, personId, refId: id, subject: { kind } }))
   }
   return file
 }

@@ -11,20 +11,14 @@ export const keptListing = async (id: string, tx?: Tx) => {
   return listing?.deletedAt ? undefined : listing
 }
 
-const change = async (tx: Tx, id: string, changes: Partial<ListingRecord>) => {
+/** A change that staff make. */
+export const changeListing = async (tx: Tx, listing: ListingRecord, changes: Partial<ListingRecord>) =>
+  storeListing(tx, { ...listing, ...changes }, await readUser(listing.ownerId, tx))
+
+export const setOwnerVerified = async (tx: Tx, id: string, at: Date | null) => {
   const listing = await readById(Listing, id, tx)
-  if (listing) {
-    storeListing(tx, { ...listing, ...changes }, await readUser(listing.ownerId, tx))
-  }
+  return listing && changeListing(tx, listing, { ownerVerified: at !== null, ownerVerifiedAt: at ?? undefined })
 }
-
-export const setOwnerVerified = (tx: Tx, id: string, at: Date | null) => change(tx, id, { ownerVerified: at !== null, ownerVerifiedAt: at ?? undefined })
-
-/** Pauses a listing so that its owner cannot resume it. */
-export const takeDownListing = (tx: Tx, id: string) => change(tx, id, { status: 'paused', takenDownAt: tx.now })
-
-/** Lets the owner resume it, within their plan's limit. */
-export const restoreListing = (tx: Tx, id: string) => change(tx, id, { takenDownAt: undefined })
 
 const activeListingsOf = lookupBy(Listing, 'ownerId', { status: 'active', ...notDeleted })
 

@@ -7,6 +7,7 @@ import { recheckOwnership, startOwnershipReview } from '@/services/badge'
 import { attachDocuments, detachDocuments } from '@/services/document'
 import { newLinkToken } from '@/services/invite/linkToken'
 import { repriceRentals } from '@/services/rental/listingRentals'
+import { screenListing } from '@/services/safety'
 import { readUser } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { notDeleted } from './standing'
@@ -70,6 +71,7 @@ export const createListing = async (tx: Tx, ownerId: string, { ownershipDocIds, 
   }
   lockListingsOf(tx, ownerId)
   await attachPhotos(tx, listing)
+  listing.heldAt = screenListing(tx, listing, owner)
   storeListing(tx, listing, owner)
   await sendForReview(tx, listing, ownershipDocIds)
   return listing
@@ -107,6 +109,7 @@ export const editListing = async (tx: Tx, ownerId: string, id: string, edit: Lis
       listing.ownerVerifiedAt = undefined
     }
   }
+  listing.heldAt = screenListing(tx, listing, owner, before)
   storeListing(tx, listing, owner)
   if (reprice && changesPrice(before, listing)) {
     await repriceRentals(tx, listing)

@@ -8,6 +8,7 @@ import { User } from '@/models/User'
 import { casesOf } from '@/services/badge/queue'
 import { openFile } from '@/services/document/openDocument'
 import { notDeleted } from '@/services/listing/standing'
+import { reportedRef } from '@/services/safety/reportCopies'
 import { readUser } from '@/services/user/directory'
 import { readCursor, toPage } from '@/utils/paging'
 
@@ -38,5 +39,6 @@ export const openListingPhoto = async (listingId: string, key: string) => {
   if (!inQuestion) {
     throw new Refusal('not_found')
   }
-  return openFile(await Document.findOne({ _id: key, links: { $elemMatch: { refId: listingId, purpose: 'photo' } } }).lean())
+  const link = { refId: { $in: [listingId, reportedRef(listingId)] }, purpose: 'photo' }
+  return openFile(await Document.findOne({ _id: key, links: { $elemMatch: link } }).lean())
 }

@@ -1,13 +1,18 @@
 import { z } from 'zod'
 import { invalidField, Refusal, type ReportOutcome, type ReportQuery } from '@slr/contract'
 import { assertNotOwn } from '@slr/rules'
-import type { ListingRecord } from '@/models/Listing'
+import { Listing } from '@/models/Listing'
 import { Report, type ReportRecord } from '@/models/Report'
-import { readById, type Tx } from '@/models/transaction'
+import { readById, readIn, type Tx } from '@/models/transaction'
 import { recordAudit } from '@/services/audit/recordAudit'
-import { keptListing } from '@/services/listing/moderateListing'
+import { changeListing } from '@/services/listing/moderateListing'
+import { tellPerson } from '@/services/notification/tellPerson'
+import { settleReports } from '@/services/safety/reportCopies'
+import { holdsOn } from '@/services/safety/screenListing'
 import { readCursor, toPage } from '@/utils/paging'
-import { setSuspended, setTakenDown, type Warrant } from './measures'
+import { takeDown } from './listingMeasures'
+import { setSuspended } from './suspension'
+import type { Warrant } from './warrant'
 
 const position = z.string()
 
@@ -19,9 +24,42 @@ export const listReports = async ({ status, target, cursor, limit }: ReportQuery
   return toPage(reports, limit, ({ _id }) => _id)
 }
 
-/** The listings that some reports are about, where they still exist. */
-export const reportedListings = async (reports: ReportRecord[], tx?: Tx) =>
-  (await Promise.all(reports.map(({ target, targetId }) => (target === 'listing' ? keptListing(targetId, tx) : undefined)))).flatMap((listing) => listing ?? [])
+/** The listings that some reports are about, where they are still stored. */
+export const reportedListings = async (reports: ReportRecord[], tx?: Tx) => {
+  const listings = reports.filter(({ target }) => target === 'listing').map(({ targetId }) => readById(Listing, targetId, tx))
+  return (await Promise.all(listings)).flatMap((listing) => listing ?? [])
+}
+
+/** Gives the listing as the decision leaves it. Dismissing the last hold on it publishes it. */
+const applyOutcome = async (tx: Tx, report: ReportRecord, outcome: ReportOutcome, warrant: Warrant) => {
+  const { _id, target, targetId, personId, copy, heldWords } = report
+  const [listing] = await reportedListings([report], tx)
+  const title = (copy?.listing ?? listing)?.title
+  const entry = { actorId: warrant.reviewerId, personId, note: warrant.note, ...target === 'listing' && { subject: { kind: target, title } } }
+
+  if (outcome === 'suspended') {
+    await setSuspended(tx, personId, true, warrant)
+    return listing
+  }
+  if (outcome === 'dismissed') {
+    recordAudit(tx, { ...entry, action: 'report_dismissed', refId: _id })
+    if (!heldWords || !listing?.heldAt || listing.deletedAt || await readIn(tx, Report.exists({ ...holdsOn(targetId), _id: { $ne: _id } }))) {
+      return listing
+    }
+    await tellPerson(tx, { userId: personId, type: 'listing_released', refId: targetId, details: { text: listing.title } })
+    return changeListing(tx, listing, { heldAt: undefined })
+  }
+  if (target !== 'listing') {
+    throw invalidField('outcome', 'report_not_listing')
+  }
+  if (listing) {
+    return takeDown(tx, targetId, { ...warrant, reason: warrant.reason ?? report.reason })
+  }
+  // Its owner removed it first.
+  settleReports(tx, { targetId }, outcome)
+  recordAudit(tx, { ...entry, action: 'listing_taken_down', refId: targetId })
+  return undefined
+}
 
 export const resolveReport = async (tx: Tx, id: string, outcome: ReportOutcome, warrant: Warrant) => {
   const report = await readById(Report, id, tx)
@@ -29,16 +67,7 @@ export const resolveReport = async (tx: Tx, id: string, outcome: ReportOutcome, 
     throw report ? new Refusal('wrong_state', 'report_closed') : new Refusal('not_found')
   }
   assertNotOwn(report.personId, warrant.reviewerId)
-  let takenDown: ListingRecord | undefined
-  if (outcome === 'dismissed') {
-    recordAudit(tx, { action: 'report_dismissed', actorId: warrant.reviewerId, personId: report.personId, refId: id, note: warrant.note })
-  } else if (outcome === 'suspended') {
-    await setSuspended(tx, report.personId, true, warrant)
-  } else if (report.target === 'listing') {
-    takenDown = await setTakenDown(tx, report.targetId, true, warrant)
-  } else {
-    throw invalidField('outcome', 'report_not_listing')
-  }
-  tx.update(Report, { _id: id }, { $set: { status: outcome } })
-  return { report: { ...report, status: outcome }, listings: takenDown ? [takenDown] : await reportedListings([report], tx) }
+  const listing = await applyOutcome(tx, report, outcome, warrant)
+  settleReports(tx, { _id: id }, outcome)
+  return { report: { ...report, status: outcome }, listings: listing ? [listing] : [] }
 }

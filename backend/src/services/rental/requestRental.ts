@@ -1,5 +1,5 @@
 import { Refusal, requiredDocSchema, type RentalRequest } from '@slr/contract'
-import { checkRentalDates, dayIn, missingDocuments, quoteRental, takesRequests } from '@slr/rules'
+import { checkRentalDates, dayIn, documentsAskedOf, missingDocuments, quoteRental, takesRequests } from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -41,7 +41,8 @@ export const requestRental = async (tx: Tx, renter: UserRecord, request: RentalR
   const _id = newId()
   const kinds = requiredDocSchema.options
   const attachments = await attachDocuments(tx, { ownerId: renter._id, ids: docIds, kinds, refId: _id, field: 'docIds', purpose: 'requirement' })
-  const missing = missingDocuments(listing.requiredDocs, attachments.map(({ kind }) => kind))
+  const asked = documentsAskedOf(listing, { identityVerified: Boolean(renter.identityVerifiedAt) })
+  const missing = missingDocuments(asked, attachments.map(({ kind }) => kind))
   if (missing.length > 0) {
     throw new Refusal('documents_missing', 'documents_missing', { field: 'docIds', values: { missing: missing.join(',') } })
   }

@@ -1,2 +1,3 @@
 export { assertNotBlocked, blockedIdsFor } from './blocks'
 export { eraseSafety } from './eraseSafety'
+export { screenListing } from './screenListing'

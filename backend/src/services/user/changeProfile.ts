@@ -1,15 +1,19 @@
 import { invalidField, Refusal, type UserChanges } from '@slr/contract'
-import { isTimeZone } from '@slr/rules'
+import { isTimeZone, passesForStaff } from '@slr/rules'
+import { operatorSettings } from '@/config/operator'
 import { readIn, type Tx } from '@/models/transaction'
 import { User, type UserRecord } from '@/models/User'
 import { onNameChange } from '@/services/badge/onNameChange'
 import { onTimeZoneChange } from '@/services/notification/settings'
 import { readUser, saveUser } from './directory'
 
-const claimUsername = async (tx: Tx, user: UserRecord, username: string) => {
+const claimUsername = async (tx: Tx, user: UserRecord, username: string, acceptTerms = false) => {
   const usernameKey = username.toLowerCase()
   if (user.usernameKey === usernameKey) {
     return user
+  }
+  if (passesForStaff(username)) {
+    throw new Refusal('username_taken', 'username_reserved', { field: 'username' })
   }
   if (await readIn(tx, User.exists({ usernameKey }))) {
     throw new Refusal('username_taken', 'username_taken', { field: 'username' })
@@ -18,15 +22,18 @@ const claimUsername = async (tx: Tx, user: UserRecord, username: string) => {
   if (user.usernameKey) {
     throw invalidField('username', 'username_fixed')
   }
-  return saveUser(tx, user, { username, usernameKey })
+  if (!acceptTerms && (operatorSettings.TERMS_URL ?? operatorSettings.PRIVACY_URL)) {
+    throw invalidField('acceptTerms', 'terms_needed')
+  }
+  return saveUser(tx, user, { username, usernameKey, ...acceptTerms && { termsAcceptedAt: tx.now } })
 }
 
-export const changeProfile = async (tx: Tx, userId: string, { username, ...changes }: UserChanges) => {
+export const changeProfile = async (tx: Tx, userId: string, { username, acceptTerms, ...changes }: UserChanges) => {
   if (changes.timeZone && !isTimeZone(changes.timeZone)) {
     throw invalidField('timeZone', 'bad_time_zone')
   }
   const before = await readUser(userId, tx)
-  const user = saveUser(tx, username ? await claimUsername(tx, before, username) : before, changes)
+  const user = saveUser(tx, username ? await claimUsername(tx, before, username, acceptTerms) : before, changes)
   if (user.timeZone !== before.timeZone) {
     onTimeZoneChange(tx, userId)
   }

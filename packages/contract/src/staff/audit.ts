@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { idSchema, instantSchema, pageOf, pageQuerySchema } from '../common'
+import { documentKindSchema } from '../document'
 import { endpoint } from '../endpoint'
 import { profileSchema } from '../user'
 
@@ -18,6 +19,14 @@ export const auditActionSchema = z.enum([
 ])
 export type AuditAction = z.infer<typeof auditActionSchema>
 
+/** What an entry is about, where that is not the account itself: a kind of document, a badge or a listing. */
+const auditSubjectSchema = z.object({
+  kind: z.enum([...documentKindSchema.options, 'identityVerified', 'ownerVerified', 'listing']),
+  /** The listing's title at the time. It goes when its owner deletes their account. */
+  title: z.string().optional(),
+})
+export type AuditSubject = z.infer<typeof auditSubjectSchema>
+
 export const auditEntrySchema = z.object({
   id: idSchema,
   at: instantSchema,
@@ -27,6 +36,7 @@ export const auditEntrySchema = z.object({
   person: profileSchema,
   /** The document, case, report, listing or account. */
   refId: idSchema,
+  subject: auditSubjectSchema.optional(),
   reason: z.string().optional(),
   note: z.string().optional(),
 }).meta({ id: 'AuditEntry' })

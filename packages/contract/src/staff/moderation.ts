@@ -4,7 +4,7 @@ import { endpoint } from '../endpoint'
 import { reportReasonSchema, reportTargetSchema } from '../safety'
 import { profileSchema } from '../user'
 import { caseSchema } from './review'
-import { staffListingSchema, staffUserSchema } from './subjects'
+import { listingCopySchema, staffListingSchema, staffUserSchema } from './subjects'
 
 export const reportOutcomeSchema = z.enum(['dismissed', 'taken_down', 'suspended'])
 export type ReportOutcome = z.infer<typeof reportOutcomeSchema>
@@ -12,14 +12,22 @@ export type ReportOutcome = z.infer<typeof reportOutcomeSchema>
 export const reportStatusSchema = z.enum(['open', ...reportOutcomeSchema.options])
 export type ReportStatus = z.infer<typeof reportStatusSchema>
 
+/** What was reported, as it was then. */
+const reportCopySchema = z.object({ displayName: z.string(), listing: listingCopySchema.optional() })
+export type ReportCopy = z.infer<typeof reportCopySchema>
+
 export const reportSchema = z.object({
   id: idSchema,
   target: reportTargetSchema,
   targetId: idSchema,
-  reporter: profileSchema,
+  /** Absent where the word list held a listing. */
+  reporter: profileSchema.optional(),
+  heldWords: z.array(z.string()).optional(),
   /** The person reported, or the listing's owner. */
   person: profileSchema,
+  /** The listing as it is now, unless it is deleted. */
   listing: staffListingSchema.optional(),
+  copy: reportCopySchema.optional(),
   reason: reportReasonSchema,
   note: z.string(),
   status: reportStatusSchema,
@@ -56,7 +64,7 @@ export const moderationApi = {
     path: '/staff/reports/:id/resolve',
     access: 'staff',
     summary: 'Dismiss a report, take its listing down or suspend the person',
-    body: staffNoteSchema.extend({ outcome: reportOutcomeSchema }),
+    body: staffNoteSchema.extend({ outcome: reportOutcomeSchema, reason: reportReasonSchema.optional() }),
     response: reportSchema,
   }),
   users: endpoint({
@@ -67,10 +75,15 @@ export const moderationApi = {
     response: pageOf(staffUserSchema),
   }),
   user: endpoint({ ...read, path: '/staff/users/:id', summary: 'Read an account with its badges, plan and listings', response: staffUserDetailSchema }),
-  suspend: endpoint({ ...onUser, path: '/staff/users/:id/suspend', summary: 'Suspend an account and hide its listings' }),
+  suspend: endpoint({ ...onUser, path: '/staff/users/:id/suspend', summary: 'Suspend an account, which hides its listings and ends its requests' }),
   reinstate: endpoint({ ...onUser, path: '/staff/users/:id/reinstate', summary: 'End a suspension' }),
-  takeDown: endpoint({ ...onListing, path: '/staff/listings/:id/take-down', summary: 'Take a listing down' }),
-  restore: endpoint({ ...onListing, path: '/staff/listings/:id/restore', summary: 'Let the owner publish a listing again' }),
+  takeDown: endpoint({
+    ...onListing,
+    path: '/staff/listings/:id/take-down',
+    summary: 'Take a listing down, which ends its requests and unpaid rentals. Its owner sees the reason',
+    body: staffNoteSchema.extend({ reason: reportReasonSchema.optional() }),
+  }),
+  restore: endpoint({ ...onListing, path: '/staff/listings/:id/restore', summary: 'Lift a take-down or a hold' }),
   photo: endpoint({
     ...read,
     path: '/staff/listings/:id/photos/:key',

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { badgeKindSchema, caseStatusSchema } from '../badge'
-import { idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, textSchema } from '../common'
+import { daySchema, idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, textSchema } from '../common'
 import { attachmentSchema } from '../document'
 import { endpoint } from '../endpoint'
 import { problem } from '../issues'
@@ -28,6 +28,7 @@ export const caseSchema = z.object({
   decidedAt: instantSchema.optional(),
   decidedBy: profileSchema.optional(),
   claimedBy: profileSchema.optional(),
+  expiresOn: daySchema.optional(),
   reason: z.string().optional(),
   note: z.string().optional(),
 }).meta({ id: 'Case' })
@@ -56,6 +57,9 @@ export const groundsSchema = z.object({
 }).refine(({ reason, note }) => reason !== 'other' || note !== '', { path: ['note'], error: problem('note_needed') })
 export type Grounds = z.output<typeof groundsSchema>
 
+const approvalSchema = z.object({ ...seen, expiresOn: daySchema.optional().meta({ description: 'An ID’s last day, and so the badge’s' }) })
+export type Approval = z.output<typeof approvalSchema>
+
 const onCase = { method: 'post', access: 'staff', response: caseSchema } as const
 
 export const reviewApi = {
@@ -77,7 +81,7 @@ export const reviewApi = {
   }),
   open: endpoint({ ...onCase, path: '/staff/documents/:id/open', summary: 'Read a case, and claim it if it is free', response: caseDetailSchema }),
   release: endpoint({ method: 'post', path: '/staff/documents/:id/release', access: 'staff', summary: 'Give up your claim on a case' }),
-  approve: endpoint({ ...onCase, path: '/staff/documents/:id/approve', summary: 'Grant the badge', body: z.object(seen) }),
+  approve: endpoint({ ...onCase, path: '/staff/documents/:id/approve', summary: 'Grant the badge', body: approvalSchema }),
   reject: endpoint({ ...onCase, path: '/staff/documents/:id/reject', summary: 'Refuse the badge', body: groundsSchema }),
   revoke: endpoint({ ...onCase, path: '/staff/documents/:id/revoke', summary: 'Take a granted badge away', body: groundsSchema }),
 }

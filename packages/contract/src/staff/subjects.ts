@@ -3,13 +3,24 @@ import { checkedListingSchema } from '../badge'
 import { idSchema, instantSchema } from '../common'
 import { planSchema, profileSchema } from '../user'
 
-/** A listing as staff see it: never with its protected details or its link. */
-export const staffListingSchema = checkedListingSchema.extend({
+/** What a listing shows to others: never its protected details or its link. */
+export const listingCopySchema = checkedListingSchema.extend({
   id: idSchema,
   title: z.string(),
   description: z.string(),
+  features: z.array(z.string()),
+  priceMinor: z.int(),
+  depositMinor: z.int(),
+  currency: z.string(),
+  period: z.string(),
+}).meta({ id: 'ListingCopy' })
+export type ListingCopy = z.infer<typeof listingCopySchema>
+
+export const staffListingSchema = listingCopySchema.extend({
   ownerVerified: z.boolean(),
   takenDown: z.boolean(),
+  /** The word list keeps it from everyone but its owner until staff have looked. */
+  held: z.boolean(),
 }).meta({ id: 'StaffListing' })
 export type StaffListing = z.infer<typeof staffListingSchema>
 

@@ -8,6 +8,7 @@ import { loanProblems } from './loan'
 import { notificationProblems } from './notification'
 import { payingProblems } from './paying'
 import { rentalProblems } from './rental'
+import { trustProblems } from './trust'
 
 const inLanguage = <L extends 'en' | 'fr'>(language: L) => ({
   ...commonProblems[language],
@@ -19,6 +20,7 @@ const inLanguage = <L extends 'en' | 'fr'>(language: L) => ({
   ...notificationProblems[language],
   ...payingProblems[language],
   ...rentalProblems[language],
+  ...trustProblems[language],
 })
 
 const en = inLanguage('en')

@@ -1,0 +1,35 @@
+import { Refusal } from '@slr/contract'
+import { assertNotOwn } from '@slr/rules'
+import type { Tx } from '@/models/transaction'
+import { recordAudit } from '@/services/audit/recordAudit'
+import { syncOwnerListings } from '@/services/listing/moderateListing'
+import { tellPerson } from '@/services/notification/tellPerson'
+import { settleReports } from '@/services/safety/reportCopies'
+import { forgetSuspension } from '@/services/safety/suspensionMarks'
+import { readUser, saveUser } from '@/services/user/directory'
+import type { Warrant } from './warrant'
+
+/** Suspends an account, which hides its listings and settles the open reports about the person, or ends the suspension. */
+export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { reviewerId, note }: Warrant) => {
+  const user = await readUser(id, tx)
+  assertNotOwn(id, reviewerId)
+  if (suspended && user.reviewer) {
+    throw new Refusal('forbidden', 'suspend_reviewer')
+  }
+  if (!suspended && !user.suspendedAt) {
+    throw new Refusal('wrong_state')
+  }
+  const changed = saveUser(tx, user, { suspendedAt: suspended ? user.suspendedAt ?? tx.now : undefined })
+  await syncOwnerListings(tx, changed)
+  if (suspended) {
+    settleReports(tx, { targetId: id }, 'suspended')
+  } else {
+    forgetSuspension(tx, id)
+  }
+  const action = suspended ? 'user_suspended' : 'user_reinstated'
+  recordAudit(tx, { action, actorId: reviewerId, personId: id, refId: id, note })
+  if (suspended !== Boolean(user.suspendedAt)) {
+    await tellPerson(tx, { userId: id, type: action, refId: id })
+  }
+  return changed
+}

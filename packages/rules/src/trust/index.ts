@@ -1,0 +1,4 @@
+export * from './heldWords'
+export * from './usernames'
+export * from './requiredDocuments'
+export * from './suspension'
