@@ -50,6 +50,7 @@ it('opens only sign-in, pages and listings to a visitor', async () => {
     'GET /unsubscribe/:token',
     'GET /users/username-available',
     'POST /auth/apple',
+    'POST /auth/apple/notifications',
     'POST /auth/email',
     'POST /auth/email/code',
     'POST /auth/email/verify',

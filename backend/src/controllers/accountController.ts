@@ -1,6 +1,7 @@
 import type { accountApi } from '@slr/contract'
 import type { UserRecord } from '@/models/User'
 import { presentSession, presentUser } from '@/presenters/user'
+import { applyAppleNotice, proveAppleNotice, type AppleNotice } from '@/services/account/appleNotice'
 import { deleteAccount } from '@/services/account/deleteAccount'
 import { listProviders, proveIdentity, signInWithProvider, type Proof } from '@/services/account/providerSignIn'
 import type { Call, Handler } from './handler'
@@ -15,6 +16,10 @@ export const proveGoogle = ({ body }: Call<Api['signInWithGoogle']>) => proveIde
 
 export const signIn: Handler<Api['signInWithGoogle'], Proof> = async ({ tx, prepared, language }) =>
   presentSession(await signInWithProvider(tx, prepared, language))
+
+export const proveNotice = ({ body }: Call<Api['appleNotice']>) => proveAppleNotice(body.payload)
+
+export const takeNotice: Handler<Api['appleNotice'], AppleNotice> = ({ tx, prepared }) => applyAppleNotice(tx, prepared).then(() => ({}))
 
 export const remove = ({ user }: Call<Api['remove']>) => deleteAccount(user._id)
 

@@ -1,10 +1,15 @@
 import { Schema } from 'mongoose'
+import type { Provider } from '@slr/contract'
 import { defineModel } from './defineModel'
 
 /** One signed-in device. Tokens are kept only as hashes. */
 export interface SessionRecord {
   _id: string
   userId: string
+  /** Absent on the oldest sessions, of which the provider is not known either. */
+  startedAt?: Date
+  /** Absent after a sign-in by email. */
+  provider?: Provider
   /** The newest access token and the one before it, which requests in flight may still carry. */
   access: { hash: string, expiresAt: Date }[]
   refreshHash: string
@@ -16,6 +21,8 @@ export interface SessionRecord {
 const schema = new Schema<SessionRecord>({
   _id: String,
   userId: String,
+  startedAt: Date,
+  provider: String,
   access: [{ _id: false, hash: String, expiresAt: Date }],
   refreshHash: String,
   spentRefreshHash: String,

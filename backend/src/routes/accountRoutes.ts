@@ -29,6 +29,7 @@ const refusingWithForm = ({ endpoint, serve }: Route): Route => ({
 export const accountRoutes = [
   route(accountApi.providers, accountController.providers),
   route(accountApi.signInWithApple, accountController.signIn, { prepare: accountController.proveApple }),
+  route(accountApi.appleNotice, accountController.takeNotice, { prepare: accountController.proveNotice }),
   route(accountApi.signInWithGoogle, accountController.signIn, { prepare: accountController.proveGoogle }),
   route(accountApi.remove, accountController.showRemoved, { prepare: accountController.remove }),
   ...[

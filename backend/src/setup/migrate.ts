@@ -2,6 +2,7 @@ import { SettingsError } from '@/config/env'
 import { Meta } from '@/models/Meta'
 import { addStayTerms } from './migrations/addStayTerms'
 import { indexListingDates } from './migrations/indexListingDates'
+import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { refileListings } from './migrations/refileListings'
 
 /** Takes the stored data one format version up. Servers may start together or die midway, so it must be safe to repeat. */
@@ -16,6 +17,7 @@ const inOrder = (steps: Migration[]): Migration => async () => {
 const toFormat3 = inOrder([
   addStayTerms,
   indexListingDates,
+  nameAuditSubjects,
 ])
 
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */

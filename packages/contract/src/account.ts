@@ -42,6 +42,14 @@ export const accountApi = {
     body: appleSignInSchema,
     response: sessionSchema,
   }),
+  appleNotice: endpoint({
+    method: 'post',
+    path: '/auth/apple/notifications',
+    access: 'public',
+    summary: 'Take Apple’s signed notice that a sign-in was revoked, and end its sessions',
+    body: z.object({ payload: z.string().min(1).max(8000) }),
+    response: z.object({}),
+  }),
   signInWithGoogle: endpoint({
     method: 'post',
     path: '/auth/google',

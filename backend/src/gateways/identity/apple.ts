@@ -1,11 +1,20 @@
 import { SignJWT } from 'jose'
 import { z } from 'zod'
 import type { AppleSettings } from '@/config/providers'
-import { emailVerified, identityVerifier } from './identityToken'
+import { claimsReader, emailVerified, identityVerifier, tokenRefused } from './identityToken'
 
 const issuer = 'https://appleid.apple.com'
 
-/** Checks Apple's identity tokens, and gets and revokes the grant behind them. */
+// Apple's guide shows the event as an object, and its servers send it as JSON text.
+const noticeSchema = z.object({
+  iat: z.number(),
+  events: z.preprocess((event) => (typeof event === 'string' ? JSON.parse(event) : event), z.object({ type: z.string(), sub: z.string() })),
+})
+
+// Its guide has spelled a deletion both ways.
+const revocations = ['consent-revoked', 'account-delete', 'account-deleted']
+
+/** Checks Apple's identity tokens and notices, and gets and revokes the grant behind them. */
 export const appleGateway = ({ appId, teamId, keyId, privateKey, url }: AppleSettings) => {
   const clientSecret = () => new SignJWT()
     .setProtectedHeader({ alg: 'ES256', kid: keyId })
@@ -25,8 +34,21 @@ export const appleGateway = ({ appId, teamId, keyId, privateKey, url }: AppleSet
     return response
   }
 
+  const signer = { name: 'Apple', issuers: [issuer], audiences: [appId], keysUrl: new URL('/auth/keys', url).href }
+  const readClaims = claimsReader(signer)
+
   return {
-    verify: identityVerifier({ name: 'Apple', issuers: [issuer], audiences: [appId], keysUrl: new URL('/auth/keys', url).href, vouchesForEmail: emailVerified }),
+    verify: identityVerifier({ ...signer, vouchesForEmail: emailVerified }),
+
+    /** Reads a server-to-server notification. */
+    readNotice: async (payload: string, now: Date) => {
+      const notice = noticeSchema.safeParse(await readClaims(payload, now)).data
+      if (!notice) {
+        throw tokenRefused(signer.name)
+      }
+      // The time is in whole seconds, so it stands for the end of its second.
+      return { revoked: revocations.includes(notice.events.type), subject: notice.events.sub, sentAt: new Date((notice.iat + 1) * 1000) }
+    },
 
     /** Spends a sign-in's authorization code for a refresh token. */
     exchange: async (code: string) => {

@@ -11,11 +11,14 @@ export interface VerifiedIdentity {
   name?: string
 }
 
-interface Issuer {
+interface Signer {
   name: string
   issuers: string[]
   audiences: string[]
   keysUrl: string
+}
+
+interface Issuer extends Signer {
   vouchesForEmail: (claims: JWTPayload) => boolean
 }
 
@@ -32,15 +35,26 @@ const isTokenFault = (error: unknown) =>
 
 const asText = (claim: unknown) => typeof claim === 'string' ? claim : undefined
 
-/** Makes the check of one provider's tokens: signature, issuer, audience, expiry and nonce. */
-export const identityVerifier = ({ name, issuers, audiences, keysUrl, vouchesForEmail }: Issuer) => {
+/** Makes the check of anything that one provider signs: signature, issuer, audience and expiry. */
+export const claimsReader = ({ name, issuers, audiences, keysUrl }: Signer) => {
   const keys = createRemoteJWKSet(new URL(keysUrl))
 
-  return async (token: string, nonce: string | undefined, now: Date): Promise<VerifiedIdentity> => {
+  return async (token: string, now: Date) => {
     const { payload } = await jwtVerify(token, keys, { algorithms: ['RS256'], issuer: issuers, audience: audiences, currentDate: now, clockTolerance })
       .catch((error: unknown) => {
         throw isTokenFault(error) ? tokenRefused(name) : new Refusal('unavailable', 'provider_unreachable', { values: { provider: name } })
       })
+    return payload
+  }
+}
+
+/** Makes the check of one provider's identity tokens, which must also carry the nonce. */
+export const identityVerifier = ({ vouchesForEmail, ...signer }: Issuer) => {
+  const { name } = signer
+  const readClaims = claimsReader(signer)
+
+  return async (token: string, nonce: string | undefined, now: Date): Promise<VerifiedIdentity> => {
+    const payload = await readClaims(token, now)
     if (!payload.sub || !payload.exp || !nonce || payload.nonce !== nonce) {
       throw tokenRefused(name)
     }

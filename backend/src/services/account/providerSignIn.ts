@@ -50,7 +50,7 @@ export const signInWithProvider = async (tx: Tx, proof: Proof, language: Languag
   const identity = await readById(Identity, _id, tx)
   const user = identity ? await readUser(identity.userId, tx) : await joinOrCreate(tx, proof, _id, language)
   tx.update(Identity, { _id }, { $set: { userId: user._id, sealedGrant: proof.sealedGrant || identity?.sealedGrant } }, { upsert: true })
-  return startSession(tx, user)
+  return startSession(tx, user, proof.provider)
 }
 
 const identitiesOf = lookupBy(Identity, 'userId')

@@ -1,4 +1,4 @@
-import { Refusal } from '@slr/contract'
+import { Refusal, type Provider } from '@slr/contract'
 import { Session, type SessionRecord } from '@/models/Session'
 import { lookupBy, readById, transact, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -34,10 +34,10 @@ const issueTokens = (sessionId: string, now: Date) => {
   }
 }
 
-export const startSession = (tx: Tx, user: UserRecord): SignedIn => {
+export const startSession = (tx: Tx, user: UserRecord, provider?: Provider): SignedIn => {
   const _id = newId()
   const { tokens, access, renewal } = issueTokens(_id, tx.now)
-  tx.insert(Session, { _id, userId: user._id, access: [access], ...renewal })
+  tx.insert(Session, { _id, userId: user._id, startedAt: tx.now, provider, access: [access], ...renewal })
   return { ...tokens, user }
 }
 
@@ -76,6 +76,15 @@ export const signOut = async (tx: Tx, refreshToken: string) => {
 }
 
 const sessionsOf = lookupBy(Session, 'userId')
+
+/** Ends the sessions that a provider had opened by the time it stopped vouching for a person. */
+export const endProviderSessions = async (tx: Tx, userId: string, provider: Provider, until: Date) => {
+  for (const session of await sessionsOf(userId, tx)) {
+    if (!session.startedAt || (session.provider === provider && session.startedAt <= until)) {
+      await endSession(tx, session)
+    }
+  }
+}
 
 /** Signs a person out everywhere and returns nothing of their sessions. */
 export const eraseSessions = async (tx: Tx, userId: string) => {
