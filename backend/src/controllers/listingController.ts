@@ -1,10 +1,11 @@
 import type { listingApi } from '@slr/contract'
-import { presentBrowsed, presentCalendar, presentListing, presentPublicProfile } from '@/presenters/listing'
+import { presentBrowsed, presentCalendar, presentCard, presentListing, presentPublicProfile } from '@/presenters/listing'
 import { browseListings } from '@/services/listing/browseListings'
 import * as calendars from '@/services/listing/calendar'
 import { deleteListing } from '@/services/listing/deleteListing'
 import { findPublicProfile, listOwnListings, viewAsOwner } from '@/services/listing/ownListings'
 import { openPhoto, sizePhotos } from '@/services/listing/photos'
+import { listSaved, saveListing, unsaveListing } from '@/services/listing/savedListings'
 import { createListing, editListing, replaceListingLink } from '@/services/listing/saveListing'
 import { suggestValues } from '@/services/listing/suggest'
 import { viewByLink, viewListing, type ListingView } from '@/services/listing/viewListing'
@@ -20,6 +21,15 @@ export const browse: Handler<Api['browse']> = async ({ user, query }) => present
 export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({ items: await suggestValues(user?._id, query), nextCursor: null })
 
 export const mine: Handler<Api['mine']> = async ({ user, query }) => mapPage(await listOwnListings(user, query), presentListing)
+
+export const saved: Handler<Api['saved']> = async ({ user }) => ({
+  items: (await listSaved(user._id)).map(({ id, title, view }) => ({ id, title, listing: view && presentCard(view) })),
+  nextCursor: null,
+})
+
+export const save: Handler<Api['save']> = ({ tx, user, params, body }) => saveListing(tx, user._id, params.id, body.linkToken)
+
+export const unsave: Handler<Api['unsave']> = ({ tx, user, params }) => unsaveListing(tx, user._id, params.id)
 
 export const byLink: Handler<Api['byLink']> = async ({ user, params }) => {
   const view = await viewByLink(user?._id, params.linkToken)

@@ -14,6 +14,8 @@ export const linkPageTexts = defineTexts({
     deadHint: 'Ask the person who sent it for a new one. If you have already opened it, you will find it in the app.',
     toApp: 'Go to the app',
     photos: 'Photos',
+    pausedTitle: 'This listing is paused',
+    pausedHint: 'Keep your invite. Until it expires, it opens again once the owner resumes the listing.',
   },
   fr: {
     loan_borrower: '@%{username} demande à emprunter',
@@ -28,5 +30,7 @@ export const linkPageTexts = defineTexts({
     deadHint: 'Demandez-en un nouveau à la personne qui l’a envoyé. Si vous l’avez déjà ouvert, vous le retrouverez dans l’application.',
     toApp: 'Aller à l’application',
     photos: 'Photos',
+    pausedTitle: 'Cette annonce est en pause',
+    pausedHint: 'Gardez votre invitation. Tant qu’elle n’a pas expiré, elle s’ouvrira dès que l’annonce sera réactivée.',
   },
 })

@@ -77,3 +77,14 @@ export const deadLinkPage = (language: Language): WebPage => ({
     </section>
     <a class="button secondary" href="/app/">${linkPageTexts(language, 'toApp')}</a>`,
 })
+
+/** For an invite that will work again once its listing is resumed. It says nothing of the listing. */
+export const pausedPage = (language: Language): WebPage => ({
+  language,
+  title: linkPageTexts(language, 'pausedTitle'),
+  body: html`
+    <section class="card centered">
+      <h1>${linkPageTexts(language, 'pausedTitle')}</h1>
+      <p class="muted">${linkPageTexts(language, 'pausedHint')}</p>
+    </section>`,
+})

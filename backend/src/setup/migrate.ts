@@ -4,6 +4,7 @@ import { addStayTerms } from './migrations/addStayTerms'
 import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { refileListings } from './migrations/refileListings'
+import { saveInvitedListings } from './migrations/saveInvitedListings'
 
 /** Takes the stored data one format version up. Servers may start together or die midway, so it must be safe to repeat. */
 type Migration = () => Promise<void>
@@ -17,6 +18,7 @@ const inOrder = (steps: Migration[]): Migration => async () => {
 const toFormat3 = inOrder([
   addStayTerms,
   indexListingDates,
+  saveInvitedListings,
   nameAuditSubjects,
 ])
 

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { idSchema, instantSchema, pageOf, pageQuerySchema, textSchema } from './common'
 import { dealKindSchema, inboxItemSchema } from './deal'
 import { endpoint } from './endpoint'
+import { askedListingSchema } from './question'
 import { refusalSchema } from './refusal'
 import { profileSchema } from './user'
 
@@ -54,8 +55,12 @@ export const messagePageSchema = pageOf(messageSchema).extend({
   open: z.boolean(),
   /** The other party, or for staff the person being helped. */
   other: profileSchema.optional(),
-  /** Absent in a support chat. */
+  /** Absent in a support chat and a question. */
   dealKind: dealKindSchema.optional(),
+  /** What a question is about. */
+  listing: askedListingSchema.optional(),
+  /** The request whose chat has taken a question's messages over. */
+  movedTo: idSchema.optional(),
   /** The number of the last message that the viewer has read. */
   readNumber: z.int(),
 })
@@ -65,7 +70,8 @@ const unreadChatSchema = z.object({
   id: idSchema,
   unread: z.int(),
   last: messageSchema,
-  /** Absent in a support chat. */
+  question: z.object({ listing: askedListingSchema, other: profileSchema }).optional(),
+  /** Absent in a support chat and a question. */
   deal: inboxItemSchema.pick({ kind: true, other: true, title: true, amountMinor: true, currency: true }).optional(),
 }).meta({ id: 'UnreadChat' })
 export type UnreadChat = z.infer<typeof unreadChatSchema>

@@ -210,7 +210,7 @@ const suggestionQuerySchema = z.object({ field: z.enum(['location', 'features'])
 export type SuggestionQuery = z.output<typeof suggestionQuerySchema>
 
 /** The end date is the day of return, so it is free for the next rental. */
-const takenRangeSchema = z.object({ startDate: daySchema, endDate: daySchema })
+export const takenRangeSchema = z.object({ startDate: daySchema, endDate: daySchema })
 
 export const listingCalendarSchema = z.object({
   /** `blockId` marks, for the owner, the dates that they blocked themselves. */
@@ -227,7 +227,18 @@ export const publicProfileSchema = profileSchema.extend({
 export type PublicProfile = z.infer<typeof publicProfileSchema>
 
 /** The token that opens a private listing. */
-const linkQuerySchema = z.object({ linkToken: z.string().max(100).optional() })
+export const linkQuerySchema = z.object({ linkToken: z.string().max(100).optional() })
+
+export const MAX_SAVED_LISTINGS = 200
+
+const savedListingSchema = z.object({
+  id: idSchema,
+  /** As it was when saved. */
+  title: z.string(),
+  /** Absent while the person cannot open it. */
+  listing: listingCardSchema.optional(),
+}).meta({ id: 'SavedListing' })
+export type SavedListing = z.infer<typeof savedListingSchema>
 
 export const listingApi = {
   browse: endpoint({
@@ -254,6 +265,21 @@ export const listingApi = {
     query: pageQuerySchema,
     response: pageOf(listingSchema),
   }),
+  saved: endpoint({
+    method: 'get',
+    path: '/listings/saved',
+    access: 'account',
+    summary: 'List the listings that you saved or were invited to, latest first',
+    response: pageOf(savedListingSchema),
+  }),
+  save: endpoint({
+    method: 'put',
+    path: '/listings/:id/saved',
+    access: 'account',
+    summary: 'Save a listing. One saved by its link then opens by its id, until that link is replaced.',
+    body: linkQuerySchema,
+  }),
+  unsave: endpoint({ method: 'delete', path: '/listings/:id/saved', access: 'account', summary: 'Take a listing off your saved ones' }),
   byLink: endpoint({
     method: 'get',
     path: '/listings/link/:linkToken',

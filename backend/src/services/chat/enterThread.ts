@@ -1,9 +1,11 @@
-import { Refusal, SUPPORT_SENDER, supportedUserId, type DealKind } from '@slr/contract'
+import { isQuestionThread, Refusal, SUPPORT_SENDER, supportedUserId, type DealKind } from '@slr/contract'
 import { planLimits } from '@slr/rules'
+import type { QuestionRecord } from '@/models/Question'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { findDeal, otherParty } from '@/services/deal/findDeal'
 import { behaviourOf } from '@/services/deal/kinds'
+import { findQuestion, isQuestionOpen } from '@/services/question/questions'
 import { recallUser, readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 
@@ -13,6 +15,9 @@ export interface Seat {
   reader: string
   otherReader?: string
   dealKind?: DealKind
+  question?: QuestionRecord
+  /** The rental whose chat a question has become. The rest is then their place in that chat. */
+  movedTo?: string
   /** Why they cannot write, if they cannot. */
   barrier?: Refusal
 }
@@ -40,9 +45,19 @@ const enterDeal = async (threadId: string, user: UserRecord, tx?: Tx): Promise<S
   return open && !(await recallUser(otherReader ?? ''))?.deletedAt ? seat : { ...seat, barrier: new Refusal('wrong_state', 'chat_closed') }
 }
 
-/** Finds a person's place in a loan's, a rental's or a support chat. To anyone else it does not exist. */
+const enterQuestion = async (threadId: string, user: UserRecord, tx?: Tx): Promise<Seat> => {
+  const question = await findQuestion(threadId, user._id, tx)
+  if (question.rentalId) {
+    return { ...await enterDeal(question.rentalId, user, tx), movedTo: question.rentalId }
+  }
+  const barrier = await isQuestionOpen(question) ? undefined : new Refusal('wrong_state', 'chat_closed')
+  return { reader: user._id, otherReader: otherParty(question, user._id), question, barrier }
+}
+
+/** Finds a person's place in a loan's, a rental's, a question's or a support chat. To anyone else it does not exist. */
 export const enterThread = async (threadId: string, user: UserRecord, tx?: Tx): Promise<Seat> => {
   const supportedId = supportedUserId(threadId)
-  const seat = await (supportedId === undefined ? enterDeal(threadId, user, tx) : enterSupport(supportedId, user))
+  const enter = isQuestionThread(threadId) ? enterQuestion : enterDeal
+  const seat = await (supportedId === undefined ? enter(threadId, user, tx) : enterSupport(supportedId, user))
   return user.suspendedAt ? { ...seat, barrier: new Refusal('forbidden', 'suspended') } : seat
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod'
-import type { PageQuery } from '@slr/contract'
+import { isQuestionThread, type PageQuery } from '@slr/contract'
 import { Deal } from '@/models/Deal'
 import { Message } from '@/models/Message'
+import { Question } from '@/models/Question'
 import { Thread, type ThreadRecord } from '@/models/Thread'
 import { defineLookup, readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -59,8 +60,12 @@ const dealOf = defineLookup(Deal, {
 export const listUnread = async (userId: string, query: PageQuery) => {
   const { items: threads, nextCursor } = await listThreads({ unreadFor: userId }, query)
   const items = await Promise.all(threads.map(async (thread) => {
-    const [[last], [deal]] = await Promise.all([lastMessageOf(thread), dealOf(thread._id)])
-    return last ? [{ unread: unreadIn(thread, userId), last, deal }] : []
+    const [[last], [deal], question] = await Promise.all([
+      lastMessageOf(thread),
+      dealOf(thread._id),
+      isQuestionThread(thread._id) ? readById(Question, thread._id) : undefined,
+    ])
+    return last ? [{ unread: unreadIn(thread, userId), last, deal, question }] : []
   }))
   return { items: items.flat(), nextCursor }
 }

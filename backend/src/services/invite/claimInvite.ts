@@ -1,14 +1,19 @@
 import { Refusal } from '@slr/contract'
 import { Invite, type InviteRecord } from '@/models/Invite'
 import type { Tx } from '@/models/transaction'
+import { keepListing } from '@/services/listing/savedListings'
 import { viewListing } from '@/services/listing/viewListing'
 import { joinLoan } from '@/services/loan/joinLoan'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { assertNotBlocked } from '@/services/safety'
-import { findInvite } from './findInvite'
+import { findInvite, isPaused } from './findInvite'
 
 const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, userId: string) => {
+  if (await isPaused(refId, tx)) {
+    throw new Refusal('wrong_state', 'invite_paused')
+  }
   const { listing } = await viewListing(userId, refId, { inviteToken: token }, tx)
+  keepListing(tx, userId, listing)
   await tellPerson(tx, { userId: creatorId, otherId: userId, type: 'invite_claimed', screen: 'listing', refId, details: { text: listing.title } })
 }
 

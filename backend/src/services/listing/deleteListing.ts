@@ -1,5 +1,9 @@
+import { CalendarAddress } from '@/models/CalendarAddress'
+import { CalendarFeed } from '@/models/CalendarFeed'
 import { Invite } from '@/models/Invite'
 import { Listing, type ListingRecord } from '@/models/Listing'
+import { Question } from '@/models/Question'
+import { SavedListing } from '@/models/SavedListing'
 import { readIn, transact, type Tx } from '@/models/transaction'
 import { closeOwnershipReviews } from '@/services/badge'
 import { detachDocuments } from '@/services/document'
@@ -14,6 +18,8 @@ import { findOwnListing } from './viewListing'
 const markDeleted = async (tx: Tx, listing: ListingRecord) => {
   storeListing(tx, { ...listing, status: 'paused', deletedAt: tx.now }, await readUser(listing.ownerId, tx))
   withdrawInvites(tx, listing._id)
+  tx.remove(CalendarFeed, { listingId: listing._id })
+  tx.remove(SavedListing, { listingId: listing._id })
   await closeOwnershipReviews(tx, listing._id)
 }
 
@@ -23,13 +29,14 @@ const purgeUnlessRented = async (tx: Tx, id: string) => {
     tx.remove(Listing, { _id: id })
     recentListings.forgetAfter(tx, id)
     releaseListing(tx, id)
+    tx.remove(CalendarAddress, { _id: id })
     await detachDocuments(tx, id)
   }
 }
 
 export const deleteListing = async (tx: Tx, ownerId: string, id: string) => markDeleted(tx, await findOwnListing(ownerId, id, tx))
 
-/** Removes the listings and invites of an account that is being deleted. */
+/** Removes the listings, invites and saved listings of an account that is being deleted. */
 export const eraseListings = async (tx: Tx, ownerId: string) => {
   lockListingsOf(tx, ownerId)
   for (const listing of await readIn(tx, Listing.find({ ownerId }).lean())) {
@@ -37,6 +44,8 @@ export const eraseListings = async (tx: Tx, ownerId: string) => {
     await purgeUnlessRented(tx, listing._id)
   }
   tx.remove(Invite, { creatorId: ownerId })
+  tx.remove(SavedListing, { userId: ownerId })
+  tx.remove(Question, { askerId: ownerId, lastMessageAt: { $exists: false } })
 }
 
 /** Erases deleted listings for good. It waits an hour, so that a request sent at the moment of deletion is counted. */

@@ -2,12 +2,14 @@ import { Refusal } from '@slr/contract'
 import { isListed, mayOpenListing, type ListingStanding, type ListingVisitor } from '@slr/rules'
 import { Invite } from '@/models/Invite'
 import { Listing, type ListingRecord } from '@/models/Listing'
+import { savedId, SavedListing } from '@/models/SavedListing'
 import { lookupBy, readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { rentalAccess } from '@/services/rental/listingRentals'
 import { blockedIdsFor } from '@/services/safety'
 import { recallUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
+import { digest } from '@/utils/tokens'
 import { standingOf } from './standing'
 import { recentListings } from './storeListing'
 
@@ -33,7 +35,11 @@ const isInvited = async ({ _id: refId, linkToken }: ListingRecord, viewerId: str
   if (tokens.inviteToken && await Invite.exists({ token: tokens.inviteToken, refId, claimedBy: { $exists: false }, expiresAt: { $gt: clock.now() } })) {
     return true
   }
-  return viewerId !== undefined && await Invite.exists({ claimedBy: viewerId, refId }) !== null
+  if (viewerId === undefined) {
+    return false
+  }
+  return (await readById(SavedListing, savedId(viewerId, refId)))?.linkHash === digest(linkToken)
+    || await Invite.exists({ claimedBy: viewerId, refId }) !== null
 }
 
 const noRental = { live: false, paid: false }

@@ -8,6 +8,7 @@ import { requireDealRoom } from '@/services/deal/requireDealRoom'
 import { insertDeal } from '@/services/deal/saveDeal'
 import { attachDocuments } from '@/services/document'
 import { viewListing } from '@/services/listing/viewListing'
+import { carryQuestion } from '@/services/question/questions'
 import { requireFreeDates } from '@/services/reservation/reservations'
 import { assertNotBlocked } from '@/services/safety'
 import { newId } from '@/utils/tokens'
@@ -64,6 +65,7 @@ export const requestRental = async (tx: Tx, renter: UserRecord, request: RentalR
     ...facts,
     ...standingOf(facts, tx.now),
   })
+  await carryQuestion(tx, rental)
   await recordEvent(tx, rental, 'rental_requested', renter._id, { amountMinor: totalMinor, currency })
   return rental
 }

@@ -1,5 +1,6 @@
 export * from './describe'
 export * from './edits'
+export * from './imported'
 export * from './links'
 export * from './picking'
 export * from './search'

@@ -1,0 +1,100 @@
+import { runInNewContext } from 'node:vm'
+import ICAL from 'ical.js'
+import { dayIn, firstFreeDay, type DateRange } from '@slr/rules'
+import { FeedError } from './fetchFeed'
+
+// Booking sites write a bare date without VALUE=DATE.
+ICAL.design.strict = false
+
+/** Ends the id of every event that we export. */
+const OUR_MARK = '@shared-loan-rental'
+/** A rule of repeats that never comes true keeps the library searching. */
+const LONGEST_READ = 1500
+
+interface Span {
+  today: string
+  /** Dates from this day on are left out. */
+  horizon: string
+  /** The owner's, for times in UTC. */
+  timeZone: string
+}
+
+const dayWritten = (time: ICAL.Time) => time.toString().slice(0, 10)
+
+const isMidnight = (time: ICAL.Time) => time.isDate || time.hour + time.minute + time.second === 0
+
+/** A time counts on the day written, which is the property's own. A day that is held past noon is taken. */
+const rangeOf = (start: ICAL.Time, end: ICAL.Time, timeZone: string): DateRange => {
+  const inUtc = start.zone === ICAL.Timezone.utcTimezone && !(isMidnight(start) && isMidnight(end))
+  const dayOf = (time: ICAL.Time, seconds: number) => {
+    const moved = time.clone().adjust(0, 0, 0, time.isDate ? 0 : seconds)
+    return inUtc ? dayIn(moved.toJSDate(), timeZone) : dayWritten(moved)
+  }
+  const startDate = dayOf(start, 0)
+  return { startDate, endDate: firstFreeDay({ startDate, endDate: dayOf(end, 12 * 3600 - 1) }) }
+}
+
+const isCancelled = ({ component }: ICAL.Event) => String(component.getFirstPropertyValue('status')).toUpperCase() === 'CANCELLED'
+
+function* occurrencesOf(event: ICAL.Event, { horizon, timeZone }: Span) {
+  if (!event.isRecurring()) {
+    yield* isCancelled(event) ? [] : [rangeOf(event.startDate, event.endDate, timeZone)]
+    return
+  }
+  const starts = event.iterator()
+  for (let start = starts.next(); start && dayWritten(start) < horizon; start = starts.next()) {
+    const { item, startDate, endDate } = event.getOccurrenceDetails(start)
+    yield* isCancelled(item) ? [] : [rangeOf(startDate, endDate, timeZone)]
+  }
+}
+
+/** Each event with the changes to its single repeats. A change whose series is not in the file stands alone. */
+const eventsOf = (calendar: ICAL.Component) => {
+  const events = calendar.getAllSubcomponents('vevent')
+    .filter((component) => component.hasProperty('dtstart'))
+    .map((component) => new ICAL.Event(component, { exceptions: [], strictExceptions: false }))
+    .filter(({ uid }) => !uid?.endsWith(OUR_MARK))
+  const series = new Map(events.filter((event) => event.isRecurring() && !event.isRecurrenceException()).map((event) => [event.uid, event]))
+  return events.filter((event) => {
+    const changed = event.isRecurrenceException() ? series.get(event.uid) : undefined
+    changed?.relateException(event)
+    return !changed
+  })
+}
+
+const readRanges = (text: string, span: Span) => {
+  const parsed = ICAL.parse(text) as unknown[]
+  const calendars = (typeof parsed[0] === 'string' ? [parsed] : parsed).map((data) => new ICAL.Component(data as unknown[]))
+  if (calendars.length === 0 || calendars.some(({ name }) => name !== 'vcalendar')) {
+    throw new FeedError('unreadable')
+  }
+  return calendars.flatMap(eventsOf).flatMap((event) => [...occurrencesOf(event, span)])
+    .filter(({ startDate, endDate }) => endDate > span.today && startDate < span.horizon)
+    .map(({ startDate, endDate }) => ({ startDate, endDate: endDate < span.horizon ? endDate : span.horizon }))
+}
+
+/** The dates that a calendar holds, and nothing else of it: its texts can name guests. A file that is not whole gives a FeedError. */
+export const readTakenDates = (text: string, span: Span): DateRange[] => {
+  try {
+    return runInNewContext('read()', { read: () => readRanges(text, span) }, { timeout: LONGEST_READ })
+  } catch (error) {
+    throw new FeedError((error as { code?: string }).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT' ? 'too_large' : 'unreadable')
+  }
+}
+
+/** All-day events that say only that the dates are taken. */
+export const writeTakenDates = (taken: (DateRange & { id: string })[], now: Date) => {
+  const calendar = new ICAL.Component('vcalendar')
+  calendar.addPropertyWithValue('version', '2.0')
+  calendar.addPropertyWithValue('prodid', '-//Shared Loan Rental//Taken dates//EN')
+  for (const { id, startDate, endDate } of taken) {
+    const event = new ICAL.Component('vevent')
+    event.addPropertyWithValue('uid', id + OUR_MARK)
+    event.addPropertyWithValue('dtstamp', ICAL.Time.fromJSDate(now, true))
+    event.addPropertyWithValue('dtstart', ICAL.Time.fromDateString(startDate))
+    event.addPropertyWithValue('dtend', ICAL.Time.fromDateString(endDate))
+    event.addPropertyWithValue('summary', 'Not available')
+    calendar.addSubcomponent(event)
+  }
+  return `${calendar.toString()}\r\n`
+}
