@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { Provider } from '@slr/contract'
 import { usableProviders } from '@/platform/identity'
 import { accountService } from '@/services/accountService'
-import { signIn } from '@/stores/session'
+import { signIn, useSession } from '@/stores/session'
 import { useAction } from './useAction'
 import { useRead } from './useRead'
 
@@ -13,7 +13,8 @@ export const useProviderSignIn = () => {
   const action = useAction(async (provider: Provider) => {
     setChosen(provider)
     const proof = await usable[provider]?.()
-    if (proof) {
+    // A sheet can answer after the person has given up on it and used their email.
+    if (proof && !useSession.getState().user) {
       await signIn(await accountService.signIn(provider, proof))
     }
   }, { onFailure: () => true })

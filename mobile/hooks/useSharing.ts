@@ -12,7 +12,8 @@ export const useSharing = () => {
   const t = useTexts(commonTexts)
   return {
     share: async (url: string, message?: string) => {
-      if (await shareLink(url, message) === 'copied') {
+      // Where no sheet opens, the person can still paste the link.
+      if (await shareLink(url, message).catch(() => copyText(url).then(() => 'copied')) === 'copied') {
         toast.success(t('linkCopied'))
       }
     },

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
+import { inTime } from './push/inTime'
 
 const NAME = 'fetch-news'
 const SHORTEST_MINUTES = 15
@@ -9,6 +10,6 @@ export const defineBackgroundTask = (run: () => Promise<unknown>) => {
   defineTask(NAME, () => run().then(() => BackgroundTaskResult.Success, () => BackgroundTaskResult.Failed))
   return {
     start: () => registerTaskAsync(NAME, { minimumInterval: SHORTEST_MINUTES }),
-    stop: () => unregisterTaskAsync(NAME),
+    stop: () => inTime(unregisterTaskAsync(NAME)),
   }
 }

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { z } from 'zod'
 import { deviceReminderLimit, type PushData } from '@slr/contract'
 import { CHANNEL_ID } from './push/channel'
+import { inTime } from './push/inTime'
 import { defineStored } from './storage'
 
 /** Enough to top up from for as long as the app may stay closed. */
@@ -37,23 +38,25 @@ let setSinceLaunch = false
 const reconcile = async (all: Waiting) => {
   const wanted = (await Notifications.getPermissionsAsync()).granted ? nearest(all, deviceReminderLimit) : []
   const missing = new Map(wanted.map((reminder) => [reminder.id, reminder]))
-  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+  for (const { identifier, content } of await inTime(Notifications.getAllScheduledNotificationsAsync())) {
     const same = missing.get(identifier)
     if (setSinceLaunch && same && same.at === content.data?.at && same.title === content.title && same.body === content.body) {
       missing.delete(identifier)
     } else if (!isRunningLate(content.data?.at)) {
-      await Notifications.cancelScheduledNotificationAsync(identifier)
+      await inTime(Notifications.cancelScheduledNotificationAsync(identifier))
     }
   }
   for (const { id, at, title, body, data } of missing.values()) {
-    await Notifications.scheduleNotificationAsync({
+    const scheduling = Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { ...data, at } },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
     })
+    // One that the system refuses stays missing, and must not cost the others their place.
+    await inTime(scheduling.then(() => missing.delete(id), () => {}))
   }
   setSinceLaunch = true
-  return wanted.map(({ id }) => id)
+  return wanted.map(({ id }) => id).filter((id) => !missing.has(id))
 }
 
 let lastChange: Promise<unknown> = Promise.resolve()
@@ -72,7 +75,7 @@ const change = (replacement: Partial<Record<ReminderSource, Waiting>>) => inTurn
 
 export const schedulesReminders: boolean = true
 
-/** Replaces one source's reminders. The nearest 64 of all sources are given to the system, and their ids are returned. */
+/** Replaces one source's reminders. The nearest 64 of all sources go to the system, and the ids that it took are returned. */
 export const setDeviceReminders = (source: ReminderSource, reminders: DeviceReminder[]): Promise<string[]> => change({
   [source]: nearest(reminders.map(({ at, data, ...words }) => ({ ...words, at: at.getTime(), data: data ?? { screen: 'tracker', refId: source } })), KEPT_PER_SOURCE),
 })
@@ -81,4 +84,5 @@ export const setDeviceReminders = (source: ReminderSource, reminders: DeviceRemi
 export const topUpDeviceReminders = (): Promise<unknown> => change({})
 
 /** Cancels all of them, also those that are running late. */
-export const clearDeviceReminders = (): Promise<unknown> => inTurn(() => Promise.all([stored.remove(), Notifications.cancelAllScheduledNotificationsAsync()]))
+export const clearDeviceReminders = (): Promise<unknown> =>
+  inTurn(() => Promise.all([stored.remove(), inTime(Notifications.cancelAllScheduledNotificationsAsync())]))

@@ -26,7 +26,8 @@ const followDevice = () => {
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active')
     if (state === 'active') {
-      void catchUp()
+      // A keychain that was locked at launch gives up its session now.
+      void (useSession.getState().user ? catchUp() : restoreSession().then(catchUp, () => {}))
     }
   })
   watchLinks(openLink)

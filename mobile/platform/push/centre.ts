@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { CHANNEL_ID } from './channel'
+import { inTime } from './inTime'
 import { tapTargetSchema, type NotificationCentre } from './types'
 
 export const notificationCentre: NotificationCentre = {
@@ -12,8 +13,11 @@ export const notificationCentre: NotificationCentre = {
     return canAskAgain ? 'unasked' : 'denied'
   },
 
-  present: ({ title, body, collapseId, data }) =>
-    Notifications.scheduleNotificationAsync({ identifier: collapseId, content: { title, body, data, sound: true }, trigger: { channelId: CHANNEL_ID } }),
+  present: ({ title, body, collapseId, data }) => inTime(Notifications.scheduleNotificationAsync({
+    identifier: collapseId,
+    content: { title, body, data, sound: true },
+    trigger: { channelId: CHANNEL_ID },
+  })),
 
   // On a phone every route passes through the app, which keeps its own record.
   noteShown: async () => {},
@@ -23,7 +27,7 @@ export const notificationCentre: NotificationCentre = {
     return target && matches(target) && Notifications.dismissNotificationAsync(request.identifier)
   })),
 
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  dismissAll: () => inTime(Notifications.dismissAllNotificationsAsync()),
 
   setBadge: async (count) => {
     // On Android the library sets zero by dismissing every notification, seen or not.

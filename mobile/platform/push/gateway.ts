@@ -3,18 +3,14 @@ import { Platform } from 'react-native'
 import { pushDataSchema } from '@slr/contract'
 import { CHANNEL_ID } from './channel'
 import { installToken } from './installToken'
+import { inTime } from './inTime'
 import { tapTargetSchema, type GatewayOptions, type PushGateway } from './types'
-
-const TOKEN_TIME_MS = 5000
 
 // Android pauses the app for a request even when permission was given long ago, and a pause drops the socket.
 const isAllowed = async () => (await Notifications.getPermissionsAsync()).granted || (await Notifications.requestPermissionsAsync()).granted
 
 /** It fails in a build that cannot have one. iOS gives no answer at all while it cannot reach Apple, and a late one comes as a new token. */
-const systemToken = () => new Promise<string>((resolve, reject) => {
-  const timer = setTimeout(reject, TOKEN_TIME_MS)
-  Notifications.getDevicePushTokenAsync().then(({ data }) => resolve(String(data)), reject).finally(() => clearTimeout(timer))
-})
+const systemToken = async () => String((await inTime(Notifications.getDevicePushTokenAsync())).data)
 
 const dataOf = ({ request }: Notifications.Notification) => pushDataSchema.safeParse(request.content.data).data
 

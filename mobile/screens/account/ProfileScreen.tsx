@@ -10,6 +10,7 @@ import { UnreadMark } from '@/components/conversation/UnreadMark'
 import { OperatorMenu } from '@/components/operator/OperatorLinks'
 import { Card, HeaderButton, Initials, Inline, Menu, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
+import { useAction } from '@/hooks/useAction'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
 import { payToTexts } from '@/lang/payTo'
@@ -23,6 +24,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   const product = useTexts(productTexts)
   const payTo = useTexts(payToTexts)
   const user = useFreshUser()
+  const leave = useAction(signOut)
   const [renaming, setRenaming] = useState(false)
   const threadId = supportThreadId(user.id)
   const isPro = user.plan === 'pro'
@@ -34,7 +36,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
 
   const askToSignOut = async () => {
     if (await confirm({ title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') })) {
-      await signOut()
+      await leave.run()
     }
   }
 

@@ -4,6 +4,7 @@ import { AuthFrame } from '@/components/auth/AuthFrame'
 import { Input } from '@/components/form/Input'
 import { CheckboxField } from '@/components/form/Toggles'
 import { Button, Icon } from '@/components/ui'
+import { useAction } from '@/hooks/useAction'
 import { useOperator } from '@/hooks/useOperator'
 import { useTexts } from '@/hooks/useTexts'
 import { useAvailability, useUsernameSetup } from '@/hooks/useUsernameSetup'
@@ -61,13 +62,14 @@ const TermsField = ({ form }: Pick<ReturnType<typeof useUsernameSetup>, 'form'>)
 export const UsernameScreen = () => {
   const t = useTexts(authTexts)
   const common = useTexts(commonTexts)
+  const leave = useAction(signOut)
   const { form, submit, busy } = useUsernameSetup()
   return (
     <AuthFrame title={t('usernameTitle')} intro={t('usernameIntro')}>
       <UsernameField form={form} submit={submit} />
       <TermsField form={form} />
       <Button label={common('continue')} busy={busy} onPress={submit} />
-      <Button small variant="text" label={t('signOut')} onPress={signOut} />
+      <Button small variant="text" label={t('signOut')} onPress={() => leave.run()} />
     </AuthFrame>
   )
 }

@@ -44,8 +44,7 @@ export const turnOnNotifications = async () => {
   const token = await gateway?.register()
   await readPermission()
   if (token) {
-    await topUpDeviceReminders()
-    await savePushToken(token)
+    await Promise.all([topUpDeviceReminders(), savePushToken(token)])
     await syncReminders()
   }
 }
@@ -55,7 +54,8 @@ export const turnOnNotifications = async () => {
  * A browser gets no dialog: it is offered them in place, on a loan or rental and in the settings.
  */
 export const askForNotifications = async () => {
-  if (Platform.OS === 'web' || await readPermission() !== 'unasked' || await asked.read() || useQuestion.getState().open) {
+  const isUnasked = Platform.OS !== 'web' && await readPermission().catch(() => undefined) === 'unasked'
+  if (!isUnasked || await asked.read() || useQuestion.getState().open) {
     return
   }
   const t = (key: 'askTitle' | 'why' | 'turnOn' | 'notNow') => permissionTexts(useLanguage.getState().language, key)

@@ -73,7 +73,7 @@ export const startNotifications = (gateway: PushGateway, screens: Screens) => {
   })
 
   const backgroundFetch = defineBackgroundTask(async () => {
-    await Promise.all([loadLanguage(), restoreSession(), topUpDeviceReminders()])
+    await Promise.all([loadLanguage(), restoreSession(), topUpDeviceReminders().catch(() => {})])
     if (useSession.getState().user) {
       await collectNews(screens)
       await syncReminders()

@@ -23,12 +23,12 @@ jest.mock('expo-notifications', () => {
     getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
     unregisterForNotificationsAsync: jest.fn(async () => {}),
     scheduleNotificationAsync: jest.fn(async (request) => void (request.trigger?.date ? centre.scheduled : centre.presented).set(request.identifier, request)),
-    getAllScheduledNotificationsAsync: async () => [...centre.scheduled.values()],
+    getAllScheduledNotificationsAsync: jest.fn(async () => [...centre.scheduled.values()]),
     cancelScheduledNotificationAsync: async (id) => void centre.scheduled.delete(id),
     cancelAllScheduledNotificationsAsync: async () => centre.scheduled.clear(),
     getPresentedNotificationsAsync: async () => [...centre.presented.values()].map((request) => ({ request })),
     dismissNotificationAsync: async (id) => void centre.presented.delete(id),
-    dismissAllNotificationsAsync: async () => centre.presented.clear(),
+    dismissAllNotificationsAsync: jest.fn(async () => centre.presented.clear()),
     setBadgeCountAsync: async (count) => {
       centre.badge = count
       // As the library's BadgeHelper does.
