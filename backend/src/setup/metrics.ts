@@ -5,6 +5,7 @@ import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom
 import { settings } from '@/config/env'
 import { routeHealth } from '@/gateways/outcomes'
 import { Case } from '@/models/Case'
+import { Lease } from '@/models/Lease'
 import { Notification, type RouteName } from '@/models/Notification'
 import { clock } from '@/utils/clock'
 import { isDatabaseUp } from '@/utils/databaseWatch'
@@ -25,6 +26,7 @@ const defineGauges = (registers: Registry[]) => {
   const queueAge = new Gauge({ name: 'slr_review_queue_age_seconds', help: 'How long the oldest badge request has waited', registers })
   const sends = new Counter({ name: 'slr_sends_total', help: 'Mails and pushes tried', labelNames: ['route', 'outcome'], registers })
   const failing = new Gauge({ name: 'slr_send_failures_in_a_row', help: 'Sends not taken since one was', labelNames: ['route'], registers })
+  const jobs = new Gauge({ name: 'slr_job_overdue_seconds', help: 'How late a periodic job is to finish a run', labelNames: ['job'], registers })
 
   return async () => {
     sends.reset()
@@ -36,6 +38,9 @@ const defineGauges = (registers: Registry[]) => {
     if (isDatabaseUp()) {
       for (const route of ['relay', 'web', 'email'] as const) {
         outbox.set({ route }, await outboxAge(route))
+      }
+      for (const { _id, expectedAt } of await Lease.find().lean()) {
+        jobs.set({ job: _id }, secondsSince(expectedAt))
       }
       queue.set(await Case.countDocuments({ status: 'pending' }))
       queueAge.set(secondsSince((await Case.findOne({ status: 'pending' }).sort({ uploadedAt: 1 }).lean())?.uploadedAt))

@@ -2,7 +2,7 @@ import { mongo } from 'mongoose'
 import { Lease } from '@/models/Lease'
 import { Meta } from '@/models/Meta'
 import { User } from '@/models/User'
-import { after, DAY } from '@/utils/clock'
+import { after, MINUTE } from '@/utils/clock'
 import { migrate } from '../migrate'
 import { readArchive } from './archive'
 import { database, lastingCollections } from './collections'
@@ -48,6 +48,8 @@ const load = async (file: string) => {
   await store()
 }
 
+const holdJobs = (milliseconds: number) => Lease.updateMany({}, { freeAt: after(new Date(), milliseconds) }).exec()
+
 const storedFact = async (name: string) => (await Meta.findById(name).lean())?.value
 
 /** Makes the database what the archive holds. A database that has accounts is overwritten only when `replace` says so. */
@@ -62,12 +64,17 @@ export const restore = async (file: string, { replace = false } = {}) => {
   const sameKey = keyFingerprint === await storedFact('keyFingerprint')
 
   // A running server's clean-up jobs must not take half-loaded data for litter.
-  await Lease.updateMany({}, { freeAt: after(new Date(), DAY) })
-  for (const name of await lastingCollections()) {
-    await database().collection(name).deleteMany({})
+  await holdJobs(3 * MINUTE)
+  const holding = setInterval(() => holdJobs(3 * MINUTE).catch(() => undefined), MINUTE)
+  try {
+    for (const name of await lastingCollections()) {
+      await database().collection(name).deleteMany({})
+    }
+    await load(file)
+    await migrate()
+  } finally {
+    clearInterval(holding)
   }
-  await load(file)
-  await migrate()
-  await Lease.updateMany({}, { freeAt: new Date() })
+  await holdJobs(0)
   return { count, sameKey }
 }
