@@ -2,9 +2,13 @@ import fc from 'fast-check'
 import { mongo } from 'mongoose'
 import { Refusal } from '@slr/contract'
 import { settings } from '@/config/env'
+import { Deal } from '@/models/Deal'
 import { Meta } from '@/models/Meta'
 import { readById, readIn, transact } from '@/models/transaction'
+import { findDeal } from '@/services/deal/findDeal'
+import { saveDeal } from '@/services/deal/saveDeal'
 import { driverOptions } from '@/setup/database'
+import { newId } from '@/utils/tokens'
 import { useServer } from './support/server'
 
 useServer()
@@ -45,14 +49,53 @@ it('ends a transaction that a dead server left open, and no other program\'s', a
   expect([await valueOf('held'), await valueOf('foreign')]).toEqual([1, 100])
 }, 45_000)
 
-it('saves unrelated work that arrives together in one transaction', async () => {
-  const snapshots = new Set()
-  await Promise.all(Array.from({ length: 20 }, (_, number) => transact((tx) => {
-    snapshots.add(tx.snapshot)
-    return addOne(tx, `apart ${number}`)
-  })))
-  expect(snapshots.size).toBe(1)
-  expect(await Meta.countDocuments({ _id: /^apart/, value: 1 })).toBe(20)
+const newDeals = async (count) => {
+  const ids = Array.from({ length: count }, newId)
+  await Deal.collection.insertMany(ids.map((_id) => ({ _id, parties: ['ana'], turns: [], termsVersion: 0 })))
+  return ids
+}
+
+const move = (id, meanwhile = () => undefined) => transact(async (tx) => {
+  const deal = await findDeal(id, 'ana', { tx })
+  await meanwhile(tx)
+  tx.insert(Meta, { _id: `${id} ${deal.termsVersion}`, value: id })
+  return saveDeal(tx, deal, { termsVersion: deal.termsVersion + 1 }).termsVersion
+})
+
+it('saves moves that are ready together in one commit', async () => {
+  const ids = await newDeals(20)
+  const commands = jest.spyOn(mongo.MongoClient.prototype, 'bulkWrite')
+  expect(await Promise.all(ids.map((id) => move(id)))).toEqual(Array(20).fill(1))
+  expect(commands).toHaveBeenCalledTimes(1)
+  commands.mockRestore()
+})
+
+it('loses no move among rivals, whether or not they open a transaction', async () => {
+  const [id] = await newDeals(1)
+  const bump = (alsoReads) => transact(async (tx) => {
+    const deal = await findDeal(id, 'ana', { tx })
+    await (alsoReads && valueOf('anything', tx))
+    return saveDeal(tx, deal, { termsVersion: deal.termsVersion + 1 }).termsVersion
+  })
+  const seen = await Promise.all(Array.from({ length: 12 }, (_, n) => bump(n % 2 === 0)))
+  expect(seen.toSorted((a, b) => a - b)).toEqual(seen.map((_, n) => n + 1))
+})
+
+it('runs again only the move that collided, and saves nothing of its first run', async () => {
+  const [contested, ...others] = await newDeals(6)
+  const runs = jest.fn()
+  const rival = jest.fn().mockImplementationOnce(() => Deal.updateOne({ _id: contested }, { $inc: { revision: 1, termsVersion: 10 } }))
+  const outcomes = await Promise.all([move(contested, rival), ...others.map((id) => move(id, runs))])
+  expect(outcomes).toEqual([11, 1, 1, 1, 1, 1])
+  expect([rival.mock.calls.length, runs.mock.calls.length]).toEqual([2, 5])
+  expect(await Meta.distinct('_id', { value: contested })).toEqual([`${contested} 10`])
+})
+
+it('saves the rest of a commit when the database objects to one move', async () => {
+  const [repeated, other] = await newDeals(2)
+  await Meta.create({ _id: `${repeated} 0` })
+  expect(await Promise.allSettled([move(repeated), move(other)])).toMatchObject([{ reason: { code: 11000 } }, { value: 1 }])
+  expect((await readById(Deal, repeated)).termsVersion).toBe(0)
 })
 
 it('gives each piece of work its own outcome, whatever it is committed with', async () => {
@@ -103,46 +146,25 @@ it('tells the rest of a commit that it was saved, though a follow-up fails', asy
   expect(followUps.map(({ mock }) => mock.calls.length)).toEqual([1, 1, 1])
 })
 
-it('does not wait for a lost database once for each read of a shared transaction', async () => {
-  let sharedTries = 0
-  const values = await Promise.all([0, 1, 2, 3].map((number) => transact(async (tx) => {
-    const query = Meta.findById('none')
-    if (tx.snapshot.shared) {
-      query.pre(() => {
-        sharedTries++
-        throw new mongo.MongoNetworkError('No member answers')
-      })
-    }
-    await readIn(tx, query)
-    return addOne(tx, `cut off ${number}`)
-  })))
-  expect(sharedTries).toBe(1)
-  expect(values).toEqual([1, 1, 1, 1])
-})
-
 it('never runs work again whose commit may have been saved', async () => {
+  const ids = await newDeals(2)
   const { commitTransaction } = mongo.ClientSession.prototype
   const lost = jest.spyOn(mongo.ClientSession.prototype, 'commitTransaction').mockImplementationOnce(async function () {
     await commitTransaction.call(this)
     throw new mongo.MongoNetworkError('The answer was lost')
   })
-  const outcomes = await Promise.allSettled(['lost 1', 'lost 2'].map((id) => transact((tx) => addOne(tx, id))))
+  const outcomes = await Promise.allSettled(ids.map((id) => move(id)))
   lost.mockRestore()
   expect(outcomes).toMatchObject(Array(2).fill({ reason: { message: 'The answer was lost' } }))
-  expect([await valueOf('lost 1'), await valueOf('lost 2')]).toEqual([1, 1])
+  expect(await Deal.distinct('termsVersion', { _id: { $in: ids } })).toEqual([1])
 })
 
-it('holds nobody up behind work that is stuck', async () => {
+it('holds nobody up behind work that is stuck, though they began together', async () => {
+  const [passing, ...others] = await newDeals(5)
   let release
   const stuck = new Promise((resolve) => release = resolve)
-  const waiting = []
-  for (let count = 0; count < 4; count++) {
-    await new Promise((started) => waiting.push(transact(() => {
-      started(undefined)
-      return stuck
-    })))
-  }
-  expect(await transact((tx) => addOne(tx, 'passing'))).toBe(1)
+  const waiting = others.map((id) => move(id, () => stuck))
+  expect(await move(passing)).toBe(1)
   release()
   await Promise.all(waiting)
 })

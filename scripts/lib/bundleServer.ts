@@ -7,7 +7,7 @@ import { inProject } from './project.js'
 export const bundleServer = async () => {
   await rm(inProject('backend/dist'), { recursive: true, force: true })
   await build({
-    entryPoints: [inProject('backend/src/index.ts')],
+    entryPoints: { index: inProject('backend/src/index.ts'), typesetter: inProject('backend/src/gateways/pdf/serveTypesetting.ts') },
     outdir: inProject('backend/dist/bin'),
     bundle: true,
     splitting: true,

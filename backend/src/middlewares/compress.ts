@@ -5,8 +5,8 @@ import compression from 'compression'
 /** Below this many bytes, compressing costs more than it saves. */
 export const COMPRESS_FROM = 4096
 
-// Setting up Brotli's default window and tables costs more than the rest of a request. These give about a tenth more bytes.
-const quickly = { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 16 }
+// Brotli's default window and tables are made for files, and are slow to set up for each answer.
+export const quickly = { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 16 }
 
 export const compress = compression({ threshold: COMPRESS_FROM, brotli: { params: quickly } })
 

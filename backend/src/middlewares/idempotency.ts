@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto'
+import { brotliCompressSync, brotliDecompressSync } from 'node:zlib'
 import type { Request } from 'express'
 import { mongo } from 'mongoose'
 import { invalidField, Refusal } from '@slr/contract'
@@ -6,6 +7,7 @@ import { Answer } from '@/models/Answer'
 import { readById, type Tx } from '@/models/transaction'
 import { requireDatabase } from '@/utils/databaseWatch'
 import { digest, seal, unseal } from '@/utils/tokens'
+import { COMPRESS_FROM, quickly } from './compress'
 
 const MAX_KEY_LENGTH = 255
 
@@ -27,8 +29,11 @@ export const answerSlot = (req: Request, userId?: string) => {
 
   return {
     /** Stores the answer with the write's effects. A twin request then fails on the duplicate id. */
-    keep: (tx: Tx, json: string) =>
-      tx.insert(Answer, { _id, fingerprint, sealed: new mongo.Binary(seal(sealKey, Buffer.from(json))), at: new Date() }),
+    keep: (tx: Tx, json: string) => {
+      const packed = json.length >= COMPRESS_FROM
+      const bytes = packed ? brotliCompressSync(json, { params: quickly }) : Buffer.from(json)
+      tx.insert(Answer, { _id, fingerprint, sealed: new mongo.Binary(seal(sealKey, bytes)), packed, at: new Date() })
+    },
 
     recall: async () => {
       await requireDatabase()
@@ -36,7 +41,8 @@ export const answerSlot = (req: Request, userId?: string) => {
       if (answer && answer.fingerprint !== fingerprint) {
         throw new Refusal('key_reused')
       }
-      return answer ? unseal(sealKey, answer.sealed.value()).toString() : undefined
+      const bytes = answer && unseal(sealKey, answer.sealed.value())
+      return (bytes && answer.packed ? brotliDecompressSync(bytes) : bytes)?.toString()
     },
   }
 }

@@ -2,7 +2,11 @@ import type { Response } from 'express'
 import { Refusal } from '@slr/contract'
 import { isDuplicateKey, transact, type Tx } from '@/models/transaction'
 import { jsonOf } from '@/utils/json'
+import { Queues } from '@/utils/turns'
 import type { answerSlot } from './idempotency'
+
+// Side by side, writes to one record would undo each other's work and start over.
+const records = new Queues()
 
 /** Runs a write once in a transaction and returns its answer as JSON. A repeat with the same key gets the first answer. */
 export const runWrite = async <Prepared>(
@@ -26,11 +30,13 @@ export const runWrite = async <Prepared>(
   }
   try {
     const prepared = await prepare?.()
-    return await transact(async (tx) => {
+    const save = () => transact(async (tx) => {
       const json: string = jsonOf(await write(tx, prepared)) ?? ''
       slot?.keep(tx, json)
       return json
     })
+    const { id } = res.req.params
+    return await (typeof id === 'string' ? records.run(id, 1, save) : save())
   } catch (error) {
     const first = error instanceof Refusal || isDuplicateKey(error) ? await recall() : undefined
     if (first === undefined) {

@@ -5,10 +5,12 @@ interface AnswerRecord {
   _id: string
   fingerprint: string
   sealed: mongo.Binary
+  /** Whether it was compressed before it was sealed. */
+  packed?: boolean
   at: Date
 }
 
-const schema = new Schema<AnswerRecord>({ _id: String, fingerprint: String, sealed: Schema.Types.Mixed, at: Date })
+const schema = new Schema<AnswerRecord>({ _id: String, fingerprint: String, sealed: Schema.Types.Mixed, packed: Boolean, at: Date })
 schema.index({ at: 1 }, { expireAfterSeconds: 48 * 3600 })
 
 /** The answer to a write that carried an Idempotency-Key. */

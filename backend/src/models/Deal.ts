@@ -1,6 +1,7 @@
 import { Schema } from 'mongoose'
 import type { DealKind, Turn } from '@slr/contract'
 import { defineModel } from './defineModel'
+import type { Revised } from './transaction'
 
 export interface DealTurn {
   userId: string
@@ -10,8 +11,7 @@ export interface DealTurn {
 }
 
 /** What loans and rentals have in common. Each kind adds its own fields to the same record. */
-export interface DealRecord {
-  _id: string
+export interface DealRecord extends Revised {
   kind: DealKind
   creatorId: string
   /** One person until a link is claimed, then two. */
@@ -50,6 +50,7 @@ const schema = new Schema<DealRecord>({
   timeZone: String,
   termsVersion: Number,
   signedBy: [String],
+  revision: Number,
   createdAt: Date,
   updatedAt: Date,
 }, { discriminatorKey: 'kind' })

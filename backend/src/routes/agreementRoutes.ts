@@ -1,5 +1,6 @@
 import { agreementApi } from '@slr/contract'
 import * as agreementController from '@/controllers/agreementController'
+import { pdfs } from '@/middlewares/shares'
 import { defineLimit } from '@/utils/rateLimit'
 import { route } from './route'
 
@@ -9,5 +10,5 @@ export const agreementRoutes = [
   route(agreementApi.open, agreementController.open),
   route(agreementApi.get, agreementController.get),
   route(agreementApi.sign, agreementController.sign),
-  route(agreementApi.pdf, agreementController.pdf, { limit: ({ user }) => downloads(user._id) }),
+  route(agreementApi.pdf, agreementController.pdf, { limit: ({ user }) => downloads(user._id), turns: pdfs }),
 ]

@@ -1,5 +1,6 @@
 import { loanActionSchema, loanApi, loanMoveApi } from '@slr/contract'
 import * as loans from '@/controllers/loanController'
+import { pdfs } from '@/middlewares/shares'
 import { defineLimit } from '@/utils/rateLimit'
 import { route, type Route } from './route'
 
@@ -12,6 +13,6 @@ export const loanRoutes: Route[] = [
   route(loanApi.list, loans.list),
   route(loanApi.totals, loans.totals),
   route(loanApi.get, loans.get),
-  route(loanApi.statement, loans.statement, { limit: ({ user }) => statements(user._id) }),
+  route(loanApi.statement, loans.statement, { limit: ({ user }) => statements(user._id), turns: pdfs }),
   ...loanActionSchema.options.map((action) => route(loanMoveApi[action], loans.move(action))),
 ]

@@ -4,14 +4,16 @@ import type { z } from 'zod'
 import type { Endpoint } from '@slr/contract'
 import type { Call, Caller, Handler } from '@/controllers/handler'
 import { COMPRESS_FROM, compressAnswer } from '@/middlewares/compress'
-import { guard, languageOf } from '@/middlewares/guard'
+import { addressOf, guard, languageOf } from '@/middlewares/guard'
 import { InputError } from '@/middlewares/handleError'
 import { answerSlot } from '@/middlewares/idempotency'
 import { readJson } from '@/middlewares/readJson'
 import { runWrite } from '@/middlewares/runWrite'
-import { requireDatabase } from '@/utils/databaseWatch'
+import { countInFlight, reads, writes } from '@/middlewares/shares'
+import { requireDatabase, unavailable } from '@/utils/databaseWatch'
 import { withDeadline } from '@/utils/deadline'
 import { jsonOf } from '@/utils/json'
+import type { Turns } from '@/utils/turns'
 
 const LONGEST_ANSWER = 30_000
 
@@ -29,6 +31,8 @@ interface RouteOptions<E extends Endpoint, Prepared> {
   limit?: (call: Call<E>) => Promise<unknown>
   /** Slow work or outside effects: run once, before the transaction, and not for a repeated request. */
   prepare?: (call: Call<E>) => Promise<Prepared>
+  /** For costly work: the queue that it waits in, in place of the one for ordinary reads or writes. */
+  turns?: Turns
 }
 
 const parse = (schema: z.ZodType | undefined, input: unknown) => {
@@ -43,17 +47,22 @@ const parse = (schema: z.ZodType | undefined, input: unknown) => {
 export const route = <E extends Endpoint, Prepared = undefined>(
   endpoint: E,
   handler: Handler<NoInfer<E>, NoInfer<Prepared>>,
-  { admit, readBody = readJson, limit, prepare }: RouteOptions<NoInfer<E>, Prepared> = {},
+  { admit, readBody = readJson, limit, prepare, turns }: RouteOptions<NoInfer<E>, Prepared> = {},
 ): Route => {
   const read = promisify(readBody as (req: Request, res: Response, done: (error?: unknown) => void) => void)
   const status = endpoint.status ?? (endpoint.response || endpoint.produces ? 200 : 204)
   // The compiler cannot follow the handler's conditional types from inside a generic function.
   const handle = handler as (call: object) => unknown
+  // Files, photos and mail take as long as they take, and so must hold up none of their client's ordinary requests.
+  const isOrdinary = !prepare && !endpoint.produces
+  const inTurn: Turns = turns ?? (isOrdinary ? (endpoint.method === 'get' ? reads : writes) : (_client, work) => work())
 
   const serve: RequestHandler = async (req, res) => {
     res.setHeader('Cache-Control', 'no-store')
     await requireDatabase()
     const caller = await guard(req, endpoint)
+    const client = caller.user?._id ?? addressOf(req)
+    countInFlight(client, res)
     await admit?.(caller as Caller<E>)
     if (endpoint.body) {
       await read(req, res)
@@ -74,11 +83,16 @@ export const route = <E extends Endpoint, Prepared = undefined>(
 
     // A page is written by its handler, so there is no answer to keep for a repeat.
     const slot = endpoint.method === 'get' || endpoint.produces ? undefined : answerSlot(req, caller.user?._id)
-    const answer = async () => (endpoint.method === 'get'
-      ? jsonOf(await handle({ ...call, prepared: await prepare?.(call) }))
-      : runWrite(res, slot, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared })))
-    // Files, photos and mail take as long as they take.
-    const json = await (prepare || endpoint.produces ? answer() : withDeadline(answer(), LONGEST_ANSWER))
+    const answer = inTurn(client, async () => {
+      // It has run out of time in the queue, or nobody is left to read the answer.
+      if (res.headersSent || (res.closed && endpoint.method === 'get')) {
+        throw unavailable()
+      }
+      return endpoint.method === 'get'
+        ? jsonOf(await handle({ ...call, prepared: await prepare?.(call) }))
+        : runWrite(res, slot, prepare && (() => prepare(call)), (tx, prepared) => handle({ ...call, tx, prepared }))
+    })
+    const json = await (isOrdinary ? withDeadline(answer, LONGEST_ANSWER) : answer)
     if (endpoint.produces) {
       return
     }

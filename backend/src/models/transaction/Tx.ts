@@ -4,6 +4,12 @@ import { Lock } from '../Lock'
 import type { Snapshot } from './Snapshot'
 import { sendWrites, type Write } from './writes'
 
+export interface Revised {
+  _id: string
+  /** Rises with each change after the first save. */
+  revision?: number
+}
+
 const namespaceOf = ({ collection }: { collection: { name: string } }) => `${mongoose.connection.name}.${collection.name}`
 
 // Undefined fields are left out of what is sent, which would widen a filter.
@@ -23,6 +29,8 @@ export class Tx {
   readonly snapshot: Snapshot
   readonly writes: Write[] = []
   readonly followUps: (() => void)[] = []
+  /** The revision of each record that was read before the transaction began, by id. */
+  readonly revisionsRead = new Map<string, number | null>()
 
   constructor(snapshot: Snapshot) {
     this.snapshot = snapshot
@@ -34,6 +42,14 @@ export class Tx {
 
   update<Row>(model: Model<Row>, filter: QueryFilter<NoInfer<Row>>, update: UpdateQuery<NoInfer<Row>>, { upsert = false, many = false } = {}) {
     this.writes.push({ name: many ? 'updateMany' : 'updateOne', namespace: namespaceOf(model), filter: complete(filter), update: update as mongo.Document, upsert })
+  }
+
+  /** Updates a record that has a `revision`. If another has changed it since this work read it, the work starts over. */
+  revise<Row extends Revised>(model: Model<Row>, _id: string, update: UpdateQuery<NoInfer<Row>>) {
+    const revision = this.revisionsRead.get(_id)
+    const mustMatch = this.revisionsRead.delete(_id)
+    const filter: mongo.Document = mustMatch ? { _id, revision } : { _id }
+    this.writes.push({ name: 'updateOne', namespace: namespaceOf(model), filter, update: { ...update, $inc: { revision: 1 } }, mustMatch })
   }
 
   /** Deletes every match. */
@@ -50,11 +66,8 @@ export class Tx {
     this.followUps.push(followUp)
   }
 
-  /** Lets the work read its own writes. Others must not, so work that shares a transaction starts over alone. */
+  /** Lets the work read its own writes. */
   async flush() {
-    if (this.snapshot.shared && this.writes.length > 0) {
-      throw new Error('This work needs a transaction of its own')
-    }
     await sendWrites(this.snapshot, this.writes.splice(0))
   }
 }

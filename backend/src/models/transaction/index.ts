@@ -1,6 +1,6 @@
 export { APP_NAME } from './abandoned'
-export { defineLookup, lookupBy, readById, readIn } from './reads'
+export { defineLookup, lookupBy, readById, readIn, readRevised } from './reads'
 export { transact } from './transact'
 export { Snapshot } from './Snapshot'
-export { Tx } from './Tx'
+export { Tx, type Revised } from './Tx'
 export { isDuplicateKey, setOrUnset } from './writes'

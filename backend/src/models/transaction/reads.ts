@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader'
 import mongoose, { type ClientSession, type Model, type mongo, type QueryFilter } from 'mongoose'
-import type { Tx } from './Tx'
+import type { Revised, Tx } from './Tx'
 
 interface Read<Result> {
   session(session: ClientSession): unknown
@@ -26,7 +26,7 @@ interface Lookup<Key, Row, Field extends keyof Row> {
   fields?: Field[]
 }
 
-// Keys are gathered for one turn of the event loop, which costs a lone request nothing.
+// Keys are gathered for one turn of the event loop.
 const gathering = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate }
 const outside = {}
 
@@ -64,4 +64,16 @@ export const readById = async <Row extends { _id: string }>(model: Model<Row>, i
   const lookUp = idLookups.get(model) ?? lookupBy(model, '_id')
   idLookups.set(model, lookUp)
   return (await lookUp(id, tx))[0] as Row | undefined
+}
+
+/** Reads a record that is only ever changed by `tx.revise`. That checks its revision, so this read need not begin the transaction. */
+export const readRevised = async <Row extends Revised>(model: Model<Row>, id: string, tx?: Tx) => {
+  if (!tx || tx.snapshot.begun) {
+    return readById(model, id, tx)
+  }
+  const row = await readById(model, id)
+  if (row && !tx.revisionsRead.has(id)) {
+    tx.revisionsRead.set(id, row.revision ?? null)
+  }
+  return row
 }

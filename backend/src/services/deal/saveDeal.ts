@@ -21,7 +21,6 @@ export const saveDeal = <Row extends DealRecord>(tx: Tx, before: Row, changes: P
     deal.waitingSince = tx.now
   }
   const changed = Object.entries(deal).filter(([field, value]) => field === 'updatedAt' || !isDeepStrictEqual(value, before[field as keyof Row]))
-  // An update that changes nothing would not collide with a rival's.
-  tx.update(Deal, { _id: deal._id }, { ...setOrUnset(changed), $inc: { revision: 1 } })
+  tx.revise(Deal, deal._id, setOrUnset(changed))
   return deal
 }

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto'
+import { mongo } from 'mongoose'
+import { pdfs, reads } from '@/middlewares/shares'
+import { Answer } from '@/models/Answer'
+import { defineTurns } from '@/utils/turns'
+import { act, repayingLoan } from './support/loans'
+import { eventually, useServer } from './support/server'
+
+const server = useServer()
+
+/** Takes up a client's turns until it is released. */
+const occupy = (turns, client, count) => {
+  let release
+  const held = new Promise((resolve) => release = resolve)
+  const taken = Array.from({ length: count }, () => turns(client, () => held))
+  return () => {
+    release()
+    return Promise.all(taken)
+  }
+}
+
+it('lets another client past a backlog, and refuses what is beyond a share', async () => {
+  const turns = defineTurns({ each: 1, inFlight: 5, inAll: 2 })
+  const release = occupy(turns, 'ana', 5)
+  await expect(turns('ana', async () => 'done')).rejects.toMatchObject({ reason: 'rate_limited' })
+  expect(await turns('ben', async () => 'done')).toBe('done')
+  await release()
+  expect(await turns('ana', async () => 'done')).toBe('done')
+})
+
+it.each([
+  ['an account', async () => server.person(), (person) => person.id],
+  ['a client without an account', async () => server.visitor, () => '127.0.0.1'],
+])('refuses at once the requests of %s past 100 in flight, and serves others', async (_, arrive, idOf) => {
+  const [busy, ben] = [await arrive(), await server.person()]
+  const release = occupy(reads, idOf(busy), 2)
+  const answers = []
+  const sent = Array.from({ length: 110 }, () => busy.get('/listings').then((answer) => answers.push(answer)))
+  await eventually(() => expect(answers).toHaveLength(10))
+  expect(answers).toMatchObject(Array(10).fill({ status: 429, headers: { 'retry-after': '1' } }))
+  await ben.get('/listings').expect(200)
+  await release()
+  await Promise.all(sent)
+  expect(answers.filter(({ status }) => status === 200)).toHaveLength(100)
+  await busy.get('/listings').expect(200)
+})
+
+it('refuses a PDF past an account’s share, and typesets another’s', async () => {
+  const [ana, ben] = [await server.person(), await server.person()]
+  const { id } = await repayingLoan(ana, ben)
+  const release = occupy(pdfs, ana.id, 4)
+  await ana.get(`/loans/${id}/statement?format=pdf`).expect(429)
+  await ana.get(`/loans/${id}`).expect(200)
+  await ben.get(`/loans/${id}/statement?format=pdf`).expect(200).expect('Content-Type', 'application/pdf')
+  await release()
+})
+
+it('queues both parties’ writes to one loan, so that none is made twice', async () => {
+  const [ana, ben] = [await server.person(), await server.person()]
+  const loan = await repayingLoan(ana, ben)
+  const aborts = jest.spyOn(mongo.ClientSession.prototype, 'abortTransaction')
+  await Promise.all(Array.from({ length: 20 }, (_, n) => act(n % 2 ? ana : ben, loan, `installments/0/${n % 2 ? 'paid' : 'record'}`, { amountMinor: 1 })))
+  expect(aborts).not.toHaveBeenCalled()
+  aborts.mockRestore()
+  expect((await ana.get(`/loans/${loan.id}`)).body.payments).toHaveLength(20)
+})
+
+it('stores a large answer in a small part of its size, and replays it whole', async () => {
+  const [ana, ben] = [await server.person(), await server.person()]
+  const loan = await repayingLoan(ana, ben, { installmentCount: 300 })
+  const key = randomUUID()
+  const pay = () => ana.post(`/loans/${loan.id}/installments/0/paid`).set('Idempotency-Key', key).expect(200)
+  const { text } = await pay()
+  expect((await Answer.findOne().lean()).sealed.length()).toBeLessThan(text.length / 8)
+  expect((await pay()).text).toBe(text)
+})

@@ -1,0 +1,24 @@
+import type { Response } from 'express'
+import { defineTurns, scaled, tooManyAtOnce } from '@/utils/turns'
+
+const MOST_IN_FLIGHT = 100
+
+export const reads = defineTurns({ each: 2 })
+export const writes = defineTurns({ each: 1 })
+export const images = defineTurns({ each: 1, inFlight: 20, inAll: 3 })
+export const pdfs = defineTurns({ each: 1, inFlight: 4, inAll: 3 })
+
+const inFlight = new Map<string, number>()
+
+/** Counts a request against its client's share until its answer has gone, and refuses one past that share. */
+export const countInFlight = (client: string, res: Response) => {
+  const count = inFlight.get(client) ?? 0
+  if (count >= scaled(MOST_IN_FLIGHT) || res.closed) {
+    throw tooManyAtOnce()
+  }
+  inFlight.set(client, count + 1)
+  res.once('close', () => {
+    const left = (inFlight.get(client) ?? 1) - 1
+    return left > 0 ? inFlight.set(client, left) : inFlight.delete(client)
+  })
+}

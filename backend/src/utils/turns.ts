@@ -1,0 +1,44 @@
+import pLimit, { type Limit } from 'p-limit'
+import { Refusal } from '@slr/contract'
+import { settings } from '@/config/env'
+
+/** A queue for each key, kept only while it has work. */
+export class Queues {
+  private readonly byKey = new Map<string, { limit: Limit, size: number }>()
+
+  sizeOf(key: string) {
+    return this.byKey.get(key)?.size ?? 0
+  }
+
+  run<Result>(key: string, atOnce: number, work: () => Promise<Result>) {
+    const queue = this.byKey.get(key) ?? { limit: pLimit(atOnce), size: 0 }
+    this.byKey.set(key, queue)
+    queue.size++
+    return queue.limit(work).finally(() => --queue.size === 0 && this.byKey.delete(key))
+  }
+}
+
+export const scaled = (limit: number) => Math.ceil(limit * settings.RATE_LIMIT_FACTOR)
+
+export const tooManyAtOnce = () => new Refusal('rate_limited', 'rate_limited', { values: { retryAfterSeconds: 1 } })
+
+/** Runs a client's work when its turn comes, or refuses with `rate_limited` if too much of it is waiting. */
+export type Turns = <Result>(client: string, work: () => Promise<Result>) => Promise<Result>
+
+interface TurnOptions {
+  /** How much of one client's work runs at once. */
+  each: number
+  /** How much of one client's work may be running or waiting. */
+  inFlight?: number
+  /** How much runs at once on this server. Keep it above `each`, so that one client never fills it. */
+  inAll?: number
+}
+
+/** A client's backlog waits in its own queue, and so is never ahead of another client's work. */
+export const defineTurns = ({ each, inFlight = Infinity, inAll }: TurnOptions): Turns => {
+  const clients = new Queues()
+  const server = inAll && pLimit(inAll)
+  return (client, work) => (clients.sizeOf(client) >= scaled(inFlight)
+    ? Promise.reject(tooManyAtOnce())
+    : clients.run(client, scaled(each), server ? () => server(work) : work))
+}
