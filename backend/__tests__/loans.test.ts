@@ -35,7 +35,7 @@ describe('a new loan', () => {
     await act(ana, loan, 'installments/0/paid', { amountMinor: 30000 })
     expect(await inbox(ben)).toEqual(['confirm_payment 30000'])
     expect(await refusal(ana.post(`/loans/${loan.id}/installments/0/confirm`))).toBe('403 not_your_turn')
-    expect(await act(ben, loan, 'installments/0/confirm')).toMatchObject({ state: 'completed', balanceMinor: 0, actions: [] })
+    expect(await act(ben, loan, 'installments/0/confirm')).toMatchObject({ state: 'completed', balanceMinor: 0, actions: ['void', 'correct'] })
     expect(await history(ana, loan)).toEqual(['loan_offered', 'loan_approved', 'funds_sent', 'funds_received', 'payment_marked', 'payment_confirmed'])
   })
 
@@ -95,7 +95,7 @@ describe('time', () => {
     await server.travelTo('2031-03-11T07:00:00Z')
     const [mine, theirs] = await Promise.all([read(ana, loan), read(ben, loan)])
     expect(mine.installments).toMatchObject([{ status: 'overdue', lateFeeApplied: true, amountMinor: 30000, owedMinor: 30500 }])
-    const shared = ({ viewerRole: _role, other: _other, actions: _actions, ...rest }) => rest
+    const shared = ({ viewerRole: _role, other: _other, actions: _actions, canNudge: _canNudge, ...rest }) => rest
     expect(shared(theirs)).toEqual(shared(mine))
   })
 
@@ -115,7 +115,7 @@ describe('time', () => {
     await server.travelTo(`${dayFromNow(60)}T09:00:00Z`)
     await wakeDeals()
     expect([await inbox(ana), (await ana.get('/loans/totals')).body.currencies]).toEqual([[], []])
-    expect(await read(ana, loan)).toMatchObject({ state: 'repaying', balanceMinor: 30500, actions: ['paid', 'attach'] })
+    expect(await read(ana, loan)).toMatchObject({ state: 'repaying', balanceMinor: 30500, actions: ['paid', 'attach', 'close'] })
   })
 
   test('puts a due installment in the Inbox, with one fee however often the job runs', async () => {

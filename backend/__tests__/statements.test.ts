@@ -46,5 +46,5 @@ test('a closed loan has nothing due and nothing waiting', async () => {
   expect(declined).toContain(`balance,${dayFromNow(0)},,0.00,USD`)
 
   const marked = await act(ana, await repayingLoan(ana, ben), 'installments/0/paid')
-  expect(await csv(await act(ben, marked, 'forgive'))).toContain(`payment,${dayFromNow(0)},1,100.00,USD,unanswered,`)
+  expect(await csv(await act(ben, marked, 'installments/0/record', { amountMinor: 30000 }))).toContain(`payment,${dayFromNow(0)},1,100.00,USD,unanswered,`)
 })

@@ -19,6 +19,15 @@ const stopExpiry = async () => {
   }
 }
 
+/** What can be done next, and the wording of an agreement that nobody has signed, are each release's own. */
+const storedPart = (answer) => {
+  if (typeof answer !== 'object') {
+    return answer
+  }
+  const { actions: _actions, text, ...stored } = answer
+  return answer.signatures?.length > 0 ? { ...stored, text } : stored
+}
+
 describe.each(releases)('the database of release %s', (release) => {
   const server = useServer()
 
@@ -30,7 +39,7 @@ describe.each(releases)('the database of release %s', (release) => {
     await stopExpiry()
     expect(await restore(path.join(folder, `${release}.backup.gz`), { replace: true })).toMatchObject({ sameKey: true })
     // Later releases may add fields.
-    expect(await readEverything(server.url)).toMatchObject(answers)
+    expect(await readEverything(server.url)).toMatchObject(Object.fromEntries(Object.entries(answers).map(([path, answer]) => [path, storedPart(answer)])))
 
     const listed = await Listing.distinct('_id', { 'search.terms': { $exists: true } })
     expect(listed.length).toBeGreaterThan(0)

@@ -26,9 +26,10 @@ const loanLife = (amountMinor: number, installmentCount: number, interval: 'week
   ]
   let loan = rules.offerLoan('lender', terms, 'UTC', start)
   return moves.map(([role, action, days, body = {}], step) => {
-    const moved = rules.makeLoanMove(loan, { role, action, body, index: 0, today: rules.addDays(start, days), newId: `payment-${step}` })
+    const today = rules.addDays(start, days)
+    const moved = rules.makeLoanMove(loan, { role, action, body, index: 0, today, now: `${today}T12:00:00.000Z`, newId: `payment-${step}` })
     loan = moved.loan
-    return [moved.standing, moved.event, rules.explainBalance(moved.standing), rules.loanActions(loan, moved.standing, role)]
+    return [moved.standing, moved.event, rules.explainBalance(moved.standing), rules.loanMoves.actions(moved, role)]
   })
 }
 

@@ -10,6 +10,8 @@ export interface UserRecord {
   username?: string
   /** The username in lower case. It outlives the account, so that the name is never given out again. */
   usernameKey?: string
+  /** As it was written when the account was deleted, for the other party's records. */
+  formerUsername?: string
   displayName: string
   identityVerifiedAt?: Date
   plan: Plan
@@ -24,11 +26,15 @@ export interface UserRecord {
   createdAt: Date
 }
 
+/** The username under which a person's deals stay on record. */
+export const usernameOnRecord = (user?: UserRecord) => user?.username ?? user?.formerUsername ?? user?.usernameKey
+
 const schema = new Schema<UserRecord>({
   _id: String,
   email: String,
   username: String,
   usernameKey: String,
+  formerUsername: String,
   displayName: String,
   identityVerifiedAt: Date,
   plan: String,

@@ -1,7 +1,7 @@
 import type { Operator, Profile, Session, User } from '@slr/contract'
 import { settings } from '@/config/env'
 import { operatorSettings } from '@/config/operator'
-import type { UserRecord } from '@/models/User'
+import { usernameOnRecord, type UserRecord } from '@/models/User'
 import type { SignedIn } from '@/services/auth/sessions'
 
 export const presentBadge = (at: Date | undefined) => ({ identityVerified: Boolean(at), identityVerifiedAt: at?.toISOString() })
@@ -21,6 +21,10 @@ export const profileIn = (users: Map<string, UserRecord>, id: string): Profile =
   const user = users.get(id)
   return user ? presentProfile(user) : { id, username: '', displayName: '', identityVerified: false, deleted: true }
 }
+
+/** The same for a party to a deal, whose username stays on its record after their account is deleted. */
+export const partyProfileIn = (users: Map<string, UserRecord>, id: string): Profile =>
+  ({ ...profileIn(users, id), username: usernameOnRecord(users.get(id)) ?? '' })
 
 /** For the account's owner only. */
 export const presentUser = (user: UserRecord): User => ({

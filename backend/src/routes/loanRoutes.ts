@@ -1,4 +1,5 @@
-import { loanActionSchema, loanApi, loanMoveApi } from '@slr/contract'
+import { amountLimitApi, balanceApi, loanActionSchema, loanApi, loanMoveApi } from '@slr/contract'
+import { amountLimits } from '@/config/amountLimits'
 import * as loans from '@/controllers/loanController'
 import { pdfs } from '@/middlewares/shares'
 import { defineLimit } from '@/utils/rateLimit'
@@ -13,6 +14,11 @@ export const loanRoutes: Route[] = [
   route(loanApi.list, loans.list),
   route(loanApi.totals, loans.totals),
   route(loanApi.get, loans.get),
+  route(loanApi.ledger, loans.ledger),
   route(loanApi.statement, loans.statement, { limit: ({ user }) => statements(user._id), turns: pdfs }),
   ...loanActionSchema.options.map((action) => route(loanMoveApi[action], loans.move(action))),
+  route(balanceApi.get, loans.balance),
+  route(balanceApi.propose, loans.proposeSettling),
+  ...(['accept', 'decline', 'withdraw'] as const).map((answer) => route(balanceApi[answer], loans.answerSettling(answer))),
+  route(amountLimitApi.get, () => ({ limits: amountLimits })),
 ]

@@ -5,6 +5,7 @@ import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { refileListings } from './migrations/refileListings'
 import { saveInvitedListings } from './migrations/saveInvitedListings'
+import { storeCharges } from './migrations/storeCharges'
 
 /** Takes the stored data one format version up. Servers may start together or die midway, so it must be safe to repeat. */
 type Migration = () => Promise<void>
@@ -20,6 +21,7 @@ const toFormat3 = inOrder([
   indexListingDates,
   saveInvitedListings,
   nameAuditSubjects,
+  storeCharges,
 ])
 
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */

@@ -1,12 +1,13 @@
 import { z } from 'zod'
 import { idSchema, instantSchema, pageOf, pageQuerySchema } from './common'
 import { endpoint } from './endpoint'
+import { ledgerEventTypes } from './ledger'
 import { loanEventTypes } from './loan'
 import { rentalEventTypes } from './rental'
 
 const dealEventTypes = ['invite_claimed', 'nudged', 'agreement_signed', 'party_left', 'pay_to_changed'] as const
 
-export const eventTypeSchema = z.enum([...loanEventTypes, ...rentalEventTypes, ...dealEventTypes])
+export const eventTypeSchema = z.enum([...ledgerEventTypes, ...loanEventTypes, ...rentalEventTypes, ...dealEventTypes])
 export type EventType = z.infer<typeof eventTypeSchema>
 
 export const eventDataSchema = z.object({

@@ -1,6 +1,7 @@
-import { agreementTexts, productTexts, type Language } from '@slr/lang'
+import { agreementTexts, loanTexts, productTexts, type Language } from '@slr/lang'
 import { daysBetween, formatDay } from './calendar'
-import { currentFeeTerms, currentSchedule, type LoanRecord } from './loan'
+import { agreedCharges, sumOf } from './ledger'
+import { formatRate, type LoanRecord } from './loan'
 import { formatMoney } from './money'
 import { quoteRental, type RentalFacts } from './rental'
 
@@ -27,28 +28,59 @@ const compose = (language: Language, title: Key, timeZone: string, sections: [he
   ].join('\n'),
 ].join('\n\n')
 
+const loanInstallmentLines = (loan: LoanRecord, { t, money, day }: ReturnType<typeof wordsFor>) => {
+  const { lateFeeMinor, graceDays } = loan.terms
+  return agreedCharges(loan).filter(({ amountMinor }) => amountMinor > 0).map((charge) => {
+    const { dueDate, graceEndsOn, amountMinor, interestMinor } = charge
+    const values = { number: charge.id + 1, amount: money(amountMinor) }
+    if (!dueDate || !graceEndsOn) {
+      return t('undatedInstallment', values)
+    }
+    const dated = t('installment', { ...values, date: day(dueDate) })
+    const installment = interestMinor
+      ? t('split', { installment: dated, principal: money(amountMinor - interestMinor), interest: money(interestMinor) })
+      : dated
+    return charge.lateFeeMinor === lateFeeMinor && daysBetween(dueDate, graceEndsOn) === graceDays
+      ? installment
+      : t('ownFeeTerms', { installment, fee: money(charge.lateFeeMinor), lastDay: day(graceEndsOn) })
+  })
+}
+
 /** A loan's agreement as plain text. It changes only when the terms do. */
 export const loanAgreementText = (loan: LoanRecord, names: { lender: string, borrower: string }, language: Language) => {
-  const { amountMinor, currency, startDate, priorPayments = [] } = loan.terms
-  const { t, money, day } = wordsFor(language, currency)
-  const { lateFeeMinor, graceDays } = currentFeeTerms(loan)
-  const installments = currentSchedule(loan).map((line, index) => {
-    const installment = t('installment', { number: index + 1, amount: money(line.amountMinor), date: day(line.dueDate) })
-    return line.lateFeeMinor === lateFeeMinor && daysBetween(line.dueDate, line.graceEndsOn) === graceDays
-      ? installment
-      : t('ownFeeTerms', { installment, fee: money(line.lateFeeMinor), lastDay: day(line.graceEndsOn) })
-  })
+  const { amountMinor, currency, startDate, annualRatePpm, onDemand, lateFeeMinor, graceDays, otherTerms, priorPayments = [] } = loan.terms
+  const words = wordsFor(language, currency)
+  const { t, money, day } = words
+  const installments = loanInstallmentLines(loan, words)
+  const charges = agreedCharges(loan)
+  const interestMinor = sumOf(charges, (charge) => charge.interestMinor ?? 0)
+  const isAdjusted = sumOf(charges, (charge) => charge.amountMinor) - interestMinor !== amountMinor
 
-  return compose(language, 'loanTitle', loan.timeZone, [
+  const sections: (Parameters<typeof compose>[3][number] | false)[] = [
     ['partiesHeading', t('lender', { name: names.lender }), t('borrower', { name: names.borrower })],
     [
       'loanHeading',
-      t('loanAmount', { amount: money(amountMinor), date: day(startDate) }),
+      t(annualRatePpm ? 'loanWithInterest' : 'loanAmount', { amount: money(amountMinor), date: day(startDate) }),
+      ...(loan.additions ?? []).map((more) => t('lentLater', { amount: money(more.amountMinor), date: day(more.on) })),
       ...priorPayments.map((payment) => t('priorPayment', { amount: money(payment.amountMinor), date: day(payment.paidOn) })),
     ],
-    ['repaymentHeading', t('repayment', { count: installments.length }), ...installments, t('early')],
-    ['lateHeading', t('grace', { count: graceDays }), lateFeeMinor > 0 ? t('fee', { fee: money(lateFeeMinor) }) : t('noFee')],
-  ])
+    !!annualRatePpm && [
+      'interestHeading',
+      t('interest', { rate: formatRate(annualRatePpm, language), interest: money(interestMinor), total: money(amountMinor + interestMinor) }),
+      t('interestRules'),
+      loanTexts(language, 'interestLaw'),
+    ],
+    [
+      'repaymentHeading',
+      ...onDemand ? [t('onDemand')] : [t('repayment', { count: installments.length }), ...installments],
+      ...isAdjusted ? [t('adjusted')] : [],
+      t('early'),
+    ],
+    !onDemand && ['lateHeading', t('grace', { count: graceDays }), lateFeeMinor > 0 ? t('fee', { fee: money(lateFeeMinor) }) : t('noFee')],
+    // A blank line would end the section, and make the next of their lines a heading.
+    !!otherTerms && ['otherHeading', ...otherTerms.split(/\s*[\r\n]\s*/)],
+  ]
+  return compose(language, 'loanTitle', loan.timeZone, sections.filter((section) => section !== false))
 }
 
 type RentalTerms = Pick<RentalFacts, 'startDate' | 'endDate' | 'priceMinor' | 'period' | 'depositMinor' | 'currency'>

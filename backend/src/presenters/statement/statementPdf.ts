@@ -1,84 +1,64 @@
-import { historyTexts, loanTexts, productTexts } from '@slr/lang'
-import {
-  compareDays,
-  dayIn,
-  describeFees,
-  describeLoanTerms,
-  formatDay,
-  formatMoney,
-  hasLoanBalance,
-  isLoanAbandoned,
-  shownPaymentStatus,
-  shownStatus,
-} from '@slr/rules'
+import { historyTexts, productTexts } from '@slr/lang'
+import { compareDays, dayIn, describeFees, interestByYear, isLoanAbandoned, shownPaymentStatus, shownStatus } from '@slr/rules'
 import { renderPdf, type PdfBlock } from '@/gateways/pdf'
-import { statementTexts } from '@/lang/statement'
-import { partyName, type Statement } from './statement'
+import type { EventRecord } from '@/models/Event'
+import { partyName, wordsFor, type Statement } from './statement'
 
-const wordsFor = ({ loan, language }: Statement) => ({
-  t: statementTexts.bind(null, language),
-  term: loanTexts.bind(null, language),
-  money: (minor: number, currency = loan.currency) => formatMoney(minor, currency, language),
-  day: (date: string) => formatDay(date, language),
-})
+type Fact = [label: string, value: string]
 
-const overview = (statement: Statement): PdfBlock[] => {
-  const { loan, language } = statement
+/** How the balance adds up, from `charged` on. */
+export const balanceBlocks = (statement: Statement, charged: Fact): PdfBlock[] => {
+  const { deal } = statement
   const { t, term, money } = wordsFor(statement)
-  const ifAny = (label: string, minor: number): [string, string][] => (minor > 0 ? [[label, money(minor)]] : [])
-  const balance: PdfBlock[] = [
-    { type: 'heading', text: t('balance') },
-    {
-      type: 'facts',
-      rows: [
-        [term('amount'), money(loan.amountMinor)],
-        [t('fees'), money(loan.feesMinor)],
-        [t('paid'), money(loan.paidMinor)],
-        ...ifAny(term('forgiven'), loan.forgivenMinor),
-        [term('leftToPay'), money(loan.balanceMinor)],
-        ...ifAny(t('waiting'), loan.markedMinor),
-        ...ifAny(t('overpaid'), loan.overpaidMinor),
-      ],
-    },
+  const ifAny = (label: string, minor: number): Fact[] => (minor > 0 ? [[label, money(minor)]] : [])
+  const rows: Fact[] = [
+    charged,
+    ...ifAny(t('interestEarned'), deal.interestMinor),
+    [t('fees'), money(deal.feesMinor)],
+    [t('paid'), money(deal.paidMinor)],
+    ...ifAny(term('forgiven'), deal.forgivenMinor),
+    [term('leftToPay'), money(deal.balanceMinor)],
+    ...ifAny(t('waiting'), deal.markedMinor),
+    ...ifAny(t('overpaid'), deal.overpaidMinor),
+    ...interestByYear(deal).flatMap(({ year, amountMinor }) => ifAny(t('interestPaid', { year }), amountMinor)),
   ]
-  return [
-    { type: 'heading', text: term('terms') },
-    {
-      type: 'facts',
-      rows: [
-        [term('lender'), partyName(statement, loan.lenderId, true)],
-        [term('borrower'), partyName(statement, loan.borrowerId, true)],
-        ...(loan.title ? [[term('purpose'), loan.title] satisfies [string, string]] : []),
-        [t('state'), term(loan.fundsDisputed ? 'disputed' : loan.state)],
-        ...describeLoanTerms(loan, language, language),
-      ],
-    },
-    ...(hasLoanBalance(loan.state) ? balance : []),
-  ]
+  return [{ type: 'heading', text: t('balance') }, { type: 'facts', rows }]
 }
 
 const schedule = (statement: Statement): PdfBlock[] => {
-  const { loan } = statement
+  const { deal } = statement
   const { t, term, money, day } = wordsFor(statement)
-  const amounts = [term('amount'), term('lateFee'), t('paidColumn'), term('leftToPay')].map((title) => ({ title, weight: 4, align: 'right' as const }))
+  const all: [title: string, amount: (line: (typeof deal.installments)[number]) => number, isShown?: boolean][] = [
+    [term('amount'), (line) => line.amountMinor],
+    [t('interestColumn'), (line) => line.interestMinor, deal.totalInterestMinor > 0],
+    [term('lateFee'), (line) => line.feeMinor - line.waivedMinor],
+    [t('paidColumn'), (line) => line.paidMinor],
+    [term('forgiven'), (line) => line.forgivenMinor, deal.forgivenMinor > 0],
+    [term('leftToPay'), (line) => (isLoanAbandoned(deal.state) ? 0 : line.owedMinor)],
+  ]
+  const amounts = all.filter(([, , isShown = true]) => isShown)
+  const onRight = [...amounts.map(([title]) => title), t('status')].map((title) => ({ title, weight: 4, align: 'right' as const }))
   return [{ type: 'heading', text: term('installments') }, {
     type: 'table',
-    columns: [{ title: t('number'), weight: 1 }, { title: term('dueDate'), weight: 3.5 }, ...amounts, { title: t('status'), weight: 4, align: 'right' }],
-    rows: loan.installments.map((line) => [
-      String(line.index + 1),
-      day(line.dueDate),
-      ...[line.amountMinor, line.feeMinor - line.waivedMinor, line.paidMinor, isLoanAbandoned(loan.state) ? 0 : line.owedMinor].map((minor) => money(minor)),
-      term(shownStatus(loan, line)),
-    ]),
+    columns: [{ title: t('number'), weight: 1.5 }, { title: term('dueDate'), weight: 4 }, ...onRight],
+    rows: deal.installments.map((line) =>
+      [String(line.index + 1), day(line.dueDate), ...amounts.map(([, amount]) => money(amount(line))), term(shownStatus(deal, line))]),
   }]
 }
 
 const payments = (statement: Statement): PdfBlock[] => {
   const { t, term, money, day } = wordsFor(statement)
-  const rows = statement.loan.payments.map((payment) => {
-    const { paidOn, source, files, note, amountMinor } = payment
-    const details = [term(`source_${source}`), files.length > 0 && t('files', { count: files.length }), note].filter(Boolean).join(' · ')
-    return [day(paidOn), details, money(amountMinor), term(shownPaymentStatus(statement.loan, payment))]
+  const rows = statement.deal.payments.map((payment) => {
+    const { paidOn, source, index, files, note, reason, claimed, amountMinor } = payment
+    const details = [
+      term(`source_${source}`),
+      index !== undefined && t('onInstallment', { number: index + 1 }),
+      claimed && t('firstEntered', { amount: money(claimed.amountMinor), date: day(claimed.paidOn) }),
+      files.length > 0 && t('files', { count: files.length }),
+      reason,
+      note,
+    ]
+    return [day(paidOn), details.filter(Boolean).join(' · '), money(amountMinor), term(shownPaymentStatus(statement.deal, payment))]
   })
   const amountAndStatus = [term('amount'), t('status')].map((title) => ({ title, weight: 1.1, align: 'right' as const }))
   return [
@@ -89,35 +69,52 @@ const payments = (statement: Statement): PdfBlock[] => {
   ]
 }
 
-const history = (statement: Statement): PdfBlock[] => {
-  const { loan, events, language } = statement
-  const { t, term, money, day } = wordsFor(statement)
-  const fees = describeFees(loan, language, language)
+const dated = (statement: Statement, heading: string, lines: { day: string, text: string }[]): PdfBlock[] => {
+  const { t, day } = wordsFor(statement)
+  return [{ type: 'heading', text: heading }, {
+    type: 'table',
+    columns: [{ title: t('date'), weight: 1 }, { title: t('details'), weight: 6 }],
+    rows: lines.sort((a, b) => compareDays(a.day, b.day)).map((line) => [day(line.day), line.text]),
+  }]
+}
+
+const disagreements = (statement: Statement): PdfBlock[] => {
+  const { t, money, day } = wordsFor(statement)
+  const lines = statement.deal.disagreements.map(({ by, declinedOn, principalMinor, amountMinor = 0, paidOn, paymentId, note, answer }) => {
+    const payment = statement.deal.payments.find(({ id }) => id === paymentId)
+    const values = { party: t(by), amount: money(principalMinor ?? amountMinor), date: day(paidOn) }
+    const subject = payment ? t('thePayment', { amount: money(payment.amountMinor), date: day(payment.paidOn) }) : t('theRelief')
+    const claim = principalMinor === undefined ? t(amountMinor > 0 ? 'saysWas' : 'saysNever', { ...values, subject }) : t('saysLent', values)
+    return { day: declinedOn, text: [claim, note, t('notAgreed'), answer].filter(Boolean).join('\n') }
+  })
+  return lines.length > 0 ? dated(statement, t('disagreements'), lines) : []
+}
+
+const history = (statement: Statement, events: EventRecord[]): PdfBlock[] => {
+  const { deal, language } = statement
+  const { term, money, day } = wordsFor(statement)
   const moves = events.map(({ type, actorId, at, data }) => {
     const line = historyTexts(language, type, {
       actor: partyName(statement, actorId),
       amount: money(data.amountMinor ?? 0, data.currency),
-      date: data.date ? day(data.date) : '',
+      date: day(data.date),
       number: (data.index ?? 0) + 1,
       version: data.termsVersion ?? '',
     })
-    return { day: dayIn(at, loan.timeZone), text: data.note ? `${line}\n${data.note}` : line }
+    return { day: dayIn(at, deal.timeZone), text: data.note ? `${line}\n${data.note}` : line }
   })
-  return [{ type: 'heading', text: term('history') }, {
-    type: 'table',
-    columns: [{ title: t('date'), weight: 1 }, { title: t('details'), weight: 6 }],
-    rows: [...fees, ...moves].sort((a, b) => compareDays(a.day, b.day)).map((line) => [day(line.day), line.text]),
-  }]
+  return dated(statement, term('history'), [...describeFees(deal, language, language), ...moves])
 }
 
-export const statementPdf = (statement: Statement) => {
-  const { loan, language } = statement
+/** A deal's own `overview`, followed by its schedule, payments, disagreements and history. */
+export const statementPdf = (statement: Statement, title: string, overview: PdfBlock[], events: EventRecord[]) => {
+  const { deal, language } = statement
   const { t, day } = wordsFor(statement)
   return renderPdf({
-    title: t('title'),
-    subtitle: t('subtitle', { date: day(loan.today), id: loan.id }),
+    title,
+    subtitle: t('subtitle', { date: day(deal.today), id: deal.id }),
     footer: productTexts(language, 'disclaimer'),
     language,
-    blocks: [overview, schedule, payments, history].flatMap((section) => section(statement)),
+    blocks: [...overview, ...[schedule, payments, disagreements].flatMap((section) => section(statement)), ...history(statement, events)],
   })
 }

@@ -20,6 +20,7 @@ export const closeAccount = async (tx: Tx, userId: string) => {
   return saveUser(tx, user, {
     email: undefined,
     username: undefined,
+    formerUsername: user.username ?? user.formerUsername,
     displayName: '',
     identityVerifiedAt: undefined,
     plan: 'free',

@@ -5,7 +5,7 @@ import { Agreement, agreementId } from '@/models/Agreement'
 import type { LoanDeal } from '@/models/Loan'
 import type { RentalRecord } from '@/models/Rental'
 import { defineLookup, readById, type Tx } from '@/models/transaction'
-import type { UserRecord } from '@/models/User'
+import { usernameOnRecord, type UserRecord } from '@/models/User'
 import { findDeal } from '@/services/deal/findDeal'
 import { behaviourOf } from '@/services/deal/kinds'
 import { partyIn } from '@/services/loan/findLoan'
@@ -26,7 +26,7 @@ export interface AgreementView {
 }
 
 export const partyName = (users: AgreementView['users'], id: string | undefined, language: Language) => {
-  const username = users.get(id ?? '')?.username
+  const username = usernameOnRecord(users.get(id ?? ''))
   return username ? `@${username}` : productTexts(language, 'deletedUser')
 }
 

@@ -24,7 +24,11 @@ export const readShown = <Row extends DealRecord>(filter: { parties: string, kin
   Deal.find(filter, projection, options).lean<Shown<Row>[]>()
 
 /** A person's loans or rentals: the open ones, then the closed ones, each newest first. */
-export const listDeals = async <Row extends DealRecord>(filter: { parties: string, kind: DealKind }, { cursor, limit }: PageQuery) => {
-  const deals = await readShown<Row>({ ...filter, ...afterCursor(cursor) }, { sort: { open: -1, _id: -1 }, limit: limit + 1 })
-  return toPage<Shown<Row>>(deals, limit, (deal) => [deal.open, deal._id])
+export const listDeals = async <Row extends Pick<DealRecord, '_id' | 'open'>>(
+  filter: { parties: string, kind: DealKind },
+  { cursor, limit }: PageQuery,
+  fields: Record<string, number> = projection,
+) => {
+  const deals = await Deal.find({ ...filter, ...afterCursor(cursor) }, fields, { sort: { open: -1, _id: -1 }, limit: limit + 1 }).lean<Row[]>()
+  return toPage(deals, limit, (deal) => [deal.open, deal._id])
 }

@@ -1,5 +1,5 @@
 import { invalidField, type NewLoan } from '@slr/contract'
-import { dayIn, isTimeZone, loanStanding, offerLoan } from '@slr/rules'
+import { dayIn, isTimeZone, offerLoan } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -10,6 +10,7 @@ import { createInvite } from '@/services/invite/createInvite'
 import { assertNotBlocked } from '@/services/safety'
 import { findCounterparty } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
+import { loanFactsAt } from './findLoan'
 import { dealFieldsOf } from './saveLoan'
 
 const reachCounterparty = async (username: string, creatorId: string) => {
@@ -27,24 +28,24 @@ export const createLoan = async (tx: Tx, creator: UserRecord, input: NewLoan) =>
   if (!isTimeZone(timeZone)) {
     throw invalidField('timeZone', 'bad_time_zone')
   }
-  const today = dayIn(tx.now, timeZone)
-  const offer = offerLoan(role, terms, timeZone, today)
+  const offer = offerLoan(role, terms, timeZone, dayIn(tx.now, timeZone))
   const parties = counterpartyUsername ? [creator._id, await reachCounterparty(counterpartyUsername, creator._id)] : [creator._id]
   await requireDealRoom(tx, creator)
 
   const _id = newId()
   const invite = shareLink ? createInvite(tx, 'loan', _id, creator._id) : undefined
-  const facts = { ...offer, creatorId: creator._id, parties }
+  const link = invite && { id: invite._id, token: invite.token, expiresAt: invite.expiresAt }
+  const people = { creatorId: creator._id, creatorRole: role, parties, invite: link }
+  const facts = loanFactsAt(offer, tx.now)
   const loan = insertDeal<LoanDeal>(tx, {
     _id,
     kind: 'loan',
-    ...facts,
-    ...dealFieldsOf(facts, loanStanding(offer, today)),
-    wakeAt: invite?.expiresAt,
+    ...offer,
+    ...people,
+    ...dealFieldsOf(people, facts),
     signedBy: [],
     recurringOverdue: false,
-    invite: invite && { id: invite._id, token: invite.token, expiresAt: invite.expiresAt },
   })
   await recordEvent(tx, loan, 'loan_offered', creator._id, { amountMinor: terms.amountMinor, currency: terms.currency })
-  return loan
+  return { loan, facts }
 }

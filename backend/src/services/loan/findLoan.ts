@@ -1,5 +1,5 @@
 import type { LoanRole } from '@slr/contract'
-import { dayIn, loanStanding, otherLoanRole, type LoanRecord } from '@slr/rules'
+import { dayIn, loanFacts, otherLoanRole, type LoanRecord } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import { findDeal, otherParty } from '@/services/deal/findDeal'
@@ -14,4 +14,11 @@ export const roleIn = (loan: Parties, userId: string) => (userId === loan.creato
 /** Who has a role. Nobody has the second until a share link is claimed. */
 export const partyIn = (loan: Parties, role: LoanRole) => (role === loan.creatorRole ? loan.creatorId : otherParty(loan, loan.creatorId))
 
-export const standingOf = (loan: LoanRecord, now = clock.now()) => loanStanding(loan, dayIn(now, loan.timeZone))
+/** An instant as the rules take it. */
+export const momentIn = ({ timeZone }: Pick<LoanRecord, 'timeZone'>, now = clock.now()) =>
+  ({ today: dayIn(now, timeZone), now: now.toISOString() })
+
+export const loanFactsAt = (loan: LoanRecord, instant?: Date) => {
+  const { today, now } = momentIn(loan, instant)
+  return loanFacts(loan, today, now)
+}

@@ -1,15 +1,21 @@
-import { dayIn, leaveLoan } from '@slr/rules'
+import { leaveLoan } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { DealBehaviour } from '@/services/deal/kinds'
 import { recordEvent } from '@/services/deal/recordEvent'
-import { roleIn } from './findLoan'
+import { loanFactsAt, momentIn, roleIn } from './findLoan'
 import { saveLoan } from './saveLoan'
 
 export const loanKind: DealBehaviour<LoanDeal> = {
-  // Fees and statuses need no saving. Only whose turn it is, and whose plan it counts toward.
-  wake: async (tx, loan) => saveLoan(tx, loan, {}),
+  // Fees and statuses need no saving. Only the summary, whose turn it is, and whose plan it counts toward.
+  wake: async (tx, before) => {
+    const facts = loanFactsAt(before, tx.now)
+    const loan = saveLoan(tx, before, { proposal: facts.proposed && before.proposal }, facts)
+    if (before.proposal && !loan.proposal) {
+      await recordEvent(tx, loan, 'terms_lapsed', null)
+    }
+  },
 
-  leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId), dayIn(tx.now, loan.timeZone))),
+  leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId), momentIn(loan, tx.now).today)),
 
   isOpen: ({ open }) => open,
 

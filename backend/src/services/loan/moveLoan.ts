@@ -1,15 +1,19 @@
 import type { LoanAction, LoanMoveBody } from '@slr/contract'
-import { dayIn, makeLoanMove } from '@slr/rules'
+import { dayIn, leaveLoan, makeLoanMove } from '@slr/rules'
+import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { otherParty } from '@/services/deal/findDeal'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { requireDealRoom } from '@/services/deal/requireDealRoom'
 import { attachDocuments } from '@/services/document'
+import { payLinesShown } from '@/services/payTo/readPayTo'
 import { assertNotBlocked } from '@/services/safety'
+import { recallUsers } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
-import { findLoan, roleIn } from './findLoan'
+import { findLoan, momentIn, roleIn } from './findLoan'
 import { saveLoan } from './saveLoan'
+import { dropSettleUp } from './settleUp'
 
 interface Move<Action extends LoanAction> {
   id: string
@@ -18,13 +22,21 @@ interface Move<Action extends LoanAction> {
   body: LoanMoveBody<Action>
 }
 
+/** Deleting an account visits only open deals, and a completed loan can still be corrected. */
+export const withDeparture = (loan: LoanDeal, users: Map<string, UserRecord>) => {
+  const gone = loan.open || loan.departed ? undefined : loan.parties.map((id) => users.get(id)).find((user) => user?.deletedAt)
+  return gone?.deletedAt ? leaveLoan(loan, roleIn(loan, gone._id), dayIn(gone.deletedAt, loan.timeZone)) : loan
+}
+
 /** Makes one move for a party, and adds its one line to the history. */
 export const moveLoan = async <Action extends LoanAction>(tx: Tx, user: UserRecord, { id, action, index, body }: Move<Action>) => {
   const before = await findLoan(id, user._id, tx)
-  const { proofIds: ids = [] }: { termsVersion?: number, proofIds?: string[] } = body
+  const { proofIds: ids = [], payToId }: { termsVersion?: number, proofIds?: string[], payToId?: string } = body
   const files = await attachDocuments(tx, { ownerId: user._id, ids, kinds: ['proof', 'receipt', 'other'], refId: id, field: 'proofIds' })
-  const today = dayIn(tx.now, before.timeZone)
-  const { loan: changes, standing, event } = makeLoanMove(before, { action, role: roleIn(before, user._id), index, body, files, today, newId: newId() })
+  const payTo = await payLinesShown(tx, before, user._id, payToId)
+  const actor = { role: roleIn(before, user._id), suspended: Boolean(user.suspendedAt) }
+  const current = before.open ? before : withDeparture(before, await recallUsers(before.parties))
+  const { event, ...facts } = makeLoanMove(current, { action, index, body, files, payTo, ...actor, ...momentIn(before, tx.now), newId: newId() })
   if (action === 'approve') {
     await requireDealRoom(tx, user)
   }
@@ -33,7 +45,10 @@ export const moveLoan = async <Action extends LoanAction>(tx: Tx, user: UserReco
   if (otherId) {
     await assertNotBlocked(user._id, otherId)
   }
-  const loan = saveLoan(tx, before, changes, standing)
+  if (before.settleUp && !facts.loan.settleUp) {
+    await dropSettleUp(tx, before.settleUp, id)
+  }
+  const loan = saveLoan(tx, before, facts.loan, facts)
   await recordEvent(tx, loan, event.type, user._id, event.data)
-  return { loan, standing }
+  return { loan, facts }
 }

@@ -1,46 +1,44 @@
-import type { LoanStanding } from '@slr/contract'
-import { countedLoanRoles, instantAt, isLoanClosed, loanTurns, loanWakeDay, type LoanRecord } from '@slr/rules'
+import { countedLoanRoles, dueTurns, instantAt, isLoanClosed, loanTurns, summarizeLoan, type LoanFacts } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import { saveDeal } from '@/services/deal/saveDeal'
 import { withdrawInvites } from '@/services/invite/createInvite'
-import { partyIn, standingOf } from './findLoan'
+import { loanFactsAt, partyIn } from './findLoan'
 
-/** What the Inbox, the plan limit and the wake-up job need to know of a loan. */
-export const dealFieldsOf = (loan: LoanRecord & Pick<LoanDeal, 'creatorId' | 'parties'>, standing: LoanStanding) => {
+type People = Pick<LoanDeal, 'creatorId' | 'creatorRole' | 'parties' | 'invite'>
+
+/** What the lists, the Inbox, the plan limit and the wake-up job need to know of a loan. */
+export const dealFieldsOf = (people: People, facts: LoanFacts) => {
+  const { loan, now } = facts
   const { amountMinor, currency, title } = loan.terms
-  const turns = loanTurns(loan, standing)
-  const wakeDay = loanWakeDay(loan, standing)
+  const turns = dueTurns(loanTurns(facts))
+  const summary = summarizeLoan(facts)
+  // A loan that nobody has joined wakes as its link expires, and from then on takes no place in its creator's plan.
+  const linkEndsAt = loan.state === 'pending' && people.parties.length === 1 ? people.invite?.expiresAt : undefined
+  const isLinkDead = linkEndsAt && linkEndsAt <= new Date(now)
+  const changesAt = summary.until ? instantAt(summary.until, '00:00', loan.timeZone) : undefined
   return {
     open: !isLoanClosed(loan.state),
-    activeFor: countedLoanRoles(loan).flatMap((role) => partyIn(loan, role) ?? []),
-    turns: loan.parties.flatMap((userId) => {
-      const first = turns.find(({ role }) => partyIn(loan, role) === userId)
+    activeFor: isLinkDead ? [] : countedLoanRoles(loan).flatMap((role) => partyIn(people, role) ?? []),
+    turns: people.parties.flatMap((userId) => {
+      const first = turns.find(({ role }) => partyIn(people, role) === userId)
       return first ? [{ userId, turn: first.turn, amountMinor: first.amountMinor ?? amountMinor }] : []
     }),
-    wakeAt: wakeDay ? instantAt(wakeDay, '00:00', loan.timeZone) : undefined,
+    wakeAt: isLinkDead ? undefined : linkEndsAt ?? changesAt,
     headline: title ? { amountMinor, currency, title } : { amountMinor, currency },
+    summary,
   }
 }
 
-/** A loan that nobody has joined wakes as its link expires, and from then on takes no place in its creator's plan. */
-const linkFieldsOf = ({ state, parties, invite }: LoanDeal, now: Date) => {
-  if (!invite || state !== 'pending' || parties.length > 1) {
-    return {}
-  }
-  return invite.expiresAt > now ? { wakeAt: invite.expiresAt } : { activeFor: [] }
-}
-
-/** Saves changes to a loan with all that follows from them. Pass the new standing if it is at hand. */
-export const saveLoan = (tx: Tx, before: LoanDeal, changes: Partial<LoanDeal>, standing?: LoanStanding) => {
+/** Saves changes to a loan with all that follows from them. Pass the new facts if they are at hand. */
+export const saveLoan = (tx: Tx, before: LoanDeal, changes: Partial<LoanDeal>, facts?: LoanFacts) => {
   const loan = { ...before, ...changes }
   if (loan.invite && loan.state === 'cancelled') {
     withdrawInvites(tx, loan._id)
   }
   return saveDeal(tx, before, {
     ...changes,
-    ...dealFieldsOf(loan, standing ?? standingOf(loan, tx.now)),
-    ...linkFieldsOf(loan, tx.now),
+    ...dealFieldsOf(loan, facts ?? loanFactsAt(loan, tx.now)),
     signedBy: loan.termsVersion === before.termsVersion ? loan.signedBy : [],
   })
 }

@@ -1,19 +1,19 @@
 import { Refusal } from '@slr/contract'
-import { formatWait, nextNudgeAt } from '@slr/rules'
+import { formatWait, loanTurns, mayNudge, nextNudgeAt } from '@slr/rules'
 import type { DealRecord } from '@/models/Deal'
 import { Reminder } from '@/models/Reminder'
 import { readById, type Tx } from '@/models/transaction'
 import { otherParty } from '@/services/deal/findDeal'
 import { recordEvent } from '@/services/deal/recordEvent'
-import { findLoan, roleIn } from '@/services/loan/findLoan'
+import { findLoan, loanFactsAt, roleIn } from '@/services/loan/findLoan'
 
 /** Nudges the other party, which only someone who is waiting for them can do. Rival nudges collide on the one record. */
-export const nudge = async (tx: Tx, deal: DealRecord, userId: string, alwaysWaiting = false) => {
+export const nudge = async (tx: Tx, deal: DealRecord, userId: string, isWaiting = deal.waitingFor.some((id) => id !== userId)) => {
   const targetUserId = otherParty(deal, userId)
-  if (!deal.open || !targetUserId) {
+  if (!targetUserId || (!deal.open && !isWaiting)) {
     throw new Refusal('wrong_state')
   }
-  if (!alwaysWaiting && !deal.waitingFor.includes(targetUserId)) {
+  if (!isWaiting) {
     throw new Refusal('not_your_turn', 'nudge_not_waiting')
   }
   const _id = `${deal._id}_nudge`
@@ -27,9 +27,8 @@ export const nudge = async (tx: Tx, deal: DealRecord, userId: string, alwaysWait
   await recordEvent(tx, deal, 'nudged', userId)
 }
 
-/** A lender is waiting for as long as the loan is being repaid, also between due dates. */
 export const nudgeLoan = async (tx: Tx, id: string, userId: string) => {
   const loan = await findLoan(id, userId, tx)
-  await nudge(tx, loan, userId, loan.state === 'repaying' && !loan.departed && roleIn(loan, userId) === 'lender')
+  await nudge(tx, loan, userId, mayNudge(loanTurns(loanFactsAt(loan, tx.now)), roleIn(loan, userId)))
   return loan
 }

@@ -14,6 +14,12 @@ const hastening: Partial<Record<EventType, 'both' | 'other'>> = {
   payment_retracted: 'both',
   payment_recorded: 'both',
   fee_waived: 'both',
+  payment_amended: 'both',
+  payment_undone: 'both',
+  relief_undone: 'both',
+  correction_accepted: 'both',
+  more_lent: 'both',
+  set_off_reversed: 'both',
 }
 
 const lookAgain = (now: Date, since: Date) => ({ $min: { nextAt: now, since }, $inc: { revision: 1 } })

@@ -1,4 +1,5 @@
 export * from './api'
+export * from './balance'
 export * from './events'
 export * from './inputs'
 export * from './records'

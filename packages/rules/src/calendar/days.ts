@@ -2,7 +2,7 @@ import { addDays as addDaysToDate } from 'date-fns/addDays'
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths'
 import { remember } from './remember'
 
-export type RepeatInterval = 'week' | 'two_weeks' | 'month' | 'year'
+export type RepeatInterval = 'week' | 'two_weeks' | 'four_weeks' | 'month' | 'quarter' | 'year'
 
 const DAY_MS = 86_400_000
 
@@ -34,8 +34,12 @@ export const nthRepeat = (first: string, interval: RepeatInterval, n: number) =>
       return addDays(first, 7 * n)
     case 'two_weeks':
       return addDays(first, 14 * n)
+    case 'four_weeks':
+      return addDays(first, 28 * n)
     case 'month':
       return addMonths(first, n)
+    case 'quarter':
+      return addMonths(first, 3 * n)
     case 'year':
       return addMonths(first, 12 * n)
   }

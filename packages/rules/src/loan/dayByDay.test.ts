@@ -48,7 +48,7 @@ test('marks that are answered late and out of order come to what a day-by-day re
   fc.assert(fc.property(anyTerms, anyMarks, (terms, marks) => {
     let loan = offerLoan('borrower', { ...terms, currency: 'USD', startDate: START, interval: 'week', alreadyFunded: true }, 'UTC', START)
     const move = (role, action, day, index, body, newId) => {
-      loan = makeLoanMove(loan, { role, action, index, body, newId, today: addDays(START, day) }).loan
+      loan = makeLoanMove(loan, { role, action, index, body, newId, today: addDays(START, day), now: `${START}T12:00:00.000Z` }).loan
     }
     move('lender', 'approve', 0, undefined, {})
 

@@ -1,167 +1,130 @@
-import { Refusal, type EventType, type LoanAction, type LoanPayment, type LoanRole, type LoanStanding, type LoanState, type Turn } from '@slr/contract'
-import { addDays } from '../calendar'
-import { dueNow, unmarkedOn } from './ledger'
-import { isBeingCollected, isLoanClosed, otherLoanRole, sumOf, type LoanRecord } from './record'
+import { Refusal, type LedgerStanding, type LoanAction, type LoanRole, type LoanState } from '@slr/contract'
+import { defineMoves, type MoveRow } from '../deal'
+import { hasOpenMarks, ledgerMoveRows, ledgerStanding, type LedgerFacts } from '../ledger'
+import { playLedger, type Played } from '../ledger/replay'
+import { isLoanClosed, ledgerOfLoan, otherLoanRole, type LoanRecord } from './record'
+import { planRevision } from './revision'
 
-type Actor = LoanRole | 'creator' | 'counterparty' | 'proposer' | 'responder' | 'either'
-
-interface Wait {
-  turn: Turn
-  /** What the wait is about, where that is not the whole loan. */
-  amountMinor?: number
+/** A loan at one moment. */
+export interface LoanFacts extends LedgerFacts {
+  loan: LoanRecord
+  played: Played
+  /** What accepting the proposed terms would make. Absent where time or later payments have overtaken them. */
+  proposed?: ReturnType<typeof planRevision> & { standing: LedgerStanding }
 }
 
-interface LoanMove {
-  from: LoanState[]
-  by: Actor
-  /** The states that it leads through, ending in the last. */
-  to?: LoanState[]
-  event: EventType
-  when?: (loan: LoanRecord, standing: LoanStanding) => boolean
-  /** Set where the loan waits for this move, which puts it in the actor's Inbox. */
-  waits?: (loan: LoanRecord, standing: LoanStanding) => Wait | undefined
-}
-
-const agreed: LoanState[] = ['approved', 'funds_sent', 'repaying']
-const repaying: LoanState[] = ['repaying']
-
-/** The payments that each answer can be given to. */
-export const answerablePayments = {
-  confirm: ({ status }) => status === 'marked' || status === 'not_received',
-  'not-received': ({ status }) => status === 'marked',
-  retract: ({ status }) => status === 'marked' || status === 'not_received',
-  void: ({ source, status }) => source === 'recorded' && status === 'confirmed',
-} satisfies Record<string, (payment: LoanPayment) => boolean>
-
-const anyPayment = (action: keyof typeof answerablePayments) => (_: LoanRecord, { payments }: LoanStanding) => payments.some(answerablePayments[action])
-
-/** New terms split what is unpaid, so they cannot be accepted while that is in doubt. */
-export const hasOpenMarks = ({ payments }: LoanStanding) => payments.some(({ status }) => status === 'marked')
-
-/** What confirmed payments and waivers have left of an installment's fee. */
-export const unpaidFee = ({ installments, payments }: LoanStanding, index: number) => {
-  const installment = installments[index]
-  if (!installment?.lateFeeApplied || installment.owedMinor === 0) {
-    return 0
+const proposedOn = (loan: LoanRecord, ledger: LedgerFacts['ledger'], today: string) => {
+  try {
+    const plan = loan.proposal && planRevision(loan, ledger, loan.proposal, today)
+    return plan && { ...plan, standing: ledgerStanding({ ...ledger, entries: plan.entries }, today) }
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return undefined
+    }
+    throw error
   }
-  const parts = payments.flatMap((payment) => (payment.status === 'confirmed' ? payment.parts : []))
-  return installment.feeMinor - installment.waivedMinor - sumOf(parts, (part) => (part.index === index ? part.feeMinor : 0))
 }
 
-const waitForPayment = (loan: LoanRecord, standing: LoanStanding): Wait | undefined => {
-  const amountMinor = isBeingCollected(loan) ? dueNow(standing) : 0
-  return amountMinor > 0 ? { turn: 'pay_installment', amountMinor } : undefined
+/** `now` is the instant, in ISO form. Pass the ledger as played, and its standing, if they are at hand. */
+export const loanFacts = (loan: LoanRecord, today: string, now: string, known?: Pick<LoanFacts, 'played' | 'standing'>): LoanFacts => {
+  const ledger = ledgerOfLoan(loan)
+  const played = known?.played ?? playLedger(ledger, today)
+  return { loan, ledger, played, standing: known?.standing ?? ledgerStanding(ledger, today, played), now, proposed: proposedOn(loan, ledger, today) }
 }
 
-const waitForConfirmation = (_: LoanRecord, { payments }: LoanStanding): Wait | undefined => {
-  const amountMinor = sumOf(payments, (payment) => (payment.status === 'marked' ? payment.amountMinor : 0))
-  return amountMinor > 0 ? { turn: 'confirm_payment', amountMinor } : undefined
-}
+const lender = ['lender'] as const
+const borrower = ['borrower'] as const
+const either = ['lender', 'borrower'] as const
+const creator = ({ loan }: LoanFacts) => [loan.creatorRole]
+const counterparty = ({ loan }: LoanFacts) => [otherLoanRole(loan.creatorRole)]
+const proposer = ({ loan, proposed }: LoanFacts) => (loan.proposal && proposed ? [loan.proposal.by] : [])
+const responder = (facts: LoanFacts) => proposer(facts).map(otherLoanRole)
 
-/** Who may do what, and when. The server's checks, the buttons and the Inbox all come from here. */
-export const loanMoves: Record<LoanAction, LoanMove> = {
-  edit: { from: ['pending'], by: 'creator', event: 'loan_offer_edited' },
-  approve: {
+const agreed = ['approved', 'funds_sent', 'repaying'] as const
+const onProposal = { from: agreed, otherwise: 'loan_proposal_gone' } as const
+const onFundsSent = { from: ['funds_sent'], evenSuspended: true } as const
+const borrowerLeft = ({ loan }: LoanFacts) => loan.departed === 'borrower'
+
+const rows: MoveRow<LoanAction, LoanRole, LoanState, LoanFacts>[] = [
+  { action: 'edit', by: creator, from: ['pending'], event: 'loan_offer_edited' },
+  {
+    action: 'approve',
+    by: counterparty,
     from: ['pending'],
-    by: 'counterparty',
-    to: ['approved'],
+    to: 'approved',
     event: 'loan_approved',
-    waits: ({ creatorRole }) => ({ turn: creatorRole === 'borrower' ? 'review_loan_request' : 'review_loan_offer' }),
+    waits: ({ loan }) => ({ turn: loan.creatorRole === 'borrower' ? 'review_loan_request' : 'review_loan_offer' }),
   },
-  decline: { from: ['pending'], by: 'counterparty', to: ['declined'], event: 'loan_declined' },
-  cancel: { from: ['pending', 'approved'], by: 'either', to: ['cancelled'], event: 'loan_cancelled' },
-  'accept-terms': {
-    from: agreed,
-    by: 'responder',
+  { action: 'decline', by: counterparty, from: ['pending'], to: 'declined', event: 'loan_declined', evenSuspended: true },
+  { action: 'cancel', by: either, from: ['pending', 'approved'], to: 'cancelled', event: 'loan_cancelled', evenSuspended: true },
+
+  {
+    ...onProposal,
+    action: 'accept-terms',
+    by: responder,
     event: 'terms_accepted',
-    when: (loan) => !!loan.proposal,
-    waits: (_, standing) => (hasOpenMarks(standing) ? undefined : { turn: 'review_terms' }),
+    // New terms split what is unpaid, so they cannot be accepted while that is in doubt.
+    when: ({ standing }) => !hasOpenMarks(standing),
+    otherwise: ({ proposed }) => (proposed ? 'loan_marks_open' : 'loan_proposal_gone'),
+    waits: ({ standing }) => ({ turn: 'review_terms', amountMinor: standing.balanceMinor }),
   },
-  'decline-terms': { from: agreed, by: 'responder', event: 'terms_declined', when: (loan) => !!loan.proposal },
-  'withdraw-terms': { from: agreed, by: 'proposer', event: 'terms_withdrawn', when: (loan) => !!loan.proposal },
-  propose: { from: agreed, by: 'either', event: 'terms_proposed', when: (loan) => !loan.proposal && !loan.departed },
-  'funds-sent': { from: ['approved'], by: 'lender', to: ['funds_sent'], event: 'funds_sent', waits: () => ({ turn: 'send_funds' }) },
-  'funds-received': {
-    from: ['funds_sent'],
-    by: 'borrower',
-    to: ['funds_received', 'repaying'],
+  { ...onProposal, action: 'decline-terms', by: responder, event: 'terms_declined', evenSuspended: true },
+  { ...onProposal, action: 'withdraw-terms', by: proposer, event: 'terms_withdrawn', evenSuspended: true },
+  { action: 'propose', by: either, from: agreed, event: 'terms_proposed', when: ({ loan, proposed }) => !proposed && !loan.departed },
+
+  { action: 'funds-sent', by: lender, from: ['approved'], to: 'funds_sent', event: 'funds_sent', waits: 'send_funds', evenSuspended: true },
+  {
+    ...onFundsSent,
+    action: 'funds-received',
+    by: borrower,
+    to: 'repaying',
     event: 'funds_received',
-    waits: (loan) => (loan.fundsDisputed ? undefined : { turn: 'confirm_funds' }),
+    waits: ({ loan }) => (loan.fundsDisputed ? undefined : { turn: 'confirm_funds' }),
   },
-  'funds-not-received': { from: ['funds_sent'], by: 'borrower', event: 'funds_disputed', when: (loan) => !loan.fundsDisputed },
-  'withdraw-funds': {
-    from: ['funds_sent'],
-    by: 'lender',
-    to: ['approved'],
+  { ...onFundsSent, action: 'funds-not-received', by: borrower, event: 'funds_disputed', when: ({ loan }) => !loan.fundsDisputed },
+  {
+    ...onFundsSent,
+    action: 'withdraw-funds',
+    by: lender,
+    to: 'approved',
     event: 'funds_withdrawn',
-    waits: (loan) => (loan.fundsDisputed ? { turn: 'resolve_funds' } : undefined),
+    waits: ({ loan }) => (loan.fundsDisputed ? { turn: 'resolve_funds' } : undefined),
   },
-  confirm: { from: repaying, by: 'lender', event: 'payment_confirmed', when: anyPayment('confirm'), waits: waitForConfirmation },
-  'not-received': { from: repaying, by: 'lender', event: 'payment_not_received', when: anyPayment('not-received') },
-  paid: { from: repaying, by: 'borrower', event: 'payment_marked', when: (_, { next }) => !!next, waits: waitForPayment },
-  retract: { from: repaying, by: 'borrower', event: 'payment_retracted', when: anyPayment('retract') },
-  record: { from: repaying, by: 'lender', event: 'payment_recorded' },
-  void: { from: repaying, by: 'lender', event: 'payment_retracted', when: anyPayment('void') },
-  'waive-fee': {
-    from: repaying,
-    by: 'lender',
-    event: 'fee_waived',
-    when: (_, standing) => standing.installments.some(({ index }) => unpaidFee(standing, index) > 0),
+
+  ...ledgerMoveRows<LoanRole, LoanState>({ payer: 'borrower', receiver: 'lender', open: ['repaying'], settled: ['completed'] }),
+  { ...onFundsSent, action: 'attach', by: either, event: 'receipt_added' },
+
+  // Leaving cancels no debt, and leaves the other party no dead end.
+  { ...onFundsSent, action: 'record', by: lender, to: 'repaying', event: 'payment_recorded', when: borrowerLeft },
+  { ...onFundsSent, action: 'forgive', by: lender, to: 'repaying', event: 'loan_forgiven', when: borrowerLeft },
+  {
+    action: 'close',
+    by: borrower,
+    from: ['repaying'],
+    to: 'completed',
+    event: 'loan_closed_alone',
+    when: ({ loan }) => loan.departed === 'lender',
+    evenSuspended: true,
   },
-  forgive: { from: repaying, by: 'lender', event: 'loan_forgiven' },
-  attach: { from: ['funds_sent', 'repaying'], by: 'either', event: 'receipt_added' },
-}
+  {
+    action: 'reopen',
+    by: borrower,
+    from: ['completed'],
+    to: 'repaying',
+    event: 'loan_reopened',
+    when: ({ loan }) => Boolean(loan.closedAlone),
+    evenSuspended: true,
+  },
+]
 
-const actions = Object.keys(loanMoves) as LoanAction[]
-const awaitedMoves = Object.values(loanMoves).filter(({ waits }) => waits)
+/** Who may do what, and when. */
+export const loanMoves = defineMoves({ roles: either, stateOf: ({ loan }) => loan.state, goneOf: ({ loan }) => loan.departed, rows })
 
-const rolesOf = (actor: Actor, { creatorRole, proposal }: LoanRecord): LoanRole[] => {
-  switch (actor) {
-    case 'either':
-      return ['lender', 'borrower']
-    case 'creator':
-      return [creatorRole]
-    case 'counterparty':
-      return [otherLoanRole(creatorRole)]
-    case 'proposer':
-      return proposal ? [proposal.by] : []
-    case 'responder':
-      return proposal ? [otherLoanRole(proposal.by)] : []
-    default:
-      return [actor]
-  }
-}
-
-const isPossible = (move: LoanMove, loan: LoanRecord, standing: LoanStanding) => move.from.includes(loan.state) && (move.when?.(loan, standing) ?? true)
-
-/** What a party may do now. */
-export const loanActions = (loan: LoanRecord, standing: LoanStanding, role: LoanRole) => actions.filter((action) => {
-  const move = loanMoves[action]
-  return isPossible(move, loan, standing) && rolesOf(move.by, loan).includes(role)
-})
-
-/** Refuses a move that is not this party's to make, or not now. */
-export const assertLoanMove = (loan: LoanRecord, standing: LoanStanding, role: LoanRole, action: LoanAction) => {
-  const move = loanMoves[action]
-  const roles = rolesOf(move.by, loan)
-  if (roles.length > 0 && !roles.includes(role)) {
-    throw new Refusal('not_your_turn')
-  }
-  if (!isPossible(move, loan, standing)) {
-    throw new Refusal('wrong_state')
-  }
-}
-
-/** Whom the loan waits for today and why, the most pressing first. */
-export const loanTurns = (loan: LoanRecord, standing: LoanStanding) => awaitedMoves.filter((move) => isPossible(move, loan, standing)).flatMap((move) => {
-  const wait = move.waits?.(loan, standing)
-  return wait ? rolesOf(move.by, loan).filter((role) => role !== loan.departed).map((role) => ({ role, ...wait })) : []
-})
-
-/** The next day on which the calendar alone changes what the loan waits for. */
-export const loanWakeDay = (loan: LoanRecord, { installments, today }: LoanStanding) => {
-  const unpaid = isBeingCollected(loan) ? installments.filter((installment) => unmarkedOn(installment) > 0 && installment.graceEndsOn >= today) : []
-  return unpaid.map(({ dueDate, graceEndsOn }) => (dueDate > today ? dueDate : addDays(graceEndsOn, 1))).sort()[0]
+/** Whom the loan waits for and why, the most pressing first. */
+export const loanTurns = (facts: LoanFacts): ReturnType<typeof loanMoves.turns> => {
+  const { by, amountMinor } = facts.loan.settleUp ?? {}
+  const settling = by && amountMinor ? [{ role: otherLoanRole(by), turn: 'review_settle_up' as const, amountMinor }] : []
+  return [...settling, ...loanMoves.turns(facts)]
 }
 
 /** The parties whose plan the loan counts toward. Nobody's allowance is used up by what they have not agreed to or not received. */

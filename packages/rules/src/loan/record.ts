@@ -1,48 +1,31 @@
-import type { Attachment, LoanInterval, LoanProposal, LoanRole, LoanState, LoanTerms } from '@slr/contract'
+import type { Ledger, Loan, LoanProposal, LoanRole, LoanState, LoanTerms, StoredLedger } from '@slr/contract'
+import { ledgerStanding } from '../ledger'
 
-/** One line of a schedule. Its key outlives a rescheduling, which may change its place, date and amount. */
-export interface ScheduledInstallment {
-  key: number
-  dueDate: string
-  graceEndsOn: string
-  amountMinor: number
-  lateFeeMinor: number
+/** A proposal to settle up, kept on each loan that it includes. */
+export interface SettleUp {
+  id: string
+  by: LoanRole
+  /** The first stands for them all in the Inbox and the history. */
+  loanIds: string[]
+  /** Set on that first loan. */
+  amountMinor?: number
+  /** The set-off that it would reverse. */
+  reverses?: string
 }
-
-interface NewPayment {
-  paymentId: string
-  key: number
-  amountMinor: number
-  paidOn: string
-  note?: string
-  files: Attachment[]
-}
-
-export type LedgerFact =
-  | ({ type: 'marked' } & NewPayment)
-  | ({ type: 'recorded' } & NewPayment)
-  | { type: 'answered', paymentId: string, status: 'confirmed' | 'not_received' | 'withdrawn' }
-  | { type: 'attached', paymentId?: string, files: Attachment[] }
-  | { type: 'waived', key: number, amountMinor: number }
-  | { type: 'revised', schedule: ScheduledInstallment[], interval?: LoanInterval, lateFeeMinor: number, graceDays: number }
-  | { type: 'forgiven' }
-
-/** Entries are only ever appended. `on` is the day of the entry in the loan's zone. */
-export type LedgerEntry = LedgerFact & { on: string }
 
 /** The facts of a loan. Every status, fee and balance is worked out from them. */
-export interface LoanRecord {
+export interface LoanRecord extends StoredLedger, Pick<Loan, 'earlierTerms' | 'rhythm' | 'additions' | 'closedAlone'> {
   creatorRole: LoanRole
   state: LoanState
-  /** The offer, fixed from approval on. Later terms are `revised` entries. */
+  /** The offer, with what both have changed since. */
   terms: LoanTerms
   termsVersion: number
   timeZone: string
-  ledger: LedgerEntry[]
-  approvedOn?: string
+  offeredOn: string
   fundsSentOn?: string
   fundsDisputed: boolean
   proposal?: LoanProposal
+  settleUp?: SettleUp
   /** A party who has deleted their account. */
   departed?: LoanRole
   departedOn?: string
@@ -58,25 +41,26 @@ export const isLoanClosed = (state: LoanState) => state === 'completed' || isLoa
 export const hasLoanBalance = (state: LoanState) => state === 'repaying' || state === 'completed'
 
 /** Whether anyone waits for the balance. Only then is it added to totals, asked for and reminded of. */
-export const isBeingCollected = ({ state, departed }: LoanRecord) => state === 'repaying' && departed !== 'lender'
+export const isBeingCollected = ({ state, departed }: Pick<LoanRecord, 'state' | 'departed'>) => state === 'repaying' && departed !== 'lender'
 
-export const entriesOf = <Type extends LedgerEntry['type']>(loan: LoanRecord, type: Type) =>
-  loan.ledger.filter((entry): entry is Extract<LedgerEntry, { type: Type }> => entry.type === type)
+export const beganOutside = (terms: LoanTerms) => Boolean(terms.alreadyFunded || terms.priorPayments?.length)
 
-/** The fee and grace that hold now. */
-export const currentFeeTerms = (loan: LoanRecord) => {
-  const { lateFeeMinor, graceDays } = entriesOf(loan, 'revised').pop() ?? loan.terms
-  return { lateFeeMinor, graceDays }
+const stageOf = (state: LoanState): Ledger['stage'] => {
+  if (hasLoanBalance(state)) {
+    return 'running'
+  }
+  return isLoanAbandoned(state) ? 'dropped' : 'offered'
 }
 
-/** The offer, with what both have changed since. */
-export const currentTerms = (loan: LoanRecord) => entriesOf(loan, 'revised').reduce((terms, { schedule, interval, lateFeeMinor, graceDays }): LoanTerms => {
-  const dates = schedule.length === 1
-    ? { dueDate: schedule[0]?.dueDate, installmentCount: undefined, interval: undefined }
-    : { dueDate: undefined, installmentCount: schedule.length, interval: interval ?? terms.interval }
-  return { ...terms, ...dates, lateFeeMinor, graceDays }
-}, loan.terms)
+export const ledgerOfLoan = (loan: LoanRecord): Ledger => {
+  const { charges, rate, entries, correction, terms, offeredOn, fundsSentOn } = loan
+  const { currency, startDate } = terms
+  const owedFrom = beganOutside(terms) ? startDate : fundsSentOn
+  // A start date that was already past says that the money came before the day on which it was marked as sent.
+  const firstDay = owedFrom && (startDate >= offeredOn || owedFrom < startDate) ? owedFrom : startDate
+  const stoppedOn = loan.departed === 'lender' ? loan.departedOn ?? startDate : undefined
+  return { charges, rate, entries, correction, currency, stage: stageOf(loan.state), firstDay, owedFrom, offeredOn, stoppedOn }
+}
 
-export const sumOf = <Item>(items: Item[], amount: (item: Item) => number) => items.reduce((total, item) => total + amount(item), 0)
-
-export const compareDays = (a: string, b: string) => Number(a > b) - Number(a < b)
+/** Every status, fee and balance of a loan, on a day in its zone. */
+export const loanStanding = (loan: LoanRecord, today: string) => ledgerStanding(ledgerOfLoan(loan), today)

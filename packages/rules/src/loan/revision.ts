@@ -1,82 +1,160 @@
-import { invalidField, MAX_INSTALLMENTS, type LoanRevision, type LoanStanding } from '@slr/contract'
-import { addDays, nthRepeat } from '../calendar'
+import {
+  invalidField,
+  MAX_INSTALLMENTS,
+  Refusal,
+  type Charge,
+  type Ledger,
+  type LedgerFact,
+  type Loan,
+  type LoanRevision,
+  type LoanTerms,
+} from '@slr/contract'
+import { addDays } from '../calendar'
+import { appendEntries, checkRoomFor, defined, dueOn, entriesOf, ledgerStanding, sumOf, type FeeTerms } from '../ledger'
+import { feeLeft, interestLeft, owedOn, principalLeft, type Account } from '../ledger/account'
+import { playLedger, type Played } from '../ledger/replay'
 import { checkAmount } from '../money'
-import { compareDays, currentFeeTerms, sumOf, type LedgerFact, type LoanRecord, type ScheduledInstallment } from './record'
-import { checkSplit, currentSchedule, shareOf } from './schedule'
+import { replanOf, withoutSameDates, type Replan, type Revisable, type Situation } from './replan'
+import { buildCharges, dayAt, rateOf } from './schedule'
 
-/** How much of each installment's principal confirmed payments have yet to cover. */
-const principalLeftByIndex = ({ installments, payments }: LoanStanding) => {
-  const left = installments.map(({ amountMinor }) => amountMinor)
-  for (const { index, principalMinor } of payments.flatMap(({ status, parts }) => (status === 'confirmed' ? parts : []))) {
-    left[index] = (left[index] ?? 0) - principalMinor
-  }
-  return left
-}
+// Thirty schedules of the greatest length. They keep a loan far below the size of one database record.
+const MAX_CHARGES_KEPT = 30 * MAX_INSTALLMENTS
 
-/** The new dates and shares of the unpaid principal; none if the dates stay. Refuses a revision that cannot be made today. */
-export const planRevision = (standing: LoanStanding, currency: string, revision: LoanRevision) => {
-  const { firstDueDate, installmentCount = 1, interval, lateFeeMinor, graceDays } = revision
-  checkAmount('lateFeeMinor', lateFeeMinor ?? 0, currency, { allowZero: true })
-  if (!firstDueDate) {
-    if (revision.installmentCount || interval || (lateFeeMinor ?? graceDays) === undefined) {
-      throw invalidField('firstDueDate', 'required')
-    }
-    return []
-  }
-  if (firstDueDate < standing.today) {
-    throw invalidField('firstDueDate', 'loan_new_date_past')
-  }
-  if (installmentCount > 1 && !interval) {
-    throw invalidField('interval', 'required')
-  }
-  const unpaidMinor = sumOf(principalLeftByIndex(standing), (left) => left)
-  // Where only fees are left, they move to one new date.
-  checkSplit(Math.max(unpaidMinor, 1), installmentCount)
-  const settledCount = standing.installments.filter(({ owedMinor }) => owedMinor === 0).length
-  if (settledCount + installmentCount > MAX_INSTALLMENTS) {
-    throw invalidField('installmentCount', 'loan_too_many_installments', { max: MAX_INSTALLMENTS })
-  }
-  return Array.from({ length: installmentCount }, (_, n) => ({
-    dueDate: nthRepeat(firstDueDate, interval ?? 'month', n),
-    amountMinor: shareOf(unpaidMinor, installmentCount, n),
-  }))
-}
+const chargeOf = ({ charge: { id, kind, dueDate, graceEndsOn, lateFeeMinor }, principalMinor, interestMinor }: Account): Charge =>
+  defined({ id, kind, dueDate, graceEndsOn, lateFeeMinor, amountMinor: principalMinor + interestMinor, interestMinor: interestMinor || undefined })
 
 /**
- * The ledger entry for accepted terms. Open installments take the new dates in order and keep their payments and fees.
- * Those left over shrink to what was paid on them, with any unpaid fee due on the last new date, or go if untouched.
+ * Moved installments take the new shares in order, and keep their numbers, payments and fees.
+ * Those left over shrink to what was paid on them, with any unpaid fee due on the last new date.
  */
-export const reviseLoan = (loan: LoanRecord, standing: LoanStanding, revision: LoanRevision): LedgerFact => {
-  const plan = planRevision(standing, loan.terms.currency, revision)
-  const current = currentFeeTerms(loan)
-  const { lateFeeMinor = current.lateFeeMinor, graceDays = current.graceDays } = revision
-  const onNewTerms = (key: number, dueDate: string, amountMinor: number): ScheduledInstallment =>
-    ({ key, dueDate, graceEndsOn: addDays(dueDate, graceDays), amountMinor, lateFeeMinor })
-
-  const principalLeft = principalLeftByIndex(standing)
-  const lastDueDate = plan[plan.length - 1]?.dueDate
-  const schedule = currentSchedule(loan).flatMap((line, index) => {
-    const installment = standing.installments[index]
-    if (!installment?.owedMinor) {
-      return [line]
-    }
-    if (!lastDueDate) {
-      return [onNewTerms(line.key, line.dueDate, line.amountMinor)]
-    }
-    const paidMinor = line.amountMinor - (principalLeft[index] ?? 0)
-    const share = plan.shift()
-    if (share) {
-      return [onNewTerms(line.key, share.dueDate, paidMinor + share.amountMinor)]
-    }
-    if (installment.owedMinor > (principalLeft[index] ?? 0)) {
-      return [onNewTerms(line.key, lastDueDate, paidMinor)]
-    }
-    return paidMinor > 0 || installment.lateFeeApplied ? [{ ...line, amountMinor: paidMinor }] : []
+const place = (accounts: Account[], moved: Account[], shares: Charge[], fees: FeeTerms, named: Set<number | undefined>) => {
+  const charges = [...accounts].sort((a, b) => a.charge.id - b.charge.id).map(chargeOf)
+  moved.forEach((account, n) => {
+    const { charge: { id, kind }, principalPaid, interestPaid } = account
+    const lastDueDate = shares[shares.length - 1]?.dueDate
+    const { dueDate, graceEndsOn, lateFeeMinor } = feeLeft(account) > 0 ? { graceEndsOn: undefined, ...dueOn(lastDueDate, fees) } : account.charge
+    const share: Charge = shares[n] ?? { id, kind, amountMinor: 0, dueDate, graceEndsOn, lateFeeMinor }
+    const amountMinor = share.amountMinor + principalPaid + interestPaid
+    const interestMinor = (share.interestMinor ?? 0) + interestPaid || undefined
+    const carriedMinor = (share.earnsFrom && (share.carriedMinor ?? 0) + interestPaid) || undefined
+    charges[id] = defined({ ...share, id, amountMinor, interestMinor, carriedMinor })
   })
+  shares.slice(moved.length).forEach((share) => charges.push({ ...share, id: charges.length }))
 
-  // Keys are never used again, so that an old entry cannot point at a new line.
-  const firstNewKey = loan.termsVersion * MAX_INSTALLMENTS
-  schedule.push(...plan.map(({ dueDate, amountMinor }, n) => onNewTerms(firstNewKey + n, dueDate, amountMinor)))
-  schedule.sort((a, b) => compareDays(a.dueDate, b.dueDate) || a.key - b.key)
-  return { type: 'revised', schedule, interval: revision.interval, lateFeeMinor, graceDays }
+  const withFee = new Set(accounts.flatMap(({ charge, feeMinor }) => (feeMinor > 0 ? [charge.id] : [])))
+  const isBlank = (charge?: Charge) => charge?.amountMinor === 0 && !named.has(charge.id) && !withFee.has(charge.id)
+  while (charges.length > 1 && isBlank(charges[charges.length - 1])) {
+    charges.pop()
+  }
+  return charges
 }
+
+const scheduleTerms = (terms: LoanTerms, revision: LoanRevision, { grid, paymentMinor }: Replan, charges: Charge[]) => {
+  const none = { dueDate: undefined, firstDueDate: undefined, installmentCount: undefined, installmentMinor: undefined, onDemand: undefined }
+  if (!grid) {
+    return { ...none, interval: undefined, onDemand: true }
+  }
+  if (charges.length === 1) {
+    return { ...none, interval: undefined, dueDate: charges[0]?.dueDate }
+  }
+  const byAmount = paymentMinor !== undefined && (revision.installmentMinor ?? terms.installmentMinor) !== undefined
+  return { ...none, interval: grid.interval, ...byAmount ? { installmentMinor: paymentMinor } : { installmentCount: charges.length } }
+}
+
+const checkAmounts = ({ lateFeeMinor = 0, installmentMinor = 1, extraMinor }: LoanRevision, { currency, stage }: Ledger) => {
+  checkAmount('lateFeeMinor', lateFeeMinor, currency, { allowZero: true })
+  checkAmount('installmentMinor', installmentMinor, currency)
+  checkAmount('extraMinor', extraMinor ?? 1, currency)
+  if (extraMinor && stage !== 'running') {
+    throw invalidField('extraMinor', 'loan_more_needs_funds')
+  }
+}
+
+/** What is unpaid on the moved installments, with any more money, as new shares. */
+const sharesOf = ({ terms, rhythm, open, settledCount, today }: Situation, replan: Replan, fees: FeeTerms, extraMinor = 0) => {
+  const { moved, grid, slots } = replan
+  if (grid && replan.count === undefined && replan.paymentMinor === undefined) {
+    const charges = moved.map((account, n) =>
+      ({ ...chargeOf(account), amountMinor: principalLeft(account), ...dueOn(dayAt(grid, slots[n] ?? 0), fees) }))
+    return { charges, paymentMinor: rhythm?.paymentMinor }
+  }
+  return buildCharges({
+    ...replan,
+    ...fees,
+    principalMinor: sumOf(moved, principalLeft) + extraMinor,
+    carriedMinor: sumOf(moved, interestLeft),
+    currency: terms.currency,
+    maxCount: MAX_INSTALLMENTS - settledCount - open.length + moved.length,
+    rate: rateOf(terms.annualRatePpm, grid?.interval),
+    from: today > terms.startDate ? today : terms.startDate,
+  })
+}
+
+/** The new schedule that a revision asks for, unless it leaves every date and amount as it is. */
+const rescheduleOf = (loan: Revisable, { settled: book, credits, earnedUntil }: Played, asked: LoanRevision, fees: FeeTerms, today: string) => {
+  const { terms } = loan
+  const situationNow = (): Situation => {
+    const open = book.accounts.filter((account) => owedOn(account) > 0)
+    return { ...loan, open, settledCount: book.accounts.length - open.length, today }
+  }
+  const revision = withoutSameDates(situationNow(), asked)
+  const restartsInterest = Boolean(terms.annualRatePpm && replanOf(situationNow(), revision)) || undefined
+  if (restartsInterest) {
+    book.stopInterest(earnedUntil)
+  }
+  const situation = situationNow()
+  const replan = replanOf(situation, revision)
+  if (!replan) {
+    return undefined
+  }
+  const { moved, grid } = replan
+  const { charges: shares, paymentMinor } = sharesOf(situation, replan, fees, revision.extraMinor)
+  const charges = place(book.accounts, moved, shares, fees, new Set(credits.map(({ index }) => index)))
+  const isSame = ({ id, amountMinor, dueDate }: Charge) => {
+    const account = book.byId.get(id)
+    return account && chargeOf(account).amountMinor === amountMinor && account.charge.dueDate === dueDate
+  }
+  if (!restartsInterest && charges.length === book.accounts.length && charges.every(isSame)) {
+    return undefined
+  }
+  return {
+    fact: defined<LedgerFact>({ type: 'rescheduled', charges, rate: rateOf(terms.annualRatePpm, grid?.interval), restartsInterest }),
+    moved: new Set(moved),
+    terms: scheduleTerms(terms, revision, replan, charges),
+    rhythm: grid && defined({ countsFrom: grid.countsFrom, paymentMinor }),
+    firstDueDate: shares[0]?.dueDate,
+  }
+}
+
+/** The entries and terms that accepting a revision makes today. Refuses one that cannot be made, or that changes nothing. */
+export const planRevision = ({ terms, rhythm }: Revisable, ledger: Ledger, revision: LoanRevision, today: string) => {
+  const { lateFeeMinor = terms.lateFeeMinor, graceDays = terms.graceDays, otherTerms = terms.otherTerms, extraMinor = 0 } = revision
+  const fees = { lateFeeMinor, graceDays }
+  checkAmounts(revision, ledger)
+  const played = playLedger(ledger, today)
+  const schedule = rescheduleOf({ terms, rhythm }, played, revision, fees, today)
+  if (schedule && sumOf(entriesOf(ledger, 'rescheduled'), ({ charges }) => charges.length) >= MAX_CHARGES_KEPT) {
+    throw new Refusal('wrong_state', 'loan_ledger_full')
+  }
+
+  const facts = schedule ? [schedule.fact] : []
+  const unmoved = played.settled.accounts.filter((account) => owedOn(account) > 0 && !schedule?.moved.has(account))
+  if (unmoved.length > 0 && (lateFeeMinor !== terms.lateFeeMinor || graceDays !== terms.graceDays)) {
+    facts.push({ type: 'fee_terms', indexes: unmoved.map(({ charge }) => charge.id), ...fees })
+  }
+  if (facts.length === 0 && (otherTerms ?? '') === (terms.otherTerms ?? '')) {
+    throw invalidField('firstDueDate', 'loan_terms_unchanged')
+  }
+  checkRoomFor(ledger, facts)
+  const amountMinor = terms.amountMinor + extraMinor
+  return {
+    entries: appendEntries(ledger, facts.length > 0 ? facts : [{ type: 'sealed' }], today).entries,
+    terms: defined({ ...terms, ...schedule?.terms, ...fees, amountMinor, otherTerms: otherTerms || undefined }),
+    rhythm: schedule ? schedule.rhythm : rhythm,
+    lapsesOn: schedule?.firstDueDate && addDays(schedule.firstDueDate, 1),
+  }
+}
+
+/** The standing that accepting a revision gives today. */
+export const previewRevision = (loan: Loan, ledger: Ledger, revision: LoanRevision, today: string) =>
+  ledgerStanding({ ...ledger, entries: planRevision({ terms: loan, rhythm: loan.rhythm }, ledger, revision, today).entries }, today)

@@ -2,7 +2,20 @@ import { invalidField } from '@slr/contract'
 import type { Problem, TextValues } from '@slr/lang'
 import { currencyDecimals } from './currencies'
 
-export const MAX_AMOUNT_MINOR = 10_000_000
+// Counted in a currency's smallest unit in real use, which is the whole unit where the subunit no longer circulates.
+const MOST_UNITS = 10_000_000
+const withoutCoins = new Set('AFN ALL COP HUF IDR IQD IRR KPW LAK LBP MGA MMK PKR SOS SYP YER'.split(' '))
+
+let raised: Record<string, number> = {}
+
+/** Takes the limits that a server's operator has raised, in minor units by currency. */
+export const raiseAmountLimits = (limits: Record<string, number>) => {
+  raised = limits
+}
+
+/** The most that a person can type. */
+export const maxAmountMinor = (currency: string) =>
+  Math.max(raised[currency] ?? 0, withoutCoins.has(currency) ? MOST_UNITS * 10 ** currencyDecimals(currency) : MOST_UNITS)
 
 export interface AmountOptions {
   /** A fee or a deposit may be nothing. */
@@ -16,10 +29,11 @@ export interface AmountProblem {
 
 /** Why an amount is out of bounds, if it is. */
 export const amountProblem = (minor: number, currency: string, { allowZero }: AmountOptions = {}): AmountProblem | undefined => {
-  const largest = MAX_AMOUNT_MINOR / 10 ** currencyDecimals(currency)
+  const maxMinor = maxAmountMinor(currency)
+  const largest = maxMinor / 10 ** currencyDecimals(currency)
   // Spaces between thousands read the same in every language.
   const max = `${String(largest).replace(/\B(?=(\d{3})+$)/g, '\u00a0')}\u00a0${currency}`
-  if (minor > MAX_AMOUNT_MINOR) {
+  if (minor > maxMinor) {
     return { problem: 'amount_too_high', values: { max } }
   }
   if (minor < 0 || (minor === 0 && !allowZero)) {

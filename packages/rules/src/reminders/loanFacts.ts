@@ -1,4 +1,5 @@
-import { currentSchedule, isBeingCollected, loanStanding, unmarkedOn, type LoanRecord } from '../loan'
+import { byDueDate, unmarkedOn } from '../ledger'
+import { isBeingCollected, loanStanding, type LoanRecord } from '../loan'
 import type { ReminderFacts } from './schedule'
 
 /** What a loan gives to be reminded of, which is nothing before the funds are received or once nobody waits for the balance. */
@@ -8,16 +9,16 @@ export const reminderFacts = (loan: LoanRecord & { recurringOverdue: boolean }, 
     return { timeZone, recurringOverdue, debts: [], unconfirmedMarks: [] }
   }
   const { installments, payments } = loanStanding(loan, today)
-  const schedule = currentSchedule(loan)
   return {
     timeZone,
     recurringOverdue,
-    debts: installments.filter(({ owedMinor }) => owedMinor > 0).map((installment) => {
-      const { index, dueDate, graceEndsOn, owedMinor, lateFeeApplied } = installment
-      const comingFeeMinor = today <= graceEndsOn && !lateFeeApplied ? schedule[index]?.lateFeeMinor ?? 0 : 0
+    debts: [...installments].sort(byDueDate).flatMap((installment) => {
+      const { dueDate, graceEndsOn: lastDay, owedMinor, lateFeeApplied, comingFeeMinor } = installment
       const feeAtStake = lateFeeApplied || comingFeeMinor > 0
-      return { dueDate, lastDay: graceEndsOn, owedMinor, unmarkedMinor: unmarkedOn(installment), feeAtStake, comingFeeMinor }
+      const unmarkedMinor = unmarkedOn(installment)
+      return owedMinor > 0 && dueDate && lastDay ? [{ dueDate, lastDay, owedMinor, unmarkedMinor, feeAtStake, comingFeeMinor }] : []
     }),
-    unconfirmedMarks: payments.filter(({ status }) => status === 'marked').map(({ paidOn, amountMinor }) => ({ day: paidOn, amountMinor })),
+    unconfirmedMarks: payments.filter(({ status }) => status === 'marked')
+      .map(({ paidOn, markedOn = paidOn, amountMinor }) => ({ day: markedOn, amountMinor })),
   }
 }

@@ -1,0 +1,7 @@
+import { Event } from '@/models/Event'
+
+// Far more than a full ledger makes. It bounds the work that one request can cause.
+const MAX_HISTORY_LINES = 5000
+
+/** A deal's history for its statement, oldest first. */
+export const readHistory = async (refId: string) => (await Event.find({ refId }).sort({ _id: -1 }).limit(MAX_HISTORY_LINES).lean()).reverse()

@@ -1,0 +1,3 @@
+export * from './moves'
+export * from './standing'
+export * from './stored'

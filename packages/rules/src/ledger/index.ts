@@ -1,0 +1,7 @@
+export { principalOf } from './corrections'
+export { attachedFacts, type LedgerMove } from './effect'
+export * from './entries'
+export * from './explain'
+export * from './makeMove'
+export * from './moves'
+export * from './standing'

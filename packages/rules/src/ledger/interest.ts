@@ -1,0 +1,41 @@
+import type { Charge, Rate } from '@slr/contract'
+import { daysBetween } from '../calendar'
+
+/** A number of periods, as a fraction. */
+export type Periods = NonNullable<Charge['periods']>
+
+export const ONE_PERIOD: Periods = { count: 1, over: 1 }
+
+/** Rounds half up. */
+export const divide = (numerator: bigint, denominator: bigint) => Number((2n * numerator + denominator) / (2n * denominator))
+
+/** The period rate is `annualPpm` over this. */
+export const rateDivisor = ({ periodsPerYear }: Rate) => BigInt(1_000_000 * periodsPerYear)
+
+export const interestOn = (baseMinor: number, rate: Rate, { count, over }: Periods = ONE_PERIOD) =>
+  divide(BigInt(baseMinor) * BigInt(rate.annualPpm * count), rateDivisor(rate) * BigInt(over))
+
+/** How one charge earns its interest, day by day. */
+export interface Accrual {
+  rate: Rate
+  from: string
+  to: string
+  periods: Periods
+  baseMinor: number
+  carriedMinor: number
+  /** Principal that was paid off within these days, times the days for which it had earned. */
+  paidOffMinorDays: number
+}
+
+/** The interest earned by a day, rounded once. */
+export const earnedBy = ({ rate, from, to, periods, baseMinor, carriedMinor, paidOffMinorDays }: Accrual, day: string) => {
+  if (day <= from) {
+    return carriedMinor
+  }
+  if (day >= to && paidOffMinorDays === 0) {
+    return carriedMinor + interestOn(baseMinor, rate, periods)
+  }
+  const minorDays = BigInt(baseMinor) * BigInt(daysBetween(from, day < to ? day : to)) + BigInt(paidOffMinorDays)
+  const divisor = rateDivisor(rate) * BigInt(periods.over * daysBetween(from, to))
+  return carriedMinor + divide(minorDays * BigInt(rate.annualPpm * periods.count), divisor)
+}
