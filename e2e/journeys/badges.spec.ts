@@ -6,6 +6,7 @@ import { badgeApi, documentApi, listingApi, userApi } from '@slr/contract'
 import { identityCard } from '../../backend/src/demo/papers'
 import { expect, expectAccessible, shot, test } from '../support'
 import { postListing } from '../support/listings'
+import { inDays } from '../support/rentals'
 import { desk, enterConsole } from '../support/staff'
 
 // The queue and browse must hold only what each test puts there.
@@ -81,9 +82,12 @@ test('an identity is rejected, sent again, approved, seen by a stranger and revo
   await expect(sheetOf(staff)).toBeVisible()
   await shot(staff, 'console-identity')
   await staff.keyboard.press('a')
-  await expect(staff.getByRole('dialog').getByRole('button', { name: 'Approve' })).toBeFocused()
+  await expect(staff.getByLabel('Expiry date of the ID')).toBeFocused()
+  await staff.getByLabel('Expiry date of the ID').fill(inDays(12))
+  await shot(staff, 'console-approve')
   await staff.keyboard.press('Enter')
   await expect(page.getByText(/Everyone can see the badge/)).toBeVisible()
+  await expect(page.getByText(/Send a new ID below to keep it/)).toBeVisible()
   await shot(page, 'identity-verified')
 
   await sam.page.goto(`/app/people/${ana.username}`)
@@ -106,7 +110,7 @@ test('an identity is rejected, sent again, approved, seen by a stranger and revo
   await expect(badge).toBeHidden()
 
   await staff.getByRole('link', { name: 'Audit log' }).click()
-  await expect(staff.getByRole('row')).toContainText([/Badge revoked/, /Badge approved/, /Document viewed/, /Badge rejected/, /Document viewed/])
+  await expect(staff.getByRole('row')).toContainText([/Badge revoked.*Identity-verified/, /Badge approved/, /Document viewed.*Identity document/, /Badge rejected/, /Document viewed/])
   await shot(staff, 'console-audit')
 })
 

@@ -10,7 +10,7 @@ import { Row } from './Row'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-/** Says why nothing can be changed and what is left to do, for as long as staff keep the account suspended. */
+/** Says why little can be changed and what is left to do, for as long as staff keep the account suspended. */
 export const SuspendedBar = () => {
   const t = useTexts(suspensionTexts)
   const styles = useStyles()
@@ -27,6 +27,7 @@ export const SuspendedBar = () => {
       </View>
       <Dialog visible={explaining} title={t('options')} onClose={() => setExplaining(false)}>
         <Text>{t('meaning')}</Text>
+        <Row icon="task-alt" title={t('finish')} detail={t('finishHint')} />
         {email
           ? <Row icon="mail-outline" title={t('appeal')} detail={email} onPress={() => Linking.openURL(`mailto:${email}`)} />
           : <Row icon="mail-outline" title={t('appeal')} detail={t('appealHint')} />}

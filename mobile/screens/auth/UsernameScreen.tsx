@@ -5,12 +5,14 @@ import { Input } from '@/components/form/Input'
 import { CheckboxField } from '@/components/form/Toggles'
 import { Button, Icon } from '@/components/ui'
 import { useAction } from '@/hooks/useAction'
+import { useSuspended } from '@/hooks/useBarred'
 import { useOperator } from '@/hooks/useOperator'
 import { useTexts } from '@/hooks/useTexts'
 import { useAvailability, useUsernameSetup } from '@/hooks/useUsernameSetup'
 import { authTexts } from '@/lang/auth'
 import { commonTexts } from '@/lang/common'
 import { operatorTexts } from '@/lang/operator'
+import { suspensionTexts } from '@/lang/suspension'
 import { signOut } from '@/stores/session'
 import { useTheme } from '@/theme'
 
@@ -62,14 +64,19 @@ const TermsField = ({ form }: Pick<ReturnType<typeof useUsernameSetup>, 'form'>)
 export const UsernameScreen = () => {
   const t = useTexts(authTexts)
   const common = useTexts(commonTexts)
-  const leave = useAction(signOut)
+  const signingOut = useAction(signOut)
   const { form, submit, busy } = useUsernameSetup()
+  const suspension = useTexts(suspensionTexts)
+  const leave = <Button small variant="text" label={t('signOut')} onPress={() => signingOut.run()} />
+  if (useSuspended()) {
+    return <AuthFrame title={suspension('title')} intro={suspension('inherited')}>{leave}</AuthFrame>
+  }
   return (
     <AuthFrame title={t('usernameTitle')} intro={t('usernameIntro')}>
       <UsernameField form={form} submit={submit} />
       <TermsField form={form} />
       <Button label={common('continue')} busy={busy} onPress={submit} />
-      <Button small variant="text" label={t('signOut')} onPress={() => leave.run()} />
+      {leave}
     </AuthFrame>
   )
 }
