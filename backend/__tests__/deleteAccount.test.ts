@@ -4,6 +4,7 @@ import { Message } from '@/models/Message'
 import { transact } from '@/models/transaction'
 import { closeAccount } from '@/services/account/closeAccount'
 import { finishErasures } from '@/services/account/eraseAccount'
+import { sealText } from '@/models/sealedFields'
 import { createSignInLink } from '@/services/auth/emailLinks'
 import { sendMessage } from '@/services/chat/sendMessage'
 import { createListing } from '@/services/listing/saveListing'
@@ -68,7 +69,7 @@ it('leaves nothing private in the whole database, and the other party’s loan w
   const before = { loan: await read(ben, `/loans/${id}`), events: await read(ben, `/loans/${id}/events`), agreement: await read(ben, `/agreements/${id}`) }
   const privateFiles = [identity.id, licence.id, ownership.id, ...listing.photoKeys]
   const bytes = await storedBytes(privateFiles)
-  const secrets = { email: ana.email, name: 'Ana Leaving', push: 'push-token-of-ana', apple: 'apple-subject', title: 'Attic of Ana', door: 'Door code of Ana', ...bytes }
+  const secrets = { email: ana.email, name: 'Ana Leaving', push: 'push-token-of-ana', apple: 'apple-subject', title: 'Attic of Ana', door: sealText('Door code of Ana'), ...bytes }
   expect(Object.keys(bytes)).toHaveLength(privateFiles.length)
   expect(new Set((await scanFor(secrets)).map((place) => place.split(' in ')[0]))).toEqual(new Set(Object.keys(secrets)))
 

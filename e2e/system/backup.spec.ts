@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
+import { gunzipSync, gzipSync } from 'node:zlib'
 import { expect } from '@playwright/test'
 import { MongoClient } from 'mongodb'
 import { createClient } from '@slr/client'
@@ -53,6 +54,9 @@ test('a backup made under load restores to one instant, files included', async (
   await test.step('nothing is overwritten by mistake', async () => {
     const cutOff = path.join(folder, 'cut-off.gz')
     await writeFile(cutOff, (await readFile(underLoad)).subarray(0, -4))
+    const shortened = path.join(folder, 'shortened.gz')
+    await writeFile(shortened, gzipSync(gunzipSync(await readFile(underLoad)).toString().split('\n').slice(0, -3).join('\n')))
+    await expect(target.staff('restore', shortened, '--replace')).rejects.toThrow('Nothing was changed')
     await expect(source.staff('backup', underLoad)).rejects.toThrow('exists already')
     await expect(target.staff('restore', underLoad)).rejects.toThrow('already has accounts')
     await expect(target.staff('restore', cutOff, '--replace')).rejects.toThrow('Nothing was changed')

@@ -87,7 +87,7 @@ test('runs the demo beside an ordinary server, which has none of its data', asyn
   expect((await createClient(demo.url)(authApi.verifyLink, { body: { token } })).user.username).toBe('ana')
   expect(await createClient(server.url)(userApi.usernameAvailable, { query: { u: 'ana' } })).toEqual({ available: true })
 
-  const { stderr } = await command([], { DATA_DIR: folder, PORT: new URL(server.url).port }).catch((error) => error)
-  expect(stderr).toContain('is in use')
+  const { stdout, stderr } = await command([], { DATA_DIR: folder, PORT: new URL(server.url).port }).catch((error) => error)
+  expect(stdout + stderr).toMatch(/^Port \d+ is in use.*\n$/)
   expect((await fetch(`${server.url}/health`)).status).toBe(200)
 })

@@ -1,8 +1,9 @@
+import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { expect } from '@playwright/test'
 import { createClient } from '@slr/client'
 import { documentApi } from '@slr/contract'
-import { startStack } from '@slr/testkit'
+import { startServerProcess, startStack } from '@slr/testkit'
 import { readArchive } from '../../backend/src/setup/backup/archive'
 import { test } from '../support/scratch'
 
@@ -19,7 +20,7 @@ const readable = async (backup: string) => {
   return text
 }
 
-test('a backup holds identity, licence and ownership files encrypted, and not their key', async ({ folder, using }) => {
+test('a backup holds identity, licence and ownership files encrypted, and opens only with their key', async ({ folder, using }) => {
   const [source, stranger] = await Promise.all([using(startStack({ SECRET_KEY })), using(startStack())])
   const ana = await source.signUp('ana')
   const [passport, , , receipt] = await Promise.all((['id', 'license', 'ownership', 'receipt'] as const)
@@ -32,7 +33,13 @@ test('a backup holds identity, licence and ownership files encrypted, and not th
   expect(text).not.toContain(SECRET_KEY)
 
   expect(await stranger.staff('restore', backup)).toContain('another key')
-  const restored = createClient(stranger.url, ana.accessToken)
+  await stranger.server.stop()
+  await expect(startServerProcess(stranger.settings)).rejects.toThrow('staff replace-key --lost')
+
+  const oldKey = path.join(folder, 'old.key')
+  await writeFile(oldKey, SECRET_KEY)
+  await expect(() => stranger.staff('replace-key', oldKey)).toPass()
+  const restored = createClient((await using(startServerProcess(stranger.settings))).url, ana.accessToken)
   expect(await restored(documentApi.file, { params: receipt })).toEqual(pdf('Paper: receipt'))
-  await expect(restored(documentApi.file, { params: passport })).rejects.toThrow()
+  expect(await restored(documentApi.file, { params: passport })).toEqual(pdf('Paper: id'))
 })

@@ -1,3 +1,5 @@
+import { once } from 'node:events'
+import { createServer } from 'node:net'
 import { networkInterfaces } from 'node:os'
 import { settings } from '@/config/env'
 import { startServer } from '@/server'
@@ -23,8 +25,13 @@ Shared Loan Rental is running. Ctrl-C stops it.
   Mail           ${settings.SMTP_URL ? 'sent through SMTP_URL' : 'printed here, sign-in links included, until SMTP_URL is set'}
 `
 
-const explainBusyPort = (error: NodeJS.ErrnoException & { port?: number }) => {
-  throw error.code === 'EADDRINUSE' ? new Error(`Port ${error.port} is in use. Stop what is using it, or choose another with PORT.`) : error
+/** Asked before the database opens, which can take a while and would then have to be closed again. */
+const requireFreePort = async (setting: string, port: number, host: string) => {
+  const probe = createServer().listen(port, host)
+  await once(probe, 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Stop what is using it, or choose another with ${setting}.`) : error
+  })
+  await once(probe.close(), 'close')
 }
 
 /** Serves until it is told to stop. `onStarted` may add to the greeting. */
@@ -34,9 +41,11 @@ export const serve = async (onStarted?: (port: number) => Promise<string>) => {
   // A closed terminal must not cut the shutdown short.
   process.stdout.on('error', () => undefined)
 
+  await requireFreePort('PORT', settings.PORT, settings.HOST)
+  await (settings.METRICS_PORT && requireFreePort('METRICS_PORT', settings.METRICS_PORT, settings.METRICS_HOST))
   console.log('Opening the database…')
   await withDatabase(async () => {
-    const { port, close } = await startServer().catch(explainBusyPort)
+    const { port, close } = await startServer()
     try {
       console.log(banner(port) + (await onStarted?.(port) ?? ''))
       await stopAsked

@@ -23,7 +23,7 @@ export const staff = async ([name, ...args]: string[]) => {
   if (args.length > command.args.length || args.length < command.args.filter((arg) => !arg.startsWith('[')).length) {
     throw new Error(`Usage: staff ${synopsis(command)}`)
   }
-  console.log(await withDatabase(() => command.run(...args)).catch((error: unknown) => {
+  console.log(await withDatabase(() => command.run(...args), command).catch((error: unknown) => {
     throw error instanceof Refusal ? new Error(error.describe('en').message) : error
   }))
 }

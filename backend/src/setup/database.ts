@@ -5,7 +5,7 @@ import { APP_NAME } from '@/models/transaction'
 import { watchDatabase } from '@/utils/databaseWatch'
 import { DatabaseConnection } from './DatabaseConnection'
 import { migrate } from './migrate'
-import { loadSecretKey } from './secretKey'
+import { keyMissing, loadSecretKey } from './secretKey'
 
 const MONGODB_8_WIRE_VERSION = 25
 
@@ -29,14 +29,18 @@ const checkDatabase = async () => {
 }
 
 /** Connects, migrates, and builds the indexes of every model that has been imported. */
-export const connectDatabase = async (uri = settings.MONGODB_URI ?? '') => {
+export const connectDatabase = async (uri = settings.MONGODB_URI ?? '', { needsKey = true } = {}) => {
   await mongoose.connect(uri, { ...driverOptions, bufferCommands: false }).catch((error: Error) => {
     throw new SettingsError(`The database could not be reached (${error.message}). Check MONGODB_URI.`)
   })
   watchDatabase(mongoose.connection.getClient())
   await checkDatabase()
-  await migrate()
-  await loadSecretKey()
+  if (await loadSecretKey()) {
+    await migrate()
+  } else if (needsKey) {
+    await mongoose.disconnect()
+    throw keyMissing()
+  }
   await Promise.all(Object.values(mongoose.models).map(async (model) => {
     await model.createCollection()
     await model.createIndexes()

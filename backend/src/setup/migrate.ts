@@ -4,6 +4,7 @@ import { addStayTerms } from './migrations/addStayTerms'
 import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { refileListings } from './migrations/refileListings'
+import { sealSecrets } from './migrations/sealSecrets'
 import { saveInvitedListings } from './migrations/saveInvitedListings'
 import { storeCharges } from './migrations/storeCharges'
 
@@ -17,6 +18,7 @@ const inOrder = (steps: Migration[]): Migration => async () => {
 }
 
 const toFormat3 = inOrder([
+  sealSecrets,
   addStayTerms,
   indexListingDates,
   saveInvitedListings,
@@ -26,6 +28,8 @@ const toFormat3 = inOrder([
 
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */
 const released: Migration[] = [refileListings, toFormat3]
+
+export const currentFormat = released.length + 1
 
 /** Brings the database to this release's format, and refuses one that a later release wrote. */
 export const migrate = async (migrations = released) => {

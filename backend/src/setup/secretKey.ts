@@ -1,27 +1,49 @@
 import { randomBytes } from 'node:crypto'
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { settings } from '@/config/env'
-import { logger } from '@/config/logger'
+import { settings, SettingsError } from '@/config/env'
 import { adoptSecret, deriveFrom } from '@/config/secretKey'
 import { Meta } from '@/models/Meta'
 
-const readOrCreate = () => {
-  const file = path.join(settings.DATA_DIR, 'secret.key')
-  if (!existsSync(file)) {
+const FINGERPRINT = 'keyFingerprint'
+
+const keyFile = () => path.join(settings.DATA_DIR, 'secret.key')
+
+export const keyPlace = () => (settings.SECRET_KEY ? 'the value of SECRET_KEY' : keyFile())
+
+export const readKeyFile = (file: string) => readFileSync(file, 'utf8').trim()
+
+const givenKey = () => settings.SECRET_KEY ?? (existsSync(keyFile()) ? readKeyFile(keyFile()) : undefined)
+
+export const givenOrNewKey = () => {
+  if (!givenKey()) {
     mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 })
-    writeFileSync(file, randomBytes(32).toString('base64url'), { mode: 0o600, flag: 'wx', flush: true })
+    writeFileSync(keyFile(), randomBytes(32).toString('base64url'), { mode: 0o600, flag: 'wx', flush: true })
   }
-  return readFileSync(file, 'utf8').trim()
+  return givenKey() as string
 }
 
-/** Loads the key that stays outside the database, unless this database was sealed with another. */
+const fingerprintOf = (key: string) => deriveFrom(key, 'fingerprint').toString('hex')
+
+export const isDatabaseKey = async (key: string) => (await Meta.findById(FINGERPRINT).lean())?.value === fingerprintOf(key)
+
+export const recordKey = (key: string) => Meta.updateOne({ _id: FINGERPRINT }, { value: fingerprintOf(key) })
+
+/** Loads the key, or makes one for a new database. Gives false if the database was sealed with a key that is not here. */
 export const loadSecretKey = async () => {
-  const candidate = settings.SECRET_KEY ?? readOrCreate()
-  const fingerprint = deriveFrom(candidate, 'fingerprint').toString('hex')
-  const known = await Meta.findByIdAndUpdate('keyFingerprint', { $setOnInsert: { value: fingerprint } }, { upsert: true, returnDocument: 'after' }).lean()
-  adoptSecret(known?.value === fingerprint ? candidate : undefined)
-  if (known?.value !== fingerprint) {
-    logger.error('This database was set up with another key. Set SECRET_KEY to it. Until then this server refuses to store or open encrypted documents.')
+  if (!await Meta.exists({ _id: FINGERPRINT })) {
+    await Meta.updateOne({ _id: FINGERPRINT }, { $setOnInsert: { value: fingerprintOf(givenOrNewKey()) } }, { upsert: true })
   }
+  const key = givenKey()
+  if (!key || !await isDatabaseKey(key)) {
+    return false
+  }
+  adoptSecret(key)
+  return true
 }
+
+export const keyMissing = () => new SettingsError([
+  givenKey() ? `This database was sealed with another key than ${keyPlace()}.` : `This database's key, ${keyFile()}, is missing.`,
+  'Put the right key there, or set SECRET_KEY to it, and start again.',
+  'If it is lost for good, "staff replace-key --lost" keeps every record but ID documents, door codes, links and upgrade codes.',
+].join('\n'))

@@ -4,5 +4,7 @@ export interface StaffCommand {
   /** The names of its arguments, with optional ones in brackets. */
   args: string[]
   summary: string
+  /** False for a command that also works while the database's key is missing. */
+  needsKey?: boolean
   run: (...args: string[]) => Promise<string>
 }

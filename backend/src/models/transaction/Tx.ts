@@ -1,6 +1,7 @@
 import mongoose, { type Model, type mongo, type QueryFilter, type UpdateQuery } from 'mongoose'
 import { clock } from '@/utils/clock'
 import { Lock } from '../Lock'
+import { sealFields, sealUpdate } from '../sealedFields'
 import type { Snapshot } from './Snapshot'
 import { sendWrites, type Write } from './writes'
 
@@ -10,15 +11,22 @@ export interface Revised {
   revision?: number
 }
 
-const namespaceOf = ({ collection }: { collection: { name: string } }) => `${mongoose.connection.name}.${collection.name}`
+interface Stored {
+  collection: { name: string }
+}
+
+const namespaceOf = ({ collection }: Stored) => `${mongoose.connection.name}.${collection.name}`
 
 // Undefined fields are left out of what is sent, which would widen a filter.
-const complete = (filter: object): mongo.Document => {
+const toFilter = ({ collection }: Stored, filter: object): mongo.Document => {
   if (Object.values(filter).includes(undefined)) {
     throw new TypeError('A filter holds an undefined value')
   }
-  return filter
+  return sealFields(collection.name, filter)
 }
+
+const toUpdate = (model: Stored, filter: object, update: object) =>
+  ({ namespace: namespaceOf(model), filter: toFilter(model, filter), update: sealUpdate(model.collection.name, update) })
 
 /**
  * One piece of work that is saved whole and durably, or not at all. Its writes are queued and sent
@@ -37,24 +45,24 @@ export class Tx {
   }
 
   insert<Row extends object>(model: Model<Row>, document: NoInfer<Row>) {
-    this.writes.push({ name: 'insertOne', namespace: namespaceOf(model), document })
+    this.writes.push({ name: 'insertOne', namespace: namespaceOf(model), document: sealFields(model.collection.name, document) })
   }
 
   update<Row>(model: Model<Row>, filter: QueryFilter<NoInfer<Row>>, update: UpdateQuery<NoInfer<Row>>, { upsert = false, many = false } = {}) {
-    this.writes.push({ name: many ? 'updateMany' : 'updateOne', namespace: namespaceOf(model), filter: complete(filter), update: update as mongo.Document, upsert })
+    this.writes.push({ name: many ? 'updateMany' : 'updateOne', ...toUpdate(model, filter, update), upsert })
   }
 
   /** Updates a record that has a `revision`. If another has changed it since this work read it, the work starts over. */
   revise<Row extends Revised>(model: Model<Row>, _id: string, update: UpdateQuery<NoInfer<Row>>) {
     const revision = this.revisionsRead.get(_id)
     const mustMatch = this.revisionsRead.delete(_id)
-    const filter: mongo.Document = mustMatch ? { _id, revision } : { _id }
-    this.writes.push({ name: 'updateOne', namespace: namespaceOf(model), filter, update: { ...update, $inc: { revision: 1 } }, mustMatch })
+    const filter = mustMatch ? { _id, revision } : { _id }
+    this.writes.push({ name: 'updateOne', ...toUpdate(model, filter, { ...update, $inc: { revision: 1 } }), mustMatch })
   }
 
   /** Deletes every match. */
   remove<Row>(model: Model<Row>, filter: QueryFilter<NoInfer<Row>>) {
-    this.writes.push({ name: 'deleteMany', namespace: namespaceOf(model), filter: complete(filter) })
+    this.writes.push({ name: 'deleteMany', namespace: namespaceOf(model), filter: toFilter(model, filter) })
   }
 
   /** Makes a check followed by a write safe: of the transactions that lock one name at once, one commits and the rest start over. */

@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader'
 import mongoose, { type ClientSession, type Model, type mongo, type QueryFilter } from 'mongoose'
+import { openFields, sealFields } from '../sealedFields'
 import type { Revised, Tx } from './Tx'
 
 interface Read<Result> {
@@ -36,15 +37,16 @@ const hiddenFields = ({ schema }: { schema: { paths: Record<string, { options: {
 /** A read that the requests in flight make together, since a round trip costs far more than a row. They may share a row, so none may change it. */
 export const defineLookup = <Key, Row extends object, Field extends keyof Row = keyof Row>(model: Model<Row>, lookup: Lookup<Key, Row, Field>) => {
   type Found = Pick<Row, Field>
+  const { name } = model.collection
   const projection = Object.fromEntries(lookup.fields?.map((field) => [field, 1]) ?? hiddenFields(model).map((field) => [field, 0]))
   const loaders = new WeakMap<object, DataLoader<Key, Found[]>>()
 
   return (key: Key, tx?: Tx) => {
     const snapshot = tx?.snapshot
     const loader = loaders.get(snapshot ?? outside) ?? new DataLoader(async (keys: readonly Key[]) => {
-      const read = (session?: ClientSession) => (mongoose.connection.db as mongo.Db).collection(model.collection.name)
-        .find<Found>(lookup.filter([...keys]) as mongo.Document, { projection, session }).toArray()
-      const rows = await (snapshot ? snapshot.run(read) : read())
+      const read = (session?: ClientSession) => (mongoose.connection.db as mongo.Db).collection(name)
+        .find<Found>(sealFields(name, lookup.filter([...keys]) as mongo.Document), { projection, session }).toArray()
+      const rows = (await (snapshot ? snapshot.run(read) : read())).map((row) => openFields(name, row))
       return keys.map((asked) => rows.filter((row) => lookup.belongs(row, asked)))
     }, gathering)
     loaders.set(snapshot ?? outside, loader)

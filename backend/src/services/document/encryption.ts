@@ -5,7 +5,9 @@ import { slicesOf } from '@/utils/slices'
 import { unseal } from '@/utils/tokens'
 
 // Each document has its own key, so one file's bytes cannot be passed off as another's.
-const keyOf = (id: string) => deriveKey(`document ${id}`)
+export const documentPurpose = (id: string) => `document ${id}`
+
+const keyOf = (id: string) => deriveKey(documentPurpose(id))
 
 function* sealSlices(key: Buffer, plain: Buffer) {
   const iv = randomBytes(12)

@@ -3,25 +3,42 @@ import { Meta } from '@/models/Meta'
 import { writeArchive, type Entry } from './archive'
 import { database, lastingCollections } from './collections'
 
-/** Copies every record and file as they stood at one instant, while writes go on. Gives the number of records. */
+const [FILES, CHUNKS] = ['files.files', 'files.chunks']
+const asStored = { promoteValues: false }
+
+async function* records(session: mongo.ClientSession): AsyncGenerator<Entry> {
+  for (const name of (await lastingCollections()).filter((other) => other !== FILES && other !== CHUNKS)) {
+    for await (const document of database().collection(name).find({}, { session, ...asStored })) {
+      yield [name, document]
+    }
+  }
+}
+
+/** A file never changes, so it needs no snapshot, which MongoDB keeps for minutes only. One that is being erased is left out. */
+async function* filesStoredBy(instant: Date): AsyncGenerator<Entry> {
+  for await (const file of database().collection(FILES).find({ uploadDate: { $lte: instant } }, { batchSize: 20, ...asStored })) {
+    const chunks = await database().collection(CHUNKS).find({ files_id: file._id }, asStored).toArray()
+    if (chunks.length === Math.ceil(Number(file.length) / Number(file.chunkSize))) {
+      yield* chunks.map((chunk): Entry => [CHUNKS, chunk])
+      yield [FILES, file]
+    }
+  }
+}
+
+/** Copies every record as it stood at one instant, and then the files, while writes go on. Gives the number of records. */
 export const backUp = (file: string) => mongoose.connection.getClient().withSession({ snapshot: true }, async (session) => {
   // The first read fixes the instant, so a collection that is listed after it cannot be missed.
   await database().collection(Meta.collection.name).findOne({}, { session })
-  let count = 0
+  const instant = new Date()
 
-  async function* entries(): AsyncGenerator<Entry> {
-    for (const name of await lastingCollections()) {
-      for await (const document of database().collection(name).find({}, { session, promoteValues: false })) {
-        count += 1
-        yield [name, document]
-      }
-    }
+  async function* entries() {
+    yield* records(session)
+    yield* filesStoredBy(instant)
   }
 
-  await writeArchive(file, entries()).catch((error: unknown) => {
+  return writeArchive(file, entries()).catch((error: unknown) => {
     throw error instanceof mongo.MongoServerError && error.codeName === 'SnapshotTooOld'
-      ? new Error('The copy took longer than MongoDB keeps a snapshot. Raise its minSnapshotHistoryWindowInSeconds (300 by default) and try again.')
+      ? new Error('The records took longer to copy than MongoDB keeps a snapshot. Raise its minSnapshotHistoryWindowInSeconds and try again.')
       : error
   })
-  return count
 })

@@ -3,7 +3,8 @@ import { Lease } from '@/models/Lease'
 import { Meta } from '@/models/Meta'
 import { User } from '@/models/User'
 import { after, MINUTE } from '@/utils/clock'
-import { migrate } from '../migrate'
+import { currentFormat, migrate } from '../migrate'
+import { loadSecretKey } from '../secretKey'
 import { readArchive } from './archive'
 import { database, lastingCollections } from './collections'
 
@@ -26,42 +27,40 @@ const inspect = async (file: string) => {
   if (!facts.has('formatVersion')) {
     throw new Error(`${file} is missing, damaged or not a backup of this product. Nothing was changed.`)
   }
-  return { count, formatVersion: Number(facts.get('formatVersion')), keyFingerprint: facts.get('keyFingerprint') }
+  return { count, formatVersion: Number(facts.get('formatVersion')) }
 }
 
 const load = async (file: string) => {
-  let batch = { collection: '', documents: [] as mongo.Document[], bytes: 0 }
+  const batches = new Map<string, mongo.AnyBulkWriteOperation[]>()
+  let bytes = 0
   const store = async () => {
-    const replacements = batch.documents.map((replacement) => ({ replaceOne: { filter: { _id: replacement._id }, replacement, upsert: true } }))
-    if (replacements.length > 0) {
-      await database().collection(batch.collection).bulkWrite(replacements, { ordered: false })
+    for (const [collection, replacements] of batches) {
+      await database().collection(collection).bulkWrite(replacements, { ordered: false })
     }
+    batches.clear()
+    bytes = 0
   }
-  for await (const [collection, document] of readArchive(file)) {
-    if (collection !== batch.collection || batch.bytes > BATCH_BYTES) {
-      await store()
-      batch = { collection, documents: [], bytes: 0 }
-    }
-    batch.documents.push(document)
-    batch.bytes += mongo.BSON.calculateObjectSize(document)
+  for await (const [collection, replacement] of readArchive(file)) {
+    const batch = batches.get(collection) ?? []
+    batches.set(collection, batch)
+    batch.push({ replaceOne: { filter: { _id: replacement._id }, replacement, upsert: true } })
+    bytes += mongo.BSON.calculateObjectSize(replacement)
+    await (bytes > BATCH_BYTES && store())
   }
   await store()
 }
 
 const holdJobs = (milliseconds: number) => Lease.updateMany({}, { freeAt: after(new Date(), milliseconds) }).exec()
 
-const storedFact = async (name: string) => (await Meta.findById(name).lean())?.value
-
 /** Makes the database what the archive holds. A database that has accounts is overwritten only when `replace` says so. */
 export const restore = async (file: string, { replace = false } = {}) => {
-  const { count, formatVersion, keyFingerprint } = await inspect(file)
-  if (formatVersion > Number(await storedFact('formatVersion'))) {
+  const { count, formatVersion } = await inspect(file)
+  if (formatVersion > currentFormat) {
     throw new Error('This backup was made by a later release. Nothing was changed.')
   }
   if (!replace && await User.exists({})) {
     throw new Error('This database already has accounts. Restore into an empty one, or add --replace to erase all that it holds first.')
   }
-  const sameKey = keyFingerprint === await storedFact('keyFingerprint')
 
   // A running server's clean-up jobs must not take half-loaded data for litter.
   await holdJobs(3 * MINUTE)
@@ -71,10 +70,12 @@ export const restore = async (file: string, { replace = false } = {}) => {
       await database().collection(name).deleteMany({})
     }
     await load(file)
-    await migrate()
+    // A migration seals, so without the backup's key it is left to the first start.
+    const sameKey = await loadSecretKey()
+    await (sameKey && migrate())
+    await holdJobs(0)
+    return { count, sameKey }
   } finally {
     clearInterval(holding)
   }
-  await holdJobs(0)
-  return { count, sameKey }
 }
