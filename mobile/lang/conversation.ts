@@ -8,7 +8,7 @@ export const conversationTexts = defineTexts({
     signedByOther: '%{name} has signed. You have not yet.',
     notSigned: 'Not signed',
     signedAs: 'Signed as “%{typedName}”',
-    notSignable_loan: 'This loan has ended, so its agreement can no longer be signed.',
+    notSignable_loan: 'This agreement can no longer be signed: the loan has ended, or one of you has deleted their account.',
     notSignable_rental: 'A rental’s agreement can be signed once the owner has approved the request, unless the rental has ended.',
     signed: 'Signed',
     sign: 'Sign',

@@ -14,6 +14,7 @@ import ListingLinksScreen from '@/screens/listing/ListingLinksScreen'
 import ListingScreen from '@/screens/listing/ListingScreen'
 import PersonProfileScreen from '@/screens/listing/PersonProfileScreen'
 import RentScreen from '@/screens/listing/RentScreen'
+import BalanceScreen from '@/screens/loans/BalanceScreen'
 import EditLoanScreen from '@/screens/loans/EditLoanScreen'
 import LoanScreen from '@/screens/loans/LoanScreen'
 import LoansScreen from '@/screens/loans/LoansScreen'
@@ -48,6 +49,7 @@ export const screens: Screens = {
   Listing: ListingScreen,
   PersonProfile: PersonProfileScreen,
   Rent: RentScreen,
+  Balance: BalanceScreen,
   EditLoan: EditLoanScreen,
   Loan: LoanScreen,
   Loans: LoansScreen,

@@ -1,5 +1,6 @@
 // Each feature's work at launch, outside React: background tasks, and what follows sign-in and sign-out.
 import './account'
+import './amountLimits'
 import './conversation'
 import './listings'
 import './notifications'

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
-import type { Loan } from '@slr/contract'
+import type { LoanRow } from '@slr/contract'
 import { UnreadMark } from '@/components/conversation/UnreadMark'
 import { Card, Inline, Stack, Text } from '@/components/ui'
+import { isYourTurn } from '@/hooks/loans/useLoans'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { LoanParty } from './LoanParty'
 import { LoanProgress } from './LoanProgress'
 import { headlineOf } from './status'
 
 interface LoanCardProps {
-  loan: Loan
+  loan: LoanRow
 }
 
 export const LoanCard = ({ loan }: LoanCardProps) => {
   const navigation = useNavigation()
   const { t, money } = useLoanWords(loan)
   const { label, minor } = headlineOf(loan)
-  const isYourTurn = loan.turns.some(({ role }) => role === loan.viewerRole)
   return (
     <Card onPress={() => navigation.navigate('Loan', { id: loan.id })}>
       <Stack>
@@ -23,11 +23,11 @@ export const LoanCard = ({ loan }: LoanCardProps) => {
         <Inline spread>
           <Inline>
             <Text color="muted">{t(label)}</Text>
-            <Text variant="amount">{money(minor)}</Text>
+            <Text variant="amount">{minor === undefined ? t('nothingLeft') : money(minor)}</Text>
           </Inline>
           <Inline>
             <UnreadMark threadId={loan.id} />
-            {isYourTurn && <Text variant="label" color="primary">{t('yourTurn')}</Text>}
+            {isYourTurn(loan) && <Text variant="label" color="primary">{t('yourTurn')}</Text>}
           </Inline>
         </Inline>
         <LoanProgress loan={loan} />

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native'
-import type { Loan } from '@slr/contract'
+import type { LoanRow } from '@slr/contract'
 import { Initials, Inline, Pill, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { space } from '@/theme'
 import { statusOf, toneOf } from './status'
 
 interface LoanPartyProps {
-  loan: Loan
+  loan: LoanRow
   /** Stands under the username. */
   detail?: string
 }

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { LoanTotals } from '@slr/contract'
 import { Card, Divider, Icon, Initials, Inline, Stack, Text, Touchable } from '@/components/ui'
+import { openBalance } from '@/hooks/loans/useLoan'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { loanListTexts } from '@/lang/loans/list'
@@ -42,7 +43,7 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
         <Icon name={expanded ? 'expand-less' : 'expand-more'} />
       </Touchable>
       {expanded && people.map(({ person, currency, youOweMinor, owedToYouMinor }) => (
-        <View key={person.id + currency} accessible style={styles.person}>
+        <Touchable key={person.id + currency} onPress={() => openBalance({ other: person })} style={styles.person}>
           <Initials person={person} size={28} />
           <Inline spread style={styles.words}>
             <Text numberOfLines={1}>{nameOf(person)}</Text>
@@ -51,7 +52,8 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
               {owedToYouMinor > 0 && <Text variant="label" color="success">{t('owesYouAmount', { amount: money(owedToYouMinor, currency) })}</Text>}
             </View>
           </Inline>
-        </View>
+          <Icon name="chevron-right" />
+        </Touchable>
       ))}
     </Card>
   )
@@ -61,7 +63,7 @@ const styles = StyleSheet.create({
   sides: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
   side: { flexGrow: 1, minWidth: '40%' },
   toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: -space.sm },
-  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.xs },
   words: { flex: 1, rowGap: 0 },
   sums: { flexShrink: 1 },
 })

@@ -1,9 +1,9 @@
-import type { Loan, LoanState } from '@slr/contract'
-import { isLoanAbandoned, type shownPaymentStatus, type shownStatus } from '@slr/rules'
+import type { LoanRow, LoanState } from '@slr/contract'
+import { isLoanAbandoned } from '@slr/rules'
 import { hasLenderLeft } from '@/hooks/loans/useLoans'
 import type { Tone } from '@/theme'
 
-type Status = LoanState | ReturnType<typeof shownStatus | typeof shownPaymentStatus> | 'disputed' | 'link_expired' | 'lender_left'
+type Status = LoanState | 'overdue' | 'disputed' | 'link_expired' | 'lender_left'
 
 export const toneOf: Record<Status, Tone> = {
   draft: 'neutral',
@@ -15,28 +15,19 @@ export const toneOf: Record<Status, Tone> = {
   repaying: 'active',
   completed: 'good',
   cancelled: 'neutral',
+  overdue: 'bad',
   disputed: 'bad',
   link_expired: 'neutral',
   lender_left: 'neutral',
-  due: 'neutral',
-  paid_marked: 'waiting',
-  confirmed: 'good',
-  overdue: 'bad',
-  forgiven: 'good',
-  not_owed: 'neutral',
-  marked: 'waiting',
-  unanswered: 'neutral',
-  not_received: 'bad',
-  withdrawn: 'neutral',
 }
 
 /** The one word for how a loan stands. Trouble comes before its state. */
-export const statusOf = (loan: Loan): Status => {
+export const statusOf = (loan: LoanRow): Status => {
   const { state, fundsDisputed, overdueMinor, invite } = loan
   if (invite && Date.parse(invite.expiresAt) <= Date.now()) {
     return 'link_expired'
   }
-  if (hasLenderLeft(loan)) {
+  if (hasLenderLeft(loan) || loan.closedAlone) {
     return 'lender_left'
   }
   if (fundsDisputed) {
@@ -45,16 +36,19 @@ export const statusOf = (loan: Loan): Status => {
   return state === 'repaying' && overdueMinor > 0 ? 'overdue' : state
 }
 
-/** The amount that matters most, and the words for it: the balance while it is being repaid, else the sum lent. */
-export const headlineOf = ({ state, viewerRole, balanceMinor, amountMinor }: Loan) => {
+/** The amount that matters most, and the words for it: what is left once the money is lent, else the sum. A repaid loan has none. */
+export const headlineOf = ({ state, viewerRole, balanceMinor, amountMinor, forgivenMinor, closedAlone }: LoanRow) => {
   if (state === 'repaying') {
     return { label: `owes_${viewerRole}` as const, minor: balanceMinor }
   }
   if (isLoanAbandoned(state)) {
     return { label: 'proposed' as const, minor: amountMinor }
   }
+  if (closedAlone) {
+    return { label: 'unconfirmedRest' as const, minor: balanceMinor }
+  }
   if (state === 'completed') {
-    return { label: `lent_${viewerRole}` as const, minor: amountMinor }
+    return { label: forgivenMinor > 0 ? 'settled' as const : 'repaidInFull' as const }
   }
   return { label: `${state === 'pending' ? 'lends' : 'agreed'}_${viewerRole}` as const, minor: amountMinor }
 }

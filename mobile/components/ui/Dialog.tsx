@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Dialog as PaperDialog } from 'react-native-paper'
+import type { NeedsServer } from '@/hooks/useBarred'
 import { useInFront } from '@/hooks/useInFront'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
@@ -16,7 +17,7 @@ interface DialogProps {
   onClose: () => void
   children?: ReactNode
   /** The main button. A dialog with one may hold typed text, so a tap outside does not close it. */
-  action?: { label: string, onPress: () => unknown, busy?: boolean, disabled?: boolean, needsServer?: boolean, danger?: boolean }
+  action?: { label: string, onPress: () => unknown, busy?: boolean, disabled?: boolean, needsServer?: NeedsServer, danger?: boolean }
   closeLabel?: string
   /** False where the content scrolls by itself. */
   scroll?: boolean

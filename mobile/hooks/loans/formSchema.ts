@@ -1,33 +1,22 @@
-import { get, type FieldValues, type Path } from 'react-hook-form'
+import type { FieldValues, Path } from 'react-hook-form'
 import { z } from 'zod'
-import { problem, Refusal } from '@slr/contract'
-import { describeFailure } from '../failure'
+import type { Problem } from '@slr/lang'
 
 /**
- * Checks a form by the schema of the request that it makes. `needed` names the fields
- * that the API leaves optional but that the form's current choices call for.
+ * Checks a form by the schema of the request that it makes. `faults` names what only the form
+ * can tell: a field that the API leaves optional but that the form's choices call for, or text that cannot be read.
  */
 export const formSchemaFor = <Values extends FieldValues, Output>(
   schema: z.ZodType<Output>,
   toInput: (values: Values) => unknown,
-  needed: (values: Values) => Path<Values>[],
+  faults: (values: Values) => Partial<Record<Path<Values>, Problem | false>>,
 ) => z.custom<Values>().transform((values, context) => {
-  for (const name of needed(values).filter((field) => (get(values, field) ?? '') === '')) {
-    context.addIssue({ code: 'custom', path: name.split('.'), message: problem('required') })
+  for (const [name, message] of Object.entries<Problem | false | undefined>(faults(values))) {
+    if (message) {
+      context.addIssue({ code: 'custom', path: name.split('.'), message })
+    }
   }
   const parsed = schema.safeParse(toInput(values))
   parsed.error?.issues.forEach((issue) => context.addIssue({ ...issue }))
   return parsed.success ? parsed.data : z.NEVER
 })
-
-/** What a rule gives, or why it refuses, for a preview that follows the typing. */
-export const previewOf = <Value>(rule: () => Value): { value?: Value, problem?: string } => {
-  try {
-    return { value: rule() }
-  } catch (error) {
-    if (!(error instanceof Refusal)) {
-      throw error
-    }
-    return { problem: describeFailure(error).message }
-  }
-}

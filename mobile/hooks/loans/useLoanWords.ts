@@ -1,11 +1,11 @@
-import type { Loan } from '@slr/contract'
+import type { LoanRow } from '@slr/contract'
 import { loanTexts } from '@slr/lang'
 import { loanDetailTexts } from '@/lang/loans/detail'
 import { useFormat } from '../useFormat'
 import { useTexts } from '../useTexts'
 
 /** What nearly every part of a loan needs in order to speak of it. `name` is the other party. */
-export const useLoanWords = ({ currency, other }: Pick<Loan, 'currency' | 'other'>) => {
+export const useLoanWords = ({ currency, other }: Pick<LoanRow, 'currency' | 'other'>) => {
   const format = useFormat()
   const t = useTexts(loanDetailTexts)
   return {

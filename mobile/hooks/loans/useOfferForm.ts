@@ -1,64 +1,21 @@
+import { useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react'
 import { useWatch } from 'react-hook-form'
-import { newLoanSchema, type Loan, type LoanInterval, type LoanRole, type NewLoan } from '@slr/contract'
-import { dayIn, loanStanding, offerLoan } from '@slr/rules'
+import type { Loan, NewLoan } from '@slr/contract'
+import { previewOffer } from '@slr/rules'
 import { deviceTimeZone } from '@/platform/locale'
 import { loanService } from '@/services/loanService'
 import { showDeal } from '@/stores/queries'
+import { previewOf } from '../previewOf'
 import { useAction } from '../useAction'
+import { useFormat } from '../useFormat'
 import { useZodForm, type Form } from '../useZodForm'
-import { formSchemaFor, previewOf } from './formSchema'
+import { blankOffer, offerSchema, todayOf, valuesOfOffer, type OfferValues } from './offerValues'
 import { sendMove } from './useLoan'
-
-export interface OfferValues {
-  role: LoanRole
-  shareLink: boolean
-  counterpartyUsername: string
-  title: string
-  amountMinor?: number
-  currency: string
-  startDate: string
-  inInstallments: boolean
-  dueDate?: string
-  installmentCount?: number
-  interval: LoanInterval
-  lateFeeMinor: number
-  graceDays?: number
-  alreadyFunded: boolean
-  priorPayments: { amountMinor?: number, paidOn?: string }[]
-  timeZone: string
-}
 
 export type OfferForm = Form<OfferValues, NewLoan>
 
-/** The form keeps what was typed under every choice. Only what is on show is sent. */
-const toInput = ({ inInstallments, dueDate, installmentCount, interval, counterpartyUsername, priorPayments, ...rest }: OfferValues) => ({
-  ...rest,
-  ...(inInstallments ? { installmentCount, interval } : { dueDate }),
-  counterpartyUsername: rest.shareLink ? undefined : counterpartyUsername,
-  priorPayments: rest.alreadyFunded ? priorPayments : [],
-})
-
-const offerSchema = formSchemaFor(newLoanSchema, toInput, ({ inInstallments, shareLink, alreadyFunded, priorPayments }) => [
-  'startDate',
-  inInstallments ? 'installmentCount' : 'dueDate',
-  ...(shareLink ? [] : ['counterpartyUsername' as const]),
-  ...(alreadyFunded ? priorPayments.map((_, index) => `priorPayments.${index}.paidOn` as const) : []),
-])
-
 export const useNewLoan = (start: Pick<OfferValues, 'role' | 'counterpartyUsername' | 'currency'>, onDone: (loan: Loan) => unknown) => {
-  const timeZone = deviceTimeZone()
-  const form = useZodForm(offerSchema, {
-    ...start,
-    shareLink: false,
-    title: '',
-    startDate: dayIn(new Date(), timeZone),
-    inInstallments: false,
-    interval: 'month',
-    lateFeeMinor: 0,
-    alreadyFunded: false,
-    priorPayments: [],
-    timeZone,
-  })
+  const form = useZodForm(offerSchema, blankOffer({ ...start, timeZone: deviceTimeZone() }))
   const create = useAction(loanService.create, {
     form,
     onDone: (loan) => {
@@ -70,37 +27,27 @@ export const useNewLoan = (start: Pick<OfferValues, 'role' | 'counterpartyUserna
 }
 
 export const useEditedOffer = (loan: Loan, onDone: () => unknown) => {
-  const { role, title = '', amountMinor, currency, startDate, dueDate, installmentCount, interval = 'month', lateFeeMinor, graceDays, timeZone } = loan
-  const { priorPayments = [], alreadyFunded } = loan
-  const form = useZodForm(offerSchema, {
-    role,
-    title,
-    amountMinor,
-    currency,
-    startDate,
-    dueDate,
-    installmentCount,
-    interval,
-    lateFeeMinor,
-    graceDays,
-    timeZone,
-    priorPayments,
-    // The other party cannot be changed, so the form asks for none.
-    shareLink: true,
-    inInstallments: !dueDate,
-    alreadyFunded: alreadyFunded || priorPayments.length > 0,
-  })
-  const save = useAction((terms: NewLoan) => sendMove(loan, 'edit', terms), { form, onDone })
+  const { locale } = useFormat()
+  const form = useZodForm(offerSchema, valuesOfOffer(loan, locale))
+
+  // An edit from another device fills the fields that are untouched here, so that saving does not undo it.
+  const catchUp = useEffectEvent(() => form.formState.isSubmitting || form.reset(valuesOfOffer(loan, locale), { keepDirtyValues: true }))
+  useEffect(() => void catchUp(), [loan.termsVersion])
+
+  const save = useAction((terms: NewLoan) => sendMove(loan, 'edit', { ...terms, firstDueDate: terms.firstDueDate ?? null }), { form, onDone })
   return { form, busy: save.busy, submit: form.handleSubmit(save.run) }
 }
 
-/** The loan as it would stand today, once enough is typed to tell. */
+/** The loan as it would stand today, once enough is typed to tell. It is worked out after each key has been drawn. */
 export const useOfferPreview = (form: OfferForm) => {
-  useWatch({ control: form.control, compute: ({ title, counterpartyUsername, ...terms }: OfferValues) => terms })
-  const { data: terms } = offerSchema.safeParse({ ...form.getValues(), shareLink: true })
-  return previewOf(() => {
-    const { role, timeZone } = form.getValues()
-    const today = dayIn(new Date(), timeZone)
-    return terms && loanStanding(offerLoan(role, terms, timeZone, today), today)
+  const typed = useWatch({
+    control: form.control,
+    compute: (values: OfferValues) => JSON.stringify({ ...values, title: '', otherTerms: '', counterpartyUsername: '', shareLink: true }),
   })
+  const settled = useDeferredValue(typed)
+  return useMemo(() => {
+    const values: OfferValues = JSON.parse(settled)
+    const { data: terms } = offerSchema.safeParse(values)
+    return { terms, ...previewOf(() => terms && previewOffer(terms, todayOf(values))) }
+  }, [settled])
 }

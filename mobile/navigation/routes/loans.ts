@@ -8,6 +8,7 @@ export type LoanParams = {
   EditLoan: { id: string }
   ReviseLoan: { id: string }
   PayTo: undefined
+  Balance: { userId: string }
 }
 
 export const loanRoutes: Routes<LoanParams> = {
@@ -17,4 +18,5 @@ export const loanRoutes: Routes<LoanParams> = {
   EditLoan: { path: 'loans/:id/edit' },
   ReviseLoan: { path: 'loans/:id/terms' },
   PayTo: { path: 'how-to-pay-me' },
+  Balance: { path: 'balances/:userId' },
 }

@@ -1,5 +1,5 @@
 import type { Loan } from '@slr/contract'
-import { OfferFields } from '@/components/loans/form/OfferFields'
+import { FundedFields, OfferFields } from '@/components/loans/form/OfferFields'
 import { WhenAllowed } from '@/components/loans/form/WhenAllowed'
 import { Button, Notice, Screen } from '@/components/ui'
 import { useEditedOffer } from '@/hooks/loans/useOfferForm'
@@ -20,6 +20,7 @@ const OfferEditor = ({ loan, onDone }: OfferEditorProps) => {
   return (
     <Screen title={t('editOffer')} footer={<Button needsServer label={common('save')} busy={busy} onPress={submit} />}>
       <Notice message={t('editHint')} />
+      <FundedFields form={form} />
       <OfferFields form={form} />
     </Screen>
   )

@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form'
 import { defaultCurrency } from '@/components/form'
 import { CounterpartyFields } from '@/components/loans/form/CounterpartyFields'
-import { OfferFields } from '@/components/loans/form/OfferFields'
+import { FundedFields, OfferFields } from '@/components/loans/form/OfferFields'
 import { Button, Screen } from '@/components/ui'
+import { lastCurrency } from '@/hooks/loans/useLoans'
 import { useNewLoan } from '@/hooks/loans/useOfferForm'
 import { useFormat } from '@/hooks/useFormat'
 import { useSharing } from '@/hooks/useSharing'
@@ -19,8 +20,9 @@ const NewLoanScreen = ({ navigation, route: { params } }: ScreenProps<'NewLoan'>
   const { money } = useFormat()
   const { share } = useSharing()
   const role = params?.role === 'lender' ? 'lender' : 'borrower'
+  const start = { role, counterpartyUsername: params?.username ?? '', currency: lastCurrency() ?? defaultCurrency() } as const
 
-  const { form, busy, submit } = useNewLoan({ role, counterpartyUsername: params?.username ?? '', currency: defaultCurrency() }, async (loan) => {
+  const { form, busy, submit } = useNewLoan(start, async (loan) => {
     navigation.replace('Loan', { id: loan.id })
     if (loan.invite) {
       await share(loan.invite.url, detail(`linkMessage_${role}`, { amount: money(loan.amountMinor, loan.currency) }))
@@ -31,6 +33,7 @@ const NewLoanScreen = ({ navigation, route: { params } }: ScreenProps<'NewLoan'>
 
   return (
     <Screen title={list(role === 'lender' ? 'lend' : 'request')} footer={<Button needsServer label={t(shareLink ? 'createLink' : send)} busy={busy} onPress={submit} />}>
+      <FundedFields form={form} />
       <CounterpartyFields form={form} />
       <OfferFields form={form} />
     </Screen>

@@ -1,15 +1,16 @@
 import { memo } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { Loan } from '@slr/contract'
-import { DateField, LeaveGuard, SwitchField, TextField } from '@/components/form'
+import { ChoiceField, DateField, LeaveGuard, TextField } from '@/components/form'
 import { Later } from '@/components/Later'
 import { RevisedSchedule } from '@/components/loans/form/RevisedSchedule'
-import { LateFields, SplitFields } from '@/components/loans/form/TermFields'
+import { LateFields, OtherTermsField, SplitFields } from '@/components/loans/form/TermFields'
 import { WhenAllowed } from '@/components/loans/form/WhenAllowed'
 import { Button, Card, Notice, Screen, Section } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
-import { useRevisionForm, useRevisionPreview, type RevisionForm } from '@/hooks/loans/useRevisionForm'
+import { useRevisionForm, useRevisionPreview, type Revising } from '@/hooks/loans/useRevisionForm'
 import { useTexts } from '@/hooks/useTexts'
+import { ledgerMoveTexts } from '@/lang/ledger/moves'
 import { loanFormTexts } from '@/lang/loans/form'
 import { loanMoveTexts } from '@/lang/loans/moves'
 import type { ScreenProps } from '@/navigation/types'
@@ -19,37 +20,40 @@ interface RevisionEditorProps {
   onDone: () => void
 }
 
-interface FieldsProps {
+interface FieldsProps extends Revising {
   loan: Loan
-  form: RevisionForm
 }
 
 /** It alone follows the typing, so that the rest of the form is not drawn again. */
-const LiveSchedule = ({ loan, form }: FieldsProps) => <RevisedSchedule loan={loan} preview={useRevisionPreview(loan, form)} />
+const LiveSchedule = memo(({ loan, ...revising }: FieldsProps) => <RevisedSchedule loan={loan} preview={useRevisionPreview(loan, revising)} />)
 
-const RevisionFields = memo(({ loan, form }: FieldsProps) => {
+const RevisionFields = memo(({ loan, form, schema }: FieldsProps) => {
   const t = useTexts(loanFormTexts)
-  const moves = useTexts(loanMoveTexts)
+  const moves = useTexts(ledgerMoveTexts)
   const { term, name } = useLoanWords(loan)
-  const newDates = useWatch({ control: form.control, name: 'newDates' })
+  const dates = useWatch({ control: form.control, name: 'dates' })
+  const ways = ['keepDates', 'newDates', ...(loan.onDemand || loan.annualRatePpm ? [] : ['noDates'] as const)] as const
   return (
     <>
       <LeaveGuard form={form} />
       <Notice message={t('reviseHint', { name })} />
       <Section title={term('repayment')} icon="event">
-        <SwitchField form={form} name="newDates" label={t('newDates')} />
-        {newDates && (
+        <ChoiceField form={form} name="dates" label={t('dates')} hideLabel options={ways.map((value) => ({ value, label: t(value) }))} />
+        {dates === 'newDates' && (
           <>
             <DateField form={form} name="firstDueDate" label={t('firstDueDate')} min={loan.today} />
-            <SplitFields form={form} />
-            <LiveSchedule loan={loan} form={form} />
+            <SplitFields form={form} currency={loan.currency} />
           </>
         )}
+        <LiveSchedule loan={loan} form={form} schema={schema} />
       </Section>
       <Later>
-        <LateFields form={form} currency={loan.currency} />
+        {(dates === 'newDates' || (dates === 'keepDates' && !loan.onDemand)) && (
+          <Section title={t('ifLate')} icon="schedule"><LateFields form={form} currency={loan.currency} /></Section>
+        )}
         <Card>
-          <TextField form={form} name="note" label={moves('note')} maxLength={280} multiline />
+          <OtherTermsField form={form} />
+          <TextField form={form} name="note" label={moves('note')} maxLength={280} />
         </Card>
       </Later>
     </>
@@ -58,10 +62,11 @@ const RevisionFields = memo(({ loan, form }: FieldsProps) => {
 
 const RevisionEditor = ({ loan, onDone }: RevisionEditorProps) => {
   const t = useTexts(loanFormTexts)
-  const { form, busy, submit } = useRevisionForm(loan, onDone)
+  const moves = useTexts(loanMoveTexts)
+  const { form, schema, busy, submit } = useRevisionForm(loan, onDone)
   return (
-    <Screen title={t('revise')} footer={<Button needsServer label={t('sendProposal')} busy={busy} onPress={submit} />}>
-      <RevisionFields loan={loan} form={form} />
+    <Screen title={t('revise')} footer={<Button needsServer label={moves('sendProposal')} busy={busy} onPress={submit} />}>
+      <RevisionFields loan={loan} form={form} schema={schema} />
     </Screen>
   )
 }

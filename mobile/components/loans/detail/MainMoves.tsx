@@ -1,25 +1,31 @@
 import type { Loan } from '@slr/contract'
-import { dueNow } from '@slr/rules'
+import { dueNow, loanLead } from '@slr/rules'
+import { MoveButton } from '@/components/ledger/MoveButton'
 import { ButtonRow } from '@/components/ui'
-import { MoveButton, QuickMoveButton, type LoanPartProps } from './MoveButton'
+import { AskButton, isAskedAction, QuickMoveButton, type LoanPartProps } from './MoveButton'
 
-const MAIN = ['decline', 'approve', 'funds-sent', 'funds-not-received', 'funds-received', 'withdraw-funds', 'paid', 'record'] as const
-
-const LEADING: string[] = ['funds-sent', 'funds-received', 'paid']
-
-/** The moves that take the loan forward, which stay in view. Answering a payment or a proposal comes first, and has buttons of its own. */
-export const mainMovesOf = ({ actions, turns, viewerRole, fundsDisputed }: Loan) => {
-  const isAnswering = turns.some(({ role, turn }) => role === viewerRole && (turn === 'confirm_payment' || turn === 'review_terms'))
-  return MAIN.filter((action) => actions.includes(action) && (action === 'withdraw-funds' ? fundsDisputed : !(isAnswering && action === 'record')))
+/** The buttons that stay in view, the main one last. */
+export const mainMovesOf = (loan: Loan) => {
+  const { primary, secondary } = loanLead(loan)
+  return primary ? [...secondary, primary] : secondary
 }
 
 export const MainMoves = ({ loan, ask }: LoanPartProps) => {
-  const payment = { index: loan.next?.index, amountMinor: dueNow(loan) }
+  const { primary, subject } = loanLead(loan)
   return (
     <ButtonRow>
-      {mainMovesOf(loan).map((action) => (action === 'approve'
-        ? <QuickMoveButton key={action} loan={loan} action={action} />
-        : <MoveButton key={action} ask={ask} move={{ action, ...payment }} variant={LEADING.includes(action) ? 'primary' : 'secondary'} />))}
+      {mainMovesOf(loan).map((action) => {
+        // What waits for an answer above has the screen's main button.
+        const variant = action === primary && !subject ? 'primary' : 'secondary'
+        // An offer that was edited is approved only past a list of what changed.
+        if (action === 'approve' && !loan.earlierTerms) {
+          return <QuickMoveButton key={action} loan={loan} action={action} />
+        }
+        if (action === 'paid' || action === 'record') {
+          return <MoveButton key={action} variant={variant} ask={ask} move={{ action, amountMinor: dueNow(loan) }} />
+        }
+        return isAskedAction(action) && <AskButton key={action} variant={variant} ask={ask} action={action} />
+      })}
     </ButtonRow>
   )
 }

@@ -1,31 +1,36 @@
-import type { ComponentProps } from 'react'
-import type { Loan } from '@slr/contract'
+import type { Loan, LoanAction } from '@slr/contract'
+import { loanMoves } from '@slr/rules'
+import type { ButtonLook } from '@/components/ledger/MoveButton'
 import { Button } from '@/components/ui'
-import { useQuickMove } from '@/hooks/loans/useLoan'
-import type { AskedMove } from '@/hooks/loans/useMoveForm'
+import type { LedgerDialog, LedgerView } from '@/hooks/ledger/view'
+import { useQuickMove, type QuickAction } from '@/hooks/loans/useLoan'
 import { useTexts } from '@/hooks/useTexts'
 import { loanMoveTexts } from '@/lang/loans/moves'
 
-/** What each part of the detail screen gets: the loan, and the way to open a move's dialog. */
+const ASKED_ACTIONS = ['approve', 'decline', 'cancel', 'funds-sent', 'funds-received', 'funds-not-received', 'withdraw-funds', 'close'] as const
+export type AskedAction = (typeof ASKED_ACTIONS)[number]
+
+/** A loan's own moves that a dialog asks about first. */
+export const isAskedAction = (action: string): action is AskedAction => ASKED_ACTIONS.some((asked) => asked === action)
+
+export type LoanDialog = LedgerDialog | { action: AskedAction } | { action: 'skip', index: number } | { action: 'lend-more' }
+
+/** What each part of the detail screen gets: the loan, the same as a ledger, and the way to open a dialog. */
 export interface LoanPartProps {
   loan: Loan
-  ask: (move: AskedMove) => void
+  view: LedgerView
+  ask: (dialog: LoanDialog) => void
 }
 
-type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'small' | 'icon' | 'accessibilityLabel'>
+export const serverNeedOf = (action: LoanAction) => (loanMoves.allowsSuspended(action) ? 'evenSuspended' : true)
 
-export const MoveButton = ({ ask, move, ...look }: Look & Pick<LoanPartProps, 'ask'> & { move: AskedMove }) => {
+export const AskButton = ({ ask, action, ...look }: ButtonLook & Pick<LoanPartProps, 'ask'> & { action: AskedAction }) => {
   const t = useTexts(loanMoveTexts)
-  return <Button needsServer {...look} label={t(move.action)} onPress={() => ask(move)} />
+  return <Button needsServer={serverNeedOf(action)} {...look} label={t(action)} onPress={() => ask({ action })} />
 }
 
-interface QuickMoveButtonProps extends Look {
-  loan: Loan
-  action: Parameters<typeof useQuickMove>[1]
-}
-
-export const QuickMoveButton = ({ loan, action, ...look }: QuickMoveButtonProps) => {
+export const QuickMoveButton = ({ loan, action, label, ...look }: ButtonLook & { loan: Loan, action: QuickAction, label?: string }) => {
   const t = useTexts(loanMoveTexts)
   const move = useQuickMove(loan, action)
-  return <Button needsServer {...look} label={t(action)} busy={move.busy} onPress={move.run} />
+  return <Button needsServer={serverNeedOf(action)} {...look} label={label ?? t(action)} busy={move.busy} onPress={move.run} />
 }

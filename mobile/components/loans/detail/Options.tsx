@@ -1,17 +1,20 @@
 import { ActivityIndicator, View } from 'react-native'
-import type { Loan } from '@slr/contract'
+import type { Loan, LoanAction } from '@slr/contract'
+import { hasOpenMarks } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
-import { Row, Section } from '@/components/ui'
+import { MoveButton } from '@/components/ledger/MoveButton'
+import { Row, Section, type IconName } from '@/components/ui'
 import { useStatement } from '@/hooks/loans/useLoan'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { useTexts } from '@/hooks/useTexts'
+import { ledgerMoveTexts } from '@/lang/ledger/moves'
 import { loanMoveTexts } from '@/lang/loans/moves'
 import { mainMovesOf } from './MainMoves'
-import { MoveButton, type LoanPartProps } from './MoveButton'
+import { QuickMoveButton, serverNeedOf, type LoanPartProps } from './MoveButton'
 
 const RARE = [
   { action: 'withdraw-funds', icon: 'undo' },
-  { action: 'forgive', icon: 'volunteer-activism' },
+  { action: 'close', icon: 'task-alt' },
   { action: 'cancel', icon: 'block' },
 ] as const
 
@@ -33,21 +36,35 @@ const StatementRow = ({ loan, format }: { loan: Loan, format: 'pdf' | 'csv' }) =
   return <Row needsServer="evenSuspended" {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
 }
 
-/** Statements, and the moves that are seldom needed. */
+/** Putting a mistake right, statements, and the moves that are seldom needed. */
 export const Options = ({ loan, ask }: LoanPartProps) => {
   const { t } = useLoanWords(loan)
   const moves = useTexts(loanMoveTexts)
+  const ledger = useTexts(ledgerMoveTexts)
+  const { actions, state, viewerRole } = loan
   // Someone who can decline has no need to cancel.
-  const shownElsewhere: string[] = [...mainMovesOf(loan), ...(loan.actions.includes('decline') ? ['cancel'] : [])]
+  const shownElsewhere: string[] = [...mainMovesOf(loan), ...(actions.includes('decline') ? ['cancel'] : [])]
+  const isOffered = (action: LoanAction) => actions.includes(action) && !shownElsewhere.includes(action)
+  // While a mark waits, the dialog asks for its answer first.
+  const mayForgive = actions.includes('forgive') || (state === 'repaying' && viewerRole === 'lender' && hasOpenMarks(loan))
+  const ledgerRow = (action: 'record' | 'forgive', icon: IconName) => (
+    <Row needsServer="evenSuspended" icon={icon} title={ledger(action)} onPress={() => ask({ action })} />
+  )
   return (
     <Section title={t('more')} icon="folder-open">
       <View>
+        {(actions.includes('correct') || loan.correction) && (
+          <Row needsServer="evenSuspended" icon="report-problem" title={ledger('correct')} onPress={() => ask({ action: 'choose-mistake' })} />
+        )}
         <StatementRow loan={loan} format="pdf" />
         <StatementRow loan={loan} format="csv" />
-        {RARE.map(({ action, icon }) => loan.actions.includes(action) && !shownElsewhere.includes(action) && (
-          <Row key={action} needsServer danger icon={icon} title={moves(action)} onPress={() => ask({ action })} />
+        {isOffered('record') && ledgerRow('record', 'payments')}
+        {mayForgive && ledgerRow('forgive', 'volunteer-activism')}
+        {RARE.map(({ action, icon }) => isOffered(action) && (
+          <Row key={action} needsServer={serverNeedOf(action)} danger icon={icon} title={moves(action)} onPress={() => ask({ action })} />
         ))}
       </View>
+      {isOffered('reopen') && <QuickMoveButton small variant="secondary" loan={loan} action="reopen" />}
     </Section>
   )
 }

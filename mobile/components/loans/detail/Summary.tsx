@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native'
-import type { Loan } from '@slr/contract'
+import type { Loan, LoanRow } from '@slr/contract'
 import { hasLoanBalance } from '@slr/rules'
 import { Badges } from '@/components/badges'
 import { Card, Icon, Notice, Stack, Text, Touchable } from '@/components/ui'
+import { openBalance } from '@/hooks/loans/useLoan'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { sizes, space } from '@/theme'
 import { LoanParty } from '../LoanParty'
@@ -10,25 +11,28 @@ import { LoanProgress } from '../LoanProgress'
 import { headlineOf } from '../status'
 
 interface SummaryProps {
-  loan: Loan
-  onExplain: () => void
+  /** Its row from the list stands in until the whole loan has come. */
+  loan: LoanRow & Partial<Pick<Loan, 'installments' | 'overpaidMinor'>>
+  onExplain?: () => void
 }
 
 /** The loan at a glance: with whom, what is left and what is next. */
 export const Summary = ({ loan, onExplain }: SummaryProps) => {
   const { t, money } = useLoanWords(loan)
   const { label, minor } = headlineOf(loan)
-  const amount = <Text variant="display" style={styles.figure}>{money(minor)}</Text>
+  const figure = minor === undefined ? t('nothingLeft') : money(minor)
+  const amount = <Text variant="display" style={styles.figure}>{figure}</Text>
+  const party = <LoanParty loan={loan} detail={loan.other?.displayName} />
   return (
     <Card>
       <Stack gap="md">
-        <LoanParty loan={loan} detail={loan.other?.displayName} />
+        {loan.other ? <Touchable accessibilityHint={t('seeBalance')} onPress={() => openBalance(loan)}>{party}</Touchable> : party}
         <Badges owner={loan.other} />
         <Stack gap="xs">
           <Text color="muted">{t(label)}</Text>
-          {hasLoanBalance(loan.state)
+          {hasLoanBalance(loan.state) && onExplain
             ? (
-                <Touchable aria-label={t('explain', { amount: money(minor) })} onPress={onExplain} style={styles.amount}>
+                <Touchable aria-label={t('explain', { amount: figure })} onPress={onExplain} style={styles.amount}>
                   {amount}
                   <Icon name="info-outline" size={sizes.smallIcon} />
                 </Touchable>
@@ -36,7 +40,7 @@ export const Summary = ({ loan, onExplain }: SummaryProps) => {
             : amount}
         </Stack>
         <LoanProgress loan={loan} />
-        {loan.overpaidMinor > 0 && <Notice tone="waiting" message={t('overpaid', { amount: money(loan.overpaidMinor) })} />}
+        {!!loan.overpaidMinor && <Notice tone="waiting" message={t('overpaid', { amount: money(loan.overpaidMinor) })} />}
       </Stack>
     </Card>
   )

@@ -1,33 +1,44 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Loan } from '@slr/contract'
-import { beganOutside, describeLoanTerms } from '@slr/rules'
-import { Button, Fact, Notice, Section, Stack } from '@/components/ui'
+import { beganOutside, describeLoanTerms, offerChanges } from '@slr/rules'
+import { BeforeAndAfter } from '@/components/ledger/BalanceChange'
+import { Button, ButtonRow, Fact, Notice, Section, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { loanMoveTexts } from '@/lang/loans/moves'
-
-interface TermsProps {
-  loan: Loan
-}
+import type { LoanPartProps } from './MoveButton'
 
 const CHANGES = [{ action: 'edit', route: 'EditLoan' }, { action: 'propose', route: 'ReviseLoan' }] as const
 
-export const Terms = ({ loan }: TermsProps) => {
+/** Each term that an edit has changed in a pending offer. */
+export const OfferChanges = ({ loan }: { loan: Loan }) => {
+  const { language, locale } = useFormat()
+  return offerChanges(loan, language, locale).map((change) => <BeforeAndAfter key={change.label} {...change} />)
+}
+
+export const Terms = ({ loan, ask }: LoanPartProps) => {
   const navigation = useNavigation()
   const { t, term } = useLoanWords(loan)
   const moves = useTexts(loanMoveTexts)
   const { language, locale } = useFormat()
+  const look = { small: true, needsServer: true, variant: 'secondary' } as const
   return (
     <Section title={term('terms')} icon="description">
       {loan.state === 'pending' && beganOutside(loan) && <Notice tone="waiting" icon="info-outline" message={t('beganOutside')} />}
       <Stack gap="xs">
         {!!loan.title && <Fact label={term('purpose')} value={loan.title} />}
-        {describeLoanTerms(loan, language, locale).map(([label, value]) => <Fact key={label} label={label} value={value} />)}
+        {describeLoanTerms(loan, language, locale).map(([label, value], position) => <Fact key={position} label={label} value={value} />)}
       </Stack>
-      {CHANGES.map(({ action, route }) => loan.actions.includes(action) && (
-        <Button key={action} small needsServer variant="secondary" label={moves(action)} onPress={() => navigation.navigate(route, { id: loan.id })} />
-      ))}
+      {!!loan.annualRatePpm && loan.state === 'pending' && <Text variant="small" color="muted">{term('interestLaw')}</Text>}
+      <ButtonRow>
+        {CHANGES.map(({ action, route }) => loan.actions.includes(action) && (
+          <Button key={action} {...look} label={moves(action)} onPress={() => navigation.navigate(route, { id: loan.id })} />
+        ))}
+        {loan.actions.includes('propose') && loan.state === 'repaying' && (
+          <Button {...look} label={moves(`more_${loan.viewerRole}`)} onPress={() => ask({ action: 'lend-more' })} />
+        )}
+      </ButtonRow>
     </Section>
   )
 }

@@ -30,13 +30,12 @@ export const Turns = ({ loan }: TurnsProps) => {
     return invite && <UnclaimedLink loan={loan} url={invite.url} />
   }
   if (statusOf(loan) === 'lender_left') {
-    return <Notice tone="neutral" message={t('lenderLeft')} />
+    return <Notice tone="neutral" message={t(loan.closedAlone ? 'closedAlone' : 'lenderLeft')} />
   }
   const yours = turns.find(({ role }) => role === viewerRole)
   const theirs = turns.find(({ role }) => role !== viewerRole)
   const turn = (yours ?? theirs)?.turn
   const hint = `${yours ? 'you' : 'they'}_${turn?.startsWith('review_loan') ? 'approve' : turn}`
-  const isWaiting = !yours && (theirs || (viewerRole === 'lender' && loan.state === 'repaying'))
   return (
     <>
       {loanDetailTexts.has(hint) && (
@@ -47,7 +46,7 @@ export const Turns = ({ loan }: TurnsProps) => {
           message={t(hint, { name })}
         />
       )}
-      {isWaiting && !other.deleted && <NudgeButton kind="loan" refId={loan.id} />}
+      {loan.canNudge && !yours && <NudgeButton kind="loan" refId={loan.id} />}
     </>
   )
 }

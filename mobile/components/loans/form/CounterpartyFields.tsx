@@ -3,7 +3,8 @@ import { useWatch } from 'react-hook-form'
 import type { Profile } from '@slr/contract'
 import { Badges } from '@/components/badges'
 import { ChoiceField, TextField } from '@/components/form'
-import { Icon, Initials, Inline, Row, Section, Text } from '@/components/ui'
+import { Icon, Initials, Inline, Row, Section, Tag, Text } from '@/components/ui'
+import { useRecentPeople } from '@/hooks/loans/useLoans'
 import type { OfferForm } from '@/hooks/loans/useOfferForm'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -16,6 +17,19 @@ interface CounterpartyFieldsProps {
 }
 
 const MAX_SUGGESTIONS = 5
+
+/** Choosing someone moves on to the amount, which saves a tap. */
+const choose = (form: OfferForm, { username }: Profile) => {
+  form.setValue('counterpartyUsername', username, { shouldDirty: true })
+  form.clearErrors('counterpartyUsername')
+  if (form.getValues('amountMinor') === undefined) {
+    form.setFocus('amountMinor')
+  }
+}
+
+const RecentPerson = memo(({ form, person, chosen }: CounterpartyFieldsProps & { person: Profile, chosen: boolean }) => (
+  <Tag label={useFormat().person(person)} selected={chosen} onPress={() => choose(form, person)} />
+))
 
 const Suggestion = memo(({ form, person, chosen }: CounterpartyFieldsProps & { person: Profile, chosen: boolean }) => {
   const format = useFormat()
@@ -31,7 +45,7 @@ const Suggestion = memo(({ form, person, chosen }: CounterpartyFieldsProps & { p
           {chosen && <Icon name="check-circle" color={colors.success} />}
         </Inline>
       )}
-      onPress={chosen ? undefined : () => form.setValue('counterpartyUsername', person.username, { shouldDirty: true, shouldValidate: true })}
+      onPress={chosen ? undefined : () => choose(form, person)}
     />
   )
 })
@@ -39,13 +53,20 @@ const Suggestion = memo(({ form, person, chosen }: CounterpartyFieldsProps & { p
 const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
   const t = useTexts(loanFormTexts)
   const typed = useWatch({ control: form.control, name: 'counterpartyUsername' })
-  const { people, settled } = useUserSearch(typed)
+  const recent = useRecentPeople()
   const name = typed.trim().replace(/^@/, '').toLowerCase()
+  const isChosen = ({ username }: Profile) => username.toLowerCase() === name
+  const { people, settled } = useUserSearch(recent.some(isChosen) ? '' : typed)
   return (
     <>
+      {recent.length > 0 && (
+        <Inline gap="xs" role="group" aria-label={t('recent')}>
+          {recent.map((person) => <RecentPerson key={person.id} form={form} person={person} chosen={isChosen(person)} />)}
+        </Inline>
+      )}
       <TextField form={form} name="counterpartyUsername" label={t('username')} icon="search" autoCapitalize="none" autoCorrect={false} autoComplete="off" maxLength={40} />
       {people.slice(0, MAX_SUGGESTIONS).map((person) => (
-        <Suggestion key={person.id} form={form} person={person} chosen={person.username.toLowerCase() === name} />
+        <Suggestion key={person.id} form={form} person={person} chosen={isChosen(person)} />
       ))}
       {settled && people.length === 0 && <Text variant="small" color="muted">{t('nobody')}</Text>}
     </>

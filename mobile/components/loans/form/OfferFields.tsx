@@ -3,31 +3,70 @@ import { useWatch } from 'react-hook-form'
 import { loanTexts, productTexts } from '@slr/lang'
 import { AmountField, ChoiceField, CurrencyField, DateField, LeaveGuard, TextField } from '@/components/form'
 import { Later } from '@/components/Later'
-import { Notice, Section } from '@/components/ui'
+import { Button, Card, Notice, Section, Text } from '@/components/ui'
+import { todayOf } from '@/hooks/loans/offerValues'
 import { useOfferPreview, type OfferForm } from '@/hooks/loans/useOfferForm'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { loanFormTexts } from '@/lang/loans/form'
 import { FieldPair } from './FieldPair'
-import { PriorPayments } from './PriorPayments'
+import { OptionalTerms } from './OptionalTerms'
+import { PastPayments } from './PastPayments'
 import { PanelLine, SchedulePanel } from './SchedulePanel'
-import { LateFields, SplitFields } from './TermFields'
+import { SplitFields } from './TermFields'
 
 interface OfferFieldsProps {
   form: OfferForm
 }
 
-const OfferPreview = ({ form }: OfferFieldsProps) => {
+const OfferPreview = memo(({ form }: OfferFieldsProps) => {
   const t = useTexts(loanFormTexts)
   const { money } = useFormat()
-  const { value: standing, problem } = useOfferPreview(form)
-  const currency = form.getValues('currency')
+  const { terms, value: standing, problem } = useOfferPreview(form)
+  if (!terms || !standing) {
+    return problem && <Notice tone="bad" message={problem} />
+  }
+  const { currency, annualRatePpm, priorPayments = [] } = terms
   return (
     <>
-      <SchedulePanel lines={standing?.installments} currency={currency} problem={problem}>
-        {!!standing?.markedMinor && <PanelLine label={t('alreadyPaid')} value={money(standing.markedMinor, currency)} />}
+      <SchedulePanel lines={standing.installments} currency={currency} annualRatePpm={annualRatePpm}>
+        {priorPayments.length > 0 && (
+          <PanelLine label={t('alreadyPaid', { count: priorPayments.length })} value={money(standing.markedMinor, currency)} />
+        )}
       </SchedulePanel>
-      {!!standing?.overdueMinor && <Notice tone="waiting" message={t('overdueAtOnce', { amount: money(standing.overdueMinor, currency) })} />}
+      {standing.overdueMinor > 0 && <Notice tone="waiting" message={t('overdueAtOnce', { amount: money(standing.overdueMinor, currency) })} />}
+    </>
+  )
+})
+
+/** The first question, since it decides what the rest of the form asks. */
+export const FundedFields = memo(({ form }: OfferFieldsProps) => {
+  const t = useTexts(loanFormTexts)
+  const [alreadyFunded, timeZone] = useWatch({ control: form.control, name: ['alreadyFunded', 'timeZone'] })
+  const answers = [{ value: false, label: t('notYet') }, { value: true, label: t('already') }]
+  return (
+    <Card>
+      <ChoiceField form={form} name="alreadyFunded" label={t('alreadyFunded')} options={answers} />
+      {alreadyFunded && <DateField form={form} name="startDate" label={t('lentOn')} max={todayOf({ timeZone })} />}
+    </Card>
+  )
+})
+
+const DueFields = ({ form, currency }: OfferFieldsProps & { currency: string }) => {
+  const t = useTexts(loanFormTexts)
+  const [inInstallments, startDate, dueDate] = useWatch({ control: form.control, name: ['inInstallments', 'startDate', 'dueDate'] })
+  if (inInstallments) {
+    return (
+      <>
+        <SplitFields form={form} currency={currency} />
+        <DateField form={form} name="firstDueDate" label={t('firstDue')} helper={t('firstDueHint')} min={startDate} />
+      </>
+    )
+  }
+  return (
+    <>
+      <DateField form={form} name="dueDate" label={t('dueDate')} helper={dueDate ? undefined : t('noDueDateHint')} min={startDate} />
+      {!!dueDate && <Button small variant="text" label={t('clearDueDate')} onPress={() => form.setValue('dueDate', '', { shouldDirty: true })} />}
     </>
   )
 }
@@ -37,7 +76,7 @@ export const OfferFields = memo(({ form }: OfferFieldsProps) => {
   const t = useTexts(loanFormTexts)
   const term = useTexts(loanTexts)
   const product = useTexts(productTexts)
-  const [currency, inInstallments, startDate] = useWatch({ control: form.control, name: ['currency', 'inInstallments', 'startDate'] })
+  const currency = useWatch({ control: form.control, name: 'currency' })
   const ways = [{ value: false, label: t('once') }, { value: true, label: t('inInstallments') }]
   return (
     <>
@@ -51,14 +90,13 @@ export const OfferFields = memo(({ form }: OfferFieldsProps) => {
       </Section>
       <Section title={term('repayment')} icon="event">
         <ChoiceField form={form} name="inInstallments" label={t('howRepaid')} hideLabel options={ways} />
-        <DateField form={form} name="startDate" label={term('startDate')} helper={inInstallments ? t('startHint') : undefined} />
-        {inInstallments ? <SplitFields form={form} /> : <DateField form={form} name="dueDate" label={term('dueDate')} min={startDate} />}
-        <OfferPreview form={form} />
+        <DueFields form={form} currency={currency} />
+        <OptionalTerms form={form} currency={currency} />
       </Section>
       <Later>
-        <LateFields form={form} currency={currency} />
-        <PriorPayments form={form} />
-        <Notice tone="neutral" message={product('disclaimer')} />
+        <PastPayments form={form} />
+        <OfferPreview form={form} />
+        <Text variant="small" color="muted">{product('disclaimer')}</Text>
       </Later>
     </>
   )

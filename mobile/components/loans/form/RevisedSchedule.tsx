@@ -1,23 +1,34 @@
-import type { Loan } from '@slr/contract'
-import { sumOf, type planRevision } from '@slr/rules'
-import { useFormat } from '@/hooks/useFormat'
-import { useTexts } from '@/hooks/useTexts'
-import { loanFormTexts } from '@/lang/loans/form'
+import type { Installment, Loan } from '@slr/contract'
+import { compareDays, NEVER, sumOf } from '@slr/rules'
+import { Notice } from '@/components/ui'
+import { useLoanWords } from '@/hooks/loans/useLoanWords'
+import type { Preview } from '@/hooks/previewOf'
 import { PanelLine, SchedulePanel } from './SchedulePanel'
 
 interface RevisedScheduleProps {
   loan: Loan
-  preview: { value?: ReturnType<typeof planRevision>, problem?: string }
+  preview: Preview<{ installments: Installment[] }>
 }
 
-/** The unpaid part on its new dates, with the fees that stay owed. */
-export const RevisedSchedule = ({ loan, preview: { value: lines, problem } }: RevisedScheduleProps) => {
-  const t = useTexts(loanFormTexts)
-  const { money } = useFormat()
-  const feesMinor = loan.balanceMinor - sumOf(lines ?? [], (line) => line.amountMinor)
+/** What would be left to pay, row by row, exactly as the loan will then show it. */
+export const RevisedSchedule = ({ loan, preview: { value, problem } }: RevisedScheduleProps) => {
+  const { t, term, money } = useLoanWords(loan)
+  if (!value) {
+    return problem && <Notice tone="bad" message={problem} />
+  }
+  const { installments } = value
+  // A row that is part paid, or holds a fee, no longer splits into principal and interest alone.
+  const lines = installments.filter(({ owedMinor }) => owedMinor > 0)
+    .map((line) => ({ ...line, amountMinor: line.owedMinor, interestMinor: line.owedMinor === line.amountMinor ? line.interestMinor : 0 }))
+    .sort((one, other) => compareDays(one.dueDate ?? NEVER, other.dueDate ?? NEVER))
+  const feesMinor = sumOf(installments, (line) => line.unpaidFeeMinor)
+  const interestMinor = sumOf(installments, (line) => line.interestMinor)
   return (
-    <SchedulePanel lines={lines} currency={loan.currency} problem={problem}>
-      {feesMinor > 0 && <PanelLine label={t('feesStay')} value={`+ ${money(feesMinor, loan.currency)}`} />}
+    <SchedulePanel lines={lines} currency={loan.currency}>
+      {feesMinor > 0 && <PanelLine label={t('ofWhichFees')} value={money(feesMinor)} />}
+      {interestMinor !== loan.totalInterestMinor && (
+        <PanelLine label={term('totalInterest')} value={t('change', { from: money(loan.totalInterestMinor), to: money(interestMinor) })} />
+      )}
     </SchedulePanel>
   )
 }

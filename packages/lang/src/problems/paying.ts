@@ -1,10 +1,12 @@
 import { definePhrases } from '../defineTexts'
 
-/** How to pay someone, and past payments read from a spreadsheet. */
+/** How to pay someone, a loan's form, and past payments read from a spreadsheet. */
 export const payingProblems = definePhrases({
   en: {
     iban_wrong: 'This is not a valid IBAN. Check it for a mistyped or missing character.',
     pay_to_changed_elsewhere: 'These details were changed on another device. Check them before you save.',
+    rate_unreadable: 'Enter a yearly rate of at most 36, such as 4.5.',
+    split_missing: 'Enter a number of installments, or an amount per payment.',
     sheet_too_large: 'This is too long for a list of payments. The most is %{max} kB.',
     sheet_too_many: 'At most %{max} payments can be entered.',
     sheet_no_payments: 'No payments were found. Each row needs a day and an amount, such as 2025-03-01; 350.00',
@@ -17,6 +19,8 @@ export const payingProblems = definePhrases({
   fr: {
     iban_wrong: 'Cet IBAN n’est pas valide. Vérifiez qu’aucun caractère n’est erroné ou manquant.',
     pay_to_changed_elsewhere: 'Ces coordonnées ont été modifiées sur un autre appareil. Vérifiez-les avant d’enregistrer.',
+    rate_unreadable: 'Saisissez un taux annuel de 36 au plus, comme 4,5.',
+    split_missing: 'Saisissez un nombre d’échéances ou un montant par paiement.',
     sheet_too_large: 'C’est trop long pour une liste de paiements. Le maximum est de %{max} ko.',
     sheet_too_many: 'Vous pouvez saisir %{max} paiements au plus.',
     sheet_no_payments: 'Aucun paiement trouvé. Chaque ligne doit porter un jour et un montant, comme 2025-03-01 ; 350,00',
