@@ -86,11 +86,23 @@ it('keeps someone without a username from all that needs one', async () => {
   expect(await closedTo(newcomer, 'forbidden')).toEqual(namesWhere((endpoint) => endpoint.access === 'member' || isStaffRoute(endpoint)))
 })
 
-it('lets a suspended person only read, manage their news and leave', async () => {
+it('lets a suspended person only read, manage their news, finish their deals and leave', async () => {
   const closed = await closedTo(await server.person('sam', { suspendedAt: new Date(), reviewer: true }), 'forbidden')
   expect(allBut(closed, ({ method, access }) => method === 'get' && access !== 'staff')).toEqual(namesWhere((endpoint) => endpoint.method === 'get' && !isStaffRoute(endpoint)))
   expect(allBut(closed, isStaffRoute)).toEqual([])
-  expect(allBut(closed, ({ method, access }) => method !== 'get' && access !== 'public')).toEqual([
+  const isOnDeal = ({ path }) => /^\/(loans|rentals|balances)\b/.test(path)
+  expect(namesWhere(isOnDeal).filter((name) => closed.includes(name) && !name.includes('/rentals'))).toEqual([
+    'PATCH /loans/:id',
+    'POST /balances/:userId/settle-up',
+    'POST /balances/:userId/settle-up/accept',
+    'POST /loans',
+    'POST /loans/:id/accept-terms',
+    'POST /loans/:id/approve',
+    'POST /loans/:id/nudge',
+    'POST /loans/:id/propose',
+    'PUT /loans/:id/overdue-reminder',
+  ])
+  expect(allBut(closed, (endpoint) => endpoint.method !== 'get' && endpoint.access !== 'public' && !isOnDeal(endpoint))).toEqual([
     'DELETE /users/me',
     'PATCH /notifications/settings',
     'POST /documents',

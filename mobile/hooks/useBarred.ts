@@ -1,11 +1,13 @@
+import type { Endpoint } from '@slr/contract'
+import { allowedWhileSuspended } from '@slr/rules'
 import { useOnline } from '@/stores/network'
 import { useSession } from '@/stores/session'
 
 /**
- * Marks a control that needs the server. It is disabled offline, and for a suspended account,
- * unless the server still allows it then: reading, the person's own news, and leaving.
+ * Marks a control that needs the server, which disables it offline. `true` disables it for a suspended account too. One that
+ * such an account may be able to use says that it only reads, or names the endpoint that it calls, and the rules decide.
  */
-export type NeedsServer = boolean | 'evenSuspended'
+export type NeedsServer = boolean | 'toRead' | 'evenSuspended' | Endpoint
 
 export const useSuspended = () => useSession(({ user }) => Boolean(user?.suspendedAt))
 
@@ -13,5 +15,6 @@ export const useSuspended = () => useSession(({ user }) => Boolean(user?.suspend
 export const useBarred = (needsServer: NeedsServer = false) => {
   const online = useOnline()
   const suspended = useSuspended()
-  return needsServer !== false && (!online || (suspended && needsServer !== 'evenSuspended'))
+  const isOpenToAll = typeof needsServer === 'object' ? allowedWhileSuspended(needsServer) : needsServer !== true
+  return needsServer !== false && (!online || (suspended && !isOpenToAll))
 }

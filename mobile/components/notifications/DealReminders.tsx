@@ -1,4 +1,4 @@
-import type { DealKind } from '@slr/contract'
+import { notificationApi, type DealKind } from '@slr/contract'
 import { Switch } from '@/components/form'
 import { Section } from '@/components/ui'
 import { useNotificationSettings, useRecurringOverdue } from '@/hooks/useNotifications'
@@ -22,7 +22,7 @@ export const DealReminders = ({ kind, refId, overdue }: DealRemindersProps) => {
       <PermissionNotice offerOnly />
       {overdue !== undefined && <Switch needsServer label={t('overdue')} helper={t('overdueHint')} value={overdue} onChange={recurring.run} />}
       <Switch
-        needsServer="evenSuspended"
+        needsServer={notificationApi.mute}
         label={t(`mute_${kind}`)}
         helper={t('muteHint')}
         disabled={!settings}

@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import type { AppNotification, NotificationKind } from '@slr/contract'
+import { notificationApi, type AppNotification, type NotificationKind } from '@slr/contract'
 import { Card, Icon, IconButton, Text, Touchable, type IconName } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { openNotification, useMarkRead } from '@/hooks/useNotifications'
@@ -45,7 +45,7 @@ export const NotificationRow = ({ item }: NotificationRowProps) => {
         </View>
       </Touchable>
       <IconButton
-        needsServer="evenSuspended"
+        needsServer={notificationApi.markRead}
         icon={read ? 'mail-outline' : 'mark-email-unread'}
         color={read ? 'muted' : 'primary'}
         label={t(read ? 'markUnread' : 'markRead', { title })}

@@ -42,7 +42,7 @@ export const PagedList = <Item extends { id: string }>({ pages, renderItem, empt
       renderItem={({ item, index }) => <Line item={item} index={index} draw={renderItem} />}
       ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
       ListEmptyComponent={items ? empty : <Pending query={pages} placeholder={placeholder} />}
-      ListFooterComponent={hasMore ? <Button needsServer="evenSuspended" variant="text" label={t('showMore')} busy={loadingMore} onPress={loadMore} /> : null}
+      ListFooterComponent={hasMore ? <Button needsServer="toRead" variant="text" label={t('showMore')} busy={loadingMore} onPress={loadMore} /> : null}
       onEndReached={hasMore && !error ? loadMore : undefined}
       onEndReachedThreshold={1}
       initialNumToRender={firstRows}

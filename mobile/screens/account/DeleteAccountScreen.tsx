@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { accountApi } from '@slr/contract'
 import { deletionFacts, deletionTexts } from '@slr/lang'
 import { Checkbox } from '@/components/form'
 import { Button, Screen, Section, Text } from '@/components/ui'
@@ -33,7 +34,7 @@ const DeleteAccountScreen = () => {
       footer={(
         <>
           <Checkbox label={t('understand')} value={understood} onChange={setUnderstood} />
-          <Button label={facts('confirm')} danger needsServer="evenSuspended" disabled={!understood} busy={busy} onPress={run} />
+          <Button label={facts('confirm')} danger needsServer={accountApi.remove} disabled={!understood} busy={busy} onPress={run} />
         </>
       )}
     >

@@ -27,7 +27,7 @@ const AgreementScreen = ({ route: { params: { refId } } }: ScreenProps<'Agreemen
           <AgreementText text={agreement.text} version={agreement.termsVersion} />
           <Signatures agreement={agreement} />
           <SigningForm agreement={agreement} />
-          <Button needsServer="evenSuspended" variant="secondary" icon="download" label={t('downloadPdf')} busy={pdf.busy} onPress={() => pdf.run(agreement)} />
+          <Button needsServer="toRead" variant="secondary" icon="download" label={t('downloadPdf')} busy={pdf.busy} onPress={() => pdf.run(agreement)} />
           {!agreement.voided && agreement.voidedVersions.length > 0 && (
             <Section title={t('versions')} icon="history">
               {agreement.voidedVersions.map((earlier) => <Row key={earlier} title={t('earlierVersion', { version: earlier })} onPress={() => setVersion(earlier)} />)}

@@ -37,7 +37,7 @@ const CodeForm = ({ navigation }: Pick<ScreenProps<'EnterCode'>, 'navigation'>) 
         onChangeText={setText}
         onSubmitEditing={open}
       />
-      <Button needsServer="evenSuspended" label={t('open')} onPress={open} />
+      <Button needsServer="toRead" label={t('open')} onPress={open} />
     </>
   )
 }

@@ -1,3 +1,4 @@
+import { notificationApi } from '@slr/contract'
 import { NotificationRow } from '@/components/notifications/NotificationRow'
 import { EmptyState, HeaderButton, PagedList, Screen } from '@/components/ui'
 import { useMarkRead, useNotificationHistory, useUnreadCount } from '@/hooks/useNotifications'
@@ -13,7 +14,7 @@ const NewsScreen = ({ navigation }: ScreenProps<'Notifications'>) => {
   const mark = useMarkRead()
   const actions = (
     <>
-      {unread > 0 && <HeaderButton needsServer="evenSuspended" icon="done-all" label={t('readAll')} onPress={() => mark.run({})} />}
+      {unread > 0 && <HeaderButton needsServer={notificationApi.markRead} icon="done-all" label={t('readAll')} onPress={() => mark.run({})} />}
       <HeaderButton icon="settings" label={settings('title')} onPress={() => navigation.navigate('NotificationSettings')} />
     </>
   )

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { notificationKinds } from '@slr/contract'
+import { notificationApi, notificationKinds } from '@slr/contract'
 import { Switch } from '@/components/form'
 import { HowSoon } from '@/components/notifications/HowSoon'
 import { PermissionNotice } from '@/components/notifications/PermissionNotice'
@@ -39,12 +39,12 @@ const NotificationSettingsScreen = () => {
       )}
       <HowSoon email={email} reach={reach} />
       <Section title={t('privacy')} icon="lock-outline">
-        <Switch needsServer="evenSuspended" label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
-        <Switch needsServer="evenSuspended" label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />
+        <Switch needsServer={notificationApi.changeSettings} label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
+        <Switch needsServer={notificationApi.changeSettings} label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />
       </Section>
       <Section title={t('quiet')} icon="bedtime">
         <Switch
-          needsServer="evenSuspended"
+          needsServer={notificationApi.changeSettings}
           label={t('quietOn')}
           helper={t('quietHint', zones)}
           value={!!quietHours}
@@ -69,7 +69,7 @@ const NotificationSettingsScreen = () => {
         {notificationKinds.map((kind) => (
           <Switch
             key={kind}
-            needsServer="evenSuspended"
+            needsServer={notificationApi.changeSettings}
             label={t(kind)}
             value={!kindsOff.includes(kind)}
             onChange={(on) => change({ kindsOff: on ? kindsOff.filter((other) => other !== kind) : [...kindsOff, kind] })}
@@ -77,7 +77,7 @@ const NotificationSettingsScreen = () => {
         ))}
         <Text variant="small" color="muted">{t('kindsHint')}</Text>
       </Section>
-      <Button needsServer="evenSuspended" variant="secondary" icon="send" label={t('test')} busy={test.busy} onPress={() => test.run()} />
+      <Button needsServer={notificationApi.test} variant="secondary" icon="send" label={t('test')} busy={test.busy} onPress={() => test.run()} />
     </Screen>
   )
 }

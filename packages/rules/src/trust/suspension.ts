@@ -1,15 +1,33 @@
-import { accountApi, chatApi, documentApi, notificationApi, reminderApi, type Endpoint } from '@slr/contract'
+import {
+  accountApi,
+  balanceApi,
+  chatApi,
+  documentApi,
+  loanActionSchema,
+  loanMoveApi,
+  notificationApi,
+  reminderApi,
+  type Endpoint,
+} from '@slr/contract'
+import { loanMoves } from '../loan'
 
-/** Their own news, proof for a deal under way, and leaving. */
+/** Their own news, and leaving. */
 const ownAffairs = [
   ...Object.values(notificationApi),
   reminderApi.markScheduled,
   chatApi.markRead,
-  documentApi.upload,
   accountApi.remove,
 ]
 
-const openWrites = new Set<Endpoint>(ownAffairs)
+/** Finishing what is under way, as the tables of moves say, with its proof. */
+const finishing = [
+  ...loanActionSchema.options.filter(loanMoves.allowsSuspended).map((action) => loanMoveApi[action]),
+  balanceApi.decline,
+  balanceApi.withdraw,
+  documentApi.upload,
+]
+
+const openWrites = new Set<Endpoint>([...ownAffairs, ...finishing])
 
 /** What a suspended person may still ask for. The server's guard and the app's controls both go by it. */
 export const allowedWhileSuspended = (endpoint: Endpoint) =>
