@@ -4,7 +4,7 @@ import { presentSession, presentUser } from '@/presenters/user'
 import { applyAppleNotice, proveAppleNotice, type AppleNotice } from '@/services/account/appleNotice'
 import { deleteAccount } from '@/services/account/deleteAccount'
 import { listProviders, proveIdentity, signInWithProvider, type Proof } from '@/services/account/providerSignIn'
-import type { Call, Handler } from './handler'
+import { visitorOf, type Call, type Handler } from './handler'
 
 type Api = typeof accountApi
 
@@ -14,8 +14,8 @@ export const proveApple = ({ body }: Call<Api['signInWithApple']>) => proveIdent
 
 export const proveGoogle = ({ body }: Call<Api['signInWithGoogle']>) => proveIdentity('google', body)
 
-export const signIn: Handler<Api['signInWithGoogle'], Proof> = async ({ tx, prepared, language }) =>
-  presentSession(await signInWithProvider(tx, prepared, language))
+export const signIn: Handler<Api['signInWithGoogle'], Proof> = async ({ tx, prepared, ...call }) =>
+  presentSession(await signInWithProvider(tx, prepared, visitorOf(call)))
 
 export const proveNotice = ({ body }: Call<Api['appleNotice']>) => proveAppleNotice(body.payload)
 

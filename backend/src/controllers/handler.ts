@@ -26,3 +26,8 @@ export type Call<E extends Endpoint> = Caller<E> & {
 export type Handler<E extends Endpoint, Prepared = undefined> = (
   call: Call<E> & { prepared: Prepared } & (E['method'] extends 'get' ? unknown : { tx: Tx }),
 ) => Promise<ResponseOf<E> | Json<ResponseOf<E>>> | ResponseOf<E>
+
+const MAX_USER_AGENT_LENGTH = 300
+
+export const visitorOf = ({ language, req }: { language: Language, req: Request }) =>
+  ({ language, userAgent: req.get('User-Agent')?.slice(0, MAX_USER_AGENT_LENGTH) })

@@ -10,6 +10,8 @@ export interface SessionRecord {
   startedAt?: Date
   /** Absent after a sign-in by email. */
   provider?: Provider
+  /** What the device last said of itself. */
+  userAgent?: string
   /** The newest access token and the one before it, which requests in flight may still carry. */
   access: { hash: string, expiresAt: Date }[]
   refreshHash: string
@@ -23,6 +25,7 @@ const schema = new Schema<SessionRecord>({
   userId: String,
   startedAt: Date,
   provider: String,
+  userAgent: String,
   access: [{ _id: false, hash: String, expiresAt: Date }],
   refreshHash: String,
   spentRefreshHash: String,

@@ -5,8 +5,12 @@ import { defineModel } from './defineModel'
 
 export interface UserRecord {
   _id: string
-  /** Lower case, and proven to be theirs. */
+  /** Proven to be theirs, and spelled by `mailboxOf` unless the mailbox is shared. */
   email?: string
+  /** Set where another account had the same mailbox under another spelling. Its sign-in mail then opens either. */
+  sharedMailbox?: string
+  /** An address that waits for its mailed code. */
+  emailChange?: { email: string, codeHash: string, expiresAt: Date }
   username?: string
   /** The username in lower case. It outlives the account, so that the name is never given out again. */
   usernameKey?: string
@@ -32,6 +36,8 @@ export const usernameOnRecord = (user?: UserRecord) => user?.username ?? user?.f
 const schema = new Schema<UserRecord>({
   _id: String,
   email: String,
+  sharedMailbox: String,
+  emailChange: Schema.Types.Mixed,
   username: String,
   usernameKey: String,
   formerUsername: String,
@@ -49,6 +55,7 @@ const schema = new Schema<UserRecord>({
   createdAt: Date,
 })
 schema.index({ email: 1 }, { unique: true, sparse: true })
+schema.index({ sharedMailbox: 1 }, { sparse: true })
 schema.index({ usernameKey: 1 }, { unique: true, sparse: true })
 schema.index({ plan: 1, usernameKey: 1 }, { partialFilterExpression: { plan: 'pro' } })
 

@@ -3,6 +3,8 @@ import { settings } from '@/config/env'
 import { operatorSettings } from '@/config/operator'
 import { usernameOnRecord, type UserRecord } from '@/models/User'
 import type { SignedIn } from '@/services/auth/sessions'
+import { clock } from '@/utils/clock'
+import { readableAddress } from '@/utils/mailbox'
 
 export const presentBadge = (at: Date | undefined) => ({ identityVerified: Boolean(at), identityVerifiedAt: at?.toISOString() })
 
@@ -31,7 +33,8 @@ export const presentUser = (user: UserRecord): User => ({
   ...presentProfile(user),
   ...presentBadge(user.identityVerifiedAt),
   username: user.username ?? null,
-  email: user.email,
+  email: user.email && readableAddress(user.email),
+  pendingEmail: user.emailChange && user.emailChange.expiresAt > clock.now() ? readableAddress(user.emailChange.email) : undefined,
   plan: user.plan,
   reviewer: user.reviewer,
   suspendedAt: user.suspendedAt?.toISOString(),

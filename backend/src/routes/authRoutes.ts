@@ -2,6 +2,7 @@ import type { Request } from 'express'
 import { authApi } from '@slr/contract'
 import * as authController from '@/controllers/authController'
 import { addressOf } from '@/middlewares/guard'
+import { mailboxOf } from '@/utils/mailbox'
 import { defineLimit } from '@/utils/rateLimit'
 import { route } from './route'
 
@@ -16,7 +17,7 @@ export const authRoutes = [
     prepare: authController.mailLink,
   }),
   route(authApi.verifyLink, authController.verifyLink),
-  route(authApi.verifyCode, authController.verifyCode, { limit: ({ body }) => codeGuesses(body.email) }),
+  route(authApi.verifyCode, authController.verifyCode, { limit: ({ body }) => codeGuesses(mailboxOf(body.email)) }),
   route(authApi.refresh, authController.refresh, { prepare: authController.watchForCopy }),
   route(authApi.signOut, authController.signOut),
 ]

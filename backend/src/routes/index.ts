@@ -9,6 +9,7 @@ import { inviteRoutes } from './inviteRoutes'
 import { listingRoutes } from './listingRoutes'
 import { loanRoutes } from './loanRoutes'
 import { notificationRoutes } from './notificationRoutes'
+import { ownAccountRoutes } from './ownAccountRoutes'
 import { pageRoutes } from './pageRoutes'
 import { payToRoutes } from './payToRoutes'
 import { proRoutes } from './proRoutes'
@@ -30,6 +31,7 @@ export const routes = [
   ...listingRoutes,
   ...loanRoutes,
   ...notificationRoutes,
+  ...ownAccountRoutes,
   ...pageRoutes,
   ...payToRoutes,
   ...proRoutes,

@@ -1,5 +1,6 @@
 import { emailSchema, invalidField } from '@slr/contract'
 import { grantReviewer, removeReviewer } from '@/services/moderation/reviewers'
+import { mailboxOf } from '@/utils/mailbox'
 import type { StaffCommand } from './staffCommand'
 
 const readEmail = (typed: string) => {
@@ -7,7 +8,7 @@ const readEmail = (typed: string) => {
   if (!data) {
     throw invalidField('EMAIL', 'bad_email')
   }
-  return data
+  return mailboxOf(data)
 }
 
 export const reviewerCommands: StaffCommand[] = [

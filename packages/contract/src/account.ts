@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { emailSchema, sessionSchema } from './auth'
-import { lineSchema } from './common'
+import { emailSchema, sessionSchema, signInCodeSchema } from './auth'
+import { idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema } from './common'
 import { endpoint } from './endpoint'
 import { userSchema } from './user'
 
@@ -63,6 +63,53 @@ export const accountApi = {
     path: '/users/me',
     access: 'account',
     summary: 'Delete your account. The answer is what is left of it',
+    response: userSchema,
+  }),
+}
+
+/** One session. Its names come from what the device says of itself. */
+export const signedInDeviceSchema = z.object({
+  id: idSchema,
+  current: z.boolean(),
+  /** Such as `iPhone` or `Windows`. */
+  device: z.string().optional(),
+  /** Absent for the phone app. */
+  browser: z.string().optional(),
+  signedInAt: instantSchema.optional(),
+  /** True to within the life of an access token. */
+  lastUsedAt: instantSchema,
+}).meta({ id: 'SignedInDevice' })
+export type SignedInDevice = z.infer<typeof signedInDeviceSchema>
+
+export const ownAccountApi = {
+  sessions: endpoint({
+    method: 'get',
+    path: '/users/me/sessions',
+    access: 'account',
+    summary: 'List the devices that you are signed in on, last used first',
+    query: pageQuerySchema,
+    response: pageOf(signedInDeviceSchema),
+  }),
+  endSession: endpoint({
+    method: 'delete',
+    path: '/users/me/sessions/:id',
+    access: 'account',
+    summary: 'Sign one of your devices out, and stop its notifications',
+  }),
+  changeEmail: endpoint({
+    method: 'post',
+    path: '/users/me/email',
+    access: 'account',
+    summary: 'Mail a code to the address that you want to use from now on',
+    body: z.object({ email: emailSchema }),
+    response: userSchema,
+  }),
+  confirmEmail: endpoint({
+    method: 'post',
+    path: '/users/me/email/confirm',
+    access: 'account',
+    summary: 'Change your address with that code. The old address is told',
+    body: signInCodeSchema.pick({ code: true }),
     response: userSchema,
   }),
 }

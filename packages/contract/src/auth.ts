@@ -9,6 +9,13 @@ import { userSchema } from './user'
 const addressSchema = z.string().refine((email) => isEmail(email, { blacklisted_chars: '"', allow_utf8_local_part: false }), problem('bad_email'))
 export const emailSchema = z.string().overwrite(withoutInvisibles).pipe(textSchema(254).toLowerCase()).pipe(addressSchema)
 
+/** How long a mailed link or code works. */
+export const CODE_LIFETIME_MINUTES = 30
+
+/** Why a refresh token no longer works, in `details.cause` of its refusal. */
+export const sessionEndings = ['revoked', 'copied', 'deleted', 'expired'] as const
+export type SessionEnding = (typeof sessionEndings)[number]
+
 const tokenSchema = z.string().trim().min(1).max(200)
 
 export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema }).meta({ id: 'Session' })

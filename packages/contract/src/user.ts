@@ -27,6 +27,8 @@ export type Profile = z.infer<typeof profileSchema>
 export const userSchema = profileSchema.omit({ deleted: true }).extend({
   username: z.string().nullable(),
   email: z.string().optional(),
+  /** A new address, while its mailed code can be entered. */
+  pendingEmail: z.string().optional(),
   plan: planSchema,
   reviewer: z.boolean(),
   suspendedAt: instantSchema.optional(),

@@ -1,5 +1,6 @@
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload } from 'jose'
 import { Refusal } from '@slr/contract'
+import { mailboxOf } from '@/utils/mailbox'
 
 /** Who a provider says that someone is. */
 export interface VerifiedIdentity {
@@ -62,7 +63,7 @@ export const identityVerifier = ({ vouchesForEmail, ...signer }: Issuer) => {
       subject: payload.sub,
       nonce,
       expiresAt: new Date((payload.exp + clockTolerance) * 1000),
-      email: vouchesForEmail(payload) ? asText(payload.email)?.trim().toLowerCase() : undefined,
+      email: vouchesForEmail(payload) ? mailboxOf(asText(payload.email) ?? '') || undefined : undefined,
       name: asText(payload.name),
     }
   }

@@ -19,6 +19,8 @@ export const closeAccount = async (tx: Tx, userId: string) => {
   tx.update(Erasure, { _id: userId }, { $set: { deletedAt } }, { upsert: true })
   return saveUser(tx, user, {
     email: undefined,
+    sharedMailbox: undefined,
+    emailChange: undefined,
     username: undefined,
     formerUsername: user.username ?? user.formerUsername,
     displayName: '',

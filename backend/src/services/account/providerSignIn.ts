@@ -4,7 +4,7 @@ import { providers, tokenRefused, type VerifiedIdentity } from '@/gateways/ident
 import { Identity } from '@/models/Identity'
 import { SpentNonce } from '@/models/SpentNonce'
 import { lookupBy, readById, type Tx } from '@/models/transaction'
-import { startSession } from '@/services/auth/sessions'
+import { startSession, type Visitor } from '@/services/auth/sessions'
 import { admitUser } from '@/services/user/createUser'
 import { findByEmail, readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
@@ -44,13 +44,13 @@ const joinOrCreate = async (tx: Tx, { email, name }: Proof, identityId: string, 
 }
 
 /** Opens the account of a proven identity. A new identity joins an account only through an address that the provider vouches for. */
-export const signInWithProvider = async (tx: Tx, proof: Proof, language: Language) => {
+export const signInWithProvider = async (tx: Tx, proof: Proof, { language, userAgent }: Visitor) => {
   await spendNonce(tx, proof)
   const _id = `${proof.provider}:${proof.subject}`
   const identity = await readById(Identity, _id, tx)
   const user = identity ? await readUser(identity.userId, tx) : await joinOrCreate(tx, proof, _id, language)
   tx.update(Identity, { _id }, { $set: { userId: user._id, sealedGrant: proof.sealedGrant || identity?.sealedGrant } }, { upsert: true })
-  return startSession(tx, user, proof.provider)
+  return startSession(tx, user, { provider: proof.provider, userAgent })
 }
 
 const identitiesOf = lookupBy(Identity, 'userId')

@@ -10,6 +10,7 @@ import { openFile } from '@/services/document/openDocument'
 import { notDeleted } from '@/services/listing/standing'
 import { reportedRef } from '@/services/safety/reportCopies'
 import { readUser } from '@/services/user/directory'
+import { mailboxOf } from '@/utils/mailbox'
 import { readCursor, toPage } from '@/utils/paging'
 
 const position = z.string()
@@ -18,8 +19,10 @@ const position = z.string()
 export const findAccounts = async (typed: string, { cursor, limit }: PageQuery) => {
   const prefix = typed.replace(/^@/, '')
   // "{" sorts after every character that a username can hold.
-  const match = prefix.includes('@') ? { email: prefix } : { usernameKey: { $gte: prefix, $lt: `${prefix}{`, $gt: readCursor(cursor, position) ?? '' } }
-  const users = await User.find({ ...match, deletedAt: { $exists: false } }).sort(match.email ? {} : { usernameKey: 1 }).limit(limit + 1).lean()
+  const match = prefix.includes('@')
+    ? { $or: [{ email: mailboxOf(prefix) }, { sharedMailbox: mailboxOf(prefix) }] }
+    : { usernameKey: { $gte: prefix, $lt: `${prefix}{`, $gt: readCursor(cursor, position) ?? '' } }
+  const users = await User.find({ ...match, deletedAt: { $exists: false } }).sort(match.$or ? {} : { usernameKey: 1 }).limit(limit + 1).lean()
   return toPage(users, limit, ({ usernameKey }) => usernameKey)
 }
 

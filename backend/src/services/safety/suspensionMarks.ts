@@ -5,6 +5,7 @@ import { Meta } from '@/models/Meta'
 import { SuspensionMark } from '@/models/SuspensionMark'
 import { readById, readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+import { mailboxOf } from '@/utils/mailbox'
 import { seal, unseal } from '@/utils/tokens'
 
 // The hashes have a key of their own, sealed under the secret key, so that replacing that one leaves them valid.
@@ -31,7 +32,7 @@ export const keepSuspension = async (tx: Tx, { _id: userId, email, suspendedAt }
   }
   const identities = await readIn(tx, Identity.find({ userId }, '_id').lean())
   const key = await readKey(tx) ?? createKey(tx)
-  for (const wayIn of [...email ? [email] : [], ...identities.map(({ _id }) => _id)]) {
+  for (const wayIn of [...email ? [mailboxOf(email)] : [], ...identities.map(({ _id }) => _id)]) {
     tx.update(SuspensionMark, { _id: markOf(key, wayIn) }, { $set: { userId, suspendedAt } }, { upsert: true })
   }
 }

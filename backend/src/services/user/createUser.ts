@@ -19,6 +19,6 @@ export const admitUser = async (tx: Tx, fields: NewUser, identityId?: string) =>
   return createUser(tx, { ...fields, _id, suspendedAt: await inheritSuspension(tx, _id, [fields.email, identityId]) })
 }
 
-/** The account of a lower-case address that has been proven, made on first use. */
+/** The account of a stored spelling of an address that has been proven, made on first use. */
 export const accountForEmail = async (tx: Tx, email: string, language: Language) =>
   await findByEmail(tx, email) ?? admitUser(tx, { email, language })

@@ -31,8 +31,11 @@ export const reachable = { deletedAt: { $exists: false }, suspendedAt: { $exists
 const usersNamed = lookupBy(User, 'usernameKey', reachable)
 const usersAt = lookupBy(User, 'email')
 
-/** The account of a lower-case address. */
-export const findByEmail = async (tx: Tx, email: string) => (await usersAt(email, tx)).at(0)
+/** The accounts that share a mailbox with its own account, under other spellings. */
+export const sharersOf = lookupBy(User, 'sharedMailbox')
+
+/** The account of an address as it is stored. */
+export const findByEmail = async (tx: Tx | undefined, email: string) => (await usersAt(email, tx)).at(0)
 
 export const findByUsername = async (username: string) => (await usersNamed(username.toLowerCase())).at(0)
 

@@ -6,6 +6,7 @@ import {
   loanActionSchema,
   loanMoveApi,
   notificationApi,
+  ownAccountApi,
   reminderApi,
   type Endpoint,
 } from '@slr/contract'
@@ -16,6 +17,7 @@ const ownAffairs = [
   ...Object.values(notificationApi),
   reminderApi.markScheduled,
   chatApi.markRead,
+  ownAccountApi.endSession,
   accountApi.remove,
 ]
 

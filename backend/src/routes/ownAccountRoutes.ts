@@ -1,0 +1,14 @@
+import { ownAccountApi } from '@slr/contract'
+import * as ownAccount from '@/controllers/ownAccountController'
+import { defineLimit } from '@/utils/rateLimit'
+import { route } from './route'
+
+const changeMails = defineLimit({ name: 'email-change-mail', points: 10, seconds: 3600 })
+const codeGuesses = defineLimit({ name: 'email-change-code', points: 10, seconds: 3600 })
+
+export const ownAccountRoutes = [
+  route(ownAccountApi.sessions, ownAccount.sessions),
+  route(ownAccountApi.endSession, ownAccount.endSession),
+  route(ownAccountApi.changeEmail, ownAccount.changeEmail, { limit: ({ user }) => changeMails(user._id), prepare: ownAccount.mailCode }),
+  route(ownAccountApi.confirmEmail, ownAccount.confirmEmail, { limit: ({ user }) => codeGuesses(user._id) }),
+]
