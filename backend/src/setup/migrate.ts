@@ -4,6 +4,7 @@ import { addStayTerms } from './migrations/addStayTerms'
 import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { refileListings } from './migrations/refileListings'
+import { respellAddresses } from './migrations/respellAddresses'
 import { sealSecrets } from './migrations/sealSecrets'
 import { saveInvitedListings } from './migrations/saveInvitedListings'
 import { storeCharges } from './migrations/storeCharges'
@@ -18,6 +19,7 @@ const inOrder = (steps: Migration[]): Migration => async () => {
 }
 
 const toFormat3 = inOrder([
+  respellAddresses,
   sealSecrets,
   addStayTerms,
   indexListingDates,
