@@ -104,6 +104,7 @@ it('lets a suspended person only read, manage their news, finish their deals and
   ])
   expect(allBut(closed, (endpoint) => endpoint.method !== 'get' && endpoint.access !== 'public' && !isOnDeal(endpoint))).toEqual([
     'DELETE /users/me',
+    'DELETE /users/me/sessions/:id',
     'PATCH /notifications/settings',
     'POST /documents',
     'POST /notifications/read',
