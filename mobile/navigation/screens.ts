@@ -4,6 +4,7 @@ import ProfileScreen from '@/screens/account/ProfileScreen'
 import UpgradeScreen from '@/screens/account/UpgradeScreen'
 import BlockedPeopleScreen from '@/screens/badges/BlockedPeopleScreen'
 import IdentityVerificationScreen from '@/screens/badges/IdentityVerificationScreen'
+import ComingUpScreen from '@/screens/comingUp/ComingUpScreen'
 import AgreementScreen from '@/screens/conversation/AgreementScreen'
 import ChatScreen from '@/screens/conversation/ChatScreen'
 import InboxScreen from '@/screens/inbox/InboxScreen'
@@ -39,6 +40,7 @@ export const screens: Screens = {
   Upgrade: UpgradeScreen,
   BlockedPeople: BlockedPeopleScreen,
   IdentityVerification: IdentityVerificationScreen,
+  ComingUp: ComingUpScreen,
   Agreement: AgreementScreen,
   Chat: ChatScreen,
   Inbox: InboxScreen,

@@ -7,8 +7,8 @@ import { isTimeZone } from '@slr/rules'
 export const deviceLanguage = (): Language =>
   getLocales().flatMap(({ languageCode }) => languages.filter((language) => language === languageCode))[0] ?? 'en'
 
-/** The tag by which the device writes dates and amounts, without the private variants that Intl refuses. */
-export const deviceLocale = () => getLocales()[0].languageTag.replace(/@.*/, '')
+/** The tag by which the device writes dates and amounts. Intl refuses private variants, and the "C" that WebKit gives on Linux. */
+export const deviceLocale = () => /^[a-z]{2}[^@]*/i.exec(getLocales()[0].languageTag)?.[0] ?? deviceLanguage()
 
 /** The device's zone by name. Some devices give a bare offset such as GMT+03:00, which Hermes on Android and the server refuse. */
 export const deviceTimeZone = () => {

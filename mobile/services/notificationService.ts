@@ -1,4 +1,4 @@
-import { notificationApi, reminderApi, type DealKind, type NotificationChanges, type PushPlatform, type ReadMark } from '@slr/contract'
+import { comingUpApi, notificationApi, reminderApi, type DealKind, type NotificationChanges, type PushPlatform, type ReadMark } from '@slr/contract'
 import { call } from './call'
 
 export const notificationService = {
@@ -18,6 +18,7 @@ export const notificationService = {
 
 export const reminderService = {
   upcoming: () => call(reminderApi.upcoming),
+  comingUp: () => call(comingUpApi.get),
   markScheduled: (ids: string[]) => call(reminderApi.markScheduled, { body: { ids } }),
   nudge: (kind: DealKind, id: string) => call(kind === 'loan' ? reminderApi.nudgeLoan : reminderApi.nudgeRental, { params: { id } }),
   setRecurringOverdue: (id: string, enabled: boolean) => call(reminderApi.setRecurringOverdue, { params: { id }, body: { enabled } }),

@@ -1,4 +1,5 @@
-import { notificationApi, reminderApi, unsubscribeApi } from '@slr/contract'
+import { comingUpApi, notificationApi, reminderApi, unsubscribeApi } from '@slr/contract'
+import * as comingUpController from '@/controllers/comingUpController'
 import * as notificationController from '@/controllers/notificationController'
 import * as reminderController from '@/controllers/reminderController'
 import { defineLimit } from '@/utils/rateLimit'
@@ -24,6 +25,7 @@ export const notificationRoutes = [
   route(reminderApi.setRecurringOverdue, reminderController.setRecurringOverdue),
   route(reminderApi.upcoming, reminderController.upcoming),
   route(reminderApi.markScheduled, reminderController.markScheduled),
+  route(comingUpApi.get, comingUpController.get),
   route(unsubscribeApi.ask, notificationController.askToUnsubscribe),
   route(unsubscribeApi.confirm, notificationController.unsubscribe),
 ]

@@ -1,3 +1,4 @@
+import { ComingUpRow } from '@/components/comingUp/ComingUpRow'
 import { LoanCard } from '@/components/loans/LoanCard'
 import { LoanTotalsCard } from '@/components/loans/LoanTotalsCard'
 import { NewLoanButtons } from '@/components/loans/NewLoanButtons'
@@ -17,7 +18,12 @@ const LoansScreen = ({ navigation }: ScreenProps<'Loans'>) => {
     <Screen title={t('loans')} scroll={false} footer={items.length > 0 && <NewLoanButtons />}>
       <PagedList
         pages={pages}
-        header={!!totals?.currencies.length && <LoanTotalsCard totals={totals} />}
+        header={(
+          <>
+            <ComingUpRow />
+            {!!totals?.currencies.length && <LoanTotalsCard totals={totals} />}
+          </>
+        )}
         empty={(
           <EmptyState icon="handshake" title={t('empty')} message={t('emptyHint')}>
             <NewLoanButtons stacked />

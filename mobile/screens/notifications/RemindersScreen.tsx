@@ -35,12 +35,13 @@ const RemindersScreen = () => {
         pages={reminders}
         header={header}
         empty={<EmptyState icon="alarm-off" title={t('empty')} message={t('emptyHint')} />}
-        renderItem={({ refId, at, amountMinor, currency, title }) => (
-          <Card onPress={() => openDeal('loan', refId)}>
+        renderItem={({ kind, refId, dealName, at, amountMinor, currency, title }) => (
+          <Card onPress={() => openDeal(kind, refId)}>
             <Inline spread>
               <Text variant="label" color="primary">{format.instant(at)}</Text>
-              <Text variant="strong">{format.money(amountMinor, currency)}</Text>
+              {amountMinor > 0 && <Text variant="strong">{format.money(amountMinor, currency)}</Text>}
             </Inline>
+            <Text variant="strong" numberOfLines={2}>{dealName}</Text>
             <Text>{title}</Text>
           </Card>
         )}

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { daySchema, idSchema, instantSchema, pageOf, pageQuerySchema } from './common'
+import { dealKindSchema } from './deal'
 import { endpoint } from './endpoint'
 import { eventTypeSchema } from './event'
 import { problem } from './issues'
@@ -12,7 +13,17 @@ export const notificationKinds = ['request', 'approval', 'payment', 'progress', 
 export const notificationKindSchema = z.enum([...notificationKinds, 'test', 'digest'])
 export type NotificationKind = z.infer<typeof notificationKindSchema>
 
-export const reminderTypeSchema = z.enum(['due_soon', 'due_today', 'fee_tomorrow', 'due_missed', 'overdue', 'mark_unconfirmed'])
+export const reminderTypeSchema = z.enum([
+  'due_soon',
+  'due_today',
+  'fee_tomorrow',
+  'due_missed',
+  'overdue',
+  'mark_unconfirmed',
+  'handover_tomorrow',
+  'return_today',
+  'return_late',
+])
 export type ReminderType = z.infer<typeof reminderTypeSchema>
 
 /** Everything that a notification can say. */
@@ -103,10 +114,12 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>
 export const upcomingReminderSchema = z.object({
   id: idSchema,
   refId: idSchema,
+  kind: dealKindSchema,
+  dealName: z.string(),
   type: reminderTypeSchema,
   at: instantSchema,
   dueDate: daySchema,
-  amountMinor: z.int(),
+  amountMinor: z.int().describe('0 where it is about a handover or a return'),
   currency: z.string(),
   title: z.string(),
   message: pushMessageSchema,

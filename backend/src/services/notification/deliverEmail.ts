@@ -19,7 +19,7 @@ const EMAIL_AFTER_ALERT = 30 * MINUTE
 const MAX_IN_ONE_MAIL = 50
 
 // The app's own paths, which a phone with the app opens as a browser does.
-const pathOfScreen: Partial<Record<NewsScreen, string>> = {
+const pathOfDeal: Partial<Record<NewsScreen, string>> = {
   loan: 'loans',
   rental: 'rentals',
   loan_agreement: 'agreements/loan',
@@ -27,16 +27,16 @@ const pathOfScreen: Partial<Record<NewsScreen, string>> = {
 }
 
 const linkTo = ({ screen, refId }: NotificationRecord) =>
-  `${settings.PUBLIC_URL}/app/${pathOfScreen[screen] ? `${pathOfScreen[screen]}/${refId}` : 'notifications'}`
+  `${settings.PUBLIC_URL}/app/${pathOfDeal[screen] ? `${pathOfDeal[screen]}/${refId}` : 'notifications'}`
 
-/** Whether it is unseen and fresh, and the deal still waits for the person, who has done nothing on it since. */
+/** Whether it is unseen and fresh, and its deal, if it has one, still waits for a person who has not acted since. */
 const awaitsAnswer = async (row: NotificationRecord, reader: Reader, now: Date) => {
   const { userId, refId, createdAt } = row
   if (row.read || !asksForAnswer(row) || !isWanted(reader.settings, row) || deliveryWindow(row, reader, now).expiresAt <= now) {
     return false
   }
   const [waiting, acted] = await Promise.all([
-    Deal.exists({ _id: refId, waitingFor: userId }),
+    !pathOfDeal[row.screen] || Deal.exists({ _id: refId, waitingFor: userId }),
     Event.exists({ refId, actorId: userId, at: { $gt: createdAt } }),
   ])
   return !!waiting && !acted

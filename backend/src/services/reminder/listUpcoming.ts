@@ -1,24 +1,28 @@
 import { deviceReminderLimit, type UpcomingReminder } from '@slr/contract'
-import { composeMessage, deliveryWindow, isWanted, newsTitle, quietPeriodAt, upcomingReminders } from '@slr/rules'
-import { Loan, type LoanDeal } from '@/models/Loan'
+import { newsTexts } from '@slr/lang'
+import { composeMessage, deliveryWindow, formatMoney, isWanted, quietPeriodAt, titleAhead, upcomingReminders } from '@slr/rules'
+import type { DealRecord } from '@/models/Deal'
 import { Notification } from '@/models/Notification'
 import type { UserRecord } from '@/models/User'
 import { readerOf, withNames } from '@/services/notification/messages'
 import { clock } from '@/utils/clock'
-import { remindersOf } from './loanReminders'
+import { remindersOf } from './dealReminders'
+import { openDealsOf } from './listDues'
 
-/** A person's next reminders across their loans, as many as a device can schedule, at the times that they will show. */
+const nameOf = ({ headline: { title, amountMinor, currency } }: DealRecord, { language }: UserRecord) =>
+  title ?? newsTexts(language, 'untitledLoan', { amount: formatMoney(amountMinor, currency, language) })
+
+/** A person's next reminders across their deals, as many as a device can schedule, at the times that they will show. */
 export const listUpcoming = async (user: UserRecord): Promise<UpcomingReminder[]> => {
   const now = clock.now()
   const reader = readerOf(user)
   // One that quiet hours are holding is still to come, and a device that dropped it now would never show it.
   const quiet = quietPeriodAt(now, reader.settings.quietHours, reader.timeZone)
-  const loans = await Loan.find({ parties: user._id, open: true, state: 'repaying' }).lean<LoanDeal[]>()
-  const nearest = loans
-    .flatMap((loan) => {
-      const { facts, person, asNews } = remindersOf(loan, user, now)
+  const nearest = (await openDealsOf(user._id))
+    .flatMap((deal) => {
+      const { facts, person, asNews } = remindersOf(deal, user, now)
       return upcomingReminders(facts, person, quiet?.start ?? now, deviceReminderLimit)
-        .map((planned) => ({ ...asNews(planned), planned, screen: 'loan' as const, read: false, createdAt: planned.at }))
+        .map((planned) => ({ ...asNews(planned), planned, deal, read: false, createdAt: planned.at }))
     })
     .filter((news) => isWanted(reader.settings, news))
     .sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime())
@@ -33,13 +37,14 @@ export const listUpcoming = async (user: UserRecord): Promise<UpcomingReminder[]
   return (await withNames(toCome, user)).map((news) => ({
     id: news.id,
     refId: news.refId,
+    kind: news.deal.kind,
+    dealName: nameOf(news.deal, user),
     type: news.planned.type,
     at: (deliveryWindow(news, reader, news.createdAt).quietUntil ?? news.createdAt).toISOString(),
     dueDate: news.planned.dueDate,
     amountMinor: news.planned.amountMinor,
-    currency: news.details.currency,
-    // A list is read ahead of the day, when "today" would be untrue.
-    title: newsTitle({ ...news, type: news.type === 'due_today' ? 'due_soon' : news.type }, reader.language),
+    currency: news.deal.headline.currency,
+    title: titleAhead(news, reader.language),
     message: composeMessage(news, reader),
   }))
 }

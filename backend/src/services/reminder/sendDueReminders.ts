@@ -1,22 +1,23 @@
 import { stepReminders } from '@slr/rules'
 import { errorFacts, logger } from '@/config/logger'
+import { Deal } from '@/models/Deal'
 import { Device, type DeviceRecord } from '@/models/Device'
-import { Loan, type LoanDeal } from '@/models/Loan'
+import type { LoanDeal } from '@/models/Loan'
 import { Notification } from '@/models/Notification'
 import { Reminder, type ReminderRecord } from '@/models/Reminder'
 import type { UserRecord } from '@/models/User'
 import { draftNotification } from '@/services/notification/tellPerson'
 import { recallUsers } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
-import { remindersOf } from './loanReminders'
+import { remindersOf } from './dealReminders'
 
 const BATCH = 200
 
-const stepOne = async (reminder: ReminderRecord, loan: LoanDeal | undefined, user: UserRecord | undefined, devices: DeviceRecord[], now: Date) => {
-  if (!loan || !user || user.deletedAt) {
+const stepOne = async (reminder: ReminderRecord, deal: LoanDeal | undefined, user: UserRecord | undefined, devices: DeviceRecord[], now: Date) => {
+  if (!deal || !user || user.deletedAt) {
     return {}
   }
-  const { facts, person, asNews } = remindersOf(loan, user, now)
+  const { facts, person, asNews } = remindersOf(deal, user, now)
   const { send, since, nextAt } = stepReminders(facts, person, reminder.since ?? now, now)
   if (!send) {
     return { since, nextAt }
@@ -28,15 +29,15 @@ const stepOne = async (reminder: ReminderRecord, loan: LoanDeal | undefined, use
 
 const sendBatch = async (due: ReminderRecord[], now: Date) => {
   const userIds = due.map(({ targetUserId }) => targetUserId)
-  const [loans, users, devices] = await Promise.all([
-    Loan.find({ _id: { $in: due.map(({ refId }) => refId) } }).lean<LoanDeal[]>(),
+  const [deals, users, devices] = await Promise.all([
+    Deal.find({ _id: { $in: due.map(({ refId }) => refId) } }).lean<LoanDeal[]>(),
     recallUsers(userIds),
     Device.find({ userId: { $in: userIds } }).lean(),
   ])
-  const loanById = new Map(loans.map((loan) => [loan._id, loan]))
+  const dealById = new Map(deals.map((deal) => [deal._id, deal]))
   const steps = await Promise.all(due.map(async (reminder) => ({
     reminder,
-    ...await stepOne(reminder, loanById.get(reminder.refId), users.get(reminder.targetUserId), devices, now).catch((error: unknown) => {
+    ...await stepOne(reminder, dealById.get(reminder.refId), users.get(reminder.targetUserId), devices, now).catch((error: unknown) => {
       logger.error('A reminder could not be worked out', { dealId: reminder.refId, ...errorFacts(error) })
       return { since: reminder.since, nextAt: after(now, HOUR), notification: undefined }
     }),
@@ -58,7 +59,7 @@ const sendBatch = async (due: ReminderRecord[], now: Date) => {
   })), { ordered: false })
 }
 
-/** Sends the reminders whose time has come. It reads only those, however many loans there are. */
+/** Sends the reminders whose time has come. It reads only those, however many deals there are. */
 export const sendDueReminders = async () => {
   const now = clock.now()
   for (let more = true; more;) {

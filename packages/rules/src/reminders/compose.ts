@@ -43,8 +43,19 @@ export const longestFreshness = 2 * freshFor
 
 export const asksForAnswer = ({ type, details }: Pick<News, 'type' | 'details'>) => !!newsRules[type].asks && !details.nothingToDo
 
-export const newsTitle = ({ type, name, details: { date, count = 1 } }: News, language: Language) =>
-  newsTexts(language, type, { name, count, date: date ? formatDay(date, language, 'medium') : '' })
+const valuesOf = ({ name, details: { date, count = 1 } }: News, language: Language) =>
+  ({ name, count, date: date ? formatDay(date, language, 'medium') : '' })
+
+export const newsTitle = (news: News, language: Language) => newsTexts(language, news.type, valuesOf(news, language))
+
+const wordsAhead: Partial<Record<NewsType, Parameters<typeof newsTexts>[1]>> = {
+  due_today: 'due_soon',
+  handover_tomorrow: 'handoverAhead',
+  return_today: 'returnAhead',
+}
+
+/** A reminder's title in a list that is read ahead of its day, when "today" would be untrue. */
+export const titleAhead = (news: News, language: Language) => newsTexts(language, wordsAhead[news.type] ?? news.type, valuesOf(news, language))
 
 /** What stays off a lock screen until the person allows it. */
 export const newsDetail = ({ details: { amountMinor, currency, text } }: News, language: Language) =>

@@ -1,6 +1,6 @@
 export * from './clockTime'
 export * from './compose'
-export * from './loanFacts'
+export * from './dealFacts'
 export * from './news'
 export * from './nudge'
 export * from './quietHours'

@@ -41,7 +41,7 @@ export const newsRules: Record<NewsType, NewsRule> = {
   fee_waived: { kind: 'payment', opens: 'deal' },
   loan_forgiven: { kind: 'payment', opens: 'deal' },
   payment_amended: { kind: 'payment', opens: 'deal', asks: true },
-  payment_undone: { kind: 'payment', opens: 'deal' },
+  payment_undone: { kind: 'payment', opens: 'deal', asks: true },
   part_forgiven: { kind: 'payment', opens: 'deal' },
   relief_undone: { kind: 'payment', opens: 'deal' },
   correction_proposed: { kind: 'payment', opens: 'deal', asks: true },
@@ -83,6 +83,9 @@ export const newsRules: Record<NewsType, NewsRule> = {
   due_missed: { kind: 'reminder', opens: 'deal', asks: true },
   overdue: { kind: 'reminder', opens: 'deal', asks: true },
   mark_unconfirmed: { kind: 'reminder', opens: 'deal', asks: true },
+  handover_tomorrow: { kind: 'reminder', opens: 'deal' },
+  return_today: { kind: 'reminder', opens: 'deal', asks: true },
+  return_late: { kind: 'reminder', opens: 'deal', asks: true },
 
   invite_claimed: { kind: 'claim', opens: 'deal' },
 

@@ -5,8 +5,8 @@ import { stepReminders, upcomingReminders } from './schedule'
 const debt = (dueDate, more = {}) =>
   ({ dueDate, lastDay: addDays(dueDate, 2), owedMinor: 10000, unmarkedMinor: 10000, feeAtStake: true, comingFeeMinor: 500, ...more })
 const facts = (more = {}) => ({ timeZone: 'Europe/Paris', recurringOverdue: false, debts: [debt('2027-03-29')], unconfirmedMarks: [], ...more })
-const person = (more = {}) => ({ role: 'borrower', timeZone: 'Europe/Paris', timing: { leadDays: [3], time: '09:00' }, ...more })
-const lender = person({ role: 'lender' })
+const person = (more = {}) => ({ side: 'payer', timeZone: 'Europe/Paris', timing: { leadDays: [3], time: '09:00' }, ...more })
+const lender = person({ side: 'receiver' })
 const start = new Date('2027-03-01T00:00Z')
 const listed = (loan, who = person(), limit = 9) => upcomingReminders(loan, who, start, limit).map(({ type, at }) => `${type} ${at.toISOString().slice(5, 16)}`)
 

@@ -7,7 +7,7 @@ export interface Debt {
   /** The last day of grace. */
   lastDay: string
   owedMinor: number
-  /** What is left once the borrower's marks are counted. */
+  /** What is left once the payer's marks are counted. */
   unmarkedMinor: number
   /** Whether missing the last day costs, or has cost, a fee. */
   feeAtStake: boolean
@@ -15,16 +15,24 @@ export interface Debt {
   comingFeeMinor: number
 }
 
-/** All that reminders need to know of a loan. */
+/** A day of a rental that both parties are reminded of. `date` is the day that its words name. */
+export interface StayDay {
+  day: string
+  type: ReminderType
+  date: string
+}
+
+/** All that reminders need to know of a loan or a rental. */
 export interface ReminderFacts {
   timeZone: string
   recurringOverdue: boolean
   debts: Debt[]
   unconfirmedMarks: { day: string, amountMinor: number }[]
+  stayDays?: StayDay[]
 }
 
 export interface Reminded {
-  role: 'borrower' | 'lender'
+  side: 'payer' | 'receiver'
   timeZone: string
   timing: ReminderTiming
 }
@@ -32,10 +40,11 @@ export interface Reminded {
 interface Content {
   type: ReminderType
   dueDate: string
+  /** Zero where it is not about money. */
   amountMinor: number
 }
 
-/** A person gets at most one reminder a day for a loan. */
+/** A person gets at most one reminder a day for a deal. */
 export interface PlannedReminder extends Content {
   day: string
   at: Date
@@ -48,25 +57,25 @@ const hour = 3_600_000
 const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0)
 
 /** The reminders that belong to one day each. Where two share a day, the more pressing is set last. */
-const datedReminders = ({ debts, unconfirmedMarks }: ReminderFacts, { role, timing }: Reminded) => {
+const datedReminders = ({ debts, unconfirmedMarks, stayDays = [] }: ReminderFacts, { side, timing }: Reminded) => {
   const byDay = new Map<string, Content>()
-  if (role === 'lender') {
-    unconfirmedMarks.forEach(({ day, amountMinor }) => byDay.set(addDays(day, daysToConfirm), { type: 'mark_unconfirmed', dueDate: day, amountMinor }))
-    return byDay
-  }
-  const unpaid = debts.filter((debt) => debt.unmarkedMinor > 0).reverse()
+  const unpaid = side === 'payer' ? debts.filter((debt) => debt.unmarkedMinor > 0).reverse() : []
   const set = (day: string, type: ReminderType, debt: Debt) => byDay.set(day, { type, dueDate: debt.dueDate, amountMinor: debt.unmarkedMinor })
   unpaid.forEach((debt) => timing.leadDays.forEach((lead) => set(addDays(debt.dueDate, -lead), 'due_soon', debt)))
+  for (const { day, amountMinor } of side === 'receiver' ? unconfirmedMarks : []) {
+    byDay.set(addDays(day, daysToConfirm), { type: 'mark_unconfirmed', dueDate: day, amountMinor })
+  }
+  stayDays.forEach(({ day, type, date }) => byDay.set(day, { type, dueDate: date, amountMinor: 0 }))
   unpaid.forEach((debt) => set(debt.dueDate, 'due_today', debt))
   unpaid.filter((debt) => debt.feeAtStake).forEach((debt) => set(debt.lastDay, 'fee_tomorrow', debt))
   return byDay
 }
 
-/** The daily reminder: to the borrower, or to the lender while marks cover all that is overdue. */
-const overdueReminder = ({ debts, recurringOverdue }: ReminderFacts, { role }: Reminded, day: string): Content | undefined => {
+/** The daily reminder: to the payer, or to the receiver while marks cover all that is overdue. */
+const overdueReminder = ({ debts, recurringOverdue }: ReminderFacts, { side }: Reminded, day: string): Content | undefined => {
   const overdue = recurringOverdue ? debts.filter((debt) => debt.lastDay < day) : []
   const unmarked = overdue.filter((debt) => debt.unmarkedMinor > 0)
-  if (role === 'borrower') {
+  if (side === 'payer') {
     const amountMinor = sum(unmarked.map((debt) => debt.unmarkedMinor + debt.comingFeeMinor))
     return unmarked[0] && { type: 'overdue', dueDate: unmarked[0].dueDate, amountMinor }
   }
@@ -75,7 +84,7 @@ const overdueReminder = ({ debts, recurringOverdue }: ReminderFacts, { role }: R
     : undefined
 }
 
-/** The moment of the loan's day at which the person's own clock shows their time, so that "today" is true and the hour is civil. */
+/** The moment of the deal's day at which the person's own clock shows their time, so that "today" is true and the hour is civil. */
 const slotOn = (day: string, facts: ReminderFacts, { timing, timeZone }: Reminded) => {
   for (const shift of [0, -1, 1]) {
     const slot = instantAt(addDays(day, shift), timing.time, timeZone)
@@ -86,7 +95,7 @@ const slotOn = (day: string, facts: ReminderFacts, { timing, timeZone }: Reminde
   return instantAt(day, '00:00', facts.timeZone)
 }
 
-/** The next reminders at or after an instant, if nothing about the loan changes. */
+/** The next reminders at or after an instant, if nothing about the deal changes. */
 export const upcomingReminders = (facts: ReminderFacts, person: Reminded, from: Date, limit: number) => {
   const dated = datedReminders(facts, person)
   const turningDays = [...dated.keys(), ...facts.recurringOverdue ? facts.debts.map((debt) => addDays(debt.lastDay, 1)) : []].sort()
@@ -106,10 +115,19 @@ export const upcomingReminders = (facts: ReminderFacts, person: Reminded, from: 
   return found
 }
 
+/** What a reminder that names its day becomes once that day has passed, if anything. */
+const onALaterDay: Partial<Record<ReminderType, ReminderType | undefined>> = {
+  due_today: 'due_missed',
+  fee_tomorrow: 'due_missed',
+  handover_tomorrow: undefined,
+  return_today: 'return_late',
+}
+
 /** The one reminder that stands for all those missed between two days, in words that are still true. */
 const latestMissed = (facts: ReminderFacts, person: Reminded, firstDay: string, today: string): Content | undefined => {
   const missed = [...datedReminders(facts, person)].filter(([day]) => firstDay <= day && day < today).sort(([a], [b]) => b.localeCompare(a))[0]?.[1]
-  return missed?.type === 'due_today' || missed?.type === 'fee_tomorrow' ? { ...missed, type: 'due_missed' } : missed
+  const type = missed && (missed.type in onALaterDay ? onALaterDay[missed.type] : missed.type)
+  return missed && type && { ...missed, type }
 }
 
 interface ReminderStep {

@@ -1,0 +1,85 @@
+import fc from 'fast-check'
+import { addDays, dayIn } from '../calendar'
+import { story } from '../loan/testSupport/story'
+import { markItemDone, newItem } from '../tracker'
+import { comingUp, duesOf } from '.'
+
+const HOUR = 3_600_000
+const START = '2027-02-03'
+
+const zones = fc.constantFrom('UTC', 'Europe/Paris', 'America/Los_Angeles', 'Pacific/Auckland', 'Pacific/Kiritimati', 'Asia/Kathmandu')
+const currencies = fc.constantFrom('USD', 'EUR', 'JPY')
+
+/** A loan with one payment made on its first day, which is confirmed or only marked. */
+const loans = fc.record({
+  terms: fc.record({
+    amountMinor: fc.integer({ min: 10_000, max: 900_000 }),
+    currency: currencies,
+    installmentCount: fc.integer({ min: 1, max: 20 }),
+    interval: fc.constantFrom('week', 'two_weeks', 'month'),
+    lateFeeMinor: fc.constantFrom(0, 500),
+    graceDays: fc.integer({ min: 0, max: 10 }),
+    annualRatePpm: fc.constantFrom(undefined, 120_000),
+  }),
+  paidMinor: fc.integer({ min: 1, max: 9000 }),
+  confirmed: fc.boolean(),
+  youPay: fc.boolean(),
+  timeZone: zones,
+}).map(({ terms, paidMinor, confirmed, ...rest }) => {
+  const told = story(terms).funded()
+  const payment = { index: 0, amountMinor: paidMinor }
+  return { ...rest, currency: terms.currency, told: confirmed ? told.repaid(START, payment) : told.borrower(START, 'paid', payment) }
+})
+
+const item = (id, fields) =>
+  newItem(id, { title: id, amountMinor: 999, currency: 'USD', direction: 'owed_by_me', category: 'bill', schedule: 'once', ...fields }, '')
+const items = fc.array(fc.record({
+  amountMinor: fc.integer({ min: 1, max: 50_000 }),
+  currency: currencies,
+  direction: fc.constantFrom('owed_by_me', 'owed_to_me'),
+  schedule: fc.constantFrom('once', 'weekly', 'monthly', 'yearly'),
+  nextDue: fc.integer({ min: -5, max: 150 }).map((days) => addDays(START, days)),
+}), { maxLength: 5 }).map((all) => all.map((fields, n) => item(`item${n}`, fields)))
+
+const served = (deals, at) => deals.map(({ told, youPay, currency, timeZone }, n) =>
+  ({ refId: `loan${n}`, kind: 'loan', username: 'ana', youPay, currency, timeZone, dues: duesOf(told.on(dayIn(at, timeZone))) }))
+
+/** Each source by its own means: a loan's schedule as its screen shows it, and a Tracker item marked done until none is left. */
+const sumOfSources = (deals, tracked, now, zone) => {
+  const sums = {}
+  const add = (currency, youPay, amount) => amount > 0 && (sums[`${currency} ${youPay}`] = (sums[`${currency} ${youPay}`] ?? 0) + amount)
+  for (const { told, youPay, currency, timeZone } of deals) {
+    const { installments, today } = told.on(dayIn(now, timeZone))
+    installments.forEach((line) => line.dueDate <= addDays(today, 30) && add(currency, youPay, line.owedMinor - line.markedMinor))
+  }
+  for (let left of tracked) {
+    for (; !left.done && left.nextDue <= addDays(dayIn(now, zone), 30); left = markItemDone(left, '')) {
+      add(left.currency, left.direction === 'owed_by_me', left.amountMinor)
+    }
+  }
+  return sums
+}
+
+it('equals the sum of its sources at any hour in any zone, also from a copy up to a month old', () => {
+  const hours = (days) => fc.integer({ min: 0, max: days * 24 })
+  fc.assert(fc.property(fc.array(loans, { maxLength: 4 }), items, zones, hours(120), hours(29), (deals, tracked, zone, readAfter, age) => {
+    const readAt = new Date(Date.parse(addDays(START, 2)) + readAfter * HOUR)
+    const now = new Date(readAt.getTime() + age * HOUR)
+    const joined = comingUp(served(deals, readAt), tracked, now, zone)
+
+    const totals = joined.totals.flatMap(({ currency, payMinor, receiveMinor }) => [[`${currency} true`, payMinor], [`${currency} false`, receiveMinor]])
+    expect(Object.fromEntries(totals.filter(([, sum]) => sum > 0))).toEqual(sumOfSources(deals, tracked, now, zone))
+    expect(joined).toEqual(comingUp(served(deals, now), tracked, now, zone))
+    expect(new Set(joined.payments.map(({ id }) => id)).size).toBe(joined.payments.length)
+  }), { seed: 19, numRuns: 300 })
+})
+
+it('turns at midnight in each deal’s own zone, and puts what is overdue first', () => {
+  const deals = [{ told: story({ graceDays: 0 }).funded(), youPay: true, currency: 'USD', timeZone: 'Pacific/Auckland' }]
+  const copy = served(deals, new Date('2027-03-01'))
+  const tracked = [item('gym', { nextDue: '2027-03-03' }), { ...item('paid', { nextDue: '2027-03-01' }), done: true }]
+  const at = (instant) => comingUp(copy, tracked, new Date(instant), 'America/Los_Angeles').payments
+    .map(({ id, status, amountMinor }) => `${id} ${status} ${amountMinor}`)
+  expect(at('2027-03-03T10:59Z')).toEqual(['gym-2027-03-03 today 999', 'loan0-0 today 10000'])
+  expect(at('2027-03-03T11:00Z')).toEqual(['loan0-0 overdue 10500', 'gym-2027-03-03 today 999', 'loan0-1 later 10000'])
+})
