@@ -35,6 +35,7 @@ it('opens only sign-in, pages and listings to a visitor', async () => {
     'GET /.well-known/apple-app-site-association',
     'GET /.well-known/assetlinks.json',
     'GET /auth/providers',
+    'GET /calendars/:token/taken.ics',
     'GET /delete-account',
     'GET /i/:token',
     'GET /l/:linkToken',

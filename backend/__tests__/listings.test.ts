@@ -170,6 +170,7 @@ describe('leaving browse', () => {
     const listing = await postListing(owner)
     await transact((tx) => takeDownListing(tx, listing.id))
     expect(await isBrowsable(listing)).toBe(false)
+    expect((await owner.get(`/listings/${listing.id}`)).body.withheld).toMatchObject({ cause: 'taken_down' })
     expect((await owner.patch(`/listings/${listing.id}`, { status: 'active' }).expect(403)).body.message).toContain('took this listing down')
     await transact((tx) => restoreListing(tx, listing.id))
     await owner.patch(`/listings/${listing.id}`, { status: 'active' }).expect(200)

@@ -22,8 +22,8 @@ test('a person with no account follows a loan link to an approved loan', async (
   await page.getByLabel('Email address').fill('newcomer@example.com')
   await page.getByRole('button', { name: 'Email me a link' }).click()
 
-  // A mail app opens the link in a tab of its own.
-  const mailTab = await page.context().newPage()
+  // The link was opened in a chat app's browser, and the mail opens in another.
+  const mailTab = await visitor()
   const { link: signInLink } = await stack.mailbox.next('newcomer@example.com')
   await page.close()
   await mailTab.goto(signInLink)
@@ -54,6 +54,9 @@ test('the code on an invite’s page, pasted after an install, opens a private l
   await page.getByRole('button', { name: 'Open' }).click()
 
   await expect(page.getByRole('heading', { name: 'Lighthouse cottage' })).toBeVisible()
+  await page.goto('/app/rent')
+  await page.getByRole('radio', { name: 'Saved' }).click()
+  await page.getByRole('button', { name: /^Lighthouse cottage/ }).click()
   await page.getByRole('button', { name: 'Request', exact: true }).click()
   await expect(page.getByRole('button', { name: 'Send request' })).toBeVisible()
 })

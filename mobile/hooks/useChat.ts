@@ -48,6 +48,6 @@ export const useChat = (threadId: string) => {
     return [...outbox.filter((waiting) => waiting.threadId === threadId && !arrived.has(waiting.clientId)).reverse(), ...items ?? []]
   }, [items, outbox, threadId])
 
-  const { other, dealKind, open = true } = first ?? {}
-  return { pages, lines, firstUnread: readUpTo === undefined ? undefined : readUpTo + 1, other, dealKind, open }
+  const { other, dealKind, listing, movedTo, open = true } = first ?? {}
+  return { pages, lines, firstUnread: readUpTo === undefined ? undefined : readUpTo + 1, other, dealKind, listing, movedTo, open }
 }

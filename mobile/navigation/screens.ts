@@ -8,13 +8,16 @@ import ComingUpScreen from '@/screens/comingUp/ComingUpScreen'
 import AgreementScreen from '@/screens/conversation/AgreementScreen'
 import ChatScreen from '@/screens/conversation/ChatScreen'
 import InboxScreen from '@/screens/inbox/InboxScreen'
+import CalendarSyncScreen from '@/screens/listing/CalendarSyncScreen'
 import EnterCodeScreen from '@/screens/listing/EnterCodeScreen'
 import InviteScreen from '@/screens/listing/InviteScreen'
 import ListingEditorScreen from '@/screens/listing/ListingEditorScreen'
 import ListingLinksScreen from '@/screens/listing/ListingLinksScreen'
 import ListingScreen from '@/screens/listing/ListingScreen'
 import PersonProfileScreen from '@/screens/listing/PersonProfileScreen'
+import QuestionsScreen from '@/screens/listing/QuestionsScreen'
 import RentScreen from '@/screens/listing/RentScreen'
+import ScheduleScreen from '@/screens/listing/ScheduleScreen'
 import BalanceScreen from '@/screens/loans/BalanceScreen'
 import EditLoanScreen from '@/screens/loans/EditLoanScreen'
 import LoanScreen from '@/screens/loans/LoanScreen'
@@ -52,6 +55,9 @@ export const screens: Screens = {
   PersonProfile: PersonProfileScreen,
   Rent: RentScreen,
   Balance: BalanceScreen,
+  Questions: QuestionsScreen,
+  Schedule: ScheduleScreen,
+  CalendarSync: CalendarSyncScreen,
   EditLoan: EditLoanScreen,
   Loan: LoanScreen,
   Loans: LoansScreen,

@@ -1,7 +1,7 @@
 import countryToCurrency from 'country-to-currency'
 import { getCalendars, getLocales } from 'expo-localization'
 import { languages, type Language } from '@slr/lang'
-import { isTimeZone } from '@slr/rules'
+import { isCurrency, isTimeZone } from '@slr/rules'
 
 /** The first of the device's languages that the app speaks. */
 export const deviceLanguage = (): Language =>
@@ -19,7 +19,13 @@ export const deviceTimeZone = () => {
 const currencyOfRegion: Partial<Record<string, string>> = countryToCurrency
 
 /** The device's currency. A browser tells only its region. */
-export const deviceCurrency = () => {
+const deviceCurrency = () => {
   const [{ currencyCode, regionCode }] = getLocales()
   return currencyCode ?? currencyOfRegion[regionCode ?? '']
+}
+
+/** The currency that a new form starts with: the device's own. */
+export const defaultCurrency = () => {
+  const code = deviceCurrency()
+  return code && isCurrency(code) ? code : 'USD'
 }

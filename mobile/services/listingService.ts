@@ -1,4 +1,5 @@
-import { inviteApi, listingApi, pathOf, type BodyInput, type BrowseFilters, type PhotoSize, type SuggestionQuery } from '@slr/contract'
+import { inviteApi, listingApi, pathOf, questionApi, scheduleApi } from '@slr/contract'
+import type { BodyInput, BrowseFilters, PhotoSize, SuggestionQuery } from '@slr/contract'
 import type { DateRange } from '@slr/rules'
 import { serverUrl } from '@/platform/server'
 import { call, download } from './call'
@@ -20,6 +21,11 @@ export const listingService = {
   calendar: (id: string, linkToken?: string) => call(listingApi.calendar, { params: { id }, query: { linkToken } }),
   blockDates: (id: string, body: DateRange) => call(listingApi.blockDates, { params: { id }, body }),
   unblockDates: (id: string, blockId: string) => call(listingApi.unblockDates, { params: { id, blockId } }),
+  saved: () => call(listingApi.saved),
+  save: (id: string, linkToken?: string) => call(listingApi.save, { params: { id }, body: { linkToken } }),
+  unsave: (id: string) => call(listingApi.unsave, { params: { id } }),
+  ask: (id: string, linkToken?: string) => call(questionApi.ask, { params: { id }, body: { linkToken } }),
+  questions: (cursor?: string) => call(questionApi.list, { query: { cursor } }),
   profile: (username: string) => call(listingApi.profile, { params: { username } }),
 }
 
@@ -28,4 +34,13 @@ export const inviteService = {
   withdraw: (token: string) => call(inviteApi.withdraw, { params: { token } }),
   create: (id: string) => call(inviteApi.createForListing, { params: { id } }),
   list: (id: string) => call(inviteApi.listForListing, { params: { id }, query: { limit: 100 } }),
+}
+
+export const scheduleService = {
+  read: (from?: string) => call(scheduleApi.read, { query: { from } }),
+  sync: (id: string) => call(scheduleApi.sync, { params: { id } }),
+  replaceAddress: (id: string) => call(scheduleApi.replaceAddress, { params: { id } }),
+  addFeed: (id: string, url: string) => call(scheduleApi.addFeed, { params: { id }, body: { url } }),
+  readFeed: (id: string, feedId: string) => call(scheduleApi.readFeed, { params: { id, feedId } }),
+  removeFeed: (id: string, feedId: string) => call(scheduleApi.removeFeed, { params: { id, feedId } }),
 }

@@ -5,6 +5,8 @@ import { unseal } from '@/utils/tokens'
 
 /** By collection, the texts that are stored encrypted. They are sealed on their way in and opened on their way out, so services see plain text. */
 export const sealedFields: Record<string, string[]> = {
+  calendarAddresses: ['token'],
+  calendarFeeds: ['url'],
   deals: ['invite.token'],
   invites: ['token'],
   listings: ['protectedDetails', 'linkToken'],

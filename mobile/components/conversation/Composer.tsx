@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { Platform, TextInput, View } from 'react-native'
-import { MAX_MESSAGE_LENGTH } from '@slr/contract'
+import { isQuestionThread, MAX_MESSAGE_LENGTH } from '@slr/contract'
 import { AttachmentPicker } from '@/components/attachments'
 import { IconButton, Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
@@ -55,7 +55,9 @@ export const Composer = ({ threadId, open, onSend }: ComposerProps) => {
       {excess > 0 && <Text role="alert" variant="small" color="error">{t('tooLong', { count: excess, max: MAX_MESSAGE_LENGTH })}</Text>}
       {(open || !!text) && (
         <View style={styles.row}>
-          <IconButton needsServer icon="add-photo-alternate" label={t('addPhoto')} disabled={!open} onPress={() => setPicking(!picking)} />
+          {!isQuestionThread(threadId) && (
+            <IconButton needsServer icon="add-photo-alternate" label={t('addPhoto')} disabled={!open} onPress={() => setPicking(!picking)} />
+          )}
           <TextInput
             multiline
             numberOfLines={Platform.OS === 'web' ? guessRows(typed) : undefined}

@@ -1,16 +1,12 @@
 import type { FieldValues } from 'react-hook-form'
-import { currencyCodes, isCurrency } from '@slr/rules'
+import { currencyCodes } from '@slr/rules'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
-import { deviceCurrency } from '@/platform/locale'
+import { defaultCurrency } from '@/platform/locale'
 import { useLanguage } from '@/stores/language'
 import { SelectField, type SelectFieldProps } from './Select'
 
-/** The currency that a new form starts with: the device's own. */
-export const defaultCurrency = () => {
-  const code = deviceCurrency()
-  return code && isCurrency(code) ? code : 'USD'
-}
+export { defaultCurrency }
 
 const options = [...new Set([defaultCurrency(), 'USD', 'EUR', 'GBP', 'CAD', 'CHF', ...currencyCodes])].map((code) => ({ value: code, label: code }))
 
@@ -24,8 +20,14 @@ const nameOf = (currency: string, language: string) => {
   return name
 }
 
-export const CurrencyField = <Values extends FieldValues, Output>(props: Omit<SelectFieldProps<Values, Output>, 'options' | 'label'>) => {
+type CurrencyFieldProps<Values extends FieldValues, Output> = Omit<SelectFieldProps<Values, Output>, 'options' | 'label'> & {
+  /** Offers no currency at all, as the empty value, under this name. */
+  none?: string
+}
+
+export const CurrencyField = <Values extends FieldValues, Output>({ none, ...props }: CurrencyFieldProps<Values, Output>) => {
   const t = useTexts(commonTexts)
   const language = useLanguage((state) => state.language)
-  return <SelectField {...props} label={t('currency')} options={options} describe={(code) => nameOf(String(code), language)} />
+  const offered = none ? [{ value: '', label: none }, ...options] : options
+  return <SelectField {...props} label={t('currency')} options={offered} describe={(code) => (code ? nameOf(String(code), language) : '')} />
 }

@@ -13,15 +13,17 @@ interface ChatCardProps {
 }
 
 /** A chat that has unread messages: how many, from whom, about what, and its last words. */
-export const ChatCard = memo(({ chat: { id, unread, last, deal } }: ChatCardProps) => {
+export const ChatCard = memo(({ chat: { id, unread, last, deal, question } }: ChatCardProps) => {
   const t = useTexts(inboxTexts)
   const conversation = useTexts(conversationTexts)
   const format = useFormat()
   const navigation = useNavigation()
-  const about = deal ? [format.person(deal.other), deal.title ?? t('loanOf', { amount: format.money(deal.amountMinor, deal.currency) })] : [conversation('support')]
+  const other = (deal ?? question)?.other
+  const subject = deal ? deal.title ?? t('loanOf', { amount: format.money(deal.amountMinor, deal.currency) }) : question?.listing.title
+  const about = other ? [format.person(other), subject] : [conversation('support')]
   return (
     <WaitingCard
-      person={deal?.other ?? { username: null, displayName: conversation('support') }}
+      person={other ?? { username: null, displayName: conversation('support') }}
       title={t('readMessages', { count: unread })}
       about={about}
       since={last.sentAt}

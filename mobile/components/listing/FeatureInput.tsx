@@ -13,7 +13,7 @@ interface FeatureInputProps {
   value: string[]
   onChange: (features: string[]) => void
   error?: string
-  /** For a form: it shows the tags, and counts text that is still in the box, so that saving does not lose it. */
+  /** For a form: it counts text that is still in the box, so that saving does not lose it. */
   inForm?: boolean
 }
 
@@ -70,7 +70,7 @@ export const FeatureInput = ({ value, onChange, error, inForm }: FeatureInputPro
         right={typed !== '' && <IconButton icon="add" label={t('addNamed', { name: typed })} onPress={() => add(typed)} />}
       />
       <Inline gap="xs">
-        {inForm && <WordTags words={chosen} onPress={remove} />}
+        <WordTags words={chosen} onPress={remove} />
         <WordTags icon="add" words={suggestions} onPress={add} />
       </Inline>
     </Stack>

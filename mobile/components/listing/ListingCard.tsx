@@ -1,51 +1,59 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { ListingCard as ListingFacts } from '@slr/contract'
+import type { FoundListing } from '@slr/contract'
+import { listingTexts } from '@slr/lang'
+import type { DateRange } from '@slr/rules'
 import { Badges } from '@/components/badges'
-import { Card, Inline, Stack, Tag, Text, Touchable } from '@/components/ui'
+import { Card, Stack, Text, Touchable } from '@/components/ui'
 import { readListingAhead } from '@/hooks/listing/useListing'
+import { useFormat } from '@/hooks/useFormat'
+import { useTexts } from '@/hooks/useTexts'
 import { space } from '@/theme'
 import { ListingPhoto } from './ListingPhoto'
-import { Price, Whereabouts } from './parts'
+import { Price, StayTotal, Whereabouts } from './parts'
 
 interface ListingCardProps {
-  listing: ListingFacts
+  listing: FoundListing
+  /** The dates searched for, which go on to the listing. */
+  dates?: DateRange
 }
 
-const SHOWN_FEATURES = 3
-
-/** A public listing in a list. Its badges are buttons of their own, so they stand outside the part that opens it. */
-export const ListingCard = memo(({ listing }: ListingCardProps) => {
+/** A listing in a list, low enough that several are in view. */
+export const ListingCard = memo(({ listing, dates }: ListingCardProps) => {
   const navigation = useNavigation()
-  const { id, title, photoKeys, features, owner } = listing
-  const more = features.length - SHOWN_FEATURES
+  const words = useTexts(listingTexts)
+  const { money } = useFormat()
+  const { id, title, photoKeys, features, owner, currency, stayTotalMinor } = listing
 
   return (
     <Card flush>
-      <Touchable onPressIn={() => readListingAhead(id)} onPress={() => navigation.navigate('Listing', { id })}>
-        <ListingPhoto listed listingId={id} photoKey={photoKeys[0] ?? ''} size="card" style={styles.photo} />
-        <Stack gap="sm" style={styles.words}>
-          <Stack gap="xs">
-            <Text variant="title" numberOfLines={2}>{title}</Text>
-            <Whereabouts listing={listing} />
-          </Stack>
-          {features.length > 0 && (
-            <Inline gap="xs">
-              {features.slice(0, SHOWN_FEATURES).map((feature) => <Tag key={feature} label={feature} />)}
-              {more > 0 && <Tag label={`+${more}`} />}
-            </Inline>
-          )}
-          <Price listing={listing} />
+      <Touchable onPressIn={() => readListingAhead(id)} onPress={() => navigation.navigate('Listing', { id, ...dates })} style={styles.card}>
+        <View style={styles.frame}>
+          <ListingPhoto listed={listing.visibility === 'public'} listingId={id} photoKey={photoKeys[0] ?? ''} size="card" style={styles.photo} />
+        </View>
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>{title}</Text>
+          <Whereabouts listing={listing} />
+          {features.length > 0 && <Text variant="small" color="muted" numberOfLines={1}>{features.join(' · ')}</Text>}
+          <Badges plain owner={owner} listing={listing} />
+          {dates && stayTotalMinor !== undefined
+            ? (
+                <View>
+                  <StayTotal small totalMinor={stayTotalMinor} currency={currency} dates={dates} />
+                  <Text variant="caption" color="muted">{`${money(listing.priceMinor, currency)} ${words(`per_${listing.period}`)}`}</Text>
+                </View>
+              )
+            : <Price small listing={listing} />}
         </Stack>
       </Touchable>
-      <View style={styles.badges}><Badges owner={owner} listing={listing} /></View>
     </Card>
   )
 })
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 3 / 2 },
-  words: { padding: space.md },
-  badges: { position: 'absolute', top: space.xs, left: space.sm, maxWidth: '95%' },
+  card: { flexDirection: 'row', minHeight: 124 },
+  frame: { width: '36%' },
+  photo: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  words: { flex: 1, justifyContent: 'center', padding: space.md },
 })

@@ -6,7 +6,9 @@ import { Button, Card, Divider, EmptyState, Inline, PagedList, Pill, Stack, Text
 import { useMyListings, useRentOut, useToggleStatus } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
+import { listingDetailTexts } from '@/lang/listingDetail'
 import { ownListingTexts } from '@/lang/ownListings'
+import { scheduleTexts } from '@/lang/schedule'
 import { radius, space } from '@/theme'
 import { ListingPhoto } from './ListingPhoto'
 import { Price, typeIcons } from './parts'
@@ -17,7 +19,7 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
   const common = useTexts(commonTexts)
   const navigation = useNavigation()
   const toggle = useToggleStatus(listing)
-  const { id, title, photoKeys, status, openRequests, takenDown } = listing
+  const { id, title, photoKeys, status, openRequests, takenDown, withheld } = listing
   const labelled = (label: string) => ({ label, accessibilityLabel: t('actionOn', { action: label, title }), small: true, variant: 'text' as const })
 
   return (
@@ -37,10 +39,21 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
       <Divider />
       <Inline spread gap="xs" style={styles.actions}>
         <Button {...labelled(common('edit'))} needsServer onPress={() => navigation.navigate('ListingEditor', { id })} />
-        <Button {...labelled(t('share'))} onPress={() => navigation.navigate('ListingLinks', { id })} />
+        {!withheld && <Button {...labelled(t('share'))} onPress={() => navigation.navigate('ListingLinks', { id })} />}
         {!takenDown && <Button {...labelled(t(status === 'active' ? 'pauseShort' : 'resume'))} needsServer busy={toggle.busy} onPress={toggle.run} />}
       </Inline>
     </Card>
+  )
+}
+
+const Overviews = () => {
+  const navigation = useNavigation()
+  const look = { small: true, variant: 'secondary', style: styles.overview } as const
+  return (
+    <Inline>
+      <Button {...look} icon="date-range" label={useTexts(scheduleTexts)('calendar')} onPress={() => navigation.navigate('Schedule')} />
+      <Button {...look} icon="chat-bubble-outline" label={useTexts(listingDetailTexts)('questions')} onPress={() => navigation.navigate('Questions')} />
+    </Inline>
   )
 }
 
@@ -52,6 +65,7 @@ export const MyListings = () => {
   return (
     <PagedList
       pages={pages}
+      header={!!pages.items?.length && <Overviews />}
       renderItem={(listing) => <OwnListingCard listing={listing} />}
       empty={(
         <EmptyState icon="add-home" title={t('empty')} message={t('emptyHint')}>
@@ -66,5 +80,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: space.md, padding: space.md },
   photo: { width: 96, height: 96, borderRadius: radius.card },
   words: { flex: 1 },
+  overview: { flexGrow: 1 },
   actions: { paddingHorizontal: space.xs },
 })

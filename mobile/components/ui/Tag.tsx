@@ -11,16 +11,17 @@ interface TagProps {
   icon?: IconName
   /** With `onPress`, makes the tag a checkbox. */
   selected?: boolean
+  /** Looks chosen, for a button that shows what it has set. */
+  lit?: boolean
   onPress?: () => unknown
   onRemove?: () => unknown
 }
 
 /** An outlined word: a feature, a choice or an active filter. */
-export const Tag = ({ label, icon, selected, onPress, onRemove }: TagProps) => {
+export const Tag = ({ label, icon, selected, onPress, onRemove, lit = selected || !!onRemove }: TagProps) => {
   const t = useTexts(commonTexts)
   const styles = useStyles()
   const { colors } = useTheme()
-  const lit = selected || !!onRemove
   const color = lit ? colors.tones.active.text : colors.text
   const leading = selected ? 'check' : icon
   const face = (

@@ -2,21 +2,24 @@ import debounce from 'lodash.debounce'
 import { useEffect, useMemo, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import type { BrowseFilters, BrowseQuery, ListingType, Period, SuggestionQuery } from '@slr/contract'
+import { widerSearches, type DateRange } from '@slr/rules'
+import { defaultCurrency } from '@/platform/locale'
 import { listingService } from '@/services/listingService'
 import { listingKeys } from '@/stores/listings'
 import { useDebounced } from '../useDebounced'
 import { readPageAhead, usePages, useRead } from '../useRead'
 
-/** The filters as their controls hold them. A price of 0 is no bound. */
+/** The filters as their controls hold them. A price of 0 is no bound, and an empty currency is any. */
 export interface FilterValues {
   location: string
   q: string
+  dates: DateRange | null
   type: ListingType | null
   features: string[]
   ownerVerified: boolean
   identityVerified: boolean
   currency: string
-  period: Period
+  period: Period | 'any'
   minPriceMinor: number
   maxPriceMinor: number
   sort: BrowseQuery['sort']
@@ -25,6 +28,10 @@ export interface FilterValues {
 export const isRangeReversed = ({ minPriceMinor, maxPriceMinor }: FilterValues) => maxPriceMinor > 0 && minPriceMinor > maxPriceMinor
 
 export const hasPriceRange = (values: FilterValues) => (values.minPriceMinor > 0 || values.maxPriceMinor > 0) && !isRangeReversed(values)
+
+/** What typed amounts mean until a currency and a period are chosen. */
+export const priceUnitOf = ({ currency, period }: Pick<FilterValues, 'currency' | 'period'>) =>
+  ({ currency: currency || defaultCurrency(), period: period === 'any' ? 'day' as const : period })
 
 const verifiedOf = ({ ownerVerified, identityVerified }: FilterValues) => {
   if (ownerVerified) {
@@ -36,29 +43,33 @@ const verifiedOf = ({ ownerVerified, identityVerified }: FilterValues) => {
 const filtersOf = (values: FilterValues): BrowseFilters => ({
   location: values.location.trim().slice(0, 200) || undefined,
   q: values.q.trim() || undefined,
+  from: values.dates?.startDate,
+  to: values.dates?.endDate,
   type: values.type ?? undefined,
   features: values.features.join(',') || undefined,
   verified: verifiedOf(values),
   sort: values.sort === 'newest' ? undefined : values.sort,
+  currency: values.currency || undefined,
+  period: values.period === 'any' || values.dates ? undefined : values.period,
   ...(hasPriceRange(values) && {
-    currency: values.currency,
-    period: values.period,
+    ...priceUnitOf(values),
     minPriceMinor: values.minPriceMinor || undefined,
     maxPriceMinor: values.maxPriceMinor || undefined,
   }),
 })
 
 /** The filters' form. Nothing here follows it, so each control is drawn again on its own. */
-export const useFilterForm = (currency: string) => useForm<FilterValues>({
+export const useFilterForm = () => useForm<FilterValues>({
   defaultValues: {
     location: '',
     q: '',
+    dates: null,
     type: null,
     features: [],
     ownerVerified: false,
     identityVerified: false,
-    currency,
-    period: 'day',
+    currency: '',
+    period: 'any',
     minPriceMinor: 0,
     maxPriceMinor: 0,
     sort: 'newest',
@@ -88,8 +99,24 @@ export const useBrowse = (form: FilterForm) => {
   const pages = usePages({ ...browseRead(filters), temporary: filtered })
   // A price that is edited during a scroll by price can bring its card round again.
   const items = useMemo(() => pages.items && [...new Map(pages.items.map((item) => [item.id, item])).values()], [pages.items])
-  return { filtered, pages: { ...pages, items } }
+  return { filters, filtered, pages: { ...pages, items } }
 }
+
+const MOST_WIDER_TRIES = 4
+
+const findWiderSearch = async (filters: BrowseFilters) => {
+  const tries = (['location', 'q'] as const).flatMap((field) => widerSearches(filters[field] ?? '').map((wider) => ({ field, ...wider })))
+  for (const wider of tries.slice(0, MOST_WIDER_TRIES)) {
+    if ((await listingService.browse({ ...filters, [wider.field]: wider.text })).items.length > 0) {
+      return wider
+    }
+  }
+  return null
+}
+
+/** For a search that found nothing: the same without one of its words, where that finds something. */
+export const useWiderSearch = (filters: BrowseFilters) =>
+  useRead({ key: ['widerSearch', filters], read: () => findWiderSearch(filters), temporary: true }).data
 
 /** Locations or features that public listings use and that begin as typed. */
 export const useSuggestions = (field: SuggestionQuery['field'], typed: string, enabled: boolean) => {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react'
-import { dealKindSchema, type DealKind } from '@slr/contract'
+import { dealKindSchema, type DealKind, type Listing } from '@slr/contract'
 import { linkTexts } from '@/lang/links'
 import { inviteService, listingService } from '@/services/listingService'
 import { confirm } from '@/stores/confirm'
@@ -30,7 +30,7 @@ export const useClaim = (token: string, arrive: (kind: DealKind, refId: string) 
 }
 
 /** What an owner does with a listing's link and its one-person invites. */
-export const useListingLinks = (id: string) => {
+export const useListingLinks = ({ id, visibility }: Listing) => {
   const t = useTexts(linkTexts)
   const invites = useRead({ key: listingKeys.invites(id), read: () => inviteService.list(id) })
   const onDone = () => invites.refetch()
@@ -40,7 +40,8 @@ export const useListingLinks = (id: string) => {
   return {
     invites,
     invite: useAction(() => inviteService.create(id), { onDone }),
-    replace: async () => await confirm({ title: t('replaceTitle'), message: t('replaceMessage'), confirmLabel: t('replace'), danger: true }) && replace.run(),
+    replace: async () =>
+      await confirm({ title: t('replaceTitle'), message: t(`replace_${visibility}`), confirmLabel: t('replace'), danger: true }) && replace.run(),
     withdraw: async (token: string) =>
       await confirm({ title: t('withdrawTitle'), message: t('withdrawMessage'), confirmLabel: t('withdraw'), danger: true }) && withdraw.run(token),
   }

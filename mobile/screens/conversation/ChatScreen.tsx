@@ -1,21 +1,24 @@
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { supportedUserId } from '@slr/contract'
 import { ReportAndBlock } from '@/components/badges'
 import { Bubble } from '@/components/conversation/Bubble'
 import { Composer } from '@/components/conversation/Composer'
-import { Button, EmptyState, HeaderButton, Pending, Screen } from '@/components/ui'
+import { Button, EmptyState, HeaderButton, Pending, Row, Screen } from '@/components/ui'
 import { isWaiting, useChat, type ChatLine } from '@/hooks/useChat'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { conversationTexts } from '@/lang/conversation'
+import { listingDetailTexts } from '@/lang/listingDetail'
 import type { ScreenProps } from '@/navigation/types'
 import { column, space } from '@/theme'
 
 const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps<'Chat'>) => {
   const t = useTexts(conversationTexts)
   const format = useFormat()
-  const { pages, lines, firstUnread, other, open, dealKind } = useChat(threadId)
+  const { pages, lines, firstUnread, other, open, dealKind, listing, movedTo } = useChat(threadId)
+  const intro = useTexts(listingDetailTexts)('askIntro')
+  useEffect(() => void (movedTo && navigation.setParams({ threadId: movedTo })), [navigation, movedTo])
   const list = useRef<FlatList<ChatLine>>(null)
   const isSupport = supportedUserId(threadId) !== undefined
   const title = other ? format.person(other) : t(isSupport ? 'support' : 'chat')
@@ -23,7 +26,7 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
   const actions = (
     <>
       {dealKind && <HeaderButton icon="info-outline" label={t(`open_${dealKind}`)} onPress={showDeal} />}
-      {other && !other.deleted && <ReportAndBlock person={other} />}
+      {other && !other.deleted && <ReportAndBlock person={other} listingId={listing?.ownerId === other.id ? listing.id : undefined} />}
     </>
   )
   const composer = <Composer key={threadId} threadId={threadId} open={open} onSend={() => list.current?.scrollToOffset({ offset: 0, animated: false })} />
@@ -34,6 +37,11 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
 
   return (
     <Screen title={title} scroll={false} actions={actions} footer={composer}>
+      {listing && (
+        <View style={styles.about}>
+          <Row icon="storefront" title={listing.title} onPress={() => navigation.navigate('Listing', { id: listing.id })} />
+        </View>
+      )}
       {lines.length > 0 && (
         <FlatList
           ref={list}
@@ -52,7 +60,7 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
       )}
       {lines.length === 0 && (
         <View style={styles.list}>
-          {pages.items ? <EmptyState icon="chat-bubble-outline" title={t('noMessages')} message={t(isSupport ? 'supportIntro' : 'chatIntro')} /> : <Pending query={pages} />}
+          {pages.items ? <EmptyState icon="chat-bubble-outline" title={t('noMessages')} message={listing ? intro : t(isSupport ? 'supportIntro' : 'chatIntro')} /> : <Pending query={pages} />}
         </View>
       )}
     </Screen>
@@ -60,6 +68,7 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
 }
 
 const styles = StyleSheet.create({
+  about: { ...column, paddingHorizontal: space.md },
   list: { ...column, flexGrow: 1, gap: space.xs, padding: space.md },
 })
 

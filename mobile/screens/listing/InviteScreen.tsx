@@ -5,7 +5,7 @@ import { commonTexts } from '@/lang/common'
 import { linkTexts } from '@/lang/links'
 import type { ScreenProps } from '@/navigation/types'
 
-const FINAL_REASONS = ['not_found', 'invite_claimed', 'invite_expired', 'forbidden', 'wrong_state']
+const FINAL_REASONS = ['not_found', 'invite_claimed', 'invite_expired', 'forbidden']
 
 const InviteScreen = ({ route, navigation }: ScreenProps<'Invite'>) => {
   const t = useTexts(linkTexts)

@@ -23,7 +23,7 @@ const ListingEditorScreen = ({ route, navigation }: ScreenProps<'ListingEditor'>
   const title = own(id ? 'editListing' : 'rentOut')
 
   const onSaved = (saved: Listing) => {
-    toast.success(t(id ? 'saved' : 'published'))
+    toast.success(t(id || saved.withheld ? 'saved' : 'published'))
     if (id) {
       navigation.goBack()
     } else {

@@ -1,34 +1,32 @@
 import { useState } from 'react'
-import type { Invite } from '@slr/contract'
+import type { Invite, Listing } from '@slr/contract'
 import { INVITE_DAYS } from '@slr/rules'
 import { ShareLinkPanel } from '@/components/listing/ShareLinkPanel'
-import { Button, Dialog, IconButton, Initials, Notice, Pending, Row, Screen, Section, Text } from '@/components/ui'
+import { WithheldNotice } from '@/components/listing/StatusPills'
+import { Button, Dialog, EmptyState, IconButton, Initials, Notice, Pending, Row, Screen, Section, Text } from '@/components/ui'
 import { useListingLinks } from '@/hooks/listing/useLinks'
 import { useListing } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
+import { useUser } from '@/hooks/useUser'
+import { commonTexts } from '@/lang/common'
 import { linkTexts } from '@/lang/links'
 import { ownListingTexts } from '@/lang/ownListings'
 import type { ScreenProps } from '@/navigation/types'
 
-const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingLinks'>) => {
+const Links = ({ listing, url }: { listing: Listing, url: string }) => {
   const t = useTexts(linkTexts)
   const own = useTexts(ownListingTexts)
   const { person, dayOf } = useFormat()
-  const query = useListing(id)
-  const { invites, invite, replace, withdraw } = useListingLinks(id)
+  const { invites, invite, replace, withdraw } = useListingLinks(listing)
   const [shown, setShown] = useState<Invite>()
-  const { data: listing } = query
 
-  if (!listing?.url) {
-    return <Screen title={own('linkAndInvites')}><Pending query={listing ? invites : query} /></Screen>
-  }
   return (
     <Screen title={own('linkAndInvites')} onRefresh={invites.refetch}>
       {listing.status === 'paused' && <Notice tone="waiting" title={own('now_paused')} message={own('pausedHint')} />}
       <Section icon="link" title={t('listingLink')}>
         <Text variant="small" color="muted">{t(`${listing.visibility}Hint`)}</Text>
-        <ShareLinkPanel url={listing.url} message={listing.title} />
+        <ShareLinkPanel url={url} message={listing.title} />
         <Button small needsServer variant="text" icon="autorenew" label={t('replace')} onPress={replace} />
       </Section>
 
@@ -58,6 +56,22 @@ const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingL
       )}
     </Screen>
   )
+}
+
+const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingLinks'>) => {
+  const common = useTexts(commonTexts)
+  const title = useTexts(ownListingTexts)('linkAndInvites')
+  const user = useUser()
+  const query = useListing(id)
+  const { data: listing } = query
+
+  if (listing && listing.ownerId !== user.id) {
+    return <Screen title={title}><EmptyState tone="neutral" icon="search-off" title={common('gone')} message={common('goneHint')} /></Screen>
+  }
+  if (listing?.withheld) {
+    return <Screen title={title}><WithheldNotice withheld={listing.withheld} /></Screen>
+  }
+  return listing?.url ? <Links listing={listing} url={listing.url} /> : <Screen title={title}><Pending query={query} /></Screen>
 }
 
 export default ListingLinksScreen

@@ -1,16 +1,18 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { Listing, ListingCard } from '@slr/contract'
+import { daySchema, type Listing, type ListingCard } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
-import type { PickedDates } from '@slr/rules'
+import { quoteRental, type PickedDates } from '@slr/rules'
 import { ReportAndBlock, TrackRecord } from '@/components/badges'
 import { Later } from '@/components/Later'
 import { OwnerCalendar, RenterCalendar } from '@/components/listing/detail/Availability'
 import { ListingHead, ListingTerms } from '@/components/listing/detail/ListingBody'
 import { OwnerTools } from '@/components/listing/detail/OwnerTools'
-import { Price } from '@/components/listing/parts'
-import { Button, EmptyState, HeaderButton, Initials, Notice, Pending, Placeholders, Row, Screen, Section } from '@/components/ui'
+import { Price, StayTotal, useDatesName } from '@/components/listing/parts'
+import { Button, EmptyState, HeaderButton, Initials, Notice, Pending, Placeholders, Row, Screen, Section, Text } from '@/components/ui'
 import { browsedListing, useListing, useListingCalendar } from '@/hooks/listing/useListing'
+import { useAskOwner } from '@/hooks/listing/useQuestions'
+import { useSavedListings, useSaving } from '@/hooks/listing/useSaved'
 import { useFormat } from '@/hooks/useFormat'
 import type { ReadState } from '@/hooks/useRead'
 import { useSharing } from '@/hooks/useSharing'
@@ -31,6 +33,7 @@ interface RenterViewProps extends ViewProps {
   card: ListingCard
   listing?: Listing
   linkToken?: string
+  searched: PickedDates
 }
 
 const photosOf = ({ id, photoKeys, visibility }: ListingCard, takesRequests: boolean, linkToken?: string) =>
@@ -40,6 +43,30 @@ const photosOf = ({ id, photoKeys, visibility }: ListingCard, takesRequests: boo
 const CalendarRead = ({ id, linkToken }: { id?: string, linkToken?: string }) => {
   useListingCalendar(id, linkToken)
   return null
+}
+
+const SavedRead = () => {
+  useSavedListings()
+  return null
+}
+
+/** The dates of a search, which an address can also hold. */
+const searchedDates = ({ startDate = '', endDate = '' }: PickedDates): PickedDates =>
+  ([startDate, endDate].every((day) => daySchema.safeParse(day).success) && startDate < endDate ? { startDate, endDate } : {})
+
+/** The total of the chosen dates, or else the price. */
+const Cost = ({ card, listing, dates: { startDate, endDate } }: Pick<RenterViewProps, 'card' | 'listing'> & { dates: PickedDates }) => {
+  const nameOf = useDatesName()
+  if (!listing || !startDate || !endDate) {
+    return <Price listing={card} />
+  }
+  const dates = { startDate, endDate }
+  return (
+    <>
+      <StayTotal totalMinor={quoteRental(listing, dates).totalMinor} currency={listing.currency} dates={dates} />
+      <Text variant="caption" color="muted">{nameOf(dates)}</Text>
+    </>
+  )
 }
 
 const OwnerView = ({ listing, navigation, query }: ViewProps & { listing: Listing }) => {
@@ -65,14 +92,17 @@ const OwnerView = ({ listing, navigation, query }: ViewProps & { listing: Listin
   )
 }
 
-const RenterView = ({ card, listing, linkToken, navigation, query }: RenterViewProps) => {
+const RenterView = ({ card, listing, linkToken, searched, navigation, query }: RenterViewProps) => {
   const t = useTexts(listingDetailTexts)
   const words = useTexts(listingTexts)
   const { person } = useFormat()
   const { share } = useSharing()
-  const [dates, setDates] = useState<PickedDates>({})
+  const [dates, setDates] = useState(searched)
   const { id, title, owner } = card
   const { url, takesRequests = true } = listing ?? {}
+  const { saved, toggle } = useSaving(id, linkToken)
+  const ask = useAskOwner(id, linkToken)
+  const request = () => navigation.navigate('RentalRequest', { listingId: id, ...(linkToken && { linkToken }), ...dates })
 
   return (
     <Screen
@@ -80,19 +110,22 @@ const RenterView = ({ card, listing, linkToken, navigation, query }: RenterViewP
       onRefresh={query.refetch}
       actions={(
         <>
+          <HeaderButton needsServer icon={saved ? 'favorite' : 'favorite-border'} label={t(saved ? 'unsave' : 'save')} onPress={toggle} />
           {url && <HeaderButton icon="share" label={t('share')} onPress={() => share(url, title)} />}
           {!owner.deleted && <ReportAndBlock person={owner} listingId={id} linkToken={linkToken} />}
         </>
       )}
       footer={takesRequests && (
         <View style={styles.footer}>
-          <View style={styles.part}><Price listing={card} /></View>
-          <Button needsServer label={t('request')} onPress={() => navigation.navigate('RentalRequest', { listingId: id, ...(linkToken && { linkToken }), ...dates })} style={styles.part} />
+          <View style={styles.part}><Cost card={card} listing={listing} dates={dates} /></View>
+          <Button needsServer label={t('request')} onPress={request} style={styles.part} />
         </View>
       )}
     >
       <ListingHead listing={card} photos={photosOf(card, takesRequests, linkToken)} />
-      {!takesRequests && <Notice tone="neutral" message={t('closed')} />}
+      {takesRequests
+        ? <Button small needsServer variant="secondary" icon="chat-bubble-outline" label={t('ask')} busy={ask.busy} onPress={ask.run} />
+        : <Notice tone="neutral" message={t('closed')} />}
       {listing ? <ListingTerms listing={listing} /> : <Pending query={query} placeholder={<Placeholders count={1} />} />}
       <CalendarRead id={id} linkToken={linkToken} />
       {listing && (
@@ -129,12 +162,14 @@ const ListingScreen = ({ route, navigation }: ScreenProps<'Listing'>) => {
           ? <EmptyState tone="neutral" icon="search-off" title={t('unavailable')} message={t('unavailableHint')} />
           : <Pending query={query} placeholder={<Placeholders photo count={1} />} />}
         <CalendarRead id={id} linkToken={linkToken} />
+        <SavedRead />
       </Screen>
     )
   }
+  const searched = searchedDates(route.params ?? {})
   return listing?.ownerId === user.id
     ? <OwnerView key={card.id} listing={listing} navigation={navigation} query={query} />
-    : <RenterView key={card.id} card={card} listing={listing} linkToken={linkToken} navigation={navigation} query={query} />
+    : <RenterView key={card.id} card={card} listing={listing} linkToken={linkToken} searched={searched} navigation={navigation} query={query} />
 }
 
 const styles = StyleSheet.create({

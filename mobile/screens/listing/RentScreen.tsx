@@ -1,8 +1,9 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { Choice, defaultCurrency } from '@/components/form'
+import { Choice } from '@/components/form'
 import { BrowseList } from '@/components/listing/browse/BrowseList'
 import { MyListings } from '@/components/listing/MyListings'
+import { SavedListings } from '@/components/listing/SavedListings'
 import { MyRentals } from '@/components/rental/MyRentals'
 import { HeaderAction, Screen } from '@/components/ui'
 import { useFilterForm } from '@/hooks/listing/useBrowse'
@@ -15,7 +16,7 @@ import { ownListingTexts } from '@/lang/ownListings'
 import type { ScreenProps } from '@/navigation/types'
 import { column, space } from '@/theme'
 
-const VIEWS = ['browse', 'myRentals', 'myListings'] as const
+const VIEWS = ['browse', 'saved', 'myRentals', 'myListings'] as const
 
 const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
   const t = useTexts(browseTexts)
@@ -24,7 +25,7 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
   const own = useTexts(ownListingTexts)
   const [view, setView] = useState<(typeof VIEWS)[number]>('browse')
   // Held here, so that the filters outlast a look at the other views.
-  const filters = useFilterForm(defaultCurrency())
+  const filters = useFilterForm()
   const rentOut = useRentOut()
 
   return (
@@ -40,6 +41,7 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
     >
       <Choice hideLabel label={t('show')} value={view} onChange={setView} options={VIEWS.map((value) => ({ value, label: t(value) }))} style={styles.views} />
       {view === 'browse' && <BrowseList form={filters} />}
+      {view === 'saved' && <SavedListings onBrowse={() => setView('browse')} />}
       {view === 'myRentals' && <MyRentals onBrowse={() => setView('browse')} />}
       {view === 'myListings' && <MyListings />}
     </Screen>

@@ -36,6 +36,7 @@ export const listingTexts = defineTexts({
     rules_place: 'House rules',
     rules_thing: 'Rules',
     needs_idOrBadge: 'Identity document, or the Identity-verified badge',
+    forDays: { one: 'for %{count} day', other: 'for %{count} days' },
   },
   fr: {
     place: 'Lieu',
@@ -71,5 +72,6 @@ export const listingTexts = defineTexts({
     rules_place: 'Règlement intérieur',
     rules_thing: 'Règles',
     needs_idOrBadge: 'Pièce d’identité, ou badge Identité vérifiée',
+    forDays: { one: 'pour %{count} jour', other: 'pour %{count} jours' },
   },
 })

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { listingTypeSchema, type ListingType } from '@slr/contract'
 import { badgeTexts, listingTexts } from '@slr/lang'
-import { IconButton, Inline, Stack, Tag } from '@/components/ui'
-import { hasPriceRange, type FilterForm, type FilterValues } from '@/hooks/listing/useBrowse'
+import { Inline, Stack, Tag } from '@/components/ui'
+import { hasPriceRange, priceUnitOf, type FilterForm, type FilterValues } from '@/hooks/listing/useBrowse'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { browseTexts } from '@/lang/browse'
@@ -12,19 +12,21 @@ import { space } from '@/theme'
 import { LocationInput } from '../LocationInput'
 import { typeIcons } from '../parts'
 import { WordTags } from '../WordTags'
-import { FilterSections } from './FilterSections'
+import { DateFilter } from './DateFilter'
+import { FilterSheet } from './FilterSheet'
 
 interface FiltersProps {
   form: FilterForm
 }
 
-/** Each filter that is set inside the sections, with the change that removes it. */
+/** Each filter that is set in the sheet, with the change that removes it. */
 const useActiveFilters = (values: FilterValues) => {
   const t = useTexts(browseTexts)
   const words = useTexts(listingTexts)
   const badges = useTexts(badgeTexts)
   const { money } = useFormat()
-  const { q, features, minPriceMinor, maxPriceMinor, currency, period, sort } = values
+  const { q, features, minPriceMinor, maxPriceMinor, sort } = values
+  const { currency, period } = priceUnitOf(values)
   const active: [string, Partial<FilterValues>][] = features.map((feature) => [feature, { features: features.filter((other) => other !== feature) }])
 
   if (q.trim()) {
@@ -32,8 +34,16 @@ const useActiveFilters = (values: FilterValues) => {
   }
   if (hasPriceRange(values)) {
     const openEnded = minPriceMinor > 0 ? 'from' : 'upTo'
-    const range = t(minPriceMinor > 0 && maxPriceMinor > 0 ? 'between' : openEnded, { low: money(minPriceMinor || 0, currency), high: money(maxPriceMinor || 0, currency) })
-    active.push([`${range} ${words(`per_${period}`)}`, { minPriceMinor: 0, maxPriceMinor: 0 }])
+    const bounds = { low: money(minPriceMinor || 0, currency), high: money(maxPriceMinor || 0, currency) }
+    const range = t(minPriceMinor > 0 && maxPriceMinor > 0 ? 'between' : openEnded, bounds)
+    active.push([`${range} ${words(`per_${period}`)}`, { minPriceMinor: 0, maxPriceMinor: 0, currency: '', period: 'any' }])
+  } else {
+    if (values.currency) {
+      active.push([currency, { currency: '' }])
+    }
+    if (values.period !== 'any' && !values.dates) {
+      active.push([words(`per_${period}`), { period: 'any' }])
+    }
   }
   for (const badge of ['ownerVerified', 'identityVerified'] as const) {
     if (values[badge]) {
@@ -51,15 +61,23 @@ const LocationFilter = ({ form }: FiltersProps) => {
   return <LocationInput placeholder={useTexts(browseTexts)('anywhere')} value={value} onChange={onChange} />
 }
 
+const useActive = (form: FilterForm) =>
+  useActiveFilters(useWatch({ control: form.control, compute: (values: FilterValues) => ({ ...values, location: '' }) }))
+
 const ActiveFilters = ({ form }: FiltersProps) => {
-  const active = useActiveFilters(useWatch({ control: form.control, compute: (values: FilterValues) => ({ ...values, location: '' }) }))
+  const active = useActive(form)
   const remove = (label: string) => form.reset({ ...form.getValues(), ...active.get(label) }, { keepDefaultValues: true })
-  return active.size > 0 && <Inline style={styles.tags}><WordTags words={[...active.keys()]} onPress={remove} /></Inline>
+  return <WordTags words={[...active.keys()]} onPress={remove} />
 }
 
-/** Location and type stay in view. The other filters unfold, and show as removable tags while they are set. */
-export const Filters = memo(({ form }: FiltersProps) => {
+const FiltersButton = ({ form, onPress }: FiltersProps & { onPress: () => void }) => {
   const t = useTexts(browseTexts)
+  const { size: count } = useActive(form)
+  return <Tag icon="tune" label={count > 0 ? t('filtersSet', { count }) : t('filters')} lit={count > 0} onPress={onPress} />
+}
+
+/** Place, dates and type stay in view. The other filters open over the list, and show as removable tags while they are set. */
+export const Filters = memo(({ form }: FiltersProps) => {
   const words = useTexts(listingTexts)
   const [open, setOpen] = useState(false)
   const chosen = useWatch({ control: form.control, name: 'type' })
@@ -68,22 +86,22 @@ export const Filters = memo(({ form }: FiltersProps) => {
   return (
     <Stack gap="xs">
       <LocationFilter form={form} />
-      <View style={styles.line}>
-        <Inline style={[styles.tags, styles.grow]}>
-          {listingTypeSchema.options.map((type) => (
-            <Tag key={type} icon={typeIcons[type]} label={words(type)} selected={chosen === type} onPress={() => toggleType(type)} />
-          ))}
-        </Inline>
-        <IconButton icon={open ? 'expand-less' : 'tune'} label={t('filters')} onPress={() => setOpen(!open)} />
-      </View>
-      {open && <FilterSections form={form} />}
-      <ActiveFilters form={form} />
+      <Inline style={styles.tags}>
+        <DateFilter form={form} />
+        <FiltersButton form={form} onPress={() => setOpen(true)} />
+        {!open && <ActiveFilters form={form} />}
+      </Inline>
+      <Inline style={[styles.tags, styles.types]}>
+        {listingTypeSchema.options.map((type) => (
+          <Tag key={type} icon={typeIcons[type]} label={words(type)} selected={chosen === type} onPress={() => toggleType(type)} />
+        ))}
+      </Inline>
+      {open && <FilterSheet form={form} onClose={() => setOpen(false)} />}
     </Stack>
   )
 })
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start' },
   tags: { rowGap: 0, columnGap: space.sm },
-  grow: { flex: 1 },
+  types: { marginTop: -space.xs },
 })

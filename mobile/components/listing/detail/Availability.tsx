@@ -1,13 +1,14 @@
 import { useState } from 'react'
 import type { Listing } from '@slr/contract'
-import { addDays, type DateRange, type PickedDates } from '@slr/rules'
+import { problemTexts } from '@slr/lang'
+import { addDays, daysBetween, rangesOverlap, type PickedDates } from '@slr/rules'
 import { Quote } from '@/components/rental/Quote'
-import { Button, IconButton, Pending, Placeholders, Row, Section, Text } from '@/components/ui'
+import { Button, IconButton, Notice, Pending, Placeholders, Row, Section, Text } from '@/components/ui'
 import { useBlockedDates, useListingCalendar } from '@/hooks/listing/useListing'
-import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { listingDetailTexts } from '@/lang/listingDetail'
 import { ownListingTexts } from '@/lang/ownListings'
+import { useDatesName } from '../parts'
 import { RangeCalendar } from '../RangeCalendar'
 
 interface RenterCalendarProps {
@@ -21,14 +22,20 @@ interface RenterCalendarProps {
 export const RenterCalendar = ({ listing, linkToken, value, onChange }: RenterCalendarProps) => {
   const t = useTexts(listingDetailTexts)
   const calendar = useListingCalendar(listing.id, linkToken)
+  const problems = useTexts(problemTexts)
   const { startDate, endDate } = value
+  const dates = startDate && endDate ? { startDate, endDate } : undefined
+  const isTaken = dates && calendar.data?.taken.some((taken) => rangesOverlap(taken, dates))
+  const isShort = dates && daysBetween(dates.startDate, dates.endDate) < listing.minDays
   return (
     <Section icon="event" title={t('availability')}>
       {calendar.data
         ? <RangeCalendar {...calendar.data} value={value} onChange={onChange} />
         : <Pending query={calendar} placeholder={<Placeholders count={1} />} />}
-      {startDate && endDate
-        ? <Quote terms={listing} dates={{ startDate, endDate }} />
+      {isTaken && <Notice tone="waiting" icon="event-busy" message={problems('dates_taken')} />}
+      {isShort && <Notice tone="waiting" message={problems('listing_min_days', { count: listing.minDays })} />}
+      {dates
+        ? <Quote terms={listing} dates={dates} />
         : <Text variant="small" color="muted">{t(startDate ? 'pickEnd' : 'pickStart')}</Text>}
     </Section>
   )
@@ -38,12 +45,11 @@ export const RenterCalendar = ({ listing, linkToken, value, onChange }: RenterCa
 export const OwnerCalendar = ({ listingId }: { listingId: string }) => {
   const t = useTexts(ownListingTexts)
   const detail = useTexts(listingDetailTexts)
-  const { day } = useFormat()
+  const nameOf = useDatesName()
   const calendar = useListingCalendar(listingId)
   const [picked, setPicked] = useState<PickedDates>({})
   const { block, unblock } = useBlockedDates(listingId, () => setPicked({}))
   const range = picked.startDate ? { startDate: picked.startDate, endDate: addDays(picked.endDate ?? picked.startDate, 1) } : undefined
-  const nameOf = ({ startDate, endDate }: DateRange) => [...new Set([startDate, addDays(endDate, -1)])].map((date) => day(date, 'short')).join(' – ')
 
   return (
     <Section icon="event" title={detail('availability')}>
@@ -51,15 +57,15 @@ export const OwnerCalendar = ({ listingId }: { listingId: string }) => {
         ? <RangeCalendar {...calendar.data} holdsLastDay value={picked} onChange={setPicked} />
         : <Pending query={calendar} placeholder={<Placeholders count={1} />} />}
       {range
-        ? <Button small needsServer variant="secondary" icon="event-busy" label={t('block', { dates: nameOf(range) })} busy={block.busy} onPress={() => block.run(range)} />
+        ? <Button small needsServer variant="secondary" icon="event-busy" label={t('block', { dates: nameOf(range, true) })} busy={block.busy} onPress={() => block.run(range)} />
         : <Text variant="small" color="muted">{t('blockHint')}</Text>}
       {calendar.data?.taken.map(({ blockId, ...dates }) => blockId && (
         <Row
           key={blockId}
           icon="event-busy"
-          title={nameOf(dates)}
+          title={nameOf(dates, true)}
           detail={t('blocked')}
-          right={<IconButton needsServer icon="close" color="muted" label={t('unblock', { dates: nameOf(dates) })} onPress={() => unblock.run(blockId)} />}
+          right={<IconButton needsServer icon="close" color="muted" label={t('unblock', { dates: nameOf(dates, true) })} onPress={() => unblock.run(blockId)} />}
         />
       ))}
     </Section>

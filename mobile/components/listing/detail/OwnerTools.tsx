@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Listing } from '@slr/contract'
-import { problemTexts } from '@slr/lang'
 import { OwnershipRow } from '@/components/badges'
 import { Inline, Notice, Row, Section, Stack } from '@/components/ui'
 import { useDeleteListing, useToggleStatus } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
 import { ownListingTexts } from '@/lang/ownListings'
-import { StatusPills } from '../StatusPills'
+import { scheduleTexts } from '@/lang/schedule'
+import { StatusPills, WithheldNotice } from '../StatusPills'
 
 /** How a listing stands, and what its owner can do with it. */
 export const OwnerTools = ({ listing }: { listing: Listing }) => {
   const t = useTexts(ownListingTexts)
-  const problems = useTexts(problemTexts)
+  const schedule = useTexts(scheduleTexts)
   const navigation = useNavigation()
-  const { id, status, takenDown, openRequests } = listing
+  const { id, status, takenDown, withheld, openRequests } = listing
   const toggle = useToggleStatus(listing)
   const remove = useDeleteListing(id, navigation.goBack)
   const paused = status === 'paused'
@@ -21,13 +21,14 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
   return (
     <Section icon="tune" title={t('yourListing')}>
       <Inline gap="xs"><StatusPills listing={listing} /></Inline>
-      {paused && <Notice tone={takenDown ? 'bad' : 'neutral'} message={takenDown ? problems('listing_taken_down') : t('pausedHint')} />}
+      {withheld ? <WithheldNotice withheld={withheld} /> : paused && <Notice tone="neutral" message={t('pausedHint')} />}
       <Stack gap="sm">
         {!!openRequests && (
           <Row icon="inbox" title={t('requests', { count: openRequests })} detail={t('answerInInbox')} onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })} />
         )}
         <OwnershipRow listingId={id} />
-        <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />
+        {!withheld && <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />}
+        <Row icon="sync" title={schedule('sync')} detail={schedule('syncHint')} onPress={() => navigation.navigate('CalendarSync', { id })} />
         {!takenDown && <Row needsServer icon={paused ? 'play-circle-outline' : 'pause-circle-outline'} title={t(paused ? 'resume' : 'pause')} onPress={toggle.run} />}
         <Row needsServer danger icon="delete-outline" title={t('deleteListing')} onPress={remove} />
       </Stack>

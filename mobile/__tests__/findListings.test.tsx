@@ -1,0 +1,117 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { listingApi } from '@slr/contract'
+import { addDays, formatDay } from '@slr/rules'
+import { listingService } from '@/services/listingService'
+import { answer, currentRoute, renderApp, signInAs, signUp } from './support'
+import { post, press, type } from './support/listings'
+
+const today = new Date().toISOString().slice(0, 10)
+const newTown = () => `Town${Math.random().toString(36).slice(2, 9)}`
+
+test('results never stand under filters that they do not answer, and a period filters without an amount', async () => {
+  await signInAs('olga')
+  const town = newTown()
+  await post({ title: 'Kayak for two', locationText: town })
+  renderApp('rent')
+  await type('City or region', town)
+  await screen.findByText('Kayak for two')
+  await press('Filters')
+  await press('per week', 'radio')
+  await press('Show listings')
+  expect(await screen.findByText('No listings match')).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Filters · 1' })).toBeVisible()
+  await press('Remove per week')
+  await screen.findByText('Kayak for two')
+
+  answer(listingApi.browse, () => new Promise(() => {}))
+  await press('Vehicle', 'checkbox')
+  await waitFor(() => expect(screen.queryByText('Kayak for two')).toBeNull())
+})
+
+test('dates give each card its total, and carry to the listing and the request', async () => {
+  await signInAs('olga')
+  const town = newTown()
+  await post({ locationText: town })
+  await signInAs('remy')
+  const month = `${addDays(`${today.slice(0, 8)}01`, 40).slice(0, 8)}01`
+  const dates = { startDate: addDays(month, 11), endDate: addDays(month, 18) }
+  renderApp('rent')
+  await type('City or region', town)
+  await press('Any dates')
+  await press('Next month')
+  for (const day of Object.values(dates)) {
+    await press(formatDay(day, 'en-US', 'long'), 'checkbox')
+  }
+  await press(new RegExp(`${town}.*70.00 for.7.days`))
+  await press('Request')
+  expect(currentRoute()).toMatchObject({ name: 'RentalRequest', params: dates })
+})
+
+test('a listing opened by its link is found again under Saved, and its owner can be asked', async () => {
+  const owner = await signInAs('olga')
+  const { id, linkToken } = await post({ title: 'Secret tent', visibility: 'private' })
+  await signInAs('gil')
+  const first = renderApp(`l/${linkToken}`)
+  await screen.findByRole('button', { name: 'Remove from Saved' })
+  first.unmount()
+
+  renderApp('rent')
+  await press('Saved', 'radio')
+  await press(/^Secret tent/)
+  await press('Ask the owner')
+  await type('Message', 'Is it dry?')
+  expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull()
+  await press('Send')
+  await waitFor(async () => expect((await owner.call('GET', '/questions')).items).toMatchObject([{ listing: { id }, unread: 1 }]))
+})
+
+test('the links screen is the owner’s alone, and shows who opened an invite as they do', async () => {
+  const [owner, guest] = [await signInAs('olga'), await signUp('gil')]
+  const { id } = await post()
+  const { token } = await owner.call('POST', `/listings/${id}/invites`)
+  const own = renderApp(`listings/${id}/links`)
+  await screen.findByText('Not opened yet')
+  await guest.call('POST', `/invites/${token}/claim`)
+  await screen.findByText('Opened the invite')
+  await press('Replace link')
+  expect(await screen.findByText(/the listing is public: anyone can still find it/)).toBeVisible()
+  await press('Cancel')
+  own.unmount()
+
+  await act(() => signInAs(guest))
+  renderApp(`listings/${id}/links`)
+  await listingService.read(id)
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull())
+  expect(screen.queryByRole('button', { name: 'Replace link' })).toBeNull()
+})
+
+test.each([
+  [{ cause: 'taken_down', reason: 'scam' }, 'Taken down', /Reason: Scam or fraud/],
+  [{ cause: 'held' }, 'In review', /need a check by our staff/],
+  [{ cause: 'suspended' }, 'Hidden', /while your account is suspended/],
+])('the owner of a withheld listing is told why, and offered no link: %j', async (withheld, status, why) => {
+  await signInAs('olga')
+  const { id } = await post()
+  answer({ method: 'get', path: `/listings/${id}` }, async (_, pass) => {
+    const response = await pass()
+    const listing = typeof response.data === 'string' ? JSON.parse(response.data) : response.data
+    return { ...response, data: { ...listing, withheld, takesRequests: false } }
+  })
+  renderApp(`listings/${id}`)
+  expect(await screen.findByText(why)).toBeVisible()
+  expect(screen.getByText(status)).toBeVisible()
+  expect([screen.queryByText('Public'), screen.queryByRole('button', { name: /^(Share|Link and invites)/ })]).toEqual([null, null])
+})
+
+test('the calendar turns to the week of a request, which leads to its rental', async () => {
+  await signInAs('olga')
+  const { id } = await post()
+  const rental = await (await signUp('remy')).call('POST', '/rentals', { listingId: id, startDate: addDays(today, 37), endDate: addDays(today, 39) })
+  renderApp('calendar')
+  await screen.findByText('Free all week')
+  for (let week = 0; week < 5; week++) {
+    await press('Next week')
+  }
+  await press(/^Requested, @remy/)
+  expect(currentRoute()).toMatchObject({ name: 'Rental', params: { id: rental.id } })
+})
