@@ -48,10 +48,26 @@ function* occurrencesOf(event: ICAL.Event, { horizon, timeZone }: Span) {
   }
 }
 
+/** The library cannot repeat by an empty rule or by periods, so the first is dropped and each period becomes an event. */
+const withPlainRepeats = (event: ICAL.Component) => {
+  const repeats = [...event.getAllProperties('rrule'), ...event.getAllProperties('rdate')]
+  const periods = repeats.filter(({ type }) => type === 'period')
+  for (const property of repeats.filter((repeat) => repeat.type === 'recur' && !repeat.toJSON()[3]?.freq).concat(periods)) {
+    event.removeProperty(property)
+  }
+  return [event, ...periods.flatMap((property) => property.getValues()).map((period: ICAL.Period) => {
+    const single = new ICAL.Component('vevent')
+    single.addPropertyWithValue('dtstart', period.start)
+    single.addPropertyWithValue('dtend', period.getEnd())
+    return single
+  })]
+}
+
 /** Each event with the changes to its single repeats. A change whose series is not in the file stands alone. */
 const eventsOf = (calendar: ICAL.Component) => {
   const events = calendar.getAllSubcomponents('vevent')
     .filter((component) => component.hasProperty('dtstart'))
+    .flatMap(withPlainRepeats)
     .map((component) => new ICAL.Event(component, { exceptions: [], strictExceptions: false }))
     .filter(({ uid }) => !uid?.endsWith(OUR_MARK))
   const series = new Map(events.filter((event) => event.isRecurring() && !event.isRecurrenceException()).map((event) => [event.uid, event]))
