@@ -41,7 +41,9 @@ export const ListingCard = memo(({ listing, dates }: ListingCardProps) => {
             ? (
                 <View>
                   <StayTotal small totalMinor={stayTotalMinor} currency={currency} dates={dates} />
-                  <Text variant="caption" color="muted">{`${money(listing.priceMinor, currency)} ${words(`per_${listing.period}`)}`}</Text>
+                  <Text variant="caption" color="muted">
+                    {words('listedAt', { price: money(listing.priceMinor, currency), period: words(`per_${listing.period}`) })}
+                  </Text>
                 </View>
               )
             : <Price small listing={listing} />}

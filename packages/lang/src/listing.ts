@@ -37,6 +37,7 @@ export const listingTexts = defineTexts({
     rules_thing: 'Rules',
     needs_idOrBadge: 'Identity document, or the Identity-verified badge',
     forDays: { one: 'for %{count} day', other: 'for %{count} days' },
+    listedAt: 'Listed at %{price} %{period}',
   },
   fr: {
     place: 'Lieu',
@@ -73,5 +74,6 @@ export const listingTexts = defineTexts({
     rules_thing: 'Règles',
     needs_idOrBadge: 'Pièce d’identité, ou badge Identité vérifiée',
     forDays: { one: 'pour %{count} jour', other: 'pour %{count} jours' },
+    listedAt: 'Prix affiché : %{price} %{period}',
   },
 })
