@@ -36,7 +36,7 @@ const stops = [
   tab('Tracker', /^Tracker/, button('Tracker item', /^Add item/), button('Tracker archive', /^Archive/), button('Tracker backup', /^Backup/)),
   tab('Inbox', /^Inbox/, button('Notifications', /^Notifications/)),
   tab('Profile', /^Profile/, button('Identity verification', /^Identity verification/), button('Plan', /^Your plan/), button('Support chat', /^Support chat/), button('Notification settings', /^Notification settings/), button('Reminders', /^Reminders/), button('Blocked people', /^Blocked people/), button('Delete account', /^Delete account/)),
-  tab('Loans', /^Loans/, button('New loan', /^Request money/), button('Loan', /Laptop/, button('Agreement', /^Agreement/), button('Chat', /^Chat/), button('New terms', /^Propose new terms/))),
+  tab('Loans', /^Loans/, button('Coming up', /Coming up/), button('New loan', /^Request money/), button('Loan', /Laptop/, button('Agreement', /^Agreement/), button('Chat', /^Chat/), button('New terms', /^Propose new terms/))),
 ]
 
 /** Waits until no placeholder is showing. */
