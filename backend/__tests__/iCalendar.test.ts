@@ -17,6 +17,7 @@ test.each([
   ['a cancelled event', ['DTSTART;VALUE=DATE:20270310', 'STATUS:CANCELLED'], []],
   ['a past event', ['DTSTART;VALUE=DATE:20270210'], []],
   ['an empty rule', ['DTSTART:20270310', 'RRULE:'], ['10-11']],
+  ['a count of -1', ['DTSTART:20270320', 'RRULE:FREQ=WEEKLY;COUNT=-1'], ['20-21', '27-28']],
   ['a further period', ['DTSTART:20270310T080000', 'RDATE;VALUE=PERIOD:20270320T080000/P2D'], ['10-11', '20-22']],
   ['a further date', ['DTSTART;VALUE=DATE:20270310', 'RDATE;VALUE=DATE:20270320'], ['10-11', '20-21']],
   ['repeats without end', ['DTSTART;VALUE=DATE:20260103', 'RRULE:FREQ=WEEKLY', 'EXDATE;VALUE=DATE:20270313'], ['06-07', '20-21', '27-28']],

@@ -107,6 +107,18 @@ test('a feed is read again after three hours, and one that fails or is cut short
   expect(await CalendarFeed.exists({ _id: id })).toBeNull()
 })
 
+test('the owner is told once when a later reading clashes with a rental', async () => {
+  const { owner, listing, path, rent } = await setUp()
+  await rent(days(3, 8))
+  const [{ id }] = (await owner.post(`${path}/calendar-feeds`, { url: publish('later', feedOf()) }).expect(201)).body.feeds
+  for (const dates of [days(5, 10), days(6, 10)]) {
+    publish('later', feedOf(dates))
+    await owner.post(`${path}/calendar-feeds/${id}/read`).expect(200)
+  }
+  expect((await owner.get('/notifications')).body.items.filter(({ screen }) => screen === 'listing')).toMatchObject([{ refId: listing.id }])
+  expect((await CalendarFeed.collection.findOne({ _id: id })).url).not.toContain('later')
+})
+
 test('an address that is not public is never asked, pasted or by a redirect', async () => {
   const { owner, path } = await setUp()
   const page = jest.fn((res) => res.end(feedOf()))

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { emailSchema, problem, signInCodeSchema, type Session } from '@slr/contract'
 import { authService } from '@/services/authService'
-import { dropSignInToken, signInTokenOf } from '@/stores/links'
+import { dropSignInToken, signInTokenOf, waitingScreen } from '@/stores/links'
 import { signIn } from '@/stores/session'
 import type { Failure } from './failure'
 import { useAction } from './useAction'
@@ -35,9 +35,11 @@ const finish = async (session: Session) => {
   dropSignInToken()
 }
 
+const sendLink = (email: string) => authService.sendLink(email, waitingScreen())
+
 export const useEmailStep = (email: string, onSent: (email: string) => void) => {
   const form = useZodForm(emailFormSchema, { email })
-  const send = useAction((address: string) => authService.sendLink(address), { form, onFailure: shownAsNotice, onDone: (_, address) => onSent(address) })
+  const send = useAction(sendLink, { form, onFailure: shownAsNotice, onDone: (_, address) => onSent(address) })
   return { form, submit: form.handleSubmit((values) => send.run(values.email)), busy: send.busy, notice: noticeOf(send.failure) }
 }
 
@@ -48,7 +50,7 @@ export const useCodeStep = (email: string, sentAgain: string) => {
       (token === undefined ? authService.verifyCode(email, code) : authService.verifyLink(token)),
     { form, onFailure: shownAsNotice, onDone: finish },
   )
-  const resend = useAction(() => authService.sendLink(email), { success: sentAgain })
+  const resend = useAction(() => sendLink(email), { success: sentAgain })
   return { form, submit: form.handleSubmit(verify.run), busy: verify.busy, notice: noticeOf(verify.failure), resend }
 }
 

@@ -36,6 +36,9 @@ export const scheduleTexts = defineTexts({
     removeTitle: 'Stop importing %{host}?',
     removeMessage: 'Its dates become free here.',
     stop: 'Stop importing',
+    hasClash: 'Another site has booked dates that are rented here.',
+    hasFailure: 'An imported calendar could not be read, so new bookings there may be missing.',
+    see: 'See the details',
   },
   fr: {
     calendar: 'Calendrier',
@@ -72,5 +75,8 @@ export const scheduleTexts = defineTexts({
     removeTitle: 'Ne plus importer %{host} ?',
     removeMessage: 'Ses dates redeviennent libres ici.',
     stop: 'Ne plus importer',
+    hasClash: 'Un autre site a réservé des dates déjà louées ici.',
+    hasFailure: 'Un calendrier importé n’a pas pu être lu : de nouvelles réservations peuvent manquer.',
+    see: 'Voir le détail',
   },
 })

@@ -11,7 +11,7 @@ const changeLeft = (change: (tokens: string[]) => string[]) =>
   withSecretsLock(async () => writeSecret(LEFT_SESSIONS, change(await readLeft()).join(' ') || null))
 
 export const authService = {
-  sendLink: (email: string) => call(authApi.sendLink, { body: { email } }),
+  sendLink: (email: string, next?: string) => call(authApi.sendLink, { body: { email, next } }),
   verifyLink: (token: string) => call(authApi.verifyLink, { body: { token } }),
   verifyCode: (email: string, code: string) => call(authApi.verifyCode, { body: { email, code } }),
 

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { create } from 'zustand'
+import { screenPathSchema } from '@slr/contract'
 import { defineStored } from '@/platform/storage'
 
 const KEPT_FOR_MS = 24 * 60 * 60_000
@@ -29,11 +30,15 @@ export const openLink = (link: string) => {
   const path = appPathOf(link)
   const signInToken = signInTokenOf(path)
   if (signInToken) {
-    useLinks.setState({ signInToken })
+    const next = screenPathSchema.safeParse(/[?&]next=([^&]*)/.exec(path)?.[1]?.replace(/%2f/gi, '/')).data
+    useLinks.setState({ signInToken, ...(next && { path: appPathOf(next) }) })
   } else if (!/^\/app\/(sign-in)?(\?|$)/.test(path)) {
     useLinks.setState({ path })
   }
 }
+
+/** The waiting link as a sign-in mail can carry it, since that mail may open in another browser. */
+export const waitingScreen = () => screenPathSchema.safeParse(useLinks.getState().path?.replace(/^\/app\/|\/?(\?.*)?$/g, '')).data
 
 export const dropSignInToken = () => useLinks.setState({ signInToken: null })
 

@@ -6,7 +6,7 @@ import { visitorOf, type Call, type Handler } from './handler'
 
 type Api = typeof authApi
 
-export const mailLink = ({ body, language }: Call<Api['sendLink']>) => mailSignInLink(body.email, body.target, language)
+export const mailLink = ({ body, language }: Call<Api['sendLink']>) => mailSignInLink(body.email, body.target, language, body.next)
 
 export const verifyLink: Handler<Api['verifyLink']> = async ({ tx, body, ...call }) =>
   presentSession(await signInWithLink(tx, body.token, visitorOf(call)))

@@ -23,10 +23,12 @@ export const useScheduleWeek = () => {
   return { query, today, week, turn: (weeks: number) => setOffset((days) => Math.max(0, days + weeks * WEEK)) }
 }
 
+export const useSyncStatus = (id: string) => useRead({ key: listingKeys.sync(id), read: () => scheduleService.sync(id) })
+
 /** What an owner does to share a listing's calendar with other sites. */
 export const useCalendarSync = (id: string) => {
   const t = useTexts(scheduleTexts)
-  const query = useRead({ key: listingKeys.sync(id), read: () => scheduleService.sync(id) })
+  const query = useSyncStatus(id)
   const onDone = (sync: CalendarSync) => queryClient.setQueryData(listingKeys.sync(id), sync)
   const form = useZodForm(newFeedSchema, { url: '' })
   const address = useAction(() => scheduleService.replaceAddress(id), { onDone })

@@ -21,10 +21,14 @@ const tokenSchema = z.string().trim().min(1).max(200)
 export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema }).meta({ id: 'Session' })
 export type Session = z.infer<typeof sessionSchema>
 
+export const screenPathSchema = z.string().max(200).regex(/^[\w-]+(\/[\w-]+)*$/)
+
 export const emailSignInSchema = z.object({
   email: emailSchema,
   /** Where the mailed link leads: `/app/sign-in?token=…`, `/admin/sign-in?token=…` or `/delete-account?token=…`. */
   target: z.enum(['app', 'admin', 'delete-account']).default('app'),
+  /** The screen of the app to open after sign-in, such as `i/TOKEN`. The mailed link carries it to whichever browser opens it. */
+  next: screenPathSchema.optional(),
 })
 export type SignInTarget = z.output<typeof emailSignInSchema>['target']
 

@@ -45,6 +45,7 @@ export const newsTypeSchema = z.enum([
   'ownership_cleared',
   'listing_taken_down',
   'listing_restored',
+  'calendar_clash',
   'listing_released',
   'user_suspended',
   'user_reinstated',

@@ -48,12 +48,20 @@ function* occurrencesOf(event: ICAL.Event, { horizon, timeZone }: Span) {
   }
 }
 
-/** The library cannot repeat by an empty rule or by periods, so the first is dropped and each period becomes an event. */
+/** Mends the repeats that the library gets wrong: an empty rule, a count below one, dates with no rule, and periods, which become events. */
 const withPlainRepeats = (event: ICAL.Component) => {
-  const repeats = [...event.getAllProperties('rrule'), ...event.getAllProperties('rdate')]
-  const periods = repeats.filter(({ type }) => type === 'period')
-  for (const property of repeats.filter((repeat) => repeat.type === 'recur' && !repeat.toJSON()[3]?.freq).concat(periods)) {
-    event.removeProperty(property)
+  for (const property of [...event.getAllProperties('rrule')]) {
+    const rule = property.toJSON()[3] as { freq?: string, count?: number }
+    if (!rule.freq) {
+      event.removeProperty(property)
+    } else if (Number(rule.count) < 1) {
+      delete rule.count
+    }
+  }
+  const periods = event.getAllProperties('rdate').filter(({ type }) => type === 'period')
+  periods.forEach((property) => event.removeProperty(property))
+  if (event.hasProperty('rdate') && !event.hasProperty('rrule')) {
+    event.addPropertyWithValue('rdate', event.getFirstPropertyValue('dtstart') as ICAL.Time)
   }
   return [event, ...periods.flatMap((property) => property.getValues()).map((period: ICAL.Period) => {
     const single = new ICAL.Component('vevent')

@@ -34,7 +34,7 @@ const addressesOf = async (mailbox: string, tx?: Tx): Promise<{ email?: string, 
   return owner ? [owner, ...sharers] : sharers
 }
 
-export const mailSignInLink = async (typed: string, target: SignInTarget, language: Language) => {
+export const mailSignInLink = async (typed: string, target: SignInTarget, language: Language, next?: string) => {
   const mailbox = mailboxOf(typed)
   await mailsToAddress(mailbox)
   const links = await Promise.all((await addressesOf(mailbox)).map(async ({ email = mailbox, username }) =>
@@ -44,7 +44,7 @@ export const mailSignInLink = async (typed: string, target: SignInTarget, langua
     authTexts(language, `${purpose}Lead`),
     ...links.flatMap(({ username, url, code }) => [
       ...(links.length > 1 ? [authTexts(language, username ? 'forAccount' : 'forUnnamedAccount', { username: username ?? '' })] : []),
-      url,
+      next && target === 'app' ? `${url}&next=${next}` : url,
       ...(target === 'app' ? [authTexts(language, 'code', { code: spacedCode(code) })] : []),
     ]),
     authTexts(language, 'lifetime', { minutes: CODE_LIFETIME_MINUTES }),

@@ -1,6 +1,7 @@
 import { Refusal } from '@slr/contract'
 import { Invite, type InviteRecord } from '@/models/Invite'
 import type { Tx } from '@/models/transaction'
+import { announce } from '@/realtime/announce'
 import { keepListing } from '@/services/listing/savedListings'
 import { viewListing } from '@/services/listing/viewListing'
 import { joinLoan } from '@/services/loan/joinLoan'
@@ -14,6 +15,7 @@ const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, u
   }
   const { listing } = await viewListing(userId, refId, { inviteToken: token }, tx)
   keepListing(tx, userId, listing)
+  announce(tx, [creatorId], { type: 'inbox', refId })
   await tellPerson(tx, { userId: creatorId, otherId: userId, type: 'invite_claimed', screen: 'listing', refId, details: { text: listing.title } })
 }
 

@@ -1,5 +1,5 @@
 import { invalidField, MAX_LISTING_FEEDS, Refusal, type FeedFailure } from '@slr/contract'
-import { addMonths, dayIn, withoutEchoes, type DateRange } from '@slr/rules'
+import { addMonths, dayIn, rangesOverlap, withoutEchoes, type DateRange } from '@slr/rules'
 import { feedAddress, FeedError, fetchFeed } from '@/gateways/calendar/fetchFeed'
 import { CalendarFeed, type CalendarFeedRecord } from '@/models/CalendarFeed'
 import { Reservation, type ReservationRecord } from '@/models/Reservation'
@@ -7,6 +7,7 @@ import { lookupBy, readById, setOrUnset, transact, type Tx } from '@/models/tran
 import type { UserRecord } from '@/models/User'
 import { noteFreed, noteTaken } from '@/services/listing/takenDates'
 import { findOwnListing } from '@/services/listing/viewListing'
+import { tellPerson } from '@/services/notification/tellPerson'
 import { heldDates } from '@/services/reservation/reservations'
 import { recallUser } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
@@ -36,7 +37,7 @@ export const readFeed = async (url: string, { timeZone }: UserRecord): Promise<R
   }
 }
 
-/** Makes a feed's reservations the given dates. They may overlap others, and they decline no request. */
+/** Makes a feed's reservations the given dates. They may overlap others, and they decline no request. True where a new one clashes with a rental. */
 const holdDates = async (tx: Tx, { _id: feedId, listingId }: CalendarFeedRecord, ranges: DateRange[], { timeZone }: UserRecord) => {
   const today = dayIn(tx.now, timeZone)
   const held = await heldDates(listingId, today, tx)
@@ -53,14 +54,19 @@ const holdDates = async (tx: Tx, { _id: feedId, listingId }: CalendarFeedRecord,
     noteFreed(tx, listingId, ...freed.map(({ _id }) => _id))
     noteTaken(tx, ...added)
   }
+  // A site that trims a booking's past days sends it anew each day, and that is no new clash.
+  const isNewClash = (rental: ReservationRecord) =>
+    added.some((dates) => rangesOverlap(dates, rental)) && !freed.some((dates) => rangesOverlap(dates, rental))
+  return held.some((dates) => dates.rentalId && isNewClash(dates))
 }
 
 /** A reading that failed frees no dates. */
 export const noteReading = async (tx: Tx, feed: CalendarFeedRecord, reading: Reading, owner: UserRecord) => {
   const changes = { triedAt: tx.now, readAt: reading.failure ? feed.readAt : tx.now, failure: reading.failure }
   tx.update(CalendarFeed, { _id: feed._id }, setOrUnset(Object.entries(changes)))
-  if (!reading.failure) {
-    await holdDates(tx, feed, reading.ranges, owner)
+  if (!reading.failure && await holdDates(tx, feed, reading.ranges, owner)) {
+    const { title } = await findOwnListing(owner._id, feed.listingId, tx)
+    await tellPerson(tx, { userId: owner._id, type: 'calendar_clash', refId: feed.listingId, details: { text: title } })
   }
 }
 

@@ -101,6 +101,7 @@ export const newsRules: Record<NewsType, NewsRule> = {
   ownership_cleared: { kind: 'badge', opens: 'listing' },
   listing_taken_down: { kind: 'badge', opens: 'listing' },
   listing_restored: { kind: 'badge', opens: 'listing' },
+  calendar_clash: { kind: 'request', opens: 'listing', asks: true },
   listing_released: { kind: 'badge', opens: 'listing' },
   user_suspended: { kind: 'badge', opens: 'notifications' },
   user_reinstated: { kind: 'badge', opens: 'notifications' },
