@@ -13,8 +13,9 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   projects: [
-    { name: 'browser', testIgnore: ['system/**', 'drills/**'] },
+    { name: 'browser', testIgnore: ['system/**', 'drills/**', 'engines/**'] },
     { name: 'system', testDir: 'system' },
+    { name: 'engines', testDir: 'engines', timeout: 600_000 },
     // Each of these has a command of its own.
     ...['faults', 'package', 'nginx'].map((name) => ({ name, testDir: 'drills', testMatch: `${name}.spec.ts`, timeout: 1_200_000 })),
   ],

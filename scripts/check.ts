@@ -1,8 +1,8 @@
 import { availableParallelism } from 'node:os'
 import { findMongod } from '../backend/src/setup/managedDatabase/program'
 import { compareOnHermes } from './hermes/compare'
+import { ensureChromium, ensureEngines } from './lib/browsers'
 import { buildIfStale } from './lib/builds'
-import { ensureChromium } from './lib/chromium'
 import { run, secondsSince } from './lib/run'
 import { runSteps, withNeeds, type Step } from './lib/steps'
 
@@ -19,6 +19,8 @@ const preparation: Step[] = [
   { name: 'build:admin', run: () => buildIfStale('admin') },
   { name: 'mongodb', run: findMongod },
   { name: 'chromium', run: ensureChromium },
+  // After Chromium, since apt installs one thing at a time.
+  { name: 'webkit+firefox', needs: ['chromium'], run: ensureEngines },
 ]
 
 // The longest come first, so that they start first.
@@ -32,6 +34,7 @@ const tests: Step[] = [
 
 const checks: Step[] = [
   { name: 'faults', needs: ['build:server', 'mongodb'], run: () => run('playwright test --config e2e --project=faults --grep "short form"') },
+  { name: 'engines', cores: half, needs: [...everythingBuilt, 'webkit+firefox'], run: playwright('engines') },
   { name: 'phones', needs: ['build:app'], run: shell('npm run build:phones -w mobile') },
   { name: 'types', run: shell('npm run typecheck') },
   { name: 'lint', run: shell('npm run lint') },

@@ -41,6 +41,7 @@ test('a person sets quiet hours and gets a test, and on Pro chooses their remind
 
   await page.getByText('Use UTC').click()
   await expect(page.getByText('Times are in UTC')).toBeVisible()
+  await expect(page.getByText(/^Email: within 2 minutes/)).toBeVisible()
   await page.getByRole('switch', { name: 'Chat messages' }).click()
   await page.getByRole('switch', { name: 'Payments' }).click()
   await page.getByRole('switch', { name: 'Hold notifications' }).click()
@@ -54,16 +55,31 @@ test('a person sets quiet hours and gets a test, and on Pro chooses their remind
   await expect(page.getByText('Notifications are working')).toBeVisible()
 
   await page.goto('/app/reminders')
+  await goLive(page)
   await expect(page.getByRole('button', { name: 'See Pro' })).toBeVisible()
   await shot(page, 'reminders-free')
   await stack.staff('grant-pro', ana.username)
-  await page.reload()
   const dated = page.getByText(`A payment to @${ben.username} is due on`)
   await expect(dated).toHaveCount(6)
   await expectAccessible(page)
   await shot(page, 'reminders')
   await page.getByRole('checkbox', { name: '3 days' }).click()
   await expect(dated).toHaveCount(3)
+  await expect(page.getByText('Loan of $300.00')).toHaveCount(6)
+
+  const time = (name: RegExp) => page.getByRole('dialog').getByRole('radio', { name })
+  await page.getByRole('button', { name: /^Time of day/ }).click()
+  await expect(time(/^9:00\sAM/)).toBeInViewport({ ratio: 1 })
+  await shot(page, 'reminder-time')
+  await time(/^9:00\sAM/).hover()
+  await page.mouse.wheel(0, 5000)
+  await expect(time(/^11:30\sPM/)).toBeInViewport()
+  for (const [typed, found] of [['6 pm', 2], ['18:00', 1]] as const) {
+    await page.getByRole('dialog').getByRole('textbox').fill(typed)
+    await expect(time(/./)).toHaveCount(found)
+  }
+  await time(/^6:00\sPM/).click()
+  await expect.poll(() => ana.api(notificationApi.settings, {})).toMatchObject({ reminderTiming: { time: '18:00' } })
 })
 
 test('the service worker shows a push once, and its link opens the loan through sign-in', async ({ person, visitor, stack }) => {
@@ -83,12 +99,15 @@ test('the service worker shows a push once, and its link opens the loan through 
   await expect(ben.page).toHaveURL(new RegExp(`/loans/${loan.id}`))
   expect(await service.shownIds()).toEqual([message.data.notificationId])
 
-  const signedOut = await visitor()
-  await signedOut.goto(`/app/?${new URLSearchParams(message.data)}`)
-  await expect(signedOut.getByRole('textbox', { name: /^Email/ })).toBeVisible()
-  await signedOut.goto(await stack.signInLink(ben.email))
-  await signedOut.getByRole('button', { name: /^Continue/ }).click()
-  await expect(signedOut).toHaveURL(new RegExp(`/loans/${loan.id}`))
+  // The worker's link where no tab is open, and an email's.
+  for (const link of [`/app/?${new URLSearchParams(message.data)}`, `/app/loans/${loan.id}`]) {
+    const signedOut = await visitor()
+    await signedOut.goto(link)
+    await expect(signedOut.getByRole('textbox', { name: /^Email/ })).toBeVisible()
+    await signedOut.goto(await stack.signInLink(ben.email))
+    await signedOut.getByRole('button', { name: /^Continue/ }).click()
+    await expect(signedOut).toHaveURL(new RegExp(`/loans/${loan.id}`))
+  }
 })
 
 test('a server killed while delivering 1,000 notifications loses none, and a device shows none twice', async ({ person }) => {

@@ -18,8 +18,8 @@ export const shot = async (page: Page, name: string) => {
 }
 
 /** A plain JPEG, in the form that `setFiles` takes. Its `buffer` suits an upload through the API. */
-export const photo = async (background = '#5b8def') => ({
+export const photo = async (background = '#5b8def', size = { width: 900, height: 600 }) => ({
   name: 'photo.jpg',
   mimeType: 'image/jpeg',
-  buffer: await sharp({ create: { width: 900, height: 600, channels: 3, background } }).jpeg().toBuffer(),
+  buffer: await sharp({ create: { ...size, channels: 3, background } }).jpeg().toBuffer(),
 })

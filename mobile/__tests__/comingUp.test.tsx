@@ -74,6 +74,6 @@ it('saves a calendar whose events replace their earlier copies, and withdraw wha
   expect(Number(lowered.sequence)).toBeGreaterThan(Number(loan.sequence))
 
   await pay({})
-  await waitFor(() => expect(screen.queryAllByText('$200.00')).toEqual([]))
+  await waitFor(() => expect(screen.queryAllByText('$200.00').length).toBe(0))
   expect(await saveCalendar()).toMatchObject([{ uid: gym.uid, status: 'CONFIRMED' }, { uid: loan.uid, status: 'CANCELLED' }])
 })

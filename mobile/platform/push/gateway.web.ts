@@ -40,7 +40,7 @@ export const createPushGateway = ({ webPushKey }: GatewayOptions): PushGateway =
         listener(target)
       }
     }
-    // A tap with no tab open, like the link in an email, loads the app with its target in the query.
+    // A tap with no tab open loads the app with its target in the query.
     open(Object.fromEntries(new URLSearchParams(window.location.search)))
     return onWorkerMessage('opened', open)
   },
