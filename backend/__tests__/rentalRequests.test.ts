@@ -100,7 +100,7 @@ describe('the dates', () => {
 describe('the Free plan', () => {
   test('counts a request for the renter at once, under concurrent requests too', async () => {
     const { request } = await rentalStory(server)
-    const answers = await Promise.all(Array.from({ length: 6 }, () => request()))
+    const answers = await Promise.all(Array.from({ length: 6 }, (_, n) => request(days(10, 11 + n))))
     expect(answers.map(({ status }) => status).sort()).toEqual([201, 201, 201, 403, 403, 403])
   })
 
@@ -119,7 +119,7 @@ describe('the Free plan', () => {
   })
 })
 
-test('the list has open rentals first, pages without gaps, filters by role and holds no protected details', async () => {
+test('the list has open rentals first and by date, pages without gaps, filters by role and holds no protected details', async () => {
   const { owner, renter, rentalAt } = await rentalStory(server, { protectedDetails: 'Door code 4821' })
   const paid = await rentalAt('payment_confirmed')
   const closed = await rentalAt('closed', days(20, 22))
@@ -131,7 +131,7 @@ test('the list has open rentals first, pages without gaps, filters by role and h
     listed.push(...body.items)
     cursor = body.nextCursor
   }
-  expect(listed.map(({ id }) => id)).toEqual([asked.id, paid.id, closed.id])
+  expect(listed.map(({ id }) => id)).toEqual([paid.id, asked.id, closed.id])
   expect(JSON.stringify(listed)).not.toContain('4821')
   expect((await renter.get('/rentals?role=owner')).body.items).toEqual([])
   expect((await owner.get('/rentals?role=owner')).body.items).toHaveLength(3)

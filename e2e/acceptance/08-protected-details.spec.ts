@@ -1,4 +1,4 @@
-import { rentalApi } from '@slr/contract'
+import { rentalMoveApi } from '@slr/contract'
 import { expect, test } from '../support'
 import { approvedRental, doorCode, signAgreement, uploadPhoto } from '../support/rentals'
 
@@ -15,7 +15,7 @@ test('Check 8: protected details are hidden until the owner confirms payment', a
 
   await signAgreement(remy, rental)
   await signAgreement(olga, rental)
-  await remy.api(rentalApi.paymentProof, { params, body: { proofIds: [(await uploadPhoto(remy, 'proof')).id] } })
+  await remy.api(rentalMoveApi.payment_proof, { params, body: { proofIds: [(await uploadPhoto(remy, 'proof')).id] } })
   await olga.page.goto(`/app/rentals/${rental.id}`)
   await olga.page.getByRole('button', { name: 'Confirm payment' }).click()
   await expect(details).toHaveCount(0)
@@ -26,7 +26,7 @@ test('Check 8: protected details are hidden until the owner confirms payment', a
   await expect.poll(stored).toContain(rental.listingId)
   expect(await stored()).not.toContain(doorCode)
 
-  await olga.api(rentalApi.cancel, { params, body: {} })
+  await olga.api(rentalMoveApi.cancel, { params, body: {} })
   await expect(hiddenNote).toBeVisible()
   await expect(details).toHaveCount(0)
 })

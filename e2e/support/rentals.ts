@@ -1,4 +1,4 @@
-import { agreementApi, documentApi, listingApi, rentalApi, type BodyInput } from '@slr/contract'
+import { agreementApi, documentApi, listingApi, rentalApi, rentalMoveApi, type BodyInput } from '@slr/contract'
 import { addDays } from '@slr/rules'
 import type { Account } from '@slr/testkit'
 import { photo } from './checks'
@@ -30,7 +30,7 @@ export const postBike = async (owner: Account, fields: Partial<BodyInput<typeof 
 export const approvedRental = async (owner: Account, renter: Account) => {
   const listing = await postBike(owner)
   const { id } = await renter.api(rentalApi.create, { body: { listingId: listing.id, startDate: inDays(10), endDate: inDays(13) } })
-  return owner.api(rentalApi.approve, { params: { id }, body: {} })
+  return owner.api(rentalMoveApi.approve, { params: { id }, body: {} })
 }
 
 export const signAgreement = (signer: Account, { id, termsVersion }: { id: string, termsVersion: number }) =>

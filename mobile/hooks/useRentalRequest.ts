@@ -23,12 +23,8 @@ const wholeDay = (typed?: string) => daySchema.safeParse(typed).data
 // The dates stand at the top of a long form, so their error alone may be out of view.
 const warnOfDates = (message?: string) => message && toast.error(message)
 
-/** The request form of one listing, which cannot be sent until every required document is uploaded. */
-export const useRentalRequest = (listing: Listing, linkToken: string | undefined, picked: PickedDates) => {
-  const t = useTexts(rentalTexts)
-  const navigation = useNavigation()
-  const form = useZodForm(formSchema, { startDate: wholeDay(picked.startDate), endDate: wholeDay(picked.endDate), message: '' })
-
+/** The documents that a listing asks of this person. It is `blocked` until all of them are uploaded. */
+export const useRequiredDocuments = (listing: Listing) => {
   const uploads = {
     id: useUploads({ kind: 'id', max: FILES_PER_DOCUMENT }),
     license: useUploads({ kind: 'license', max: FILES_PER_DOCUMENT }),
@@ -37,13 +33,26 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
   const requiredDocs = documentsAskedOf(listing, useUser())
   const asked = requiredDocs.map((kind) => uploads[kind])
   const given = requiredDocSchema.options.filter((kind) => uploads[kind].ids.length > 0)
+  const blocked = missingDocuments(requiredDocs, given).length > 0 || asked.some(({ pending }) => pending)
+  return { uploads, requiredDocs, docIds: asked.flatMap(({ ids }) => ids), blocked }
+}
+
+/** The request form of one listing, which cannot be sent until every required document is uploaded. */
+export const useRentalRequest = (listing: Listing, linkToken: string | undefined, picked: PickedDates) => {
+  const t = useTexts(rentalTexts)
+  const navigation = useNavigation()
+  const form = useZodForm(formSchema, { startDate: wholeDay(picked.startDate), endDate: wholeDay(picked.endDate), message: '' })
+
+  const { docIds, ...documents } = useRequiredDocuments(listing)
 
   const send = useAction((typed: Typed) => rentalService.request({
     ...typed,
     listingId: listing.id,
     linkToken,
-    docIds: asked.flatMap(({ ids }) => ids),
+    docIds,
     totalMinor: quoteRental(listing, typed).totalMinor,
+    depositMinor: listing.depositMinor,
+    listingUpdatedAt: listing.updatedAt,
   }), {
     form,
     success: t('sent'),
@@ -56,9 +65,7 @@ export const useRentalRequest = (listing: Listing, linkToken: string | undefined
 
   return {
     form,
-    uploads,
-    requiredDocs,
-    blocked: missingDocuments(requiredDocs, given).length > 0 || asked.some(({ pending }) => pending),
+    ...documents,
     busy: send.busy,
     submit: form.handleSubmit(send.run, (errors) => warnOfDates((errors.startDate ?? errors.endDate) && t('chooseDates'))),
   }

@@ -27,6 +27,7 @@ import ReviseLoanScreen from '@/screens/loans/ReviseLoanScreen'
 import NewsScreen from '@/screens/notifications/NewsScreen'
 import NotificationSettingsScreen from '@/screens/notifications/NotificationSettingsScreen'
 import RemindersScreen from '@/screens/notifications/RemindersScreen'
+import RentalOfferScreen from '@/screens/rentals/RentalOfferScreen'
 import RentalRequestScreen from '@/screens/rentals/RentalRequestScreen'
 import RentalScreen from '@/screens/rentals/RentalScreen'
 import TrackerArchiveScreen from '@/screens/tracker/TrackerArchiveScreen'
@@ -66,6 +67,7 @@ export const screens: Screens = {
   Notifications: NewsScreen,
   NotificationSettings: NotificationSettingsScreen,
   Reminders: RemindersScreen,
+  RentalOffer: RentalOfferScreen,
   RentalRequest: RentalRequestScreen,
   Rental: RentalScreen,
   TrackerArchive: TrackerArchiveScreen,

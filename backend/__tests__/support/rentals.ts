@@ -13,7 +13,7 @@ export const rentalStory = async (server, listingFields = {}, ownerFields = {}) 
   const request = (fields = {}, by = renter) => by.post('/rentals', { listingId: listing.id, startDate: inDays(10), endDate: inDays(13), ...fields })
   const read = async (id) => (await renter.get(`/rentals/${id}`).expect(200)).body
 
-  const post = (by, path) => ({ id }) => by.post(`/rentals/${id}/${path}`).expect(200)
+  const post = (by, path, body) => ({ id }) => by.post(`/rentals/${id}/${path}`, body).expect(200)
   const moves = {
     approved: post(owner, 'approve'),
     agreement_signed: async ({ id, termsVersion }) => {
@@ -26,7 +26,7 @@ export const rentalStory = async (server, listingFields = {}, ownerFields = {}) 
     handover: post(owner, 'handover'),
     receipt_confirmed: post(renter, 'confirm-receipt'),
     returned: post(renter, 'returned'),
-    closed: post(owner, 'close'),
+    closed: post(owner, 'close', { depositKeptMinor: 0 }),
   }
 
   const advance = async (id, step) => {

@@ -5,18 +5,14 @@ import * as devices from '@/services/notification/devices'
 import { listUpcoming } from '@/services/reminder/listUpcoming'
 import * as nudges from '@/services/reminder/nudge'
 import * as overdue from '@/services/reminder/setRecurringOverdue'
-import { findRental } from '@/services/rental/findRental'
 import type { Handler } from './handler'
 
 type Api = typeof reminderApi
 
 export const nudgeLoan: Handler<Api['nudgeLoan']> = async ({ tx, user, params }) => presentLoan(await nudges.nudgeLoan(tx, params.id, user._id), user._id)
 
-export const nudgeRental: Handler<Api['nudgeRental']> = async ({ tx, user, params }) => {
-  const rental = await findRental(params.id, user._id, tx)
-  await nudges.nudge(tx, rental, user._id)
-  return presentRental(rental, user._id)
-}
+export const nudgeRental: Handler<Api['nudgeRental']> = async ({ tx, user, params }) =>
+  presentRental(await nudges.nudgeRental(tx, params.id, user._id), user._id)
 
 export const setRecurringOverdue: Handler<Api['setRecurringOverdue']> = async ({ tx, user, params, body }) =>
   presentLoan(await overdue.setRecurringOverdue(tx, params.id, user._id, body.enabled), user._id)

@@ -1,26 +1,46 @@
 import type { rentalApi } from '@slr/contract'
-import type { RentalCommand } from '@slr/rules'
+import { paidRent, type RentalMove, type RentalMoveRequest } from '@slr/rules'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { presentRental, presentRentals } from '@/presenters/rental'
-import { findRental, listRentals } from '@/services/rental/findRental'
+import { rentalStatementCsv, rentalStatementPdf, rentReceiptPdf } from '@/presenters/statement/rentalStatement'
+import { readHistory } from '@/services/loan/readHistory'
+import { listRentals, readRental } from '@/services/rental/findRental'
 import { moveRental } from '@/services/rental/moveRental'
-import { requestRental } from '@/services/rental/requestRental'
+import { offerRental, requestRental } from '@/services/rental/requestRental'
 import type { Handler } from './handler'
 
-export const request: Handler<typeof rentalApi.create> = async ({ tx, user, body }) => presentRental(await requestRental(tx, user, body), user._id)
+type Api = typeof rentalApi
 
-export const list: Handler<typeof rentalApi.list> = async ({ user, query }) => presentRentals(await listRentals(user._id, query), user._id)
+export const request: Handler<Api['create']> = async ({ tx, user, body }) => presentRental(await requestRental(tx, user, body), user._id)
 
-export const get: Handler<typeof rentalApi.get> = async ({ user, params }) => presentRental(await findRental(params.id, user._id), user._id)
+export const offer: Handler<Api['offer']> = async ({ tx, user, body }) => presentRental(await offerRental(tx, user, body), user._id)
 
-interface MoveCall<Action> {
-  tx: Tx
-  user: UserRecord
-  params: { id: string }
-  body: Omit<RentalCommand & { action: Action }, 'action'>
+export const list: Handler<Api['list']> = async ({ user, query }) => presentRentals(await listRentals(user._id, query), user._id)
+
+export const get: Handler<Api['get']> = async ({ user, params }) => presentRental(await readRental(params.id, user._id), user._id)
+
+export const ledger: Handler<Api['ledger']> = async ({ user, params }) => (await readRental(params.id, user._id)).ledger
+
+export const statement: Handler<Api['statement']> = async ({ user, params, query: { format, locale }, language, res }) => {
+  const rental = await presentRental(await readRental(params.id, user._id), user._id)
+  const file = format === 'csv' ? rentalStatementCsv(rental, language, locale) : await rentalStatementPdf(rental, language, await readHistory(rental.id))
+  res.attachment(`rental-${rental.today}.${format}`).send(file)
 }
 
-/** The handler of one action, whose body is the rest of its command. */
-export const move = <Action extends RentalCommand['action']>(action: Action) => async ({ tx, user, params, body }: MoveCall<Action>) =>
-  presentRental(await moveRental(tx, params.id, user, { ...body, action } as RentalCommand), user._id)
+export const rentReceipt: Handler<Api['rentReceipt']> = async ({ user, params, language, res }) => {
+  const rental = await presentRental(await readRental(params.id, user._id), user._id)
+  const rent = paidRent(rental, params.index)
+  const file = await rentReceiptPdf(rental, rent, language)
+  res.attachment(`receipt-${rent.startDate}.pdf`).send(file)
+}
+
+interface MoveCall {
+  tx: Tx
+  user: UserRecord
+  params: { id: string, index?: string }
+  body: RentalMoveRequest['body']
+}
+
+export const move = (action: RentalMove) => async ({ tx, user, params: { id, index = '' }, body }: MoveCall) =>
+  presentRental(await moveRental(tx, user, { id, action, index: /^\d+$/.test(index) ? Number(index) : undefined, body }), user._id)

@@ -1,48 +1,98 @@
 import { Schema } from 'mongoose'
-import type { Attachment, ListingType } from '@slr/contract'
-import type { RentalFacts } from '@slr/rules'
+import {
+  billingSchema,
+  depositOutcomeSchema,
+  listingTypeSchema,
+  periodSchema,
+  rentalOutcomeSchema,
+  rentalRoleSchema,
+  rentalSteps,
+  settlementAnswerSchema,
+  type Attachment,
+} from '@slr/contract'
+import type { StoredRental } from '@slr/rules'
 import { Deal, type DealRecord } from './Deal'
 
-/** A rental keeps its own copy of the listing's terms, so that it outlives any edit or deletion. */
-export interface RentalRecord extends DealRecord, RentalFacts {
+export interface RentalRecord extends DealRecord, StoredRental {
   kind: 'rental'
   listingId: string
-  title: string
-  type: ListingType
   photoKey: string
-  locationText: string
   message: string
-  docIds: string[]
-  /** One for each document, proof and receipt. */
-  attachments: Attachment[]
+  /** What the renter sent because the listing requires it. */
+  documents: Attachment[]
+  /** The link of an offer that nobody has claimed yet. */
+  invite?: { id: string, token: string, expiresAt: Date }
+  /** Where it stands in its parties' lists. */
+  place: number
 }
 
+const text = { type: String, required: true }
+const whole = { type: Number, required: true }
+const oneOf = (values: readonly string[], required = false) => ({ type: String, enum: values, required })
+const part = (fields: object) => new Schema(fields, { _id: false })
+const files = [part({ id: text, kind: text, contentType: text })]
+const by = oneOf(rentalRoleSchema.options, true)
+
 const schema = new Schema<RentalRecord>({
-  listingId: String,
-  ownerId: String,
+  listingId: text,
+  ownerId: text,
   renterId: String,
-  title: String,
-  type: String,
+  title: text,
+  type: oneOf(listingTypeSchema.options, true),
   photoKey: String,
   locationText: String,
-  startDate: String,
-  endDate: String,
-  priceMinor: Number,
-  currency: String,
-  period: String,
-  totalMinor: Number,
-  depositMinor: Number,
-  step: String,
-  outcome: String,
-  paymentDisputed: Boolean,
-  depositOutcome: String,
+  startDate: text,
+  endDate: text,
+  pickUpTime: String,
+  returnTime: String,
+  houseRules: String,
+  priceMinor: whole,
+  currency: text,
+  period: oneOf(periodSchema.options, true),
+  billing: oneOf(billingSchema.options, true),
+  rentDay: Number,
+  lateFeeMinor: whole,
+  graceDays: whole,
+  rentChanges: [part({ from: text, priceMinor: whole })],
+  totalMinor: whole,
+  depositMinor: whole,
+  rents: [part({ id: whole, startDate: text, endDate: text })],
+  ledger: { type: Object, required: true },
+  step: oneOf(rentalSteps, true),
+  outcome: oneOf(rentalOutcomeSchema.options),
+  offered: Boolean,
+  invite: part({ id: text, token: text, expiresAt: Date }),
+  requestedOn: text,
+  answerBy: text,
+  datesTaken: Boolean,
+  handedOverOn: String,
+  handoverDisputed: Boolean,
+  returnedBy: oneOf(rentalRoleSchema.options),
+  proposal: part({ id: text, by, endDate: String, priceMinor: Number, from: String, note: String }),
+  conditions: [part({ at: oneOf(['handover', 'return'], true), by, on: text, note: String, files })],
+  settlement: part({
+    by,
+    on: text,
+    keptMinor: whole,
+    towardRentMinor: whole,
+    returnedMinor: whole,
+    note: String,
+    files,
+    answer: oneOf(settlementAnswerSchema.options),
+    answerNote: String,
+    answerFiles: files,
+  }),
+  depositOutcome: oneOf(depositOutcomeSchema.options),
+  settledOutside: Boolean,
   closingNote: String,
+  departed: oneOf(rentalRoleSchema.options),
+  departedOn: String,
   message: String,
-  docIds: [String],
-  proofIds: [String],
-  receiptIds: [String],
-  attachments: [{ _id: false, id: String, kind: String, contentType: String }],
+  documents: files,
+  receipts: files,
+  place: whole,
 }, { autoIndex: false, autoCreate: false })
 schema.index({ listingId: 1, open: 1, renterId: 1 })
+schema.index({ parties: 1, place: 1, _id: 1 })
 
 export const Rental = Deal.discriminator<RentalRecord>('rental', schema)

@@ -11,6 +11,9 @@ export interface ReservationRecord extends DateRange {
   /** The outside calendar that the dates were imported from. */
   feedId?: string
   freeFrom: string
+  /** Handed over and not returned, so it stays taken through today in its zone, however late. */
+  out?: boolean
+  timeZone?: string
 }
 
 const schema = new Schema<ReservationRecord>({
@@ -21,6 +24,8 @@ const schema = new Schema<ReservationRecord>({
   startDate: String,
   endDate: String,
   freeFrom: String,
+  out: Boolean,
+  timeZone: String,
 })
 schema.index({ listingId: 1, freeFrom: 1 })
 

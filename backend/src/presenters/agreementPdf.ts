@@ -22,7 +22,7 @@ const signatureFacts = ({ typedName, signedAt, consent, textHash }: Signature, l
 })
 
 /** The agreement with its signatures, followed by the text of any that was given in another language. */
-export const presentAgreementPdf = ({ deal, users, termsVersion, text, signatures }: AgreementView, language: Language) => {
+export const presentAgreementPdf = ({ deal, users, termsVersion, text, signatures, ended }: AgreementView, language: Language) => {
   const headingFor = (key: 'signatureOf' | 'otherText', userId: string) => heading(agreementTexts(language, key, { name: partyName(users, userId, language) }))
 
   return renderPdf({
@@ -32,6 +32,7 @@ export const presentAgreementPdf = ({ deal, users, termsVersion, text, signature
     language,
     blocks: [
       ...termsVersion < deal.termsVersion ? [paragraph(agreementTexts(language, 'voided'))] : [],
+      ...ended ? [paragraph(agreementTexts(language, `ended_${ended}`))] : [],
       ...sectionsOf(text),
       ...deal.parties.flatMap((id) => {
         const signature = signatures.find(({ userId }) => userId === id)

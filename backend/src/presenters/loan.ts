@@ -7,6 +7,7 @@ import { loanFactsAt, partyIn, roleIn } from '@/services/loan/findLoan'
 import type { BriefLoan } from '@/services/loan/listLoans'
 import { withDeparture } from '@/services/loan/moveLoan'
 import { planReversal, planSettleUp } from '@/services/loan/settleUp'
+import { readRentBalances } from '@/services/rental/rentBalances'
 import { recallUsers } from '@/services/user/directory'
 import { mapPage } from '@/utils/paging'
 import { linkUrl } from './link'
@@ -90,8 +91,8 @@ const balanceOf = (loan: BriefLoan, viewerId: string) => ({
 })
 
 export const presentTotals = async (loans: BriefLoan[], viewerId: string): Promise<LoanTotals> => {
-  const users = await recallUsers(loans.flatMap((loan) => loan.parties))
-  const balances = loans.map((loan) => balanceOf(loan, viewerId))
+  const balances = [...loans.map((loan) => balanceOf(loan, viewerId)), ...await readRentBalances(viewerId)]
+  const users = await recallUsers(balances.map(({ otherId }) => otherId))
   return {
     currencies: totalBalances(balances).map(({ group: _everyone, ...sums }) => sums),
     people: totalBalances(balances, ({ otherId }) => otherId).map(({ group, ...sums }) => ({ ...sums, person: partyProfileIn(users, group) })),
@@ -115,14 +116,15 @@ const presentSettling = (loans: BriefLoan[], viewerId: string) => {
   }
 }
 
-export const presentBalance = ({ person, loans }: { person: UserRecord, loans: BriefLoan[] }, viewerId: string): Balance => {
+export const presentBalance = async ({ person, loans }: { person: UserRecord, loans: BriefLoan[] }, viewerId: string): Promise<Balance> => {
+  const rents = (await readRentBalances(viewerId)).filter(({ otherId }) => otherId === person._id)
   const users = new Map([[person._id, person]])
   const counted = loans.filter((loan) => isBeingCollected(loan) || loan.settleUp)
   const setOffs = new Map(loans.flatMap(({ summary, headline: { currency } }) => (summary.setOffs ?? []).map(({ id, on }) =>
     [id, { id, on, currency, amountMinor: planReversal(loans, viewerId, id).amountMinor }] as const)))
   return {
     person: partyProfileIn(users, person._id),
-    currencies: totalBalances(counted.map((loan) => balanceOf(loan, viewerId))).map(({ group: _everyone, ...sums }) =>
+    currencies: totalBalances([...counted.map((loan) => balanceOf(loan, viewerId)), ...rents]).map(({ group: _everyone, ...sums }) =>
       ({ ...sums, ...presentSettling(loans.filter(({ headline }) => headline.currency === sums.currency), viewerId) })),
     setOffs: [...setOffs.values()],
     loans: loans.map((loan) => presentRow(loan, viewerId, users)),

@@ -1,67 +1,144 @@
 import type { Page, Rental, RentalSummary } from '@slr/contract'
-import { dayIn, isRentalOpen, quoteRental, rentalActions, rentalOutcome, rentalTurns } from '@slr/rules'
+import {
+  depositOf,
+  depositOutcomeOf,
+  dueTurns,
+  entriesOf,
+  heldByOwner,
+  isRentalLate,
+  isRentalLive,
+  isRentalOpen,
+  mayNudge,
+  moveInLeft,
+  previewProposal,
+  quoteRental,
+  rentalFacts,
+  rentalMoves,
+  rentInstallments,
+  rentOn,
+  type RentalFacts,
+} from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { UserRecord } from '@/models/User'
 import type { Shown } from '@/services/deal/listDeals'
 import { roleIn } from '@/services/rental/findRental'
+import { countRivals } from '@/services/rental/listingRentals'
 import { readProtectedDetails } from '@/services/rental/readProtectedDetails'
+import { isStillOut } from '@/services/reservation/reservations'
 import { recallUsers } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
-import { mapPage } from '@/utils/paging'
-import { profileIn } from './user'
+import { linkUrl } from './link'
+import { partyProfileIn } from './user'
 
-const summarise = (rental: Shown<RentalRecord>, viewerId: string, users: Map<string, UserRecord>, today: string): RentalSummary => {
-  const role = roleIn(rental, viewerId)
+type Facts = RentalFacts<Shown<RentalRecord>>
+
+const isUnderReview = ({ rental, state }: Facts, viewerId: string) => state === 'requested' && rental.ownerId === viewerId
+
+const summarise = async (facts: Facts, viewerId: string, users: Map<string, UserRecord>): Promise<RentalSummary> => {
+  const { rental, standing, today } = facts
   return {
     id: rental._id,
     listingId: rental.listingId,
     ownerId: rental.ownerId,
     renterId: rental.renterId,
-    role,
-    owner: profileIn(users, rental.ownerId),
-    renter: profileIn(users, rental.renterId),
+    role: roleIn(rental, viewerId),
+    owner: partyProfileIn(users, rental.ownerId),
+    renter: rental.renterId ? partyProfileIn(users, rental.renterId) : undefined,
     title: rental.title,
     type: rental.type,
     photoKey: rental.photoKey,
-    locationText: rental.locationText,
     startDate: rental.startDate,
     endDate: rental.endDate,
-    timeZone: rental.timeZone,
     priceMinor: rental.priceMinor,
+    rentMinor: rentOn(rental, today),
     currency: rental.currency,
     period: rental.period,
-    periods: quoteRental(rental, rental).periods,
+    billing: rental.billing,
     totalMinor: rental.totalMinor,
     depositMinor: rental.depositMinor,
     termsVersion: rental.termsVersion,
-    signedBy: rental.signedBy,
     step: rental.step,
-    outcome: rentalOutcome(rental, today),
-    paymentDisputed: rental.paymentDisputed,
-    depositOutcome: rental.depositOutcome,
-    closingNote: rental.closingNote,
-    message: rental.message,
-    docIds: rental.docIds,
-    proofIds: rental.proofIds,
-    receiptIds: rental.receiptIds,
-    agreementId: rental._id,
-    actions: rentalActions(rental, role, today),
-    waitingFor: rentalTurns(rental, today).map((turn) => turn.role),
+    outcome: rental.outcome,
+    open: isRentalOpen(facts),
+    offered: !!rental.offered,
+    late: isRentalLate(rental, today),
+    rivals: isUnderReview(facts, viewerId) ? await countRivals(rental) : undefined,
+    balanceMinor: rental.outcome ? 0 : standing.balanceMinor,
+    overdueMinor: standing.overdueMinor,
+    next: standing.next,
+    waitingFor: [...new Set(dueTurns(rentalMoves.turns(facts)).map(({ role }) => role))],
     createdAt: rental.createdAt.toISOString(),
     updatedAt: rental.updatedAt.toISOString(),
   }
 }
 
-export const presentRental = async (rental: RentalRecord, viewerId: string): Promise<Rental> => {
-  const [users, protectedDetails] = await Promise.all([recallUsers(rental.parties), readProtectedDetails(rental)])
-  const today = dayIn(clock.now(), rental.timeZone)
-  const seesDocuments = viewerId === rental.renterId || isRentalOpen(rental, today)
-  const attachments = rental.attachments.filter(({ id }) => seesDocuments || !rental.docIds.includes(id))
-  return { ...summarise(rental, viewerId, users, today), attachments, protectedDetails }
+const filesOf = (facts: Facts, viewerId: string) => {
+  const { rental: { documents, receipts: added, ledger, renterId }, standing } = facts
+  const proofs = standing.payments.flatMap(({ files }) => files)
+  const receipts = [...added, ...entriesOf(ledger, 'attached').flatMap(({ paymentId, files }) => (paymentId ? [] : files))]
+  const opened = [...viewerId === renterId || isRentalLive(facts) ? documents : [], ...proofs, ...receipts]
+  const idsOf = (files: { id: string }[]) => [...new Set(files.map(({ id }) => id))]
+  return {
+    docIds: idsOf(documents),
+    proofIds: idsOf(proofs),
+    receiptIds: idsOf(receipts),
+    attachments: [...new Map(opened.map((file) => [file.id, file])).values()],
+  }
 }
 
-export const presentRentals = async (page: Page<Shown<RentalRecord>>, viewerId: string) => {
-  const users = await recallUsers(page.items.flatMap((rental) => rental.parties))
+/** A rental as one of its parties sees it. */
+export const presentRental = async (facts: Facts, viewerId: string): Promise<Rental> => {
+  const { rental, standing, state, today } = facts
+  const [users, protectedDetails, stillOut] = await Promise.all([
+    recallUsers(rental.parties),
+    readProtectedDetails(rental),
+    isUnderReview(facts, viewerId) ? isStillOut(rental.listingId, today) : undefined,
+  ])
+  const summary = await summarise(facts, viewerId, users)
+  const { proposal, invite } = rental
+  const turns = rentalMoves.turns(facts)
+  return {
+    ...standing,
+    ...summary,
+    ...filesOf(facts, viewerId),
+    installments: rentInstallments(facts),
+    deposit: depositOf(standing),
+    moveInMinor: moveInLeft(standing),
+    heldMinor: heldByOwner(facts),
+    locationText: rental.locationText,
+    timeZone: rental.timeZone,
+    periods: quoteRental(rental, rental).periods,
+    rentDay: rental.rentDay,
+    lateFeeMinor: rental.lateFeeMinor,
+    graceDays: rental.graceDays,
+    rentChanges: rental.rentChanges,
+    pickUpTime: rental.pickUpTime,
+    returnTime: rental.returnTime,
+    houseRules: rental.houseRules,
+    signedBy: rental.signedBy,
+    paymentDisputed: state === 'agreement_signed' && standing.payments.some(({ disputed }) => disputed),
+    handoverDisputed: !!rental.handoverDisputed,
+    datesTaken: !!rental.datesTaken,
+    stillOut,
+    proposal: proposal && { ...proposal, ...previewProposal(rental, proposal, today) },
+    conditions: rental.conditions,
+    settlement: rental.settlement,
+    depositOutcome: depositOutcomeOf(rental),
+    closingNote: rental.closingNote,
+    message: rental.message,
+    protectedDetails,
+    agreementId: rental.renterId && rental._id,
+    invite: invite && !rental.outcome
+      ? { token: invite.token, url: linkUrl({ kind: 'invite', token: invite.token }), expiresAt: invite.expiresAt.toISOString() }
+      : undefined,
+    actions: rentalMoves.actions(facts, summary.role, { suspended: !!users.get(viewerId)?.suspendedAt }),
+    turns: dueTurns(turns).map(({ role, turn }) => ({ role, turn })),
+    canNudge: mayNudge(turns, summary.role),
+  }
+}
+
+export const presentRentals = async ({ items, nextCursor }: Page<Shown<RentalRecord>>, viewerId: string) => {
+  const users = await recallUsers(items.flatMap((rental) => rental.parties))
   const now = clock.now()
-  return mapPage(page, (rental) => summarise(rental, viewerId, users, dayIn(now, rental.timeZone)))
+  return { items: await Promise.all(items.map((rental) => summarise(rentalFacts(rental, now), viewerId, users))), nextCursor }
 }

@@ -5,6 +5,7 @@ import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { refileListings } from './migrations/refileListings'
 import { respellAddresses } from './migrations/respellAddresses'
+import { rentalLedgers } from './migrations/rentalLedgers'
 import { sealSecrets } from './migrations/sealSecrets'
 import { saveInvitedListings } from './migrations/saveInvitedListings'
 import { storeCharges } from './migrations/storeCharges'
@@ -22,6 +23,7 @@ const toFormat3 = inOrder([
   respellAddresses,
   sealSecrets,
   addStayTerms,
+  rentalLedgers,
   indexListingDates,
   saveInvitedListings,
   nameAuditSubjects,

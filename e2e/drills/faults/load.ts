@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { WebSocket } from 'ws'
-import { authApi, documentApi, listingApi, loanApi, loanMoveApi, rentalApi } from '@slr/contract'
+import { authApi, documentApi, listingApi, loanApi, loanMoveApi, rentalApi, rentalMoveApi } from '@slr/contract'
 import { addDays } from '@slr/rules'
 import { photo } from '../../support/checks'
 import { requestAndRepay } from '../../support/loanLife'
@@ -28,7 +28,7 @@ export const raceForDates = async (owner, renters, isBusy) => {
   while (isBusy() && races.length < 40) {
     const startDate = addDays(today(), 2 + races.length * 3)
     const requests = await Promise.all(renters.map(({ api }) => api(rentalApi.create, { body: { listingId, startDate, endDate: addDays(startDate, 3) } })))
-    const outcomes = await Promise.allSettled(requests.map(({ id }) => owner.api(rentalApi.approve, { params: { id } })))
+    const outcomes = await Promise.allSettled(requests.map(({ id }) => owner.api(rentalMoveApi.approve, { params: { id } })))
     races.push({ won: outcomes.flatMap(({ value }) => value?.id ?? []), refused: outcomes.flatMap(({ reason }) => reason?.status ?? []) })
     await sleep(600)
   }

@@ -1,42 +1,36 @@
-import type { Rental, RentalAction } from '@slr/contract'
+import type { RentalAction } from '@slr/contract'
+import { stepTurns, waitingMarks } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
 import { NudgeButton } from '@/components/notifications/NudgeButton'
 import { Notice, Stack, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
+import { useRentalWords } from '@/hooks/useRentalWords'
 import { useTexts } from '@/hooks/useTexts'
-import { rentalTexts } from '@/lang/rental'
 import { turnTexts } from '@/lang/rentalSteps'
-import { ActionButton } from './ActionButton'
-import { attachmentsOf, otherPerson } from './parts'
+import { LeadButtons } from './LeadButtons'
+import type { RentalProps } from './parts'
 
-interface NextStepProps {
-  rental: Rental
-}
-
-/** These have their buttons further down the screen. */
-const ELSEWHERE: RentalAction[] = ['cancel', 'reprice', 'add_receipt']
+const STEP_MOVES: RentalAction[] = ['handover', 'confirm_receipt', 'returned', 'undo_handover', 'handover_not_received', 'not_returned']
 
 /** What has to happen next, with the buttons of whoever's turn it is. */
-export const NextStep = ({ rental }: NextStepProps) => {
+export const NextStep = ({ rental }: RentalProps) => {
   const t = useTexts(turnTexts)
-  const words = useTexts(rentalTexts)
-  const format = useFormat()
-  const { id, step, role, waitingFor, actions, paymentDisputed, endDate, proofIds } = rental
-  if (step === 'closed') {
-    return null
-  }
-  const mine = waitingFor.includes(role)
-  return (
+  const { t: words, format, money, person, other } = useRentalWords(rental)
+  const { id, step, role, turns, offered, paymentDisputed, handoverDisputed, endDate, moveInMinor, settlement, canNudge } = rental
+  const isAnswering = settlement && !settlement.answer
+  const mine = step === 'receipt_confirmed' ? role === 'renter' : turns.some((waiting) => waiting.role === role && stepTurns.includes(waiting.turn))
+  const stage = offered && step === 'requested' ? 'offered' : isAnswering ? 'answering' : step
+  return stage !== 'closed' && (
     <Stack gap="sm">
-      <Text variant="small" color="muted">
-        {t(`${mine ? 'yours' : 'theirs'}_${step}`, { person: format.person(otherPerson(rental)), date: format.day(endDate) })}
-      </Text>
+      {(mine || !other?.deleted) && (
+        <Text variant="small" color="muted">
+          {t(`${mine ? 'yours' : 'theirs'}_${stage}`, { person, date: format.day(endDate), amount: money(moveInMinor) })}
+        </Text>
+      )}
       {paymentDisputed && <Notice tone="waiting" message={t('disputed')} />}
-      {step === 'payment_proof' && <Attachments items={attachmentsOf(rental, proofIds)} label={words('proof')} />}
-      {actions.filter((action) => !ELSEWHERE.includes(action)).map((action, index) => (
-        <ActionButton key={action} rental={rental} action={action} variant={mine && index === 0 ? 'primary' : 'secondary'} />
-      ))}
-      {!mine && <NudgeButton kind="rental" refId={id} />}
+      {handoverDisputed && <Notice tone="waiting" message={t('handoverDisputed')} />}
+      {step === 'payment_proof' && <Attachments items={waitingMarks(rental).flatMap(({ files }) => files)} label={words('proof')} />}
+      <LeadButtons rental={rental} also={STEP_MOVES} />
+      {canNudge && !mine && <NudgeButton kind="rental" refId={id} />}
     </Stack>
   )
 }

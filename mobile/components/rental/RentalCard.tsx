@@ -1,30 +1,30 @@
 import { memo } from 'react'
 import type { RentalSummary } from '@slr/contract'
+import { writeDates } from '@slr/rules'
 import { UnreadMark } from '@/components/conversation/UnreadMark'
 import { Card, Inline, Text } from '@/components/ui'
-import { useFormat } from '@/hooks/useFormat'
-import { useTexts } from '@/hooks/useTexts'
-import { rentalTexts } from '@/lang/rental'
+import { useRentalWords } from '@/hooks/useRentalWords'
 import { openDeal } from '@/navigation/navigate'
-import { writeDates } from './parts'
 import { RentalHeading } from './RentalHeading'
 import { RentalPill } from './RentalPill'
+import { RentalPrice } from './RentalPrice'
 
 interface RentalCardProps {
   rental: RentalSummary
 }
 
 export const RentalCard = memo(({ rental }: RentalCardProps) => {
-  const t = useTexts(rentalTexts)
-  const format = useFormat()
-  const { id, role, owner, renter, totalMinor, currency, waitingFor } = rental
+  const { t, format, money, person } = useRentalWords(rental)
+  const { id, role, waitingFor, rivals, next, billing, outcome } = rental
   return (
     <Card onPress={() => openDeal('rental', id)}>
       <RentalHeading {...rental}>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {role === 'renter' ? t('from_owner', { person: format.person(owner) }) : t('to_renter', { person: format.person(renter) })}
-        </Text>
+        <Text variant="small" color="muted" numberOfLines={1}>{t(role === 'renter' ? 'from_owner' : 'to_renter', { person })}</Text>
         <Text variant="small" color="muted">{writeDates(rental, format.locale)}</Text>
+        {billing === 'each_period' && !outcome && next?.dueDate && next.index > 0 && (
+          <Text variant="small">{t('nextRentOn', { amount: money(next.amountMinor), date: format.day(next.dueDate, 'short') })}</Text>
+        )}
+        {!!rivals && <Text variant="label" tone="waiting">{t('overlaps', { count: rivals })}</Text>}
       </RentalHeading>
       <Inline spread>
         <Inline>
@@ -32,7 +32,7 @@ export const RentalCard = memo(({ rental }: RentalCardProps) => {
           {waitingFor.includes(role) && <Text variant="label" color="primary">{t('yourTurn')}</Text>}
           <UnreadMark threadId={id} />
         </Inline>
-        <Text variant="title">{format.money(totalMinor, currency)}</Text>
+        <RentalPrice rental={rental} variant="title" />
       </Inline>
     </Card>
   )

@@ -1,16 +1,22 @@
 import type { RentalSummary } from '@slr/contract'
+import { rentalTermTexts } from '@slr/lang'
+import { rentalStatus } from '@slr/rules'
 import { Pill } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
-import { stepTexts } from '@/lang/rentalSteps'
 import type { Tone } from '@/theme'
 
-interface RentalPillProps {
-  rental: RentalSummary
+const TONES: Partial<Record<ReturnType<typeof rentalStatus>, Tone>> = {
+  requested: 'waiting',
+  offered: 'waiting',
+  closed: 'good',
+  declined: 'bad',
+  late: 'bad',
+  overdue: 'bad',
+  cancelled: 'neutral',
+  expired: 'neutral',
 }
 
-const TONES: Partial<Record<string, Tone>> = { requested: 'waiting', closed: 'good', declined: 'bad', cancelled: 'neutral', expired: 'neutral' }
-
-export const RentalPill = ({ rental: { step, outcome } }: RentalPillProps) => {
-  const t = useTexts(stepTexts)
-  return <Pill label={t(outcome ?? step)} tone={TONES[outcome ?? step] ?? 'active'} />
+export const RentalPill = ({ rental }: { rental: RentalSummary }) => {
+  const status = rentalStatus(rental)
+  return <Pill label={useTexts(rentalTermTexts)(status)} tone={TONES[status] ?? 'active'} />
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Listing } from '@slr/contract'
+import { rentalTermTexts } from '@slr/lang'
 import type { Availability } from '@slr/rules'
 import { DateField } from '@/components/form'
 import { RangeCalendar } from '@/components/listing/RangeCalendar'
@@ -20,13 +21,14 @@ interface RequestDatesProps {
 /** A request's dates and their price, with a calendar where some days are taken. */
 export const RequestDates = memo(({ form, listing, calendar }: RequestDatesProps) => {
   const t = useTexts(rentalTexts)
+  const term = useTexts(rentalTermTexts)
   const { dates, pickDates } = useRequestDates(form)
   const { startDate, endDate } = dates
   return (
     <Section title={t('dates')} icon="event">
       <View style={styles.dates}>
-        <DateField form={form} name="startDate" label={t('firstDay')} min={calendar?.today} style={styles.date} />
-        <DateField form={form} name="endDate" label={t('returnDay')} min={startDate ?? calendar?.today} style={styles.date} />
+        <DateField form={form} name="startDate" label={term('firstDay')} min={calendar?.today} style={styles.date} />
+        <DateField form={form} name="endDate" label={term('returnDay')} min={startDate ?? calendar?.today} style={styles.date} />
       </View>
       {!!calendar?.taken.length && <RangeCalendar key={startDate?.slice(0, 7)} {...calendar} value={dates} onChange={pickDates} />}
       <Text variant="small" color="muted">{t('datesHint')}</Text>

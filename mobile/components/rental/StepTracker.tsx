@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { rentalSteps, type Rental, type RentalStep } from '@slr/contract'
+import { rentalTermTexts } from '@slr/lang'
 import { rentalStepRoles } from '@slr/rules'
 import { Icon, Section, Text } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
@@ -19,6 +20,7 @@ interface StepProps {
 
 const Step = ({ step, number, state, who, children }: StepProps) => {
   const t = useTexts(stepTexts)
+  const name = useTexts(rentalTermTexts)(step)
   const styles = useStyles()
   const { colors } = useTheme()
   const last = number === rentalSteps.length
@@ -34,8 +36,8 @@ const Step = ({ step, number, state, who, children }: StepProps) => {
       </View>
       <View style={[styles.body, !last && styles.spaced]}>
         <View style={styles.line}>
-          <Text role="heading" aria-level={3} aria-label={t(`step${state}`, { step: t(step) })} variant={state === 'Next' ? 'strong' : 'body'} color={state === 'Later' ? 'muted' : 'text'}>
-            {t(step)}
+          <Text role="heading" aria-level={3} aria-label={t(`step${state}`, { step: name })} variant={state === 'Next' ? 'strong' : 'body'} color={state === 'Later' ? 'muted' : 'text'}>
+            {name}
           </Text>
           <Text variant="caption" color="muted">{who}</Text>
         </View>
@@ -59,11 +61,12 @@ export const StepTracker = ({ rental, children }: StepTrackerProps) => {
   const completed = rentalSteps.indexOf(rental.step) + 1
 
   const whoTakes = (step: RentalStep) => {
-    const [role, second] = rentalStepRoles(step)
+    const [role, second] = rentalStepRoles(step, rental.offered)
     if (!role || second) {
       return t('both')
     }
-    return role === rental.role ? common('you') : format.person(rental[role])
+    const party = rental[role]
+    return role === rental.role ? common('you') : party ? format.person(party) : ''
   }
 
   return (

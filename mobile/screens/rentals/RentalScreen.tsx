@@ -1,10 +1,10 @@
 import { ReportAndBlock } from '@/components/badges'
 import { ChatShortcut } from '@/components/conversation/ChatShortcut'
-import { otherPerson } from '@/components/rental/parts'
 import { DealReads } from '@/components/DealReads'
 import { RentalDetail } from '@/components/rental/RentalDetail'
+import { RentalSummaryCard } from '@/components/rental/RentalSummaryCard'
 import { Pending, Screen } from '@/components/ui'
-import { useRental } from '@/hooks/useRentals'
+import { listedRental, useRental } from '@/hooks/useRentals'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
 import type { ScreenProps } from '@/navigation/types'
@@ -12,11 +12,13 @@ import type { ScreenProps } from '@/navigation/types'
 const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
   const t = useTexts(rentalTexts)
   const query = useRental(id)
-  const { data: rental } = query
-  const actions = rental && <><ChatShortcut threadId={id} /><ReportAndBlock person={otherPerson(rental)} /></>
+  const { data: rental, error } = query
+  const summary = rental ?? (error ? undefined : listedRental(id))
+  const other = summary?.role === 'owner' ? summary.renter : summary?.owner
   return (
-    <Screen title={t('rental')} actions={actions} onRefresh={query.refetch}>
+    <Screen title={t('rental')} actions={other && <><ChatShortcut threadId={id} /><ReportAndBlock person={other} /></>} onRefresh={query.refetch}>
       <DealReads kind="rental" id={id} />
+      {summary && <RentalSummaryCard rental={summary} />}
       {rental ? <RentalDetail key={id} rental={rental} /> : <Pending query={query} />}
     </Screen>
   )

@@ -33,6 +33,7 @@ export const agreementSchema = z.object({
   /** Earlier versions that someone had signed, newest first. */
   voidedVersions: z.array(z.int()),
   /** Set where this is an earlier version, whose signatures no longer count. */
+  ended: z.enum(['declined', 'cancelled', 'expired']).optional().describe('Its loan or rental ended early, so it is not in force'),
   voided: z.boolean(),
 }).meta({ id: 'Agreement' })
 export type Agreement = z.infer<typeof agreementSchema>

@@ -21,12 +21,14 @@ export const turnSchema = z.enum([
   'review_terms',
   'review_settle_up',
   'review_rental',
+  'review_rental_offer',
   'sign_agreement',
   'prove_payment',
   'hand_over',
   'confirm_receipt',
   'return_rental',
   'close_rental',
+  'answer_deposit',
 ])
 export type Turn = z.infer<typeof turnSchema>
 

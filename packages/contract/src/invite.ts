@@ -28,7 +28,7 @@ export const inviteApi = {
     path: '/invites/:token/claim',
     access: 'member',
     summary: 'Claim an invite: join its loan, or gain entry to its listing',
-    response: z.object({ kind: dealKindSchema, refId: idSchema }),
+    response: z.object({ kind: dealKindSchema, refId: idSchema, rentalId: idSchema.optional().describe('Where the link was an owner’s offer') }),
   }),
   withdraw: endpoint({ method: 'delete', path: '/invites/:token', access: 'member', summary: 'Withdraw your invite, which cancels its loan or ends its way into a listing' }),
   createForListing: endpoint({

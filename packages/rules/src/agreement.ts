@@ -3,7 +3,7 @@ import { daysBetween, formatDay } from './calendar'
 import { agreedCharges, sumOf } from './ledger'
 import { formatRate, type LoanRecord } from './loan'
 import { formatMoney } from './money'
-import { quoteRental, type RentalFacts } from './rental'
+import { isPaidEachPeriod, quoteRental, type StoredRental } from './rental'
 
 type Key = Parameters<typeof agreementTexts>[1]
 
@@ -83,27 +83,48 @@ export const loanAgreementText = (loan: LoanRecord, names: { lender: string, bor
   return compose(language, 'loanTitle', loan.timeZone, sections.filter((section) => section !== false))
 }
 
-type RentalTerms = Pick<RentalFacts, 'startDate' | 'endDate' | 'priceMinor' | 'period' | 'depositMinor' | 'currency'>
-  & { title: string, locationText: string, timeZone: string }
+const rentLines = (rental: StoredRental, { t, money, day }: ReturnType<typeof wordsFor>) => {
+  const { period, rentDay, graceDays, lateFeeMinor } = rental
+  const [price, total] = [money(rental.priceMinor), money(rental.totalMinor)]
+  if (!isPaidEachPeriod(rental)) {
+    return [t(period, { count: quoteRental(rental, rental).periods, price, total })]
+  }
+  const [first] = agreedCharges(rental.ledger)
+  return [
+    t(period === 'week' ? 'rentEachWeek' : 'rentEachMonth', { price }),
+    ...rentDay ? [t('rentDay', { day: rentDay })] : [],
+    ...rental.rentChanges.map(({ from, priceMinor }) => t('newRent', { date: day(from), price: money(priceMinor) })),
+    t('partPeriod'),
+    t('rentTotal', { first: money(first?.amountMinor ?? 0), total }),
+    lateFeeMinor > 0 ? t('rentFee', { count: graceDays, fee: money(lateFeeMinor) }) : t('noFee'),
+  ]
+}
 
 /** A rental's agreement as plain text. It never holds the protected details. */
-export const rentalAgreementText = (rental: RentalTerms, names: { owner: string, renter: string }, language: Language) => {
-  const { t, money, day } = wordsFor(language, rental.currency)
-  const { periods, totalMinor } = quoteRental(rental, rental)
+export const rentalAgreementText = (rental: StoredRental, names: { owner: string, renter: string }, language: Language) => {
+  const words = wordsFor(language, rental.currency)
+  const { t, money, day } = words
+  const { startDate, endDate, pickUpTime, returnTime, houseRules, depositMinor } = rental
+  const paidMinor = sumOf(rental.ledger.entries, (entry) => (entry.type === 'paid' && entry.source === 'prior' ? entry.amountMinor : 0))
+  // A blank line would start a section, and so let the rules pass for other terms.
+  const rules = houseRules?.split('\n').filter((line) => line.trim() !== '') ?? []
 
   return compose(language, 'rentalTitle', rental.timeZone, [
     ['partiesHeading', t('owner', { name: names.owner }), t('renter', { name: names.renter })],
     [
       'rentalHeading',
       t('subject', { title: rental.title, location: rental.locationText }),
-      t(rental.startDate === rental.endDate ? 'sameDay' : 'dates', { start: day(rental.startDate), end: day(rental.endDate) }),
+      t(startDate === endDate ? 'sameDay' : 'dates', { start: day(startDate), end: day(endDate) }),
+      ...pickUpTime ? [t('pickUpTime', { time: pickUpTime })] : [],
+      ...returnTime ? [t('returnTime', { time: returnTime })] : [],
     ],
     [
       'priceHeading',
-      t(rental.period, { count: periods, price: money(rental.priceMinor), total: money(totalMinor) }),
-      rental.depositMinor > 0 ? t('deposit', { deposit: money(rental.depositMinor) }) : t('noDeposit'),
-      t('order'),
+      ...rentLines(rental, words),
+      depositMinor > 0 ? t('deposit', { deposit: money(depositMinor) }) : t('noDeposit'),
+      paidMinor > 0 ? t('alreadyPaid', { amount: money(paidMinor) }) : t(isPaidEachPeriod(rental) ? 'orderEachPeriod' : 'order'),
     ],
+    ...rules.length > 0 ? [['rulesHeading', ...rules] satisfies [Key, ...string[]]] : [],
   ])
 }
 

@@ -1,4 +1,4 @@
-import type { LedgerStanding, Loan, Profile } from '@slr/contract'
+import type { Installment, LedgerStanding, Loan, Profile } from '@slr/contract'
 import { loanTexts, productTexts, type Language } from '@slr/lang'
 import { formatDay, formatMoney } from '@slr/rules'
 import { statementTexts } from '@/lang/statement'
@@ -10,6 +10,8 @@ export interface Statement<Deal extends StatedDeal = StatedDeal> {
   deal: Deal
   people: (Profile | undefined)[]
   language: Language
+  /** In place of a charge's number. */
+  nameOf?: (line: Installment) => string
 }
 
 export const wordsFor = ({ deal, language }: Statement) => ({

@@ -26,7 +26,7 @@ export const balanceBlocks = (statement: Statement, charged: Fact): PdfBlock[] =
 }
 
 const schedule = (statement: Statement): PdfBlock[] => {
-  const { deal } = statement
+  const { deal, nameOf } = statement
   const { t, term, money, day } = wordsFor(statement)
   const all: [title: string, amount: (line: (typeof deal.installments)[number]) => number, isShown?: boolean][] = [
     [term('amount'), (line) => line.amountMinor],
@@ -40,9 +40,9 @@ const schedule = (statement: Statement): PdfBlock[] => {
   const onRight = [...amounts.map(([title]) => title), t('status')].map((title) => ({ title, weight: 4, align: 'right' as const }))
   return [{ type: 'heading', text: term('installments') }, {
     type: 'table',
-    columns: [{ title: t('number'), weight: 1.5 }, { title: term('dueDate'), weight: 4 }, ...onRight],
+    columns: [nameOf ? { title: t('details'), weight: 6 } : { title: t('number'), weight: 1.5 }, { title: term('dueDate'), weight: 4 }, ...onRight],
     rows: deal.installments.map((line) =>
-      [String(line.index + 1), day(line.dueDate), ...amounts.map(([, amount]) => money(amount(line))), term(shownStatus(deal, line))]),
+      [nameOf?.(line) ?? String(line.index + 1), day(line.dueDate), ...amounts.map(([, amount]) => money(amount(line))), term(shownStatus(deal, line))]),
   }]
 }
 
@@ -52,7 +52,7 @@ const payments = (statement: Statement): PdfBlock[] => {
     const { paidOn, source, index, files, note, reason, claimed, amountMinor } = payment
     const details = [
       term(`source_${source}`),
-      index !== undefined && t('onInstallment', { number: index + 1 }),
+      index !== undefined && !statement.nameOf && t('onInstallment', { number: index + 1 }),
       claimed && t('firstEntered', { amount: money(claimed.amountMinor), date: day(claimed.paidOn) }),
       files.length > 0 && t('files', { count: files.length }),
       reason,

@@ -1,4 +1,4 @@
-import { Refusal, type DealKind, type Signature } from '@slr/contract'
+import { Refusal, type Agreement as Agreed, type DealKind, type Signature } from '@slr/contract'
 import { productTexts, type Language } from '@slr/lang'
 import { loanAgreementText, rentalAgreementText } from '@slr/rules'
 import { Agreement, agreementId } from '@/models/Agreement'
@@ -22,6 +22,7 @@ export interface AgreementView {
   text: string
   signatures: Signature[]
   canSign: boolean
+  ended?: Agreed['ended']
   voidedVersions: number[]
 }
 
@@ -76,6 +77,7 @@ export const readAgreement = async (id: string, userId: string, language: Langua
     text,
     signatures,
     canSign: isCurrent && !own && behaviourOf(deal.kind).canSign(deal, clock.now()),
+    ended: behaviourOf(deal.kind).outcome(deal, clock.now()),
     voidedVersions: signedVersions.filter((signed) => signed < deal.termsVersion),
   }
 }

@@ -14,13 +14,13 @@ import { decryptDocument } from './encryption'
 import { stampImage } from './stampImage'
 
 const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
-  const deals = await Deal.find({ _id: { $in: links.map(({ refId }) => refId) } }, { ledger: 0 }).lean()
+  const deals = await Deal.find({ _id: { $in: links.map(({ refId }) => refId) } }).lean()
   return links.map((link) => {
     const deal = deals.find(({ _id }) => _id === link.refId)
     const supportedId = supportedUserId(link.refId)
     const support = supportedId !== undefined
     const parties = support ? [supportedId] : deal?.parties ?? []
-    return { purpose: link.purpose, parties, open: deal ? behaviourOf(deal.kind).isOpen(deal, clock.now()) : false, support }
+    return { purpose: link.purpose, parties, open: deal ? behaviourOf(deal.kind).isLive(deal, clock.now()) : false, support }
   })
 }
 

@@ -6,6 +6,7 @@ import { keepListing } from '@/services/listing/savedListings'
 import { viewListing } from '@/services/listing/viewListing'
 import { joinLoan } from '@/services/loan/joinLoan'
 import { tellPerson } from '@/services/notification/tellPerson'
+import { joinRental } from '@/services/rental/requestRental'
 import { assertNotBlocked } from '@/services/safety'
 import { findInvite, isPaused } from './findInvite'
 
@@ -22,19 +23,24 @@ const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, u
 /** Spends an invite. Of rivals, one commits the write to it and the rest start over and find it claimed. */
 export const claimInvite = async (tx: Tx, userId: string, token: string) => {
   const { invite } = await findInvite(token, tx)
-  const { kind, refId } = invite
+  const { kind, refId, rentalId } = invite
+  const target = { kind, refId, ...rentalId && { rentalId } }
   // Its creator and its claimer know where it leads, so the app can take them there.
   if (invite.creatorId === userId) {
-    throw new Refusal('own_invite', 'own_invite', { values: { kind, refId } })
+    throw new Refusal('own_invite', 'own_invite', { values: target })
   }
   if (invite.claimedBy) {
-    throw new Refusal('invite_claimed', 'invite_claimed', { values: invite.claimedBy === userId ? { kind, refId } : undefined })
+    throw new Refusal('invite_claimed', 'invite_claimed', { values: invite.claimedBy === userId ? target : undefined })
   }
   if (invite.expiresAt <= tx.now) {
     throw new Refusal('invite_expired')
   }
   await assertNotBlocked(invite.creatorId, userId)
   tx.update(Invite, { _id: invite._id }, { $set: { claimedBy: userId } })
-  await (kind === 'loan' ? joinLoan(tx, refId, userId) : enterListing(tx, invite, userId))
-  return { kind, refId }
+  if (rentalId) {
+    await joinRental(tx, rentalId, userId)
+  } else {
+    await (kind === 'loan' ? joinLoan(tx, refId, userId) : enterListing(tx, invite, userId))
+  }
+  return target
 }

@@ -6,8 +6,9 @@ import { after, DAY } from '@/utils/clock'
 import { newId } from '@/utils/tokens'
 import { newLinkToken } from './linkToken'
 
-export const createInvite = (tx: Tx, kind: DealKind, refId: string, creatorId: string) => {
-  const invite: InviteRecord = { _id: newId(), token: newLinkToken(), kind, refId, creatorId, expiresAt: after(tx.now, INVITE_DAYS * DAY) }
+export const createInvite = (tx: Tx, kind: DealKind, refId: string, creatorId: string, rentalId?: string) => {
+  const expiresAt = after(tx.now, INVITE_DAYS * DAY)
+  const invite: InviteRecord = { _id: newId(), token: newLinkToken(), kind, refId, rentalId, creatorId, expiresAt }
   tx.insert(Invite, invite)
   return invite
 }

@@ -16,7 +16,8 @@ export interface ListingInvite {
   claimer?: UserRecord
 }
 
-const inForce = (refId: string | { $in: string[] }) => ({ refId, $or: [{ claimedBy: { $exists: true } }, { expiresAt: { $gt: clock.now() } }] })
+const inForce = (refId: string | { $in: string[] }) =>
+  ({ refId, rentalId: { $exists: false }, $or: [{ claimedBy: { $exists: true } }, { expiresAt: { $gt: clock.now() } }] })
 
 const invitesTo = defineLookup(Invite, { filter: (ids: string[]) => inForce({ $in: ids }), belongs: ({ refId }, id) => refId === id, fields: ['refId'] })
 

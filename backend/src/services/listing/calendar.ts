@@ -3,6 +3,7 @@ import { dayIn, daysBetween } from '@slr/rules'
 import type { ReservationRecord } from '@/models/Reservation'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+import { declineRivals } from '@/services/rental/saveRental'
 import { heldDates, isBlock, releaseBlock, reserve } from '@/services/reservation/reservations'
 import { clock } from '@/utils/clock'
 import { findOwnListing, type ListingView } from './viewListing'
@@ -37,7 +38,9 @@ export const blockDates = async (tx: Tx, owner: UserRecord, id: string, range: {
   if (held.filter(isBlock).length >= MAX_BLOCKS) {
     throw new Refusal('forbidden', 'listing_block_limit', { values: { max: MAX_BLOCKS } })
   }
-  return calendarOf(today, [...held, await reserve(tx, id, range)], true)
+  const block = await reserve(tx, id, range)
+  await declineRivals(tx, id, block)
+  return calendarOf(today, [...held, block], true)
 }
 
 export const unblockDates = async (tx: Tx, owner: UserRecord, id: string, blockId: string) => {

@@ -80,7 +80,7 @@ export const admitToQuestion = (tx: Tx, question: QuestionRecord, senderId: stri
 
 /** Makes a renter's question the start of their request's chat. */
 export const carryQuestion = async (tx: Tx, { _id: rentalId, listingId, renterId }: RentalRecord) => {
-  const [question] = await standingQuestions({ askerId: renterId, listingId }, tx)
+  const [question] = renterId ? await standingQuestions({ askerId: renterId, listingId }, tx) : []
   if (question) {
     tx.update(Question, { _id: question._id }, { $set: { rentalId }, $unset: { lastMessageAt: 1 } })
     const thread = await readById(Thread, question._id, tx)

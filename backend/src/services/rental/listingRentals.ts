@@ -1,11 +1,20 @@
-import { advanceRental, changesRentalPrice, dayIn, isRentalOpen, isRentalPaid, rentalActions } from '@slr/rules'
+import {
+  afterChanges,
+  changedPriceTerms,
+  isRentalLive,
+  isRentalPaid,
+  priceOfStay,
+  rangesOverlap,
+  rentalFacts,
+  rentalMoves,
+  repriced,
+  type RentalFacts,
+} from '@slr/rules'
+import type { ListingRecord } from '@/models/Listing'
 import { Rental, type RentalRecord } from '@/models/Rental'
 import { defineLookup, lookupBy, type Tx } from '@/models/transaction'
-import { recordEvent } from '@/services/deal/recordEvent'
 import { clock } from '@/utils/clock'
-import { saveRental } from './saveRental'
-
-type PricedListing = Pick<RentalRecord, '_id' | 'priceMinor' | 'depositMinor' | 'period' | 'currency'>
+import { saveWithEvent } from './saveRental'
 
 // The index by listing holds only rentals, so a query must name the kind to use it.
 const openRental = { kind: 'rental', open: true } as const
@@ -15,41 +24,54 @@ const openRentalsOn = lookupBy(Rental, 'listingId', openRental)
 const requestsOn = defineLookup(Rental, {
   filter: (ids: string[]) => ({ ...openRental, listingId: { $in: ids }, step: 'requested' as const }),
   belongs: ({ listingId }, id) => listingId === id,
-  fields: ['listingId'],
+  fields: ['_id', 'listingId', 'startDate', 'endDate', 'offered'],
 })
 
 const openRentalsOf = defineLookup(Rental, {
-  filter: (pairs: Pick<RentalRecord, 'listingId' | 'renterId'>[]) => ({ $or: pairs.map((pair) => ({ ...openRental, ...pair })) }),
+  filter: (pairs: { listingId: string, renterId: string }[]) => ({ $or: pairs.map((pair) => ({ ...openRental, ...pair })) }),
   belongs: (rental, { listingId, renterId }) => rental.listingId === listingId && rental.renterId === renterId,
 })
 
+export const liveRentalsOf = async (renterId: string, listingId: string, tx?: Tx) =>
+  (await openRentalsOf({ listingId, renterId }, tx)).filter((rental) => isRentalLive(rentalFacts(rental, clock.now())))
+
 /** Whether a person has a live rental of a listing, and whether one of them is paid for and not yet returned. */
 export const rentalAccess = async (viewerId: string, listingId: string) => {
-  const rentals = await openRentalsOf({ listingId, renterId: viewerId })
-  const live = rentals.filter((rental) => isRentalOpen(rental, dayIn(clock.now(), rental.timeZone)))
+  const live = await liveRentalsOf(viewerId, listingId)
   return { live: live.length > 0, paid: live.some(isRentalPaid) }
 }
 
-export const hasLiveRentals = async (listingId: string, tx: Tx) => (await openRentalsOn(listingId, tx)).length > 0
+/** Whether a renter still needs the listing. */
+export const hasLiveRentals = async (listingId: string, tx: Tx) =>
+  (await openRentalsOn(listingId, tx)).some((rental) => isRentalLive({ rental }) && rental.departed !== 'renter')
 
-/** How many requests await an answer. */
-export const countOpenRequests = async (listingId: string) => (await requestsOn(listingId)).length
+/** How many requests await the owner's answer. */
+export const countOpenRequests = async (listingId: string) => (await requestsOn(listingId)).filter(({ offered }) => !offered).length
 
-const isRepriceable = (rental: RentalRecord, now: Date) => rentalActions(rental, 'owner', dayIn(now, rental.timeZone)).includes('reprice')
+/** How many others ask for some of a request's days. */
+export const countRivals = async (request: Pick<RentalRecord, '_id' | 'listingId' | 'startDate' | 'endDate'>) =>
+  (await requestsOn(request.listingId)).filter((other) => other._id !== request._id && rangesOverlap(other, request)).length
+
+/** An offer has a price of its own, which its listing's does not replace. */
+const followsListing = (facts: RentalFacts) => !facts.rental.offered && rentalMoves.actions(facts, 'owner').includes('reprice')
 
 /** How many requests await an answer, and how many rentals a new price would reach. */
 export const countActivity = async (listingId: string) => {
-  const rentals = await openRentalsOn(listingId)
-  return { openRequests: rentals.filter(({ step }) => step === 'requested').length, repriceable: rentals.filter((rental) => isRepriceable(rental, clock.now())).length }
+  const rentals = (await openRentalsOn(listingId)).map((rental) => rentalFacts(rental, clock.now()))
+  return {
+    openRequests: rentals.filter(({ state, rental }) => state === 'requested' && !rental.offered).length,
+    repriceable: rentals.filter(followsListing).length,
+  }
 }
 
-/** Gives a listing's new price to its rentals that have no payment proof yet. */
-export const repriceRentals = async (tx: Tx, { _id, priceMinor, depositMinor, period, currency }: PricedListing) => {
-  const command = { action: 'reprice', priceMinor, depositMinor, period, currency } as const
-  for (const before of await openRentalsOn(_id, tx)) {
-    if (isRepriceable(before, tx.now) && changesRentalPrice(before, command)) {
-      const { rental, event } = advanceRental(before, command, 'owner', dayIn(tx.now, before.timeZone))
-      await recordEvent(tx, await saveRental(tx, before, rental), event.type, before.ownerId, event.data)
+/** Gives a listing's new price to its rentals that nobody has paid for yet. */
+export const repriceRentals = async (tx: Tx, listing: ListingRecord) => {
+  for (const before of await openRentalsOn(listing._id, tx)) {
+    const facts = rentalFacts(before, tx.now)
+    const price = priceOfStay(listing, before)
+    if (followsListing(facts) && changedPriceTerms(before, price).length > 0) {
+      const { changes, event: type, data } = repriced(facts, price)
+      await saveWithEvent(tx, before, afterChanges(facts, changes), { type, data }, before.ownerId)
     }
   }
 }

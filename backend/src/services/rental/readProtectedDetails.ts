@@ -10,7 +10,7 @@ const detailsOf = defineLookup(Listing, {
 })
 
 /** The listing's protected details as they stand now, from the confirmed payment until the return. */
-export const readProtectedDetails = async (rental: RentalRecord) => {
+export const readProtectedDetails = async (rental: Pick<RentalRecord, 'listingId' | 'step' | 'outcome'>) => {
   const [listing] = isRentalPaid(rental) ? await detailsOf(rental.listingId) : []
   return listing?.protectedDetails || undefined
 }

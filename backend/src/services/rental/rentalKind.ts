@@ -1,27 +1,48 @@
-import { dayIn, isRentalOpen, rentalOutcome, rentalTurns, signRental } from '@slr/rules'
+import {
+  afterChanges,
+  endedAs,
+  isRentalLive,
+  isRentalOpen,
+  leaveRental,
+  rentalFacts,
+  rentalMoves,
+  rentalRoles,
+  rentalStage,
+  signRental,
+} from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { DealBehaviour } from '@/services/deal/kinds'
-import { recordEvent } from '@/services/deal/recordEvent'
 import { roleIn } from './findRental'
-import { saveRental } from './saveRental'
+import { catchUp, saveRental, saveWithEvent } from './saveRental'
 
 export const rentalKind: DealBehaviour<RentalRecord> = {
   wake: async (tx, before) => {
-    const rental = await saveRental(tx, before, { ...before, outcome: rentalOutcome(before, dayIn(tx.now, before.timeZone)) })
-    if (rental.outcome === 'expired') {
-      await recordEvent(tx, rental, 'rental_expired', null)
-    }
+    const facts = await catchUp(tx, before)
+    return facts.rental === before && saveRental(tx, before, facts)
   },
 
-  // Every later step needs both people, so the rental ends where it stands.
-  leave: (tx, before) => saveRental(tx, before, before.step === 'returned' ? { ...before, step: 'closed' } : { ...before, outcome: 'cancelled' }),
+  leave: (tx, before, userId) => {
+    const facts = rentalFacts(before, tx.now)
+    return saveRental(tx, before, afterChanges(facts, leaveRental(facts, roleIn(before, userId))))
+  },
 
-  isOpen: (rental, now) => isRentalOpen(rental, dayIn(now, rental.timeZone)),
+  stage: (rental, now) => rentalStage(rentalFacts(rental, now)),
 
-  canSign: (rental, now) => rentalTurns(rental, dayIn(now, rental.timeZone)).some(({ turn }) => turn === 'sign_agreement'),
+  end: (tx, before, outcome) => saveRental(tx, before, afterChanges(rentalFacts(before, tx.now), endedAs(before, outcome))),
 
-  sign: async (tx, before, userId) => {
-    const rental = await saveRental(tx, before, signRental(before, roleIn(before, userId), dayIn(tx.now, before.timeZone)))
-    await recordEvent(tx, rental, 'agreement_signed', userId, { termsVersion: rental.termsVersion })
+  isOpen: (rental, now) => isRentalOpen(rentalFacts(rental, now)),
+
+  isLive: (rental, now) => isRentalLive(rentalFacts(rental, now)),
+
+  outcome: (rental, now) => rentalFacts(rental, now).rental.outcome,
+
+  canSign: (rental, now) => {
+    const facts = rentalFacts(rental, now)
+    return rentalRoles.some((role) => rentalMoves.actions(facts, role).includes('sign'))
+  },
+
+  sign: (tx, before, userId) => {
+    const signed = signRental(rentalFacts(before, tx.now), roleIn(before, userId))
+    return saveWithEvent(tx, before, signed, { type: 'agreement_signed', data: { termsVersion: before.termsVersion } }, userId)
   },
 }

@@ -1,71 +1,141 @@
-import { Refusal, requiredDocSchema, type RentalRequest } from '@slr/contract'
-import { checkRentalDates, dayIn, documentsAskedOf, missingDocuments, quoteRental, takesRequests } from '@slr/rules'
-import type { RentalRecord } from '@/models/Rental'
-import type { Tx } from '@/models/transaction'
+import { invalidField, Refusal, requiredDocSchema, type RentalOffer, type RentalRequest } from '@slr/contract'
+import {
+  dayIn,
+  documentsAskedOf,
+  missingDocuments,
+  offeredRental,
+  requestedRental,
+  storedFacts,
+  takesRequests,
+  type StoredRental,
+} from '@slr/rules'
+import type { ListingRecord } from '@/models/Listing'
+import { Rental, type RentalRecord } from '@/models/Rental'
+import { readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { requireDealRoom } from '@/services/deal/requireDealRoom'
 import { insertDeal } from '@/services/deal/saveDeal'
 import { attachDocuments } from '@/services/document'
-import { viewListing } from '@/services/listing/viewListing'
+import { createInvite } from '@/services/invite/createInvite'
+import { viewListing, viewOwnListing, type ListingView } from '@/services/listing/viewListing'
 import { carryQuestion } from '@/services/question/questions'
-import { requireFreeDates } from '@/services/reservation/reservations'
+import { lockDates, requireFreeDates } from '@/services/reservation/reservations'
 import { assertNotBlocked } from '@/services/safety'
+import { findCounterparty } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
-import { standingOf } from './saveRental'
+import { liveRentalsOf } from './listingRentals'
+import { catchUp, dealFieldsOf, saveWithEvent } from './saveRental'
 
-const findRequestable = async (tx: Tx, renterId: string, { listingId, linkToken }: RentalRequest) => {
-  const { listing, owner, standing } = await viewListing(renterId, listingId, { linkToken }, tx)
-  if (listing.ownerId === renterId) {
-    throw new Refusal('forbidden', 'rental_own_listing')
-  }
-  await assertNotBlocked(renterId, listing.ownerId)
-  if (!takesRequests(standing)) {
-    throw new Refusal('wrong_state', 'rental_listing_paused')
-  }
-  return { listing, timeZone: owner.timeZone }
-}
-
-/** Sends a request on a listing. It holds no dates until the owner approves it. */
-export const requestRental = async (tx: Tx, renter: UserRecord, request: RentalRequest) => {
-  const { startDate, endDate, message, docIds } = request
-  const { listing, timeZone } = await findRequestable(tx, renter._id, request)
-  const { ownerId, title, type, locationText, priceMinor, currency, period, depositMinor } = listing
-  checkRentalDates(request, dayIn(tx.now, timeZone))
-  await requireFreeDates(tx, listing._id, request)
-
-  const { totalMinor } = quoteRental(listing, request)
-  if (request.totalMinor !== undefined && request.totalMinor !== totalMinor) {
-    throw new Refusal('stale_terms', 'rental_price_changed')
-  }
-
-  const _id = newId()
+/** Attaches a renter's documents, and refuses unless they cover what the listing requires. */
+export const attachRequired = async (tx: Tx, listing: ListingRecord, renter: UserRecord, refId: string, ids: string[]) => {
   const kinds = requiredDocSchema.options
-  const attachments = await attachDocuments(tx, { ownerId: renter._id, ids: docIds, kinds, refId: _id, field: 'docIds', purpose: 'requirement' })
+  const documents = await attachDocuments(tx, { ownerId: renter._id, ids, kinds, refId, field: 'docIds', purpose: 'requirement' })
   const asked = documentsAskedOf(listing, { identityVerified: Boolean(renter.identityVerifiedAt) })
-  const missing = missingDocuments(asked, attachments.map(({ kind }) => kind))
+  const missing = missingDocuments(asked, documents.map(({ kind }) => kind))
   if (missing.length > 0) {
     throw new Refusal('documents_missing', 'documents_missing', { field: 'docIds', values: { missing: missing.join(',') } })
   }
-  await requireDealRoom(tx, renter)
+  return { documents }
+}
 
-  const terms = { title, type, locationText, startDate, endDate, timeZone, priceMinor, currency, period, totalMinor, depositMinor, termsVersion: 1 }
-  const progress = { step: 'requested' as const, signedBy: [], paymentDisputed: false, proofIds: [], receiptIds: [] }
-  const facts = { ownerId, renterId: renter._id, ...terms, ...progress }
+const requireOpen = ({ standing }: ListingView) => {
+  if (!takesRequests(standing)) {
+    throw new Refusal('wrong_state', 'rental_listing_paused')
+  }
+}
+
+/** Refuses terms that are not those the renter was shown. */
+const requireSeen = (request: RentalRequest, { totalMinor, depositMinor }: StoredRental, { updatedAt }: ListingRecord) => {
+  if ((request.totalMinor ?? totalMinor) !== totalMinor) {
+    throw new Refusal('stale_terms', 'rental_price_changed')
+  }
+  if ((request.depositMinor ?? depositMinor) !== depositMinor) {
+    throw new Refusal('stale_terms', 'rental_deposit_changed')
+  }
+  if (request.listingUpdatedAt && Date.parse(request.listingUpdatedAt) !== updatedAt.getTime()) {
+    throw new Refusal('stale_terms', 'rental_terms_changed')
+  }
+}
+
+const refuseRepeat = async (tx: Tx, renterId: string, listingId: string, { startDate, endDate }: StoredRental) => {
+  const first = (await liveRentalsOf(renterId, listingId, tx)).find((other) => other.startDate === startDate && other.endDate === endDate)
+  if (first) {
+    throw new Refusal('wrong_state', 'rental_already_requested', { values: { rentalId: first._id } })
+  }
+}
+
+type Opening = Pick<RentalRecord, '_id' | 'message' | 'documents' | 'invite'>
+
+/** It holds no dates until it is answered. */
+const open = async (tx: Tx, creator: UserRecord, listing: ListingRecord, stored: StoredRental, opening: Opening) => {
+  // An approval of the same days at the same moment must see it, to decline it.
+  lockDates(tx, listing._id)
+  await requireDealRoom(tx, creator)
+  const facts = storedFacts(stored, tx.now)
   const rental = insertDeal<RentalRecord>(tx, {
-    _id,
     kind: 'rental',
-    creatorId: renter._id,
-    parties: [renter._id, ownerId],
+    creatorId: creator._id,
+    parties: [stored.renterId ?? [], stored.ownerId].flat(),
     listingId: listing._id,
     photoKey: listing.photoKeys[0] ?? '',
-    message,
-    docIds,
-    attachments,
-    ...facts,
-    ...standingOf(facts, tx.now),
+    ...opening,
+    ...stored,
+    ...dealFieldsOf(facts),
   })
   await carryQuestion(tx, rental)
-  await recordEvent(tx, rental, 'rental_requested', renter._id, { amountMinor: totalMinor, currency })
-  return rental
+  const { offered, totalMinor: amountMinor, currency } = rental
+  await recordEvent(tx, rental, offered ? 'rental_offered' : 'rental_requested', creator._id, { amountMinor, currency })
+  return { ...facts, rental }
+}
+
+export const requestRental = async (tx: Tx, renter: UserRecord, request: RentalRequest) => {
+  const { listingId, linkToken, message, docIds } = request
+  const view = await viewListing(renter._id, listingId, { linkToken }, tx)
+  const { listing, owner: { timeZone } } = view
+  if (listing.ownerId === renter._id) {
+    throw new Refusal('forbidden', 'rental_own_listing')
+  }
+  await assertNotBlocked(renter._id, listing.ownerId)
+  requireOpen(view)
+  const stored = { ...requestedRental(listing, request, timeZone, dayIn(tx.now, timeZone)), renterId: renter._id }
+  await requireFreeDates(tx, listingId, stored)
+  requireSeen(request, stored, listing)
+  await refuseRepeat(tx, renter._id, listingId, stored)
+  const _id = newId()
+  return open(tx, renter, listing, stored, { _id, message, ...await attachRequired(tx, listing, renter, _id, docIds) })
+}
+
+/** Offers dates on one's own listing to a person, or makes the link that someone can take them up by. */
+export const offerRental = async (tx: Tx, owner: UserRecord, offer: RentalOffer) => {
+  const { listingId, counterpartyUsername, shareLink = false, message } = offer
+  if (shareLink === Boolean(counterpartyUsername)) {
+    throw invalidField('counterpartyUsername', 'rental_needs_renter')
+  }
+  const view = await viewOwnListing(owner._id, listingId, tx)
+  requireOpen(view)
+  const stored = offeredRental(view.listing, offer, owner.timeZone, dayIn(tx.now, owner.timeZone))
+  await requireFreeDates(tx, listingId, stored)
+
+  const opening = { _id: newId(), message, documents: [] }
+  if (!counterpartyUsername) {
+    const { _id: id, token, expiresAt } = createInvite(tx, 'rental', listingId, owner._id, opening._id)
+    return open(tx, owner, view.listing, stored, { ...opening, invite: { id, token, expiresAt } })
+  }
+  const { _id: renterId } = await findCounterparty('counterpartyUsername', counterpartyUsername, owner._id)
+  await assertNotBlocked(owner._id, renterId)
+  await refuseRepeat(tx, renterId, listingId, stored)
+  return open(tx, owner, view.listing, { ...stored, renterId }, opening)
+}
+
+/** Makes the person who claimed an offer's link its renter, and tells the owner. They have yet to accept. */
+export const joinRental = async (tx: Tx, id: string, renterId: string) => {
+  const stored = await readById(Rental, id, tx)
+  const before = stored && await catchUp(tx, stored)
+  if (before?.state !== 'requested' || before.rental.renterId) {
+    throw new Refusal('not_found', 'invite_gone')
+  }
+  const rental = { ...before.rental, renterId, parties: [renterId, before.rental.ownerId], invite: undefined }
+  await carryQuestion(tx, rental)
+  await saveWithEvent(tx, before.rental, { ...before, rental }, { type: 'invite_claimed' }, renterId)
 }

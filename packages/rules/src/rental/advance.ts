@@ -1,107 +1,159 @@
-import { invalidField, Refusal, type DepositOutcome, type EventData, type RentalAction, type RentalEventType, type RentalRole } from '@slr/contract'
-import { checkAmount } from '../money'
-import { findRentalMove, rentalPartyId, type RentalFacts } from './moves'
-import { quoteRental } from './price'
+import {
+  invalidField,
+  Refusal,
+  type BodyOf,
+  type LedgerAction,
+  type RentalCondition,
+  type rentalMoveApi,
+  type RentalMoveBody,
+  type RentalMoveName,
+  type RentalRole,
+} from '@slr/contract'
+import { appendEntries, isLedgerAction, makeLedgerMove, type LedgerMove } from '../ledger'
+import { idsOf, type MoveInput, type RentalEffect, type RentalEffects } from './effect'
+import { isMoveInPaid, markedTotal, moveInLeft, storedFacts, waitingMarks, type RentalFacts } from './facts'
+import { rentalMoves } from './moves'
+import { endedAs, isBetween, rentalPartyId, type StoredRental } from './record'
+import { settlementEffects } from './settlement'
+import { termsEffects } from './terms'
 
-type NewPrice = Partial<Pick<RentalFacts, 'priceMinor' | 'depositMinor' | 'period' | 'currency'>>
+/** Every move that has a route of its own. */
+export type RentalMove = keyof typeof rentalMoveApi
 
-/** An action with what it needs. `termsVersion` names the terms that the person was looking at. */
-export type RentalCommand = { termsVersion?: number } & (
-  | { action: 'approve' | 'confirm_payment' | 'handover' | 'confirm_receipt' | 'returned' }
-  | { action: 'decline' | 'cancel' | 'payment_not_received', note?: string }
-  | { action: 'payment_proof', proofIds: string[] }
-  | { action: 'add_receipt', receiptIds: string[] }
-  | { action: 'close', depositOutcome?: DepositOutcome, note?: string }
-  | { action: 'reprice' } & NewPrice
-)
-
-const MAX_FILES_KEPT = 50
-
-const eventTypes = {
-  approve: 'rental_approved',
-  decline: 'rental_declined',
-  cancel: 'rental_cancelled',
-  reprice: 'rental_repriced',
-  payment_proof: 'rental_payment_proof',
-  confirm_payment: 'rental_payment_confirmed',
-  payment_not_received: 'rental_payment_not_received',
-  add_receipt: 'rental_receipt_added',
-  handover: 'rental_handover',
-  confirm_receipt: 'rental_receipt_confirmed',
-  returned: 'rental_returned',
-  close: 'rental_closed',
-} as const satisfies Record<Exclude<RentalAction, 'sign'>, RentalEventType>
-
-const withFiles = (field: string, kept: string[], added: string[]) => {
-  const ids = [...new Set([...kept, ...added])]
-  if (ids.length > MAX_FILES_KEPT) {
-    throw invalidField(field, 'too_many', { max: MAX_FILES_KEPT })
-  }
-  return ids
+export interface RentalMoveRequest<Action extends RentalMove = RentalMove> extends MoveInput<BodyOf<(typeof rentalMoveApi)[Action]>> {
+  action: Action
+  /** The installment, for a move of the ledger. */
+  index?: number
+  suspended?: boolean
+  payTo?: LedgerMove['payTo']
 }
 
-/** Whether a new price would change a rental's terms. */
-export const changesRentalPrice = (rental: RentalFacts, price: NewPrice) =>
-  (['priceMinor', 'depositMinor', 'period', 'currency'] as const).some((term) => (price[term] ?? rental[term]) !== rental[term])
+const MAX_RECEIPTS = 50
+const MAX_CONDITIONS = 20
 
-const reprice = (rental: RentalFacts, price: NewPrice): Partial<RentalFacts> => {
-  const { priceMinor = rental.priceMinor, depositMinor = rental.depositMinor, period = rental.period, currency = rental.currency } = price
-  checkAmount('priceMinor', priceMinor, currency)
-  checkAmount('depositMinor', depositMinor, currency, { allowZero: true })
-  if (!changesRentalPrice(rental, price)) {
-    throw invalidField('priceMinor', 'rental_same_price')
-  }
-  return {
-    priceMinor,
-    depositMinor,
-    period,
-    currency,
-    totalMinor: quoteRental({ priceMinor, period }, rental).totalMinor,
-    termsVersion: rental.termsVersion + 1,
-    signedBy: [],
-    step: rental.step === 'agreement_signed' ? 'approved' : rental.step,
-  }
+const onLedger = ({ rental, ledger, standing, today, now }: RentalFacts, action: LedgerAction, input: MoveInput<object> & { index?: number }) => {
+  const side = input.role === 'renter' ? 'payer' : 'receiver'
+  const moved = makeLedgerMove(ledger, standing, { ...input, action, side, today, now, alone: !!rental.departed } as LedgerMove)
+  const { charges, entries, correction } = moved.ledger
+  return { changes: { ledger: { charges, entries, ...correction && { correction } } }, data: moved.data, event: moved.event }
 }
 
-const effectOf = (rental: RentalFacts, command: RentalCommand): [Partial<RentalFacts>, EventData] => {
-  const money = { amountMinor: rental.totalMinor, currency: rental.currency }
-  switch (command.action) {
-    case 'reprice': {
-      const terms = reprice(rental, command)
-      return [terms, { amountMinor: terms.totalMinor, currency: terms.currency, termsVersion: terms.termsVersion }]
+/** Before the handover, the steps answer whichever payment waits, on whatever installment it was marked. */
+const answerPayment = (action: 'confirm' | 'not-received'): RentalEffects<'confirm_payment'>['confirm_payment'] => (facts, input) => {
+  const { payments } = facts.standing
+  const [marked] = waitingMarks(facts.standing)
+  const payment = marked ?? payments.filter(({ status }) => status === 'not_received').pop()
+  const paymentId = input.body.paymentId ?? (facts.rental.outcome || !marked ? payment?.id : undefined)
+  return onLedger(facts, action, { ...input, index: payment?.index ?? 0, body: { ...input.body, paymentId } })
+}
+
+const withCondition = ({ rental, today }: RentalFacts, at: RentalCondition['at'], { role, body: { note }, files }: MoveInput<{ note?: string }>) => {
+  const added = note || files.length > 0 ? [{ at, by: role, on: today, note, files }] : []
+  if (added.length > 0 && rental.conditions.filter(({ by }) => by === role).length >= MAX_CONDITIONS) {
+    throw invalidField('photoIds', 'too_many', { max: MAX_CONDITIONS })
+  }
+  return { conditions: [...rental.conditions, ...added] }
+}
+
+/** A step ends the time in which a payment can be undone. */
+const sealed = ({ rental, today }: RentalFacts) => ({ ledger: appendEntries(rental.ledger, [{ type: 'sealed' }], today) })
+
+const noted = ({ body: { note }, files }: MoveInput<{ note?: string }>) => ({ note, proofIds: idsOf(files) })
+
+const end = (outcome: 'declined' | 'cancelled'): RentalEffects<'cancel'>['cancel'] => ({ rental }, input) =>
+  ({ changes: { ...endedAs(rental, outcome), closingNote: input.body.note }, data: noted(input) })
+
+const effects: RentalEffects<RentalMoveName> = {
+  ...termsEffects,
+  ...settlementEffects,
+  approve: () => ({}),
+  accept_offer: () => ({}),
+  decline: end('declined'),
+  cancel: end('cancelled'),
+
+  payment_proof: (facts, input) => {
+    const { standing } = facts
+    const index = standing.installments.find(({ owedMinor, index: id, kind }) => owedMinor > 0 && (id === 0 || kind === 'deposit'))?.index
+    const body = { ...input.body, amountMinor: input.body.amountMinor ?? moveInLeft(standing) }
+    return { ...onLedger(facts, 'paid', { ...input, index, body }), event: input.files.length > 0 ? undefined : 'payment_marked' }
+  },
+  confirm_payment: answerPayment('confirm'),
+  payment_not_received: answerPayment('not-received'),
+
+  add_receipt: ({ rental }, { files }) => {
+    const receipts = [...rental.receipts.filter(({ id }) => !files.some((file) => file.id === id)), ...files]
+    if (receipts.length > MAX_RECEIPTS) {
+      throw invalidField('receiptIds', 'too_many', { max: MAX_RECEIPTS })
     }
-    case 'payment_proof':
-      return [{ proofIds: withFiles('proofIds', rental.proofIds, command.proofIds), paymentDisputed: false }, { ...money, proofIds: command.proofIds }]
-    case 'payment_not_received':
-      return [{ paymentDisputed: true }, { ...money, note: command.note }]
-    case 'confirm_payment':
-      return [{ paymentDisputed: false }, money]
-    case 'add_receipt':
-      return [{ receiptIds: withFiles('receiptIds', rental.receiptIds, command.receiptIds) }, { proofIds: command.receiptIds }]
-    case 'decline':
-    case 'cancel':
-      return [{ closingNote: command.note }, { note: command.note }]
-    case 'close':
-      return [{ closingNote: command.note, depositOutcome: rental.depositMinor > 0 ? command.depositOutcome : undefined }, { note: command.note }]
-    default:
-      return [{}, {}]
+    return { changes: { receipts }, data: { proofIds: idsOf(files) } }
+  },
+
+  handover: (facts, input) => ({
+    changes: { ...withCondition(facts, 'handover', input), ...sealed(facts), handedOverOn: facts.today, handoverDisputed: undefined },
+    data: noted(input),
+  }),
+  undo_handover: (_, input) => ({ changes: { handedOverOn: undefined }, data: noted(input) }),
+  handover_not_received: (_, input) => ({ changes: { handedOverOn: undefined, handoverDisputed: true }, data: noted(input) }),
+  confirm_receipt: (facts, input) => ({ changes: withCondition(facts, 'handover', input), data: noted(input) }),
+
+  add_condition: (facts, input) => {
+    if (!input.body.note && input.files.length === 0) {
+      throw invalidField('note', 'rental_condition_empty')
+    }
+    return { changes: withCondition(facts, facts.rental.step === 'returned' ? 'return' : 'handover', input), data: noted(input) }
+  },
+
+  returned: (facts, input) => ({ changes: { ...withCondition(facts, 'return', input), ...sealed(facts), returnedBy: input.role }, data: noted(input) }),
+  not_returned: (_, input) => ({ changes: { returnedBy: undefined }, data: noted(input) }),
+
+  close: (facts, input) => settlementEffects.close({ ...facts, rental: { ...facts.rental, ...sealed(facts) } }, input),
+}
+
+/** Between signing and the handover, the step is whatever the ledger says of the first rent and the deposit. */
+const followPayments = <R extends StoredRental>(facts: RentalFacts<R>, now: Date) => {
+  const { rental, standing } = facts
+  const step = isMoveInPaid(standing) ? 'payment_confirmed' : markedTotal(standing) > 0 ? 'payment_proof' : 'agreement_signed'
+  return isBetween(rental, 'agreement_signed', 'payment_confirmed') ? storedFacts({ ...rental, step }, now, standing) : facts
+}
+
+/** A rental with a move's changes, as it then stands. */
+export const afterChanges = <R extends StoredRental>({ rental, now }: RentalFacts<R>, changes?: Partial<StoredRental>) =>
+  followPayments(storedFacts<R>({ ...rental, ...changes }, new Date(now)), new Date(now))
+
+const refuseEnded = ({ rental }: RentalFacts, { action, role }: RentalMoveRequest) => {
+  if (rental.datesTaken && action === (rental.offered ? 'accept_offer' : 'approve') && (role === 'owner') !== !!rental.offered) {
+    throw new Refusal('dates_taken')
+  }
+  if (rental.outcome === 'expired') {
+    throw new Refusal('wrong_state', 'rental_expired')
   }
 }
+
+const makeOwnMove = <Action extends RentalMoveName>(facts: RentalFacts, action: Action, input: MoveInput<object>) =>
+  effects[action](facts, input as MoveInput<RentalMoveBody<Action>>)
 
 /** The rental after one party's move, and the line that it adds to the history. */
-export const advanceRental = <R extends RentalFacts>(rental: R, command: RentalCommand, role: RentalRole, today: string) => {
-  const { to = rental.step, outcome } = findRentalMove(rental, command.action, role, today)
-  if (command.termsVersion !== undefined && command.termsVersion !== rental.termsVersion) {
+export const makeRentalMove = <R extends StoredRental>(facts: RentalFacts<R>, request: RentalMoveRequest) => {
+  const { rental } = facts
+  const { action, role, body } = request
+  refuseEnded(facts, request)
+  const row = rentalMoves.assert(facts, role, action, request)
+  if ((body.termsVersion ?? rental.termsVersion) !== rental.termsVersion) {
     throw new Refusal('stale_terms')
   }
-  const [changes, data] = effectOf(rental, command)
-  const next: R = { ...rental, step: to, outcome, ...changes }
-  return { rental: next, event: { type: eventTypes[command.action], data } }
+  const effect: RentalEffect = isLedgerAction(action) ? onLedger(facts, action, request) : makeOwnMove(facts, action, request)
+  const after = afterChanges(facts, { ...row.to && { step: row.to as StoredRental['step'] }, ...effect.changes })
+  return { facts: after, event: { type: effect.event ?? row.event, data: { currency: rental.currency, ...effect.data } } }
 }
 
-/** The rental after one party signs. The second signature completes the step. */
-export const signRental = <R extends RentalFacts>(rental: R, role: RentalRole, today: string): R => {
-  findRentalMove(rental, 'sign', role, today)
-  const signedBy = [...rental.signedBy, rentalPartyId(rental, role)]
-  return { ...rental, signedBy, step: signedBy.length === 2 ? 'agreement_signed' : rental.step }
+/** The rental after one party signs. The second signature completes the step, and a tenancy that is already running goes on from there. */
+export const signRental = <R extends StoredRental>(facts: RentalFacts<R>, role: RentalRole) => {
+  const { rental, standing, state, today } = facts
+  rentalMoves.assert(facts, role, 'sign')
+  const signedBy = [...rental.signedBy, rentalPartyId(rental, role) ?? '']
+  if (state !== 'approved' || signedBy.length < 2) {
+    return afterChanges(facts, { signedBy })
+  }
+  const isRunning = rental.startDate < rental.requestedOn && isMoveInPaid(standing)
+  return afterChanges(facts, { signedBy, ...isRunning ? { step: 'receipt_confirmed', handedOverOn: today } : { step: 'agreement_signed' } })
 }

@@ -15,15 +15,20 @@ export const firstFreeDay = ({ startDate, endDate }: DateRange) => (endDate > st
 /** Whether two ranges hold a day in common. Back-to-back ranges do not. */
 export const rangesOverlap = (a: DateRange, b: DateRange) => a.startDate < firstFreeDay(b) && b.startDate < firstFreeDay(a)
 
-/** Refuses dates that are past, reversed or too far apart. */
-export const checkRentalDates = ({ startDate, endDate }: DateRange, today: string) => {
-  if (startDate < today) {
-    throw invalidField('startDate', 'rental_start_past')
-  }
+/** Refuses dates that are reversed or too far apart. */
+export const checkStayLength = ({ startDate, endDate }: DateRange) => {
   if (endDate < startDate) {
     throw invalidField('endDate', 'rental_end_before_start')
   }
   if (endDate > addMonths(startDate, MAX_YEARS * 12)) {
     throw invalidField('endDate', 'rental_too_long', { years: MAX_YEARS })
   }
+}
+
+/** The same, and refuses a first day that has passed. */
+export const checkRentalDates = (range: DateRange, today: string) => {
+  if (range.startDate < today) {
+    throw invalidField('startDate', 'rental_start_past')
+  }
+  checkStayLength(range)
 }

@@ -1,116 +1,238 @@
-import {
-  Refusal,
-  rentalSteps,
-  type RentalAction,
-  type RentalOutcome,
-  type RentalRole,
-  type RentalStep,
-  type RentalSummary,
-  type Turn,
-} from '@slr/contract'
+import { rentalSteps, type RentalAction, type RentalRole, type RentalStep } from '@slr/contract'
 import { addDays } from '../calendar'
+import { defineMoves, type MoveRow } from '../deal'
+import { ledgerMoveRows, ledgerWakeDay } from '../ledger'
+import { expiryDay, isRentalOpen, lastAnswerDay, markedTotal, moveInLeft, type RentalFacts, type RentalState } from './facts'
+import { isRentalOut, otherRentalRole, rentalPartyId, rentalRoles, stepsBetween } from './record'
 
-/** All that the rules know of a rental. */
-export type RentalFacts = Pick<RentalSummary, | 'ownerId' | 'renterId' | 'startDate' | 'endDate'
-  | 'priceMinor' | 'currency' | 'period' | 'totalMinor' | 'depositMinor' | 'termsVersion' | 'signedBy'
-  | 'step' | 'outcome' | 'paymentDisputed' | 'proofIds' | 'receiptIds' | 'depositOutcome' | 'closingNote'>
+type Row = MoveRow<RentalAction, RentalRole, RentalState, RentalFacts>
 
-interface Move {
-  action: RentalAction
-  by: readonly RentalRole[]
-  from: readonly RentalStep[]
-  /** The next step, or the outcome that ends the rental. Absent where the move decides that itself, or stays. */
-  to?: RentalStep
-  outcome?: RentalOutcome
-  /** Set on the move that the rental is waiting for. */
-  turn?: Turn
-  when?: (rental: RentalFacts, today: string, role: RentalRole) => boolean
-}
-
-const roles = ['owner', 'renter'] as const
+const both = rentalRoles
 const owner = ['owner'] as const
 const renter = ['renter'] as const
+const evenSuspended = true
 
-const between = (first: RentalStep, last: RentalStep) => rentalSteps.slice(rentalSteps.indexOf(first), rentalSteps.indexOf(last) + 1)
+const asker = ({ rental }: RentalFacts) => (rental.offered ? owner : renter)
+const asked = ({ rental }: RentalFacts) => (rental.offered ? renter : owner)
+const proposer = ({ rental: { proposal } }: RentalFacts) => (proposal ? [proposal.by] : [])
+const responder = (facts: RentalFacts) => proposer(facts).map(otherRentalRole)
+/** Someone whose owner has left closes the rental alone. */
+const closer = ({ rental }: RentalFacts) => (rental.departed === 'owner' ? renter : owner)
 
-export const rentalPartyId = (rental: Pick<RentalFacts, 'ownerId' | 'renterId'>, role: RentalRole) => (role === 'owner' ? rental.ownerId : rental.renterId)
+const hasMarks = ({ standing }: RentalFacts) => markedTotal(standing) > 0
+const canAccount = (facts: RentalFacts) => !hasMarks(facts) || facts.rental.departed === 'owner'
+const bothStay = ({ rental }: RentalFacts) => !rental.departed
 
-const unsigned: Move['when'] = (rental, _, role) => !rental.signedBy.includes(rentalPartyId(rental, role))
+const out = stepsBetween('handover', 'receipt_confirmed')
+const agreed = stepsBetween('approved', 'returned')
 
-/** Who may do what, and when. The server's checks, the buttons and the Inbox all come from here. */
-const moves: readonly Move[] = [
-  { action: 'approve', by: owner, from: ['requested'], to: 'approved', turn: 'review_rental' },
-  { action: 'sign', by: roles, from: ['approved'], turn: 'sign_agreement', when: unsigned },
-  { action: 'payment_proof', by: renter, from: ['agreement_signed'], to: 'payment_proof', turn: 'prove_payment' },
-  { action: 'confirm_payment', by: owner, from: ['payment_proof'], to: 'payment_confirmed', turn: 'confirm_payment' },
-  { action: 'handover', by: owner, from: ['payment_confirmed'], to: 'handover', turn: 'hand_over' },
-  { action: 'confirm_receipt', by: renter, from: ['handover'], to: 'receipt_confirmed', turn: 'confirm_receipt' },
-  { action: 'returned', by: renter, from: ['receipt_confirmed'], to: 'returned', turn: 'return_rental' },
-  { action: 'close', by: owner, from: ['returned'], to: 'closed', turn: 'close_rental' },
-
-  { action: 'payment_not_received', by: owner, from: ['payment_proof'], to: 'agreement_signed' },
-  { action: 'confirm_payment', by: owner, from: ['agreement_signed'], to: 'payment_confirmed', when: (rental) => rental.paymentDisputed },
-  { action: 'returned', by: owner, from: between('handover', 'receipt_confirmed'), to: 'returned', when: (rental, today) => today > rental.endDate },
-  { action: 'add_receipt', by: roles, from: between('payment_proof', 'returned') },
-  { action: 'reprice', by: owner, from: between('requested', 'agreement_signed'), when: (rental) => rental.proofIds.length === 0 },
-  { action: 'decline', by: owner, from: ['requested'], outcome: 'declined' },
-  { action: 'cancel', by: renter, from: ['requested'], outcome: 'cancelled' },
-  { action: 'cancel', by: roles, from: between('approved', 'payment_confirmed'), outcome: 'cancelled' },
+/** The moves that lead through the nine steps. */
+const course: Row[] = [
+  { action: 'approve', by: owner, from: ['requested'], to: 'approved', event: 'rental_approved', when: ({ rental }) => !rental.offered, waits: 'review_rental' },
+  {
+    action: 'sign',
+    by: both,
+    from: stepsBetween('approved', 'receipt_confirmed'),
+    event: 'agreement_signed',
+    when: (facts, role) => bothStay(facts) && !facts.rental.signedBy.includes(rentalPartyId(facts.rental, role) ?? ''),
+    waits: ({ state }) => (state === 'approved' ? { turn: 'sign_agreement' } : undefined),
+  },
+  {
+    action: 'payment_proof',
+    by: renter,
+    from: ['agreement_signed'],
+    event: 'rental_payment_proof',
+    waits: ({ standing }) => ({ turn: 'prove_payment', amountMinor: moveInLeft(standing) }),
+    evenSuspended,
+  },
+  {
+    action: 'confirm_payment',
+    by: owner,
+    from: ['payment_proof', 'refunding'],
+    event: 'rental_payment_confirmed',
+    when: hasMarks,
+    waits: ({ standing }) => ({ turn: 'confirm_payment', amountMinor: markedTotal(standing) }),
+    evenSuspended,
+  },
+  { action: 'handover', by: owner, from: ['payment_confirmed'], to: 'handover', event: 'rental_handover', waits: 'hand_over', evenSuspended },
+  {
+    action: 'confirm_receipt',
+    by: renter,
+    from: ['handover'],
+    to: 'receipt_confirmed',
+    event: 'rental_receipt_confirmed',
+    waits: 'confirm_receipt',
+    evenSuspended,
+  },
+  {
+    action: 'returned',
+    by: renter,
+    from: ['receipt_confirmed'],
+    to: 'returned',
+    event: 'rental_returned',
+    waits: ({ rental, today }) => ({ turn: 'return_rental', later: today < rental.endDate }),
+    evenSuspended,
+  },
+  {
+    action: 'close',
+    by: closer,
+    from: ['returned', 'refunding'],
+    event: 'rental_closed',
+    when: canAccount,
+    otherwise: 'rental_marks_waiting',
+    waits: 'close_rental',
+    evenSuspended,
+  },
 ]
 
-/** Who completes a step in the ordinary course. */
-export const rentalStepRoles = (step: RentalStep): readonly RentalRole[] =>
-  moves.find(({ turn, from }) => turn && from[0] === rentalSteps[rentalSteps.indexOf(step) - 1])?.by ?? renter
+const answers: Row[] = [
+  {
+    action: 'accept_offer',
+    by: renter,
+    from: ['requested'],
+    to: 'approved',
+    event: 'rental_offer_accepted',
+    when: ({ rental }) => !!rental.offered && !!rental.renterId,
+    waits: 'review_rental_offer',
+  },
+  { action: 'decline', by: asked, from: ['requested'], event: 'rental_declined', evenSuspended },
+  { action: 'cancel', by: asker, from: ['requested'], event: 'rental_cancelled', evenSuspended },
+  { action: 'cancel', by: both, from: stepsBetween('approved', 'payment_confirmed'), event: 'rental_cancelled', evenSuspended },
+  {
+    action: 'payment_not_received',
+    by: owner,
+    from: ['payment_proof', 'refunding'],
+    event: 'rental_payment_not_received',
+    when: hasMarks,
+    evenSuspended,
+  },
+  {
+    action: 'confirm_payment',
+    by: owner,
+    from: ['agreement_signed', 'ended'],
+    event: 'rental_payment_confirmed',
+    when: ({ rental, standing }) =>
+      !rental.settlement && !rental.settledOutside && standing.payments.some(({ status }) => status === 'not_received'),
+    evenSuspended,
+  },
+  { action: 'undo_handover', by: owner, from: ['handover'], to: 'payment_confirmed', event: 'rental_handover_undone', when: bothStay, evenSuspended },
+  {
+    action: 'handover_not_received',
+    by: renter,
+    from: ['handover'],
+    to: 'payment_confirmed',
+    event: 'rental_handover_disputed',
+    when: bothStay,
+    evenSuspended,
+  },
+  {
+    action: 'returned',
+    by: owner,
+    from: out,
+    to: 'returned',
+    event: 'rental_returned',
+    when: ({ rental, today }) => today > rental.endDate || !!rental.departed,
+    waits: ({ rental, today }) => (rental.departed ? { turn: 'return_rental', later: today < rental.endDate } : undefined),
+    evenSuspended,
+  },
+  {
+    action: 'not_returned',
+    by: both,
+    from: ['returned'],
+    to: 'receipt_confirmed',
+    event: 'rental_return_undone',
+    // It gives the door code back, so a renter can only mend their own slip, within their dates.
+    when: ({ rental, today }, role) => !rental.settlement && (role === 'owner' || (rental.returnedBy === role && today <= rental.endDate)),
+    evenSuspended,
+  },
+  {
+    action: 'deposit_agree',
+    by: renter,
+    from: ['answering'],
+    event: 'rental_deposit_agreed',
+    waits: ({ rental }) => ({ turn: 'answer_deposit', amountMinor: rental.settlement?.keptMinor }),
+    evenSuspended,
+  },
+  { action: 'deposit_disagree', by: renter, from: ['answering'], event: 'rental_deposit_disagreed', evenSuspended },
+  { action: 'close', by: owner, from: ['answering'], event: 'rental_closed', evenSuspended },
+  {
+    action: 'deposit_not_received',
+    by: renter,
+    from: ['closed', 'owing', 'ended'],
+    event: 'rental_deposit_not_received',
+    when: ({ rental: { settlement, departed }, today }) =>
+      !departed && !!settlement?.returnedMinor && settlement.keptMinor === 0 && today <= lastAnswerDay(settlement),
+    evenSuspended,
+  },
+]
 
-/** How a rental ended early, if it has. A request expires once its first day has passed, whether or not that is saved yet. */
-export const rentalOutcome = (rental: RentalFacts, today: string): RentalOutcome | undefined =>
-  rental.outcome ?? (rental.step === 'requested' && today > rental.startDate ? 'expired' : undefined)
+const changes: Row[] = [
+  {
+    action: 'reprice',
+    by: owner,
+    from: stepsBetween('requested', 'agreement_signed'),
+    event: 'rental_repriced',
+    when: ({ standing }) => standing.payments.length === 0,
+  },
+  { action: 'propose', by: both, from: agreed, event: 'rental_end_proposed', when: (facts) => bothStay(facts) && !facts.rental.proposal },
+  { action: 'accept_terms', by: responder, from: agreed, event: 'terms_accepted', waits: 'review_terms' },
+  { action: 'decline_terms', by: responder, from: agreed, event: 'terms_declined', evenSuspended },
+  { action: 'withdraw_terms', by: proposer, from: agreed, event: 'terms_withdrawn', evenSuspended },
+  { action: 'add_condition', by: both, from: [...out, 'returned', 'answering'], event: 'rental_condition_added', when: ({ rental }) => !rental.outcome, evenSuspended },
+  {
+    action: 'add_receipt',
+    by: both,
+    from: [...stepsBetween('payment_proof', 'returned'), 'refunding', 'answering', 'owing'],
+    event: 'rental_receipt_added',
+    evenSuspended,
+  },
+]
 
-export const isRentalOpen = (rental: RentalFacts, today: string) => rental.step !== 'closed' && !rentalOutcome(rental, today)
+const rent = ledgerMoveRows<RentalRole, RentalState>({
+  payer: 'renter',
+  receiver: 'owner',
+  open: [...stepsBetween('agreement_signed', 'returned'), 'owing'],
+  settled: ['closed'],
+})
 
-/** Whether a rental keeps its dates from other people. */
-export const holdsDates = ({ step, outcome }: RentalFacts) => !outcome && between('approved', 'receipt_confirmed').includes(step)
+/** Who may do what, and when. The server's checks, the buttons, the Inbox and nudges all come from here. */
+export const rentalMoves = defineMoves<RentalAction, RentalRole, RentalState, RentalFacts>({
+  roles: rentalRoles,
+  stateOf: ({ state }) => state,
+  goneOf: ({ rental }) => rental.departed,
+  rows: [...course, ...answers, ...changes, ...rent],
+})
 
-/** Whether the renter has paid and not yet given back: the time in which protected details are theirs to see. */
-export const isRentalPaid = ({ step, outcome }: Pick<RentalFacts, 'step' | 'outcome'>) =>
-  !outcome && between('payment_confirmed', 'receipt_confirmed').includes(step)
-
-const openMoves = (rental: RentalFacts, role: RentalRole, today: string) =>
-  rentalOutcome(rental, today)
-    ? []
-    : moves.filter(({ by, from, when }) => by.includes(role) && from.includes(rental.step) && (when?.(rental, today, role) ?? true))
-
-/** What one party may do now, the awaited move first. */
-export const rentalActions = (rental: RentalFacts, role: RentalRole, today: string) => openMoves(rental, role, today).map(({ action }) => action)
-
-/** Whose turn it is, and for what. */
-export const rentalTurns = (rental: RentalFacts, today: string) =>
-  roles.flatMap((role) => openMoves(rental, role, today).flatMap(({ turn }) => (turn ? [{ role, turn }] : [])))
-
-/** The turns that belong in an Inbox. Nobody is asked to give something back before the day of return. */
-export const dueRentalTurns = (rental: RentalFacts, today: string) =>
-  rentalTurns(rental, today).filter(({ turn }) => turn !== 'return_rental' || today >= rental.endDate)
-
-/** The next day on which time alone changes a rental. */
-export const rentalWakeDay = (rental: RentalFacts, today: string) => {
-  if (!isRentalOpen(rental, today)) {
-    return undefined
+/** Who completes a step in the ordinary course. An offer swaps the first two. */
+export const rentalStepRoles = (step: RentalStep, offered = false): readonly RentalRole[] => {
+  const position = rentalSteps.indexOf(step)
+  if (position < 2) {
+    return offered === (position === 0) ? owner : renter
   }
-  if (rental.step === 'requested') {
-    return addDays(rental.startDate, 1)
-  }
-  return rental.step === 'receipt_confirmed' && today < rental.endDate ? rental.endDate : undefined
+  const by = course[position - 1]?.by
+  return typeof by === 'object' ? by : owner
 }
 
-/** The table's row for an action, or a refusal that says whether the party or the moment is wrong. */
-export const findRentalMove = (rental: RentalFacts, action: RentalAction, role: RentalRole, today: string) => {
-  const rowFor = (party: RentalRole) => openMoves(rental, party, today).find((move) => move.action === action)
-  const move = rowFor(role)
-  if (move) {
-    return move
+/** The next day on which the calendar alone changes a rental. */
+export const rentalWakeDay = (facts: RentalFacts) => {
+  const { rental, standing, state, today } = facts
+  const days = [
+    expiryDay(facts),
+    isRentalOut(rental) && rental.endDate,
+    state === 'answering' && rental.settlement && addDays(lastAnswerDay(rental.settlement), 1),
+    rental.proposal?.from,
+    !rental.outcome && ledgerWakeDay(standing),
+  ]
+  return isRentalOpen(facts) ? days.filter((day): day is string => !!day && day > today).sort()[0] : undefined
+}
+
+/** The parties whose plan it counts toward. Nobody's allowance is used by what they have not agreed to, or cannot end. */
+export const countedRentalRoles = (facts: RentalFacts): readonly RentalRole[] => {
+  if (!isRentalOpen(facts) || facts.rental.departed || facts.state === 'owing') {
+    return []
   }
-  if (action !== 'sign' && roles.some(rowFor)) {
-    throw new Refusal('not_your_turn')
+  if (facts.state === 'requested') {
+    return asker(facts)
   }
-  throw new Refusal('wrong_state', rentalOutcome(rental, today) === 'expired' ? 'rental_expired' : 'wrong_state')
+  return facts.state === 'returned' || facts.state === 'refunding' ? owner : both
 }

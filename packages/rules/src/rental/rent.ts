@@ -22,7 +22,7 @@ export const monthsPassed = (first: string, day: string) => {
 }
 
 /** The whole period that holds a day: from the rent day on or before it to the next one. */
-export const periodAround = ({ startDate, period, rentDay }: RentCycle, day: string): DateRange => {
+const periodAround = ({ startDate, period, rentDay }: RentCycle, day: string): DateRange => {
   if (period !== 'month') {
     const length = period === 'week' ? 7 : 1
     const first = addDays(startDate, Math.floor(daysBetween(startDate, day) / length) * length)
