@@ -36,14 +36,15 @@ test('the first load is under 900 KB even with gzip alone', async ({ page }) => 
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(900_000)
 })
 
-test('a form brings a missing date into sight, and asks before it is left', async ({ person }) => {
+test('a form brings a missing field into sight, and asks before it is left', async ({ person }) => {
   const { page } = await person('ana', { viewport: { width: 360, height: 500 } })
   await page.getByRole('button', { name: 'Request money' }).click()
   await page.getByRole('radio', { name: 'Share link' }).click()
   await page.getByLabel('Amount', { exact: true }).fill('25')
-  await page.getByLabel('Amount', { exact: true }).blur()
+  await page.getByRole('radio', { name: 'Installments' }).click()
+  await page.getByRole('radio', { name: 'Not yet' }).click()
   await page.getByRole('button', { name: /^(Send|Create)/ }).click()
-  await expect(page.getByLabel('Due date')).toBeInViewport()
+  await expect(page.getByLabel('Number of installments')).toBeInViewport()
   await expect(page.getByRole('alert')).toBeInViewport()
 
   await page.goBack()

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import type { Client } from '@slr/client'
 import { loanApi, loanMoveApi, type BodyInput } from '@slr/contract'
 import { addDays, dayIn } from '@slr/rules'
@@ -18,6 +18,11 @@ export const repayingLoan = async (borrower: Party, lender: Party, dueInDays: nu
   await lender.api(loanMoveApi['funds-sent'], { params })
   return borrower.api(loanMoveApi['funds-received'], { params })
 }
+
+export const button = (within: Page | Locator, name: string | RegExp) => within.getByRole('button', { name, exact: true })
+
+/** A text on the screen in front. Those beneath it stay mounted. */
+export const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true })
 
 export const installmentRows = (page: Page) => page.getByRole('button', { name: /^Installment \d+,/ })
 
