@@ -16,7 +16,7 @@ interface ChoiceProps<Value> extends FieldLook {
   hideLabel?: boolean
 }
 
-/** Two to four choices side by side. */
+/** Choices side by side: up to four on one line, and more in lines of three. */
 export const Choice = <Value extends string | number | boolean>({ label, hideLabel, options, value, onChange, helper, error, style }: ChoiceProps<Value>) => {
   const styles = useStyles()
   const { colors } = useTheme()
@@ -38,7 +38,7 @@ export const Choice = <Value extends string | number | boolean>({ label, hideLab
               aria-label={option.label}
               aria-checked={chosen}
               onPress={() => choose(option.value)}
-              style={[styles.segment, chosen && styles.chosen]}
+              style={[styles.segment, options.length > 4 && styles.third, chosen && styles.chosen]}
             >
               {option.icon && <Icon name={option.icon} size={sizes.smallIcon} color={color} />}
               <Text variant={chosen ? 'label' : 'small'} tone={chosen ? 'active' : undefined} center style={styles.text}>{option.label}</Text>
@@ -62,6 +62,7 @@ const useStyles = makeStyles((colors) => ({
   // The gaps draw the dividers, so that they also hold when large text wraps to a second line.
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control, backgroundColor: colors.outline, overflow: 'hidden' },
   segment: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.xs, backgroundColor: colors.card },
+  third: { flexBasis: '30%' },
   chosen: { backgroundColor: colors.tones.active.fill },
   text: { flexShrink: 1 },
 }))

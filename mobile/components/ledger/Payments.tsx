@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { Payment, Relief } from '@slr/contract'
 import { sumOf } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
@@ -77,11 +77,11 @@ const PaymentRow = ({ view, ask, payment }: LedgerPartProps & { payment: Payment
           <MoveButton key={action} variant={position === main.length - 1 ? 'primary' : 'secondary'} ask={ask} move={{ action, payment }} />
         ))}
       </ButtonRow>
-      <Inline style={styles.quiet}>
+      <View style={styles.quiet}>
         {quiet.map((action) => <MoveButton key={action} small variant="text" ask={ask} move={{ action, payment }} />)}
         {view.paymentExtra?.(payment)}
         <WrongButton view={view} ask={ask} entry={payment} />
-      </Inline>
+      </View>
     </Stack>
   )
 }
@@ -95,10 +95,10 @@ const ReliefRow = ({ view, ask, relief }: LedgerPartProps & { relief: Relief }) 
         <Pill label={t(relief.kind)} tone="good" />
       </Inline>
       <Detail>{[day(relief.on), relief.index !== undefined && installmentName(relief.index)].filter(Boolean).join(' · ')}</Detail>
-      <Inline style={styles.quiet}>
+      <View style={styles.quiet}>
         {canUndoRelief(view, relief) && <MoveButton small variant="text" ask={ask} move={{ action: 'undo-relief', relief }} />}
         <WrongButton view={view} ask={ask} entry={relief} />
-      </Inline>
+      </View>
     </Stack>
   )
 }
@@ -139,5 +139,5 @@ export const Payments = ({ view, ask, group = 'answered' }: LedgerPartProps & { 
 const styles = StyleSheet.create({
   list: { gap: space.md },
   // Lines the words of a bare button up with the text above it.
-  quiet: { marginHorizontal: -space.sm, marginVertical: -space.xs, rowGap: 0 },
+  quiet: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm, marginVertical: -space.xs },
 })

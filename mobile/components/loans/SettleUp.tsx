@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import type { Balance } from '@slr/contract'
+import { balanceApi, type Balance } from '@slr/contract'
 import { BeforeAndAfter } from '@/components/ledger/BalanceChange'
 import { Button, ButtonRow, Card, Dialog, Divider, Fact, Notice, Row, Section, Stack, Text } from '@/components/ui'
 import { useSettleUp } from '@/hooks/loans/useBalance'
@@ -28,8 +28,8 @@ const LoanChanges = ({ sums: { currency, settleUp } }: Pick<CurrencyProps, 'sums
 const Answer = ({ person, sums: { currency, proposal }, action }: CurrencyProps & { action: Exclude<SettleUpAction, 'propose'> }) => {
   const t = useTexts(balanceTexts)
   const { run, busy } = useSettleUp(person.id, action)
-  const variant = action === 'accept' ? 'primary' : 'secondary'
-  return <Button needsServer variant={variant} label={t(action)} busy={busy} onPress={() => run({ currency, proposalId: proposal?.id })} />
+  const look = { needsServer: balanceApi[action], variant: action === 'accept' ? 'primary' : 'secondary' } as const
+  return <Button {...look} label={t(action)} busy={busy} onPress={() => run({ currency, proposalId: proposal?.id })} />
 }
 
 /** The net figure in one currency, and settling up where each owes the other. */

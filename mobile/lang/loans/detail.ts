@@ -59,7 +59,11 @@ export const loanDetailTexts = defineTexts({
     they_review_settle_up: 'They can accept or decline to settle up.',
 
     fundsFiles: 'Proof of the money lent',
-    beganOutside: 'This loan began outside the app. Approving it confirms that the money has changed hands, and any payments listed below.',
+    beganOutside: {
+      zero: 'Approving this loan confirms that the money has already changed hands.',
+      one: 'Approving this loan confirms that the money has already changed hands, and the payment of %{amount} listed below.',
+      other: 'Approving this loan confirms that the money has already changed hands, and the %{count} payments listed below, %{amount} in all.',
+    },
     proposal: 'Proposed terms',
     skipping: 'Skip installment %{number}: it and all later ones move back.',
     adding: 'Add %{amount}, which has changed hands.',
@@ -133,7 +137,11 @@ export const loanDetailTexts = defineTexts({
     they_review_settle_up: 'Cette personne peut accepter ou refuser de faire les comptes.',
 
     fundsFiles: 'Justificatifs des fonds prêtés',
-    beganOutside: 'Ce prêt a commencé hors de l’application. L’accepter confirme que l’argent a été remis, ainsi que les paiements listés plus bas.',
+    beganOutside: {
+      zero: 'Accepter ce prêt confirme que l’argent a déjà été remis.',
+      one: 'Accepter ce prêt confirme que l’argent a déjà été remis, ainsi que le paiement de %{amount} listé plus bas.',
+      other: 'Accepter ce prêt confirme que l’argent a déjà été remis, ainsi que les %{count} paiements listés plus bas, soit %{amount}.',
+    },
     proposal: 'Conditions proposées',
     skipping: 'Reporter l’échéance %{number} : elle recule, ainsi que les suivantes.',
     adding: 'Ajouter %{amount}, déjà remis.',

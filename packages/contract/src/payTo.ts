@@ -1,4 +1,4 @@
-import isIBAN, { locales as ibanCountries } from 'validator/lib/isIBAN.js'
+import { countrySpecs, isValidIBAN } from 'ibantools'
 import { z } from 'zod'
 import { idSchema, instantSchema, lineSchema } from './common'
 import { endpoint } from './endpoint'
@@ -12,7 +12,7 @@ export const NO_PAY_TO_ID = 'none'
 const packed = (text: string) => text.replace(/\s/g, '').toUpperCase()
 
 const startsAsIban = (value: string) =>
-  /^[A-Z]{2}\d{2}[A-Z\d]{8,32}$/.test(packed(value)) && (ibanCountries as string[]).includes(packed(value).slice(0, 2))
+  /^[A-Z]{2}\d{2}[A-Z\d]{8,32}$/.test(packed(value)) && Boolean(countrySpecs[packed(value).slice(0, 2)]?.chars)
 
 /** A line's value as a bank's form takes it. */
 export const payValueToCopy = (value: string) => (startsAsIban(value) ? packed(value) : value)
@@ -25,7 +25,7 @@ const typedPayLineSchema = z.object({
   label: lineSchema(30).min(1),
   value: lineSchema(140).min(1).overwrite((value) => value.replace(/^IBAN[\s:]+/i, ''))
     .overwrite((value) => (startsAsIban(value) ? packed(value).replace(/.{4}(?=.)/g, '$& ') : value)),
-}).refine(({ label, value }) => !value || !(startsAsIban(value) || /^iban$/i.test(label)) || isIBAN(value), {
+}).refine(({ label, value }) => !value || !(startsAsIban(value) || /^iban$/i.test(label)) || isValidIBAN(packed(value)), {
   path: ['value'],
   message: problem('iban_wrong'),
 })

@@ -1,5 +1,4 @@
-import type { Loan, LoanAction } from '@slr/contract'
-import { loanMoves } from '@slr/rules'
+import { loanMoveApi, type Loan } from '@slr/contract'
 import type { ButtonLook } from '@/components/ledger/MoveButton'
 import { Button } from '@/components/ui'
 import type { LedgerDialog, LedgerView } from '@/hooks/ledger/view'
@@ -22,15 +21,13 @@ export interface LoanPartProps {
   ask: (dialog: LoanDialog) => void
 }
 
-export const serverNeedOf = (action: LoanAction) => (loanMoves.allowsSuspended(action) ? 'evenSuspended' : true)
-
 export const AskButton = ({ ask, action, ...look }: ButtonLook & Pick<LoanPartProps, 'ask'> & { action: AskedAction }) => {
   const t = useTexts(loanMoveTexts)
-  return <Button needsServer={serverNeedOf(action)} {...look} label={t(action)} onPress={() => ask({ action })} />
+  return <Button needsServer={loanMoveApi[action]} {...look} label={t(action)} onPress={() => ask({ action })} />
 }
 
 export const QuickMoveButton = ({ loan, action, label, ...look }: ButtonLook & { loan: Loan, action: QuickAction, label?: string }) => {
   const t = useTexts(loanMoveTexts)
   const move = useQuickMove(loan, action)
-  return <Button needsServer={serverNeedOf(action)} {...look} label={label ?? t(action)} busy={move.busy} onPress={move.run} />
+  return <Button needsServer={loanMoveApi[action]} {...look} label={label ?? t(action)} busy={move.busy} onPress={move.run} />
 }

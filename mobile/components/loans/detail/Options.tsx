@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native'
-import type { Loan, LoanAction } from '@slr/contract'
+import { loanMoveApi, type Loan, type LoanAction } from '@slr/contract'
 import { hasOpenMarks } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
 import { MoveButton } from '@/components/ledger/MoveButton'
@@ -10,7 +10,7 @@ import { useTexts } from '@/hooks/useTexts'
 import { ledgerMoveTexts } from '@/lang/ledger/moves'
 import { loanMoveTexts } from '@/lang/loans/moves'
 import { mainMovesOf } from './MainMoves'
-import { QuickMoveButton, serverNeedOf, type LoanPartProps } from './MoveButton'
+import { QuickMoveButton, type LoanPartProps } from './MoveButton'
 
 const RARE = [
   { action: 'withdraw-funds', icon: 'undo' },
@@ -33,7 +33,7 @@ const StatementRow = ({ loan, format }: { loan: Loan, format: 'pdf' | 'csv' }) =
   const { t } = useLoanWords(loan)
   const { run, busy } = useStatement(loan, format)
   const look = format === 'pdf' ? { icon: 'picture-as-pdf', title: t('statementPdf') } as const : { icon: 'table-chart', title: t('statementCsv') } as const
-  return <Row needsServer="evenSuspended" {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
+  return <Row needsServer="toRead" {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
 }
 
 /** Putting a mistake right, statements, and the moves that are seldom needed. */
@@ -48,20 +48,20 @@ export const Options = ({ loan, ask }: LoanPartProps) => {
   // While a mark waits, the dialog asks for its answer first.
   const mayForgive = actions.includes('forgive') || (state === 'repaying' && viewerRole === 'lender' && hasOpenMarks(loan))
   const ledgerRow = (action: 'record' | 'forgive', icon: IconName) => (
-    <Row needsServer="evenSuspended" icon={icon} title={ledger(action)} onPress={() => ask({ action })} />
+    <Row needsServer={loanMoveApi[action]} icon={icon} title={ledger(action)} onPress={() => ask({ action })} />
   )
   return (
     <Section title={t('more')} icon="folder-open">
       <View>
         {(actions.includes('correct') || loan.correction) && (
-          <Row needsServer="evenSuspended" icon="report-problem" title={ledger('correct')} onPress={() => ask({ action: 'choose-mistake' })} />
+          <Row needsServer={loanMoveApi.correct} icon="report-problem" title={ledger('correct')} onPress={() => ask({ action: 'choose-mistake' })} />
         )}
         <StatementRow loan={loan} format="pdf" />
         <StatementRow loan={loan} format="csv" />
         {isOffered('record') && ledgerRow('record', 'payments')}
         {mayForgive && ledgerRow('forgive', 'volunteer-activism')}
         {RARE.map(({ action, icon }) => isOffered(action) && (
-          <Row key={action} needsServer={serverNeedOf(action)} danger icon={icon} title={moves(action)} onPress={() => ask({ action })} />
+          <Row key={action} needsServer={loanMoveApi[action]} danger icon={icon} title={moves(action)} onPress={() => ask({ action })} />
         ))}
       </View>
       {isOffered('reopen') && <QuickMoveButton small variant="secondary" loan={loan} action="reopen" />}

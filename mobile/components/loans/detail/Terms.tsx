@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Loan } from '@slr/contract'
-import { beganOutside, describeLoanTerms, offerChanges } from '@slr/rules'
+import { beganOutside, describeLoanTerms, offerChanges, sumOf } from '@slr/rules'
 import { BeforeAndAfter } from '@/components/ledger/BalanceChange'
 import { Button, ButtonRow, Fact, Notice, Section, Stack, Text } from '@/components/ui'
 import { useLoanWords } from '@/hooks/loans/useLoanWords'
@@ -19,13 +19,14 @@ export const OfferChanges = ({ loan }: { loan: Loan }) => {
 
 export const Terms = ({ loan, ask }: LoanPartProps) => {
   const navigation = useNavigation()
-  const { t, term } = useLoanWords(loan)
+  const { t, term, money } = useLoanWords(loan)
   const moves = useTexts(loanMoveTexts)
   const { language, locale } = useFormat()
+  const repaid = { count: loan.payments.length, amount: money(sumOf(loan.payments, (payment) => payment.amountMinor)) }
   const look = { small: true, needsServer: true, variant: 'secondary' } as const
   return (
     <Section title={term('terms')} icon="description">
-      {loan.state === 'pending' && beganOutside(loan) && <Notice tone="waiting" icon="info-outline" message={t('beganOutside')} />}
+      {loan.state === 'pending' && beganOutside(loan) && <Notice tone="waiting" icon="info-outline" message={t('beganOutside', repaid)} />}
       <Stack gap="xs">
         {!!loan.title && <Fact label={term('purpose')} value={loan.title} />}
         {describeLoanTerms(loan, language, locale).map(([label, value], position) => <Fact key={position} label={label} value={value} />)}
