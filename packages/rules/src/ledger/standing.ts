@@ -142,9 +142,9 @@ export const ledgerStanding = (ledger: Ledger, today: string, played = playLedge
 /** The next day on which the calendar alone makes something due or overdue. */
 export const ledgerWakeDay = ({ installments, today }: LedgerStanding) => installments.reduce((soonest: string | undefined, line) => {
   const { dueDate, graceEndsOn } = line
-  if (!dueDate || !graceEndsOn || graceEndsOn < today || unmarkedOn(line) === 0) {
+  if (!dueDate || !graceEndsOn || (graceEndsOn < today && !line.comingFeeMinor) || unmarkedOn(line) === 0) {
     return soonest
   }
-  const day = dueDate > today ? dueDate : addDays(graceEndsOn, 1)
+  const day = dueDate > today ? dueDate : addDays(graceEndsOn > today ? graceEndsOn : today, 1)
   return soonest && soonest < day ? soonest : day
 }, undefined)

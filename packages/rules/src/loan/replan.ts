@@ -52,7 +52,8 @@ const onNewDates = (situation: Situation, revision: LoanRevision): Replan => {
 const onSkip = (situation: Situation, { skipIndex, extraMinor }: LoanRevision): Replan => {
   const { open, terms, rhythm, today, settledCount } = situation
   const grid = gridOf(situation)
-  const skipped = open.find(({ charge }) => charge.id === skipIndex)
+  const dated = open.filter(({ charge }) => charge.dueDate)
+  const skipped = dated.find(({ charge }) => charge.id === skipIndex)
   if (!grid || !skipped || extraMinor) {
     throw invalidField('skipIndex', 'loan_nothing_to_skip')
   }
@@ -60,7 +61,7 @@ const onSkip = (situation: Situation, { skipIndex, extraMinor }: LoanRevision): 
     throw invalidField('skipIndex', 'loan_new_date_past')
   }
   const isLater = ({ dueDate }: Account) => dueDate >= skipped.dueDate
-  const moved = open.filter((account) => isLater(account) || (terms.annualRatePpm && account.dueDate > today))
+  const moved = dated.filter((account) => isLater(account) || (terms.annualRatePpm && account.dueDate > today))
   const slots = moved.map((account) => slotOf(grid, account.dueDate) + Number(isLater(account)))
   if (!terms.annualRatePpm) {
     return { moved, grid, slots }
@@ -74,7 +75,7 @@ const onSkip = (situation: Situation, { skipIndex, extraMinor }: LoanRevision): 
 const onMoreLent = (situation: Situation): Replan => {
   const { open, terms, rhythm, today } = situation
   const grid = gridOf(situation)
-  const coming = open.filter(({ dueDate }) => dueDate > today)
+  const coming = open.filter(({ charge, dueDate }) => dueDate > today && (!grid || charge.dueDate))
   const moved = terms.annualRatePpm ? coming : coming.slice(-1)
   const { paymentMinor } = rhythm ?? {}
   if (grid && moved.length === 0 && !paymentMinor) {

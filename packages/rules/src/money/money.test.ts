@@ -82,6 +82,8 @@ test.each([
   ['USD', '100 000 USD'],
   ['JPY', '10 000 000 JPY'],
   ['KWD', '10 000 KWD'],
+  ['IDR', '10 000 000 IDR'],
+  ['IQD', '10 000 000 IQD'],
 ])('the limit is stated in %s', (currency, limit) => {
   expect.assertions(1)
   try {
