@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, files } from 'expo-file-system'
+import { files } from 'expo-file-system'
 import { centre } from 'expo-notifications'
 import { shareAsync } from 'expo-sharing'
 import { addDays, newItem, writeBackup } from '@slr/rules'
@@ -10,10 +10,6 @@ import { signOut } from '@/stores/session'
 import { addItem, deleteItem, eraseTracker, markDone, openTracker, restoreBackup, trackerReminders, undo, unreadableText, updateItem, useTracker } from '@/stores/tracker'
 import { trackerPages } from '@/stores/tracker/pages'
 import { currentRoute, renderApp, setOnline, signInAs } from './support'
-
-File.prototype.bytes = async function () {
-  return new Uint8Array(Buffer.from(files.get(this.uri)))
-}
 
 const now = new Date().toISOString()
 const today = now.slice(0, 10)

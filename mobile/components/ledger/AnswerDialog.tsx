@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { ledgerMoveSchemas, provenMoveSchema } from '@slr/contract'
 import { useMovePreview } from '@/hooks/ledger/useLedger'
 import { useLedgerWords } from '@/hooks/ledger/useLedgerWords'
@@ -29,7 +30,8 @@ export const AnswerDialog = ({ view, move: asked, onClose }: AnswerProps & { onC
   const { money, name, installmentName } = useLedgerWords(view)
   const { dealId, standing, side } = view
   const { action, payment, relief, index = payment?.index ?? 0 } = asked
-  const subject = { paymentId: payment?.id, reliefId: relief?.id, correctionId: standing.correction?.id }
+  // The answer is to the correction that was on screen, whatever has taken its place since.
+  const [subject] = useState({ paymentId: payment?.id, reliefId: relief?.id, correctionId: standing.correction?.id })
   const move = useMoveForm({
     dealId,
     schema: provenMoveSchema,

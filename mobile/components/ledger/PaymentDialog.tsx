@@ -64,24 +64,24 @@ export const PaymentDialog = ({ view, action, index, amountMinor, onClose }: Pay
   const owedMinor = amountMinor || (installment && (unmarkedOn(installment) || installment.owedMinor)) || allMinor
   const startMinor = Math.min(owedMinor, allMinor, maxAmountMinor(currency))
 
-  // The details stay as the dialog first showed them, since those are what the person paid to.
+  // The mark keeps the details that are on screen as it is sent.
   const details = usePayTo(dealId)
-  const firstShown = useRef(details)
-  const shown = firstShown.current ??= details
+  const shownId = useRef<string>(undefined)
+  shownId.current = details?.id
 
   const move = useMoveForm({
     dealId,
     schema,
     start: { amountMinor: startMinor, paidOn: standing.today },
     paysOut: isMark,
-    send: (body) => view.send(action, { ...body, payToId: firstShown.current?.id }, index),
+    send: (body) => view.send(action, { ...body, payToId: shownId.current }, index),
     onDone: onClose,
   })
   const { form } = move
   return (
     <MoveDialog move={move} title={t(action)} files="optional" note="note" onClose={onClose}>
       <Text variant="small" color="muted">{t(`${action}_hint`, { name, installment: installmentName(index) })}</Text>
-      {isMark && !!shown?.lines.length && <PayLines details={shown} name={name} />}
+      {isMark && !!details?.lines.length && <PayLines details={details} name={name} />}
       <AmountField form={form} name="amountMinor" label={t('amountPaid')} currency={currency} />
       {startMinor !== allMinor && allMinor <= maxAmountMinor(currency) && (
         <Button

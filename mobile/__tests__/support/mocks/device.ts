@@ -66,6 +66,7 @@ jest.mock('expo-file-system', () => {
     within = () => [...files.keys()].filter((uri) => uri === this.uri || uri.startsWith(`${this.uri}/`))
     create = () => files.set(this.uri, '')
     write = (content) => files.set(this.uri, content)
+    bytes = async () => new Uint8Array(Buffer.from(files.get(this.uri)))
     text = async () => Buffer.from(files.get(this.uri)).toString()
     delete = () => this.within().forEach((uri) => files.delete(uri))
 
