@@ -8,6 +8,7 @@ import { storeListing } from '@/services/listing/storeListing'
 import { noteTaken } from '@/services/listing/takenDates'
 import { newId, newToken } from '@/utils/tokens'
 import { postListing } from './support/listings'
+import { rentalStory } from './support/rentals'
 import { useServer } from './support/server'
 
 settings.RATE_LIMIT_FACTOR = 100
@@ -109,6 +110,17 @@ test('a weekly price is found by a nightly budget, and a tag only whole', async 
   expect((await browse({ ...search, maxPriceMinor: 9000, features: '🐶' })).items).toMatchObject([{ id, stayTotalMinor: 49_000 }])
   expect((await browse({ ...search, maxPriceMinor: 6999 })).items).toEqual([])
   expect((await browse({ ...search, features: 'Parking' })).items).toEqual([])
+})
+
+test('a van that is late is taken through today, and shows as late on its owner’s calendar', async () => {
+  const { owner, rentalAt } = await rentalStory(server, { locationText: 'Morlaix' })
+  await rentalAt('receipt_confirmed', { startDate: inDays(0), endDate: inDays(2) })
+  const isFound = async (from) => (await browse({ location: 'morlaix', from: inDays(from), to: inDays(9) })).items.length > 0
+  expect(await isFound(5)).toBe(true)
+
+  await server.travelTo(`${inDays(5)}T12:00:00Z`)
+  expect([await isFound(5), await isFound(6)]).toEqual([false, true])
+  expect((await owner.get('/schedule')).body.listings[0].entries).toMatchObject([{ kind: 'rental', late: true, endDate: inDays(6) }])
 })
 
 test.each([

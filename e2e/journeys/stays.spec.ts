@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
-import { chatApi, listingApi, questionApi, rentalApi } from '@slr/contract'
+import { chatApi, listingApi, questionApi, rentalApi, rentalMoveApi } from '@slr/contract'
 import { addDays, addMonths, formatDay } from '@slr/rules'
 import { expect, expectAccessible, shot, test } from '../support'
 import { goBack } from '../support/browser'
@@ -90,7 +90,7 @@ withOtherSite('a van owner sees the week across listings, and learns of a clash 
   const trailer = await postListing(olga, { type: 'vehicle', title: 'Trailer' })
   const van = await postListing(olga, { type: 'vehicle', title: 'Blue van' })
   const rental = await remy.api(rentalApi.create, { body: { listingId: van.id, startDate: inDays(1), endDate: inDays(4) } })
-  await olga.api(rentalApi.approve, { params: { id: rental.id }, body: {} })
+  await olga.api(rentalMoveApi.approve, { params: { id: rental.id }, body: {} })
   await sam.api(rentalApi.create, { body: { listingId: trailer.id, startDate: inDays(2), endDate: inDays(5) } })
   await olga.api(listingApi.blockDates, { params: { id: trailer.id }, body: { startDate: inDays(6), endDate: inDays(9) } })
 

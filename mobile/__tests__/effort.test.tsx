@@ -111,7 +111,7 @@ describe('typing', () => {
   test('draws only its field and what follows from it, in every form', async () => {
     const { ana, loan, listing, rental } = await busyPerson()
     const forms = [
-      ['rent', alone('City or region', 'Words in the title', 'Lowest price', 'Add a feature'), ['Filters', 'Price', 'Features']],
+      ['rent', alone('City or region', 'Words in the title', 'Lowest price', 'Add a feature'), ['Filters']],
       [`rent-out/${listing.id}`, alone('Title', 'Description', 'Price', 'Deposit', 'City or region', 'Add a feature')],
       [`listings/${listing.id}/request`, alone('Message (optional)')],
       [`rentals/${rental.id}`, { 'Price per day': WITH_ITS_RESULT }, ['Change price']],

@@ -75,8 +75,9 @@ const Bar = ({ entry, listingId, week }: BarProps) => {
   const first = Math.max(0, daysBetween(week.startDate, entry.startDate))
   const length = Math.min(WEEK, daysBetween(week.startDate, entry.endDate)) - first
   const who = renter ? person(renter) : source
-  const dates = nameOf(entry, !renter || late)
-  const open = () => (renter ? navigation.navigate('Rental', { id }) : navigation.navigate(source ? 'CalendarSync' : 'Listing', { id: listingId }))
+  const isRental = kind === 'rental' || kind === 'request'
+  const dates = nameOf(entry, !isRental || late)
+  const open = () => (isRental ? navigation.navigate('Rental', { id }) : navigation.navigate(source ? 'CalendarSync' : 'Listing', { id: listingId }))
 
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { Listing, type TakenDates } from '@/models/Listing'
 import type { ReservationRecord } from '@/models/Reservation'
 import type { Tx } from '@/models/transaction'
 
-export const takenDatesOf = ({ _id, startDate, freeFrom, out }: ReservationRecord & { out?: boolean }): TakenDates =>
+export const takenDatesOf = ({ _id, startDate, freeFrom, out }: ReservationRecord): TakenDates =>
   ({ id: _id, startDate, freeFrom, ...(out && { out }) })
 
 /** Takes reservations out of the copy that browse filters on, and with them those that have passed in every zone. */

@@ -8,7 +8,7 @@ import type { UserRecord } from '@/models/User'
 import { noteFreed, noteTaken } from '@/services/listing/takenDates'
 import { findOwnListing } from '@/services/listing/viewListing'
 import { tellPerson } from '@/services/notification/tellPerson'
-import { heldDates } from '@/services/reservation/reservations'
+import { heldDates, lockDates } from '@/services/reservation/reservations'
 import { recallUser } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
 import { digest, newId } from '@/utils/tokens'
@@ -48,7 +48,7 @@ const holdDates = async (tx: Tx, { _id: feedId, listingId }: CalendarFeedRecord,
   const freed = held.filter((dates) => dates.feedId === feedId && !ids.includes(dates._id))
   const added = next.filter(({ _id }) => !held.some((dates) => dates._id === _id))
   if (freed.length + added.length > 0) {
-    tx.lock(`dates:${listingId}`)
+    lockDates(tx, listingId)
     tx.remove(Reservation, { listingId, feedId })
     next.forEach((reservation) => tx.insert(Reservation, reservation))
     noteFreed(tx, listingId, ...freed.map(({ _id }) => _id))

@@ -48,7 +48,7 @@ export const readSchedule = async (owner: UserRecord, asked?: string) => {
         kind: dates.rentalId ? 'rental' : dates.feedId ? 'imported' : 'block',
         renterId: rental?.renterId,
         source: feeds.find(({ _id }) => _id === dates.feedId)?.host,
-        late: (rental && rental.endDate < today) || undefined,
+        late: dates.late,
         clash: clashes(dates, held) || undefined,
       }
     })
