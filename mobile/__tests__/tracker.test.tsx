@@ -5,11 +5,12 @@ import { files } from 'expo-file-system'
 import { centre } from 'expo-notifications'
 import { shareAsync } from 'expo-sharing'
 import { addDays, newItem, writeBackup } from '@slr/rules'
+import { ItemList } from '@/components/tracker/ItemList'
 import '@/startup/tracker'
 import { signOut } from '@/stores/session'
 import { addItem, deleteItem, eraseTracker, markDone, openTracker, restoreBackup, trackerReminders, undo, unreadableText, updateItem, useTracker } from '@/stores/tracker'
 import { trackerPages } from '@/stores/tracker/pages'
-import { currentRoute, renderApp, setOnline, signInAs } from './support'
+import { currentRoute, renderApp, renderPart, requests, setOnline, signInAs, signUp } from './support'
 
 const now = new Date().toISOString()
 const today = now.slice(0, 10)
@@ -20,7 +21,8 @@ const backupOf = (count, fields = {}) => writeBackup(Array.from({ length: count 
 
 const titles = () => useTracker.getState().active.map(({ title }) => title)
 const storedRows = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).filter(([key]) => key.startsWith('tracker/'))
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
 
 const signedIn = async (who = 'ana') => {
   const person = await signInAs(who)
@@ -117,11 +119,89 @@ describe('the screens', () => {
     expect(await screen.findByText(/incomplete or damaged/)).toBeVisible()
     expect(await storedRows()).toEqual([])
 
+    await press('Close')
     nextFile(saved)
     await press('Restore from a file')
-    expect(await screen.findByText('1 item restored.')).toBeVisible()
+    expect(await screen.findByText('1 item restored')).toBeVisible()
     expect(titles()).toEqual(['Électricité'])
     expect(files.has('file:///cache/picked.json')).toBe(false)
+
+    await press('Close')
+    await act(() => updateItem(useTracker.getState().active[0], { ...bill, title: 'Gas' }, 'free'))
+    nextFile(saved)
+    await press('Restore from a file')
+    expect(await screen.findByText(/1 item differs from the backup/)).toBeVisible()
+    expect(screen.queryByText(/already here\.$/)).toBeNull()
+  })
+
+  test('a debt takes a person and part payments, and Share it starts a loan that holds them', async () => {
+    const [ana, ben] = await Promise.all([signedIn(), signUp('ben')])
+    renderApp('tracker/item')
+    await type('Title', 'Car')
+    await type('Amount', '100')
+    await press('Owed to me', 'radio')
+    await press('Debt', 'radio')
+    await type('Person (optional)', 'Léa')
+    await type('Total debt (optional)', '1000')
+    await press('Save')
+    fireEvent.press(await screen.findByText('Car'))
+    await screen.findByText('Léa owes you')
+
+    await press('Record a payment')
+    await type('Amount paid', '1000.01')
+    await press('Save')
+    await screen.findByText(/more than is left/)
+    await type('Amount paid', '130')
+    await press('Save')
+    await screen.findByText('$870.00')
+    expect(screen.getByText('$70.00')).toBeVisible()
+    expect(requests.filter(({ method }) => method !== 'get').map(({ url }) => url)).not.toContain('/loans')
+
+    await press('Share it')
+    await press(/link/i, 'radio')
+    await press(/link/i)
+    await waitFor(() => expect(currentRoute().name).toBe('Loan'))
+    const { id, invite } = await ana.call('GET', `/loans/${currentRoute().params.id}`)
+    await ben.call('POST', `/invites/${invite.token}/claim`)
+    expect(await ben.call('POST', `/loans/${id}/approve`)).toMatchObject({ title: 'Car', balanceMinor: 87_000, next: { amountMinor: 7000 } })
+    expect(useTracker.getState().archived).toMatchObject([{ title: 'Car' }])
+  })
+
+  test('shows totals by currency, and reminds to back up until that is done or put off', async () => {
+    await signedIn()
+    await addItem(bill, 'free')
+    await addItem({ ...bill, currency: 'EUR', nextAmountMinor: 100 }, 'free')
+    const { unmount } = renderApp('tracker')
+    await screen.findByText('€1.00 + $42.00')
+    await press('Later')
+    await waitFor(() => expect(screen.queryByText(/You have no backup/)).toBeNull())
+    unmount()
+
+    await signedIn('ben')
+    await addItem(bill, 'free')
+    renderApp('tracker')
+    await press('Save a backup')
+    await waitFor(() => expect(screen.queryByText(/You have no backup/)).toBeNull())
+  })
+
+  test('says how many must go when there are more items than the plan allows', async () => {
+    await signedIn()
+    await restoreBackup(backupOf(24))
+    renderApp('tracker')
+    expect(await screen.findByText(/24 items.* 5 must go/)).toBeVisible()
+  })
+
+  test('"Due today" notices midnight', async () => {
+    await signedIn()
+    jest.useFakeTimers({ now: Date.parse('2099-01-31T23:59:00Z') })
+    try {
+      renderPart(<ItemList items={[newItem('a', bill, now)]} renderButton={() => null} empty={<></>} />)
+      await screen.findByText('Due today')
+      act(() => jest.advanceTimersByTime(61_000))
+      expect(screen.getByText('Overdue since Jan 31, 2099')).toBeVisible()
+    } finally {
+      jest.useRealTimers()
+    }
   })
 })
 
@@ -179,6 +259,30 @@ describe('the store', () => {
     expect(await unreadableText()).toBe(`{"version":1,"ite\n${mixed}`)
   })
 
+  test('brings a rescheduled item back from the archive, if the plan has room', async () => {
+    await signedIn()
+    const once = { ...bill, schedule: 'once' }
+    await addItem(once, 'free')
+    await markDone(useTracker.getState().active[0])
+    await restoreBackup(backupOf(20))
+    const reschedule = (plan) => updateItem(useTracker.getState().archived[0], { ...once, nextDue: '2099-03-01' }, plan)
+    await expect(reschedule('free')).rejects.toMatchObject({ reason: 'plan_limit' })
+    await reschedule('pro')
+    expect(titles()).toContain('Electricity')
+  })
+
+  test('takes up a move from version 1 that stopped midway, and keeps the newer copy', async () => {
+    const { user } = await signedIn()
+    const page = (version, ...items) => JSON.stringify({ version, items: items.map(([id, title]) => newItem(id, { ...bill, title }, now)) })
+    await AsyncStorage.multiSet([
+      [`tracker/${user.id}/page/a`, page(1, ['a', 'Old'], ['b', 'Water'])],
+      [`tracker/${user.id}/page2/a`, page(2, ['a', 'New'])],
+    ])
+    await openTracker(user.id)
+    expect(titles()).toEqual(['New', 'Water'])
+    expect((await storedRows()).map(([key]) => key)).toEqual([`tracker/${user.id}/page2/a`])
+  })
+
   test('never takes back what another browser tab saved', async () => {
     const { user } = await signedIn()
     await addItem(bill, 'free')
@@ -206,6 +310,13 @@ describe('the store', () => {
     const later = ['0:2027-01-31', '2:2027-02-06', '0:2027-02-28', '2:2027-03-06', '0:2027-03-31', '2:2027-04-06', '3:2027-09-01']
     expect(idsAt('2027-01-06T07:59:00Z')).toEqual(['2:2027-01-06', ...later])
     expect(idsAt('2027-01-06T08:00:00Z')).toEqual(later)
+  })
+
+  test('stops reminding at an end date, and after a debt’s last payment', () => {
+    const monthly = { ...bill, nextDue: '2027-01-10' }
+    const items = [newItem('a', { ...monthly, endDate: '2027-02-10' }, now), newItem('b', { ...monthly, category: 'debt', totalMinor: 4200 }, now)]
+    const ids = trackerReminders(items, new Date('2027-01-06'), 'UTC', 'en').map(({ id }) => id)
+    expect(ids).toEqual(['a:2027-01-10', 'b:2027-01-10', 'a:2027-02-10'])
   })
 
   test('gives the system the nearest 64 of 200 reminders, tops them up, and takes them back at sign-out', async () => {

@@ -1,7 +1,10 @@
+import { useEffect, useState } from 'react'
 import { z } from 'zod'
-import { emailSchema, problem, signInCodeSchema, type Session } from '@slr/contract'
+import { emailSchema, problem, signInCodeSchema, type Session, type SessionEnding } from '@slr/contract'
 import { authService } from '@/services/authService'
+import { lastEnding } from '@/services/credentials'
 import { dropSignInToken, signInTokenOf, waitingScreen } from '@/stores/links'
+import { awaitCode } from '@/stores/mailedCode'
 import { signIn } from '@/stores/session'
 import type { Failure } from './failure'
 import { useAction } from './useAction'
@@ -35,11 +38,18 @@ const finish = async (session: Session) => {
   dropSignInToken()
 }
 
-const sendLink = (email: string) => authService.sendLink(email, waitingScreen())
+/** Why the person is back at Sign-in, unless they signed out themselves. */
+export const useSessionEnding = () => {
+  const [ending, setEnding] = useState<SessionEnding>()
+  useEffect(() => void lastEnding.read().then(setEnding, () => {}), [])
+  return ending
+}
 
-export const useEmailStep = (email: string, onSent: (email: string) => void) => {
+const mailCode = (email: string) => authService.sendLink(email, waitingScreen()).then(() => awaitCode(email))
+
+export const useEmailStep = (email: string) => {
   const form = useZodForm(emailFormSchema, { email })
-  const send = useAction(sendLink, { form, onFailure: shownAsNotice, onDone: (_, address) => onSent(address) })
+  const send = useAction(mailCode, { form, onFailure: shownAsNotice })
   return { form, submit: form.handleSubmit((values) => send.run(values.email)), busy: send.busy, notice: noticeOf(send.failure) }
 }
 
@@ -50,7 +60,7 @@ export const useCodeStep = (email: string, sentAgain: string) => {
       (token === undefined ? authService.verifyCode(email, code) : authService.verifyLink(token)),
     { form, onFailure: shownAsNotice, onDone: finish },
   )
-  const resend = useAction(() => sendLink(email), { success: sentAgain })
+  const resend = useAction(() => mailCode(email), { success: sentAgain })
   return { form, submit: form.handleSubmit(verify.run), busy: verify.busy, notice: noticeOf(verify.failure), resend }
 }
 

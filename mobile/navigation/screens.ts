@@ -1,4 +1,5 @@
 import DeleteAccountScreen from '@/screens/account/DeleteAccountScreen'
+import DevicesScreen from '@/screens/account/DevicesScreen'
 import PayToScreen from '@/screens/account/PayToScreen'
 import ProfileScreen from '@/screens/account/ProfileScreen'
 import UpgradeScreen from '@/screens/account/UpgradeScreen'
@@ -32,6 +33,7 @@ import RentalRequestScreen from '@/screens/rentals/RentalRequestScreen'
 import RentalScreen from '@/screens/rentals/RentalScreen'
 import TrackerArchiveScreen from '@/screens/tracker/TrackerArchiveScreen'
 import TrackerBackupScreen from '@/screens/tracker/TrackerBackupScreen'
+import TrackerDebtScreen from '@/screens/tracker/TrackerDebtScreen'
 import TrackerItemScreen from '@/screens/tracker/TrackerItemScreen'
 import TrackerScreen from '@/screens/tracker/TrackerScreen'
 import type { Screens } from './types'
@@ -39,6 +41,7 @@ import type { Screens } from './types'
 /** All of them are in a browser's first load, so that none has to be fetched, and any opens offline. */
 export const screens: Screens = {
   DeleteAccount: DeleteAccountScreen,
+  Devices: DevicesScreen,
   PayTo: PayToScreen,
   Profile: ProfileScreen,
   Upgrade: UpgradeScreen,
@@ -72,6 +75,7 @@ export const screens: Screens = {
   Rental: RentalScreen,
   TrackerArchive: TrackerArchiveScreen,
   TrackerBackup: TrackerBackupScreen,
+  TrackerDebt: TrackerDebtScreen,
   TrackerItem: TrackerItemScreen,
   Tracker: TrackerScreen,
 }

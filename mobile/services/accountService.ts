@@ -1,4 +1,4 @@
-import { accountApi, proApi, userApi, type Provider, type ProviderSignIn, type User } from '@slr/contract'
+import { accountApi, ownAccountApi, proApi, userApi, type Provider, type ProviderSignIn, type User } from '@slr/contract'
 import { call } from './call'
 import { currentSession } from './credentials'
 import { send } from './http'
@@ -15,5 +15,9 @@ export const accountService = {
   providers: () => call(accountApi.providers),
   signIn: (provider: Provider, body: ProviderSignIn) => call(provider === 'apple' ? accountApi.signInWithApple : accountApi.signInWithGoogle, { body }),
   upgrade: (code: string) => call(proApi.upgrade, { body: { code } }),
+  devices: (cursor?: string) => call(ownAccountApi.sessions, { query: { cursor } }),
+  signOutDevice: (id: string) => call(ownAccountApi.endSession, { params: { id } }),
+  changeEmail: (email: string) => call(ownAccountApi.changeEmail, { body: { email } }),
+  confirmEmail: (code: string) => call(ownAccountApi.confirmEmail, { body: { code } }),
   remove,
 }

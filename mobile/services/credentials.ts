@@ -1,14 +1,20 @@
 import { nanoid } from 'nanoid'
 import { z } from 'zod'
-import { authApi, sessionSchema, type Session, type User } from '@slr/contract'
+import { authApi, sessionEndings, sessionSchema, type Session, type User } from '@slr/contract'
 import { readSecret, watchSecret, withSecretsLock, writeSecret } from '@/platform/secrets'
-import { failedWith } from './apiError'
+import { defineStored } from '@/platform/storage'
+import { failedWith, type ApiError } from './apiError'
 import { send } from './http'
 
 const SECRET = 'session'
 
 // The server repeats its answer to the same key, so a refresh whose answer was lost can be made again, even after a restart.
 const storedSchema = sessionSchema.extend({ exchangeKey: z.string() })
+
+const endingSchema = z.enum(sessionEndings)
+
+/** Why the server ended the last session. A background task may be the one to find out. */
+export const lastEnding = defineStored({ name: 'sessionEnding', schema: endingSchema.optional(), empty: undefined })
 
 let current: Session | null = null
 let listener: (user: User | null) => void = () => {}
@@ -42,6 +48,7 @@ export const loadCredentials = async () => adopt(await readStored())
 /** Keeps a new session, or none, and gives back the one that it replaces. */
 export const replaceCredentials = (session: Session | null) => withSecretsLock(async () => {
   const previous = await readStored().catch(() => null)
+  await lastEnding.remove()
   await store(session)
   return previous
 })
@@ -76,6 +83,7 @@ const renew = async (rejectedToken: string): Promise<void> => {
     if (!failedWith(error, 'unauthenticated', 'forbidden')) {
       throw error
     }
+    await lastEnding.write(endingSchema.catch('expired').parse((error as ApiError).refusal?.details?.cause)).catch(() => {})
     await store(null)
   }
 }

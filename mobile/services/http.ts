@@ -1,12 +1,13 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios'
 import axiosRetry from 'axios-retry'
 import type { Language } from '@slr/lang'
+import { userAgent } from '@/platform/userAgent'
 import { serverUrl } from '@/platform/server'
 import { toApiError } from './apiError'
 
 const GATEWAY_FAULTS = [502, 503, 504]
 
-export const http = axios.create({ timeout: 15_000 })
+export const http = axios.create({ timeout: 15_000, headers: { 'User-Agent': userAgent } })
 
 // Writes are safe to repeat because each carries an Idempotency-Key. A timeout has already kept the person waiting.
 // Android reports one as a plain network fault, so all tries share one time limit.

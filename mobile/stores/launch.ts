@@ -9,6 +9,7 @@ import { useQuestion } from './confirm'
 import { followConnection } from './connection'
 import { loadLanguage } from './language'
 import { loadWaitingLink, openLink } from './links'
+import { loadMailedCode, stopAwaitingCode } from './mailedCode'
 import { onSignIn, onSignOut, refreshUser, restoreSession, useSession } from './session'
 
 const catchUp = async () => {
@@ -34,6 +35,7 @@ const followDevice = () => {
 }
 
 onSignIn(shareLanguage)
+onSignIn(() => stopAwaitingCode(''))
 
 onSignOut(({ id }) => forgetLanguage(id))
 onSignOut(forgetAttempts)
@@ -51,7 +53,8 @@ export const launch = async () => {
     followDevice()
   }
   // The language comes before the account, which would take its arrival for a change.
-  const [link] = await Promise.all([initialLink(), Promise.allSettled([loadLanguage().finally(restoreSession), loadWaitingLink()])])
+  const account = Promise.allSettled([loadLanguage(), loadMailedCode()]).then(restoreSession)
+  const [link] = await Promise.all([initialLink(), Promise.allSettled([account, loadWaitingLink()])])
   if (link) {
     openLink(link)
   }

@@ -35,8 +35,8 @@ const loanLife = (amountMinor: number, installmentCount: number, interval: 'week
 
 const trackedBill = (schedule: string) => {
   const now = '2027-01-31T12:00:00.000Z'
-  const input = privateItemInputSchema.parse({ title: ' Loyer ', amountMinor: 1, currency: 'EUR', direction: 'owed_by_me', category: 'bill', schedule, nextDue: '2027-01-31' })
-  const done = rules.markItemDone(rules.newItem('item', input, now), now)
+  const input = privateItemInputSchema.parse({ title: ' Loyer ', amountMinor: 1, currency: 'EUR', direction: 'owed_by_me', category: 'debt', schedule, nextDue: '2027-01-31' })
+  const done = rules.markItemDone(rules.newItem('item', input, now), now, { id: 'payment', paidOn: '2027-01-31' })
   return rules.readBackup(rules.writeBackup([done], now))
 }
 

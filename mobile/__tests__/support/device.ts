@@ -7,6 +7,7 @@ import { entries } from 'react-native-keychain'
 import { replaceCredentials } from '@/services/credentials'
 import { chooseLanguage } from '@/stores/language'
 import { useLinks } from '@/stores/links'
+import { stopAwaitingCode } from '@/stores/mailedCode'
 import { useNetwork } from '@/stores/network'
 import { queryClient } from '@/stores/queries'
 import { restoreSession } from '@/stores/session'
@@ -38,6 +39,7 @@ export const resetDevice = async () => {
   await chooseLanguage(null)
   await setOnline(true)
   useLinks.setState({ path: null, signInToken: null })
+  await stopAwaitingCode('')
   queryClient.clear()
   forgetAnswers()
   entries.clear()

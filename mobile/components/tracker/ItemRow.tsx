@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { PrivateItem } from '@slr/contract'
+import { debtBalance, nextAmountOf } from '@slr/rules'
 import { Card, Icon, Inline, Text, Touchable, type IconName } from '@/components/ui'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -27,33 +28,35 @@ const dueState = ({ done, nextDue }: PrivateItem, today: string) => {
   return nextDue === today ? { words: 'dueToday', tone: 'waiting' } as const : { words: 'due', tone: undefined } as const
 }
 
-/** One private item. A tap opens it for editing. */
+/** One private item. A tap opens a debt's log, and anything else for editing. */
 export const ItemRow = ({ item, today, children }: ItemRowProps) => {
   const t = useTexts(trackerTexts)
   const format = useFormat()
   const styles = useStyles()
   const { tones } = useTheme().colors
-  const { id, title, amountMinor, currency, direction, category, schedule, nextDue } = item
+  const { id, title, person, currency, direction, category, schedule, nextDue, totalMinor, done } = item
   const { words, tone } = dueState(item, today)
   const incoming = direction === 'owed_to_me'
+  const leftMinor = totalMinor && !done && debtBalance(item)
+  const facts = [person ?? t(category), t(schedule), t(direction), leftMinor && t('left', { amount: format.money(leftMinor, currency) })]
   const disc = tones[incoming ? 'good' : 'active']
 
   return (
     <Card flush style={styles.card}>
-      <Touchable onPress={() => navigationRef.navigate('TrackerItem', { id })} style={styles.main}>
+      <Touchable onPress={() => navigationRef.navigate(category === 'debt' ? 'TrackerDebt' : 'TrackerItem', { id })} style={styles.main}>
         <View style={[styles.disc, { backgroundColor: disc.fill }]}>
           <Icon name={ICONS[category]} size={22} color={disc.text} />
         </View>
         <View style={styles.words}>
           <Inline spread style={styles.top}>
             <Text variant="strong" numberOfLines={2} style={styles.title}>{title}</Text>
-            <Text variant="strong" color={incoming ? 'success' : 'text'}>{format.money(amountMinor, currency)}</Text>
+            <Text variant="strong" color={incoming ? 'success' : 'text'}>{format.money(nextAmountOf(item), currency)}</Text>
           </Inline>
           <Text variant={tone ? 'label' : 'small'} tone={tone}>{t(words, { date: format.day(nextDue) })}</Text>
-          <Text variant="caption" color="muted">{[t(category), t(schedule), t(direction)].join(' · ')}</Text>
+          <Text variant="caption" color="muted">{facts.filter(Boolean).join(' · ')}</Text>
         </View>
       </Touchable>
-      <View style={styles.end}>{children}</View>
+      {!!children && <View style={styles.end}>{children}</View>}
     </Card>
   )
 }

@@ -14,8 +14,10 @@ import { sendMove } from './useLoan'
 
 export type OfferForm = Form<OfferValues, NewLoan>
 
-export const useNewLoan = (start: Pick<OfferValues, 'role' | 'counterpartyUsername' | 'currency'>, onDone: (loan: Loan) => unknown) => {
-  const form = useZodForm(offerSchema, blankOffer({ ...start, timeZone: deviceTimeZone() }))
+type Start = Pick<OfferValues, 'role' | 'counterpartyUsername' | 'currency'> & Partial<OfferValues>
+
+export const useNewLoan = (start: Start, onDone: (loan: Loan) => unknown) => {
+  const form = useZodForm(offerSchema, { ...blankOffer({ ...start, timeZone: deviceTimeZone() }), ...start })
   const create = useAction(loanService.create, {
     form,
     onDone: (loan) => {

@@ -4,7 +4,8 @@ import type { Routes } from '../types'
 export type LoanParams = {
   Loans: undefined
   Loan: { id: string }
-  NewLoan: { role?: LoanRole, username?: string } | undefined
+  /** `debtId` names a Tracker debt to start from. */
+  NewLoan: { role?: LoanRole, username?: string, debtId?: string } | undefined
   EditLoan: { id: string }
   ReviseLoan: { id: string }
   PayTo: undefined

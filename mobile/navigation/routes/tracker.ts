@@ -3,6 +3,7 @@ import type { Routes } from '../types'
 export type TrackerParams = {
   Tracker: undefined
   TrackerItem: { id?: string } | undefined
+  TrackerDebt: { id: string }
   TrackerArchive: undefined
   TrackerBackup: undefined
 }
@@ -10,6 +11,7 @@ export type TrackerParams = {
 export const trackerRoutes: Routes<TrackerParams> = {
   Tracker: { path: 'tracker' },
   TrackerItem: { path: 'tracker/item' },
+  TrackerDebt: { path: 'tracker/debts/:id' },
   TrackerArchive: { path: 'tracker/archive' },
   TrackerBackup: { path: 'tracker/backup' },
 }

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { supportThreadId } from '@slr/contract'
 import { productTexts } from '@slr/lang'
-import { planLimits } from '@slr/rules'
+import { EmailRow } from '@/components/account/EmailRow'
 import { LanguageRow } from '@/components/account/LanguageRow'
 import { NameDialog } from '@/components/account/NameDialog'
 import { Badges, IdentityRow } from '@/components/badges'
@@ -11,8 +11,10 @@ import { OperatorMenu } from '@/components/operator/OperatorLinks'
 import { Card, HeaderButton, Initials, Inline, Menu, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
 import { useAction } from '@/hooks/useAction'
+import { useOpenSupport } from '@/hooks/useOwnAccount'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
+import { ownAccountTexts } from '@/lang/ownAccount'
 import { payToTexts } from '@/lang/payTo'
 import type { ScreenProps } from '@/navigation/types'
 import { confirm } from '@/stores/confirm'
@@ -23,16 +25,14 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   const t = useTexts(accountTexts)
   const product = useTexts(productTexts)
   const payTo = useTexts(payToTexts)
+  const own = useTexts(ownAccountTexts)
   const user = useFreshUser()
   const leave = useAction(signOut)
   const [renaming, setRenaming] = useState(false)
   const threadId = supportThreadId(user.id)
   const isPro = user.plan === 'pro'
   const proMark = !isPro && <Pill label={t('pro')} tone="active" />
-
-  const openSupport = () => (planLimits[user.plan].supportChat
-    ? navigation.navigate('Chat', { threadId })
-    : navigation.navigate('Upgrade', { kind: 'supportChat', next: 'Chat' }))
+  const openSupport = useOpenSupport()
 
   const askToSignOut = async () => {
     if (await confirm({ title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') })) {
@@ -69,6 +69,11 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
         <Row icon="alarm" title={t('reminders')} right={proMark} onPress={() => navigation.navigate('Reminders')} />
         <LanguageRow />
         <Row icon="block" title={t('blockedPeople')} onPress={() => navigation.navigate('BlockedPeople')} />
+      </Menu>
+
+      <Menu title={own('heading')}>
+        <EmailRow />
+        <Row icon="devices" title={own('devices')} onPress={() => navigation.navigate('Devices')} />
       </Menu>
 
       <OperatorMenu />

@@ -1,25 +1,28 @@
-import { useState } from 'react'
+import { problemTexts } from '@slr/lang'
 import { ProviderButtons } from '@/components/account/ProviderButtons'
 import { AuthFrame } from '@/components/auth/AuthFrame'
 import { RetryNotice } from '@/components/auth/RetryNotice'
 import { TextField } from '@/components/form/Input'
 import { Button, Inline, Notice } from '@/components/ui'
-import { useCodeStep, useEmailStep } from '@/hooks/useSignIn'
+import { useCodeStep, useEmailStep, useSessionEnding } from '@/hooks/useSignIn'
 import { useTexts } from '@/hooks/useTexts'
 import { authTexts } from '@/lang/auth'
 import { useLinks } from '@/stores/links'
+import { stopAwaitingCode, useMailedCode } from '@/stores/mailedCode'
 
-interface EmailStepProps {
+interface StepProps {
   email: string
-  onSent: (email: string) => void
 }
 
-const EmailStep = ({ email, onSent }: EmailStepProps) => {
+const EmailStep = ({ email }: StepProps) => {
   const t = useTexts(authTexts)
+  const problems = useTexts(problemTexts)
+  const ending = useSessionEnding()
   const linkWaiting = useLinks(({ path }) => path !== null)
-  const { form, submit, busy, notice } = useEmailStep(email, onSent)
+  const { form, submit, busy, notice } = useEmailStep(email)
   return (
     <AuthFrame title={t('signIn')} intro={t('intro')}>
+      {ending && <Notice tone="waiting" icon="logout" message={problems(`session_${ending}`)} />}
       {linkWaiting && <Notice icon="link" message={t('linkWaiting')} />}
       <TextField
         form={form}
@@ -39,12 +42,7 @@ const EmailStep = ({ email, onSent }: EmailStepProps) => {
   )
 }
 
-interface CodeStepProps {
-  email: string
-  onBack: () => void
-}
-
-const CodeStep = ({ email, onBack }: CodeStepProps) => {
+const CodeStep = ({ email }: StepProps) => {
   const t = useTexts(authTexts)
   const { form, submit, busy, notice, resend } = useCodeStep(email, t('sentAgain'))
   return (
@@ -65,15 +63,13 @@ const CodeStep = ({ email, onBack }: CodeStepProps) => {
       <Button label={t('signIn')} busy={busy} onPress={submit} />
       <Inline spread>
         <Button small variant="text" label={t('sendAgain')} busy={resend.busy} onPress={resend.run} />
-        <Button small variant="text" label={t('otherEmail')} onPress={onBack} />
+        <Button small variant="text" label={t('otherEmail')} onPress={() => stopAwaitingCode()} />
       </Inline>
     </AuthFrame>
   )
 }
 
 export const WelcomeScreen = () => {
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false })
-  return sent
-    ? <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
-    : <EmailStep email={email} onSent={(address) => setStep({ email: address, sent: true })} />
+  const { email, awaited } = useMailedCode()
+  return awaited ? <CodeStep email={email} /> : <EmailStep email={email} />
 }

@@ -6,6 +6,7 @@ import { Button, Screen } from '@/components/ui'
 import { lastCurrency } from '@/hooks/loans/useLoans'
 import { useNewLoan } from '@/hooks/loans/useOfferForm'
 import { useFormat } from '@/hooks/useFormat'
+import { useSharedDebt } from '@/hooks/useSharedDebt'
 import { useSharing } from '@/hooks/useSharing'
 import { useTexts } from '@/hooks/useTexts'
 import { loanDetailTexts } from '@/lang/loans/detail'
@@ -21,8 +22,10 @@ const NewLoanScreen = ({ navigation, route: { params } }: ScreenProps<'NewLoan'>
   const { share } = useSharing()
   const role = params?.role === 'lender' ? 'lender' : 'borrower'
   const start = { role, counterpartyUsername: params?.username ?? '', currency: lastCurrency() ?? defaultCurrency() } as const
+  const debt = useSharedDebt(params?.debtId)
 
-  const { form, busy, submit } = useNewLoan(start, async (loan) => {
+  const { form, busy, submit } = useNewLoan({ ...start, ...debt.offer }, async (loan) => {
+    void debt.archive()
     navigation.replace('Loan', { id: loan.id })
     if (loan.invite) {
       await share(loan.invite.url, detail(`linkMessage_${role}`, { amount: money(loan.amountMinor, loan.currency) }))

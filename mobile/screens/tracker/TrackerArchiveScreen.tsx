@@ -1,3 +1,4 @@
+import { isPaidOff } from '@slr/rules'
 import { ItemList } from '@/components/tracker/ItemList'
 import { UndoBar } from '@/components/tracker/UndoBar'
 import { WhenOpen } from '@/components/tracker/WhenOpen'
@@ -20,7 +21,9 @@ const TrackerArchiveScreen = () => {
         <ItemList
           items={archived}
           empty={<EmptyState icon="inventory-2" title={t('emptyArchive')} message={t('emptyArchiveHint')} />}
-          renderButton={({ id, title }) => <IconButton icon="unarchive" label={t('unarchive', { title })} onPress={() => unarchive.run(id)} />}
+          renderButton={(item) => !isPaidOff(item) && (
+            <IconButton icon="unarchive" label={t('unarchive', { title: item.title })} onPress={() => unarchive.run(item.id)} />
+          )}
         />
       </Screen>
     </WhenOpen>

@@ -9,9 +9,12 @@ const ITEMS_PER_PAGE = 50
 
 export const TRACKER_PREFIX = 'tracker/'
 
-const pageSchema = z.object({ version: z.literal(1), items: z.array(z.unknown()) })
+/** Version 2 adds fields and schedules, so an item of version 1 is read as it is. */
+const VERSION = 2
 
-const encode = (items: PrivateItem[]) => JSON.stringify({ version: 1, items })
+const pageSchema = z.object({ version: z.literal([1, VERSION]), items: z.array(z.unknown()) })
+
+const encode = (items: PrivateItem[]) => JSON.stringify({ version: VERSION, items })
 
 const decode = (text: string) => {
   try {
@@ -28,7 +31,9 @@ const keysUnder = async (prefix: string) => (await AsyncStorage.getAllKeys()).fi
 /** One account's items in device storage. Call `load` first, and run one call at a time. */
 export const trackerPages = (accountId: string) => {
   const root = `${TRACKER_PREFIX}${accountId}/`
-  const pagePrefix = `${root}page/`
+  // A browser tab that still runs the first release would empty a page that it cannot read, so each version has its own keys.
+  const pagePrefix = `${root}page${VERSION}/`
+  const firstPrefix = `${root}page/`
   const asidePrefix = `${root}unreadable/`
   const pageOfItem = new Map<string, string>()
   const roomIn = new Map<string, number>()
@@ -69,9 +74,22 @@ export const trackerPages = (accountId: string) => {
     return key
   }
 
+  /** Moves pages of version 1 over one at a time, so that little room is needed and a stop midway loses nothing. */
+  const migrate = async () => {
+    let damaged = false
+    for (const key of await keysUnder(firstPrefix)) {
+      const { items, whole } = await salvage(key, await AsyncStorage.getItem(key))
+      const merge = (kept: PrivateItem[]) => [...kept, ...items.filter(({ id }) => !kept.some((item) => item.id === id))]
+      await rewrite(pagePrefix + key.slice(firstPrefix.length), merge)
+      await AsyncStorage.removeItem(key)
+      damaged ||= !whole
+    }
+    return damaged
+  }
+
   const load = async () => {
     const byId = new Map<string, PrivateItem>()
-    let damaged = false
+    let damaged = await migrate()
     pageOfItem.clear()
     roomIn.clear()
     for (const [key, text] of await AsyncStorage.multiGet(await keysUnder(pagePrefix))) {

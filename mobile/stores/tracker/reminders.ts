@@ -1,6 +1,6 @@
 import type { PrivateItem } from '@slr/contract'
 import type { Language } from '@slr/lang'
-import { addDays, byNextDue, dayIn, followingDue, instantAt } from '@slr/rules'
+import { addDays, byNextDue, dayIn, finalDay, followingDue, instantAt } from '@slr/rules'
 import { trackerTexts } from '@/lang/tracker'
 import { firstAfter, swapSorted } from './sorted'
 
@@ -12,6 +12,8 @@ const MOST_REMINDERS = 128
 /** How far ahead an item's later repeats are set. Each launch and each change sets them afresh. */
 const REPEAT_DAYS = 100
 
+const withEnd = (item: PrivateItem): PrivateItem => ({ ...item, endDate: finalDay(item) })
+
 /** The item as it will stand at its first repeat after a day. */
 const repeatAfter = (item: PrivateItem, day: string) => {
   const nextDue = followingDue({ ...item, nextDue: day })
@@ -21,10 +23,10 @@ const repeatAfter = (item: PrivateItem, day: string) => {
 /** The nearest occurrences after a day, whether or not the earlier ones were marked done. */
 const occurrencesAfter = (active: readonly PrivateItem[], day: string) => {
   const first = firstAfter(active, ({ nextDue }) => nextDue <= day)
-  const missed = active.slice(0, first).filter(({ schedule }) => schedule !== 'once').slice(-MOST_REMINDERS)
+  const missed = active.slice(0, first).filter(({ schedule }) => schedule !== 'once').slice(-MOST_REMINDERS).map(withEnd)
   const horizon = addDays(day, REPEAT_DAYS)
   let coming: readonly PrivateItem[] = missed.flatMap((item) => repeatAfter(item, day) ?? [])
-    .concat(active.slice(first, first + MOST_REMINDERS))
+    .concat(active.slice(first, first + MOST_REMINDERS).map(withEnd))
     .sort(byNextDue)
   for (let index = 0; index < MOST_REMINDERS; index += 1) {
     const item = coming[index]

@@ -1,7 +1,23 @@
 import { nanoid } from 'nanoid'
 import { create } from 'zustand'
-import { Refusal, type Plan, type PrivateItem, type PrivateItemInput } from '@slr/contract'
-import { byLastChange, byNextDue, editItem, hasRoom, itemsToRestore, markItemDone, newItem, planLimits, readBackup, writeBackup } from '@slr/rules'
+import { privateItemInputSchema, Refusal, type DebtPaymentInput, type Plan, type PrivateItem, type PrivateItemInput } from '@slr/contract'
+import {
+  byLastChange,
+  byNextDue,
+  dayIn,
+  editItem,
+  hasRoom,
+  markItemDone,
+  newItem,
+  planLimits,
+  planRestore,
+  readBackup,
+  recordDebtPayment,
+  removeDebtPayment,
+  writeBackup,
+} from '@slr/rules'
+import { deviceTimeZone } from '@/platform/locale'
+import { loadBackups, storedBackups } from './backups'
 import { trackerPages, type TrackerPages } from './pages'
 import { swapSorted } from './sorted'
 
@@ -28,6 +44,9 @@ interface OpenTracker {
   byId: Map<string, PrivateItem>
 }
 
+/** Enough to tell one debt's payments apart. */
+const PAYMENT_ID_LENGTH = 8
+
 const closed: TrackerState = { status: 'loading', active: [], archived: [], damaged: false, undoable: undefined }
 
 /** The signed-in account's private items. It changes only once storage has. */
@@ -37,6 +56,8 @@ let current: OpenTracker | undefined
 let queue: Promise<unknown> = Promise.resolve()
 
 const now = () => new Date().toISOString()
+
+export const deviceToday = () => dayIn(new Date(), deviceTimeZone())
 
 /** Runs one change at a time, for the account that was open when it was asked for. */
 const inTurn = <Result>(work: (tracker: OpenTracker) => Promise<Result>) => {
@@ -98,8 +119,8 @@ const existing = async (tracker: OpenTracker, id: string) => {
 export const openTracker = async (accountId?: string) => {
   current = accountId ? { pages: trackerPages(accountId), byId: new Map() } : undefined
   useTracker.setState(closed)
-  if (current) {
-    await inTurn((tracker) => reload(tracker).catch(() => show(tracker, () => ({ status: 'failed' }))))
+  if (accountId) {
+    await inTurn((tracker) => loadBackups(accountId).then(() => reload(tracker)).catch(() => show(tracker, () => ({ status: 'failed' }))))
   }
 }
 
@@ -122,11 +143,27 @@ export const addItem = (input: PrivateItemInput, plan: Plan) => inTurn(async (tr
 })
 
 /** Saves only what the person changed in the item that they saw, so that a form left open takes back no later change. */
-export const updateItem = (seen: PrivateItem, input: PrivateItemInput) => inTurn(async (tracker) => {
+export const updateItem = (seen: PrivateItem, input: PrivateItemInput, plan: Plan) => inTurn(async (tracker) => {
   const item = await existing(tracker, seen.id)
-  const changes = Object.entries(input).filter(([field, value]) => value !== seen[field as keyof PrivateItemInput])
-  await commit(tracker, item.id, editItem(item, { ...item, ...Object.fromEntries(changes) }, now()))
+  const changed = privateItemInputSchema.keyof().options.filter((field) => input[field] !== seen[field])
+  const edited = editItem(item, { ...item, ...Object.fromEntries(changed.map((field) => [field, input[field]])) }, now())
+  if (item.done && !edited.done) {
+    checkRoom(plan)
+  }
+  await commit(tracker, item.id, edited)
+  return edited
 })
+
+export const recordPayment = (id: string, payment: DebtPaymentInput) => inTurn(async (tracker) =>
+  commit(tracker, id, recordDebtPayment(await existing(tracker, id), { ...payment, id: nanoid(PAYMENT_ID_LENGTH) }, deviceToday(), now())))
+
+/** Puts a mistake right, so it is never refused for want of room. */
+export const removePayment = (id: string, paymentId: string) => inTurn(async (tracker) =>
+  commit(tracker, id, removeDebtPayment(await existing(tracker, id), paymentId, now())))
+
+/** Takes a debt off the list once a shared loan carries it on. */
+export const archiveItem = (id: string) => inTurn(async (tracker) =>
+  commit(tracker, id, { ...await existing(tracker, id), done: true, updatedAt: now() }))
 
 export const deleteItem = (id: string) => inTurn(async (tracker) => {
   await latest(tracker, id)
@@ -137,7 +174,8 @@ export const deleteItem = (id: string) => inTurn(async (tracker) => {
 export const markDone = (seen: PrivateItem) => inTurn(async (tracker) => {
   const item = await existing(tracker, seen.id)
   if (!item.done && item.nextDue === seen.nextDue) {
-    await commit(tracker, item.id, markItemDone(item, now()), { undoable: true })
+    const payment = { id: nanoid(PAYMENT_ID_LENGTH), paidOn: deviceToday() }
+    await commit(tracker, item.id, markItemDone(item, now(), payment), { undoable: true })
   }
 })
 
@@ -159,14 +197,14 @@ export const dismissDamage = () => useTracker.setState({ damaged: false })
 
 export const backupText = () => inTurn(async ({ byId }) => writeBackup([...byId.values()], now()))
 
-/** Adds a backup's missing and newer items, whatever the plan, and says how many. A bad file changes nothing. */
+/** Adds a backup's missing and newer items, whatever the plan, and says what came of it. A bad file changes nothing. */
 export const restoreBackup = (text: string) => inTurn(async (tracker) => {
   const backup = readBackup(text)
   await reload(tracker)
-  const items = itemsToRestore(backup, [...tracker.byId.values()])
+  const { items, keptNewer } = planRestore(backup, [...tracker.byId.values()])
   // If storage fills up midway, the list still shows exactly what was saved.
   await tracker.pages.put(items).finally(() => reload(tracker))
-  return items.length
+  return { restored: items.length, keptNewer }
 })
 
 /** What was set aside as unreadable, exactly as it was found. */
@@ -175,5 +213,5 @@ export const unreadableText = () => inTurn(async ({ pages }) => (await pages.unr
 /** Removes a deleted account's items from this device. */
 export const eraseTracker = async (accountId: string) => {
   await queue
-  await trackerPages(accountId).erase()
+  await Promise.all([trackerPages(accountId).erase(), storedBackups.remove(accountId)])
 }

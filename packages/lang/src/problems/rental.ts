@@ -32,8 +32,8 @@ export const rentalProblems = definePhrases({
     tracker_backup_encoding: 'This backup was saved again in another text encoding. Use the original, or save it as UTF-8.',
     tracker_backup_newer: 'This backup comes from a newer version. Update the app first.',
     tracker_backup_too_large: 'This file is larger than %{megabytes} MB, too large for a Tracker backup.',
-    tracker_backup_item: 'Item %{number} of this backup has no valid “%{field}”.',
-    tracker_backup_repeat: 'Item %{number} of this backup has the same “id” as an earlier one.',
+    tracker_backup_item: 'Item %{number} of this backup is damaged. Save the backup again from the first device.',
+    tracker_backup_repeat: 'Item %{number} of this backup repeats an earlier one.',
   },
   fr: {
     rental_start_past: 'Choisissez aujourd’hui ou un jour à venir.',
@@ -66,7 +66,7 @@ export const rentalProblems = definePhrases({
     tracker_backup_encoding: 'Cette sauvegarde a été réenregistrée dans un autre encodage. Utilisez l’original ou enregistrez-la en UTF-8.',
     tracker_backup_newer: 'Cette sauvegarde vient d’une version plus récente. Mettez d’abord l’application à jour.',
     tracker_backup_too_large: 'Ce fichier dépasse %{megabytes} Mo : c’est trop pour une sauvegarde du Suivi.',
-    tracker_backup_item: 'L’élément %{number} de cette sauvegarde n’a pas de champ « %{field} » valide.',
-    tracker_backup_repeat: 'L’élément %{number} de cette sauvegarde a le même « id » qu’un précédent.',
+    tracker_backup_item: 'L’élément %{number} de cette sauvegarde est abîmé. Enregistrez-la de nouveau depuis le premier appareil.',
+    tracker_backup_repeat: 'L’élément %{number} de cette sauvegarde en répète un précédent.',
   },
 })

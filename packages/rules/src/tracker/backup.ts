@@ -1,9 +1,11 @@
 import { privateItemSchema, Refusal, type PrivateItem } from '@slr/contract'
 import type { Problem, TextValues } from '@slr/lang'
+import { daysBetween } from '../calendar'
 import { isCurrency } from '../money'
 
 const FORMAT = 'shared-loan-rental-tracker'
-const VERSION = 1
+/** Version 2 adds fields and schedules, so an item of version 1 is read as it is. */
+const VERSION = 2
 const MAX_MEGABYTES = 10
 
 // What a decoder leaves for bytes that are not UTF-8. A backup only ever holds it escaped.
@@ -40,9 +42,9 @@ const parseFile = (text: string): { format?: unknown, version?: unknown, items?:
 }
 
 const parseItem = (value: unknown, index: number) => {
-  const { data, error } = privateItemSchema.safeParse(value)
+  const { data } = privateItemSchema.safeParse(value)
   if (!data || !isCurrency(data.currency)) {
-    throw refuse('tracker_backup_item', { number: index + 1, field: error ? String(error.issues[0]?.path[0] ?? 'title') : 'currency' })
+    throw refuse('tracker_backup_item', { number: index + 1 })
   }
   return data
 }
@@ -56,7 +58,7 @@ export const readBackup = (text: string): PrivateItem[] => {
   if (typeof file.version === 'number' && file.version > VERSION) {
     throw refuse('tracker_backup_newer')
   }
-  if (file.version !== VERSION || !Array.isArray(file.items)) {
+  if ((file.version !== 1 && file.version !== VERSION) || !Array.isArray(file.items)) {
     throw refuse('tracker_backup_damaged')
   }
   const seen = new Set<string>()
@@ -70,8 +72,24 @@ export const readBackup = (text: string): PrivateItem[] => {
   })
 }
 
-/** The items of a backup that a device lacks, or has only in an older form. Restoring deletes nothing. */
-export const itemsToRestore = (backup: readonly PrivateItem[], present: readonly PrivateItem[]) => {
-  const changedAt = new Map(present.map(({ id, updatedAt }) => [id, updatedAt]))
-  return backup.filter(({ id, updatedAt }) => updatedAt > (changedAt.get(id) ?? ''))
+const contentOf = (item: PrivateItem) => JSON.stringify({ ...privateItemSchema.parse(item), updatedAt: undefined })
+
+/** The items of a backup that a device lacks or has only in an older form, and how many differ from newer ones that stay. */
+export const planRestore = (backup: readonly PrivateItem[], present: readonly PrivateItem[]) => {
+  const byId = new Map(present.map((item) => [item.id, item]))
+  const items = backup.filter(({ id, updatedAt }) => updatedAt > (byId.get(id)?.updatedAt ?? ''))
+  const outdated = backup.filter((item) => {
+    const here = byId.get(item.id)
+    return here && here.updatedAt > item.updatedAt && contentOf(here) !== contentOf(item)
+  })
+  return { items, keptNewer: outdated.length }
+}
+
+const REMIND_AFTER_DAYS = { saved: 30, putOff: 7 }
+
+/** Whether to remind someone to back up: they have changes that no backup holds, and neither saved one nor put it off lately. */
+export const isBackupDue = (active: readonly PrivateItem[], { savedAt, putOffAt }: { savedAt?: string, putOffAt?: string }, now: string) => {
+  const isRecent = (at: string | undefined, days: number) => at !== undefined && daysBetween(at.slice(0, 10), now.slice(0, 10)) < days
+  return !isRecent(savedAt, REMIND_AFTER_DAYS.saved) && !isRecent(putOffAt, REMIND_AFTER_DAYS.putOff)
+    && active.some(({ updatedAt }) => updatedAt > (savedAt ?? ''))
 }

@@ -1,2 +1,4 @@
 export * from './backup'
+export * from './debts'
 export * from './items'
+export * from './schedule'

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native'
+import { ownAccountApi, supportThreadId, type SignedInDevice } from '@slr/contract'
+import { planLimits } from '@slr/rules'
+import { ownAccountTexts } from '@/lang/ownAccount'
+import { accountService } from '@/services/accountService'
+import { failedWith } from '@/services/apiError'
+import { chatService } from '@/services/chatService'
+import { confirm } from '@/stores/confirm'
+import { queryClient } from '@/stores/queries'
+import { setUser } from '@/stores/session'
+import { useAction } from './useAction'
+import { usePages } from './useRead'
+import { useTexts } from './useTexts'
+import { useUser } from './useUser'
+import { useZodForm } from './useZodForm'
+
+const devicesKey = ['devices']
+
+export const useDevices = () => usePages({ key: devicesKey, read: accountService.devices })
+
+export const useDeviceSignOut = ({ id }: SignedInDevice, name: string) => {
+  const t = useTexts(ownAccountTexts)
+  const { run, busy } = useAction(async () => {
+    // One that has signed itself out meanwhile only has to leave the list.
+    await accountService.signOutDevice(id).catch((error: unknown) => failedWith(error, 'not_found') || Promise.reject(error))
+    await queryClient.invalidateQueries({ queryKey: devicesKey })
+  }, { success: t('signedOut', { name }) })
+  const question = { title: t('signOutTitle', { name }), message: t('signOutHint'), confirmLabel: t('signOut'), danger: true }
+  return { busy, signOut: async () => await confirm(question) && run() }
+}
+
+export const useNewAddress = (onSent: () => void) => {
+  const form = useZodForm(ownAccountApi.changeEmail.body, { email: '' })
+  const send = useAction(async (email: string) => setUser(await accountService.changeEmail(email)), { form, onDone: onSent })
+  return { form, busy: send.busy, submit: form.handleSubmit(({ email }) => send.run(email)) }
+}
+
+export const useAddressCode = (onDone: () => void) => {
+  const t = useTexts(ownAccountTexts)
+  const form = useZodForm(ownAccountApi.confirmEmail.body, { code: '' })
+  const send = useAction(async (code: string) => setUser(await accountService.confirmEmail(code)), { form, success: t('changed'), onDone })
+  return { form, busy: send.busy, submit: form.handleSubmit(({ code }) => send.run(code)) }
+}
+
+/** Opens the support chat, which someone who once had Pro can still read, or else the upgrade. */
+export const useOpenSupport = () => {
+  const navigation = useNavigation()
+  const { id, plan } = useUser()
+  const threadId = supportThreadId(id)
+  return useAction(async () => {
+    const readable = planLimits[plan].supportChat
+      || await chatService.messages(threadId).then(() => true, (error: unknown) => !failedWith(error, 'plan_limit'))
+    return readable ? navigation.navigate('Chat', { threadId }) : navigation.navigate('Upgrade', { kind: 'supportChat', next: 'Chat' })
+  }).run
+}

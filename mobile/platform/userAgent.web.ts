@@ -1,0 +1,2 @@
+/** A browser names itself. */
+export const userAgent: string | undefined = undefined
