@@ -1,4 +1,9 @@
+import { once } from 'node:events'
+import { get } from 'node:http'
+import { buffer } from 'node:stream/consumers'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { File, files } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
 import { chatApi, userApi } from '@slr/contract'
 import { App } from '@/App'
 import { authService } from '@/services/authService'
@@ -78,6 +83,21 @@ test('the address changes with a code, which can be entered later', async () => 
   await press('Confirm')
   await screen.findByText('Your address is changed')
   expect(useSession.getState().user.email).toBe(email)
+})
+
+test('the export goes to a file and then to the share sheet, and a failure says so', async () => {
+  await signInAs({ ...await signUp('ana'), accessToken: 'expired' })
+  File.downloadFileAsync = jest.fn(async (url, file, { headers }) => {
+    const [response] = await once(get(url, { headers }), 'response')
+    file.write(await buffer(response))
+    return file
+  }).mockRejectedValueOnce(new Error('UnableToDownload'))
+  renderApp('profile')
+  await press(/Download your data/)
+  await screen.findByText(/The download did not finish/)
+  await press(/Download your data.*in one ZIP/)
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\.zip$/), expect.objectContaining({ mimeType: 'application/zip' })))
+  expect(files.get(shareAsync.mock.lastCall[0]).toString('latin1')).toMatch(/^PK[^]*account\/profile\.json/)
 })
 
 test('support history opens from Profile after Pro has ended', async () => {

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native'
 import { ownAccountApi, supportThreadId, type SignedInDevice } from '@slr/contract'
 import { planLimits } from '@slr/rules'
 import { ownAccountTexts } from '@/lang/ownAccount'
+import { offerFile } from '@/platform/files'
 import { accountService } from '@/services/accountService'
 import { failedWith } from '@/services/apiError'
 import { chatService } from '@/services/chatService'
 import { confirm } from '@/stores/confirm'
+import { useLanguage } from '@/stores/language'
 import { queryClient } from '@/stores/queries'
-import { setUser } from '@/stores/session'
+import { setUser, useSession } from '@/stores/session'
+import { toast } from '@/stores/toasts'
 import { useAction } from './useAction'
 import { usePages } from './useRead'
 import { useTexts } from './useTexts'
@@ -40,6 +43,18 @@ export const useAddressCode = (onDone: () => void) => {
   const form = useZodForm(ownAccountApi.confirmEmail.body, { code: '' })
   const send = useAction(async (code: string) => setUser(await accountService.confirmEmail(code)), { form, success: t('changed'), onDone })
   return { form, busy: send.busy, submit: form.handleSubmit(({ code }) => send.run(code)) }
+}
+
+export const useDataDownload = () => {
+  const t = useTexts(ownAccountTexts)
+  const { id, username } = useUser()
+  return useAction(async () => {
+    const file = await accountService.download(`shared-loan-rental-${username}.zip`, useLanguage.getState().language).catch(() => undefined)
+    // A long download can outlast its account's session, and must not reach the next person.
+    if (useSession.getState().user?.id === id) {
+      await (file ? offerFile(file) : toast.error(t('notDownloaded')))
+    }
+  })
 }
 
 /** Opens the support chat, which someone who once had Pro can still read, or else the upgrade. */

@@ -11,3 +11,10 @@ export interface LocalFile {
   name: string
   type: string
 }
+
+export interface RemoteFile {
+  name: string
+  type: string
+  url: string
+  headers: Record<string, string>
+}

@@ -3,7 +3,7 @@ import { Image } from 'expo-image'
 import { startActivityAsync } from 'expo-intent-launcher'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
-import type { FileContent, LocalFile } from './fileTypes'
+import type { FileContent, LocalFile, RemoteFile } from './fileTypes'
 
 const OWN_FOLDER = 'account-files'
 const FLAG_GRANT_READ_URI_PERMISSION = 1
@@ -11,13 +11,22 @@ const FLAG_GRANT_READ_URI_PERMISSION = 1
 /** Where the Expo modules leave their copies of whatever was picked, identity documents included. */
 const PICKER_FOLDERS = ['ImagePicker', 'DocumentPicker', 'ImageManipulator']
 
-/** Keeps a file where an image can show it, until sign-out. */
-export const keepFile = ({ name, type, content }: FileContent): LocalFile => {
+const emptyFile = (name: string) => {
   const file = new File(Paths.cache, OWN_FOLDER, name.replace(/[^\w.-]+/g, '-'))
   file.create({ intermediates: true, overwrite: true })
+  return file
+}
+
+/** Keeps a file where an image can show it, until sign-out. */
+export const keepFile = ({ name, type, content }: FileContent): LocalFile => {
+  const file = emptyFile(name)
   file.write(content)
   return { uri: file.uri, name, type }
 }
+
+/** Keeps a download that may be too large for memory, until sign-out. */
+export const fetchFile = async ({ name, type, url, headers }: RemoteFile): Promise<LocalFile> =>
+  ({ name, type, uri: (await File.downloadFileAsync(url, emptyFile(name), { headers, idempotent: true })).uri })
 
 /** Hands a file to the person: the share sheet can save or send it. */
 export const offerFile = ({ uri, name, type }: LocalFile): Promise<void> => shareAsync(uri, { mimeType: type, dialogTitle: name })

@@ -1,12 +1,23 @@
-import type { FileContent, LocalFile } from './fileTypes'
+import type { FileContent, LocalFile, RemoteFile } from './fileTypes'
 
 const kept: string[] = []
 
-/** Keeps a file where an image can show it, until sign-out. */
-export const keepFile = ({ name, type, content }: FileContent): LocalFile => {
-  const uri = URL.createObjectURL(new Blob([content], { type }))
+const keepBlob = (name: string, blob: Blob): LocalFile => {
+  const uri = URL.createObjectURL(blob)
   kept.push(uri)
-  return { uri, name, type }
+  return { uri, name, type: blob.type }
+}
+
+/** Keeps a file where an image can show it, until sign-out. */
+export const keepFile = ({ name, type, content }: FileContent): LocalFile => keepBlob(name, new Blob([content], { type }))
+
+/** Keeps a download that may be too large for memory, until sign-out. */
+export const fetchFile = async ({ name, url, headers }: RemoteFile): Promise<LocalFile> => {
+  const response = await fetch(url, { headers })
+  if (!response.ok) {
+    throw new Error(`A download was answered with ${response.status}`)
+  }
+  return keepBlob(name, await response.blob())
 }
 
 /** Hands a file to the person as a download. */

@@ -11,7 +11,7 @@ import { OperatorMenu } from '@/components/operator/OperatorLinks'
 import { Card, HeaderButton, Initials, Inline, Menu, Pill, Row, Screen, Text } from '@/components/ui'
 import { useFreshUser } from '@/hooks/useAccount'
 import { useAction } from '@/hooks/useAction'
-import { useOpenSupport } from '@/hooks/useOwnAccount'
+import { useDataDownload, useOpenSupport } from '@/hooks/useOwnAccount'
 import { useTexts } from '@/hooks/useTexts'
 import { accountTexts } from '@/lang/account'
 import { ownAccountTexts } from '@/lang/ownAccount'
@@ -33,6 +33,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   const isPro = user.plan === 'pro'
   const proMark = !isPro && <Pill label={t('pro')} tone="active" />
   const openSupport = useOpenSupport()
+  const download = useDataDownload()
 
   const askToSignOut = async () => {
     if (await confirm({ title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') })) {
@@ -74,6 +75,13 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
       <Menu title={own('heading')}>
         <EmailRow />
         <Row icon="devices" title={own('devices')} onPress={() => navigation.navigate('Devices')} />
+        <Row
+          icon="file-download"
+          title={own('download')}
+          detail={own(download.busy ? 'downloading' : 'downloadHint')}
+          needsServer="toRead"
+          onPress={download.run}
+        />
       </Menu>
 
       <OperatorMenu />

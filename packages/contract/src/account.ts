@@ -96,6 +96,13 @@ export const ownAccountApi = {
     access: 'account',
     summary: 'Sign one of your devices out, and stop its notifications',
   }),
+  export: endpoint({
+    method: 'get',
+    path: '/users/me/export',
+    access: 'account',
+    summary: 'Download your records, statements, agreements, chats and files as one ZIP',
+    produces: ['application/zip'],
+  }),
   changeEmail: endpoint({
     method: 'post',
     path: '/users/me/email',
