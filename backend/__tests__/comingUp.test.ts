@@ -1,4 +1,5 @@
 import { act, repayingLoan, requestLoan } from './support/loans'
+import { rentalStory } from './support/rentals'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -23,4 +24,17 @@ it('lists for each side what is overdue or due within 60 days on loans under way
     [{ ...deal, username: ana.username, youPay: false }],
     [],
   ])
+})
+
+it('lists the first rent and the deposit once both have signed, and then the rent to come', async () => {
+  await server.travelTo('2031-03-01T12:00Z')
+  const { owner, renter, rentalAt, advance } = await rentalStory(server, { period: 'month', billing: 'each_period', priceMinor: 65000, depositMinor: 90000 })
+  const { id } = await rentalAt('approved', { startDate: '2031-03-10', endDate: '2031-09-10' })
+  const dues = async (person) => (await comingUp(person))
+    .flatMap(({ kind, youPay, dues: all }) => all.map(({ dueDate, amountMinor }) => `${kind} ${youPay} ${dueDate} ${amountMinor}`)).sort()
+  expect(await dues(renter)).toEqual([])
+  await advance(id, 'agreement_signed')
+  expect(await dues(renter)).toEqual(['rental true 2031-03-10 65000', 'rental true 2031-03-10 90000', 'rental true 2031-04-10 65000'])
+  await advance(id, 'payment_confirmed')
+  expect([await dues(renter), await dues(owner)]).toEqual([['rental true 2031-04-10 65000'], ['rental false 2031-04-10 65000']])
 })

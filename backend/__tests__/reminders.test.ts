@@ -202,6 +202,15 @@ describe('reminders of a loan', () => {
 })
 
 describe('a nudge', () => {
+  it('names what is still owed, and not the sum first lent', async () => {
+    const [ana, ben] = await Promise.all([server.person('ana'), server.person('ben')])
+    const { id } = await repayingLoan(ana, ben)
+    await ben.post(`/loans/${id}/installments/0/record`, {}).expect(200)
+    await ben.post(`/loans/${id}/nudge`).expect(200)
+    expect((await ana.get('/notifications')).body.items[0]).toMatchObject({ type: 'nudged', body: '$200.00' })
+    expect((await upcoming(ana))[0]).toMatchObject({ kind: 'loan', dealName: 'Loan of $300.00' })
+  })
+
   it('works once in a rolling 24 hours for the whole loan, and says how long is left', async () => {
     const { ana, ben, id } = await startLoan()
     const answers = await Promise.all([1, 2, 3].map(() => ben.post(`/loans/${id}/nudge`)))

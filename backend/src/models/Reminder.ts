@@ -1,18 +1,18 @@
 import { Schema } from 'mongoose'
 import { defineModel } from './defineModel'
 
-/** A deal's last nudge, or where one party stands in a loan's due and overdue reminders. */
+/** A deal's last nudge, or where one party stands in its reminders. */
 export interface ReminderRecord {
   _id: string
   refId: string
   targetUserId: string
   kind: 'nudge' | 'overdue_recurring'
   lastSentAt?: Date
-  /** When to look at the loan next. Absent while no reminder is to come. */
+  /** When to look at the deal next. Absent while no reminder is to come. */
   nextAt?: Date
   /** Reminders before this instant are dealt with. */
   since?: Date
-  /** Rises when the loan changes, so that a pass that read the old loan cannot put off the next look. */
+  /** Rises when the deal changes, so that a pass that read the old one cannot put off the next look. */
   revision?: number
 }
 

@@ -3,6 +3,7 @@ import { Meta } from '@/models/Meta'
 import { addStayTerms } from './migrations/addStayTerms'
 import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
+import { planRentalReminders } from './migrations/planRentalReminders'
 import { refileListings } from './migrations/refileListings'
 import { respellAddresses } from './migrations/respellAddresses'
 import { rentalLedgers } from './migrations/rentalLedgers'
@@ -28,6 +29,7 @@ const toFormat3 = inOrder([
   saveInvitedListings,
   nameAuditSubjects,
   storeCharges,
+  planRentalReminders,
 ])
 
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */

@@ -19,15 +19,19 @@ const EMAIL_AFTER_ALERT = 30 * MINUTE
 const MAX_IN_ONE_MAIL = 50
 
 // The app's own paths, which a phone with the app opens as a browser does.
-const pathOfDeal: Partial<Record<NewsScreen, string>> = {
-  loan: 'loans',
-  rental: 'rentals',
-  loan_agreement: 'agreements/loan',
-  rental_agreement: 'agreements/rental',
+const paths: Record<NewsScreen, string> = {
+  loan: 'loans/:id',
+  rental: 'rentals/:id',
+  loan_agreement: 'agreements/loan/:id',
+  rental_agreement: 'agreements/rental/:id',
+  chat: 'chats/:id',
+  support: 'chats/:id',
+  listing: 'listings/:id',
+  identity: 'identity',
+  notifications: 'notifications',
 }
 
-const linkTo = ({ screen, refId }: NotificationRecord) =>
-  `${settings.PUBLIC_URL}/app/${pathOfDeal[screen] ? `${pathOfDeal[screen]}/${refId}` : 'notifications'}`
+const linkTo = ({ screen, refId }: NotificationRecord) => `${settings.PUBLIC_URL}/app/${paths[screen].replace(':id', refId)}`
 
 /** Whether it is unseen and fresh, and its deal, if it has one, still waits for a person who has not acted since. */
 const awaitsAnswer = async (row: NotificationRecord, reader: Reader, now: Date) => {
@@ -35,11 +39,11 @@ const awaitsAnswer = async (row: NotificationRecord, reader: Reader, now: Date) 
   if (row.read || !asksForAnswer(row) || !isWanted(reader.settings, row) || deliveryWindow(row, reader, now).expiresAt <= now) {
     return false
   }
-  const [waiting, acted] = await Promise.all([
-    !pathOfDeal[row.screen] || Deal.exists({ _id: refId, waitingFor: userId }),
+  const [movedOn, acted] = await Promise.all([
+    Deal.exists({ _id: refId, waitingFor: { $ne: userId } }),
     Event.exists({ refId, actorId: userId, at: { $gt: createdAt } }),
   ])
-  return !!waiting && !acted
+  return !movedOn && !acted
 }
 
 /** The longer wait is for news that a device has shown, and for a repeat of what a recent mail has said. */

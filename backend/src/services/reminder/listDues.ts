@@ -1,21 +1,19 @@
-import { dayIn, duesOf, isBeingCollected, loanStanding } from '@slr/rules'
-import { Deal } from '@/models/Deal'
-import type { LoanDeal } from '@/models/Loan'
-import { partyIn } from '@/services/loan/findLoan'
+import { dayIn, duesOf, isBeingCollected, isRentAwaited, loanStanding, rentalFacts } from '@slr/rules'
 import { clock } from '@/utils/clock'
+import { isPayer, openDealsOf, type WholeDeal } from './dealReminders'
 
-export const openDealsOf = (userId: string) =>
-  Deal.find({ parties: userId, kind: { $in: ['loan', 'rental'] }, open: true }).lean<LoanDeal[]>()
-
-const moneyAwaitedOn = (deal: LoanDeal, now: Date) =>
-  isBeingCollected(deal) && { standing: loanStanding(deal, dayIn(now, deal.timeZone)), payerId: partyIn(deal, 'borrower') }
+const duesOn = (deal: WholeDeal, now: Date) => {
+  if (deal.kind === 'loan') {
+    return isBeingCollected(deal) ? duesOf(loanStanding(deal, dayIn(now, deal.timeZone))) : []
+  }
+  const facts = rentalFacts(deal, now)
+  return isRentAwaited(facts) ? duesOf(facts.standing) : []
+}
 
 /** A person's deals that have something overdue or soon due. */
 export const listDues = async (userId: string) => {
   const now = clock.now()
-  return (await openDealsOf(userId)).flatMap((deal) => {
-    const awaited = moneyAwaitedOn(deal, now)
-    const dues = awaited ? duesOf(awaited.standing) : []
-    return awaited && dues.length > 0 ? [{ deal, dues, youPay: awaited.payerId === userId }] : []
-  })
+  return (await openDealsOf(userId))
+    .map((deal) => ({ deal, dues: duesOn(deal, now), youPay: isPayer(deal, userId) }))
+    .filter(({ dues }) => dues.length > 0)
 }

@@ -6,8 +6,7 @@ import { Notification } from '@/models/Notification'
 import type { UserRecord } from '@/models/User'
 import { readerOf, withNames } from '@/services/notification/messages'
 import { clock } from '@/utils/clock'
-import { remindersOf } from './dealReminders'
-import { openDealsOf } from './listDues'
+import { openDealsOf, remindersOf } from './dealReminders'
 
 const nameOf = ({ headline: { title, amountMinor, currency } }: DealRecord, { language }: UserRecord) =>
   title ?? newsTexts(language, 'untitledLoan', { amount: formatMoney(amountMinor, currency, language) })

@@ -24,7 +24,7 @@ const hastening: Partial<Record<EventType, 'both' | 'other'>> = {
 
 const lookAgain = (now: Date, since: Date) => ({ $min: { nextAt: now, since }, $inc: { revision: 1 } })
 
-/** Has the next pass look at a loan's reminders for these parties, from `since` on. */
+/** Has the next pass look at a deal's reminders for these parties, from `since` on. */
 export const replan = (tx: Tx, refId: string, userIds: string[], since = tx.now) => userIds.forEach((targetUserId) => tx.update(
   Reminder,
   { _id: `${refId}_${targetUserId}` },
@@ -32,9 +32,11 @@ export const replan = (tx: Tx, refId: string, userIds: string[], since = tx.now)
   { upsert: true },
 ))
 
-export const replanAfterEvent = (tx: Tx, { _id, parties }: DealRecord, { type, actorId }: EventRecord) => {
-  if (hastening[type]) {
-    replan(tx, _id, parties.filter((userId) => hastening[type] === 'both' || userId !== actorId))
+export const replanAfterEvent = (tx: Tx, { _id, kind, parties }: DealRecord, { type, actorId }: EventRecord) => {
+  // Nearly every step of a rental changes what it has to be reminded of.
+  const whose = kind === 'rental' ? 'both' : hastening[type]
+  if (whose) {
+    replan(tx, _id, parties.filter((userId) => whose === 'both' || userId !== actorId))
   }
 }
 

@@ -2,18 +2,17 @@ import { stepReminders } from '@slr/rules'
 import { errorFacts, logger } from '@/config/logger'
 import { Deal } from '@/models/Deal'
 import { Device, type DeviceRecord } from '@/models/Device'
-import type { LoanDeal } from '@/models/Loan'
 import { Notification } from '@/models/Notification'
 import { Reminder, type ReminderRecord } from '@/models/Reminder'
 import type { UserRecord } from '@/models/User'
 import { draftNotification } from '@/services/notification/tellPerson'
 import { recallUsers } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
-import { remindersOf } from './dealReminders'
+import { remindersOf, type WholeDeal } from './dealReminders'
 
 const BATCH = 200
 
-const stepOne = async (reminder: ReminderRecord, deal: LoanDeal | undefined, user: UserRecord | undefined, devices: DeviceRecord[], now: Date) => {
+const stepOne = async (reminder: ReminderRecord, deal: WholeDeal | undefined, user: UserRecord | undefined, devices: DeviceRecord[], now: Date) => {
   if (!deal || !user || user.deletedAt) {
     return {}
   }
@@ -30,7 +29,7 @@ const stepOne = async (reminder: ReminderRecord, deal: LoanDeal | undefined, use
 const sendBatch = async (due: ReminderRecord[], now: Date) => {
   const userIds = due.map(({ targetUserId }) => targetUserId)
   const [deals, users, devices] = await Promise.all([
-    Deal.find({ _id: { $in: due.map(({ refId }) => refId) } }).lean<LoanDeal[]>(),
+    Deal.find({ _id: { $in: due.map(({ refId }) => refId) } }).lean<WholeDeal[]>(),
     recallUsers(userIds),
     Device.find({ userId: { $in: userIds } }).lean(),
   ])

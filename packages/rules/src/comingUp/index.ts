@@ -57,7 +57,8 @@ const trackerPayments = (item: PrivateItem, today: string, lastDay: string) => {
   return payments
 }
 
-const placeOf = ({ status, dueDate, id }: ComingPayment) => `${status === 'overdue' ? 0 : 1} ${dueDate} ${id}`
+const byUrgency = (a: ComingPayment, b: ComingPayment) => Number(b.status === 'overdue') - Number(a.status === 'overdue')
+  || ((a.dueDate === b.dueDate ? a.id < b.id : a.dueDate < b.dueDate) ? -1 : 1)
 
 /** What is overdue, then what is due within 30 days. A deal goes by its own zone's day, and the Tracker by the device's. */
 export const comingUp = (deals: readonly DealDues[], items: readonly PrivateItem[], now: Date, deviceZone: string) => {
@@ -67,7 +68,7 @@ export const comingUp = (deals: readonly DealDues[], items: readonly PrivateItem
     // Hermes on iOS does not know every zone.
     ...deals.flatMap((deal) => dealPayments(deal, isTimeZone(deal.timeZone) ? dayIn(now, deal.timeZone) : today)),
     ...items.flatMap((item) => trackerPayments(item, today, lastDay)),
-  ].sort((a, b) => (placeOf(a) < placeOf(b) ? -1 : 1))
+  ].sort(byUrgency)
 
   const totals = new Map<string, { currency: string, payMinor: number, receiveMinor: number }>()
   for (const { currency, youPay, amountMinor } of payments) {

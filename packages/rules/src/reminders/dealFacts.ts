@@ -1,7 +1,11 @@
 import type { LedgerStanding } from '@slr/contract'
+import { addDays } from '../calendar'
 import { byDueDate, unmarkedOn } from '../ledger'
 import { isBeingCollected, loanStanding, type LoanRecord } from '../loan'
-import type { ReminderFacts } from './schedule'
+import { isBetween, isRentalOut, isRentCollected, type RentalFacts } from '../rental'
+import type { ReminderFacts, StayDay } from './schedule'
+
+const daysLate = [1, 7]
 
 const nothingOwed = { debts: [], unconfirmedMarks: [] }
 
@@ -21,4 +25,22 @@ export const loanReminderFacts = (loan: LoanRecord & { recurringOverdue: boolean
   timeZone: loan.timeZone,
   recurringOverdue: loan.recurringOverdue,
   ...isBeingCollected(loan) ? moneyFacts(loanStanding(loan, today)) : nothingOwed,
+})
+
+/** Whether the renter has something to pay ahead: from the second signature on, as the first payment comes before the handover. */
+export const isRentAwaited = (facts: RentalFacts) => isRentCollected(facts) || isBetween(facts.rental, 'agreement_signed', 'payment_proof')
+
+const stayDaysOf = ({ rental }: RentalFacts): StayDay[] => {
+  const { startDate, endDate: date } = rental
+  if (isRentalOut(rental)) {
+    return [{ day: date, type: 'return_today', date }, ...daysLate.map((days): StayDay => ({ day: addDays(date, days), type: 'return_late', date }))]
+  }
+  return isBetween(rental, 'approved', 'payment_confirmed') ? [{ day: addDays(startDate, -1), type: 'handover_tomorrow', date: startDate }] : []
+}
+
+export const rentalReminderFacts = (facts: RentalFacts): ReminderFacts => ({
+  timeZone: facts.rental.timeZone,
+  recurringOverdue: false,
+  stayDays: stayDaysOf(facts),
+  ...isRentAwaited(facts) ? moneyFacts(facts.standing) : nothingOwed,
 })
