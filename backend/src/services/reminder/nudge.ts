@@ -34,7 +34,7 @@ const nudge = async (tx: Tx, deal: DealRecord, userId: string, { role, turns, ow
     throw new Refusal('nudge_limit', problem, { values: { wait: formatWait(wait), retryAfterSeconds: Math.ceil(wait / 1000) } })
   }
   tx.update(Reminder, { _id }, { $set: { refId: deal._id, targetUserId, kind: 'nudge', lastSentAt: tx.now } }, { upsert: true })
-  const amountMinor = owedMinor ?? turns.find((turn) => turn.role !== role)?.amountMinor
+  const amountMinor = owedMinor ?? turns.find((turn) => turn.role !== role && turn.amountMinor)?.amountMinor
   await recordEvent(tx, deal, 'nudged', userId, amountMinor ? { amountMinor } : {})
 }
 
