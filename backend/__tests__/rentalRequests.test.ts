@@ -23,6 +23,34 @@ describe('a request', () => {
     await request({}, await server.person()).expect(404)
   })
 
+  test('is refused for a deposit or other terms that the renter did not see, too short a stay, too high a total, or a second time', async () => {
+    const { owner, renter, listing, request } = await rentalStory(server, { period: 'day', priceMinor: 2000, depositMinor: 30_000, minDays: 3 })
+    await owner.patch(`/listings/${listing.id}`, { depositMinor: 200_000, houseRules: 'No pets.\n\nNo smoking.', pickUpTime: '15:00' }).expect(200)
+    expect(refusal(await request({ depositMinor: 30_000 }))).toEqual([409, 'stale_terms'])
+    expect(refusal(await request({ listingUpdatedAt: listing.updatedAt }))).toEqual([409, 'stale_terms'])
+    expect(refusal(await request(days(10, 12)))).toEqual([400, 'invalid_input', 'endDate'])
+
+    const answers = await Promise.all([request(), request()])
+    const { id } = answers.find(({ status }) => status === 201).body
+    expect(answers.find(({ status }) => status === 409).body.details).toEqual({ rentalId: id })
+    expect((await renter.get(`/rentals?listingId=${listing.id}`)).body.items).toMatchObject([{ id }])
+    expect((await renter.get(`/agreements/${id}`)).body.text).toMatch(/from 15:00.*No pets.\nNo smoking/s)
+
+    expect(refusal(await owner.patch(`/rentals/${id}`, { priceMinor: 6_666_667 }))).toEqual([400, 'invalid_input', 'priceMinor'])
+    await owner.patch(`/rentals/${id}`, { depositMinor: 100 }).expect(200)
+    expect((await renter.get(`/rentals/${id}/events`)).body.items[0]).toMatchObject({ type: 'rental_deposit_changed', data: { amountMinor: 100 } })
+  })
+
+  test('keeps a cover to show, whatever becomes of the listing', async () => {
+    const { owner, renter, listing, rentalAt } = await rentalStory(server)
+    const { id } = await rentalAt('requested')
+    const photoKeys = [(await upload(owner, 'other')).storageKey]
+    await owner.patch(`/listings/${listing.id}`, { photoKeys, visibility: 'private', status: 'paused' }).expect(200)
+    await owner.delete(`/listings/${listing.id}`).expect(204)
+    const { photoKey } = (await renter.get(`/rentals/${id}`)).body
+    await renter.get(`/listings/${listing.id}/photos/${photoKey}/card`).expect(200)
+  })
+
   test('over the night that the clocks change in Berlin costs two days', async () => {
     const { request } = await rentalStory(server, { priceMinor: 2000, period: 'day' }, { timeZone: 'Europe/Berlin' })
     await server.travelTo('2027-10-01T10:00:00Z')
@@ -85,6 +113,22 @@ describe('the dates', () => {
     expect(answers.filter(({ status }) => status === 200)).toHaveLength(1)
     expect(answers.filter(({ status, body }) => status === 409 && body.reason === 'dates_taken')).toHaveLength(19)
     expect((await owner.get(`/listings/${listing.id}/calendar`)).body.taken).toHaveLength(1)
+  })
+
+  test.each(['an approval', 'a block'])('taken by %s decline the rival, who is told and freed', async (cause) => {
+    const { owner, listing, request } = await rentalStory(server)
+    const rival = await server.person('rival')
+    const passport = await upload(rival, 'id')
+    const [first, second] = [(await request()).body, (await request({ ...days(12, 15), docIds: [passport.id] }, rival)).body]
+    const apart = (await request(days(15, 16), rival)).body
+    expect((await owner.get('/rentals')).body.items.map(({ rivals }) => rivals)).toEqual([1, 1, 0])
+    expect((await owner.get('/inbox')).body.items.at(-1).stay).toEqual({ ...days(10, 13), rivals: 1 })
+
+    await (cause === 'a block' ? owner.post(`/listings/${listing.id}/blocked-dates`, days(14, 15)) : owner.post(`/rentals/${first.id}/approve`))
+    expect((await rival.get('/rentals')).body.items).toMatchObject([{ id: apart.id, open: true }, { id: second.id, outcome: 'declined' }])
+    expect((await rival.get('/notifications')).body.items).toMatchObject([{ type: 'rental_dates_taken', refId: second.id }])
+    await owner.get(`/documents/${passport.id}/file`).expect(404)
+    expect(refusal(await owner.post(`/rentals/${second.id}/approve`))).toEqual([409, 'dates_taken'])
   })
 
   test('can be back to back, and a same-day return holds its day', async () => {

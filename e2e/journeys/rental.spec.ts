@@ -65,7 +65,7 @@ test('a renter and an owner go through all nine steps', async ({ person }) => {
   })
 
   await test.step('the payment is proven and confirmed', async () => {
-    await press(renter, 'Add payment proof')
+    await press(renter, 'Mark as paid')
     await addPhoto(renter, 'Proof of payment')
     await shot(renter, 'rental-proof')
     await answer(renter, 'Send')
@@ -79,22 +79,25 @@ test('a renter and an owner go through all nine steps', async ({ person }) => {
 
   await test.step('the bike goes out and comes back', async () => {
     await press(owner, 'Record handover')
-    await press(renter, 'Confirm receipt')
+    await answer(owner, 'Record handover')
+    await press(renter, 'Yes, I have it')
     await press(renter, 'Mark returned')
     await answer(renter, 'Mark returned')
     await reached(renter, 'Returned')
     await expect(renter.getByText(doorCode)).toHaveCount(0)
   })
 
-  await test.step('the owner closes, noting the deposit', async () => {
+  await test.step('the owner accounts for the deposit, and the renter agrees', async () => {
     await press(owner, 'Close rental')
-    await owner.getByRole('radio', { name: 'Partly returned' }).click()
-    await owner.getByLabel('Note (optional)').fill('20.00 kept for a new bell.')
+    await owner.getByLabel('Amount kept').fill('20')
+    await owner.getByLabel('Reason').fill('A new bell.')
     await shot(owner, 'rental-close')
-    await answer(owner, 'Close rental')
+    await answer(owner, 'Send')
+    await press(renter, 'Agree')
+    await answer(renter, 'Agree')
     await reached(renter, 'Closed')
-    await expect(renter.getByText('Partly returned')).toBeVisible()
-    await expect(renter.getByRole('list', { name: 'History' }).getByRole('listitem')).toHaveCount(10)
+    await expect(renter.getByText('$130.00')).toBeVisible()
+    await expect(renter.getByRole('list', { name: 'History' }).getByRole('listitem')).toHaveCount(11)
   })
 
   await renter.goto('/app/rent')

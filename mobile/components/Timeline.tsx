@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { DealEvent, DealKind, Message, Profile } from '@slr/contract'
-import { historyTexts } from '@slr/lang'
+import { historyTexts, rentalLineOf } from '@slr/lang'
 import { Attachments } from '@/components/attachments'
 import { Pending, Placeholders, RowWindow, Section, Text, Touchable } from '@/components/ui'
 import { useEvents } from '@/hooks/useEvents'
@@ -25,6 +25,7 @@ interface TimelineProps {
 }
 
 interface EventWordsProps {
+  kind: DealKind
   event: DealEvent
   people: Party[]
 }
@@ -38,11 +39,11 @@ const FIRST_SHOWN = 24
 
 const partyOf = (people: Party[], id: string | null) => people.find((person) => person?.id === id) ?? { username: '' }
 
-const EventWords = ({ event: { type, actorId, at, data }, people }: EventWordsProps) => {
+const EventWords = ({ kind, event: { type, actorId, at, data }, people }: EventWordsProps) => {
   const history = useTexts(historyTexts)
   const format = useFormat()
   const styles = useStyles()
-  const line = history(type, {
+  const line = history(kind === 'rental' ? rentalLineOf(type) : type, {
     actor: format.person(partyOf(people, actorId)),
     amount: data.amountMinor !== undefined && data.currency ? format.money(data.amountMinor, data.currency) : '',
     date: data.date ? format.day(data.date) : '',
@@ -95,7 +96,7 @@ export const Timeline = ({ kind, id, people, derived = [] }: TimelineProps) => {
   const { items } = events
   const shownFrom = (events.hasMore && items?.[items.length - 1]?.at) || ''
   const entries = items && [
-    ...items.map((event) => ({ key: event.id, at: event.at, words: <EventWords event={event} people={people} /> })),
+    ...items.map((event) => ({ key: event.id, at: event.at, words: <EventWords kind={kind} event={event} people={people} /> })),
     ...last && last.sentAt >= shownFrom ? [{ key: 'chat', at: last.sentAt, words: <ChatWords last={last} people={people} /> }] : [],
     ...derived.filter(({ at }) => at >= shownFrom).map(({ at, day, text }) => ({
       key: text,

@@ -10,7 +10,7 @@ interface SignaturesProps {
 }
 
 /** Each party's signature. The time has a line of its own, as a name written from right to left would scramble it. */
-export const Signatures = ({ agreement: { parties, signatures, voided } }: SignaturesProps) => {
+export const Signatures = ({ agreement: { parties, signatures, voided, ended } }: SignaturesProps) => {
   const t = useTexts(conversationTexts)
   const words = useTexts(agreementTexts)
   const format = useFormat()
@@ -22,7 +22,7 @@ export const Signatures = ({ agreement: { parties, signatures, voided } }: Signa
           <Stack key={party.id} gap="xs">
             <Inline spread>
               <Text variant="strong" numberOfLines={1}>{format.person(party)}</Text>
-              <Pill label={t(signature ? 'signed' : 'notSigned')} tone={signature && !voided ? 'good' : 'neutral'} />
+              <Pill label={t(signature ? 'signed' : 'notSigned')} tone={signature && !voided && !ended ? 'good' : 'neutral'} />
             </Inline>
             {signature && <Text variant="small">{t('signedAs', { typedName: signature.typedName })}</Text>}
             {signature && <Text variant="caption" color="muted">{format.instant(signature.signedAt)}</Text>}

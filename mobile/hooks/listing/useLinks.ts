@@ -10,16 +10,16 @@ import { useRead } from '../useRead'
 import { useTexts } from '../useTexts'
 
 /** Claims an invite as soon as it is opened. Its creator, or whoever claimed it before, is taken to it all the same. */
-export const useClaim = (token: string, arrive: (kind: DealKind, refId: string) => void) => {
+export const useClaim = (token: string, arrive: (kind: DealKind, refId: string, rentalId?: string) => void) => {
   const claim = useAction(() => inviteService.claim(token), {
-    onDone: ({ kind, refId }) => {
+    onDone: ({ kind, refId, rentalId }) => {
       void refreshDealLists()
-      arrive(kind, refId)
+      arrive(kind, refId, rentalId)
     },
     onFailure: ({ details }) => {
       const { data: kind } = dealKindSchema.safeParse(details?.kind)
       if (kind) {
-        arrive(kind, String(details?.refId))
+        arrive(kind, String(details?.refId), details?.rentalId?.toString())
       }
       return true
     },

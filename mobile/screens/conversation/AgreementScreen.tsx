@@ -24,6 +24,7 @@ const AgreementScreen = ({ route: { params: { refId } } }: ScreenProps<'Agreemen
       {!agreement && <Pending query={query} />}
       {agreement && (
         <>
+          {agreement.ended && <Notice tone="waiting" icon="block" message={words(`ended_${agreement.ended}`)} />}
           <AgreementText text={agreement.text} version={agreement.termsVersion} />
           <Signatures agreement={agreement} />
           <SigningForm agreement={agreement} />

@@ -10,7 +10,8 @@ const FINAL_REASONS = ['not_found', 'invite_claimed', 'invite_expired', 'forbidd
 const InviteScreen = ({ route, navigation }: ScreenProps<'Invite'>) => {
   const t = useTexts(linkTexts)
   const common = useTexts(commonTexts)
-  const { failure, run } = useClaim(route.params.token, (kind, id) => navigation.replace(kind === 'loan' ? 'Loan' : 'Listing', { id }))
+  const { failure, run } = useClaim(route.params.token, (kind, id, rentalId) =>
+    navigation.replace(rentalId ? 'Rental' : kind === 'loan' ? 'Loan' : 'Listing', { id: rentalId ?? id }))
 
   return (
     <Screen title={t('invite')}>

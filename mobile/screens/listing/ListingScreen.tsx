@@ -9,6 +9,7 @@ import { OwnerCalendar, RenterCalendar } from '@/components/listing/detail/Avail
 import { ListingHead, ListingTerms } from '@/components/listing/detail/ListingBody'
 import { OwnerTools } from '@/components/listing/detail/OwnerTools'
 import { Price, StayTotal, useDatesName } from '@/components/listing/parts'
+import { OwnRentals } from '@/components/rental/OwnRentals'
 import { Button, EmptyState, HeaderButton, Initials, Notice, Pending, Placeholders, Row, Screen, Section, Text } from '@/components/ui'
 import { browsedListing, useListing, useListingCalendar } from '@/hooks/listing/useListing'
 import { useAskOwner } from '@/hooks/listing/useQuestions'
@@ -123,6 +124,7 @@ const RenterView = ({ card, listing, linkToken, searched, navigation, query }: R
       )}
     >
       <ListingHead listing={card} photos={photosOf(card, takesRequests, linkToken)} />
+      <OwnRentals listingId={id} />
       {takesRequests
         ? <Button small needsServer variant="secondary" icon="chat-bubble-outline" label={t('ask')} busy={ask.busy} onPress={ask.run} />
         : <Notice tone="neutral" message={t('closed')} />}

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema, instantSchema, pageOf, pageQuerySchema } from './common'
+import { daySchema, idSchema, instantSchema, pageOf, pageQuerySchema } from './common'
 import { endpoint } from './endpoint'
 import { profileSchema } from './user'
 
@@ -42,6 +42,8 @@ export const inboxItemSchema = z.object({
   amountMinor: z.int(),
   currency: z.string(),
   since: instantSchema,
+  stay: z.object({ startDate: daySchema, endDate: daySchema, rivals: z.int().optional() }).optional()
+    .describe('A rental’s dates, and for a request how many others overlap them'),
 }).meta({ id: 'InboxItem' })
 export type InboxItem = z.infer<typeof inboxItemSchema>
 

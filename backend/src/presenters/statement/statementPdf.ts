@@ -1,4 +1,4 @@
-import { historyTexts, productTexts } from '@slr/lang'
+import { historyTexts, productTexts, rentalLineOf } from '@slr/lang'
 import { compareDays, dayIn, describeFees, interestByYear, isLoanAbandoned, shownPaymentStatus, shownStatus } from '@slr/rules'
 import { renderPdf, type PdfBlock } from '@/gateways/pdf'
 import type { EventRecord } from '@/models/Event'
@@ -91,10 +91,10 @@ const disagreements = (statement: Statement): PdfBlock[] => {
 }
 
 const history = (statement: Statement, events: EventRecord[]): PdfBlock[] => {
-  const { deal, language } = statement
+  const { deal, language, nameOf } = statement
   const { term, money, day } = wordsFor(statement)
   const moves = events.map(({ type, actorId, at, data }) => {
-    const line = historyTexts(language, type, {
+    const line = historyTexts(language, nameOf ? rentalLineOf(type) : type, {
       actor: partyName(statement, actorId),
       amount: money(data.amountMinor ?? 0, data.currency),
       date: day(data.date),
@@ -103,7 +103,11 @@ const history = (statement: Statement, events: EventRecord[]): PdfBlock[] => {
     })
     return { day: dayIn(at, deal.timeZone), text: data.note ? `${line}\n${data.note}` : line }
   })
-  return dated(statement, term('history'), [...describeFees(deal, language, language), ...moves])
+  const fees = nameOf
+    ? deal.installments.flatMap((line) =>
+        (line.feeAddedOn ? [{ day: line.feeAddedOn, text: `${term('lateFee')}: ${money(line.feeMinor)} (${nameOf(line)})` }] : []))
+    : describeFees(deal, language, language)
+  return dated(statement, term('history'), [...fees, ...moves])
 }
 
 /** A deal's own `overview`, followed by its schedule, payments, disagreements and history. */

@@ -6,7 +6,7 @@ import type { UserRecord } from '@/models/User'
 import { recheckOwnership, startOwnershipReview } from '@/services/badge'
 import { attachDocuments, detachDocuments } from '@/services/document'
 import { newLinkToken } from '@/services/invite/linkToken'
-import { repriceRentals } from '@/services/rental/listingRentals'
+import { replaceCovers, repriceRentals } from '@/services/rental/listingRentals'
 import { screenListing } from '@/services/safety'
 import { readUser } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
@@ -103,6 +103,7 @@ export const editListing = async (tx: Tx, ownerId: string, id: string, edit: Lis
   }
   if (changesReviewedFacts(before, listing)) {
     await attachPhotos(tx, listing)
+    await replaceCovers(tx, before, listing)
     await detachDocuments(tx, id, before.photoKeys.filter((key) => !listing.photoKeys.includes(key)))
     if (listing.ownerVerified && !await recheckOwnership(tx, listing)) {
       listing.ownerVerified = false

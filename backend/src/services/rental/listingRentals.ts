@@ -13,6 +13,7 @@ import {
 import type { ListingRecord } from '@/models/Listing'
 import { Rental, type RentalRecord } from '@/models/Rental'
 import { defineLookup, lookupBy, type Tx } from '@/models/transaction'
+import { saveDeal } from '@/services/deal/saveDeal'
 import { clock } from '@/utils/clock'
 import { saveWithEvent } from './saveRental'
 
@@ -72,6 +73,16 @@ export const repriceRentals = async (tx: Tx, listing: ListingRecord) => {
     if (followsListing(facts) && changedPriceTerms(before, price).length > 0) {
       const { changes, event: type, data } = repriced(facts, price)
       await saveWithEvent(tx, before, afterChanges(facts, changes), { type, data }, before.ownerId)
+    }
+  }
+}
+
+/** A photo that leaves a listing is erased, so the open rentals that show it take the new cover. */
+export const replaceCovers = async (tx: Tx, before: ListingRecord, { _id, photoKeys }: ListingRecord) => {
+  const removed = before.photoKeys.filter((key) => !photoKeys.includes(key))
+  for (const rental of removed.length > 0 ? await openRentalsOn(_id, tx) : []) {
+    if (removed.includes(rental.photoKey)) {
+      saveDeal(tx, rental, { photoKey: photoKeys[0] })
     }
   }
 }

@@ -6,6 +6,7 @@ import { useDeleteListing, useToggleStatus } from '@/hooks/listing/useListing'
 import { useSyncStatus } from '@/hooks/listing/useSchedule'
 import { useTexts } from '@/hooks/useTexts'
 import { ownListingTexts } from '@/lang/ownListings'
+import { offerTexts } from '@/lang/rentalOffer'
 import { scheduleTexts } from '@/lang/schedule'
 import { StatusPills, WithheldNotice } from '../StatusPills'
 
@@ -13,6 +14,7 @@ import { StatusPills, WithheldNotice } from '../StatusPills'
 export const OwnerTools = ({ listing }: { listing: Listing }) => {
   const t = useTexts(ownListingTexts)
   const schedule = useTexts(scheduleTexts)
+  const offer = useTexts(offerTexts)
   const navigation = useNavigation()
   const { id, status, takenDown, withheld, openRequests } = listing
   const toggle = useToggleStatus(listing)
@@ -31,6 +33,9 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
       <Stack gap="sm">
         {!!openRequests && (
           <Row icon="inbox" title={t('requests', { count: openRequests })} detail={t('answerInInbox')} onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })} />
+        )}
+        {listing.takesRequests && (
+          <Row icon="event-available" title={offer('title')} detail={offer('rowHint')} onPress={() => navigation.navigate('RentalOffer', { listingId: id })} />
         )}
         <OwnershipRow listingId={id} />
         {!withheld && <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { daySchema, rentalNoteSchema } from '@slr/contract'
@@ -24,7 +25,15 @@ export const PriceDialog = ({ rental, label, onClose }: RentalDialogProps) => {
   const { t, term } = useRentalWords(rental)
   const common = useTexts(commonTexts)
   const period = useTexts(listingTexts)(`per_${rental.period}`)
-  const form = useZodForm(priceSchema, { priceMinor: rental.priceMinor, depositMinor: rental.depositMinor })
+  const { priceMinor, depositMinor } = rental
+  const form = useZodForm(priceSchema, { priceMinor, depositMinor })
+  // What was not typed follows a change from another device, so that saving never undoes it.
+  useEffect(() => {
+    const saved = { priceMinor, depositMinor }
+    for (const name of priceSchema.keyof().options.filter((field) => !form.getFieldState(field).isDirty)) {
+      form.resetField(name, { defaultValue: saved[name] })
+    }
+  }, [form, priceMinor, depositMinor])
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit((price) => run({ action: 'reprice', ...price }))
   return (

@@ -23,3 +23,5 @@ export const historyTexts = defineTexts({
     party_left: 'L’autre personne a supprimé son compte',
   },
 })
+
+export { rentalLineOf } from './rental'

@@ -17,6 +17,8 @@ export const rentalHistory = definePhrases({
     rental_payment_proof: '%{actor} marked %{amount} as paid',
     rental_payment_confirmed: '%{actor} confirmed the payment of %{amount}',
     rental_payment_not_received: '%{actor} marked the payment as not received',
+    rent_marked: '%{actor} marked %{amount} as paid on %{date}',
+    rent_fee_waived: '%{actor} waived a late fee of %{amount}',
     rental_receipt_added: '%{actor} added a receipt',
     rental_handover: '%{actor} recorded the handover',
     rental_handover_disputed: '%{actor} has not been given the keys or the item',
@@ -48,6 +50,8 @@ export const rentalHistory = definePhrases({
     rental_payment_proof: '%{actor} a déclaré avoir payé %{amount}',
     rental_payment_confirmed: '%{actor} a confirmé le paiement de %{amount}',
     rental_payment_not_received: '%{actor} a signalé le paiement comme non reçu',
+    rent_marked: '%{actor} a déclaré avoir payé %{amount} le %{date}',
+    rent_fee_waived: '%{actor} a annulé des frais de retard de %{amount}',
     rental_receipt_added: '%{actor} a ajouté un reçu',
     rental_handover: '%{actor} a enregistré la remise',
     rental_handover_disputed: '%{actor} n’a pas reçu les clés ou le bien',
@@ -64,3 +68,7 @@ export const rentalHistory = definePhrases({
     rental_closed: '%{actor} a clôturé la location',
   },
 })
+
+/** The line for an event of a rental, whose rents go by their dates and have no numbers. */
+export const rentalLineOf = <Type extends string>(type: Type) =>
+  (type === 'payment_marked' ? 'rent_marked' : type === 'fee_waived' ? 'rent_fee_waived' : type)

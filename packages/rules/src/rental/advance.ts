@@ -11,7 +11,7 @@ import {
 } from '@slr/contract'
 import { appendEntries, isLedgerAction, makeLedgerMove, type LedgerMove } from '../ledger'
 import { idsOf, type MoveInput, type RentalEffect, type RentalEffects } from './effect'
-import { isMoveInPaid, markedTotal, moveInLeft, storedFacts, waitingMarks, type RentalFacts } from './facts'
+import { heldByOwner, isMoveInPaid, markedTotal, moveInLeft, storedFacts, waitingMarks, type RentalFacts } from './facts'
 import { rentalMoves } from './moves'
 import { endedAs, isBetween, rentalPartyId, type StoredRental } from './record'
 import { settlementEffects } from './settlement'
@@ -112,6 +112,11 @@ const effects: RentalEffects<RentalMoveName> = {
 /** Between signing and the handover, the step is whatever the ledger says of the first rent and the deposit. */
 const followPayments = <R extends StoredRental>(facts: RentalFacts<R>, now: Date) => {
   const { rental, standing } = facts
+  const { settlement } = rental
+  // A correction can leave the owner with more than was accounted for.
+  if (rental.step === 'closed' && settlement && heldByOwner(facts) > settlement.keptMinor + settlement.returnedMinor) {
+    return storedFacts({ ...rental, step: 'returned', settlement: undefined }, now, standing)
+  }
   const step = isMoveInPaid(standing) ? 'payment_confirmed' : markedTotal(standing) > 0 ? 'payment_proof' : 'agreement_signed'
   return isBetween(rental, 'agreement_signed', 'payment_confirmed') ? storedFacts({ ...rental, step }, now, standing) : facts
 }

@@ -16,7 +16,7 @@ export const depositOutcomeOf = ({ settlement, depositOutcome }: StoredRental): 
 /** Closes a rental on a settlement. What it keeps for unpaid rent becomes a payment. */
 export const settled = ({ rental, standing, today }: RentalFacts, settlement?: RentalSettlement): Partial<StoredRental> => {
   const amountMinor = Math.min(settlement?.towardRentMinor ?? 0, standing.balanceMinor - standing.markedMinor)
-  const setOff = { type: 'paid', source: 'set_off', id: 'deposit', index: standing.next?.index, amountMinor, paidOn: today } as const
+  const setOff = { type: 'paid', source: 'set_off', id: `kept-${rental.ledger.entries.length}`, index: standing.next?.index, amountMinor, paidOn: today } as const
   return {
     settlement,
     step: rental.outcome ? rental.step : 'closed',
