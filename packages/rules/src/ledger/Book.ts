@@ -1,9 +1,9 @@
 import type { Charge, Rate } from '@slr/contract'
 import { daysBetween } from '../calendar'
-import { addPart, amountLeft, feeLeft, openAccount, owedOn, principalLeft, totalOf, unearnedOn, type Account } from './account'
+import { addPart, amountLeft, feeLeft, interestLeft, openAccount, owedOn, principalLeft, totalOf, unearnedOn, type Account } from './account'
 import type { Credit } from './credits'
 import { compareDays, dueOn, NEVER, sumOf, type FeeTerms } from './entries'
-import { earnedBy } from './interest'
+import { earnedInAll } from './interest'
 
 /** The fee that a charge incurs as its grace ends. */
 export type FeeRule = (account: Account) => number
@@ -20,6 +20,8 @@ interface Setup {
   /** The charges that an entry names, which shortening must not drop. */
   named: Set<number | undefined>
 }
+
+const isOverfilled = (account: Account) => principalLeft(account) < 0 || interestLeft(account) < 0
 
 /** A ledger's accounts, moved forward through time one entry after another. */
 export class Book {
@@ -153,7 +155,7 @@ export class Book {
     const own = id === undefined ? undefined : this.byId.get(id)
     let left = amountMinor
     const cover = (account: Account) => {
-      const interestMinor = Math.max(0, Math.min(left, account.interestMinor - account.interestPaid))
+      const interestMinor = Math.max(0, Math.min(left, interestLeft(account)))
       const principalMinor = Math.max(0, Math.min(left - interestMinor, principalLeft(account)))
       if (interestMinor + principalMinor > 0) {
         left -= interestMinor + principalMinor
@@ -199,7 +201,8 @@ export class Book {
    * The charges to come keep their size with less interest in it, so the last ones shrink or go.
    */
   private shorten(credit: Credit, offeredMinor: number, day: string) {
-    const coming = this.accounts.filter(({ dueDate }) => dueDate > day)
+    const start = this.accounts.findIndex(({ dueDate }) => dueDate > day)
+    const coming = start < 0 ? [] : this.accounts.slice(start)
     const extraMinor = Math.min(offeredMinor, sumOf(coming, principalLeft))
     const [current] = coming
     if (!current || extraMinor <= 0) {
@@ -212,7 +215,7 @@ export class Book {
         const paidOffMinor = Math.min(aheadMinor, accrual.baseMinor)
         accrual.baseMinor -= paidOffMinor
         accrual.paidOffMinorDays += day > accrual.from ? paidOffMinor * daysBetween(accrual.from, day) : 0
-        const savedMinor = account.interestMinor - earnedBy(accrual, accrual.to)
+        const savedMinor = account.interestMinor - earnedInAll(accrual)
         account.interestMinor -= savedMinor
         account.principalMinor += savedMinor
         aheadMinor += savedMinor
@@ -220,17 +223,19 @@ export class Book {
     }
     current.principalMinor += extraMinor
     addPart(current, { credit, principalMinor: extraMinor, interestMinor: 0, feeMinor: 0 })
+    this.floorMinor -= extraMinor
     this.lowerPrincipal(aheadMinor)
-    this.refit(day)
+    if (coming.some(isOverfilled)) {
+      this.refit(day)
+    }
     return extraMinor
   }
 
   /** Takes principal from the last charges, the unpaid first, and drops those of which nothing is left. */
   private lowerPrincipal(amountMinor: number) {
     let left = amountMinor
-    const latestFirst = [...this.accounts].reverse()
     for (const available of [principalLeft, ({ principalMinor }: Account) => principalMinor]) {
-      for (const account of left > 0 ? latestFirst : []) {
+      for (let at = this.accounts.length - 1, account = this.accounts[at]; account && left > 0; account = this.accounts[--at]) {
         const taken = Math.max(0, Math.min(left, available(account)))
         account.principalMinor -= taken
         left -= taken
@@ -254,7 +259,7 @@ export class Book {
     this.recount(day)
     for (const account of before) {
       const isGone = this.byId.get(account.charge.id) !== account
-      if (isGone || principalLeft(account) < 0 || account.interestPaid > account.interestMinor) {
+      if (isGone || isOverfilled(account)) {
         const { parts } = account
         Object.assign(account, { parts: [], principalPaid: 0, interestPaid: 0, feePaid: 0 })
         this.firstOpen = 0

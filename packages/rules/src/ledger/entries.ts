@@ -3,6 +3,8 @@ import { addDays } from '../calendar'
 
 // Room for five entries on each of 360 installments. They keep a deal far below the size of one database record.
 const MAX_ENTRIES = 2000
+// Room for one on each installment. Every read plays each of them over all the installments that follow it.
+const MAX_SHORTENINGS = 400
 
 /** Sorts after every real day. */
 export const NEVER = '9999-12-31'
@@ -30,8 +32,11 @@ const settles = (fact: LedgerFact) =>
 export const appendEntries = <Kept extends StoredLedger>(ledger: Kept, facts: LedgerFact[], on: string, at?: string): Kept =>
   (facts.length > 0 ? { ...ledger, entries: [...ledger.entries, ...facts.map((fact) => defined({ ...fact, on, at }))] } : ledger)
 
-export const checkRoomFor = (ledger: StoredLedger, facts: LedgerFact[]) => {
-  if (ledger.entries.length >= MAX_ENTRIES && !facts.every(settles)) {
+const reprices = (fact: LedgerFact) => (fact.type === 'paid' && fact.shorten) || (fact.type === 'relieved' && fact.kind === 'forgiveness')
+
+export const checkRoomFor = ({ entries }: StoredLedger, facts: LedgerFact[]) => {
+  const isFull = entries.length >= MAX_ENTRIES && !facts.every(settles)
+  if (isFull || (facts.some(reprices) && entries.filter(reprices).length >= MAX_SHORTENINGS)) {
     throw new Refusal('wrong_state', 'loan_ledger_full')
   }
 }

@@ -6,14 +6,22 @@ export type Periods = NonNullable<Charge['periods']>
 
 export const ONE_PERIOD: Periods = { count: 1, over: 1 }
 
+const MILLION = 1_000_000
+
 /** Rounds half up. */
 export const divide = (numerator: bigint, denominator: bigint) => Number((2n * numerator + denominator) / (2n * denominator))
 
 /** The period rate is `annualPpm` over this. */
-export const rateDivisor = ({ periodsPerYear }: Rate) => BigInt(1_000_000 * periodsPerYear)
+export const rateDivisor = ({ periodsPerYear }: Rate) => BigInt(MILLION * periodsPerYear)
 
-export const interestOn = (baseMinor: number, rate: Rate, { count, over }: Periods = ONE_PERIOD) =>
-  divide(BigInt(baseMinor) * BigInt(rate.annualPpm * count), rateDivisor(rate) * BigInt(over))
+export const interestOn = (baseMinor: number, rate: Rate, { count, over }: Periods = ONE_PERIOD) => {
+  const product = baseMinor * rate.annualPpm * count
+  const divisor = MILLION * rate.periodsPerYear * over
+  // Ordinary numbers are exact up to here and far quicker, and each shortening reprices every installment to come.
+  return product < 2 ** 51
+    ? Math.floor((2 * product + divisor) / (2 * divisor))
+    : divide(BigInt(baseMinor) * BigInt(rate.annualPpm * count), BigInt(divisor))
+}
 
 /** How one charge earns its interest, day by day. */
 export interface Accrual {
@@ -32,10 +40,11 @@ export const earnedBy = ({ rate, from, to, periods, baseMinor, carriedMinor, pai
   if (day <= from) {
     return carriedMinor
   }
-  if (day >= to && paidOffMinorDays === 0) {
-    return carriedMinor + interestOn(baseMinor, rate, periods)
-  }
   const minorDays = BigInt(baseMinor) * BigInt(daysBetween(from, day < to ? day : to)) + BigInt(paidOffMinorDays)
   const divisor = rateDivisor(rate) * BigInt(periods.over * daysBetween(from, to))
   return carriedMinor + divide(minorDays * BigInt(rate.annualPpm * periods.count), divisor)
 }
+
+export const earnedInAll = (accrual: Accrual) => (accrual.paidOffMinorDays === 0
+  ? accrual.carriedMinor + interestOn(accrual.baseMinor, accrual.rate, accrual.periods)
+  : earnedBy(accrual, accrual.to))
