@@ -48,3 +48,23 @@ test('a closed loan has nothing due and nothing waiting', async () => {
   const marked = await act(ana, await repayingLoan(ana, ben), 'installments/0/paid')
   expect(await csv(await act(ben, marked, 'installments/0/record', { amountMinor: 30000 }))).toContain(`payment,${dayFromNow(0)},1,100.00,USD,unanswered,`)
 })
+
+describe('a note that holds formulas', () => {
+  const csvFor = async (query) => {
+    const noted = await act(ana, await repayingLoan(ana, await server.person('cara')), 'installments/0/paid', { amountMinor: 4050, note: 'x;=1+1;y,@A1' })
+    const { text } = await ana.get(`/loans/${noted.id}/statement?format=csv${query}`).expect(200)
+    return text.split('\n').find((line) => line.startsWith('payment'))
+  }
+
+  beforeAll(async () => {
+    ana = await server.person('ana', { plan: 'pro' })
+  })
+
+  test('starts none in a spreadsheet that splits at semicolons', async () => {
+    expect(await csvFor('')).toContain(',40.50,USD,marked,"x;\'=1+1;y,@A1",')
+  })
+
+  test('nor in the French form, which has columns and numbers in a French spreadsheet', async () => {
+    expect(await csvFor('&locale=fr-FR')).toContain(';40,50;USD;marked;"x;=1+1;y,\'@A1";')
+  })
+})

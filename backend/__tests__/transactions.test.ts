@@ -51,7 +51,7 @@ it('ends a transaction that a dead server left open, and no other program\'s', a
 
 const newDeals = async (count) => {
   const ids = Array.from({ length: count }, newId)
-  await Deal.collection.insertMany(ids.map((_id) => ({ _id, parties: ['ana'], turns: [], termsVersion: 0 })))
+  await Deal.collection.insertMany(ids.map((_id) => ({ _id, parties: ['ana'], turns: [], termsVersion: 0 })), { bypassDocumentValidation: true })
   return ids
 }
 

@@ -1,6 +1,7 @@
 import { Schema } from 'mongoose'
-import type { DealKind, Turn } from '@slr/contract'
+import { turnSchema, type DealKind, type Turn } from '@slr/contract'
 import { defineModel } from './defineModel'
+import { flag, instant, oneOf, part, required, text, whole } from './shapes'
 import type { Revised } from './transaction'
 
 export interface DealTurn {
@@ -38,21 +39,21 @@ export interface DealRecord extends Revised {
 
 const schema = new Schema<DealRecord>({
   _id: String,
-  creatorId: String,
-  parties: [String],
-  open: Boolean,
-  activeFor: [String],
-  turns: [{ _id: false, userId: String, turn: String, amountMinor: Number }],
-  waitingFor: [String],
-  waitingSince: Date,
+  creatorId: text,
+  parties: required([String]),
+  open: flag,
+  activeFor: required([String]),
+  turns: required([part({ userId: text, turn: oneOf(turnSchema.options, true), amountMinor: Number })]),
+  waitingFor: required([String]),
+  waitingSince: instant,
   wakeAt: Date,
-  headline: { amountMinor: Number, currency: String, title: String },
-  timeZone: String,
-  termsVersion: Number,
-  signedBy: [String],
+  headline: required(part({ amountMinor: whole, currency: text, title: String })),
+  timeZone: text,
+  termsVersion: whole,
+  signedBy: required([String]),
   revision: Number,
-  createdAt: Date,
-  updatedAt: Date,
+  createdAt: instant,
+  updatedAt: instant,
 }, { discriminatorKey: 'kind' })
 schema.index({ parties: 1, kind: 1, open: -1, _id: -1 })
 schema.index({ waitingFor: 1, waitingSince: -1, _id: -1 })

@@ -12,6 +12,7 @@ import {
 } from '@slr/contract'
 import type { StoredRental } from '@slr/rules'
 import { Deal, type DealRecord } from './Deal'
+import { ledgerFields, oneOf, part, required, text, whole } from './shapes'
 
 export interface RentalRecord extends DealRecord, StoredRental {
   kind: 'rental'
@@ -26,10 +27,6 @@ export interface RentalRecord extends DealRecord, StoredRental {
   place: number
 }
 
-const text = { type: String, required: true }
-const whole = { type: Number, required: true }
-const oneOf = (values: readonly string[], required = false) => ({ type: String, enum: values, required })
-const part = (fields: object) => new Schema(fields, { _id: false })
 const files = [part({ id: text, kind: text, contentType: text })]
 const by = oneOf(rentalRoleSchema.options, true)
 
@@ -57,7 +54,7 @@ const schema = new Schema<RentalRecord>({
   totalMinor: whole,
   depositMinor: whole,
   rents: [part({ id: whole, startDate: text, endDate: text })],
-  ledger: { type: Object, required: true },
+  ledger: required(part(ledgerFields)),
   step: oneOf(rentalSteps, true),
   outcome: oneOf(rentalOutcomeSchema.options),
   offered: Boolean,

@@ -4,6 +4,7 @@ import '@/models/RateCount'
 import { APP_NAME } from '@/models/transaction'
 import { watchDatabase } from '@/utils/databaseWatch'
 import { DatabaseConnection } from './DatabaseConnection'
+import { enforceDealShape } from './dealShape'
 import { migrate } from './migrate'
 import { keyMissing, loadSecretKey } from './secretKey'
 
@@ -37,6 +38,7 @@ export const connectDatabase = async (uri = settings.MONGODB_URI ?? '', { needsK
   await checkDatabase()
   if (await loadSecretKey()) {
     await migrate()
+    await enforceDealShape()
   } else if (needsKey) {
     await mongoose.disconnect()
     throw keyMissing()

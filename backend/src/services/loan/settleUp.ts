@@ -36,25 +36,29 @@ export const planReversal = <Loan extends BriefLoan>(loans: Loan[], userId: stri
   return { parts, amountMinor: sumOf(parts, ({ loan, amountMinor }) => (roleIn(loan, userId) === 'lender' ? amountMinor : 0)) }
 }
 
-/** Someone with whom the viewer has never had a deal is not found. Loans that are `saved` but not yet committed show as saved. */
-export const readBalance = async (userId: string, otherId: string, saved: LoanDeal[] = []) => {
-  const [person, loans] = await Promise.all([recallUser(otherId), listLoansBetween(userId, otherId)])
-  if (!person || userId === otherId || (loans.length === 0 && !await Deal.exists(betweenTwo(userId, otherId)))) {
+/** Someone with whom the viewer has never had a deal is not found. */
+const findPerson = async (userId: string, otherId: string, hasLoans: boolean) => {
+  const person = await recallUser(otherId)
+  if (!person || userId === otherId || (!hasLoans && !await Deal.exists(betweenTwo(userId, otherId)))) {
     throw new Refusal('not_found')
   }
+  return person
+}
+
+/** Loans that are `saved` but not yet committed show as saved. */
+export const readBalance = async (userId: string, otherId: string, saved: LoanDeal[] = []) => {
+  const loans = await listLoansBetween(userId, otherId)
+  const person = await findPerson(userId, otherId, loans.length > 0)
   const latest = new Map(saved.map((loan) => [loan._id, { ...loan, figures: loan.summary.figures }]))
   return { person, loans: loans.map((loan) => latest.get(loan._id) ?? loan) }
 }
 
 const readLoansOf = async (tx: Tx, { user, otherId, currency }: Pair, reverses?: string) => {
-  const person = await recallUser(otherId)
-  if (!person || otherId === user._id) {
-    throw new Refusal('not_found')
-  }
   const concerned = [{ state: 'repaying' }, { settleUp: { $exists: true } }, ...reverses ? [{ 'summary.setOffs.id': reverses }] : []]
   const filter = { ...betweenTwo(user._id, otherId), kind: 'loan' as const, 'terms.currency': currency, $or: concerned }
   const loans = await readIn(tx, Deal.find(filter).lean<LoanDeal[]>())
-  return { loans, isGone: Boolean(person.deletedAt) }
+  const { deletedAt } = await findPerson(user._id, otherId, loans.length > 0)
+  return { loans, isGone: Boolean(deletedAt) }
 }
 
 const briefOf = (tx: Tx, loan: LoanDeal) => {

@@ -3,6 +3,7 @@ import { Lease } from '@/models/Lease'
 import { Meta } from '@/models/Meta'
 import { User } from '@/models/User'
 import { after, MINUTE } from '@/utils/clock'
+import { enforceDealShape, liftDealShape } from '../dealShape'
 import { currentFormat, migrate } from '../migrate'
 import { loadSecretKey } from '../secretKey'
 import { readArchive } from './archive'
@@ -69,10 +70,11 @@ export const restore = async (file: string, { replace = false } = {}) => {
     for (const name of await lastingCollections()) {
       await database().collection(name).deleteMany({})
     }
+    await liftDealShape()
     await load(file)
     // A migration seals, so without the backup's key it is left to the first start.
     const sameKey = await loadSecretKey()
-    await (sameKey && migrate())
+    await (sameKey && migrate().then(enforceDealShape))
     await holdJobs(0)
     return { count, sameKey }
   } finally {

@@ -82,6 +82,8 @@ const factSchema = z.discriminatedUnion('type', [
 ])
 export type LedgerFact = z.infer<typeof factSchema>
 
+export const ledgerEntryTypes = factSchema.options.map(({ shape }) => shape.type.value)
+
 const entrySchema = z.intersection(factSchema, z.object({
   on: day.describe('The day of the entry in the deal’s zone'),
   at: instantSchema.optional().describe('Where it can be undone'),

@@ -1,6 +1,6 @@
-import type { Ledger, LedgerFact, StoredLedger } from '@slr/contract'
+import type { Charge, Ledger, LedgerFact, StoredLedger } from '@slr/contract'
 import { creditsOf } from './credits'
-import { agreedCharges, appendEntries, isNewTerms, sumOf } from './entries'
+import { agreedCharges, appendEntries, defined, firstCharges, isNewTerms, sumOf } from './entries'
 
 export type Correction = NonNullable<StoredLedger['correction']>
 
@@ -11,11 +11,19 @@ export const principalOf = (ledger: StoredLedger) => {
     + sumOf(ledger.entries.slice(since + 1), (entry) => (entry.type === 'adjusted' ? entry.amountMinor : 0))
 }
 
+/** A charge that a payment or waiver names stays, with nothing on it, so that the history keeps its meaning. */
+const withNamed = (ledger: Ledger, charges: Charge[]) => {
+  const count = Math.max(...creditsOf(ledger).map(({ index = -1 }) => index + 1))
+  const emptied = firstCharges(ledger).slice(charges.length, Math.max(count, 0))
+    .map(({ id, kind, dueDate, graceEndsOn }): Charge => defined({ id, kind, dueDate, graceEndsOn, amountMinor: 0, lateFeeMinor: 0 }))
+  return [...charges, ...emptied]
+}
+
 const factsOf = (ledger: Ledger, { paymentId, reliefId, amountMinor, paidOn, principalMinor, charges }: Correction): LedgerFact[] => {
   if (principalMinor !== undefined) {
     // Terms that were agreed since the mistake stand.
     return [charges && !ledger.entries.some(isNewTerms)
-      ? { type: 'restated', charges }
+      ? { type: 'restated', charges: withNamed(ledger, charges) }
       : { type: 'adjusted', amountMinor: principalMinor - principalOf(ledger) }]
   }
   const credit = creditsOf(ledger).find(({ id }) => id === (paymentId ?? reliefId))

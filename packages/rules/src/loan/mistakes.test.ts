@@ -134,6 +134,12 @@ describe('a correction', () => {
     ])
   })
 
+  test('of the sum lent keeps an installment that a payment names', () => {
+    const loan = story({ installmentCount: undefined, installmentMinor: 10000 }).funded().repaid('2027-02-10', { index: 2, amountMinor: 1000 })
+    expect(loan.corrected('2027-02-11', { principalMinor: 15000 }).on('2027-02-11'))
+      .toMatchObject({ installments: [{ owedMinor: 9000 }, { owedMinor: 5000 }, { amountMinor: 0 }], payments: [{ index: 2 }] })
+  })
+
   test('of the sum lent makes the schedule again, unless terms were agreed since', () => {
     const plain = story().funded().repaid('2027-02-10', { index: 0 }).corrected('2027-02-11', { principalMinor: 36000 })
     expect([plain.column('2027-02-11', 'owedMinor'), plain.loan.terms.amountMinor, plain.loan.termsVersion]).toEqual([[2000, 12000, 12000], 36000, 2])
