@@ -41,6 +41,8 @@ const schema = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(60).default(0),
   EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
+  FILE_QUOTA_MB: z.coerce.number().int().positive().default(2000),
+  MIN_FREE_DISK_MB: z.coerce.number().min(0).default(1000),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'debug']).default('info'),
 })

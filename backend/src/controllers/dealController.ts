@@ -1,6 +1,7 @@
-import type { allowanceApi, DealKind, eventApi, inboxApi } from '@slr/contract'
+import type { allowanceApi, DealKind, eventApi, hidingApi, inboxApi } from '@slr/contract'
 import { planLimits } from '@slr/rules'
 import { presentEvent, presentInbox } from '@/presenters/deal'
+import { setHidden } from '@/services/deal/hideDeal'
 import { listEvents } from '@/services/deal/listEvents'
 import { listInbox } from '@/services/deal/listInbox'
 import { activeDealsOf } from '@/services/deal/requireDealRoom'
@@ -17,3 +18,6 @@ export const allowance: Handler<typeof allowanceApi.get> = async ({ user }) =>
 
 export const events = (kind: DealKind): Handler<(typeof eventApi)[DealKind]> => async ({ params, user, query }) =>
   mapPage(await listEvents(kind, params.id, user._id, query), presentEvent)
+
+export const hide = (hidden: boolean): Handler<(typeof hidingApi)['hide' | 'show']> => ({ tx, params, user }) =>
+  setHidden(tx, params.id, user._id, hidden)

@@ -33,6 +33,8 @@ export interface DealRecord extends Revised {
   termsVersion: number
   /** Who has signed the agreement at this terms version. */
   signedBy: string[]
+  /** Who leaves it out of their lists while it is closed. */
+  hiddenFor?: string[]
   createdAt: Date
   updatedAt: Date
 }
@@ -51,6 +53,7 @@ const schema = new Schema<DealRecord>({
   timeZone: text,
   termsVersion: whole,
   signedBy: required([String]),
+  hiddenFor: [String],
   revision: Number,
   createdAt: instant,
   updatedAt: instant,

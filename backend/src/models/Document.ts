@@ -20,6 +20,8 @@ export interface DocumentRecord {
   links: DocumentLink[]
   reviewStatus: ReviewStatus
   contentType: FileType
+  /** What it counts for in its owner's quota. */
+  bytes?: number
   /** A keyed hash of the bytes as they arrived, for the kinds that are encrypted. */
   fingerprint?: string
   /** From then on nobody can read it, and a job removes it. */
@@ -36,11 +38,12 @@ const schema = new Schema<DocumentRecord>({
   links: [{ _id: false, refId: String, purpose: String }],
   reviewStatus: String,
   contentType: String,
+  bytes: Number,
   fingerprint: String,
   eraseAt: Date,
   uploadedAt: Date,
 })
-schema.index({ ownerId: 1 })
+schema.index({ ownerId: 1, bytes: 1 })
 schema.index({ 'links.refId': 1 })
 schema.index({ eraseAt: 1 }, { sparse: true })
 

@@ -1,4 +1,4 @@
-import { allowanceApi, eventApi, inboxApi } from '@slr/contract'
+import { allowanceApi, eventApi, hidingApi, inboxApi } from '@slr/contract'
 import * as dealController from '@/controllers/dealController'
 import { route } from './route'
 
@@ -7,4 +7,6 @@ export const dealRoutes = [
   route(allowanceApi.get, dealController.allowance),
   route(eventApi.loan, dealController.events('loan')),
   route(eventApi.rental, dealController.events('rental')),
+  route(hidingApi.hide, dealController.hide(true)),
+  route(hidingApi.show, dealController.hide(false)),
 ]

@@ -1,4 +1,4 @@
-import { documentApi } from '@slr/contract'
+import { documentApi, storageApi } from '@slr/contract'
 import * as documentController from '@/controllers/documentController'
 import { receiveUpload } from '@/middlewares/receiveUpload'
 import { images } from '@/middlewares/shares'
@@ -9,10 +9,11 @@ const uploads = defineLimit({ name: 'uploads', points: 300, seconds: 3600 })
 
 export const documentRoutes = [
   route(documentApi.upload, documentController.upload, {
-    admit: ({ user }) => uploads(user._id),
+    admit: ({ user }) => uploads(user._id).then(documentController.requireDisk),
     readBody: receiveUpload,
     prepare: documentController.store,
     turns: images,
   }),
   route(documentApi.file, documentController.file),
+  route(storageApi.get, documentController.storage),
 ]

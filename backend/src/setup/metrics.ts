@@ -7,6 +7,7 @@ import { routeHealth } from '@/gateways/outcomes'
 import { Case } from '@/models/Case'
 import { Lease } from '@/models/Lease'
 import { Notification, type RouteName } from '@/models/Notification'
+import { freeDiskBytes } from '@/services/document/room'
 import { clock } from '@/utils/clock'
 import { isDatabaseUp } from '@/utils/databaseWatch'
 
@@ -26,6 +27,7 @@ const defineGauges = (registers: Registry[]) => {
   const queueAge = new Gauge({ name: 'slr_review_queue_age_seconds', help: 'How long the oldest badge request has waited', registers })
   const sends = new Counter({ name: 'slr_sends_total', help: 'Mails and pushes tried', labelNames: ['route', 'outcome'], registers })
   const failing = new Gauge({ name: 'slr_send_failures_in_a_row', help: 'Sends not taken since one was', labelNames: ['route'], registers })
+  const disk = new Gauge({ name: 'slr_database_free_bytes', help: 'What is left on the database\'s disk', registers })
   const jobs = new Gauge({ name: 'slr_job_overdue_seconds', help: 'How late a periodic job is to finish a run', labelNames: ['job'], registers })
 
   return async () => {
@@ -42,6 +44,7 @@ const defineGauges = (registers: Registry[]) => {
       for (const { _id, expectedAt } of await Lease.find().lean()) {
         jobs.set({ job: _id }, secondsSince(expectedAt))
       }
+      disk.set(await freeDiskBytes())
       queue.set(await Case.countDocuments({ status: 'pending' }))
       queueAge.set(secondsSince((await Case.findOne({ status: 'pending' }).sort({ uploadedAt: 1 }).lean())?.uploadedAt))
     }

@@ -4,6 +4,7 @@ import { addStayTerms } from './migrations/addStayTerms'
 import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { planRentalReminders } from './migrations/planRentalReminders'
+import { measureDocuments } from './migrations/measureDocuments'
 import { refileListings } from './migrations/refileListings'
 import { respellAddresses } from './migrations/respellAddresses'
 import { rentalLedgers } from './migrations/rentalLedgers'
@@ -23,6 +24,7 @@ const inOrder = (steps: Migration[]): Migration => async () => {
 const toFormat3 = inOrder([
   respellAddresses,
   sealSecrets,
+  measureDocuments,
   addStayTerms,
   rentalLedgers,
   indexListingDates,

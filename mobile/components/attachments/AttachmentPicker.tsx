@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native'
+import { FileRoomNotice } from '@/components/account/FileRoom'
 import { FieldNote } from '@/components/form/Outline'
 import { Button, Inline, Notice, Stack, Text } from '@/components/ui'
 import { useTexts } from '@/hooks/useTexts'
@@ -46,6 +47,7 @@ export const AttachmentPicker = ({ uploads, label, helper, error, imagesOnly }: 
           ))}
         </Inline>
       )}
+      {uploads.items.length > 0 && <FileRoomNotice />}
       {uploads.denied && <Notice tone="waiting" icon="no-photography" message={t('denied')} action={openSettings && { label: t('openSettings'), onPress: openSettings }} />}
       <FieldNote helper={helper} error={error} />
     </Stack>

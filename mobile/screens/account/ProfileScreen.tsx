@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { supportThreadId } from '@slr/contract'
 import { productTexts } from '@slr/lang'
 import { EmailRow } from '@/components/account/EmailRow'
+import { planLimits } from '@slr/rules'
+import { FileRoomRow } from '@/components/account/FileRoom'
 import { LanguageRow } from '@/components/account/LanguageRow'
 import { NameDialog } from '@/components/account/NameDialog'
 import { Badges, IdentityRow } from '@/components/badges'
@@ -62,6 +64,7 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
         <IdentityRow />
         <Row icon="account-balance" title={payTo('own')} onPress={() => navigation.navigate('PayTo')} />
         <Row icon="workspace-premium" title={t(isPro ? 'yourPlan' : 'upgrade')} onPress={() => navigation.navigate('Upgrade')} />
+        <FileRoomRow />
         <Row icon="support-agent" title={t('supportChat')} right={proMark || <UnreadMark threadId={threadId} />} onPress={openSupport} />
       </Menu>
 

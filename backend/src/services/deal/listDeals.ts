@@ -29,6 +29,7 @@ export const listDeals = async <Row extends Pick<DealRecord, '_id' | 'open'>>(
   { cursor, limit }: PageQuery,
   fields: Record<string, number> = projection,
 ) => {
-  const deals = await Deal.find({ ...filter, ...afterCursor(cursor) }, fields, { sort: { open: -1, _id: -1 }, limit: limit + 1 }).lean<Row[]>()
+  const listed = { ...filter, ...afterCursor(cursor), $or: [{ open: true }, { hiddenFor: { $ne: filter.parties } }] }
+  const deals = await Deal.find(listed, fields, { sort: { open: -1, _id: -1 }, limit: limit + 1 }).lean<Row[]>()
   return toPage(deals, limit, (deal) => [deal.open, deal._id])
 }

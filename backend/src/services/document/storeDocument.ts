@@ -7,6 +7,7 @@ import { after, clock, DAY } from '@/utils/clock'
 import { newToken } from '@/utils/tokens'
 import { checkFile } from './checkFile'
 import { encryptDocument, fingerprintOf } from './encryption'
+import { requireQuota } from './room'
 
 /** A file that has arrived whole, with a type that is accepted. */
 export interface ReceivedFile {
@@ -27,6 +28,7 @@ let largeRoom: Buffer | undefined
 const store = async (ownerId: string, kind: DocumentKind, file: ReceivedFile, room: Buffer) => {
   const original = await file.read(room)
   const bytes = await checkFile(original, file.type)
+  await requireQuota(ownerId, kind, bytes.length)
   const guarded = isGuardedKind(kind)
   const _id = newToken()
   const uploadedAt = clock.now()
@@ -38,6 +40,7 @@ const store = async (ownerId: string, kind: DocumentKind, file: ReceivedFile, ro
     links: [],
     reviewStatus: 'pending',
     contentType: file.type,
+    bytes: bytes.length,
     fingerprint: guarded ? fingerprintOf(original) : undefined,
     eraseAt: after(uploadedAt, UNATTACHED_LIFETIME),
     uploadedAt,

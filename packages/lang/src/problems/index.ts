@@ -1,5 +1,6 @@
 import { defineTexts } from '../defineTexts'
 import { accountProblems } from './account'
+import { boundsProblems } from './bounds'
 import { commonProblems } from './common'
 import { conversationProblems } from './conversation'
 import { documentProblems } from './document'
@@ -13,6 +14,7 @@ import { trustProblems } from './trust'
 const inLanguage = <L extends 'en' | 'fr'>(language: L) => ({
   ...commonProblems[language],
   ...accountProblems[language],
+  ...boundsProblems[language],
   ...conversationProblems[language],
   ...documentProblems[language],
   ...listingProblems[language],
