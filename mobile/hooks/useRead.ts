@@ -17,26 +17,26 @@ interface ReadOptions {
 /** The `staleTime` of what a screen asks for ahead of the part that draws it, so that the part does not ask again. */
 export const READ_AHEAD_MS = 1000
 
-const queryOptions = ({ key, enabled = true, temporary, keepPrevious, staleTime = 0 }: ReadOptions) => ({
-  queryKey: key,
-  enabled,
-  staleTime,
-  ...(keepPrevious && { placeholderData: keepPreviousData }),
-  ...(temporary && { meta: { temporary }, gcTime: 60_000 }),
-})
-
-/** Screens stay mounted under others, so coming back to one reads its data again. */
-const useRefreshOnReturn = (key: QueryKey) => {
+/** Screens stay mounted under others. They read nothing while they are there, and read their data again on coming back. */
+const useQueryOptions = ({ key, enabled = true, temporary, keepPrevious, staleTime = 0 }: ReadOptions) => {
   const navigation = use(NavigationContext)
   useEffect(() => navigation?.addListener('focus', () => {
     void queryClient.refetchQueries({ queryKey: key, exact: true, stale: true }, { cancelRefetch: false })
   }), [navigation, key])
+  const meta = useMemo(() => ({ temporary, isInFront: () => navigation?.isFocused() ?? true }), [navigation, temporary])
+  return {
+    queryKey: key,
+    enabled,
+    staleTime,
+    meta,
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...(temporary && { gcTime: 60_000 }),
+  }
 }
 
 /** Reads from the server and paints from the cache first, offline too. With nothing cached, it paints from `standIn`. */
 export const useRead = <Data>({ read, standIn, ...options }: ReadOptions & { read: () => Promise<Data>, standIn?: () => Data | undefined }) => {
-  useRefreshOnReturn(options.key)
-  const query = useQuery({ ...queryOptions(options), queryFn: read })
+  const query = useQuery({ ...useQueryOptions(options), queryFn: read })
   const { data, error, isPaused, refetch } = query
   const shown = isWithdrawn(error) ? undefined : data ?? (error ? undefined : standIn?.())
   // A screen is drawn again for each property that it has read, so this one is read only on demand.
@@ -75,8 +75,7 @@ export const readPageAhead = <P extends Page<unknown>>({ key, read }: { key: Que
 
 /** Reads a list page by page. `first` is the first page, for its counts and totals. */
 export const usePages = <P extends Page<unknown>>({ read, ...options }: ReadOptions & { read: (cursor?: string) => Promise<P> }) => {
-  useRefreshOnReturn(options.key)
-  const query = useInfiniteQuery({ ...queryOptions(options), ...pageOptions(read) })
+  const query = useInfiniteQuery({ ...useQueryOptions(options), ...pageOptions(read) })
   const { data, error, isPaused, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query
   const pages = isWithdrawn(error) ? undefined : data?.pages
   const items = useMemo(() => pages?.flatMap((page): P['items'][number][] => page.items), [pages])

@@ -35,6 +35,10 @@ export const forgetAttempts = () => queue = queue.then(() => unanswered.remove()
 /** How many times a person's own repeat has turned out to be saved already. */
 export const replayCount = () => replays
 
+/** Settles once the writes that are under way on a record have. */
+export const writesOn = (recordId: string) =>
+  Promise.allSettled([...running].flatMap(([signature, write]) => (signature.includes(recordId) ? [write] : [])))
+
 export interface Write {
   /** The same for the same request, and for no other. */
   signature: string

@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query'
+import { QueryCache, QueryClient, type InfiniteData, type Query, type QueryFilters, type QueryKey } from '@tanstack/react-query'
 import type { Page } from '@slr/contract'
 import { recheckConnection } from '@/platform/network'
 import { failedWith } from '@/services/apiError'
@@ -33,17 +33,46 @@ export const findListed = <Row extends { id: string }>(queryKey: QueryKey, id?: 
   .flatMap(([, list]) => list?.pages?.flatMap(({ items }) => items) ?? [])
   .find((row) => row.id === id)
 
-export const refreshDealLists = () => queryClient.invalidateQueries({ queryKey: queryKeys.dealList() })
+/** The Inbox is also the count on the tab and the icon, so it is never out of sight. */
+const isInSight = ({ observers, queryKey }: Query) => queryKey[1] === 'inbox'
+  || observers.some(({ options: { meta } }) => (meta?.isInFront as (() => boolean) | undefined)?.() ?? true)
+
+/** Marks data as out of date, and reads it again where it is in sight. A screen under another does so when it comes back. */
+const refresh = async (filters: QueryFilters, isUrgent: (query: Query) => boolean = () => true) => {
+  void queryClient.invalidateQueries({ ...filters, refetchType: 'none' })
+  await queryClient.refetchQueries({ ...filters, type: 'active', predicate: (query) => isUrgent(query) && isInSight(query) })
+}
+
+export const refreshEverything = () => queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'file' })
+
+export const refreshDealLists = () => refresh({ queryKey: queryKeys.dealList() })
 
 /** Reads again whatever shows this deal. */
-export const refreshDeal = (id: string) => Promise.all([queryClient.invalidateQueries({ queryKey: queryKeys.deal(id) }), refreshDealLists()])
+export const refreshDeal = (id: string) => Promise.all([refresh({ queryKey: queryKeys.deal(id) }), refreshDealLists()])
 
-/** Shows the record that a write gave back, under `queryKeys.deal(id)`, and reads again what hangs on it. */
-export const showDeal = <Deal extends { id: string }>(deal: Deal) => {
+interface ShownDeal {
+  id: string
+  updatedAt: string
+  termsVersion: number
+  state?: string
+  step?: string
+}
+
+let lastShown: ShownDeal | undefined
+
+/** Whether the answer to a write has already brought this change. */
+export const isShownAsOf = (id: string, at: string) => lastShown?.id === id && lastShown.updatedAt >= at
+
+const stageOf = (deal?: ShownDeal) => [deal?.termsVersion, deal?.state, deal?.step].join()
+
+/** Shows the record that a write gave back, under `queryKeys.deal(id)`. Of what hangs on it, only the history changes with every move. */
+export const showDeal = <Deal extends ShownDeal>(deal: Deal) => {
   const queryKey = queryKeys.deal(deal.id)
+  const hasMovedOn = stageOf(queryClient.getQueryData(queryKey)) !== stageOf(deal)
   void queryClient.cancelQueries({ queryKey, exact: true }, { revert: false, silent: true })
+  void refresh({ queryKey }, ({ queryKey: [, , part] }) => part === 'events' || (hasMovedOn && part !== undefined))
   queryClient.setQueryData(queryKey, deal)
-  void queryClient.invalidateQueries({ queryKey, predicate: (query) => query.queryKey.length > queryKey.length })
+  lastShown = deal
   void refreshDealLists()
 }
 

@@ -6,9 +6,8 @@ import { notificationCentre } from '@/platform/push/centre'
 import type { PushGateway } from '@/platform/push/types'
 import { realtime } from '@/services/realtime'
 import { loadLanguage } from '../language'
-import { useNetwork } from '../network'
 import { queryClient, queryKeys, refreshDeal } from '../queries'
-import { onSignIn, onSignOut, refreshUser, restoreSession, useSession } from '../session'
+import { onSignIn, onSignOut, restoreSession, useSession } from '../session'
 import { collectNews, forgetNews, receiveNews, refreshNews, refreshSettings, type Screens } from './news'
 import { askForNotifications, readPermission, setPushGateway, turnOnNotifications } from './permission'
 import { syncReminders } from './reminders'
@@ -17,13 +16,6 @@ const inboxKey = queryKeys.dealList('inbox')
 
 /** All of this is done again when the line next comes up, so a failure needs no word. */
 const quietly = (...work: Promise<unknown>[]) => void Promise.allSettled(work)
-
-const refreshEverything = () => queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'file' })
-
-/** A phone gives up its socket in the background. A hidden tab keeps its own, to show what arrives. */
-const updateSocket = () => realtime.keepOpen(
-  !!useSession.getState().user && useNetwork.getState().online && (Platform.OS === 'web' || AppState.currentState !== 'background'),
-)
 
 const followFrames = (screens: Screens) => {
   let justOpened = true
@@ -34,13 +26,12 @@ const followFrames = (screens: Screens) => {
   }
 
   realtime.onReady(() => {
-    quietly(refreshEverything(), collectNews(justOpened ? undefined : screens), catchUpDevice())
+    quietly(collectNews(justOpened ? undefined : screens), catchUpDevice())
     justOpened = false
   })
-  realtime.on('inbox', ({ refId }) => quietly(refreshDeal(refId), syncReminders()))
+  realtime.on('inbox', () => quietly(syncReminders()))
   realtime.on('settings', () => quietly(syncReminders(), refreshSettings()))
   realtime.on('notification', ({ message }) => quietly(refreshNews(), receiveNews(message ? [message] : [], screens)))
-  realtime.on('account', () => quietly(refreshUser(), refreshEverything()))
   // Having just acted, the person is now waiting for an answer.
   realtime.on('event', ({ event }) => event.actorId === useSession.getState().user?.id && quietly(askForNotifications()))
 
@@ -54,17 +45,15 @@ const followFrames = (screens: Screens) => {
     } else if (state === 'active') {
       quietly(readPermission(), topUpDeviceReminders())
     }
-    updateSocket()
   })
 }
 
-/** Keeps the app, the system's notifications and the icon's count in step with the server, for whoever is signed in. */
+/** Keeps the system's notifications and the icon's count in step with the server, for whoever is signed in. */
 export const startNotifications = (gateway: PushGateway, screens: Screens) => {
   setPushGateway(gateway)
   gateway.onOpen(screens.open)
   gateway.onReceive((message) => quietly(refreshNews(), refreshDeal(message.data.refId), receiveNews([message], screens)))
   followFrames(screens)
-  useNetwork.subscribe(updateSocket)
 
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'updated' && event.action.type === 'success' && event.query.queryHash === hashKey(inboxKey)) {
@@ -79,12 +68,6 @@ export const startNotifications = (gateway: PushGateway, screens: Screens) => {
       await syncReminders()
     }
   })
-  onSignIn(() => {
-    updateSocket()
-    quietly(readPermission(), backgroundFetch.start())
-  })
-  onSignOut(() => {
-    updateSocket()
-    return Promise.allSettled([forgetNews(), clearDeviceReminders(), backgroundFetch.stop()])
-  })
+  onSignIn(() => quietly(readPermission(), backgroundFetch.start()))
+  onSignOut(() => Promise.allSettled([forgetNews(), clearDeviceReminders(), backgroundFetch.stop()]))
 }

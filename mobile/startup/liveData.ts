@@ -1,0 +1,5 @@
+import { followServerChanges } from '@/stores/liveData'
+import { startSocket } from '@/stores/socket'
+
+followServerChanges()
+startSocket()
