@@ -97,4 +97,13 @@ describe('requests to one person', () => {
     await ben.delete(hidden).expect(204)
     expect(await listed(ben)).toBe(1)
   })
+
+  it('can be hidden when they were for a rental', async () => {
+    const [ana, ben] = await pair()
+    const dates = { startDate: dayFromNow(5), endDate: dayFromNow(7) }
+    const { id } = (await ana.post('/rentals', { listingId: (await postListing(ben)).id, ...dates }).expect(201)).body
+    await ben.post(`/rentals/${id}/decline`).expect(200)
+    await ben.put(`/deals/${id}/hidden`).expect(204)
+    expect([(await ana.get('/rentals')).body.items.length, (await ben.get('/rentals')).body.items.length]).toEqual([1, 0])
+  })
 })

@@ -1,7 +1,10 @@
+import path from 'node:path'
 import { expect } from '@playwright/test'
-import { chatApi, eventApi, inboxApi, loanApi, notificationApi, rentalApi } from '@slr/contract'
+import { createClient } from '@slr/client'
+import { chatApi, documentApi, eventApi, inboxApi, loanApi, notificationApi, rentalApi } from '@slr/contract'
 import { rangesOverlap } from '@slr/rules'
-import { waitUntil } from '@slr/testkit'
+import { startServerProcess, startStack, waitUntil } from '@slr/testkit'
+import { photo } from '../support/checks'
 import { test } from '../support/scratch'
 import { startCluster } from './faults/cluster'
 import { askForLinks, chat, raceForDates, repayLoans } from './faults/load'
@@ -26,7 +29,7 @@ const primaryOf = async (members) => {
 }
 
 /** Each fault lasts until the load has made `stride` more writes through it. */
-const injectFaults = async (cluster, sockets, stride, pass) => {
+const injectFaults = async (cluster, sockets, stride, pass, { backup, uploader }) => {
   const { stack: { database: { members }, mailbox }, relay, servers, tally } = cluster
   const progress = () => {
     const goal = tally.writes + stride
@@ -49,7 +52,20 @@ const injectFaults = async (cluster, sockets, stride, pass) => {
     await progress()
   })
 
-  if (pass > 0) {
+  if (pass === 0) {
+    await test.step('make a backup', () => cluster.stack.staff('backup', backup))
+
+    // No disk is large enough for this reserve, so the server finds the database's disk full.
+    await test.step('send the load through a server that finds the disk full', async () => {
+      const full = await startServerProcess({ ...cluster.stack.settings, PUBLIC_URL: cluster.stack.url, MIN_FREE_DISK_MB: '1e12' })
+      cluster.serveRecordsFrom(full.url)
+      const upload = createClient(full.url, uploader.accessToken)(documentApi.upload, { body: { kind: 'proof' }, file: (await photo()).buffer })
+      await expect(upload).rejects.toMatchObject({ status: 413 })
+      await progress()
+      cluster.serveRecordsFrom(undefined)
+      await full.stop()
+    })
+  } else {
     // Like a cut network: connections stay open, and nothing answers. It is slow, so the short form goes without.
     await test.step('freeze the primary until another leads', async () => {
       const frozen = await primaryOf(members)
@@ -75,7 +91,7 @@ const injectFaults = async (cluster, sockets, stride, pass) => {
 const forms = { short: { passes: 1, stride: 30, pairCount: 2 }, long: { passes: 4, stride: 100, pairCount: 6 } }
 
 for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
-  test(`nothing acknowledged is lost or doubled, ${form} form`, async ({ using }) => {
+  test(`nothing acknowledged is lost or doubled, ${form} form`, async ({ folder, using }) => {
     const cluster = await using(startCluster())
     const { stack, relay, tally } = cluster
     const people = []
@@ -90,6 +106,7 @@ for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
     const [owner, talker, listener, ...renters] = await Promise.all(['owner', 'talker', 'listener', 'renter', 'renter'].map(join))
     await Promise.all([owner, ...renters].map(({ username }) => stack.staff('grant-pro', username)))
 
+    const backup = path.join(folder, 'under-load.gz')
     let busy = true
     const isBusy = () => busy
     const sockets = new Set()
@@ -100,7 +117,7 @@ for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
       askForLinks(cluster, isBusy),
       (async () => {
         for (let pass = 0; pass < passes; pass += 1) {
-          await injectFaults(cluster, sockets, stride, pass)
+          await injectFaults(cluster, sockets, stride, pass, { backup, uploader: owner })
         }
         busy = false
       })(),
@@ -120,6 +137,20 @@ for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
         for (const id of loanIds[position]) {
           expect((await listAll(lender, eventApi.loan, { id })).map(({ type }) => type).sort()).toEqual([...wholeLoan].sort())
         }
+      }
+    })
+
+    await test.step('the backup holds whole moves, with their files', async () => {
+      const copy = await using(startStack({ SECRET_KEY: stack.settings.SECRET_KEY }))
+      await copy.staff('restore', backup)
+      const lender = { api: createClient(copy.url, pairs[0][1].accessToken) }
+      const loans = await listAll(lender, loanApi.list)
+      expect(loans.length).toBeGreaterThan(0)
+      for (const { id } of loans) {
+        const { payments } = await lender.api(loanApi.get, { params: { id } })
+        const types = (await listAll(lender, eventApi.loan, { id })).map(({ type }) => type)
+        expect(types.filter((type) => type === 'payment_marked')).toHaveLength(payments.length)
+        await Promise.all(payments.flatMap(({ files }) => files).map((params) => lender.api(documentApi.file, { params })))
       }
     })
 

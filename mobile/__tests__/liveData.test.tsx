@@ -28,7 +28,7 @@ const openLoan = async () => {
   const { id } = await ana.call('POST', '/loans', { ...loanRequest(ben), title: 'Bicycle', alreadyFunded: true })
   await ben.call('POST', `/loans/${id}/approve`, {})
   renderApp('loans')
-  await press(/Bicycle/)
+  fireEvent.press(await screen.findByText(/Bicycle/))
   await settled([`/loans/${id}/events`, '/reminders/scheduled'])
   const announce = async () => {
     const [event] = (await ana.call('GET', `/loans/${id}/events`)).items

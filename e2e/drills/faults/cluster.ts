@@ -30,6 +30,7 @@ export const startCluster = async () => {
   const tally = { writes: 0, retries: 0, internalErrors: [] }
   let turn = 0
   let stopped = false
+  let recordsUrl
 
   const nextUrl = () => servers[turn++ % servers.length].url
 
@@ -38,7 +39,7 @@ export const startCluster = async () => {
     const headers = { 'idempotency-key': randomUUID() }
     while (!stopped) {
       try {
-        const answer = await createClient(nextUrl(), accessToken)(endpoint, { ...input, headers })
+        const answer = await createClient((!input.file && recordsUrl) || nextUrl(), accessToken)(endpoint, { ...input, headers })
         tally.writes += Number(endpoint.method !== 'get')
         return answer
       } catch (error) {
@@ -62,6 +63,8 @@ export const startCluster = async () => {
     tally,
     nextUrl,
     clientFor,
+    /** Sends all but uploads to one server. */
+    serveRecordsFrom: (url) => recordsUrl = url,
     isStopped: () => stopped,
     logs: () => [...killed, ...servers].map((server) => server.output()).join(''),
     restartServer: async (position) => {

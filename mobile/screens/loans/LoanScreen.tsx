@@ -5,6 +5,7 @@ import { ReportAndBlock } from '@/components/badges'
 import { ChatShortcut } from '@/components/conversation/ChatShortcut'
 import { DealLinks } from '@/components/conversation/DealLinks'
 import { DealReads } from '@/components/DealReads'
+import { HideEnded } from '@/components/HideEnded'
 import { Later } from '@/components/Later'
 import { Disagreements, LatestUndo } from '@/components/ledger/Corrections'
 import { Installments } from '@/components/ledger/Installments'
@@ -76,6 +77,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
         {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' && !loan.other?.deleted ? loan.recurringOverdue : undefined} />}
         <History loan={loan} />
         <Options {...part} />
+        {['declined', 'cancelled'].includes(loan.state) && <HideEnded id={id} />}
       </Later>
       {dialog && <LoanDialogs {...part} dialog={dialog} onClose={() => ask(undefined)} />}
     </Screen>

@@ -1,6 +1,7 @@
 import { ReportAndBlock } from '@/components/badges'
 import { ChatShortcut } from '@/components/conversation/ChatShortcut'
 import { DealReads } from '@/components/DealReads'
+import { HideEnded } from '@/components/HideEnded'
 import { RentalDetail } from '@/components/rental/RentalDetail'
 import { RentalSummaryCard } from '@/components/rental/RentalSummaryCard'
 import { Pending, Screen } from '@/components/ui'
@@ -20,6 +21,7 @@ const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
       <DealReads kind="rental" id={id} />
       {summary && <RentalSummaryCard rental={summary} />}
       {rental ? <RentalDetail key={id} rental={rental} /> : <Pending query={query} />}
+      {rental?.outcome && !rental.open && <HideEnded id={id} />}
     </Screen>
   )
 }

@@ -7,8 +7,8 @@ import { scaled } from '@/utils/turns'
 const MOST_UNACCEPTED = 10
 const WINDOW = 7 * DAY
 
-const requests: EventType[] = ['loan_offered', 'loan_offer_edited', 'rental_requested']
-const acceptances: EventType[] = ['loan_approved', 'rental_approved']
+const requests: EventType[] = ['loan_offered', 'loan_offer_edited', 'rental_requested', 'rental_offered']
+const acceptances: EventType[] = ['loan_approved', 'rental_approved', 'rental_offer_accepted']
 
 /** Each request tells its recipient, so someone whom they have never dealt with can send only so many, edits included. */
 export const limitRequests = async ({ parties, creatorId }: DealRecord, type: EventType, now: Date) => {

@@ -23,13 +23,16 @@ export type Shown<Row extends DealRecord> = Omit<Row, keyof typeof projection>
 export const readShown = <Row extends DealRecord>(filter: { parties: string, kind: DealKind } & mongo.Document, options: QueryOptions = {}) =>
   Deal.find(filter, projection, options).lean<Shown<Row>[]>()
 
+/** A hidden deal that opens again is listed again. */
+export const notHiddenBy = (userId: string) => ({ $or: [{ open: true }, { hiddenFor: { $ne: userId } }] })
+
 /** A person's loans or rentals: the open ones, then the closed ones, each newest first. */
 export const listDeals = async <Row extends Pick<DealRecord, '_id' | 'open'>>(
   filter: { parties: string, kind: DealKind },
   { cursor, limit }: PageQuery,
   fields: Record<string, number> = projection,
 ) => {
-  const listed = { ...filter, ...afterCursor(cursor), $or: [{ open: true }, { hiddenFor: { $ne: filter.parties } }] }
+  const listed = { ...filter, ...afterCursor(cursor), ...notHiddenBy(filter.parties) }
   const deals = await Deal.find(listed, fields, { sort: { open: -1, _id: -1 }, limit: limit + 1 }).lean<Row[]>()
   return toPage(deals, limit, (deal) => [deal.open, deal._id])
 }

@@ -4,7 +4,7 @@ import { rentalFacts } from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { Tx } from '@/models/transaction'
 import { findDeal } from '@/services/deal/findDeal'
-import { readShown, type Shown } from '@/services/deal/listDeals'
+import { notHiddenBy, readShown, type Shown } from '@/services/deal/listDeals'
 import { clock } from '@/utils/clock'
 import { readCursor, toPage } from '@/utils/paging'
 
@@ -22,6 +22,7 @@ export const listRentals = async (userId: string, { role, listingId, cursor, lim
   const rentals = await readShown<RentalRecord>({
     parties: userId,
     kind: 'rental',
+    ...notHiddenBy(userId),
     ...role && { [`${role}Id`]: userId },
     ...listingId && { listingId },
     ...id && { place: { $gte: place }, $nor: [{ place, _id: { $lte: id } }] },
