@@ -128,7 +128,8 @@ for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
         for (const person of [borrower, lender]) {
           const loans = await listAll(person, loanApi.list)
           expect(loans.map(({ id }) => id).sort()).toEqual(loanIds[position].sort())
-          for (const { amountMinor, feesMinor, paidMinor, forgivenMinor, balanceMinor, payments } of loans) {
+          for (const params of loans) {
+            const { amountMinor, feesMinor, paidMinor, forgivenMinor, balanceMinor, payments } = await person.api(loanApi.get, { params })
             expect(paidMinor + forgivenMinor + balanceMinor).toBe(amountMinor + feesMinor)
             expect(payments.map((payment) => payment.amountMinor).sort()).toEqual([15_000, 15_001])
           }
@@ -147,10 +148,10 @@ for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
       const loans = await listAll(lender, loanApi.list)
       expect(loans.length).toBeGreaterThan(0)
       for (const { id } of loans) {
-        const { payments } = await lender.api(loanApi.get, { params: { id } })
+        const { payments, installments } = await lender.api(loanApi.get, { params: { id } })
         const types = (await listAll(lender, eventApi.loan, { id })).map(({ type }) => type)
         expect(types.filter((type) => type === 'payment_marked')).toHaveLength(payments.length)
-        await Promise.all(payments.flatMap(({ files }) => files).map((params) => lender.api(documentApi.file, { params })))
+        await Promise.all(installments.flatMap(({ proofIds }) => proofIds).map((id) => lender.api(documentApi.file, { params: { id } })))
       }
     })
 
