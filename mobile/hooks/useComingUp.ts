@@ -42,8 +42,8 @@ export const useCalendarFile = (payments: ComingPayment[]) => {
   const t = useTexts(comingUpTexts)
   const format = useFormat()
   const accountId = useUser().id
-  const asEvent = ({ id, source, title, username, youPay, dueDate, amountMinor, currency }: ComingPayment) => {
-    const what = [title ?? t(source), username !== undefined && format.person({ username })].filter(Boolean).join(', ')
+  const asEvent = ({ id, source, title, other, youPay, dueDate, amountMinor, currency }: ComingPayment) => {
+    const what = [title ?? t(source), other].filter(Boolean).join(', ')
     return { id, day: dueDate, summary: t(youPay ? 'eventPay' : 'eventReceive', { amount: format.money(amountMinor, currency), what }) }
   }
   return useSaveFile(() => calendarFile(accountId, payments.map(asEvent), t('eventGone')))

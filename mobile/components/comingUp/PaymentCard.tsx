@@ -13,13 +13,14 @@ interface PaymentCardProps {
 const TONES = { overdue: 'bad', grace: 'waiting', today: 'waiting', later: undefined } as const
 
 /** One payment to make or to receive. A tap opens its loan, rental or Tracker item. */
-export const PaymentCard = ({ payment: { source, refId, title, username, youPay, dueDate, amountMinor, currency, status } }: PaymentCardProps) => {
+export const PaymentCard = ({ payment }: PaymentCardProps) => {
   const t = useTexts(comingUpTexts)
   const format = useFormat()
-  const who = username === undefined
-    ? t(youPay ? 'pay' : 'receive')
-    : t(youPay ? 'payTo' : 'receiveFrom', { name: format.person({ username }) })
-  const open = () => (source === 'tracker' ? navigationRef.navigate('TrackerItem', { id: refId }) : openDeal(source, refId))
+  const { source, refId, title, other, youPay, dueDate, amountMinor, currency, status } = payment
+  const who = other ? t(youPay ? 'payTo' : 'receiveFrom', { name: other }) : t(youPay ? 'pay' : 'receive')
+  const open = () => (source === 'tracker' || source === 'debt'
+    ? navigationRef.navigate(source === 'debt' ? 'TrackerDebt' : 'TrackerItem', { id: refId })
+    : openDeal(source, refId))
   return (
     <Card onPress={open} style={styles.card}>
       <Inline spread style={styles.top}>

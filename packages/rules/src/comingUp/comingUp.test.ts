@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { addDays, dayIn } from '../calendar'
 import { story } from '../loan/testSupport/story'
-import { markItemDone, newItem } from '../tracker'
+import { markItemDone, newItem, recordDebtPayment } from '../tracker'
 import { comingUp, duesOf } from '.'
 
 const HOUR = 3_600_000
@@ -53,7 +53,7 @@ const sumOfSources = (deals, tracked, now, zone) => {
     installments.forEach((line) => line.dueDate <= addDays(today, 30) && add(currency, youPay, line.owedMinor - line.markedMinor))
   }
   for (let left of tracked) {
-    for (; !left.done && left.nextDue <= addDays(dayIn(now, zone), 30); left = markItemDone(left, '')) {
+    for (; !left.done && left.nextDue <= addDays(dayIn(now, zone), 30); left = markItemDone(left, '', { id: 'unused', paidOn: START })) {
       add(left.currency, left.direction === 'owed_by_me', left.amountMinor)
     }
   }
@@ -72,6 +72,15 @@ it('equals the sum of its sources at any hour in any zone, also from a copy up t
     expect(joined).toEqual(comingUp(served(deals, now), tracked, now, zone))
     expect(new Set(joined.payments.map(({ id }) => id)).size).toBe(joined.payments.length)
   }), { seed: 19, numRuns: 300 })
+})
+
+it('counts a Tracker debt less its part payments, and no further than its total', () => {
+  const fields = { category: 'debt', person: 'Léa', schedule: 'weekly', amountMinor: 4000, totalMinor: 10_000, nextDue: '2027-03-01' }
+  const debt = recordDebtPayment(item('car', fields), { id: 'one', amountMinor: 5000, paidOn: '2027-03-02' }, '2027-03-02', '')
+  expect(comingUp([], [debt], new Date('2027-03-10'), 'UTC').payments).toMatchObject([
+    { source: 'debt', other: 'Léa', dueDate: '2027-03-08', amountMinor: 3000, status: 'overdue' },
+    { dueDate: '2027-03-15', amountMinor: 2000, status: 'later' },
+  ])
 })
 
 it('turns at midnight in each deal’s own zone, and puts what is overdue first', () => {

@@ -1,7 +1,7 @@
 import type { DealDues, DealKind, Due, LedgerStanding, PrivateItem } from '@slr/contract'
 import { addDays, dayIn, isTimeZone } from '../calendar'
 import { unmarkedOn } from '../ledger'
-import { followingDue } from '../tracker'
+import { unpaidOccurrences } from '../tracker'
 
 const COMING_UP_DAYS = 30
 
@@ -19,10 +19,12 @@ export const duesOf = ({ installments, today }: LedgerStanding): Due[] => {
 export interface ComingPayment {
   /** The same for as long as it is the same payment. */
   id: string
-  source: DealKind | 'tracker'
+  /** A `debt` is in the Tracker too. */
+  source: DealKind | 'tracker' | 'debt'
   refId: string
   title?: string
-  username?: string
+  /** Who pays or is paid. */
+  other?: string
   youPay: boolean
   dueDate: string
   amountMinor: number
@@ -38,23 +40,29 @@ const statusOn = (today: string, dueDate: string, graceEndsOn = dueDate): Coming
   return dueDate === today ? 'today' : 'later'
 }
 
-const dealPayments = ({ kind, timeZone: _zone, dues, ...deal }: DealDues, today: string) => dues
+const dealPayments = ({ kind, timeZone: _zone, username, dues, ...deal }: DealDues, today: string) => dues
   .filter(({ dueDate }) => dueDate <= addDays(today, COMING_UP_DAYS))
   .map(({ index, dueDate, graceEndsOn, amountMinor, comingFeeMinor }): ComingPayment => {
     const status = statusOn(today, dueDate, graceEndsOn)
     const feeMinor = status === 'overdue' ? comingFeeMinor : 0
-    return { ...deal, id: `${deal.refId}-${index}`, source: kind, dueDate, amountMinor: amountMinor + feeMinor, status }
+    const other = username ? `@${username}` : undefined
+    return { ...deal, id: `${deal.refId}-${index}`, source: kind, other, dueDate, amountMinor: amountMinor + feeMinor, status }
   })
 
 const trackerPayments = (item: PrivateItem, today: string, lastDay: string) => {
-  const { id: refId, title, amountMinor, currency, direction } = item
-  const payments: ComingPayment[] = []
-  for (let day = item.done ? undefined : item.nextDue; day && day <= lastDay; day = followingDue({ ...item, nextDue: day })) {
-    const youPay = direction === 'owed_by_me'
-    const status = statusOn(today, day)
-    payments.push({ id: `${refId}-${day}`, source: 'tracker', refId, title, youPay, dueDate: day, amountMinor, currency, status })
-  }
-  return payments
+  const { id: refId, title, person, currency, direction, category } = item
+  const source = category === 'debt' ? 'debt' : 'tracker'
+  return unpaidOccurrences(item, lastDay).map((occurrence): ComingPayment => ({
+    ...occurrence,
+    id: `${refId}-${occurrence.dueDate}`,
+    source,
+    refId,
+    title,
+    other: person,
+    youPay: direction === 'owed_by_me',
+    currency,
+    status: statusOn(today, occurrence.dueDate),
+  }))
 }
 
 const byUrgency = (a: ComingPayment, b: ComingPayment) => Number(b.status === 'overdue') - Number(a.status === 'overdue')
@@ -67,7 +75,7 @@ export const comingUp = (deals: readonly DealDues[], items: readonly PrivateItem
   const payments = [
     // Hermes on iOS does not know every zone.
     ...deals.flatMap((deal) => dealPayments(deal, isTimeZone(deal.timeZone) ? dayIn(now, deal.timeZone) : today)),
-    ...items.flatMap((item) => trackerPayments(item, today, lastDay)),
+    ...items.flatMap((item) => (item.nextDue <= lastDay ? trackerPayments(item, today, lastDay) : [])),
   ].sort(byUrgency)
 
   const totals = new Map<string, { currency: string, payMinor: number, receiveMinor: number }>()
