@@ -5,6 +5,7 @@ const MOST_IN_FLIGHT = 100
 
 export const reads = defineTurns({ each: 2 })
 export const writes = defineTurns({ each: 1 })
+export const transfers = defineTurns({ each: 2, inFlight: 20 })
 export const images = defineTurns({ each: 1, inFlight: 20, inAll: 3 })
 export const pdfs = defineTurns({ each: 1, inFlight: 4, inAll: 3 })
 

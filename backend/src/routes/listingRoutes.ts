@@ -2,6 +2,7 @@ import { listingApi, questionApi, scheduleApi } from '@slr/contract'
 import * as listingController from '@/controllers/listingController'
 import * as questionController from '@/controllers/questionController'
 import * as scheduleController from '@/controllers/scheduleController'
+import { images } from '@/middlewares/shares'
 import { defineLimit } from '@/utils/rateLimit'
 import { route } from './route'
 
@@ -17,8 +18,8 @@ export const listingRoutes = [
   route(listingApi.saved, listingController.saved),
   route(listingApi.byLink, listingController.byLink),
   route(listingApi.read, listingController.read),
-  route(listingApi.create, listingController.post, { limit, prepare: listingController.preparePhotos }),
-  route(listingApi.update, listingController.edit, { limit, prepare: listingController.preparePhotos }),
+  route(listingApi.create, listingController.post, { limit, prepare: listingController.preparePhotos, turns: images }),
+  route(listingApi.update, listingController.edit, { limit, prepare: listingController.preparePhotos, turns: images }),
   route(listingApi.remove, listingController.remove),
   route(listingApi.replaceLink, listingController.replaceLink),
   route(listingApi.photo, listingController.photo),

@@ -1,3 +1,4 @@
+import { once } from 'node:events'
 import { promisify } from 'node:util'
 import type { Request, RequestHandler, Response } from 'express'
 import type { z } from 'zod'
@@ -9,7 +10,7 @@ import { InputError } from '@/middlewares/handleError'
 import { answerSlot } from '@/middlewares/idempotency'
 import { readJson } from '@/middlewares/readJson'
 import { runWrite } from '@/middlewares/runWrite'
-import { countInFlight, reads, writes } from '@/middlewares/shares'
+import { countInFlight, reads, transfers, writes } from '@/middlewares/shares'
 import { requireDatabase, unavailable } from '@/utils/databaseWatch'
 import { withDeadline } from '@/utils/deadline'
 import { jsonOf } from '@/utils/json'
@@ -50,6 +51,9 @@ export const route = <E extends Endpoint, Prepared = undefined>(
   { admit, readBody = readJson, limit, prepare, turns }: RouteOptions<NoInfer<E>, Prepared> = {},
 ): Route => {
   const read = promisify(readBody as (req: Request, res: Response, done: (error?: unknown) => void) => void)
+  // A body that will never come must not keep its client's turn.
+  const readUnlessGone = (req: Request, res: Response) =>
+    (res.closed ? Promise.reject(unavailable()) : Promise.race([read(req, res), once(res, 'close').then(() => Promise.reject(unavailable()))]))
   const status = endpoint.status ?? (endpoint.response || endpoint.produces ? 200 : 204)
   // The compiler cannot follow the handler's conditional types from inside a generic function.
   const handle = handler as (call: object) => unknown
@@ -65,7 +69,7 @@ export const route = <E extends Endpoint, Prepared = undefined>(
     countInFlight(client, res)
     await admit?.(caller as Caller<E>)
     if (endpoint.body) {
-      await read(req, res)
+      await (endpoint.upload ? transfers(client, () => readUnlessGone(req, res)) : read(req, res))
     }
     const call = {
       ...caller,

@@ -10,7 +10,7 @@ let spent = 0
 
 /**
  * Counts a short-lived buffer, and runs a quick young-generation collection every few megabytes.
- * V8 would let some 40 MB of them gather first, and the C heap keeps whatever size it has reached.
+ * V8 would let many more gather first, and the C heap keeps whatever size it has reached.
  */
 export const countGarbage = ({ length }: { length: number }) => {
   spent += length

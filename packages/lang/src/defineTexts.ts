@@ -20,13 +20,19 @@ export interface Phrases<Key extends string> {
 
 export const definePhrases = <Key extends string>(phrases: Phrases<Key>) => phrases
 
+// One pass, so that a placeholder inside a person's own text stays text.
+const fillIn = (phrase: string, values: TextValues = {}) => phrase.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ''))
+
 /** Makes a translator, with checked keys, for one group of phrases. */
 export const defineTexts = <Key extends string>(phrases: Phrases<Key>): Texts<Key> => {
   const i18n = new I18n({ ...phrases })
-  // One pass, so that a placeholder inside a person's own text stays text.
-  i18n.interpolate = (_, phrase, values) => phrase.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ''))
+  i18n.interpolate = (_, phrase, values) => fillIn(phrase, values)
   i18n.pluralization.register('fr', (_, count) => [...(count === 0 ? ['zero'] : []), count < 2 ? 'one' : 'other'])
 
-  const translate = (language: Language, key: Key, values?: TextValues) => i18n.t(key, { ...values, locale: language })
+  const translate = (language: Language, key: Key, values?: TextValues) => {
+    const phrase = phrases[language]?.[key]
+    // The library's search through locales and scopes is slow, and only a plural needs it.
+    return typeof phrase === 'string' ? fillIn(phrase, values) : i18n.t(key, { ...values, locale: language })
+  }
   return Object.assign(translate, { has: (key: string): key is Key => Object.hasOwn(phrases.en, key) })
 }

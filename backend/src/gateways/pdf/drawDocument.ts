@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers'
-import { setImmediate as yieldToRequests } from 'node:timers/promises'
+import { setImmediate as yieldToOtherDocuments } from 'node:timers/promises'
 import PDFDocument from 'pdfkit'
 import type { PdfBlock, PdfColumn, PdfContent } from './content'
 import { drawLine, wrapText, type TextStyle } from './text'
@@ -89,7 +89,7 @@ class Sheet {
     for (const texts of rows) {
       this.row(columns.map((column, n) => ({ ...column, text: texts[n] ?? '', style: styles.cell })), drawTitles)
       this.rule()
-      await yieldToRequests()
+      await yieldToOtherDocuments()
     }
   }
 

@@ -1,5 +1,6 @@
 import bidiFactory from 'bidi-js'
 import type { Font } from 'fontkit'
+import { LRUCache } from 'lru-cache'
 import { fontFor } from './fonts'
 
 export interface TextStyle {
@@ -64,8 +65,18 @@ const withFont = (doc: PDFKit.PDFDocument, { font }: Run, { size }: TextStyle) =
   // PDFKit takes an open font, though its type definitions list only files and bytes.
   doc.font(font as unknown as Uint8Array).fontSize(size)
 
-const widthOf = (doc: PDFKit.PDFDocument, text: string, style: TextStyle) =>
+const measure = (doc: PDFKit.PDFDocument, text: string, style: TextStyle) =>
   splitIntoRuns(text, style.bold ?? false).reduce((width, run) => width + withFont(doc, run, style).widthOfString(textToShape(run)), 0)
+
+// A long table repeats its words.
+const widths = new LRUCache<string, number>({ max: 5000 })
+
+const widthOf = (doc: PDFKit.PDFDocument, text: string, style: TextStyle) => {
+  const key = `${style.size} ${style.bold} ${text}`
+  const width = widths.get(key) ?? measure(doc, text, style)
+  widths.set(key, width)
+  return width
+}
 
 /** Breaks text into lines at spaces, and inside a word only where it is wider than a whole line. */
 export const wrapText = (doc: PDFKit.PDFDocument, text: string, style: TextStyle, width: number) =>

@@ -14,7 +14,7 @@ const afterCursor = (cursor?: string) => {
   return open ? { $nor: [{ open, _id: { $gte: id } }] } : { open, _id: { $lt: id } }
 }
 
-// These serve the Inbox, the plan limit and the wake-up job, and are a third of a deal.
+// These serve the Inbox, the plan limit and the wake-up job, and no list shows them.
 const projection = { activeFor: 0, turns: 0, waitingFor: 0, waitingSince: 0, wakeAt: 0, headline: 0, revision: 0 }
 
 /** A deal with all that its parties are shown. */

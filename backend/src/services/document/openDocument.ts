@@ -9,6 +9,7 @@ import { recordAudit } from '@/services/audit/recordAudit'
 import { behaviourOf } from '@/services/deal/kinds'
 import { readUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
+import { defineTurns } from '@/utils/turns'
 import { isErased } from './attachDocuments'
 import { decryptDocument } from './encryption'
 import { stampImage } from './stampImage'
@@ -47,6 +48,8 @@ export const openFile = async (document: DocumentRecord | null) => {
 
 export type OpenFile = Awaited<ReturnType<typeof openFile>>
 
+const stampTurns = defineTurns({ each: 1, inAll: 2 })
+
 const withStamp = async ({ contentType, stream }: OpenFile, words: string): Promise<OpenFile> => {
   const bytes = await stampImage(Buffer.concat(await stream.toArray()), contentType, words)
   return { contentType, stream: Readable.from(bytes), size: bytes.length }
@@ -61,7 +64,9 @@ export const openDocument = async (id: string, viewerId: string) => {
   }
   const { ownerId: personId, kind, contentType } = document
   const { stamp } = access
-  const file = stamp && contentType !== 'application/pdf' ? await withStamp(await openFile(document), stamp) : await openFile(document)
+  const file = stamp && contentType !== 'application/pdf'
+    ? await stampTurns(viewerId, async () => withStamp(await openFile(document), stamp))
+    : await openFile(document)
   if (access.logged) {
     await transact((tx) => recordAudit(tx, { action: 'document_viewed', actorId: viewerId, personId, refId: id, subject: { kind } }))
   }

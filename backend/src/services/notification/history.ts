@@ -11,7 +11,7 @@ import { messagesFor, withNames } from './messages'
 const MAX_AT_ONCE = 100
 
 export const listNotifications = async (user: UserRecord, { cursor, limit }: PageQuery) => {
-  const rows = await Notification.find({ userId: user._id, ...beforeTime('createdAt', cursor) })
+  const rows = await Notification.find({ userId: user._id, ...beforeTime('createdAt', cursor) }, { userId: 0, shownOn: 0, relay: 0, web: 0, email: 0 })
     .sort({ createdAt: -1, _id: -1 }).limit(limit + 1).lean()
   return toPage(await withNames(rows, user), limit, (row) => [row.createdAt, row._id])
 }
