@@ -34,6 +34,7 @@ it('opens only sign-in, pages and listings to a visitor', async () => {
   expect(allBut(await closedTo(server.visitor, 'unauthenticated'))).toEqual([
     'GET /.well-known/apple-app-site-association',
     'GET /.well-known/assetlinks.json',
+    'GET /amount-limits',
     'GET /auth/providers',
     'GET /calendars/:token/taken.ics',
     'GET /delete-account',
