@@ -1,7 +1,11 @@
 import { createHash } from 'node:crypto'
 import { settings } from '@/config/env'
+import { Deal } from '@/models/Deal'
+import { Event } from '@/models/Event'
+import { pdf, upload } from './support/documents'
 import { plainPicture, postListing, uploadFile } from './support/listings'
 import { act, dayFromNow, loanTerms, repayingLoan } from './support/loans'
+import { rentalStory } from './support/rentals'
 import { useServer } from './support/server'
 
 settings.RATE_LIMIT_FACTOR = 1000
@@ -150,3 +154,36 @@ test('protected details reach their owner through the listing routes alone', asy
     'POST /listings/{id}/replace-link',
   ])
 }, 240_000)
+
+describe.each(['blocked', 'suspended'])('on live deals, a party who is %s', (standing) => {
+  const restrain = async (target, other) => (standing === 'blocked'
+    ? other.put(`/blocks/${target.id}`).expect(200)
+    : (await server.person('rita', { reviewer: true })).post(`/staff/users/${target.id}/suspend`, { note: 'Checked.' }).expect(200))
+  const keepsStanding = ({ name }) => name !== 'DELETE /users/me' && !name.includes('/blocks/')
+
+  test('gets nothing private by any route, and starts nothing with the other', async () => {
+    const bait = await layBait()
+    const { owner, renter } = bait
+    await restrain(renter, owner)
+    const calls = (await callsFor(bait)).filter(keepsStanding)
+    const [, , passport, deed] = bait.fileDigests
+    const gives = (bytes) => [passport, deed].includes(digest(bytes)) || [PROTECTED, owner.email].some((text) => bytes.includes(text))
+    const dealsBefore = await Deal.countDocuments({ parties: owner.id })
+    const since = new Date()
+
+    expect(await walk(calls, () => renter, gives)).toEqual([])
+    expect(await Deal.countDocuments({ parties: owner.id })).toBe(dealsBefore)
+    const asked = await Event.distinct('type', { actorId: renter.id, at: { $gte: since } })
+    expect(asked.filter((type) => /(request|offer|terms_propos|end_propos|settle_up_propos)ed$/.test(type))).toEqual([])
+  }, 240_000)
+
+  test('keeps a renter’s ID only if staff have not acted', async () => {
+    const { owner, renter, rentalAt } = await rentalStory(server, { requiredDocs: ['id'] })
+    const { id } = await upload(renter, 'id', { bytes: pdf('Secret passport') })
+    const rental = await rentalAt('handover', { docIds: [id] })
+    await restrain(owner, renter)
+    const reads = (await callsFor({ ids: [id, rental.id, renter.id, renter.username], photo: id })).filter(({ method }) => method === 'get')
+    const found = await walk(reads, () => owner, (bytes) => bytes.includes('Secret passport'))
+    expect(found.includes('GET /documents/{id}/file') ? 'open' : found).toEqual(standing === 'blocked' ? 'open' : [])
+  }, 240_000)
+})

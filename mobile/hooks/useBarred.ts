@@ -5,9 +5,10 @@ import { useSession } from '@/stores/session'
 
 /**
  * Marks a control that needs the server, which disables it offline. `true` disables it for a suspended account too. One that
- * such an account may be able to use says that it only reads, or names the endpoint that it calls, and the rules decide.
+ * such an account may be able to use names the endpoint that it calls, and the rules decide. Or it says that it only reads,
+ * or that it is drawn from a deal's `actions`, which the same rules have already sifted.
  */
-export type NeedsServer = boolean | 'toRead' | 'evenSuspended' | Endpoint
+export type NeedsServer = boolean | 'toRead' | 'asOffered' | Endpoint
 
 export const useSuspended = () => useSession(({ user }) => Boolean(user?.suspendedAt))
 

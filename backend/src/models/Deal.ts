@@ -1,5 +1,5 @@
 import { Schema } from 'mongoose'
-import { turnSchema, type DealKind, type Turn } from '@slr/contract'
+import { restraintSchema, turnSchema, type DealKind, type Restraint, type Turn } from '@slr/contract'
 import { defineModel } from './defineModel'
 import { flag, instant, oneOf, part, required, text, whole } from './shapes'
 import type { Revised } from './transaction'
@@ -35,6 +35,7 @@ export interface DealRecord extends Revised {
   signedBy: string[]
   /** Who leaves it out of their lists while it is closed. */
   hiddenFor?: string[]
+  restraints?: Restraint[]
   createdAt: Date
   updatedAt: Date
 }
@@ -54,6 +55,7 @@ const schema = new Schema<DealRecord>({
   termsVersion: whole,
   signedBy: required([String]),
   hiddenFor: [String],
+  restraints: { type: [part({ measure: oneOf(restraintSchema.shape.measure.options, true), userId: text, ended: Boolean })], default: undefined },
   revision: Number,
   createdAt: instant,
   updatedAt: instant,

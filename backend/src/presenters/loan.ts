@@ -1,5 +1,5 @@
 import type { Balance, Loan, LoanRow, LoanTotals, Page } from '@slr/contract'
-import { dueTurns, entriesOf, isBeingCollected, loanMoves, loanTurns, mayNudge, totalBalances, type LoanFacts } from '@slr/rules'
+import { dueTurns, entriesOf, isBeingCollected, isLoanPaused, loanMoves, loanTurns, mayNudge, totalBalances, type LoanFacts } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { UserRecord } from '@/models/User'
 import { otherParty } from '@/services/deal/findDeal'
@@ -53,6 +53,8 @@ export const presentLoan = async (stored: LoanDeal, viewerId: string, known?: Lo
     actions: loanMoves.actions(facts, viewerRole, { suspended }),
     turns: dueTurns(turns).map(({ role, turn }) => ({ role, turn })),
     canNudge: Boolean(otherId) && !suspended && mayNudge(turns, viewerRole),
+    restraints: loan.restraints,
+    paymentPaused: isLoanPaused(loan) || undefined,
     inviteId: loan.invite?.id,
     invite: invite && { token: invite.token, url: linkUrl({ kind: 'invite', token: invite.token }), expiresAt: invite.expiresAt.toISOString() },
     agreementId: otherId && loan._id,

@@ -6,8 +6,9 @@ import {
   entriesOf,
   heldByOwner,
   isRentalLate,
-  isRentalLive,
   isRentalOpen,
+  isRentalPaused,
+  lendsDocuments,
   mayNudge,
   moveInLeft,
   previewProposal,
@@ -76,7 +77,7 @@ const filesOf = (facts: Facts, viewerId: string) => {
   const { rental: { documents, receipts: added, ledger, renterId }, standing } = facts
   const proofs = standing.payments.flatMap(({ files }) => files)
   const receipts = [...added, ...entriesOf(ledger, 'attached').flatMap(({ paymentId, files }) => (paymentId ? [] : files))]
-  const opened = [...viewerId === renterId || isRentalLive(facts) ? documents : [], ...proofs, ...receipts]
+  const opened = [...viewerId === renterId || lendsDocuments(facts) ? documents : [], ...proofs, ...receipts]
   const idsOf = (files: { id: string }[]) => [...new Set(files.map(({ id }) => id))]
   return {
     docIds: idsOf(documents),
@@ -97,6 +98,7 @@ export const presentRental = async (facts: Facts, viewerId: string): Promise<Ren
   const summary = await summarise(facts, viewerId, users)
   const { proposal, invite } = rental
   const turns = rentalMoves.turns(facts)
+  const suspended = !!users.get(viewerId)?.suspendedAt
   return {
     ...standing,
     ...summary,
@@ -131,9 +133,11 @@ export const presentRental = async (facts: Facts, viewerId: string): Promise<Ren
     invite: invite && !rental.outcome
       ? { token: invite.token, url: linkUrl({ kind: 'invite', token: invite.token }), expiresAt: invite.expiresAt.toISOString() }
       : undefined,
-    actions: rentalMoves.actions(facts, summary.role, { suspended: !!users.get(viewerId)?.suspendedAt }),
+    restraints: rental.restraints,
+    paymentPaused: isRentalPaused(facts) || undefined,
+    actions: rentalMoves.actions(facts, summary.role, { suspended }),
     turns: dueTurns(turns).map(({ role, turn }) => ({ role, turn })),
-    canNudge: mayNudge(turns, summary.role),
+    canNudge: !suspended && mayNudge(turns, summary.role),
   }
 }
 

@@ -1,6 +1,7 @@
 import { SettingsError } from '@/config/env'
 import { Meta } from '@/models/Meta'
 import { addStayTerms } from './migrations/addStayTerms'
+import { applyStandingMeasures } from './migrations/applyStandingMeasures'
 import { indexListingDates } from './migrations/indexListingDates'
 import { nameAuditSubjects } from './migrations/nameAuditSubjects'
 import { planRentalReminders } from './migrations/planRentalReminders'
@@ -32,6 +33,8 @@ const toFormat3 = inOrder([
   nameAuditSubjects,
   storeCharges,
   planRentalReminders,
+  // Last, since it saves deals as today's services do.
+  applyStandingMeasures,
 ])
 
 /** The first entry takes version 1 to 2, and so on. Entries are only ever appended. */

@@ -12,7 +12,7 @@ const QuickAnswer = ({ view, action }: { view: LedgerView, action: 'accept-corre
   const t = useTexts(ledgerMoveTexts)
   const { run, busy } = useAction(() => view.send(action, { correctionId: view.standing.correction?.id }))
   const variant = action === 'accept-correction' ? 'primary' : 'secondary'
-  return <Button needsServer="evenSuspended" variant={variant} label={t(action)} busy={busy} onPress={run} />
+  return <Button needsServer="asOffered" variant={variant} label={t(action)} busy={busy} onPress={run} />
 }
 
 /** The correction that waits for an answer, with the balance before and after. */

@@ -9,5 +9,5 @@ export type ButtonLook = Pick<ComponentProps<typeof Button>, 'variant' | 'small'
 /** Opens a move's dialog. It is drawn only for a move that the server has offered, to a suspended person too. */
 export const MoveButton = ({ ask, move, ...look }: ButtonLook & Pick<LedgerPartProps, 'ask'> & { move: AskedMove }) => {
   const t = useTexts(ledgerMoveTexts)
-  return <Button needsServer="evenSuspended" {...look} label={t(move.action)} onPress={() => ask(move)} />
+  return <Button needsServer="asOffered" {...look} label={t(move.action)} onPress={() => ask(move)} />
 }

@@ -26,7 +26,7 @@ export const MoveDialog = <Values extends FieldValues, Body extends object>(prop
   const { move, title, label = title, hint, danger, files, note, children, onClose } = props
   const t = useTexts(ledgerMoveTexts)
   const disabled = props.disabled || move.files.pending || (files === 'required' && move.files.ids.length === 0)
-  const action = { label, onPress: move.submit, busy: move.busy, disabled, danger, needsServer: 'evenSuspended' } as const
+  const action = { label, onPress: move.submit, busy: move.busy, disabled, danger, needsServer: 'asOffered' } as const
   return (
     <Dialog title={title} closeLabel={t('back')} onClose={onClose} action={action}>
       {!!hint && <Text>{hint}</Text>}

@@ -23,7 +23,7 @@ const WrongButton = ({ entry, ...part }: LedgerPartProps & { entry: Payment | Re
   const t = useTexts(ledgerMoveTexts)
   const { actions, standing } = part.view
   return (actions.includes('correct') || standing.correction !== undefined) && (
-    <Button small variant="text" needsServer="evenSuspended" label={t('correct')} onPress={() => askToCorrect(part, entry)} />
+    <Button small variant="text" needsServer="asOffered" label={t('correct')} onPress={() => askToCorrect(part, entry)} />
   )
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import type { RentalMoveName } from '@slr/contract'
-import { daysBetween, markedTotal, rentalMoves, waitingMarks } from '@slr/rules'
+import { rentalMoveApi, type RentalMoveName } from '@slr/contract'
+import { daysBetween, markedTotal, waitingMarks } from '@slr/rules'
 import { Button } from '@/components/ui'
 import { useRentalMove } from '@/hooks/useRentals'
 import { useRentalWords } from '@/hooks/useRentalWords'
@@ -90,7 +90,7 @@ export const ActionButton = ({ rental, action, variant = 'secondary' }: ActionBu
   return rental.actions.includes(move) && (
     <>
       <Button
-        needsServer={rentalMoves.allowsSuspended(move) ? 'evenSuspended' : true}
+        needsServer={move === 'sign' || rentalMoveApi[move]}
         small={variant !== 'primary'}
         variant={variant}
         danger={action === 'cancel'}

@@ -21,7 +21,7 @@ export const NextStep = ({ rental }: RentalProps) => {
   const stage = offered && step === 'requested' ? 'offered' : isAnswering ? 'answering' : step
   return stage !== 'closed' && (
     <Stack gap="sm">
-      {(mine || !other?.deleted) && (
+      {(mine || !(other?.deleted ?? rental.paymentPaused)) && (
         <Text variant="small" color="muted">
           {t(`${mine ? 'yours' : 'theirs'}_${stage}`, { person, date: format.day(endDate), amount: money(moveInMinor) })}
         </Text>

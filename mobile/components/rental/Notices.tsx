@@ -1,4 +1,5 @@
 import { daysBetween } from '@slr/rules'
+import { RestraintNotice } from '@/components/badges'
 import { ShareLinkPanel } from '@/components/listing/ShareLinkPanel'
 import { Notice, Section } from '@/components/ui'
 import { useRentalWords } from '@/hooks/useRentalWords'
@@ -16,7 +17,8 @@ export const Notices = ({ rental }: RentalProps) => {
   const ending = outcome && turn({ declined, cancelled: 'cancelled', expired: step === 'requested' ? 'expired' : 'expiredUnpaid' }[outcome] as typeof outcome)
   return (
     <>
-      {ending && <Notice tone="neutral" title={closingNote && ending} message={closingNote || ending} />}
+      <RestraintNotice deal={rental} other={other} />
+      {ending && !rental.restraints?.some(({ ended }) => ended) && <Notice tone="neutral" title={closingNote && ending} message={closingNote || ending} />}
       {late && <Notice tone="bad" message={turn('late', { count: daysBetween(endDate, today), date: format.day(endDate) })} />}
       {stillOut && <Notice tone="bad" message={question('stillOut')} />}
       {!!rivals && <Notice tone="waiting" icon="event-busy" message={question('rivals', { count: rivals })} />}

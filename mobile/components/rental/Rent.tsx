@@ -36,7 +36,7 @@ export const ReceiptButton = ({ rental, index }: RentalProps & { index?: number 
   const rent = rental.installments.find((line) => line.index === index)
   const { run, busy } = useRentReceipt(rental)
   return rent && hasReceipt(rental, rent) && (
-    <Button small variant="secondary" needsServer="evenSuspended" icon="receipt-long" label={term('receipt')} busy={busy} onPress={() => run(rent)} />
+    <Button small variant="secondary" needsServer="toRead" icon="receipt-long" label={term('receipt')} busy={busy} onPress={() => run(rent)} />
   )
 }
 
@@ -44,7 +44,7 @@ const StatementRow = ({ rental, type }: RentalProps & { type: 'pdf' | 'csv' }) =
   const { t } = useRentalWords(rental)
   const { run, busy } = useRentalStatement(rental, type)
   const icon = type === 'pdf' ? 'picture-as-pdf' : 'table-chart'
-  return <Row needsServer="evenSuspended" icon={icon} title={t(`statement_${type}`)} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
+  return <Row needsServer="toRead" icon={icon} title={t(`statement_${type}`)} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
 }
 
 /** Statements, and the ledger's moves that are seldom needed. */
@@ -56,15 +56,15 @@ export const RentOptions = ({ rental, ask }: RentProps) => {
     <Section title={t('more')} icon="folder-open">
       <View>
         {actions.includes('correct') && payments.length + reliefs.length > 0 && (
-          <Row needsServer="evenSuspended" icon="report-problem" title={moves('correct')} onPress={() => ask({ action: 'choose-mistake' })} />
+          <Row needsServer="asOffered" icon="report-problem" title={moves('correct')} onPress={() => ask({ action: 'choose-mistake' })} />
         )}
         <StatementRow rental={rental} type="pdf" />
         <StatementRow rental={rental} type="csv" />
         {actions.includes('record') && (
-          <Row needsServer="evenSuspended" icon="payments" title={moves('record')} onPress={() => ask({ action: 'record' })} />
+          <Row needsServer="asOffered" icon="payments" title={moves('record')} onPress={() => ask({ action: 'record' })} />
         )}
         {actions.includes('forgive') && (
-          <Row needsServer="evenSuspended" icon="volunteer-activism" title={moves('forgive')} onPress={() => ask({ action: 'forgive' })} />
+          <Row needsServer="asOffered" icon="volunteer-activism" title={moves('forgive')} onPress={() => ask({ action: 'forgive' })} />
         )}
       </View>
     </Section>

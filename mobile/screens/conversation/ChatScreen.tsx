@@ -50,7 +50,7 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
           data={lines}
           keyExtractor={(line) => (isWaiting(line) ? line.clientId : line.id)}
           renderItem={({ item, index }) => <Bubble line={item} otherName={title} heading={headingOf(item, lines[index + 1])} />}
-          ListFooterComponent={pages.hasMore ? <Button needsServer="evenSuspended" variant="text" label={t('earlierMessages')} busy={pages.loadingMore} onPress={pages.loadMore} /> : null}
+          ListFooterComponent={pages.hasMore ? <Button needsServer="toRead" variant="text" label={t('earlierMessages')} busy={pages.loadingMore} onPress={pages.loadMore} /> : null}
           onEndReached={pages.hasMore && !pages.error ? pages.loadMore : undefined}
           initialNumToRender={15}
           windowSize={7}

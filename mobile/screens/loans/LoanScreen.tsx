@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import type { LoanRow } from '@slr/contract'
 import { isLoanClosed } from '@slr/rules'
-import { ReportAndBlock } from '@/components/badges'
+import { ReportAndBlock, RestraintNotice } from '@/components/badges'
 import { ChatShortcut } from '@/components/conversation/ChatShortcut'
 import { DealLinks } from '@/components/conversation/DealLinks'
 import { DealReads } from '@/components/DealReads'
@@ -62,6 +62,7 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
     >
       <DealReads kind="loan" id={id} unclaimed={!other} />
       <Summary loan={loan} onExplain={() => ask({ action: 'explain' })} />
+      <RestraintNotice deal={loan} other={other} />
       <Turns loan={loan} />
       <Waiting {...part} />
       <LatestUndo {...part} />

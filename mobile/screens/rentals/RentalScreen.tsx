@@ -16,8 +16,10 @@ const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
   const { data: rental, error } = query
   const summary = rental ?? (error ? undefined : listedRental(id))
   const other = summary?.role === 'owner' ? summary.renter : summary?.owner
+  const listingId = summary?.role === 'renter' && summary.open ? summary.listingId : undefined
+  const actions = other && <><ChatShortcut threadId={id} /><ReportAndBlock person={other} listingId={listingId} /></>
   return (
-    <Screen title={t('rental')} actions={other && <><ChatShortcut threadId={id} /><ReportAndBlock person={other} /></>} onRefresh={query.refetch}>
+    <Screen title={t('rental')} actions={actions} onRefresh={query.refetch}>
       <DealReads kind="rental" id={id} />
       {summary && <RentalSummaryCard rental={summary} />}
       {rental ? <RentalDetail key={id} rental={rental} /> : <Pending query={query} />}

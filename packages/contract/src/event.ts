@@ -4,10 +4,11 @@ import { endpoint } from './endpoint'
 import { ledgerEventTypes } from './ledger'
 import { loanEventTypes } from './loan'
 import { rentalEventTypes } from './rental'
+import { measureEventTypes } from './safety'
 
 const dealEventTypes = ['invite_claimed', 'nudged', 'agreement_signed', 'party_left', 'pay_to_changed'] as const
 
-export const eventTypeSchema = z.enum([...ledgerEventTypes, ...loanEventTypes, ...rentalEventTypes, ...dealEventTypes])
+export const eventTypeSchema = z.enum([...ledgerEventTypes, ...loanEventTypes, ...rentalEventTypes, ...dealEventTypes, ...measureEventTypes])
 export type EventType = z.infer<typeof eventTypeSchema>
 
 export const eventDataSchema = z.object({

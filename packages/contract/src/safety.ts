@@ -20,6 +20,32 @@ export const newReportSchema = z.object({
 }).refine(({ reason, note }) => reason !== 'other' || note !== '', { path: ['note'], error: problem('note_needed') })
 export type NewReport = z.output<typeof newReportSchema>
 
+/** A measure of staff that bears on a loan or a rental. */
+export const restraintSchema = z.object({
+  measure: z.enum(['suspension', 'take_down']),
+  /** Who is suspended, or whose listing is down. */
+  userId: idSchema,
+  /** It is why the deal ended. */
+  ended: z.literal(true).optional(),
+}).meta({ id: 'Restraint' })
+export type Restraint = z.infer<typeof restraintSchema>
+
+/** What a loan's or a rental's answer says of them. */
+export const restraintFields = {
+  restraints: z.array(restraintSchema).optional(),
+  paymentPaused: z.literal(true).optional().describe('A restraint means that nobody should be asked to pay into it'),
+}
+
+export const measureEventTypes = [
+  'ended_by_suspension',
+  'party_suspended',
+  'party_reinstated',
+  'ended_by_take_down',
+  'listing_withdrawn',
+  'listing_reinstated',
+  'proposal_ended',
+] as const
+
 export const blockSchema = z.object({ id: idSchema, person: profileSchema, createdAt: instantSchema }).meta({ id: 'Block' })
 export type Block = z.infer<typeof blockSchema>
 
@@ -44,6 +70,6 @@ export const safetyApi = {
     response: pageOf(blockSchema),
   }),
   isBlocked: endpoint({ ...block, method: 'get', summary: 'Check whether you have blocked a person', response: z.object({ blocked: z.boolean() }) }),
-  block: endpoint({ ...block, method: 'put', summary: 'Stop new requests between you and a person', response: blockSchema }),
+  block: endpoint({ ...block, method: 'put', summary: 'End the requests between you and a person, and stop new ones', response: blockSchema }),
   unblock: endpoint({ ...block, method: 'delete', summary: 'Lift your block on a person' }),
 }

@@ -21,7 +21,7 @@ const usesOf = async (links: DocumentLink[]): Promise<DocumentUse[]> => {
     const supportedId = supportedUserId(link.refId)
     const support = supportedId !== undefined
     const parties = support ? [supportedId] : deal?.parties ?? []
-    return { purpose: link.purpose, parties, open: deal ? behaviourOf(deal.kind).isLive(deal, clock.now()) : false, support }
+    return { purpose: link.purpose, parties, open: deal ? behaviourOf(deal.kind).lendsDocuments(deal, clock.now()) : false, support }
   })
 }
 

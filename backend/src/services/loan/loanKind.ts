@@ -1,11 +1,9 @@
-import { leaveLoan } from '@slr/rules'
+import { leaveLoan, loanStage } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
-import type { DealBehaviour, DealStage } from '@/services/deal/kinds'
+import type { DealBehaviour } from '@/services/deal/kinds'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { loanFactsAt, momentIn, roleIn } from './findLoan'
 import { saveLoan } from './saveLoan'
-
-const STAGES: Partial<Record<LoanDeal['state'], DealStage>> = { pending: 'request', approved: 'unpaid', funds_sent: 'paid', repaying: 'running' }
 
 export const loanKind: DealBehaviour<LoanDeal> = {
   // Fees and statuses need no saving. Only the summary, whose turn it is, and whose plan it counts toward.
@@ -19,15 +17,24 @@ export const loanKind: DealBehaviour<LoanDeal> = {
 
   leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId), momentIn(loan, tx.now).today)),
 
-  isOpen: ({ open }) => open,
-
-  isLive: ({ open }) => open,
-
-  outcome: ({ state }) => (state === 'declined' || state === 'cancelled' ? state : undefined),
-
-  stage: ({ state }) => STAGES[state] ?? 'closed',
+  stage: ({ state }) => loanStage(state),
 
   end: async (tx, loan, state) => saveLoan(tx, loan, { state }),
+
+  restrain: async (tx, before, restraints) => {
+    // Reversing a set-off is a correction, which no measure ends.
+    const loan = saveLoan(tx, before, { restraints, proposal: undefined, settleUp: before.settleUp?.reverses ? before.settleUp : undefined })
+    if (before.proposal ?? (before.settleUp?.amountMinor && !loan.settleUp)) {
+      await recordEvent(tx, loan, 'proposal_ended', null)
+    }
+    return loan
+  },
+
+  isOpen: ({ open }) => open,
+
+  lendsDocuments: ({ open }) => open,
+
+  outcome: ({ state }) => (state === 'declined' || state === 'cancelled' ? state : undefined),
 
   canSign: ({ open, parties, departed }) => open && parties.length === 2 && !departed,
 

@@ -1,14 +1,13 @@
 import type { LoanAction, LoanMoveBody } from '@slr/contract'
-import { dayIn, leaveLoan, makeLoanMove } from '@slr/rules'
+import { dayIn, leaveLoan, loanMoves, makeLoanMove } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
-import { otherParty } from '@/services/deal/findDeal'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { requireDealRoom } from '@/services/deal/requireDealRoom'
 import { attachDocuments } from '@/services/document'
 import { payLinesShown } from '@/services/payTo/readPayTo'
-import { assertNotBlocked } from '@/services/safety'
+import { assertNoBlockOn } from '@/services/safety'
 import { recallUsers } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { findLoan, momentIn, roleIn } from './findLoan'
@@ -40,10 +39,8 @@ export const moveLoan = async <Action extends LoanAction>(tx: Tx, user: UserReco
   if (action === 'approve') {
     await requireDealRoom(tx, user)
   }
-  // An edited offer is a new request.
-  const otherId = action === 'edit' && otherParty(before, user._id)
-  if (otherId) {
-    await assertNotBlocked(user._id, otherId)
+  if (!loanMoves.allowsSuspended(action)) {
+    await assertNoBlockOn(before)
   }
   if (before.settleUp && !facts.loan.settleUp) {
     await dropSettleUp(tx, before.settleUp, id)

@@ -1,11 +1,12 @@
 import { Refusal } from '@slr/contract'
-import { enterSetOff, planSetOff, sumOf, type SettleUp } from '@slr/rules'
+import { enterSetOff, mayPropose, planSetOff, sumOf, type SettleUp } from '@slr/rules'
 import { Deal } from '@/models/Deal'
 import type { LoanDeal } from '@/models/Loan'
 import { readById, readIn, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { announce } from '@/realtime/announce'
 import { recordEvent } from '@/services/deal/recordEvent'
+import { assertNotBlocked } from '@/services/safety'
 import { recallUser } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { loanFactsAt, momentIn, roleIn } from './findLoan'
@@ -71,6 +72,12 @@ export const proposeSettleUp = async (tx: Tx, pair: Pair, reverses?: string) => 
   const { loans, isGone } = await readLoansOf(tx, pair, reverses)
   if (loans.some(({ settleUp }) => settleUp)) {
     throw new Refusal('wrong_state', 'settle_up_pending')
+  }
+  if (!mayPropose(loans.flatMap(({ restraints = [] }) => restraints))) {
+    throw new Refusal('forbidden', 'cannot_reach')
+  }
+  if (!reverses) {
+    await assertNotBlocked(user._id, pair.otherId)
   }
   const briefs = loans.map((loan) => briefOf(tx, loan))
   const plan = reverses ? planReversal(briefs, user._id, reverses) : planSettleUp(briefs, user._id)

@@ -6,6 +6,7 @@ import { recordAudit } from '@/services/audit/recordAudit'
 import { changeListing } from '@/services/listing/moderateListing'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { settleReports } from '@/services/safety/reportCopies'
+import { releaseDeals, restrainDeals } from '@/services/safety/restrainDeals'
 import { holdsOn } from '@/services/safety/screenListing'
 import type { Warrant } from './warrant'
 
@@ -22,11 +23,12 @@ const findListing = async (tx: Tx, id: string, { reviewerId }: Warrant) => {
 const record = (tx: Tx, action: 'listing_taken_down' | 'listing_restored', { _id, ownerId, title }: ListingRecord, warrant: Warrant) =>
   recordAudit(tx, { action, actorId: warrant.reviewerId, personId: ownerId, refId: _id, subject: { kind: 'listing', title }, note: warrant.note })
 
-/** Pauses a listing so that its owner cannot resume it, and settles its reports. */
+/** Pauses a listing so that its owner cannot resume it, restrains its rentals and settles its reports. */
 export const takeDown = async (tx: Tx, id: string, warrant: Warrant) => {
   const listing = await findListing(tx, id, warrant)
   settleReports(tx, { targetId: id }, 'taken_down')
   record(tx, 'listing_taken_down', listing, warrant)
+  await restrainDeals(tx, { measure: 'take_down', userId: listing.ownerId, listingId: id })
   if (!listing.takenDownAt && !listing.deletedAt) {
     await tellPerson(tx, { userId: listing.ownerId, type: 'listing_taken_down', refId: id, details: { text: listing.title } })
   }
@@ -42,6 +44,7 @@ export const restore = async (tx: Tx, id: string, warrant: Warrant) => {
   }
   settleReports(tx, holdsOn(id), 'dismissed')
   record(tx, 'listing_restored', listing, warrant)
+  await releaseDeals(tx, { measure: 'take_down', userId: listing.ownerId, listingId: id })
   const type = listing.takenDownAt ? 'listing_restored' : 'listing_released'
   await tellPerson(tx, { userId: listing.ownerId, type, refId: id, details: { text: listing.title } })
   return changeListing(tx, listing, { takenDownAt: undefined, takenDownFor: undefined, heldAt: undefined })

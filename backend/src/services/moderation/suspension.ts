@@ -5,11 +5,12 @@ import { recordAudit } from '@/services/audit/recordAudit'
 import { syncOwnerListings } from '@/services/listing/moderateListing'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { settleReports } from '@/services/safety/reportCopies'
+import { releaseDeals, restrainDeals } from '@/services/safety/restrainDeals'
 import { forgetSuspension } from '@/services/safety/suspensionMarks'
 import { readUser, saveUser } from '@/services/user/directory'
 import type { Warrant } from './warrant'
 
-/** Suspends an account, which hides its listings and settles the open reports about the person, or ends the suspension. */
+/** Suspends an account, which hides its listings, restrains its deals and settles the open reports about the person, or ends the suspension. */
 export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { reviewerId, note }: Warrant) => {
   const user = await readUser(id, tx)
   assertNotOwn(id, reviewerId)
@@ -21,6 +22,7 @@ export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { rev
   }
   const changed = saveUser(tx, user, { suspendedAt: suspended ? user.suspendedAt ?? tx.now : undefined })
   await syncOwnerListings(tx, changed)
+  await (suspended ? restrainDeals : releaseDeals)(tx, { measure: 'suspension', userId: id })
   if (suspended) {
     settleReports(tx, { targetId: id }, 'suspended')
   } else {

@@ -1,5 +1,5 @@
 import type { NewsScreen } from '@slr/contract'
-import { asksForAnswer, deliveryWindow, isWanted, longestFreshness, newsDetail, newsTitle, type Reader } from '@slr/rules'
+import { isUrgent, deliveryWindow, isWanted, longestFreshness, newsDetail, newsTitle, type Reader } from '@slr/rules'
 import { settings } from '@/config/env'
 import { postMail } from '@/gateways/mail'
 import { mailTexts } from '@/lang/notification'
@@ -36,7 +36,7 @@ const linkTo = ({ screen, refId }: NotificationRecord) => `${settings.PUBLIC_URL
 /** Whether it is unseen and fresh, and its deal, if it has one, still waits for a person who has not acted since. */
 const awaitsAnswer = async (row: NotificationRecord, reader: Reader, now: Date) => {
   const { userId, refId, createdAt } = row
-  if (row.read || !asksForAnswer(row) || !isWanted(reader.settings, row) || deliveryWindow(row, reader, now).expiresAt <= now) {
+  if (row.read || !isUrgent(row) || !isWanted(reader.settings, row) || deliveryWindow(row, reader, now).expiresAt <= now) {
     return false
   }
   const [movedOn, acted] = await Promise.all([

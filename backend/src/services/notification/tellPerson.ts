@@ -1,5 +1,5 @@
 import type { DealKind, NewsScreen, NewsType } from '@slr/contract'
-import { asksForAnswer, newsRules, newsScreen, type NewsDetails } from '@slr/rules'
+import { isUrgent, newsRules, newsScreen, type NewsDetails } from '@slr/rules'
 import { settings } from '@/config/env'
 import { Notification, type NotificationRecord } from '@/models/Notification'
 import type { Tx } from '@/models/transaction'
@@ -43,7 +43,7 @@ export const draftNotification = async ({ dealKind, details = {}, ...fields }: N
       row[route] = { dueAt: now }
     }
   }
-  if (settings.SMTP_URL && asksForAnswer(row)) {
+  if (settings.SMTP_URL && isUrgent(row)) {
     row.email = { dueAt: after(now, EMAIL_AFTER) }
   }
   return row

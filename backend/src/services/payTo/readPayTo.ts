@@ -1,16 +1,21 @@
-import { paysOnLoan, paysOnRental } from '@slr/rules'
+import { isPaymentPaused, paysOnLoan, paysOnRental } from '@slr/rules'
 import type { DealRecord } from '@/models/Deal'
 import type { LoanDeal } from '@/models/Loan'
 import { PayTo } from '@/models/PayTo'
 import type { RentalRecord } from '@/models/Rental'
 import { readById, type Tx } from '@/models/transaction'
 import { findDeal, otherParty } from '@/services/deal/findDeal'
+import { behaviourOf } from '@/services/deal/kinds'
 import { roleIn } from '@/services/loan/findLoan'
+import { clock } from '@/utils/clock'
 
 export const readPayToVersions = async (userId: string, tx?: Tx) => (await readById(PayTo, userId, tx))?.versions ?? []
 
 /** Whether this party has agreed to pay the other, and may still have to. */
 export const hasAgreedToPay = (deal: DealRecord, userId: string) => {
+  if (deal.restraints && isPaymentPaused(deal.kind, behaviourOf(deal.kind).stage(deal, clock.now()), deal.restraints)) {
+    return false
+  }
   if (deal.kind === 'loan') {
     const loan = deal as LoanDeal
     return paysOnLoan(roleIn(loan, userId), loan.state)

@@ -1,4 +1,4 @@
-import { makeRentalMove, type RentalMove, type RentalMoveRequest } from '@slr/rules'
+import { makeRentalMove, rentalMoves, type RentalMove, type RentalMoveRequest } from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -7,6 +7,7 @@ import { attachDocuments } from '@/services/document'
 import { viewListing } from '@/services/listing/viewListing'
 import { payLinesShown } from '@/services/payTo/readPayTo'
 import { requireFreeDates } from '@/services/reservation/reservations'
+import { assertNoBlockOn } from '@/services/safety'
 import { newId } from '@/utils/tokens'
 import { findRental, roleIn } from './findRental'
 import { attachRequired } from './requestRental'
@@ -42,6 +43,9 @@ export const moveRental = async (tx: Tx, user: UserRecord, { id, ...move }: Move
     payTo: await payLinesShown(tx, before.rental, user._id, named.payToId),
     newId: newId(),
   })
+  if (!rentalMoves.allowsSuspended(action)) {
+    await assertNoBlockOn(before.rental)
+  }
   const { listingId, endDate, proposal } = facts.rental
   if (action === 'propose' && proposal?.endDate && proposal.endDate > endDate) {
     await requireFreeDates(tx, listingId, { startDate: endDate, endDate: proposal.endDate }, { field: 'endDate', exceptId: id })

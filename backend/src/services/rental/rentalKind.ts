@@ -1,9 +1,9 @@
 import {
   afterChanges,
   endedAs,
-  isRentalLive,
   isRentalOpen,
   leaveRental,
+  lendsDocuments,
   rentalFacts,
   rentalMoves,
   rentalRoles,
@@ -30,9 +30,17 @@ export const rentalKind: DealBehaviour<RentalRecord> = {
 
   end: (tx, before, outcome) => saveRental(tx, before, afterChanges(rentalFacts(before, tx.now), endedAs(before, outcome))),
 
+  restrain: async (tx, stored, restraints) => {
+    const before = await catchUp(tx, stored)
+    const facts = afterChanges(before, { restraints, proposal: undefined })
+    return before.rental.proposal
+      ? (await saveWithEvent(tx, before.rental, facts, { type: 'proposal_ended' }, null)).rental
+      : saveRental(tx, before.rental, facts)
+  },
+
   isOpen: (rental, now) => isRentalOpen(rentalFacts(rental, now)),
 
-  isLive: (rental, now) => isRentalLive(rentalFacts(rental, now)),
+  lendsDocuments: (rental, now) => lendsDocuments(rentalFacts(rental, now)),
 
   outcome: (rental, now) => rentalFacts(rental, now).rental.outcome,
 

@@ -45,6 +45,9 @@ export const assertNotBlocked = async (one: string, other: string) => {
   }
 }
 
+/** A block bars from a deal what a suspension does: the moves that ask for something new, or agree to it. */
+export const assertNoBlockOn = async ({ parties: [one, other] }: { parties: string[] }) => one && other && assertNotBlocked(one, other)
+
 export const blockPerson = async (tx: Tx, blockerId: string, blockedId: string) => {
   if (blockerId === blockedId) {
     throw invalidField('userId', 'is_yourself')

@@ -1,3 +1,3 @@
-export { assertNotBlocked, blockedIdsFor } from './blocks'
+export { assertNoBlockOn, assertNotBlocked, blockedIdsFor } from './blocks'
 export { eraseSafety } from './eraseSafety'
 export { screenListing } from './screenListing'

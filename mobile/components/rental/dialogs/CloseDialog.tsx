@@ -32,7 +32,7 @@ export const CloseDialog = ({ rental, label, onClose }: RentalDialogProps) => {
     ...keptMinor > 0 && { towardRentMinor, photoIds: uploads.ids },
   }))
   const asksAnswer = keptMinor > 0 && !other?.deleted
-  const action = { label: asksAnswer ? t('send') : label, onPress, busy, needsServer: 'evenSuspended', disabled: uploads.pending } as const
+  const action = { label: asksAnswer ? t('send') : label, onPress, busy, needsServer: 'asOffered', disabled: uploads.pending } as const
   return (
     <Dialog title={label} onClose={onClose} action={action}>
       {heldMinor > 0 && (

@@ -25,7 +25,7 @@ export const PayDialog = ({ rental, label, onClose }: RentalDialogProps) => {
   const onPress = form.handleSubmit((paid) => run({ action: 'payment_proof', ...paid, proofIds: uploads.ids, payToId: payTo?.id }))
   const helper = rental.deposit?.owedMinor ? t('withDeposit') : undefined
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, needsServer: 'evenSuspended', disabled: uploads.pending }}>
+    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, needsServer: 'asOffered', disabled: uploads.pending }}>
       {!!payTo?.lines.length && <PayLines details={payTo} name={person} />}
       <AmountField form={form} name="amountMinor" label={t('amountPaid')} helper={helper} currency={rental.currency} />
       <DateField form={form} name="paidOn" label={t('dayPaid')} max={rental.today} />
@@ -42,7 +42,7 @@ export const ReceiptDialog = ({ rental, label, onClose }: RentalDialogProps) => 
   const onPress = () => run({ action: 'add_receipt', receiptIds: uploads.ids })
   const disabled = uploads.pending || uploads.ids.length === 0
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, needsServer: 'evenSuspended', disabled }}>
+    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, needsServer: 'asOffered', disabled }}>
       <AttachmentPicker uploads={uploads} label={t('receipt')} />
     </Dialog>
   )

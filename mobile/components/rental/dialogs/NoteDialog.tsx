@@ -44,7 +44,7 @@ export const NoteDialog = ({ rental, label, onClose, action }: RentalDialogProps
       title={question(`${action}Title`)}
       closeLabel={t('keep')}
       onClose={onClose}
-      action={{ label, onPress, busy, needsServer: 'evenSuspended', danger, disabled: uploads.pending }}
+      action={{ label, onPress, busy, needsServer: 'asOffered', danger, disabled: uploads.pending }}
     >
       <Text color="muted">{question(`${action}Hint`)}</Text>
       {isEarly && <Notice tone="waiting" message={question('returnedEarly', { date: format.day(rental.endDate) })} />}

@@ -3,6 +3,7 @@ import { idSchema, instantSchema } from '../common'
 import { turnSchema } from '../deal'
 import { attachmentSchema } from '../document'
 import { installmentSchema, ledgerStandingSchema } from '../ledger'
+import { restraintFields } from '../safety'
 import { profileSchema } from '../user'
 import { loanActionSchema, loanRevisionSchema, loanRoleSchema, loanTermsSchema } from './inputs'
 
@@ -57,6 +58,7 @@ export const loanSchema = z.object({
   actions: z.array(loanActionSchema).describe('What the viewer may do now'),
   turns: z.array(z.object({ role: loanRoleSchema, turn: turnSchema })).describe('Whom the loan waits for today'),
   canNudge: z.boolean(),
+  ...restraintFields,
   inviteId: idSchema.optional(),
   invite: z.object({ token: z.string(), url: z.string(), expiresAt: instantSchema }).optional(),
   agreementId: idSchema.optional(),

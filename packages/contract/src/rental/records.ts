@@ -4,6 +4,7 @@ import { turnSchema } from '../deal'
 import { attachmentSchema } from '../document'
 import { installmentSchema, ledgerActions, ledgerStandingSchema } from '../ledger'
 import { billingSchema, listingTypeSchema, periodSchema } from '../listing'
+import { restraintFields } from '../safety'
 import { profileSchema } from '../user'
 import { depositOutcomeSchema, rentalMoveSchemas, rentalRoleSchema, type RentalMoveName } from './inputs'
 
@@ -139,5 +140,6 @@ export const rentalSchema = rentalSummarySchema.extend({
   actions: z.array(actionSchema).describe('What the viewer may do now'),
   turns: z.array(z.object({ role: rentalRoleSchema, turn: turnSchema })).describe('Whom the rental waits for today'),
   canNudge: z.boolean(),
+  ...restraintFields,
 }).meta({ id: 'Rental' })
 export type Rental = z.infer<typeof rentalSchema>

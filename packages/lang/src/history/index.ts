@@ -1,5 +1,6 @@
 import { defineTexts } from '../defineTexts'
 import { loanHistory } from './loan'
+import { measureHistory } from './measures'
 import { rentalHistory } from './rental'
 
 /** One line for each event type. Placeholders: actor, amount, date, number, version and note. */
@@ -7,6 +8,7 @@ export const historyTexts = defineTexts({
   en: {
     ...loanHistory.en,
     ...rentalHistory.en,
+    ...measureHistory.en,
     invite_claimed: '%{actor} joined through the link',
     nudged: '%{actor} sent a nudge',
     agreement_signed: '%{actor} signed version %{version} of the agreement',
@@ -16,6 +18,7 @@ export const historyTexts = defineTexts({
   fr: {
     ...loanHistory.fr,
     ...rentalHistory.fr,
+    ...measureHistory.fr,
     invite_claimed: '%{actor} a rejoint grâce au lien',
     nudged: '%{actor} a envoyé une relance',
     agreement_signed: '%{actor} a signé la version %{version} de l’accord',

@@ -1,5 +1,6 @@
 import { Refusal, type EventType, type Turn } from '@slr/contract'
 import type { Problem } from '@slr/lang'
+import { payingTurns } from '../trust/measures'
 
 export interface Wait {
   turn: Turn
@@ -31,6 +32,8 @@ interface Table<Action extends string, Role extends string, State extends string
   stateOf: (facts: Facts) => State
   /** A party who has deleted their account, and so has no moves and no turns. */
   goneOf?: (facts: Facts) => Role | undefined
+  /** A measure of staff means that nobody is asked to pay. */
+  isPaused: (facts: Facts) => boolean
   /** Those that are waited for stand in the order of their urgency. */
   rows: readonly MoveRow<Action, Role, State, Facts>[]
 }
@@ -41,7 +44,7 @@ interface Actor {
 
 /** Reads a table of moves. The server's checks, the buttons, the Inbox and nudges all come from here. */
 export const defineMoves = <Action extends string, Role extends string, State extends string, Facts>(
-  { roles, stateOf, goneOf, rows }: Table<Action, Role, State, Facts>,
+  { roles, stateOf, goneOf, isPaused, rows }: Table<Action, Role, State, Facts>,
 ) => {
   type Row = MoveRow<Action, Role, State, Facts>
   const awaited = rows.filter(({ waits }) => waits)
@@ -71,7 +74,7 @@ export const defineMoves = <Action extends string, Role extends string, State ex
     /** Whom the deal waits for and why, the most pressing first. */
     turns: (facts: Facts) => awaited.flatMap((row) => roles.flatMap((role): (Wait & { role: Role })[] => {
       const wait = isOpen(row, facts, role) && (typeof row.waits === 'string' ? { turn: row.waits } : row.waits?.(facts, role))
-      return wait ? [{ role, ...wait }] : []
+      return wait && !(payingTurns.includes(wait.turn) && isPaused(facts)) ? [{ role, ...wait }] : []
     })),
 
     /** The row for a party's move, or a refusal that says whether the party or the moment is wrong. */

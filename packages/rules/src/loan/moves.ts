@@ -2,7 +2,8 @@ import { Refusal, type LedgerStanding, type LoanAction, type LoanRole, type Loan
 import { defineMoves, type MoveRow } from '../deal'
 import { hasOpenMarks, ledgerMoveRows, ledgerStanding, type LedgerFacts } from '../ledger'
 import { playLedger, type Played } from '../ledger/replay'
-import { isLoanClosed, ledgerOfLoan, otherLoanRole, type LoanRecord } from './record'
+import { mayPropose } from '../trust/measures'
+import { isLoanClosed, isLoanPaused, ledgerOfLoan, otherLoanRole, type LoanRecord } from './record'
 import { planRevision } from './revision'
 
 /** A loan at one moment. */
@@ -70,7 +71,7 @@ const rows: MoveRow<LoanAction, LoanRole, LoanState, LoanFacts>[] = [
   },
   { ...onProposal, action: 'decline-terms', by: responder, event: 'terms_declined', evenSuspended: true },
   { ...onProposal, action: 'withdraw-terms', by: proposer, event: 'terms_withdrawn', evenSuspended: true },
-  { action: 'propose', by: either, from: agreed, event: 'terms_proposed', when: ({ loan, proposed }) => !proposed && !loan.departed },
+  { action: 'propose', by: either, from: agreed, event: 'terms_proposed', when: ({ loan, proposed }) => !proposed && !loan.departed && mayPropose(loan.restraints) },
 
   { action: 'funds-sent', by: lender, from: ['approved'], to: 'funds_sent', event: 'funds_sent', waits: 'send_funds', evenSuspended: true },
   {
@@ -118,7 +119,13 @@ const rows: MoveRow<LoanAction, LoanRole, LoanState, LoanFacts>[] = [
 ]
 
 /** Who may do what, and when. */
-export const loanMoves = defineMoves({ roles: either, stateOf: ({ loan }) => loan.state, goneOf: ({ loan }) => loan.departed, rows })
+export const loanMoves = defineMoves({
+  roles: either,
+  stateOf: ({ loan }) => loan.state,
+  goneOf: ({ loan }) => loan.departed,
+  isPaused: ({ loan }) => isLoanPaused(loan),
+  rows,
+})
 
 /** Whom the loan waits for and why, the most pressing first. */
 export const loanTurns = (facts: LoanFacts): ReturnType<typeof loanMoves.turns> => {

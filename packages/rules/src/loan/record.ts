@@ -1,5 +1,6 @@
 import type { Ledger, Loan, LoanProposal, LoanRole, LoanState, LoanTerms, StoredLedger } from '@slr/contract'
 import { ledgerStanding } from '../ledger'
+import { isPaymentPaused, type DealStage } from '../trust/measures'
 
 /** A proposal to settle up, kept on each loan that it includes. */
 export interface SettleUp {
@@ -14,7 +15,7 @@ export interface SettleUp {
 }
 
 /** The facts of a loan. Every status, fee and balance is worked out from them. */
-export interface LoanRecord extends StoredLedger, Pick<Loan, 'earlierTerms' | 'rhythm' | 'additions' | 'closedAlone'> {
+export interface LoanRecord extends StoredLedger, Pick<Loan, 'earlierTerms' | 'rhythm' | 'additions' | 'closedAlone' | 'restraints'> {
   creatorRole: LoanRole
   state: LoanState
   /** The offer, with what both have changed since. */
@@ -42,6 +43,13 @@ export const hasLoanBalance = (state: LoanState) => state === 'repaying' || stat
 
 /** Whether anyone waits for the balance. Only then is it added to totals, asked for and reminded of. */
 export const isBeingCollected = ({ state, departed }: Pick<LoanRecord, 'state' | 'departed'>) => state === 'repaying' && departed !== 'lender'
+
+const stages: Partial<Record<LoanState, DealStage>> = { pending: 'request', approved: 'unpaid', funds_sent: 'paid' }
+
+/** How far it has come, as a block or a suspension sees it. */
+export const loanStage = (state: LoanState) => (isLoanClosed(state) ? 'closed' : stages[state] ?? 'running')
+
+export const isLoanPaused = ({ state, restraints }: Pick<LoanRecord, 'state' | 'restraints'>) => isPaymentPaused('loan', loanStage(state), restraints)
 
 export const beganOutside = (terms: LoanTerms) => Boolean(terms.alreadyFunded || terms.priorPayments?.length)
 

@@ -41,7 +41,10 @@ const freshFor = 24 * 3_600_000
 /** The longest that news can stay fresh: a day of quiet hours, then a day. */
 export const longestFreshness = 2 * freshFor
 
-export const asksForAnswer = ({ type, details }: Pick<News, 'type' | 'details'>) => !!newsRules[type].asks && !details.nothingToDo
+const asksForAnswer = ({ type, details }: Pick<News, 'type' | 'details'>) => !!newsRules[type].asks && !details.nothingToDo
+
+/** Whether news wakes a device at once, and is mailed unless it is seen. */
+export const isUrgent = (news: Pick<News, 'type' | 'details'>) => newsRules[news.type].warns ?? asksForAnswer(news)
 
 const valuesOf = ({ name, details: { date, count = 1 } }: News, language: Language) =>
   ({ name, count, date: date ? formatDay(date, language, 'medium') : '' })
@@ -106,6 +109,6 @@ export const composeMessages = <Item extends News>(items: Item[], reader: Reader
   return [...groups.values()].filter(({ newest }) => !newest.read).map(({ parts, newest }) => {
     const unread = parts.filter((news) => !news.read)
     const message = unread.length > 1 ? composeDigest(unread, newest, reader) : composeMessage(newest, reader)
-    return { newest, message, urgent: unread.some(asksForAnswer) }
+    return { newest, message, urgent: unread.some(isUrgent) }
   })
 }

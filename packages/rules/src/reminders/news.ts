@@ -6,6 +6,8 @@ interface NewsRule {
   opens: 'deal' | 'agreement' | NewsScreen
   /** It can make it the person's turn. If it does, it is urgent, and an email follows unless they see it. */
   asks?: true
+  /** It may stop the person from losing money, so it is as urgent as a turn, and no mute holds it back. */
+  warns?: true
 }
 
 /** What each piece of news is and where it leads. Its words are under the same key in `newsTexts`. */
@@ -84,6 +86,13 @@ export const newsRules: Record<NewsType, NewsRule> = {
   rental_deposit_unanswered: { kind: 'payment', opens: 'deal' },
   rental_deposit_not_received: { kind: 'payment', opens: 'deal', asks: true },
   party_left: { kind: 'progress', opens: 'deal', asks: true },
+  ended_by_suspension: { kind: 'progress', opens: 'deal', warns: true },
+  party_suspended: { kind: 'progress', opens: 'deal', warns: true },
+  party_reinstated: { kind: 'progress', opens: 'deal' },
+  ended_by_take_down: { kind: 'progress', opens: 'deal', warns: true },
+  listing_withdrawn: { kind: 'progress', opens: 'deal', warns: true },
+  listing_reinstated: { kind: 'progress', opens: 'deal' },
+  proposal_ended: { kind: 'request', opens: 'deal' },
 
   agreement_signed: { kind: 'agreement', opens: 'agreement', asks: true },
   rental_repriced: { kind: 'agreement', opens: 'deal', asks: true },

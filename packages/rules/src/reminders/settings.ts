@@ -20,4 +20,4 @@ export const settingsInForce = (chosen: Partial<NotificationSettings> | undefine
 
 /** Whether this news may interrupt the person. Unwanted news still goes into their history. */
 export const isWanted = ({ kindsOff, mutedRefIds }: NotificationSettings, { type, refId }: { type: NewsType, refId: string }) =>
-  !kindsOff.some((kind) => kind === newsRules[type].kind) && !mutedRefIds.includes(refId)
+  newsRules[type].warns ?? (!kindsOff.some((kind) => kind === newsRules[type].kind) && !mutedRefIds.includes(refId))

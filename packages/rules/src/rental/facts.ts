@@ -1,6 +1,7 @@
 import type { Ledger, LedgerStanding, RentalStep, RentInstallment } from '@slr/contract'
 import { addDays, dayIn } from '../calendar'
 import { byDueDate, ledgerStanding, sumOf, unmarkedOn } from '../ledger'
+import { isPaymentPaused } from '../trust/measures'
 import { firstFreeDay } from './dates'
 import { isBetween, type StoredRental } from './record'
 
@@ -96,12 +97,17 @@ export const storedFacts = <R extends StoredRental>(rental: R, now: Date, known?
 /** Whether anything is left to do or to pay. */
 export const isRentalOpen = ({ state }: Pick<RentalFacts, 'state'>) => state !== 'closed' && state !== 'ended'
 
-/** Whether it can still lead to a stay, or is one. Only then are the renter's documents and the listing open to the other side. */
+/** Whether it can still lead to a stay, or is one. Only then is its listing open to the renter, whatever becomes of it. */
 export const isRentalLive = ({ rental }: Pick<RentalFacts, 'rental'>) => isBetween(rental, 'requested', 'returned')
+
+/** Whether the owner can open the renter's documents. A measure against the owner or the listing closes them. */
+export const lendsDocuments = ({ rental }: Pick<RentalFacts, 'rental'>) =>
+  isRentalLive({ rental }) && !rental.restraints?.some(({ userId }) => userId === rental.ownerId)
 
 /** Whether rent is waited for. Only then is it added to totals and reminded of. */
 export const isRentCollected = ({ rental }: Pick<RentalFacts, 'rental'>) =>
   isBetween(rental, 'payment_confirmed', 'closed') && rental.departed !== 'owner'
+  && !(rental.step === 'payment_confirmed' && isPaymentPaused('rental', 'paid', rental.restraints))
 
 /** How far it has come, as a block or a suspension sees it. */
 export const rentalStage = (facts: RentalFacts) => {
@@ -114,3 +120,6 @@ export const rentalStage = (facts: RentalFacts) => {
   }
   return state === 'requested' ? 'request' : wasEverMarked(standing) ? 'paid' : 'unpaid'
 }
+
+export const isRentalPaused = (facts: RentalFacts) =>
+  !!facts.rental.restraints && isPaymentPaused('rental', rentalStage(facts), facts.rental.restraints)

@@ -10,6 +10,7 @@ const rows: LeadRow<RentalAction, 'correction' | 'proposal' | 'marks' | 'dispute
   { turn: 'review_correction', subject: 'correction', primary: 'accept-correction', secondary: ['decline-correction'] },
   { turn: 'sign_agreement', primary: 'sign' },
   { turn: 'prove_payment', primary: 'payment_proof' },
+  { secondary: ['payment_proof'] },
   { primary: 'confirm_payment', secondary: ['payment_not_received'] },
   { turn: 'confirm_payment', subject: 'marks', primary: 'confirm', secondary: ['not-received'] },
   { turn: 'hand_over', primary: 'handover' },
@@ -37,5 +38,7 @@ export const stepTurns: readonly Turn[] = [
 ]
 
 /** What a rental's screen leads with for its viewer. */
-export const rentalLead = ({ actions, turns, role }: Pick<Rental, 'actions' | 'turns' | 'role'>) =>
-  leadOf(rows, { actions, turns: turns.flatMap((waiting) => (waiting.role === role ? [waiting.turn] : [])) })
+export const rentalLead = ({ actions, turns, role, paymentPaused }: Pick<Rental, 'actions' | 'turns' | 'role' | 'paymentPaused'>) => leadOf(rows, {
+  actions: paymentPaused ? actions.filter((action) => action !== 'paid') : actions,
+  turns: turns.flatMap((waiting) => (waiting.role === role ? [waiting.turn] : [])),
+})

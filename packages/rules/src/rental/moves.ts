@@ -2,7 +2,8 @@ import { rentalSteps, type RentalAction, type RentalRole, type RentalStep } from
 import { addDays } from '../calendar'
 import { defineMoves, type MoveRow } from '../deal'
 import { ledgerMoveRows, ledgerWakeDay } from '../ledger'
-import { expiryDay, isRentalOpen, lastAnswerDay, markedTotal, moveInLeft, type RentalFacts, type RentalState } from './facts'
+import { mayPropose } from '../trust/measures'
+import { expiryDay, isRentalOpen, isRentalPaused, lastAnswerDay, markedTotal, moveInLeft, type RentalFacts, type RentalState } from './facts'
 import { isRentalOut, otherRentalRole, rentalPartyId, rentalRoles, stepsBetween } from './record'
 
 type Row = MoveRow<RentalAction, RentalRole, RentalState, RentalFacts>
@@ -174,7 +175,13 @@ const changes: Row[] = [
     event: 'rental_repriced',
     when: ({ standing }) => standing.payments.length === 0,
   },
-  { action: 'propose', by: both, from: agreed, event: 'rental_end_proposed', when: (facts) => bothStay(facts) && !facts.rental.proposal },
+  {
+    action: 'propose',
+    by: both,
+    from: agreed,
+    event: 'rental_end_proposed',
+    when: (facts, role) => bothStay(facts) && !facts.rental.proposal && mayPropose(facts.rental.restraints, role === 'owner'),
+  },
   { action: 'accept_terms', by: responder, from: agreed, event: 'terms_accepted', waits: 'review_terms' },
   { action: 'decline_terms', by: responder, from: agreed, event: 'terms_declined', evenSuspended },
   { action: 'withdraw_terms', by: proposer, from: agreed, event: 'terms_withdrawn', evenSuspended },
@@ -200,6 +207,7 @@ export const rentalMoves = defineMoves<RentalAction, RentalRole, RentalState, Re
   roles: rentalRoles,
   stateOf: ({ state }) => state,
   goneOf: ({ rental }) => rental.departed,
+  isPaused: isRentalPaused,
   rows: [...course, ...answers, ...changes, ...rent],
 })
 

@@ -22,6 +22,7 @@ export interface Rent extends DateRange {
 
 /** The stored facts of a rental. Every status and balance is worked out from them. */
 export interface StoredRental extends RentalTerms, Pick<Rental, 'totalMinor' | 'rentChanges' | 'conditions' | 'termsVersion' | 'signedBy'> {
+  restraints?: Rental['restraints']
   ownerId: string
   /** Absent until an offer's link is claimed. */
   renterId?: string

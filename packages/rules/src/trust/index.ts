@@ -1,4 +1,5 @@
 export * from './heldWords'
 export * from './usernames'
+export * from './measures'
 export * from './requiredDocuments'
 export * from './suspension'

@@ -3,14 +3,15 @@ import {
   balanceApi,
   chatApi,
   documentApi,
-  loanActionSchema,
   loanMoveApi,
   notificationApi,
   ownAccountApi,
   reminderApi,
+  rentalMoveApi,
   type Endpoint,
 } from '@slr/contract'
 import { loanMoves } from '../loan'
+import { rentalMoves } from '../rental'
 
 /** Their own news, and leaving. */
 const ownAffairs = [
@@ -21,9 +22,13 @@ const ownAffairs = [
   accountApi.remove,
 ]
 
+const allowedAmong = <Action extends string>(api: Record<Action, Endpoint>, isAllowed: (action: NoInfer<Action>) => boolean) =>
+  (Object.keys(api) as Action[]).filter(isAllowed).map((action) => api[action])
+
 /** Finishing what is under way, as the tables of moves say, with its proof. */
 const finishing = [
-  ...loanActionSchema.options.filter(loanMoves.allowsSuspended).map((action) => loanMoveApi[action]),
+  ...allowedAmong(loanMoveApi, loanMoves.allowsSuspended),
+  ...allowedAmong(rentalMoveApi, rentalMoves.allowsSuspended),
   balanceApi.decline,
   balanceApi.withdraw,
   documentApi.upload,
