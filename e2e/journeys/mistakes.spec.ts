@@ -124,3 +124,16 @@ test('an offer that was edited is approved only past what changed', async ({ per
   await makeMove(ben.page, 'Approve', () => expect(dialog(ben.page)).toContainText('$500.00'))
   await expect(shown(ben.page, 'Approved')).toBeVisible()
 })
+
+test('cash recorded for a day before the fee warns that less than the balance completes the loan', async ({ person, stack }) => {
+  const [ana, ben] = await Promise.all([stack.signUp('ana'), person('ben')])
+  await repayingLoan(ana, ben, -4)
+  await button(ben.page, /Overdue/).click()
+  await makeMove(ben.page, 'Record a payment', async () => {
+    await ben.page.getByLabel('Amount paid').fill('100')
+    await expect(change(ben.page, '$105.00', '$5.00')).toBeVisible()
+    await ben.page.getByLabel('Day it was paid').fill(dayFromNow(-3))
+    await expect(dialog(ben.page)).toContainText('This completes the loan.')
+  })
+  await expect(balance(ben.page)).toHaveText(/Nothing left/)
+})

@@ -3,11 +3,14 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { files } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
-import { loanMoveApi } from '@slr/contract'
+import { amountLimitApi, loanMoveApi } from '@slr/contract'
 import { problemTexts } from '@slr/lang'
-import { addDays, dayIn } from '@slr/rules'
+import { addDays, dayIn, maxAmountMinor, raiseAmountLimits } from '@slr/rules'
+import { realtime } from '@/services/realtime'
+import '@/startup/amountLimits'
 import { queryClient } from '@/stores/queries'
 import { answer, currentRoute, networkFault, nextPhoto, renderApp, setOnline, signInAs, signUp } from './support'
+import { useLocalSocket } from './support/localSocket'
 
 const day = (offset) => addDays(dayIn(new Date(), 'UTC'), offset)
 const terms = { amountMinor: 30000, currency: 'USD', startDate: day(-11), installmentCount: 3, interval: 'week', lateFeeMinor: 500, graceDays: 2, timeZone: 'UTC' }
@@ -305,4 +308,30 @@ test('tapping a person shows the net, and settling up leaves it as it was', asyn
   expect(await screen.findByText('Settled up')).toBeVisible()
   expect(screen.getByText(`On balance, you owe @${ben.username}`)).toBeVisible()
   expect(screen.getAllByText('$210.00')).toHaveLength(2)
+})
+
+test('past payments that leave nothing to repay are refused in words', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  const { id } = await request(ana, ben, { startDate: day(-40), alreadyFunded: true })
+  renderApp(`loans/${id}/edit`)
+  await press('As scheduled')
+  await press('Save')
+  await waitFor(() => expect(screen.getAllByText(problemTexts('en', 'loan_prior_too_much'))).toHaveLength(2))
+})
+
+describe('where the server has raised a currency’s limit', () => {
+  useLocalSocket()
+  afterEach(() => raiseAmountLimits({}))
+
+  test('the form takes more once the app has connected', async () => {
+    await signInAs('ana')
+    answer(amountLimitApi.get, () => ({ limits: { USD: 50_000_000 } }))
+    renderApp('loans/new')
+    await type('Amount', '200000')
+    await screen.findByText(/^The most you can enter/)
+    realtime.keepOpen(true)
+    await waitFor(() => expect(maxAmountMinor('USD')).toBe(50_000_000))
+    await type('Amount', '300000')
+    expect(await screen.findByText('Read as $300,000.00')).toBeVisible()
+  })
 })

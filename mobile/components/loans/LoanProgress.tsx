@@ -24,7 +24,8 @@ const NextPayment = ({ loan }: LoanProgressProps) => {
   }
   const values = { amount: money(next.amountMinor), date: day(next.dueDate) }
   if (overdueMinor > 0) {
-    return <Text variant="label" color="error">{t('overdueSince', { ...values, amount: money(overdueMinor) })}</Text>
+    const words = loan.state === 'repaying' ? 'overdueSince' : 'overdueLater'
+    return <Text variant="label" color="error">{t(words, { ...values, amount: money(overdueMinor) })}</Text>
   }
   if (next.dueDate > today || loan.state !== 'repaying') {
     return <Text variant="label">{t(loan.state !== 'repaying' && next.index === 0 ? 'first' : 'next', values)}</Text>

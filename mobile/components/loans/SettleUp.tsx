@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { balanceApi, type Balance } from '@slr/contract'
+import { sumOf } from '@slr/rules'
 import { BeforeAndAfter } from '@/components/ledger/BalanceChange'
 import { Button, ButtonRow, Card, Dialog, Divider, Fact, Notice, Row, Section, Stack, Text } from '@/components/ui'
 import { useSettleUp } from '@/hooks/loans/useBalance'
@@ -33,7 +34,7 @@ const Answer = ({ person, sums: { currency, proposal }, action }: CurrencyProps 
 }
 
 /** The net figure in one currency, and settling up where each owes the other. */
-export const CurrencyBalance = ({ person, sums }: CurrencyProps) => {
+export const CurrencyBalance = ({ person, sums, loans }: CurrencyProps & Pick<Balance, 'loans'>) => {
   const t = useTexts(balanceTexts)
   const list = useTexts(loanListTexts)
   const moves = useTexts(ledgerMoveTexts)
@@ -45,6 +46,7 @@ export const CurrencyBalance = ({ person, sums }: CurrencyProps) => {
   const words = { name: format.person(person), amount: money(settleUp?.amountMinor ?? 0) }
   const netMinor = owedToYouMinor - youOweMinor
   const isMutual = youOweMinor > 0 && owedToYouMinor > 0
+  const onLoansMinor = sumOf(loans, (loan) => (loan.state === 'repaying' && loan.currency === currency ? loan.balanceMinor : 0))
   const direction = netMinor > 0 ? 'theyOwe' : 'youOwe'
 
   const send = async () => {
@@ -56,6 +58,7 @@ export const CurrencyBalance = ({ person, sums }: CurrencyProps) => {
       <Stack gap="xs" accessible>
         <Text color="muted">{t(netMinor === 0 ? 'even' : direction, words)}</Text>
         <Text variant="display" color={netMinor > 0 ? 'success' : 'text'}>{money(Math.abs(netMinor))}</Text>
+        {youOweMinor + owedToYouMinor > onLoansMinor && <Text variant="small" color="muted">{t('withRent')}</Text>}
       </Stack>
       {isMutual && (
         <Stack gap="xs">

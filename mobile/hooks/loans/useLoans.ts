@@ -6,7 +6,7 @@ import { loanService } from '@/services/loanService'
 import { queryClient, queryKeys } from '@/stores/queries'
 import { useAction } from '../useAction'
 import { useInFront } from '../useInFront'
-import { usePages, useRead } from '../useRead'
+import { READ_AHEAD_MS, usePages, useRead } from '../useRead'
 
 const GROUPS = ['groupYours', 'groupRepaying', 'groupFunding', 'groupPending', 'groupLenderLeft', 'groupClosed'] as const
 const LIST_KEY = queryKeys.dealList('loans')
@@ -56,10 +56,14 @@ const keepForOffline = (loans: LoanRow[]) => {
   }
 }
 
+const useAllowance = () => useRead({ key: queryKeys.dealList('allowance'), read: loanService.allowance, staleTime: READ_AHEAD_MS }).data
+
 /** The person's loans, with what is due or waits for them first, and their totals. */
 export const useLoans = () => {
   const pages = usePages({ key: LIST_KEY, read: loanService.list })
   const totals = useRead({ key: queryKeys.dealList('loanTotals'), read: loanService.totals })
+  // Asked for with the list, although its buttons are drawn only after it.
+  useAllowance()
   const inFront = useInFront()
   const { items, hasMore, loadingMore, loadMore, error } = pages
   const ordered = useMemo(() => items && inListOrder(items), [items])
@@ -89,7 +93,7 @@ const hasRoom = ({ activeDeals, dealLimit }: { activeDeals: number, dealLimit: n
 
 /** Opens the form of a new loan, or the upgrade at once where the plan is full, so that nobody fills it in only to be refused. */
 export const useStartLoan = (username?: string) => {
-  const { data: known } = useRead({ key: queryKeys.dealList('allowance'), read: loanService.allowance })
+  const known = useAllowance()
   return useAction(async (role: LoanRole) => {
     // Only a no is worth asking the server about again, since it has the last word on sending.
     const allowance = known && hasRoom(known) ? known : await loanService.allowance()

@@ -5,6 +5,8 @@ import { previewOffer } from '@slr/rules'
 import { deviceTimeZone } from '@/platform/locale'
 import { loanService } from '@/services/loanService'
 import { showDeal } from '@/stores/queries'
+import { toast } from '@/stores/toasts'
+import type { Failure } from '../failure'
 import { previewOf } from '../previewOf'
 import { useAction } from '../useAction'
 import { useFormat } from '../useFormat'
@@ -14,12 +16,22 @@ import { sendMove } from './useLoan'
 
 export type OfferForm = Form<OfferValues, NewLoan>
 
+/** A past payment has no field of its own to show a refusal by. */
+const onFailure = ({ fields = {} }: Failure) => {
+  const [, message] = Object.entries(fields).find(([name]) => name.startsWith('priorPayments')) ?? []
+  if (message) {
+    toast.error(message)
+  }
+  return Boolean(message)
+}
+
 type Start = Pick<OfferValues, 'role' | 'counterpartyUsername' | 'currency'> & Partial<OfferValues>
 
 export const useNewLoan = (start: Start, onDone: (loan: Loan) => unknown) => {
   const form = useZodForm(offerSchema, { ...blankOffer({ ...start, timeZone: deviceTimeZone() }), ...start })
   const create = useAction(loanService.create, {
     form,
+    onFailure,
     onDone: (loan) => {
       showDeal(loan)
       onDone(loan)
@@ -36,7 +48,8 @@ export const useEditedOffer = (loan: Loan, onDone: () => unknown) => {
   const catchUp = useEffectEvent(() => form.formState.isSubmitting || form.reset(valuesOfOffer(loan, locale), { keepDirtyValues: true }))
   useEffect(() => void catchUp(), [loan.termsVersion])
 
-  const save = useAction((terms: NewLoan) => sendMove(loan, 'edit', { ...terms, firstDueDate: terms.firstDueDate ?? null }), { form, onDone })
+  const send = (terms: NewLoan) => sendMove(loan, 'edit', { ...terms, firstDueDate: terms.firstDueDate ?? null })
+  const save = useAction(send, { form, onDone, onFailure })
   return { form, busy: save.busy, submit: form.handleSubmit(save.run) }
 }
 

@@ -42,7 +42,7 @@ const BalanceScreen = ({ navigation, route: { params: { userId } } }: ScreenProp
         />
       </Card>
       {currencies.length === 0 && <Notice tone="good" message={t('nothingOwed')} />}
-      {currencies.map((sums) => <CurrencyBalance key={sums.currency} person={person} sums={sums} />)}
+      {currencies.map((sums) => <CurrencyBalance key={sums.currency} person={person} sums={sums} loans={loans} />)}
       {loans.length > 0 && <Text variant="label" color="muted" role="heading" aria-level={2}>{t('yourLoans')}</Text>}
       <RowWindow rows={inListOrder(loans)} first={FIRST_SHOWN} style={{ gap: space.gap }} renderRow={(loan) => <LoanCard key={loan.id} loan={loan} />} />
       <SetOffs balance={balance} />

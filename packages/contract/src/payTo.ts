@@ -30,8 +30,6 @@ const typedPayLineSchema = z.object({
   message: problem('iban_wrong'),
 })
 
-export const payLinesSchema = z.array(payLineSchema)
-
 export const payToChangeSchema = z.object({
   lines: z.array(typedPayLineSchema).max(MAX_PAY_LINES),
   replaces: idSchema.optional().describe('The id of the details on screen; if newer ones exist, the change is refused'),
@@ -39,9 +37,9 @@ export const payToChangeSchema = z.object({
 export type PayToChange = z.output<typeof payToChangeSchema>
 
 /** Where a person wants to be paid. Each change makes a new id. */
-export const payToSchema = z.object({
+const payToSchema = z.object({
   id: idSchema,
-  lines: payLinesSchema,
+  lines: z.array(payLineSchema),
   changedAt: instantSchema.optional().describe('When they changed, if that was after the deal began'),
 }).meta({ id: 'PayTo' })
 export type PayTo = z.infer<typeof payToSchema>

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { daySchema, MAX_INSTALLMENTS } from '@slr/contract'
-import { AmountField, ChoiceField, DateField, FieldNote } from '@/components/form'
+import { AmountField, ChoiceField, DateField } from '@/components/form'
 import { Button, ButtonRow, Dialog, IconButton, Section } from '@/components/ui'
 import { todayOf, type PastPayment } from '@/hooks/loans/offerValues'
 import type { OfferForm } from '@/hooks/loans/useOfferForm'
@@ -34,19 +34,11 @@ const AddDialog = ({ loan, onAdd, onClose }: { loan: SheetLoan, onAdd: (payment:
   )
 }
 
-/** The server names a payment's own field, which the list does not show as one. */
-const firstMessage = (error: unknown): string | undefined => {
-  if (typeof error !== 'object' || error === null) {
-    return undefined
-  }
-  return 'message' in error ? String(error.message) : Object.values(error).map(firstMessage).find(Boolean)
-}
-
 const ListedPayments = ({ form, loan }: PastPaymentsProps & { loan: SheetLoan }) => {
   const t = useTexts(loanFormTexts)
   const common = useTexts(commonTexts)
   const { money, day } = useFormat()
-  const { field: { value: payments, onChange }, fieldState } = useController({ control: form.control, name: 'priorPayments' })
+  const { field: { value: payments, onChange } } = useController({ control: form.control, name: 'priorPayments' })
   const [dialog, setDialog] = useState<'add' | 'import'>()
   const close = () => setDialog(undefined)
   const list = (listed: PastPayment[]) => {
@@ -64,7 +56,6 @@ const ListedPayments = ({ form, loan }: PastPaymentsProps & { loan: SheetLoan })
   return (
     <>
       {payments.length > 0 && <PaymentList payments={payments} currency={loan.currency} renderEnd={removeButton} />}
-      <FieldNote error={firstMessage(fieldState.error)} />
       <ButtonRow>
         {payments.length < MAX_INSTALLMENTS && <Button small variant="secondary" icon="add" label={t('addPayment')} onPress={() => setDialog('add')} />}
         <Button small variant="secondary" icon="table-chart" label={t('importPayments')} onPress={() => setDialog('import')} />

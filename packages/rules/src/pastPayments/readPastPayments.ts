@@ -4,7 +4,7 @@ import type { Problem, TextValues } from '@slr/lang'
 import { parseAmount } from '../money'
 import { dateOrders, dayInCell, type DateOrder } from './sheetDays'
 
-export const MAX_SHEET_BYTES = 100_000
+const MAX_SHEET_BYTES = 100_000
 
 /** What the person has said of a sheet that can be read in more than one way. */
 export interface SheetAnswers {
