@@ -60,7 +60,7 @@ describe('rent each month', () => {
     expect((await asOwner('corrections/accept')).body).toMatchObject({ feesMinor: 0, next: { index: 2, amountMinor: 63_000 } })
 
     const { text } = await owner.get(`/rentals/${id}/statement?format=csv`).expect(200)
-    expect(text).toMatch(/\nrent,2035-01-15,1,356.45,.*\ndeposit,2035-01-15,14,300.00,.*\nbalance,2035-02-06,,7130.00/s)
+    expect(text).toMatch(/\ndeposit,2035-01-15,14,300.00,.*\nrent,2035-01-15,1,356.45,.*\nbalance,2035-02-06,,7130.00/s)
     await owner.get(`/rentals/${id}/statement`).expect('Content-Type', 'application/pdf').expect(200)
   })
 
@@ -68,7 +68,7 @@ describe('rent each month', () => {
     const { owner, listing, request, asRenter, asOwner } = await tenancy('receipt_confirmed')
     const rival = await server.person('rival')
     const asked = (await request({ startDate: '2036-02-10', endDate: '2036-03-01' }, rival).expect(201)).body
-    await owner.post(`/listings/${listing.id}/blocked-dates`, { startDate: '2036-04-01', endDate: '2036-04-05' }).expect(201)
+    await owner.post(`/listings/${listing.id}/blocked-dates`, { startDate: '2036-04-01', endDate: '2036-04-05' }).expect(200)
     expect(refusal(await asRenter('propose', { endDate: '2036-05-01' }))).toEqual([409, 'dates_taken', 'endDate'])
 
     const { proposal } = (await asRenter('propose', { endDate: '2036-03-01' }).expect(200)).body

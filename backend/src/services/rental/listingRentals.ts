@@ -14,6 +14,7 @@ import type { ListingRecord } from '@/models/Listing'
 import { Rental, type RentalRecord } from '@/models/Rental'
 import { defineLookup, lookupBy, type Tx } from '@/models/transaction'
 import { saveDeal } from '@/services/deal/saveDeal'
+import { recallUsers } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { saveWithEvent } from './saveRental'
 
@@ -43,8 +44,11 @@ export const rentalAccess = async (viewerId: string, listingId: string) => {
 }
 
 /** Whether a renter still needs the listing. */
-export const hasLiveRentals = async (listingId: string, tx: Tx) =>
-  (await openRentalsOn(listingId, tx)).some((rental) => isRentalLive({ rental }) && rental.departed !== 'renter')
+export const hasLiveRentals = async (listingId: string, tx: Tx) => {
+  const live = (await openRentalsOn(listingId, tx)).filter((rental) => isRentalLive({ rental }))
+  const renters = await recallUsers(live.flatMap(({ renterId }) => renterId ?? []))
+  return [...renters.values()].some(({ deletedAt }) => !deletedAt)
+}
 
 /** How many requests await the owner's answer. */
 export const countOpenRequests = async (listingId: string) => (await requestsOn(listingId)).filter(({ offered }) => !offered).length
