@@ -28,7 +28,8 @@ it('lists for each side what is overdue or due within 60 days on loans under way
 
 it('lists the first rent and the deposit once both have signed, and then the rent to come', async () => {
   await server.travelTo('2031-03-01T12:00Z')
-  const { owner, renter, rentalAt, advance } = await rentalStory(server, { period: 'month', billing: 'each_period', priceMinor: 65000, depositMinor: 90000 })
+  const monthly = { period: 'month', billing: 'each_period', priceMinor: 65000, depositMinor: 90000 }
+  const { owner, renter, rentalAt, advance } = await rentalStory(server, monthly)
   const { id } = await rentalAt('approved', { startDate: '2031-03-10', endDate: '2031-09-10' })
   const dues = async (person) => (await comingUp(person))
     .flatMap(({ kind, youPay, dues: all }) => all.map(({ dueDate, amountMinor }) => `${kind} ${youPay} ${dueDate} ${amountMinor}`)).sort()

@@ -50,7 +50,8 @@ it('says nothing of a request, a cancelled rental or one that is back', async ()
   const [asked, cancelled, returned] = [await start('requested'), await start('approved'), await start('returned')]
   await cancelled.renter.post(`/rentals/${cancelled.id}/cancel`).expect(200)
   await liveThrough('2031-03-08', '2031-03-15')
-  expect(await Promise.all([asked, cancelled, returned].flatMap(({ owner, renter }) => [owner, renter].map(received)))).toEqual(Array(6).fill([]))
+  const people = [asked, cancelled, returned].flatMap(({ owner, renter }) => [owner, renter])
+  expect(await Promise.all(people.map(received))).toEqual(Array(6).fill([]))
 })
 
 it('after an outage, drops a handover that has passed and calls a missed return late', async () => {
@@ -65,7 +66,8 @@ it('reminds of rent as of an installment, and names it in the owner’s nudge', 
   await liveThrough('2031-04-06', '2031-04-12')
   expect([await received(renter), await received(owner)]).toEqual([['04-07 due_soon', '04-10 due_today', '04-12 fee_tomorrow'], []])
   await owner.post(`/rentals/${id}/nudge`).expect(200)
-  expect((await renter.get('/notifications')).body.items[0]).toMatchObject({ type: 'nudged', body: expect.stringMatching(/ · \D+650\.00$/) })
+  expect((await renter.get('/notifications')).body.items[0])
+    .toMatchObject({ type: 'nudged', body: expect.stringMatching(/ · \D+650\.00$/) })
 })
 
 it('begins for a rental that was stored before rentals had reminders', async () => {

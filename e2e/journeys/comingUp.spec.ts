@@ -13,7 +13,8 @@ test('Coming up adds what is owed and awaited, opens offline and saves a calenda
 
   await goOffline(page)
   await page.getByRole('button', { name: /Coming up/ }).click()
-  await expect(page.getByRole('button', { name: /Was due on|Due on/ })).toHaveText([/Boiler repair\$105.00/, /Concert tickets€450.00/, /\$100.00/])
+  await expect(page.getByRole('button', { name: /Was due on|Due on/ }))
+    .toHaveText([/Boiler repair\$105.00/, /Concert tickets€450.00/, /\$100.00/])
   await expectAccessible(page)
   await shot(page, 'coming-up')
   const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: 'Save to calendar' }).click()])

@@ -365,7 +365,8 @@ describe('an incoming link', () => {
     await signInAs('ana')
     render(<App />)
     await screen.findByText('No loans yet')
-    for (const url of ['', 'sharedloanrental://', 'com.googleusercontent.apps.123-abc:/oauth2callback?code=1', 'https://loans.example.com/app/%']) {
+    const googleReturn = 'com.googleusercontent.apps.123-abc:/oauth2callback?code=1'
+    for (const url of ['', 'sharedloanrental://', googleReturn, 'https://loans.example.com/app/%']) {
       await arrive(url)
     }
     expect(currentRoute().name).toBe('Loans')

@@ -1,4 +1,5 @@
-import { comingUpApi, notificationApi, reminderApi, type DealKind, type NotificationChanges, type PushPlatform, type ReadMark } from '@slr/contract'
+import { comingUpApi, notificationApi, reminderApi } from '@slr/contract'
+import type { DealKind, NotificationChanges, PushPlatform, ReadMark } from '@slr/contract'
 import { call } from './call'
 
 export const notificationService = {

@@ -43,8 +43,10 @@ const watchPage = () => {
 export const personAt = (driver: Driver) => {
   // With the errors, so that a failed wait shows its cause.
   const text = async () => String(await driver.evaluate('document.body.innerText + (sessionStorage.errors ?? "")'))
-  const holds = (expression: string, what = expression) => expect.poll(() => driver.evaluate(expression), { ...PATIENCE, message: what }).toBe(true)
-  const mark = (selector: string, name: string) => holds(`(${markControl})(...${JSON.stringify([selector, name])})`, `the control "${name}"`)
+  const holds = (expression: string, what = expression) =>
+    expect.poll(() => driver.evaluate(expression), { ...PATIENCE, message: what }).toBe(true)
+  const mark = (selector: string, name: string) =>
+    holds(`(${markControl})(...${JSON.stringify([selector, name])})`, `the control "${name}"`)
   return {
     holds,
     open: async (url: string) => {

@@ -11,7 +11,9 @@ export const ComingUpRow = () => {
   const format = useFormat()
   const navigation = useNavigation()
   const { payments, totals, lastDay, hasDeals } = useComingUp()
-  const [field, words] = totals.some(({ payMinor }) => payMinor > 0) ? ['payMinor', 'summaryPay'] as const : ['receiveMinor', 'summaryReceive'] as const
+  const [field, words] = totals.some(({ payMinor }) => payMinor > 0)
+    ? ['payMinor', 'summaryPay'] as const
+    : ['receiveMinor', 'summaryReceive'] as const
   const amounts = totals.filter((total) => total[field] > 0).map((total) => format.money(total[field], total.currency)).join(' + ')
   const summary = amounts ? t(words, { amounts, date: format.day(lastDay, 'short') }) : t('empty')
   const count = payments.filter(({ status }) => status === 'overdue').length

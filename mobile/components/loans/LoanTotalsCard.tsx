@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { LoanTotals } from '@slr/contract'
+import { OutAndIn } from '@/components/OutAndIn'
 import { Card, Divider, Icon, Initials, Inline, Stack, Text, Touchable } from '@/components/ui'
 import { openBalance } from '@/hooks/loans/useLoan'
 import { useFormat } from '@/hooks/useFormat'
@@ -12,8 +13,6 @@ interface LoanTotalsCardProps {
   totals: LoanTotals
 }
 
-const SIDES = [{ label: 'youOwe', field: 'youOweMinor' }, { label: 'owedToYou', field: 'owedToYouMinor' }] as const
-
 /** What you owe and are owed, one line for each currency, and the same by person. */
 export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCardProps) => {
   const t = useTexts(loanListTexts)
@@ -22,20 +21,14 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
   return (
     <Card>
       <Stack gap="sm">
-        <View style={styles.sides}>
-          {SIDES.map(({ label, field }) => {
-            const owed = currencies.filter((sums) => sums[field] > 0)
-            return (
-              <View key={field} accessible style={styles.side}>
-                <Text variant="small" color="muted">{t(label)}</Text>
-                {owed.length === 0 && <Text variant="amount" color="muted">{t('nothing')}</Text>}
-                {owed.map((sums) => (
-                  <Text key={sums.currency} variant="amount" color={label === 'owedToYou' ? 'success' : 'text'}>{money(sums[field], sums.currency)}</Text>
-                ))}
-              </View>
-            )
-          })}
-        </View>
+        <OutAndIn
+          totals={currencies}
+          sides={[
+            { label: t('youOwe'), amountOf: (sums) => sums.youOweMinor },
+            { label: t('owedToYou'), amountOf: (sums) => sums.owedToYouMinor },
+          ]}
+          nothing={t('nothing')}
+        />
         <Divider />
       </Stack>
       <Touchable aria-label={t('byPerson')} aria-expanded={expanded} onPress={() => setExpanded(!expanded)} style={styles.toggle}>
@@ -60,8 +53,6 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
-  side: { flexGrow: 1, minWidth: '40%' },
   toggle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: -space.sm },
   person: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.xs },
   words: { flex: 1, rowGap: 0 },

@@ -27,7 +27,14 @@ export const ReminderTiming = () => {
       <Text variant="small" color="muted">{t('leadDays')}</Text>
       <Inline role="group" aria-label={t('leadDays')}>
         {[...new Set([...LEAD_DAYS, ...timing.leadDays])].map((days) => (
-          <Checkbox key={days} needsServer={notificationApi.changeSettings} style={styles.day} label={t('leadDay', { count: days })} value={timing.leadDays.includes(days)} onChange={(on) => setLead(days, on)} />
+          <Checkbox
+            key={days}
+            needsServer={notificationApi.changeSettings}
+            style={styles.day}
+            label={t('leadDay', { count: days })}
+            value={timing.leadDays.includes(days)}
+            onChange={(on) => setLead(days, on)}
+          />
         ))}
       </Inline>
       <TimeSelect label={t('time')} disabled={!online} value={timing.time} onChange={(time) => change({ reminderTiming: { ...timing, time } })} />

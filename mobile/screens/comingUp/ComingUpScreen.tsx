@@ -6,7 +6,7 @@ import { useCalendarFile, useComingUp } from '@/hooks/useComingUp'
 import { useTexts } from '@/hooks/useTexts'
 import { comingUpTexts } from '@/lang/comingUp'
 
-const groupOf = (payment?: ComingPayment) => payment && (payment.status === 'overdue' ? 'overdueGroup' : 'dueGroup')
+const groupOf = ({ status }: ComingPayment) => (status === 'overdue' ? 'overdueGroup' : 'dueGroup')
 
 const ComingUpScreen = () => {
   const t = useTexts(comingUpTexts)
@@ -35,10 +35,11 @@ const ComingUpScreen = () => {
         header={header}
         empty={<EmptyState icon="event-available" title={t('empty')} message={t('emptyHint')} />}
         renderItem={(payment, index) => {
-          const group = groupOf(payment)
+          const [group, above] = [groupOf(payment), payments[index - 1]]
+          const startsGroup = !above || groupOf(above) !== group
           return (
             <Stack gap="sm">
-              {group && group !== groupOf(payments[index - 1]) && <Text variant="label" color="muted" role="heading" aria-level={2}>{t(group)}</Text>}
+              {startsGroup && <Text variant="label" color="muted" role="heading" aria-level={2}>{t(group)}</Text>}
               <PaymentCard payment={payment} />
             </Stack>
           )

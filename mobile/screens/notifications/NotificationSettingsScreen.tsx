@@ -39,8 +39,20 @@ const NotificationSettingsScreen = () => {
       )}
       <HowSoon email={email} reach={reach} />
       <Section title={t('privacy')} icon="lock-outline">
-        <Switch needsServer={notificationApi.changeSettings} label={t('showDetails')} helper={t('showDetailsHint')} value={showDetails} onChange={(on) => change({ showDetails: on })} />
-        <Switch needsServer={notificationApi.changeSettings} label={t('email')} helper={t('emailHint')} value={email} onChange={(on) => change({ email: on })} />
+        <Switch
+          needsServer={notificationApi.changeSettings}
+          label={t('showDetails')}
+          helper={t('showDetailsHint')}
+          value={showDetails}
+          onChange={(on) => change({ showDetails: on })}
+        />
+        <Switch
+          needsServer={notificationApi.changeSettings}
+          label={t('email')}
+          helper={t('emailHint')}
+          value={email}
+          onChange={(on) => change({ email: on })}
+        />
       </Section>
       <Section title={t('quiet')} icon="bedtime">
         <Switch
@@ -77,7 +89,14 @@ const NotificationSettingsScreen = () => {
         ))}
         <Text variant="small" color="muted">{t('kindsHint')}</Text>
       </Section>
-      <Button needsServer={notificationApi.test} variant="secondary" icon="send" label={t('test')} busy={test.busy} onPress={() => test.run()} />
+      <Button
+        needsServer={notificationApi.test}
+        variant="secondary"
+        icon="send"
+        label={t('test')}
+        busy={test.busy}
+        onPress={() => test.run()}
+      />
     </Screen>
   )
 }

@@ -50,10 +50,11 @@ const awaitsAnswer = async (row: NotificationRecord, reader: Reader, now: Date) 
 const earliestMail = async (row: NotificationRecord, reader: Reader, now: Date) => {
   const { userId, refId, type, createdAt } = row
   const { held } = deliveryWindow(row, reader, now)
+  const recently = { $gt: after(createdAt, -EMAIL_AFTER_ALERT) }
   const [inDigest, mailed] = await Promise.all([
     // The news of quiet hours is shown under the id of its newest part.
     held && Notification.exists({ userId, createdAt: { $gte: createdAt, $lt: held.end }, 'shownOn.0': { $exists: true } }),
-    Notification.findOne({ userId, refId, type, createdAt: { $gt: after(createdAt, -EMAIL_AFTER_ALERT) }, mailId: { $exists: true } }).lean(),
+    Notification.findOne({ userId, refId, type, createdAt: recently, mailId: { $exists: true } }).lean(),
   ])
   const isKnown = row.shownOn?.length || inDigest || (mailed && await awaitsAnswer(mailed, reader, now))
   return after(held?.end ?? createdAt, isKnown ? EMAIL_AFTER_ALERT : EMAIL_AFTER)

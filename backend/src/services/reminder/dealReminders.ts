@@ -11,7 +11,8 @@ import * as rentals from '@/services/rental/findRental'
 export type WholeDeal = LoanDeal | RentalRecord
 
 // Naming the kinds lets the index go straight to the open ones.
-export const openDealsOf = (userId: string) => Deal.find({ parties: userId, kind: { $in: ['loan', 'rental'] }, open: true }).lean<WholeDeal[]>()
+export const openDealsOf = (userId: string) =>
+  Deal.find({ parties: userId, kind: { $in: ['loan', 'rental'] }, open: true }).lean<WholeDeal[]>()
 
 const roleOf = (deal: WholeDeal, userId: string) => (deal.kind === 'loan' ? roleIn(deal, userId) : rentals.roleIn(deal, userId))
 

@@ -12,7 +12,7 @@ import { remindersOf, type WholeDeal } from './dealReminders'
 
 const BATCH = 200
 
-const stepOne = async (reminder: ReminderRecord, deal: WholeDeal | undefined, user: UserRecord | undefined, devices: DeviceRecord[], now: Date) => {
+const stepOne = async (reminder: ReminderRecord, devices: DeviceRecord[], now: Date, deal?: WholeDeal, user?: UserRecord) => {
   if (!deal || !user || user.deletedAt) {
     return {}
   }
@@ -36,7 +36,7 @@ const sendBatch = async (due: ReminderRecord[], now: Date) => {
   const dealById = new Map(deals.map((deal) => [deal._id, deal]))
   const steps = await Promise.all(due.map(async (reminder) => ({
     reminder,
-    ...await stepOne(reminder, dealById.get(reminder.refId), users.get(reminder.targetUserId), devices, now).catch((error: unknown) => {
+    ...await stepOne(reminder, devices, now, dealById.get(reminder.refId), users.get(reminder.targetUserId)).catch((error: unknown) => {
       logger.error('A reminder could not be worked out', { dealId: reminder.refId, ...errorFacts(error) })
       return { since: reminder.since, nextAt: after(now, HOUR), notification: undefined }
     }),

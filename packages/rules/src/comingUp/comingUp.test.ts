@@ -67,7 +67,8 @@ it('equals the sum of its sources at any hour in any zone, also from a copy up t
     const now = new Date(readAt.getTime() + age * HOUR)
     const joined = comingUp(served(deals, readAt), tracked, now, zone)
 
-    const totals = joined.totals.flatMap(({ currency, payMinor, receiveMinor }) => [[`${currency} true`, payMinor], [`${currency} false`, receiveMinor]])
+    const totals = joined.totals
+      .flatMap(({ currency, payMinor, receiveMinor }) => [[`${currency} true`, payMinor], [`${currency} false`, receiveMinor]])
     expect(Object.fromEntries(totals.filter(([, sum]) => sum > 0))).toEqual(sumOfSources(deals, tracked, now, zone))
     expect(joined).toEqual(comingUp(served(deals, now), tracked, now, zone))
     expect(new Set(joined.payments.map(({ id }) => id)).size).toBe(joined.payments.length)

@@ -11,7 +11,9 @@ export const duesOf = ({ installments, today }: LedgerStanding): Due[] => {
   return installments.flatMap((installment) => {
     const { index, dueDate, graceEndsOn, comingFeeMinor } = installment
     const amountMinor = unmarkedOn(installment)
-    return amountMinor > 0 && dueDate && graceEndsOn && dueDate <= lastDay ? [{ index, dueDate, graceEndsOn, amountMinor, comingFeeMinor }] : []
+    return amountMinor > 0 && dueDate && graceEndsOn && dueDate <= lastDay
+      ? [{ index, dueDate, graceEndsOn, amountMinor, comingFeeMinor }]
+      : []
   })
 }
 

@@ -58,7 +58,8 @@ const wordsAhead: Partial<Record<NewsType, Parameters<typeof newsTexts>[1]>> = {
 }
 
 /** A reminder's title in a list that is read ahead of its day, when "today" would be untrue. */
-export const titleAhead = (news: News, language: Language) => newsTexts(language, wordsAhead[news.type] ?? news.type, valuesOf(news, language))
+export const titleAhead = (news: News, language: Language) =>
+  newsTexts(language, wordsAhead[news.type] ?? news.type, valuesOf(news, language))
 
 /** What stays off a lock screen until the person allows it. */
 export const newsDetail = ({ details: { amountMinor, currency, text } }: News, language: Language) =>

@@ -33,9 +33,10 @@ export const isRentAwaited = (facts: RentalFacts) => isRentCollected(facts) || i
 const stayDaysOf = ({ rental }: RentalFacts): StayDay[] => {
   const { startDate, endDate: date } = rental
   if (isRentalOut(rental)) {
-    return [{ day: date, type: 'return_today', date }, ...daysLate.map((days): StayDay => ({ day: addDays(date, days), type: 'return_late', date }))]
+    return [0, ...daysLate].map((days) => ({ day: addDays(date, days), type: days > 0 ? 'return_late' : 'return_today', date }))
   }
-  return isBetween(rental, 'approved', 'payment_confirmed') ? [{ day: addDays(startDate, -1), type: 'handover_tomorrow', date: startDate }] : []
+  const isAhead = isBetween(rental, 'approved', 'payment_confirmed')
+  return isAhead ? [{ day: addDays(startDate, -1), type: 'handover_tomorrow', date: startDate }] : []
 }
 
 export const rentalReminderFacts = (facts: RentalFacts): ReminderFacts => ({
