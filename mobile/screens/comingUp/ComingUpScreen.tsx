@@ -35,7 +35,8 @@ const ComingUpScreen = () => {
         header={header}
         empty={<EmptyState icon="event-available" title={t('empty')} message={t('emptyHint')} />}
         renderItem={(payment, index) => {
-          const [group, above] = [groupOf(payment), payments[index - 1]]
+          const group = groupOf(payment)
+          const above = payments[index - 1]
           const startsGroup = !above || groupOf(above) !== group
           return (
             <Stack gap="sm">
