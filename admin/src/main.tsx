@@ -2,8 +2,8 @@ import { createRoot } from 'react-dom/client'
 import { CssBaseline, ThemeProvider } from '@mui/material'
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { BrowserRouter } from 'react-router'
+import { failedWith } from '@slr/client/core'
 import { userApi } from '@slr/contract'
-import { ApiError } from '@/services/api'
 import { App } from './App'
 import { consoleTheme } from './theme'
 
@@ -14,7 +14,7 @@ const client: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     // A refusal may mean that the role was removed, which clears the screen.
     onError: (error, { queryKey }) => {
-      if (error instanceof ApiError && error.reason === 'forbidden' && queryKey[1] !== userApi.me.path) {
+      if (failedWith(error, 'forbidden') && queryKey[1] !== userApi.me.path) {
         void client.invalidateQueries({ queryKey: account })
       }
     },

@@ -142,6 +142,8 @@ describe('the screens', () => {
     await press('Owed to me', 'radio')
     await press('Debt', 'radio')
     await type('Person (optional)', 'Léa')
+    expect(screen.getByRole('radio', { name: 'One-time' })).toBeChecked()
+    await press('Monthly', 'radio')
     await type('Total debt (optional)', '1000')
     await press('Save')
     fireEvent.press(await screen.findByText('Car'))

@@ -1,8 +1,9 @@
-import type { AxiosRequestConfig, AxiosResponse } from 'axios'
+import type { AxiosRequestConfig } from 'axios'
+import { fieldsOf, signedInAs } from '@slr/client/core'
 import { pathOf, type BodyInput, type Endpoint, type ParamsOf, type QueryInput, type ResponseOf } from '@slr/contract'
 import { appendFile } from '@/platform/files'
 import type { LocalFile } from '@/platform/fileTypes'
-import { ApiError, failedWith } from './apiError'
+import { ApiError } from './apiError'
 import { currentSession, renewCredentials } from './credentials'
 import { send } from './http'
 import { once } from './idempotency'
@@ -28,37 +29,10 @@ const requestOf = (endpoint: Endpoint, input: unknown) => {
   return { method: endpoint.method, url: pathOf(endpoint, params), params: query, data: body ?? (endpoint.body && {}) }
 }
 
-/** Sends as the signed-in person, with one shared refresh on a 401. An answer never reaches a later account. */
-const authorised = async <Data>({ access }: Endpoint, config: AxiosRequestConfig) => {
-  const session = access === 'public' ? null : currentSession()
-  if (!session) {
-    return send<Data>(config)
-  }
-  const sameAccount = () => {
-    const now = currentSession()
-    if (now?.user.id !== session.user.id) {
-      throw new ApiError('unauthenticated')
-    }
-    return now
-  }
-  const attempt = async (renewals: number): Promise<AxiosResponse<Data>> => {
-    const { accessToken } = sameAccount()
-    try {
-      return await send<Data>({ ...config, headers: { ...config.headers, Authorization: `Bearer ${accessToken}` } })
-    } catch (error) {
-      if (!failedWith(error, 'unauthenticated') || renewals === 0) {
-        throw error
-      }
-      await renewCredentials(accessToken)
-      return attempt(renewals - 1)
-    }
-  }
+const signedIn = signedInAs(currentSession, renewCredentials)
 
-  // The first renewal may only take over another tab's token, which can have expired too.
-  const response = await attempt(2)
-  sameAccount()
-  return response
-}
+const authorised = <Data>(endpoint: Endpoint, config: AxiosRequestConfig) =>
+  signedIn(endpoint, (credentials) => send<Data>({ ...config, headers: { ...config.headers, ...credentials } }))
 
 const write = <Data>(endpoint: Endpoint, config: AxiosRequestConfig, identity: unknown) => {
   const accountId = currentSession()?.user.id
@@ -97,7 +71,7 @@ export interface Transfer {
 export const upload = async <E extends Endpoint>(endpoint: E, input: Input<E>, file: LocalFile, { onProgress, signal }: Transfer = {}) => {
   const request = requestOf(endpoint, input)
   const form = new FormData()
-  Object.entries(request.data ?? {}).filter(([, value]) => value !== undefined).forEach(([name, value]) => form.append(name, String(value)))
+  fieldsOf(request.data).forEach(([name, value]) => form.append(name, value))
   await appendFile(form, file)
 
   const { data } = await write<ResponseOf<E>>(endpoint, {

@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid'
 import { z } from 'zod'
+import { sharedRenewal } from '@slr/client/core'
 import { authApi, sessionEndings, sessionSchema, type Session, type User } from '@slr/contract'
 import { readSecret, watchSecret, withSecretsLock, writeSecret } from '@/platform/secrets'
 import { defineStored } from '@/platform/storage'
@@ -18,7 +19,6 @@ export const lastEnding = defineStored({ name: 'sessionEnding', schema: endingSc
 
 let current: Session | null = null
 let listener: (user: User | null) => void = () => {}
-let renewal: Promise<void> | undefined
 
 const adopt = (session: Session | null) => {
   current = session
@@ -92,9 +92,4 @@ const renew = async (rejectedToken: string): Promise<void> => {
  * Replaces an access token that the server rejected. Callers share one refresh.
  * Only the server's own refusal signs out; any other fault is thrown.
  */
-export const renewCredentials = (rejectedToken: string) => {
-  renewal ??= withSecretsLock(() => renew(rejectedToken)).finally(() => {
-    renewal = undefined
-  })
-  return renewal
-}
+export const renewCredentials = sharedRenewal((rejectedToken) => withSecretsLock(() => renew(rejectedToken)))

@@ -43,7 +43,7 @@ export const startCluster = async () => {
         tally.writes += Number(endpoint.method !== 'get')
         return answer
       } catch (error) {
-        if (error instanceof ApiError && error.status < 500) {
+        if (error instanceof ApiError && error.status && error.status < 500) {
           throw error
         }
         if (error.status === 500) {

@@ -55,6 +55,19 @@ export const ItemFields = memo(({ form, item }: FieldsProps) => {
   const repeats = schedule !== 'once'
   // Logged payments are in this currency, and belong to a debt.
   const hasLog = Boolean(item?.payments?.length)
+  const [scheduleChosen, setScheduleChosen] = useState(Boolean(item))
+
+  // The amount of a new debt is most often the whole of it, and that of a bill comes every month.
+  const chooseCategory = (value: PrivateItem['category']) => {
+    form.setValue('category', value, { shouldDirty: true })
+    if (!scheduleChosen) {
+      form.setValue('schedule', value === 'debt' ? 'once' : 'monthly')
+    }
+  }
+  const chooseSchedule = (value: Schedule) => {
+    form.setValue('schedule', value, { shouldDirty: true })
+    setScheduleChosen(true)
+  }
 
   return (
     <Card style={styles.fields}>
@@ -71,14 +84,9 @@ export const ItemFields = memo(({ form, item }: FieldsProps) => {
         <CurrencyField form={form} name="currency" disabled={hasLog} style={styles.currency} />
       </View>
       <ChoiceField form={form} name="direction" label={t('direction')} options={options(trackerDirections)} />
-      {!hasLog && <ChoiceField form={form} name="category" label={t('category')} options={options(trackerCategories)} />}
+      {!hasLog && <Choice label={t('category')} options={options(trackerCategories)} value={category} onChange={chooseCategory} />}
       {isDebt && <TextField form={form} name="person" label={t('person')} autoCapitalize="words" />}
-      <Choice
-        label={t('schedule')}
-        options={options(families.map(([common]) => common))}
-        value={family[0]}
-        onChange={(value) => form.setValue('schedule', value, { shouldDirty: true })}
-      />
+      <Choice label={t('schedule')} options={options(families.map(([common]) => common))} value={family[0]} onChange={chooseSchedule} />
       {isDebt && repeats && <AmountField form={form} name="totalMinor" label={t('total')} helper={t('totalHint')} currency={currency} />}
       <DateField form={form} name="nextDue" label={t(item ? 'nextDue' : 'firstDue')} />
       {repeats && <Repeats form={form} item={item} family={family} />}
