@@ -54,6 +54,7 @@ test('a renter and an owner go through all nine steps', async ({ person }) => {
 
   await test.step('the owner approves from the Inbox, and both sign', async () => {
     await owner.getByRole('tab', { name: /^Inbox/ }).click()
+    await shot(owner, 'rental-inbox')
     await owner.getByRole('button', { name: /Electric cargo bike/ }).click()
     await expect(owner.getByRole('button', { name: 'Open Driving licence' })).toBeVisible()
     await shot(owner, 'rental-review')

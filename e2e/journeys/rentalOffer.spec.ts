@@ -24,6 +24,9 @@ test('an owner brings in a running tenancy by link, and the tenant accepts it', 
   await shot(page, 'offer-link')
 
   await remy.page.goto(`/app/i/${link.split('/').pop()}`)
+  await expect(remy.page.getByText('Paid before the offer')).toBeVisible()
+  await expect(remy.page.locator('img[src^="blob:"]')).toBeAttached()
+  await shot(remy.page, 'offer-received')
   await remy.page.getByRole('button', { name: 'Accept offer' }).click()
   await remy.page.getByRole('dialog').getByRole('button', { name: 'Accept offer' }).click()
   await expect(page.getByRole('button', { name: 'Review and sign' })).toBeVisible()

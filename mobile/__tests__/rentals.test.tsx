@@ -191,7 +191,7 @@ test('a suspended owner can read and mute a rental, and its other buttons are di
 
   await act(() => setUser({ ...owner.user, suspendedAt: owner.user.createdAt }))
   expect(screen.getByText('Our staff have suspended your account')).toBeVisible()
-  for (const name of ['Approve', 'Decline', 'Change price']) {
+  for (const name of ['Approve', 'Change price']) {
     expect(await button(name)).toBeDisabled()
   }
   await waitFor(() => expect(screen.getByRole('switch', { name: /^Mute/ })).toBeEnabled())

@@ -30,7 +30,13 @@ const Settlement = ({ rental }: RentalProps) => {
       <Attachments items={files} label={t('photos')} />
       {keptMinor > 0 && <ConditionColumns rental={rental} />}
       {isAlone ? <Notice tone="neutral" message={term('ownStatement')} /> : answer && <Notice tone={TONES[answer]} message={term(answer)} />}
-      {!answer && keptMinor > 0 && <Notice tone="waiting" title={term('waiting')} message={t('answerBy', { date: format.day(lastAnswerDay(settlement)) })} />}
+      {!answer && keptMinor > 0 && (
+        <Notice
+          tone="waiting"
+          title={rental.role === 'owner' ? term('waiting') : t('yourTurn')}
+          message={t('answerBy', { date: format.day(lastAnswerDay(settlement)) })}
+        />
+      )}
       {said('renter', answerNote)}
       <Attachments items={answerFiles} label={t('photos')} />
     </>
@@ -41,7 +47,7 @@ const Settlement = ({ rental }: RentalProps) => {
 export const Deposit = ({ rental }: RentalProps) => {
   const { t, term, money } = useRentalWords(rental)
   const { id, deposit, heldMinor, settlement, depositOutcome, outcome, open, canNudge } = rental
-  const isShown = outcome ? open || settlement : deposit || heldMinor > 0
+  const isShown = outcome ? open || settlement || rental.actions.includes('confirm_payment') : deposit || heldMinor > 0
   return isShown && (
     <Section title={outcome ? t('moneyPaid') : term('deposit')} icon="savings">
       {!outcome && deposit && deposit.owedMinor > 0 && <Fact label={t('toPay')} value={money(deposit.owedMinor)} />}

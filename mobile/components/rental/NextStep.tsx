@@ -1,5 +1,5 @@
 import type { RentalAction } from '@slr/contract'
-import { stepTurns, waitingMarks } from '@slr/rules'
+import { takesNextStep, waitingMarks } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
 import { NudgeButton } from '@/components/notifications/NudgeButton'
 import { Notice, Stack, Text } from '@/components/ui'
@@ -15,9 +15,9 @@ const STEP_MOVES: RentalAction[] = ['handover', 'confirm_receipt', 'returned', '
 export const NextStep = ({ rental }: RentalProps) => {
   const t = useTexts(turnTexts)
   const { t: words, format, money, person, other } = useRentalWords(rental)
-  const { id, step, role, turns, offered, paymentDisputed, handoverDisputed, endDate, moveInMinor, settlement, canNudge } = rental
+  const { id, step, offered, paymentDisputed, handoverDisputed, endDate, moveInMinor, settlement, canNudge } = rental
   const isAnswering = settlement && !settlement.answer
-  const mine = step === 'receipt_confirmed' ? role === 'renter' : turns.some((waiting) => waiting.role === role && stepTurns.includes(waiting.turn))
+  const mine = takesNextStep(rental)
   const stage = offered && step === 'requested' ? 'offered' : isAnswering ? 'answering' : step
   return stage !== 'closed' && (
     <Stack gap="sm">

@@ -1,6 +1,7 @@
 import { ActivityIndicator, View } from 'react-native'
 import { dueNow, hasReceipt, rentalLead } from '@slr/rules'
 import { MoveButton } from '@/components/ledger/MoveButton'
+import { NudgeButton } from '@/components/notifications/NudgeButton'
 import { Button, Inline, Pill, Row, Section, Text } from '@/components/ui'
 import type { LedgerPartProps } from '@/hooks/ledger/view'
 import { useRentalStatement, useRentReceipt } from '@/hooks/useRentals'
@@ -26,6 +27,7 @@ export const NextRent = ({ rental, ask }: RentProps) => {
       </Inline>
       <Text variant="small" color="muted">{t('dueAndLeft', { date: format.day(next.dueDate ?? rental.today), amount: money(balanceMinor) })}</Text>
       {actions.includes(move.action) && <MoveButton small={!leads} variant={leads ? 'primary' : 'secondary'} ask={ask} move={move} />}
+      {rental.step === 'closed' && rental.canNudge && <NudgeButton kind="rental" refId={rental.id} />}
     </Section>
   )
 }

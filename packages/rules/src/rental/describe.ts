@@ -1,6 +1,7 @@
 import { Refusal, type Installment, type LedgerStanding, type Rental, type RentalSummary, type RentInstallment } from '@slr/contract'
 import { listingTexts, loanTexts, rentalTermTexts, type Language } from '@slr/lang'
 import { addDays, daysBetween, formatDay } from '../calendar'
+import { sumOf } from '../ledger'
 import { formatMoney } from '../money'
 import type { DateRange } from './dates'
 import { isBetween } from './record'
@@ -22,6 +23,9 @@ export const rentalStatus = (rental: RentalSummary) => {
   }
   if (overdueMinor > 0 && isBetween(rental, 'handover', 'closed') && !rental.owner.deleted) {
     return 'overdue'
+  }
+  if (!outcome && step === 'receipt_confirmed') {
+    return 'underWay'
   }
   return outcome ?? (offered && step === 'requested' ? 'offered' : step)
 }
@@ -81,6 +85,7 @@ export const describeRentalTerms = (rental: Rental, language: Language, locale: 
   const money = (minor: number) => formatMoney(minor, rental.currency, locale)
   const rate = (minor: number) => `${money(minor)} ${listingTexts(language, `per_${period}`)}`
   const at = (day: string, time?: string) => [formatDay(day, locale), time].filter(Boolean).join(', ')
+  const priorMinor = sumOf(rental.payments, ({ source, amountMinor }) => (source === 'prior' ? amountMinor : 0))
   const terms: [label: string, value: string | false][] = [
     [t('firstDay'), at(rental.startDate, rental.pickUpTime)],
     [t('returnDay'), at(rental.endDate, rental.returnTime)],
@@ -90,6 +95,7 @@ export const describeRentalTerms = (rental: Rental, language: Language, locale: 
     [loanTexts(language, 'lateFee'), lateFeeMinor > 0 && t('feeAfter', { fee: money(lateFeeMinor), count: rental.graceDays })],
     [t('total'), money(rental.totalMinor)],
     [t('depositApart'), depositMinor > 0 && money(depositMinor)],
+    [t('alreadyPaid'), priorMinor > 0 && money(priorMinor)],
   ]
   return terms.filter((term): term is [string, string] => term[1] !== false)
 }

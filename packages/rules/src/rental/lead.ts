@@ -1,5 +1,6 @@
-import type { Rental, RentalAction, Turn } from '@slr/contract'
+import { rentalSteps, type Rental, type RentalAction, type Turn } from '@slr/contract'
 import { leadOf, type LeadRow } from '../deal'
+import { rentalStepRoles } from './moves'
 
 /** A row without a subject leads with the next of the nine steps. */
 const rows: LeadRow<RentalAction, 'correction' | 'proposal' | 'marks' | 'dispute' | 'rent' | 'settlement'>[] = [
@@ -24,18 +25,15 @@ const rows: LeadRow<RentalAction, 'correction' | 'proposal' | 'marks' | 'dispute
   { subject: 'rent', primary: 'paid' },
 ]
 
-/** The turns that move a rental through its steps, as opposed to those about rent, terms and corrections. */
-export const stepTurns: readonly Turn[] = [
-  'review_rental',
-  'review_rental_offer',
-  'sign_agreement',
-  'prove_payment',
-  'confirm_payment',
-  'hand_over',
-  'confirm_receipt',
-  'close_rental',
-  'answer_deposit',
-]
+/** Whether the next of the nine steps is the viewer's to take. */
+export const takesNextStep = ({ step, role, offered, turns, paymentPaused }: Rental) => {
+  const hasTurn = (...wanted: Turn[]) => turns.some((waiting) => waiting.role === role && wanted.includes(waiting.turn))
+  if (step === 'approved' || step === 'returned') {
+    return hasTurn('sign_agreement', 'close_rental', 'answer_deposit')
+  }
+  const next = rentalSteps[rentalSteps.indexOf(step) + 1]
+  return !!next && !(paymentPaused && step === 'agreement_signed') && rentalStepRoles(next, offered).includes(role)
+}
 
 /** What a rental's screen leads with for its viewer. */
 export const rentalLead = ({ actions, turns, role, paymentPaused }: Pick<Rental, 'actions' | 'turns' | 'role' | 'paymentPaused'>) => leadOf(rows, {
