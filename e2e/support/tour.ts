@@ -35,7 +35,7 @@ const stops = [
   tab('Rent', /^Rent/, button('Listing', /^Camper van/, button('Rental request', /^Request$/), button('Person', /^@chloe/)), button('Listing editor', /^Rent out/), button('Enter a code', /^Enter a code/), segment('My rentals', /^My rentals/, button('Rental', /Electric cargo bike/)), segment('My listings', /^My listings/, button('Own listing', /Family cabin/, button('Listing links', /^Link and invites/))), segment('Browse', /^Browse/)),
   tab('Tracker', /^Tracker/, button('Tracker item', /^Add item/), button('Tracker archive', /^Archive/), button('Tracker backup', /^Backup/)),
   tab('Inbox', /^Inbox/, button('Notifications', /^Notifications/)),
-  tab('Profile', /^Profile/, button('Identity verification', /^Identity verification/), button('How to pay me', /^How to pay me/), button('Plan', /^Your plan/), button('Support chat', /^Support chat/), button('Notification settings', /^Notification settings/), button('Reminders', /^Reminders/), button('Blocked people', /^Blocked people/), button('Delete account', /^Delete account/)),
+  tab('Profile', /^Profile/, button('Identity verification', /^Identity verification/), button('How to pay me', /^How to pay me/), button('Plan', /^Your plan/), button('Support chat', /^Support chat/), button('Notification settings', /^Notification settings/), button('Reminders', /^Reminders/), button('Blocked people', /^Blocked people/), button('Devices', /^Signed-in devices/), button('Delete account', /^Delete account/)),
   tab('Loans', /^Loans/, button('Coming up', /Coming up/), button('New loan', /^Request money/), button('Loan', /Laptop/, button('Agreement', /^Agreement/), button('Chat', /^Chat/), button('New terms', /^Propose new terms/), button('Between two people', /^@ben/))),
 ]
 
