@@ -15,7 +15,7 @@ const ACCESS_LIFETIME = 15 * MINUTE
 const IDLE_LIFETIME = 180 * DAY
 const RACE_WINDOW = MINUTE
 
-// A third of the whole record's memory.
+// Only what checking a token needs is kept.
 const sessions = cacheParts(Session, 20_000, ({ userId, access }) =>
   ({ userId, access: access.map(({ hash, expiresAt }) => ({ hash, until: expiresAt.getTime() })) }))
 
