@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { connect } from 'node:net'
 import { mongo } from 'mongoose'
 import { pdfs, reads } from '@/middlewares/shares'
 import { Answer } from '@/models/Answer'
@@ -43,6 +44,17 @@ it.each([
   await Promise.all(sent)
   expect(answers.filter(({ status }) => status === 200)).toHaveLength(100)
   await busy.get('/listings').expect(200)
+})
+
+it('gives a share back when a client hangs up on requests that it has pipelined', async () => {
+  const ana = await server.person()
+  const release = occupy(reads, ana.id, 2)
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1')
+  socket.write(`GET /inbox HTTP/1.1\r\nHost: here\r\nAuthorization: Bearer ${ana.accessToken}\r\n\r\n`.repeat(110))
+  await eventually(() => ana.patch('/users/me', {}).expect(429))
+  socket.destroy()
+  await release()
+  await eventually(() => Promise.all(Array.from({ length: 20 }, () => ana.get('/inbox').expect(200))))
 })
 
 it('refuses a PDF past an account’s share, and typesets another’s', async () => {

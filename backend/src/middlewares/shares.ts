@@ -1,3 +1,4 @@
+import type { EventEmitter } from 'node:events'
 import type { Response } from 'express'
 import { defineTurns, scaled, tooManyAtOnce } from '@/utils/turns'
 
@@ -14,12 +15,16 @@ const inFlight = new Map<string, number>()
 /** Counts a request against its client's share until its answer has gone, and refuses one past that share. */
 export const countInFlight = (client: string, res: Response) => {
   const count = inFlight.get(client) ?? 0
-  if (count >= scaled(MOST_IN_FLIGHT) || res.closed) {
+  if (count >= scaled(MOST_IN_FLIGHT) || res.req.socket.destroyed) {
     throw tooManyAtOnce()
   }
   inFlight.set(client, count + 1)
-  res.once('close', () => {
+  // An answer that is pipelined behind another has no socket yet, and would never hear that the connection had closed.
+  const ends: EventEmitter[] = [res, ...res.socket ? [] : [res.req.socket]]
+  const release = () => {
+    ends.forEach((end) => end.off('close', release))
     const left = (inFlight.get(client) ?? 1) - 1
     return left > 0 ? inFlight.set(client, left) : inFlight.delete(client)
-  })
+  }
+  ends.forEach((end) => end.setMaxListeners(0).on('close', release))
 }
