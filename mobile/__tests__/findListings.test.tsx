@@ -91,12 +91,9 @@ test.each([
   [{ cause: 'suspended' }, 'Hidden', /while your account is suspended/],
 ])('the owner of a withheld listing is told why, and offered no link: %j', async (withheld, status, why) => {
   await signInAs('olga')
-  const { id } = await post()
-  answer({ method: 'get', path: `/listings/${id}` }, async (_, pass) => {
-    const response = await pass()
-    const listing = typeof response.data === 'string' ? JSON.parse(response.data) : response.data
-    return { ...response, data: { ...listing, withheld, takesRequests: false } }
-  })
+  const listing = await post()
+  const { id } = listing
+  answer({ method: 'get', path: `/listings/${id}` }, { ...listing, withheld, takesRequests: false })
   renderApp(`listings/${id}`)
   expect(await screen.findByText(why)).toBeVisible()
   expect(screen.getByText(status)).toBeVisible()
