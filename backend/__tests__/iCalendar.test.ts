@@ -3,7 +3,8 @@ import { readTakenDates, writeTakenDates } from '@/gateways/calendar/iCalendar'
 import { calendarOf } from './support/calendars'
 
 const span = { today: '2027-03-01', horizon: '2027-04-01', timeZone: 'Europe/Paris' }
-const read = (...events) => readTakenDates(calendarOf(...events), span).map(({ startDate, endDate }) => `${startDate.slice(8)}-${endDate.slice(8)}`)
+const readText = (text) => readTakenDates({ ...span, text })
+const read = (...events) => readText(calendarOf(...events)).ranges.map(({ startDate, endDate }) => `${startDate.slice(8)}-${endDate.slice(8)}`)
 
 test.each([
   ['an all-day event, whose end is free', ['DTSTART;VALUE=DATE:20270310', 'DTEND;VALUE=DATE:20270313'], ['10-13']],
@@ -35,15 +36,15 @@ test.each([
   ['a web page', '<!doctype html><title>Sign in</title>'],
   ['a file cut short', calendarOf(['DTSTART:20270310']).slice(0, -16)],
   ['a contact', 'BEGIN:VCARD\r\nVERSION:4.0\r\nEND:VCARD\r\n'],
-])('%s is not an empty calendar', (_, text) => expect(() => readTakenDates(text, span)).toThrow('unreadable'))
+])('%s is not an empty calendar', (_, text) => expect(readText(text)).toEqual({ failure: 'unreadable' }))
 
 test('repeats without bound are given up', () =>
-  expect(() => read(['UID:1', 'DTSTART:19800101T000000', 'RRULE:FREQ=SECONDLY'])).toThrow('too_large'))
+  expect(readText(calendarOf(['DTSTART:19800101T000000', 'RRULE:FREQ=SECONDLY']))).toEqual({ failure: 'too_large' }))
 
 test('our own dates are not imported again, under our ids or another site’s', () => {
   const march = (from, to) => ({ startDate: `2027-03-${from}`, endDate: `2027-03-${to}` })
   const ours = [march(10, 12), march(12, 14)]
-  expect(readTakenDates(writeTakenDates([{ id: 'a', ...ours[0] }], new Date()), span)).toEqual([])
+  expect(readText(writeTakenDates([{ id: 'a', ...ours[0] }], new Date()))).toEqual({ ranges: [] })
   for (const echo of [ours, [march(10, 14)], [march(10, 11), march(11, 12)]]) {
     expect(withoutEchoes([...echo, march(20, 22)], ours, span.today)).toEqual([march(20, 22)])
   }

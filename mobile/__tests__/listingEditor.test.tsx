@@ -80,3 +80,14 @@ test('a monthly price proposes rent each month, and the optional terms are saved
     houseRules: 'No fires inside.',
   })
 })
+
+test('terms that are switched off are dropped, however they were filled in', async () => {
+  await signInAs('olga')
+  const { id } = await post({ period: 'month', billing: 'each_period', rentDay: 5, longStay: { fromDays: 90, priceMinor: 800 } })
+  renderApp(`rent-out/${id}`)
+  await type('Late fee', 'lots')
+  await press('per day', 'radio')
+  await press('Lower price for long stays', 'switch')
+  await saveAndLeave()
+  expect(await listingService.read(id)).toMatchObject({ period: 'day', billing: 'upfront', rentDay: null, lateFeeMinor: 0, longStay: null })
+})

@@ -7,7 +7,11 @@ import { inProject } from './project.js'
 export const bundleServer = async () => {
   await rm(inProject('backend/dist'), { recursive: true, force: true })
   await build({
-    entryPoints: { index: inProject('backend/src/index.ts'), typesetter: inProject('backend/src/gateways/pdf/serveTypesetting.ts') },
+    entryPoints: {
+      index: inProject('backend/src/index.ts'),
+      typesetter: inProject('backend/src/gateways/pdf/serveTypesetting.ts'),
+      calendarReader: inProject('backend/src/gateways/calendar/serveReading.ts'),
+    },
     outdir: inProject('backend/dist/bin'),
     bundle: true,
     splitting: true,

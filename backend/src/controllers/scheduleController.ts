@@ -1,5 +1,6 @@
 import type { scheduleApi } from '@slr/contract'
 import type { DateRange } from '@slr/rules'
+import type { Reading } from '@/gateways/calendar'
 import { presentSchedule, presentSync } from '@/presenters/schedule'
 import { exportTakenDates, replaceCalendarAddress } from '@/services/schedule/exportFeed'
 import * as feeds from '@/services/schedule/importFeeds'
@@ -26,7 +27,7 @@ export const addFeed: Handler<Api['addFeed'], DateRange[]> = async ({ tx, user, 
 
 export const tryFeed = async ({ user, params }: Call<Api['readFeed']>) => feeds.readFeed((await feeds.findFeed(user, params)).url, user)
 
-export const readFeed: Handler<Api['readFeed'], feeds.Reading> = async ({ tx, user, params, prepared }) => {
+export const readFeed: Handler<Api['readFeed'], Reading> = async ({ tx, user, params, prepared }) => {
   await feeds.noteReading(tx, await feeds.findFeed(user, params, tx), prepared, user)
   return presentSync(await readSync(user, params.id, tx))
 }

@@ -1,7 +1,7 @@
 import { runInNewContext } from 'node:vm'
 import ICAL from 'ical.js'
-import { dayIn, firstFreeDay, type DateRange } from '@slr/rules'
-import { FeedError } from './fetchFeed'
+import type { FeedFailure } from '@slr/contract'
+import { dayIn, firstFreeDay, joinRanges, type DateRange } from '@slr/rules'
 
 // Booking sites write a bare date without VALUE=DATE.
 ICAL.design.strict = false
@@ -9,15 +9,21 @@ ICAL.design.strict = false
 /** Ends the id of every event that we export. */
 const OUR_MARK = '@shared-loan-rental'
 /** A rule of repeats that never comes true keeps the library searching. */
-const LONGEST_READ = 1500
+const LONGEST_READ = 5000
+const MAX_EVENTS = 10_000
+const MAX_PERIODS = 400
 
-interface Span {
+export interface Span {
   today: string
   /** Dates from this day on are left out. */
   horizon: string
   /** The owner's, for times in UTC. */
   timeZone: string
 }
+
+export type FeedText = Span & { text: string }
+
+export type Reading = { ranges: DateRange[], failure?: undefined } | { failure: FeedFailure }
 
 const dayWritten = (time: ICAL.Time) => time.toString().slice(0, 10)
 
@@ -86,23 +92,24 @@ const eventsOf = (calendar: ICAL.Component) => {
   })
 }
 
-const readRanges = (text: string, span: Span) => {
+const readRanges = ({ text, ...span }: FeedText) => {
   const parsed = ICAL.parse(text) as unknown[]
   const calendars = (typeof parsed[0] === 'string' ? [parsed] : parsed).map((data) => new ICAL.Component(data as unknown[]))
   if (calendars.length === 0 || calendars.some(({ name }) => name !== 'vcalendar')) {
-    throw new FeedError('unreadable')
+    throw new TypeError('Not a calendar')
   }
   return calendars.flatMap(eventsOf).flatMap((event) => [...occurrencesOf(event, span)])
     .filter(({ startDate, endDate }) => endDate > span.today && startDate < span.horizon)
     .map(({ startDate, endDate }) => ({ startDate, endDate: endDate < span.horizon ? endDate : span.horizon }))
 }
 
-/** The dates that a calendar holds, and nothing else of it: its texts can name guests. A file that is not whole gives a FeedError. */
-export const readTakenDates = (text: string, span: Span): DateRange[] => {
+/** The dates that a calendar holds, and nothing else of it: its texts can name guests. A file that is not whole gives none. */
+export const readTakenDates = (feed: FeedText): Reading => {
   try {
-    return runInNewContext('read()', { read: () => readRanges(text, span) }, { timeout: LONGEST_READ })
+    const ranges: DateRange[] = runInNewContext('read()', { read: () => readRanges(feed) }, { timeout: LONGEST_READ })
+    return ranges.length > MAX_EVENTS || joinRanges(ranges).length > MAX_PERIODS ? { failure: 'too_large' } : { ranges }
   } catch (error) {
-    throw new FeedError((error as { code?: string }).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT' ? 'too_large' : 'unreadable')
+    return { failure: (error as { code?: string }).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT' ? 'too_large' : 'unreadable' }
   }
 }
 

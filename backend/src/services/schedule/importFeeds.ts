@@ -1,6 +1,6 @@
-import { invalidField, MAX_LISTING_FEEDS, Refusal, type FeedFailure } from '@slr/contract'
+import { invalidField, MAX_LISTING_FEEDS, Refusal } from '@slr/contract'
 import { addMonths, dayIn, rangesOverlap, withoutEchoes, type DateRange } from '@slr/rules'
-import { feedAddress, FeedError, fetchFeed } from '@/gateways/calendar/fetchFeed'
+import { feedAddress, readCalendarAt, type Reading } from '@/gateways/calendar'
 import { CalendarFeed, type CalendarFeedRecord } from '@/models/CalendarFeed'
 import { Reservation, type ReservationRecord } from '@/models/Reservation'
 import { lookupBy, readById, setOrUnset, transact, type Tx } from '@/models/transaction'
@@ -12,30 +12,21 @@ import { heldDates, lockDates } from '@/services/reservation/reservations'
 import { recallUser } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
 import { digest, newId } from '@/utils/tokens'
+import { defineTurns } from '@/utils/turns'
 
 const READ_EVERY = 3 * HOUR
 const MONTHS_AHEAD = 24
-const MAX_PERIODS = 400
 const MAX_OWNER_FEEDS = 50
-
-export type Reading = { ranges: DateRange[], failure?: undefined } | { failure: FeedFailure }
 
 export const feedsOf = lookupBy(CalendarFeed, 'ownerId')
 
-export const readFeed = async (url: string, { timeZone }: UserRecord): Promise<Reading> => {
-  try {
-    const text = await fetchFeed(url)
-    const { readTakenDates } = await import('@/gateways/calendar/iCalendar')
-    const today = dayIn(clock.now(), timeZone)
-    const ranges = readTakenDates(text, { today, horizon: addMonths(today, MONTHS_AHEAD), timeZone })
-    return withoutEchoes(ranges, [], today).length > MAX_PERIODS ? { failure: 'too_large' } : { ranges }
-  } catch (error) {
-    if (error instanceof FeedError) {
-      return { failure: error.failure }
-    }
-    throw error
-  }
-}
+// All owners share one reading thread, so each has one calendar in it at a time.
+const inTurn = defineTurns({ each: 1 })
+
+export const readFeed = (url: string, { _id, timeZone }: UserRecord) => inTurn(_id, () => {
+  const today = dayIn(clock.now(), timeZone)
+  return readCalendarAt(url, { today, horizon: addMonths(today, MONTHS_AHEAD), timeZone })
+})
 
 /** Makes a feed's reservations the given dates. They may overlap others, and they decline no request. True where a new one clashes with a rental. */
 const holdDates = async (tx: Tx, { _id: feedId, listingId }: CalendarFeedRecord, ranges: DateRange[], { timeZone }: UserRecord) => {

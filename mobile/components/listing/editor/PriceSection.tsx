@@ -44,6 +44,11 @@ export const PriceSection = memo(({ form }: PriceProps) => {
     form.setValue('period', chosen.period)
     form.setValue('billing', allowed.billing)
     form.setValue('rentDay', allowed.rentDay)
+    if (allowed.billing === 'upfront') {
+      // Their fields go, and could no longer show a fault.
+      form.setValue('lateFeeMinor', 0)
+      form.setValue('graceDays', 0)
+    }
   }
   const choosePeriod = (chosen: Period) => chosen !== period && charge({ period: chosen, billing: chosen === 'month' ? 'each_period' : 'upfront' })
   const offerLongStay = (offered: boolean) => form.setValue('longStay', offered ? { fromDays: USUAL_LONG_STAY[period], priceMinor: 0 } : null)

@@ -1,7 +1,7 @@
 import type { DateRange } from '../rental'
 
 /** In order, with those that overlap or touch joined. */
-const joinRanges = (ranges: DateRange[]) => {
+export const joinRanges = (ranges: DateRange[]) => {
   const joined: DateRange[] = []
   for (const { startDate, endDate } of [...ranges].sort((a, b) => Number(a.startDate > b.startDate) - Number(a.startDate < b.startDate))) {
     const last = joined.at(-1)

@@ -1,0 +1,4 @@
+import { serveThread } from '../thread'
+import { readTakenDates } from './iCalendar'
+
+serveThread(readTakenDates)
