@@ -60,3 +60,13 @@ test('the code on an invite’s page, pasted after an install, opens a private l
   await page.getByRole('button', { name: 'Request', exact: true }).click()
   await expect(page.getByRole('button', { name: 'Send request' })).toBeVisible()
 })
+
+test('the owner’s links screen shows who opens an invite as they do', async ({ stack, person }) => {
+  const [owner, guest] = await Promise.all([person('olga'), stack.signUp('gil')])
+  const { id } = await postListing(owner, { visibility: 'private' })
+  const { token } = await owner.api(inviteApi.createForListing, { params: { id } })
+  await owner.page.goto(`/app/listings/${id}/links`)
+  await expect(owner.page.getByText('Not opened yet')).toBeVisible()
+  await guest.api(inviteApi.claim, { params: { token } })
+  await expect(owner.page.getByText('Opened the invite')).toBeVisible()
+})
