@@ -51,13 +51,23 @@ describe('a mistake', () => {
     await ana.post(`/agreements/${loan.id}/sign`, { typedName: 'Ana Silva', accepted: true, termsVersion: 1 }).expect(200)
     await act(ana, loan, 'corrections', { principalMinor: 3000 })
     expect(await act(ben, loan, 'corrections/accept')).toMatchObject({ amountMinor: 3000, balanceMinor: 3000, termsVersion: 2 })
-    expect(await get(ana, `/agreements/${loan.id}`)).toMatchObject({ signatures: [], voidedVersions: [1], text: expect.stringContaining('$30.00') })
+    expect(await get(ana, `/agreements/${loan.id}`))
+      .toMatchObject({ signatures: [], voidedVersions: [1], text: expect.stringContaining('$30.00') })
+  })
+
+  test('that a borrower reported before leaving can still be answered', async () => {
+    const loan = await act(ben, await repayingLoan(ana, ben), 'installments/0/record', { amountMinor: 30000 })
+    await act(ana, loan, 'corrections', { paymentId: loan.payments[0].id, amountMinor: 100 })
+    await ana.delete('/users/me').expect(200)
+    await act(ben, loan, 'corrections/decline')
+    expect(await inbox(ben)).toEqual([])
   })
 
   test('on a loan completed before the borrower left is the lender’s alone to correct', async () => {
     const loan = await act(ben, await repayingLoan(ana, ben), 'installments/0/record', { amountMinor: 30000 })
     await ana.delete('/users/me').expect(200)
-    expect(await act(ben, loan, 'corrections', { paymentId: loan.payments[0].id, amountMinor: 0 })).toMatchObject({ state: 'repaying', balanceMinor: 30000 })
+    expect(await act(ben, loan, 'corrections', { paymentId: loan.payments[0].id, amountMinor: 0 }))
+      .toMatchObject({ state: 'repaying', balanceMinor: 30000 })
     expect((await history(ben, loan)).at(-1).type).toBe('corrected_alone')
   })
 })
@@ -77,7 +87,8 @@ test('a deleted borrower stays on the record by name, and the lender can close a
 test('a proposal shows what is left in the Inbox, and lapses with its first date', async () => {
   const loan = await act(ben, await repayingLoan(ana, ben), 'installments/0/record')
   const { proposal } = await act(ana, loan, 'propose', { firstDueDate: dayFromNow(2), installmentCount: 4, interval: 'week' })
-  expect([await inbox(ben), proposal.installments.map(({ owedMinor }) => owedMinor)]).toEqual([['review_terms 20000'], [0, 5000, 5000, 5000, 5000]])
+  expect([await inbox(ben), proposal.installments.map(({ owedMinor }) => owedMinor)])
+    .toEqual([['review_terms 20000'], [0, 5000, 5000, 5000, 5000]])
   await wait(3)
   expect((await read(ben, loan)).proposal).toBeUndefined()
   await wakeDeals()
@@ -128,7 +139,11 @@ test('twenty rows of the longest loans take under 15 KB', async () => {
 
 test('weak currencies take ordinary sums', async () => {
   expect((await requestLoan(ana, ben, { currency: 'IDR', amountMinor: 350_000_000 })).balanceMinor).toBe(350_000_000)
-  const { body } = await ana.post('/loans', { role: 'lender', shareLink: true, ...loanTerms({ currency: 'IDR', amountMinor: 1_000_000_001 }) })
+  const { body } = await ana.post('/loans', {
+    role: 'lender',
+    shareLink: true,
+    ...loanTerms({ currency: 'IDR', amountMinor: 1_000_000_001 }),
+  })
   expect(body.fields.amountMinor).toMatch(/10\s000\s000\sIDR/)
 })
 
@@ -154,7 +169,8 @@ describe('settling up', () => {
     expect(await refusal(ben.post(`${path(ana)}/settle-up`, { currency: 'USD' }))).toBe('409 wrong_state')
 
     const after = await settle(ben, ana, '/accept', { proposalId: proposal.id })
-    expect(after).toMatchObject({ currencies: [{ youOweMinor: 0, owedToYouMinor: 1000 }], setOffs: [{ id: proposal.id, amountMinor: 31000 }] })
+    expect(after)
+      .toMatchObject({ currencies: [{ youOweMinor: 0, owedToYouMinor: 1000 }], setOffs: [{ id: proposal.id, amountMinor: 31000 }] })
     expect([await balances(), await inbox(ben)]).toEqual([[0, 1000, 0], []])
     expect(await refusal(ana.post(`/loans/${car.id}/corrections`, { paymentId: proposal.id, amountMinor: 0 }))).toBe('409 wrong_state')
     expect((await read(ben, car)).actions).toEqual(['correct'])
@@ -180,7 +196,10 @@ describe('settling up', () => {
 
   test('and a rival payment never both count against one balance', async () => {
     await settle(ana, ben, '')
-    const rivals = [ben.post(`${path(ana)}/settle-up/accept`, { currency: 'USD' }), ana.post(`/loans/${tickets.id}/installments/0/record`, { amountMinor: 500 })]
+    const rivals = [
+      ben.post(`${path(ana)}/settle-up/accept`, { currency: 'USD' }),
+      ana.post(`/loans/${tickets.id}/installments/0/record`, { amountMinor: 500 }),
+    ]
     expect((await Promise.all(rivals)).map(({ status }) => status).sort()).toEqual([200, 409])
     expect((await read(ana, tickets)).overpaidMinor).toBe(0)
   })
@@ -195,7 +214,13 @@ describe('settling up', () => {
 test.each([[1, 0], [2, 120_000], [3, 40_000], [4, 0]])('in story %i, the loan, its history, PDF and CSV agree on every amount and name', async (seed, annualRatePpm) => {
   let state = seed
   const below = (count) => (state = state * 48271 % 2147483647) % count
-  let loan = await repayingLoan(ana, ben, { amountMinor: 123_400, installmentCount: 6, interval: 'week', startDate: dayFromNow(-25), annualRatePpm })
+  let loan = await repayingLoan(ana, ben, {
+    amountMinor: 123_400,
+    installmentCount: 6,
+    interval: 'week',
+    startDate: dayFromNow(-25),
+    annualRatePpm,
+  })
   const attempt = async (person, move, body) => {
     const { status, body: answer } = await person.post(`/loans/${loan.id}/${move}`, body)
     expect(status).toBeLessThan(500)
@@ -204,7 +229,10 @@ test.each([[1, 0], [2, 120_000], [3, 40_000], [4, 0]])('in story %i, the loan, i
   for (let step = 0; step < 24; step++) {
     const [row, amountMinor, paymentId] = [`installments/${below(loan.installments.length)}`, 1 + below(15000), loan.payments[below(9)]?.id]
     const moves = [
-      [[ana, `${row}/paid`, { amountMinor, shorten: step % 3 === 0 }], [ben, `${row}/confirm`, step % 2 ? { amountMinor: amountMinor >> 1 } : {}]],
+      [
+        [ana, `${row}/paid`, { amountMinor, shorten: step % 3 === 0 }],
+        [ben, `${row}/confirm`, step % 2 ? { amountMinor: amountMinor >> 1 } : {}],
+      ],
       [[ben, `${row}/record`, { amountMinor, paidOn: dayFromNow(-below(20)) }]],
       [[ben, `${row}/waive-fee`], [ben, 'forgive', { amountMinor: 1 + below(900) }]],
       [[ana, 'corrections', { paymentId, amountMinor }], [ben, `corrections/${step % 3 ? 'accept' : 'decline'}`]],
@@ -218,14 +246,17 @@ test.each([[1, 0], [2, 120_000], [3, 40_000], [4, 0]])('in story %i, the loan, i
   const rows = (await ana.get(`/loans/${loan.id}/statement?format=csv`)).text.split('\n').map((line) => line.split(','))
   const inCsv = (name) => rows.filter(([record]) => record === name).map(([, , number, amount]) => [number - 1, Math.round(amount * 100)])
   const onRows = (name) => loan.installments.filter((line) => line[name] > 0).map((line) => [line.index, line[name]])
-  expect(['installment', 'of_which_interest', 'late_fee', 'fee_waived'].map(inCsv)).toEqual(['amountMinor', 'interestMinor', 'feeMinor', 'waivedMinor'].map(onRows))
-  expect([inCsv('payment'), inCsv('balance')]).toEqual([loan.payments.map(({ index, amountMinor }) => [index, amountMinor]), [[-1, loan.balanceMinor]]])
+  expect(['installment', 'of_which_interest', 'late_fee', 'fee_waived'].map(inCsv))
+    .toEqual(['amountMinor', 'interestMinor', 'feeMinor', 'waivedMinor'].map(onRows))
+  expect([inCsv('payment'), inCsv('balance')])
+    .toEqual([loan.payments.map(({ index, amountMinor }) => [index, amountMinor]), [[-1, loan.balanceMinor]]])
   expect(inCsv('correction_declined')).toHaveLength(loan.disagreements.length)
 
   const events = await history(ana, loan)
   const inHistory = (types) => events.filter(({ type }) => types.includes(type)).map(({ data }) => [data.index, data.amountMinor])
   const entered = loan.payments.filter(({ id }) => !id.startsWith('rest'))
-  expect(inHistory(['payment_marked', 'payment_recorded'])).toEqual(entered.map((payment) => [payment.index, (payment.claimed ?? payment).amountMinor]))
+  expect(inHistory(['payment_marked', 'payment_recorded']))
+    .toEqual(entered.map((payment) => [payment.index, (payment.claimed ?? payment).amountMinor]))
   expect(inHistory(['fee_waived', 'part_forgiven'])).toEqual(loan.reliefs.map(({ index, amountMinor }) => [index, amountMinor]))
   expect(sumOf(loan.installments, (line) => line.forgivenMinor)).toBe(sumOf(inHistory(['part_forgiven']), ([, minor]) => minor))
 
@@ -233,7 +264,14 @@ test.each([[1, 0], [2, 120_000], [3, 40_000], [4, 0]])('in story %i, the loan, i
   const money = (minor) => formatMoney(minor, 'USD', 'en')
   expect(pdf).toContain(`Left to pay${money(loan.balanceMinor)}`)
   for (const { amountMinor, interestMinor, feeMinor, waivedMinor, paidMinor, forgivenMinor, owedMinor } of loan.installments) {
-    const cells = [amountMinor, annualRatePpm > 0 && interestMinor, feeMinor - waivedMinor, paidMinor, loan.forgivenMinor > 0 && forgivenMinor, owedMinor]
+    const cells = [
+      amountMinor,
+      annualRatePpm > 0 && interestMinor,
+      feeMinor - waivedMinor,
+      paidMinor,
+      loan.forgivenMinor > 0 && forgivenMinor,
+      owedMinor,
+    ]
     expect(pdf).toContain(cells.filter((minor) => minor !== false).map(money).join(''))
   }
 })

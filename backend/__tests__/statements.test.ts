@@ -16,7 +16,15 @@ beforeAll(async () => {
 test('the PDF has the parties, terms, schedule, payments and history', async () => {
   const { body } = await ben.get(`/loans/${loan.id}/statement`).expect(200).expect('Content-Type', 'application/pdf')
   const text = pdfText(body)
-  const parts = ['Анна Примерова', '王小明', title, 'Left to pay$265.00', '$100.00$5.00$40.00$65.00Overdue', '+cash$40.00Confirmed', 'late fee of $5.00 was added']
+  const parts = [
+    'Анна Примерова',
+    '王小明',
+    title,
+    'Left to pay$265.00',
+    '$100.00$5.00$40.00$65.00Overdue',
+    '+cash$40.00Confirmed',
+    'late fee of $5.00 was added',
+  ]
   parts.forEach((part) => expect(text).toContain(part))
 })
 
@@ -46,12 +54,16 @@ test('a closed loan has nothing due and nothing waiting', async () => {
   expect(declined).toContain(`balance,${dayFromNow(0)},,0.00,USD`)
 
   const marked = await act(ana, await repayingLoan(ana, ben), 'installments/0/paid')
-  expect(await csv(await act(ben, marked, 'installments/0/record', { amountMinor: 30000 }))).toContain(`payment,${dayFromNow(0)},1,100.00,USD,unanswered,`)
+  expect(await csv(await act(ben, marked, 'installments/0/record', { amountMinor: 30000 })))
+    .toContain(`payment,${dayFromNow(0)},1,100.00,USD,unanswered,`)
 })
 
 describe('a note that holds formulas', () => {
   const csvFor = async (query) => {
-    const noted = await act(ana, await repayingLoan(ana, await server.person('cara')), 'installments/0/paid', { amountMinor: 4050, note: 'x;=1+1;y,@A1' })
+    const noted = await act(ana, await repayingLoan(ana, await server.person('cara')), 'installments/0/paid', {
+      amountMinor: 4050,
+      note: 'x;=1+1;y,@A1',
+    })
     const { text } = await ana.get(`/loans/${noted.id}/statement?format=csv${query}`).expect(200)
     return text.split('\n').find((line) => line.startsWith('payment'))
   }

@@ -39,7 +39,8 @@ export const statement: Handler<typeof loanApi.statement> = async ({ user, param
 
 type Balances = typeof balanceApi
 
-export const balance: Handler<Balances['get']> = async ({ user, params }) => presentBalance(await readBalance(user._id, params.userId), user._id)
+export const balance: Handler<Balances['get']> = async ({ user, params }) =>
+  presentBalance(await readBalance(user._id, params.userId), user._id)
 
 export const proposeSettling: Handler<Balances['propose']> = async ({ tx, user, params: { userId: otherId }, body }) => {
   const saved = await proposeSettleUp(tx, { user, otherId, currency: body.currency }, body.reverses)

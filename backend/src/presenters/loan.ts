@@ -1,5 +1,15 @@
 import type { Balance, Loan, LoanRow, LoanTotals, Page } from '@slr/contract'
-import { dueTurns, entriesOf, isBeingCollected, isLoanPaused, loanMoves, loanTurns, mayNudge, totalBalances, type LoanFacts } from '@slr/rules'
+import {
+  dueTurns,
+  entriesOf,
+  isBeingCollected,
+  isLoanPaused,
+  loanMoves,
+  loanTurns,
+  mayNudge,
+  totalBalances,
+  type LoanFacts,
+} from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { UserRecord } from '@/models/User'
 import { otherParty } from '@/services/deal/findDeal'
@@ -56,7 +66,11 @@ export const presentLoan = async (stored: LoanDeal, viewerId: string, known?: Lo
     restraints: loan.restraints,
     paymentPaused: isLoanPaused(loan) || undefined,
     inviteId: loan.invite?.id,
-    invite: invite && { token: invite.token, url: linkUrl({ kind: 'invite', token: invite.token }), expiresAt: invite.expiresAt.toISOString() },
+    invite: invite && {
+      token: invite.token,
+      url: linkUrl({ kind: 'invite', token: invite.token }),
+      expiresAt: invite.expiresAt.toISOString(),
+    },
     agreementId: otherId && loan._id,
     createdAt: loan.createdAt.toISOString(),
     updatedAt: loan.updatedAt.toISOString(),
@@ -97,7 +111,8 @@ export const presentTotals = async (loans: BriefLoan[], viewerId: string): Promi
   const users = await recallUsers(balances.map(({ otherId }) => otherId))
   return {
     currencies: totalBalances(balances).map(({ group: _everyone, ...sums }) => sums),
-    people: totalBalances(balances, ({ otherId }) => otherId).map(({ group, ...sums }) => ({ ...sums, person: partyProfileIn(users, group) })),
+    people: totalBalances(balances, ({ otherId }) => otherId)
+      .map(({ group, ...sums }) => ({ ...sums, person: partyProfileIn(users, group) })),
   }
 }
 

@@ -17,7 +17,8 @@ export const ledgerRows = (deal: StatedDeal): CsvRow[] => {
   const amounts: CsvRow[] = [
     ...installments.map((line) =>
       ({ record: 'installment', date: line.dueDate, index: line.index, minor: line.amountMinor, status: shownStatus(deal, line) })),
-    ...installments.map(({ dueDate, index, interestMinor }) => ({ record: 'of_which_interest', date: dueDate, index, minor: interestMinor })),
+    ...installments.map(({ dueDate, index, interestMinor }) =>
+      ({ record: 'of_which_interest', date: dueDate, index, minor: interestMinor })),
     ...installments.map(({ feeAddedOn, index, feeMinor }) => ({ record: 'late_fee', date: feeAddedOn, index, minor: feeMinor })),
     ...installments.map(({ index, waivedMinor }) => ({ record: 'fee_waived', index, minor: waivedMinor })),
     ...payments.flatMap((payment) => {

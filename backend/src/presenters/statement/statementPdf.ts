@@ -40,9 +40,18 @@ const schedule = (statement: Statement): PdfBlock[] => {
   const onRight = [...amounts.map(([title]) => title), t('status')].map((title) => ({ title, weight: 4, align: 'right' as const }))
   return [{ type: 'heading', text: term('installments') }, {
     type: 'table',
-    columns: [nameOf ? { title: t('details'), weight: 6 } : { title: t('number'), weight: 1.5 }, { title: term('dueDate'), weight: 4 }, ...onRight],
+    columns: [
+      nameOf ? { title: t('details'), weight: 6 } : { title: t('number'), weight: 1.5 },
+      { title: term('dueDate'), weight: 4 },
+      ...onRight,
+    ],
     rows: deal.installments.map((line) =>
-      [nameOf?.(line) ?? String(line.index + 1), day(line.dueDate), ...amounts.map(([, amount]) => money(amount(line))), term(shownStatus(deal, line))]),
+      [
+        nameOf?.(line) ?? String(line.index + 1),
+        day(line.dueDate),
+        ...amounts.map(([, amount]) => money(amount(line))),
+        term(shownStatus(deal, line)),
+      ]),
   }]
 }
 
@@ -84,7 +93,9 @@ const disagreements = (statement: Statement): PdfBlock[] => {
     const payment = statement.deal.payments.find(({ id }) => id === paymentId)
     const values = { party: t(by), amount: money(principalMinor ?? amountMinor), date: day(paidOn) }
     const subject = payment ? t('thePayment', { amount: money(payment.amountMinor), date: day(payment.paidOn) }) : t('theRelief')
-    const claim = principalMinor === undefined ? t(amountMinor > 0 ? 'saysWas' : 'saysNever', { ...values, subject }) : t('saysLent', values)
+    const claim = principalMinor === undefined
+      ? t(amountMinor > 0 ? 'saysWas' : 'saysNever', { ...values, subject })
+      : t('saysLent', values)
     return { day: declinedOn, text: [claim, note, t('notAgreed'), answer].filter(Boolean).join('\n') }
   })
   return lines.length > 0 ? dated(statement, t('disagreements'), lines) : []

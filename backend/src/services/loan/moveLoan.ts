@@ -24,7 +24,12 @@ interface Move<Action extends LoanAction> {
 /** Deleting an account visits only open deals, and a completed loan can still be corrected. */
 export const withDeparture = (loan: LoanDeal, users: Map<string, UserRecord>) => {
   const gone = loan.open || loan.departed ? undefined : loan.parties.map((id) => users.get(id)).find((user) => user?.deletedAt)
-  return gone?.deletedAt ? leaveLoan(loan, roleIn(loan, gone._id), dayIn(gone.deletedAt, loan.timeZone)) : loan
+  if (!gone?.deletedAt) {
+    return loan
+  }
+  // What the stored loan has put in an Inbox must still be there to answer.
+  const { correction, settleUp } = loan
+  return { ...leaveLoan(loan, roleIn(loan, gone._id), dayIn(gone.deletedAt, loan.timeZone)), correction, settleUp }
 }
 
 /** Makes one move for a party, and adds its one line to the history. */
@@ -35,7 +40,16 @@ export const moveLoan = async <Action extends LoanAction>(tx: Tx, user: UserReco
   const payTo = await payLinesShown(tx, before, user._id, payToId)
   const actor = { role: roleIn(before, user._id), suspended: Boolean(user.suspendedAt) }
   const current = before.open ? before : withDeparture(before, await recallUsers(before.parties))
-  const { event, ...facts } = makeLoanMove(current, { action, index, body, files, payTo, ...actor, ...momentIn(before, tx.now), newId: newId() })
+  const { event, ...facts } = makeLoanMove(current, {
+    action,
+    index,
+    body,
+    files,
+    payTo,
+    ...actor,
+    ...momentIn(before, tx.now),
+    newId: newId(),
+  })
   if (action === 'approve') {
     await requireDealRoom(tx, user)
   }

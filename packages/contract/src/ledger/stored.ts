@@ -19,7 +19,8 @@ export const chargeSchema = z.object({
   interestMinor: z.int().optional(),
   earnsFrom: day.optional().describe('Its interest is earned from this day to its due date'),
   baseMinor: z.int().optional().describe('The principal that earns it'),
-  periods: z.object({ count: z.int(), over: z.int() }).optional().describe('How many periods those days make, as a fraction; one if absent'),
+  periods: z.object({ count: z.int(), over: z.int() }).optional()
+    .describe('How many periods those days make, as a fraction; one if absent'),
   carriedMinor: z.int().optional().describe('The part of its interest that was earned before earnsFrom'),
 }).meta({ id: 'Charge' })
 export type Charge = z.infer<typeof chargeSchema>

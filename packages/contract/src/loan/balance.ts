@@ -26,7 +26,13 @@ const write = { method: 'post', access: 'account', response: balanceSchema } as 
 const answer = { ...write, body: z.object({ currency: currencySchema, proposalId: idSchema.optional() }) }
 
 export const balanceApi = {
-  get: endpoint({ method: 'get', path, access: 'account', summary: 'Read what stands between you and one person', response: balanceSchema }),
+  get: endpoint({
+    method: 'get',
+    path,
+    access: 'account',
+    summary: 'Read what stands between you and one person',
+    response: balanceSchema,
+  }),
   propose: endpoint({
     ...write,
     path: `${path}/settle-up`,

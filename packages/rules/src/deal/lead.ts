@@ -23,5 +23,9 @@ export const leadOf = <Action extends string, Subject extends string>(
 ) => {
   const isOpen = (action?: Action) => action !== undefined && actions.includes(action)
   const row = rows.find(({ turn, primary, secondary }) => (turn ? turns.includes(turn) : isOpen(primary) || secondary?.some(isOpen)))
-  return { subject: row?.subject, primary: isOpen(row?.primary) ? row?.primary : undefined, secondary: row?.secondary?.filter(isOpen) ?? [] }
+  return {
+    subject: row?.subject,
+    primary: isOpen(row?.primary) ? row?.primary : undefined,
+    secondary: row?.secondary?.filter(isOpen) ?? [],
+  }
 }

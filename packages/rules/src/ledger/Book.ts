@@ -1,6 +1,17 @@
 import type { Charge, Rate } from '@slr/contract'
 import { daysBetween } from '../calendar'
-import { addPart, amountLeft, feeLeft, interestLeft, openAccount, owedOn, principalLeft, totalOf, unearnedOn, type Account } from './account'
+import {
+  addPart,
+  amountLeft,
+  feeLeft,
+  interestLeft,
+  openAccount,
+  owedOn,
+  principalLeft,
+  totalOf,
+  unearnedOn,
+  type Account,
+} from './account'
 import type { Credit } from './credits'
 import { compareDays, dueOn, NEVER, sumOf, type FeeTerms } from './entries'
 import { earnedInAll } from './interest'
@@ -172,7 +183,8 @@ export class Book {
       }
     }
     const coverDueBy = (dueBy: string) => {
-      for (let at = this.firstOpen, account = this.accounts[at]; account && left > 0 && account.dueDate <= dueBy; account = this.accounts[++at]) {
+      const { accounts } = this
+      for (let at = this.firstOpen, account = accounts[at]; account && left > 0 && account.dueDate <= dueBy; account = accounts[++at]) {
         cover(account)
         this.firstOpen += Number(at === this.firstOpen && amountLeft(account) === 0)
       }

@@ -71,7 +71,11 @@ export const correctionEffects: Effects<'correct' | 'accept-correction' | 'decli
 
   'decline-correction': (ledger, standing, { body }) => {
     const { charges: _planned, ...correction } = correctionNamed(ledger, body.correctionId)
-    return { ledger: { ...ledger, correction: undefined }, facts: [{ type: 'disagreed', correction, note: body.note }], data: balanceLeft(standing) }
+    return {
+      ledger: { ...ledger, correction: undefined },
+      facts: [{ type: 'disagreed', correction, note: body.note }],
+      data: balanceLeft(standing),
+    }
   },
 
   'withdraw-correction': (ledger, _, { body }) => {

@@ -27,7 +27,9 @@ const factsOf = (ledger: Ledger, { paymentId, reliefId, amountMinor, paidOn, pri
       : { type: 'adjusted', amountMinor: principalMinor - principalOf(ledger) }]
   }
   const credit = creditsOf(ledger).find(({ id }) => id === (paymentId ?? reliefId))
-  return credit ? [{ type: 'corrected', id: credit.id, amountMinor: amountMinor ?? credit.amountMinor, paidOn: paidOn ?? credit.paidOn }] : []
+  return credit
+    ? [{ type: 'corrected', id: credit.id, amountMinor: amountMinor ?? credit.amountMinor, paidOn: paidOn ?? credit.paidOn }]
+    : []
 }
 
 /** The ledger with a correction in force. */

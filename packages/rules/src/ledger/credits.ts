@@ -16,7 +16,8 @@ export interface Credit extends Omit<Payment, 'parts'> {
 
 type Entry<Type> = Extract<LedgerEntry, { type: Type }>
 
-export const confirmedPart = ({ status, amountMinor }: Pick<Payment, 'status' | 'amountMinor'>) => (status === 'confirmed' ? amountMinor : 0)
+export const confirmedPart = ({ status, amountMinor }: Pick<Payment, 'status' | 'amountMinor'>) =>
+  (status === 'confirmed' ? amountMinor : 0)
 
 const amend = (credit: Credit, amountMinor: number, paidOn: string) => {
   const first = credit.claimed ?? { amountMinor: credit.amountMinor, paidOn: credit.paidOn }

@@ -9,7 +9,8 @@ const MAX_SHORTENINGS = 400
 /** Sorts after every real day. */
 export const NEVER = '9999-12-31'
 
-export const sumOf = <Item>(items: readonly Item[], amount: (item: Item) => number) => items.reduce((total, item) => total + amount(item), 0)
+export const sumOf = <Item>(items: readonly Item[], amount: (item: Item) => number) =>
+  items.reduce((total, item) => total + amount(item), 0)
 
 export const compareDays = (a: string, b: string) => Number(a > b) - Number(a < b)
 

@@ -13,7 +13,8 @@ const isReal = ({ amountMinor }: AmountLine) => amountMinor !== 0
 
 const inOrder = (lines: AmountLine[]) => lines.sort((a, b) => compareDays(a.day ?? '', b.day ?? ''))
 
-const explain = ({ installments, payments }: LedgerStanding, first: AmountLine, interestMinor: number, covers: (index: number) => boolean) => {
+const explain = ({ installments, payments }: LedgerStanding, first: AmountLine, interestMinor: number, onlyIndex?: number) => {
+  const covers = (index: number) => index === (onlyIndex ?? index)
   const covered = installments.filter(({ index }) => covers(index))
   const fees = covered.map(({ feeMinor, feeAddedOn }): AmountLine => ({ kind: 'fee', amountMinor: feeMinor, day: feeAddedOn }))
   const paid = payments.filter(({ status }) => status === 'confirmed').map(({ parts, paidOn }): AmountLine =>
@@ -30,13 +31,13 @@ const explain = ({ installments, payments }: LedgerStanding, first: AmountLine, 
 /** The lines that add up to an installment's `owedMinor`. */
 export const explainInstallment = (standing: LedgerStanding, index: number) => {
   const { amountMinor = 0, interestMinor = 0, dueDate } = standing.installments[index] ?? {}
-  return explain(standing, { kind: 'due', amountMinor: amountMinor - interestMinor, day: dueDate }, interestMinor, (other) => other === index)
+  return explain(standing, { kind: 'due', amountMinor: amountMinor - interestMinor, day: dueDate }, interestMinor, index)
 }
 
 /** The lines that add up to the balance. */
 export const explainBalance = (standing: LedgerStanding) => {
   const amountMinor = sumOf(standing.installments, (line) => line.amountMinor - line.interestMinor)
-  return explain(standing, { kind: 'principal', amountMinor }, standing.interestMinor, () => true)
+  return explain(standing, { kind: 'principal', amountMinor }, standing.interestMinor)
 }
 
 /** What would have settled an installment on an earlier day: a fee added since then is left out, unless it alone is owed. */

@@ -67,7 +67,11 @@ const paymentsMeant = (standing: LedgerStanding, { action, index, body, now }: L
   const marked = standing.payments.filter((payment) => payment.status === 'marked' && isAnswerable(payment))
   const choices = body.paymentId
     ? [standing.payments.filter(({ id }) => id === body.paymentId)]
-    : [marked.filter(isOwn), marked.filter(({ parts }) => parts.some((part) => part.index === index)), standing.payments.filter(isOwn).slice(-1)]
+    : [
+        marked.filter(isOwn),
+        marked.filter(({ parts }) => parts.some((part) => part.index === index)),
+        standing.payments.filter(isOwn).slice(-1),
+      ]
   const [first, ...others] = choices.find((payments) => payments.length > 0) ?? []
   if (!first || !isAnswerable(first)) {
     throw new Refusal('wrong_state', action === 'void' && first?.status === 'confirmed' ? 'undo_too_late' : 'loan_nothing_marked')
@@ -124,7 +128,9 @@ export const paymentEffects: Effects<Answer | 'paid' | 'record' | 'waive-fee' | 
 
   void: (_, standing, move) => {
     const payments = paymentsMeant(standing, move)
-    return payments[0].source === 'marked' ? { ...answer(payments, 'marked', move), event: 'payment_undone' } : answer(payments, 'withdrawn', move)
+    return payments[0].source === 'marked'
+      ? { ...answer(payments, 'marked', move), event: 'payment_undone' }
+      : answer(payments, 'withdrawn', move)
   },
 
   'waive-fee': (_, standing, move) => {
@@ -132,7 +138,11 @@ export const paymentEffects: Effects<Answer | 'paid' | 'record' | 'waive-fee' | 
     if (amountMinor === 0) {
       throw new Refusal('wrong_state', 'loan_no_fee')
     }
-    return { facts: [{ type: 'relieved', id: move.newId, kind: 'waiver', index, amountMinor }], undoable: true, data: { index, amountMinor } }
+    return {
+      facts: [{ type: 'relieved', id: move.newId, kind: 'waiver', index, amountMinor }],
+      undoable: true,
+      data: { index, amountMinor },
+    }
   },
 
   forgive: (ledger, { balanceMinor }, { body, newId }) => {

@@ -47,13 +47,11 @@ const describeInstallment = (ledger: Ledger, account: Account, { hoped, asOf }: 
 const describePayments = ({ credits, settled, hoped }: Played) => {
   const described = new Map<Credit, Payment>()
   for (const credit of credits) {
-    const { kind, id, amountMinor, paidOn, markedOn, claimed, source, status, shorten, note, reason, disputed, undoUntil, payTo, files } = credit
+    const { kind, position: _position, answered: _answered, relied: _relied, ...payment } = credit
     // One whose charge has been dropped is listed under the first.
     const index = credit.index === undefined || settled.byId.has(credit.index) ? credit.index : 0
     if (kind === 'payment') {
-      described.set(credit, {
-        id, index, amountMinor, paidOn, markedOn, claimed, source, status, shorten, note, reason, disputed, undoUntil, payTo, files, parts: [],
-      })
+      described.set(credit, { ...payment, index, parts: [] })
     }
   }
   const addParts = ({ accounts }: Book, status: Payment['status']) => accounts.forEach(({ charge, parts }) => {
@@ -91,7 +89,8 @@ const describeCorrection = (ledger: Ledger, today: string, beforeMinor: number) 
 export const unmarkedOn = ({ owedMinor, markedMinor }: Installment) => owedMinor - markedMinor
 
 /** The most that can be marked today. */
-export const payableNow = ({ balanceMinor, markedMinor }: Pick<LedgerStanding, 'balanceMinor' | 'markedMinor'>) => balanceMinor - markedMinor
+export const payableNow = ({ balanceMinor, markedMinor }: Pick<LedgerStanding, 'balanceMinor' | 'markedMinor'>) =>
+  balanceMinor - markedMinor
 
 /** All that is due by today and not marked, fees included. */
 export const dueNow = (standing: LedgerStanding) =>

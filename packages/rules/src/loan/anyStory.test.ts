@@ -12,8 +12,8 @@ const totalOf = (part) => part.principalMinor + part.interestMinor + part.feeMin
 const isSound = (standing) => (row, position) => row.index === position
   && [row.amountMinor - row.interestMinor, row.interestMinor, row.paidMinor, row.markedMinor, row.owedMinor - row.markedMinor]
     .every((minor) => Number.isInteger(minor) && minor >= 0)
-  && row.amountMinor + row.feeMinor === row.waivedMinor + row.paidMinor + row.forgivenMinor + row.owedMinor
-  && sumOf(explainInstallment(standing, row.index), (line) => line.amountMinor) === row.owedMinor
+    && row.amountMinor + row.feeMinor === row.waivedMinor + row.paidMinor + row.forgivenMinor + row.owedMinor
+    && sumOf(explainInstallment(standing, row.index), (line) => line.amountMinor) === row.owedMinor
 
 test('the parts add up: paid + forgiven + left = principal + interest + fees', () => {
   const seen = forAnyStory(({ after: { loan, standing } }) => {
@@ -49,7 +49,8 @@ test('the ledger only grows, and each move does to the balance what it said', ()
   forAnyStory(({ action, before, after }) => {
     const [was, is] = [before.standing, after.standing]
     if (action !== 'edit') {
-      expect([after.loan.charges, after.loan.entries.slice(0, before.loan.entries.length)]).toEqual([before.loan.charges, before.loan.entries])
+      expect([after.loan.charges, after.loan.entries.slice(0, before.loan.entries.length)])
+        .toEqual([before.loan.charges, before.loan.entries])
     }
     if (action === 'accept-terms') {
       expect([is.balanceMinor, feesCharged(is)]).toEqual([was.balanceMinor + (before.loan.proposal.extraMinor ?? 0), feesCharged(was)])
@@ -99,7 +100,8 @@ test('a list row says what the whole loan does, on every day for which it is kep
 
 test('no state is a dead end, and paying the balance always completes a loan', () => {
   forAnyStory(({ after, today, now }) => {
-    const make = (facts, role, action, body = {}, index = 0) => makeLoanMove(facts.loan, { role, action, body, index, today, now, newId: 'last' })
+    const make = (facts, role, action, body = {}, index = 0) =>
+      makeLoanMove(facts.loan, { role, action, body, index, today, now, newId: 'last' })
     if (!hasLoanBalance(after.loan.state)) {
       expect(isLoanClosed(after.loan.state) || loanMoves.turns(after).length > 0).toBe(true)
       return
@@ -126,18 +128,23 @@ test('a corrected loan equals one in which the mistake never happened', () => {
   fc.assert(fc.property(anyTerms, anySteps, fc.nat(), fc.constantFrom(0, 0.1, 1.5), fc.nat(15), (terms, steps, target, factor, earlier) => {
     const { loan, standing, ledger, now } = play(terms, steps, undefined, withoutNewTerms)
     const plain = confirmed(standing).filter(({ claimed, source, id }) => !claimed && source !== 'prior' && !id.startsWith('rest'))
-    const wrong = plain.filter(({ id }) => !loan.entries.some((entry) => entry.type === 'answered' && entry.id === id && entry.amountMinor))[target % plain.length]
+    const wrong = plain.filter(({ id }) =>
+      !loan.entries.some((entry) => entry.type === 'answered' && entry.id === id && entry.amountMinor))[target % plain.length]
     if (!wrong) {
       return
     }
-    const right = { amountMinor: Math.ceil(wrong.amountMinor * factor), paidOn: [addDays(wrong.paidOn, -earlier), ledger.firstDay].sort()[1] }
+    const right = {
+      amountMinor: Math.ceil(wrong.amountMinor * factor),
+      paidOn: [addDays(wrong.paidOn, -earlier), ledger.firstDay].sort()[1],
+    }
     fc.pre(right.amountMinor !== wrong.amountMinor)
     const move = { today: standing.today, now, newId: 'correction' }
     const proposed = makeLoanMove(loan, { ...move, role: 'borrower', action: 'correct', body: { paymentId: wrong.id, ...right } })
     const corrected = makeLoanMove(proposed.loan, { ...move, role: 'lender', action: 'accept-correction', body: {} })
 
     const entries = loan.entries.map((entry) => (entry.type === 'paid' && entry.id === wrong.id ? { ...entry, ...right } : entry))
-    const figures = ({ installments, balanceMinor, paidMinor, overpaidMinor, next }) => ({ installments, balanceMinor, paidMinor, overpaidMinor, next })
+    const figures = ({ installments, balanceMinor, paidMinor, overpaidMinor, next }) =>
+      ({ installments, balanceMinor, paidMinor, overpaidMinor, next })
     const day = addDays(standing.today, 40)
     expect(figures(loanStanding(corrected.loan, day))).toEqual(figures(loanStanding({ ...loan, entries }, day)))
     compared++

@@ -6,6 +6,7 @@ import { formatMoney } from '../money'
 import { isLoanAbandoned, isLoanClosed } from './record'
 
 type Line = [label: string, value: string]
+type Charged = Pick<Loan, 'state' | 'installments' | 'currency'>
 
 /** An installment's status as people are told it: what was forgiven was never confirmed as paid, and what was never lent is not due. */
 export const shownStatus = ({ state }: Pick<Loan, 'state'>, { status, amountMinor, feeMinor, forgivenMinor }: Installment) => {
@@ -20,7 +21,7 @@ export const shownPaymentStatus = ({ state }: Pick<Loan, 'state'>, { status }: P
   (status === 'marked' && isLoanClosed(state) ? 'unanswered' : status)
 
 /** The history's lines for late fees. Time alone adds a fee, and a confirmation can take it away, so none is stored. */
-export const describeFees = ({ state, installments, currency }: Pick<Loan, 'state' | 'installments' | 'currency'>, language: Language, locale: string) =>
+export const describeFees = ({ state, installments, currency }: Charged, language: Language, locale: string) =>
   (state === 'pending' ? [] : installments).flatMap(({ feeAddedOn: day, feeMinor, index }) =>
     (day ? [{ day, text: loanTexts(language, 'feeAdded', { amount: formatMoney(feeMinor, currency, locale), number: index + 1 }) }] : []))
 
@@ -91,5 +92,6 @@ const describeOffer = (terms: LoanTerms, language: Language, locale: string): Li
 export const offerChanges = (loan: Loan, language: Language, locale: string) => {
   const earlier = loan.earlierTerms && loan.state === 'pending' ? describeOffer(loan.earlierTerms, language, locale) : []
   const now = describeOffer(loan, language, locale)
-  return earlier.map(([label, before], n) => ({ label, before, after: now[n]?.[1] ?? before })).filter(({ before, after }) => before !== after)
+  return earlier.map(([label, before], n) => ({ label, before, after: now[n]?.[1] ?? before }))
+    .filter(({ before, after }) => before !== after)
 }

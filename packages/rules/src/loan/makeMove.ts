@@ -28,7 +28,8 @@ import { beganOutside, hasLoanBalance, isLoanClosed, ledgerOfLoan, type LoanReco
 import { planRevision } from './revision'
 
 /** One party's move, with all that the rules cannot find out for themselves. */
-export interface LoanMove<Action extends LoanAction = LoanAction> extends Pick<LedgerMove, 'index' | 'files' | 'payTo' | 'today' | 'now' | 'newId'> {
+export interface LoanMove<Action extends LoanAction = LoanAction>
+  extends Pick<LedgerMove, 'index' | 'files' | 'payTo' | 'today' | 'now' | 'newId'> {
   action: Action
   role: LoanRole
   body: LoanMoveBody<Action>
@@ -73,7 +74,10 @@ const dropProposal: Effect<'decline-terms' | 'withdraw-terms'> = (facts, { body 
 }
 
 const onFunds = ({ loan }: LoanFacts, { files, today }: Pick<LoanMove, 'files' | 'today'>, changes: Partial<LoanRecord>): Outcome =>
-  ({ changes: { ...changes, entries: appendEntries(loan, attachedFacts(files), today).entries }, data: { amountMinor: loan.terms.amountMinor } })
+  ({
+    changes: { ...changes, entries: appendEntries(loan, attachedFacts(files), today).entries },
+    data: { amountMinor: loan.terms.amountMinor },
+  })
 
 const effects: { [Action in OwnAction]: Effect<Action> } = {
   edit: ({ loan }, { body, today }) => {
@@ -159,7 +163,10 @@ export const makeLoanMove = <Action extends LoanAction>(loan: LoanRecord, move: 
     : (effects[action as OwnAction] as Effect<LoanAction>)(before, move)
   const after = settleLoan(loan, cancelIfStranded({ ...loan, state: row.to ?? loan.state, ...changes }), today, now, known)
   const proofIds = files?.length ? files.map(({ id }) => id) : undefined
-  return { ...after, event: { type: event, data: defined({ ...data, currency: after.loan.terms.currency, note: note || undefined, proofIds }) } }
+  return {
+    ...after,
+    event: { type: event, data: defined({ ...data, currency: after.loan.terms.currency, note: note || undefined, proofIds }) },
+  }
 }
 
 /** The standing before and after a correction, of the sum lent too. */

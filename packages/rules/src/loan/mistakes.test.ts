@@ -27,7 +27,8 @@ describe('the day paid', () => {
   test('can complete a loan with less than is shown, and the preview says so', () => {
     const ledger = ledgerOfLoan(story({ amountMinor: 10000, installmentCount: 1 }).funded().loan)
     const body = { amountMinor: 10000, paidOn: '2027-03-04' }
-    expect(previewLedgerMove(ledger, { action: 'record', index: 0, body }, '2027-03-08')).toMatchObject({ before: { balanceMinor: 10500 }, completes: true })
+    expect(previewLedgerMove(ledger, { action: 'record', index: 0, body }, '2027-03-08'))
+      .toMatchObject({ before: { balanceMinor: 10500 }, completes: true })
   })
 })
 
@@ -56,15 +57,19 @@ describe('confirming what really arrived', () => {
   })
 
   test('on a later day lets the fee fall', () => {
-    const loan = story().funded().borrower('2027-03-05', 'paid', { index: 0 }).lender('2027-03-09', 'confirm', { index: 0, paidOn: '2027-03-08' })
+    const loan = story().funded().borrower('2027-03-05', 'paid', { index: 0 })
+      .lender('2027-03-09', 'confirm', { index: 0, paidOn: '2027-03-08' })
     expect(loan.rows('2027-03-09')[0]).toBe('overdue 500')
   })
 })
 
 test('"Not received" leads the borrower’s screen until they pay again', () => {
-  const loan = story().funded().borrower('2027-02-10', 'paid', { index: 0 }).lender('2027-02-11', 'not-received', { index: 0, note: 'Nothing yet' })
-  const lead = (viewerRole) => loanLead({ viewerRole, actions: loan.actions('2027-02-11', viewerRole), turns: loanTurns(loan.facts('2027-02-11')) })
-  expect([lead('borrower'), loan.on('2027-02-11').payments[0].reason]).toEqual([{ subject: 'dispute', primary: 'paid', secondary: [] }, 'Nothing yet'])
+  const loan = story().funded().borrower('2027-02-10', 'paid', { index: 0 })
+    .lender('2027-02-11', 'not-received', { index: 0, note: 'Nothing yet' })
+  const lead = (viewerRole) =>
+    loanLead({ viewerRole, actions: loan.actions('2027-02-11', viewerRole), turns: loanTurns(loan.facts('2027-02-11')) })
+  expect([lead('borrower'), loan.on('2027-02-11').payments[0].reason])
+    .toEqual([{ subject: 'dispute', primary: 'paid', secondary: [] }, 'Nothing yet'])
   expect(loan.borrower('2027-02-12', 'paid', { index: 0 }).waits('2027-02-12')).toEqual(['lender confirm_payment'])
 })
 
@@ -72,7 +77,8 @@ describe('undoing', () => {
   test('lasts 24 hours, and reopens a loan that the slip completed', () => {
     const repaid = () => story().funded().repaid('2027-02-10T15:00', { index: 0, amountMinor: 30000 })
     const undone = repaid().lender('2027-02-11T14:59', 'void', { index: 0 })
-    expect([undone.loan.state, undone.event.type, undone.waits('2027-02-11')]).toEqual(['repaying', 'payment_undone', ['lender confirm_payment']])
+    expect([undone.loan.state, undone.event.type, undone.waits('2027-02-11')])
+      .toEqual(['repaying', 'payment_undone', ['lender confirm_payment']])
     expect(problemOf(() => repaid().lender('2027-02-11T15:00', 'void', { index: 0 }))).toBe('undo_too_late')
   })
 
@@ -135,14 +141,16 @@ describe('a correction', () => {
   })
 
   test('of the sum lent keeps an installment that a payment names', () => {
-    const loan = story({ installmentCount: undefined, installmentMinor: 10000 }).funded().repaid('2027-02-10', { index: 2, amountMinor: 1000 })
+    const loan = story({ installmentCount: undefined, installmentMinor: 10000 }).funded()
+      .repaid('2027-02-10', { index: 2, amountMinor: 1000 })
     expect(loan.corrected('2027-02-11', { principalMinor: 15000 }).on('2027-02-11'))
       .toMatchObject({ installments: [{ owedMinor: 9000 }, { owedMinor: 5000 }, { amountMinor: 0 }], payments: [{ index: 2 }] })
   })
 
   test('of the sum lent makes the schedule again, unless terms were agreed since', () => {
     const plain = story().funded().repaid('2027-02-10', { index: 0 }).corrected('2027-02-11', { principalMinor: 36000 })
-    expect([plain.column('2027-02-11', 'owedMinor'), plain.loan.terms.amountMinor, plain.loan.termsVersion]).toEqual([[2000, 12000, 12000], 36000, 2])
+    expect([plain.column('2027-02-11', 'owedMinor'), plain.loan.terms.amountMinor, plain.loan.termsVersion])
+      .toEqual([[2000, 12000, 12000], 36000, 2])
     const revised = story().funded().revised('2027-02-10', { graceDays: 5 }).corrected('2027-02-11', { principalMinor: 36000 })
     expect(revised.column('2027-02-11', 'owedMinor')).toEqual([10000, 10000, 16000])
   })
@@ -152,7 +160,8 @@ describe('forgiving', () => {
   test('leaves the paid parts, and rows that add up to what was forgiven', () => {
     const loan = story({ lateFeeMinor: 0 }).funded().repaid('2027-02-10', { index: 0, amountMinor: 4000 })
       .repaid('2027-02-10', { index: 1, amountMinor: 4000 }).lender('2027-02-11', 'forgive')
-    expect([loan.column('2027-02-11', 'paidMinor'), loan.column('2027-02-11', 'forgivenMinor')]).toEqual([[4000, 4000, 0], [6000, 6000, 10000]])
+    expect([loan.column('2027-02-11', 'paidMinor'), loan.column('2027-02-11', 'forgivenMinor')])
+      .toEqual([[4000, 4000, 0], [6000, 6000, 10000]])
     expect(explainInstallment(loan.on('2027-02-11'), 0).map(({ amountMinor }) => amountMinor)).toEqual([10000, -4000, -6000])
   })
 
@@ -162,7 +171,8 @@ describe('forgiving', () => {
   })
 
   test('waits until every mark is answered', () => {
-    expect(problemOf(() => story().funded().borrower('2027-02-10', 'paid', { index: 0 }).lender('2027-02-10', 'forgive'))).toBe('loan_marks_open')
+    expect(problemOf(() => story().funded().borrower('2027-02-10', 'paid', { index: 0 }).lender('2027-02-10', 'forgive')))
+      .toBe('loan_marks_open')
   })
 })
 
@@ -182,7 +192,8 @@ describe('new terms', () => {
 
   test.each([{}, { graceDays: 2 }, { firstDueDate: '2027-03-03', installmentCount: 3, interval: 'month' }])('%j change nothing, and are refused', (revision) => {
     for (const annualRatePpm of [0, 40_000]) {
-      expect(problemOf(() => story({ annualRatePpm }).funded().borrower('2027-02-10', 'propose', revision))).toBe('loan_terms_unchanged at firstDueDate')
+      expect(problemOf(() => story({ annualRatePpm }).funded().borrower('2027-02-10', 'propose', revision)))
+        .toBe('loan_terms_unchanged at firstDueDate')
     }
   })
 
@@ -195,7 +206,8 @@ describe('new terms', () => {
 
   test('lapse once their first date has passed', () => {
     const loan = story().funded().borrower('2027-02-10', 'propose', { firstDueDate: '2027-02-12' })
-    expect([loan.waits('2027-02-12'), loan.wakeDay('2027-02-10'), loan.waits('2027-02-13')]).toEqual([['lender review_terms'], '2027-02-13', []])
+    expect([loan.waits('2027-02-12'), loan.wakeDay('2027-02-10'), loan.waits('2027-02-13')])
+      .toEqual([['lender review_terms'], '2027-02-13', []])
     expect(problemOf(() => loan.lender('2027-02-13', 'accept-terms'))).toBe('loan_proposal_gone')
     expect(loan.actions('2027-02-13', 'borrower')).toContain('propose')
   })
@@ -230,7 +242,8 @@ describe('once the other party has left', () => {
   test('a borrower can close the loan as their own statement, which cancels no debt', () => {
     const loan = left(story({ annualRatePpm: 120_000 }).funded(), 'lender')
     expect(loan.actions('2027-02-05', 'borrower')).toEqual(['paid', 'attach', 'close'])
-    expect([loan.borrower('2027-02-05', 'close').loan.state, sumOf(loan.on('2030-01-01').installments, (row) => row.owedMinor)]).toEqual(['completed', 30011])
+    expect([loan.borrower('2027-02-05', 'close').loan.state, sumOf(loan.on('2030-01-01').installments, (row) => row.owedMinor)])
+      .toEqual(['completed', 30011])
     expect(loan.borrower('2027-02-05', 'reopen').loan.state).toBe('repaying')
   })
 })

@@ -30,7 +30,14 @@ const proposedOn = (loan: LoanRecord, ledger: LedgerFacts['ledger'], today: stri
 export const loanFacts = (loan: LoanRecord, today: string, now: string, known?: Pick<LoanFacts, 'played' | 'standing'>): LoanFacts => {
   const ledger = ledgerOfLoan(loan)
   const played = known?.played ?? playLedger(ledger, today)
-  return { loan, ledger, played, standing: known?.standing ?? ledgerStanding(ledger, today, played), now, proposed: proposedOn(loan, ledger, today) }
+  return {
+    loan,
+    ledger,
+    played,
+    standing: known?.standing ?? ledgerStanding(ledger, today, played),
+    now,
+    proposed: proposedOn(loan, ledger, today),
+  }
 }
 
 const lender = ['lender'] as const
@@ -71,7 +78,13 @@ const rows: MoveRow<LoanAction, LoanRole, LoanState, LoanFacts>[] = [
   },
   { ...onProposal, action: 'decline-terms', by: responder, event: 'terms_declined', evenSuspended: true },
   { ...onProposal, action: 'withdraw-terms', by: proposer, event: 'terms_withdrawn', evenSuspended: true },
-  { action: 'propose', by: either, from: agreed, event: 'terms_proposed', when: ({ loan, proposed }) => !proposed && !loan.departed && mayPropose(loan.restraints) },
+  {
+    action: 'propose',
+    by: either,
+    from: agreed,
+    event: 'terms_proposed',
+    when: ({ loan, proposed }) => !proposed && !loan.departed && mayPropose(loan.restraints),
+  },
 
   { action: 'funds-sent', by: lender, from: ['approved'], to: 'funds_sent', event: 'funds_sent', waits: 'send_funds', evenSuspended: true },
   {

@@ -5,7 +5,8 @@ import { checkAmount } from '../money'
 import { beganOutside, loanStanding, type LoanRecord } from './record'
 import { buildCharges, rateOf } from './schedule'
 
-const checkDates = ({ startDate, dueDate, firstDueDate, installmentCount, installmentMinor, interval, onDemand, annualRatePpm }: LoanTerms) => {
+const checkDates = (terms: LoanTerms) => {
+  const { startDate, dueDate, firstDueDate, installmentCount, installmentMinor, interval, onDemand, annualRatePpm } = terms
   const repeats = installmentCount !== undefined || installmentMinor !== undefined
   if ([dueDate, repeats, onDemand].filter(Boolean).length !== 1 || (firstDueDate && !repeats)) {
     throw invalidField('dueDate', 'loan_needs_schedule')
@@ -88,13 +89,15 @@ export const offerLoan = (creatorRole: LoanRole, terms: LoanTerms, timeZone: str
 export const previewOffer = (terms: LoanTerms, today: string) => loanStanding(offerLoan('lender', terms, 'UTC', today), today)
 
 /** The offer that an edit puts in a pending one's place. */
-export const editOffer = (loan: LoanRecord, { termsVersion: _seen, firstDueDate: newFirst, ...edited }: LoanMoveBody<'edit'>, today: string) => {
+export const editOffer = (loan: LoanRecord, body: LoanMoveBody<'edit'>, today: string) => {
+  const { termsVersion: _seen, firstDueDate: newFirst, ...edited } = body
   const { dueDate, firstDueDate, installmentCount, installmentMinor, interval, onDemand, ...rest } = loan.terms
   // Giving one kind of schedule drops the others.
   const repeats = edited.installmentCount !== undefined || edited.installmentMinor !== undefined
   const repeating = { interval, firstDueDate: newFirst === null ? undefined : newFirst ?? firstDueDate }
   const kept = repeats ? repeating : { ...repeating, dueDate, installmentCount, installmentMinor, onDemand }
-  const offer = offerLoan(loan.creatorRole, { ...rest, ...!edited.dueDate && !edited.onDemand && kept, ...defined(edited) }, loan.timeZone, today)
+  const terms = { ...rest, ...!edited.dueDate && !edited.onDemand && kept, ...defined(edited) }
+  const offer = offerLoan(loan.creatorRole, terms, loan.timeZone, today)
 
   // A second edit must not hide the first from a reader who has seen neither.
   const [before, after, earliest] = [loan.terms, offer.terms, loan.earlierTerms ?? loan.terms]

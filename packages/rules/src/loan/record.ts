@@ -42,14 +42,16 @@ export const isLoanClosed = (state: LoanState) => state === 'completed' || isLoa
 export const hasLoanBalance = (state: LoanState) => state === 'repaying' || state === 'completed'
 
 /** Whether anyone waits for the balance. Only then is it added to totals, asked for and reminded of. */
-export const isBeingCollected = ({ state, departed }: Pick<LoanRecord, 'state' | 'departed'>) => state === 'repaying' && departed !== 'lender'
+export const isBeingCollected = ({ state, departed }: Pick<LoanRecord, 'state' | 'departed'>) =>
+  state === 'repaying' && departed !== 'lender'
 
 const stages: Partial<Record<LoanState, DealStage>> = { pending: 'request', approved: 'unpaid', funds_sent: 'paid' }
 
 /** How far it has come, as a block or a suspension sees it. */
 export const loanStage = (state: LoanState) => (isLoanClosed(state) ? 'closed' : stages[state] ?? 'running')
 
-export const isLoanPaused = ({ state, restraints }: Pick<LoanRecord, 'state' | 'restraints'>) => isPaymentPaused('loan', loanStage(state), restraints)
+export const isLoanPaused = ({ state, restraints }: Pick<LoanRecord, 'state' | 'restraints'>) =>
+  isPaymentPaused('loan', loanStage(state), restraints)
 
 export const beganOutside = (terms: LoanTerms) => Boolean(terms.alreadyFunded || terms.priorPayments?.length)
 

@@ -17,7 +17,8 @@ export interface Situation extends Revisable {
 /** The installments that get new dates or amounts, and how. Without a count or a payment, each keeps its amount. */
 export type Replan = { moved: Account[] } & Pick<Plan, 'grid' | 'slots' | 'count' | 'paymentMinor'>
 
-const gridOf = ({ terms, rhythm }: Revisable): Grid | undefined => rhythm && { countsFrom: rhythm.countsFrom, interval: terms.interval ?? 'month' }
+const gridOf = ({ terms, rhythm }: Revisable): Grid | undefined =>
+  rhythm && { countsFrom: rhythm.countsFrom, interval: terms.interval ?? 'month' }
 
 const slotsOf = (grid: Grid, accounts: Account[]) => accounts.map(({ dueDate }) => slotOf(grid, dueDate))
 

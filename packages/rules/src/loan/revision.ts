@@ -21,7 +21,15 @@ import { buildCharges, dayAt, rateOf } from './schedule'
 const MAX_CHARGES_KEPT = 30 * MAX_INSTALLMENTS
 
 const chargeOf = ({ charge: { id, kind, dueDate, graceEndsOn, lateFeeMinor }, principalMinor, interestMinor }: Account): Charge =>
-  defined({ id, kind, dueDate, graceEndsOn, lateFeeMinor, amountMinor: principalMinor + interestMinor, interestMinor: interestMinor || undefined })
+  defined({
+    id,
+    kind,
+    dueDate,
+    graceEndsOn,
+    lateFeeMinor,
+    amountMinor: principalMinor + interestMinor,
+    interestMinor: interestMinor || undefined,
+  })
 
 /**
  * Moved installments take the new shares in order, and keep their numbers, payments and fees.
@@ -32,7 +40,9 @@ const place = (accounts: Account[], moved: Account[], shares: Charge[], fees: Fe
   moved.forEach((account, n) => {
     const { charge: { id, kind }, principalPaid, interestPaid } = account
     const lastDueDate = shares[shares.length - 1]?.dueDate
-    const { dueDate, graceEndsOn, lateFeeMinor } = feeLeft(account) > 0 ? { graceEndsOn: undefined, ...dueOn(lastDueDate, fees) } : account.charge
+    const { dueDate, graceEndsOn, lateFeeMinor } = feeLeft(account) > 0
+      ? { graceEndsOn: undefined, ...dueOn(lastDueDate, fees) }
+      : account.charge
     const share: Charge = shares[n] ?? { id, kind, amountMinor: 0, dueDate, graceEndsOn, lateFeeMinor }
     const amountMinor = share.amountMinor + principalPaid + interestPaid
     const interestMinor = (share.interestMinor ?? 0) + interestPaid || undefined
@@ -50,7 +60,13 @@ const place = (accounts: Account[], moved: Account[], shares: Charge[], fees: Fe
 }
 
 const scheduleTerms = (terms: LoanTerms, revision: LoanRevision, { grid, paymentMinor }: Replan, charges: Charge[]) => {
-  const none = { dueDate: undefined, firstDueDate: undefined, installmentCount: undefined, installmentMinor: undefined, onDemand: undefined }
+  const none = {
+    dueDate: undefined,
+    firstDueDate: undefined,
+    installmentCount: undefined,
+    installmentMinor: undefined,
+    onDemand: undefined,
+  }
   if (!grid) {
     return { ...none, interval: undefined, onDemand: true }
   }
@@ -91,7 +107,8 @@ const sharesOf = ({ terms, rhythm, open, settledCount, today }: Situation, repla
 }
 
 /** The new schedule that a revision asks for, unless it leaves every date and amount as it is. */
-const rescheduleOf = (loan: Revisable, { settled: book, credits, earnedUntil }: Played, asked: LoanRevision, fees: FeeTerms, today: string) => {
+const rescheduleOf = (loan: Revisable, played: Played, asked: LoanRevision, fees: FeeTerms, today: string) => {
+  const { settled: book, credits, earnedUntil } = played
   const { terms } = loan
   const situationNow = (): Situation => {
     const open = book.accounts.filter((account) => owedOn(account) > 0)

@@ -21,7 +21,8 @@ export const summarizeLoan = (facts: LoanFacts): LoanSummary => {
   const { loan, standing, played, proposed } = facts
   const { today, balanceMinor, paidMinor, forgivenMinor, markedMinor, overdueMinor, next, payments } = standing
   const turns = dueTurns(loanTurns(facts)).map(({ role, turn }) => ({ role, turn }))
-  const accrual = played.earnedUntil ? played.settled.accounts.find((account) => account.accrual && account.accrual.to > today)?.accrual : undefined
+  const earning = played.earnedUntil ? played.settled.accounts : []
+  const accrual = earning.find((account) => account.accrual && account.accrual.to > today)?.accrual
   // What a mark covers of a growing balance can change from day to day.
   const days = [ledgerWakeDay(standing), proposed?.lapsesOn, accrual?.to, accrual && hasOpenMarks(standing) ? addDays(today, 1) : undefined]
   const setOffs = payments.flatMap(({ id, source, status, paidOn, amountMinor }) =>

@@ -26,7 +26,10 @@ describe('a schedule', () => {
     [{ firstDueDate: '2027-03-31' }, ['2027-03-31', '2027-04-30', '2027-05-31']],
     [{ interval: 'four_weeks' }, ['2027-03-03', '2027-03-31', '2027-04-28']],
     [{ interval: 'quarter', startDate: '2026-11-30' }, ['2027-02-28', '2027-05-30', '2027-08-30']],
-    [{ interval: 'year', firstDueDate: '2028-02-29', installmentCount: 5 }, ['2028-02-29', '2029-02-28', '2030-02-28', '2031-02-28', '2032-02-29']],
+    [
+      { interval: 'year', firstDueDate: '2028-02-29', installmentCount: 5 },
+      ['2028-02-29', '2029-02-28', '2030-02-28', '2031-02-28', '2032-02-29'],
+    ],
   ])('with %j falls on %j', (terms, dueDates) => {
     expect(column(terms, 'dueDate')).toEqual(dueDates)
   })
@@ -48,7 +51,8 @@ describe('a schedule', () => {
   test('with too small a payment is refused, with the least that would do', () => {
     const terms = { amountMinor: 1_800_000, annualRatePpm: 40_000 }
     expect(refusalOf({ ...terms, ...byAmount(6000) }).installmentMinor).toContain('85.94\u00a0USD')
-    expect([refusalOf({ ...terms, ...byAmount(8593) }), column({ ...terms, ...byAmount(8594) }, 'index').length]).toEqual([expect.anything(), 360])
+    expect([refusalOf({ ...terms, ...byAmount(8593) }), column({ ...terms, ...byAmount(8594) }, 'index').length])
+      .toEqual([expect.anything(), 360])
   })
 })
 
@@ -59,7 +63,8 @@ describe('interest', () => {
   })
 
   test('gives GnuCash’s payment for 800.00 at 12% in 12 months', () => {
-    expect(column({ amountMinor: 80000, annualRatePpm: 120_000, installmentCount: 12 }, 'amountMinor').slice(0, 11)).toEqual(Array(11).fill(7108))
+    expect(column({ amountMinor: 80000, annualRatePpm: 120_000, installmentCount: 12 }, 'amountMinor').slice(0, 11))
+      .toEqual(Array(11).fill(7108))
   })
 
   const twelve = { amountMinor: 120_000, annualRatePpm: 120_000, installmentCount: 12, startDate: '2027-04-01', lateFeeMinor: 0 }
@@ -102,12 +107,20 @@ describe('interest', () => {
 
   test('earned so far joins the next installment after a skip', () => {
     const { installments } = funded().revised('2027-04-16', { skipIndex: 0 }).on('2027-04-16')
-    expect(installments.slice(0, 2)).toMatchObject([{ dueDate: '2027-06-01', interestMinor: 2400, amountMinor: 11262 }, { amountMinor: 10662 }])
+    expect(installments.slice(0, 2))
+      .toMatchObject([{ dueDate: '2027-06-01', interestMinor: 2400, amountMinor: 11262 }, { amountMinor: 10662 }])
   })
 
   test('on payments from before the loan was entered follows the schedule', () => {
     const priorPayments = Array.from({ length: 22 }, (_, n) => ({ amountMinor: 35000, paidOn: nthRepeat('2025-03-01', 'month', n) }))
-    const car = { amountMinor: 1_800_000, annualRatePpm: 40_000, ...byAmount(35000), startDate: '2025-02-01', firstDueDate: '2025-03-01', priorPayments }
+    const car = {
+      amountMinor: 1_800_000,
+      annualRatePpm: 40_000,
+      ...byAmount(35000),
+      startDate: '2025-02-01',
+      firstDueDate: '2025-03-01',
+      priorPayments,
+    }
     const standing = story(car, '2026-12-20').lender('2026-12-20', 'approve').on('2026-12-20')
     expect(standing).toMatchObject({ feesMinor: 0, paidMinor: 770_000, next: { index: 22, dueDate: '2027-01-01', amountMinor: 35000 } })
   })
@@ -194,7 +207,10 @@ describe('against a reckoning in floating point', () => {
       const { amountMinor, installmentCount: count } = terms
       const standing = story({ ...terms, annualRatePpm: 0 }).on('2028-01-01')
       expect(standing).toEqual(story(terms).on('2028-01-01'))
-      expect(rowsOf(standing)).toEqual(Array.from({ length: count }, (_, n) => [Math.floor(amountMinor / count) + (n === count - 1 ? amountMinor % count : 0), 0]))
+      expect(rowsOf(standing)).toEqual(Array.from({ length: count }, (_, n) => [
+        Math.floor(amountMinor / count) + (n === count - 1 ? amountMinor % count : 0),
+        0,
+      ]))
     }), { seed: 1, numRuns: 100 })
   })
 })
@@ -202,7 +218,8 @@ describe('against a reckoning in floating point', () => {
 test('settling up leaves the net unchanged and one side at nothing, and reversing it leaves each loan as it was', () => {
   const anyDebt = fc.tuple(anyTerms, anySteps.map((steps) => steps.slice(0, 25)), fc.constantFrom('lender', 'borrower'))
   const moment = { today: '2029-06-15', now: '2029-06-15T12:00:00.000Z' }
-  const figuresOf = (loan) => (({ balanceMinor, markedMinor, installments }) => ({ balanceMinor, markedMinor, installments }))(loanStanding(loan, moment.today))
+  const figuresOf = (loan) =>
+    (({ balanceMinor, markedMinor, installments }) => ({ balanceMinor, markedMinor, installments }))(loanStanding(loan, moment.today))
   let settled = 0
   fc.assert(fc.property(fc.array(anyDebt, { minLength: 3, maxLength: 5 }), fc.boolean(), (played, isSoon) => {
     const loans = played.map(([terms, steps, role]) => ({ role, ...play(terms, steps, undefined, (action) => action !== 'paid') }))
@@ -214,7 +231,8 @@ test('settling up leaves the net unchanged and one side at nothing, and reversin
       const part = parts.find((candidate) => candidate.debt === debt)
       return { ...debt, loan: part ? enterSetOff(debt.loan, { id: 'set-off', amountMinor: part.takenMinor, ...moment }).loan : debt.loan }
     })
-    const sides = (items) => ['lender', 'borrower'].map((side) => sumOf(items, ({ loan, role }) => (role === side ? figuresOf(loan).balanceMinor : 0)))
+    const sides = (items) =>
+      ['lender', 'borrower'].map((side) => sumOf(items, ({ loan, role }) => (role === side ? figuresOf(loan).balanceMinor : 0)))
     expect(sides(after)).toEqual(sides(debts).map((minor) => minor - amountMinor))
     expect(Math.min(...sides(after))).toBe(0)
     expect(after.map(({ loan }) => figuresOf(enterSetOff(loan, { id: 'set-off', amountMinor: 0, ...moment }).loan)))

@@ -11,7 +11,10 @@ export const fees = [0, 1, 500, 20_000]
 
 const schedules = fc.oneof(
   { weight: 5, arbitrary: fc.record({ installmentCount: fc.integer({ min: 1, max: 12 }), interval: intervals }) },
-  { weight: 2, arbitrary: fc.record({ percent: fc.integer({ min: 37, max: 70 }), interval: intervals, firstDueDate: fc.constant('2027-02-20') }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({ percent: fc.integer({ min: 37, max: 70 }), interval: intervals, firstDueDate: fc.constant('2027-02-20') }),
+  },
   { weight: 1, arbitrary: fc.constant({ dueDate: '2027-06-15' }) },
   { weight: 1, arbitrary: fc.constant({ onDemand: true, annualRatePpm: undefined }) },
 )
@@ -118,6 +121,6 @@ export const forAnyStory = (check, numRuns = 50) => {
       seen.add(move.action)
       check(move)
     })
-  }), { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? numRuns), endOnFailure: true })
+  }), { seed: 1, numRuns, endOnFailure: true })
   return seen
 }
