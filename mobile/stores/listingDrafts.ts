@@ -90,4 +90,5 @@ export const keepListingDraft = (accountId: string, listing: Edited | undefined,
 })
 
 /** A draft can hold protected details, so it leaves with its account. */
-export const eraseListingDrafts = (accountId: string) => inTurn(() => Promise.all([newDraft.remove(accountId), editDrafts.remove(accountId)]))
+export const eraseListingDrafts = (accountId: string) =>
+  inTurn(() => Promise.all([newDraft.remove(accountId), editDrafts.remove(accountId)]))

@@ -12,6 +12,7 @@ const newQuestions = defineLimit({ name: 'questions', points: 20, seconds: 86_40
 export const limitAsking = async ({ user, params }: Call<Api['ask']>) =>
   await findThreadAbout({ askerId: user._id, listingId: params.id }) ?? newQuestions(user._id)
 
-export const ask: Handler<Api['ask']> = async ({ tx, user, params, body }) => ({ threadId: await openQuestion(tx, user._id, params.id, body.linkToken) })
+export const ask: Handler<Api['ask']> = async ({ tx, user, params, body }) =>
+  ({ threadId: await openQuestion(tx, user._id, params.id, body.linkToken) })
 
 export const list: Handler<Api['list']> = async ({ user, query }) => presentQuestions(await listQuestions(user._id, query), user._id)

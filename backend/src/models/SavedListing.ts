@@ -14,7 +14,14 @@ export interface SavedListingRecord {
 
 export const savedId = (userId: string, listingId: string) => `${userId}:${listingId}`
 
-const schema = new Schema<SavedListingRecord>({ _id: String, userId: String, listingId: String, title: String, linkHash: String, savedAt: Date })
+const schema = new Schema<SavedListingRecord>({
+  _id: String,
+  userId: String,
+  listingId: String,
+  title: String,
+  linkHash: String,
+  savedAt: Date,
+})
 schema.index({ userId: 1, savedAt: -1 })
 schema.index({ listingId: 1 })
 

@@ -28,9 +28,19 @@ export const ListingCard = memo(({ listing, dates }: ListingCardProps) => {
 
   return (
     <Card flush>
-      <Touchable onPressIn={() => readListingAhead(id)} onPress={() => navigation.navigate('Listing', { id, ...dates })} style={styles.card}>
+      <Touchable
+        onPressIn={() => readListingAhead(id)}
+        onPress={() => navigation.navigate('Listing', { id, ...dates })}
+        style={styles.card}
+      >
         <View style={styles.frame}>
-          <ListingPhoto listed={listing.visibility === 'public'} listingId={id} photoKey={photoKeys[0] ?? ''} size="card" style={styles.photo} />
+          <ListingPhoto
+            listed={listing.visibility === 'public'}
+            listingId={id}
+            photoKey={photoKeys[0] ?? ''}
+            size="card"
+            style={styles.photo}
+          />
         </View>
         <Stack gap="xs" style={styles.words}>
           <Text variant="strong" numberOfLines={2}>{title}</Text>

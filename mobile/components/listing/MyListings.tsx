@@ -40,7 +40,9 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
       <Inline spread gap="xs" style={styles.actions}>
         <Button {...labelled(common('edit'))} needsServer onPress={() => navigation.navigate('ListingEditor', { id })} />
         {!withheld && <Button {...labelled(t('share'))} onPress={() => navigation.navigate('ListingLinks', { id })} />}
-        {!takenDown && <Button {...labelled(t(status === 'active' ? 'pauseShort' : 'resume'))} needsServer busy={toggle.busy} onPress={toggle.run} />}
+        {!takenDown && (
+          <Button {...labelled(t(status === 'active' ? 'pauseShort' : 'resume'))} needsServer busy={toggle.busy} onPress={toggle.run} />
+        )}
       </Inline>
     </Card>
   )
@@ -52,7 +54,12 @@ const Overviews = () => {
   return (
     <Inline>
       <Button {...look} icon="date-range" label={useTexts(scheduleTexts)('calendar')} onPress={() => navigation.navigate('Schedule')} />
-      <Button {...look} icon="chat-bubble-outline" label={useTexts(listingDetailTexts)('questions')} onPress={() => navigation.navigate('Questions')} />
+      <Button
+        {...look}
+        icon="chat-bubble-outline"
+        label={useTexts(listingDetailTexts)('questions')}
+        onPress={() => navigation.navigate('Questions')}
+      />
     </Inline>
   )
 }

@@ -62,7 +62,13 @@ export const RangeCalendar = ({ value, onChange, ...availability }: RangeCalenda
   return (
     <View>
       <View style={styles.row}>
-        <IconButton repeats icon="chevron-left" label={t('previousMonth')} disabled={month <= today} onPress={() => setMonth(addMonths(month, -1))} />
+        <IconButton
+          repeats
+          icon="chevron-left"
+          label={t('previousMonth')}
+          disabled={month <= today}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
         <Text variant="strong" center aria-live="polite" style={styles.grow}>{writeDay(month, 'month')}</Text>
         <IconButton repeats icon="chevron-right" label={t('nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
       </View>

@@ -25,8 +25,20 @@ export const SavedListings = ({ onBrowse }: { onBrowse: () => void }) => {
     <PagedList
       pages={useSavedListings()}
       renderItem={drawSaved}
-      header={<Button small variant="secondary" icon="chat-bubble-outline" label={t('questions')} onPress={() => navigation.navigate('Questions')} />}
-      empty={<EmptyState icon="favorite-border" title={t('noneSaved')} message={t('noneSavedHint')}><Button label={t('browse')} onPress={onBrowse} /></EmptyState>}
+      header={(
+        <Button
+          small
+          variant="secondary"
+          icon="chat-bubble-outline"
+          label={t('questions')}
+          onPress={() => navigation.navigate('Questions')}
+        />
+      )}
+      empty={(
+        <EmptyState icon="favorite-border" title={t('noneSaved')} message={t('noneSavedHint')}>
+          <Button label={t('browse')} onPress={onBrowse} />
+        </EmptyState>
+      )}
     />
   )
 }

@@ -77,7 +77,8 @@ const Bar = ({ entry, listingId, week }: BarProps) => {
   const who = renter ? person(renter) : source
   const isRental = kind === 'rental' || kind === 'request'
   const dates = nameOf(entry, !isRental || late)
-  const open = () => (isRental ? navigation.navigate('Rental', { id }) : navigation.navigate(source ? 'CalendarSync' : 'Listing', { id: listingId }))
+  const open = () =>
+    (isRental ? navigation.navigate('Rental', { id }) : navigation.navigate(source ? 'CalendarSync' : 'Listing', { id: listingId }))
 
   return (
     <Touchable
@@ -99,7 +100,8 @@ const Bar = ({ entry, listingId, week }: BarProps) => {
 }
 
 /** One listing's week: a bar across the days of each rental, request and closed period. */
-export const ListingWeek = ({ listing: { id, title, type, entries }, week }: { listing: Schedule['listings'][number], week: DateRange }) => {
+export const ListingWeek = ({ listing, week }: { listing: Schedule['listings'][number], week: DateRange }) => {
+  const { id, title, type, entries } = listing
   const t = useTexts(scheduleTexts)
   const styles = useStyles()
   const navigation = useNavigation()
@@ -115,7 +117,9 @@ export const ListingWeek = ({ listing: { id, title, type, entries }, week }: { l
         <View style={styles.grid}>
           {DAYS.slice(1).map((index) => <View key={index} style={[styles.rule, { left: share(index) }]} />)}
           {lanes.map((lane) => (
-            <View key={lane[0]?.id} style={styles.lane}>{lane.map((entry) => <Bar key={entry.id} entry={entry} listingId={id} week={week} />)}</View>
+            <View key={lane[0]?.id} style={styles.lane}>
+              {lane.map((entry) => <Bar key={entry.id} entry={entry} listingId={id} week={week} />)}
+            </View>
           ))}
         </View>
       )}

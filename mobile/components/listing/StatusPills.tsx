@@ -28,6 +28,10 @@ export const WithheldNotice = ({ withheld }: { withheld: Withheld }) => {
   const reasons = useTexts(reportReasonTexts)
   const { contactEmail } = useOperator()
   const { cause, reason } = withheld
-  const lines = [t(`${cause}_why`), reason && t('reason', { reason: reasons(reason) }), contactEmail && t('contest', { address: contactEmail })]
+  const lines = [
+    t(`${cause}_why`),
+    reason && t('reason', { reason: reasons(reason) }),
+    contactEmail && t('contest', { address: contactEmail }),
+  ]
   return <Notice tone={toneOf(withheld)} message={lines.filter(Boolean).join(' ')} />
 }

@@ -41,7 +41,8 @@ export const useListingLinks = ({ id, visibility }: Listing) => {
     invites,
     invite: useAction(() => inviteService.create(id), { onDone }),
     replace: async () =>
-      await confirm({ title: t('replaceTitle'), message: t(`replace_${visibility}`), confirmLabel: t('replace'), danger: true }) && replace.run(),
+      await confirm({ title: t('replaceTitle'), message: t(`replace_${visibility}`), confirmLabel: t('replace'), danger: true })
+      && replace.run(),
     withdraw: async (token: string) =>
       await confirm({ title: t('withdrawTitle'), message: t('withdrawMessage'), confirmLabel: t('withdraw'), danger: true }) && withdraw.run(token),
   }

@@ -47,6 +47,7 @@ export const useCalendarSync = (id: string) => {
     replaceAddress: async () =>
       await confirm({ title: t('replaceTitle'), message: t('replaceMessage'), confirmLabel: t('replace'), danger: true }) && address.run(),
     removeFeed: async ({ id: feedId, host }: CalendarFeed) =>
-      await confirm({ title: t('removeTitle', { host }), message: t('removeMessage'), confirmLabel: t('stop'), danger: true }) && remove.run(feedId),
+      await confirm({ title: t('removeTitle', { host }), message: t('removeMessage'), confirmLabel: t('stop'), danger: true })
+      && remove.run(feedId),
   }
 }

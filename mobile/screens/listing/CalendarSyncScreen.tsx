@@ -35,7 +35,9 @@ const Feed = ({ feed: { host, readAt, periods, failure, clashes }, reading, onRe
         )}
       />
       {failure && <Notice tone="waiting" icon="sync-problem" title={t('failed')} message={problems(`feed_${failure}`)} />}
-      {clashes.map((dates) => <Notice key={dates.startDate} tone="bad" title={t('clash')} message={t('clashHint', { dates: nameOf(dates, true) })} />)}
+      {clashes.map((dates) => (
+        <Notice key={dates.startDate} tone="bad" title={t('clash')} message={t('clashHint', { dates: nameOf(dates, true) })} />
+      ))}
     </Stack>
   )
 }
@@ -54,7 +56,9 @@ const CalendarSyncScreen = ({ route: { params: { id } } }: ScreenProps<'Calendar
     <Screen title={t('sync')} onRefresh={query.refetch}>
       <Section icon="file-download" title={t('in')}>
         <Text variant="small" color="muted">{t('inHint')}</Text>
-        {feeds.map((feed) => <Feed key={feed.id} feed={feed} reading={readNow.busy} onRead={() => readNow.run(feed.id)} onRemove={() => removeFeed(feed)} />)}
+        {feeds.map((feed) => (
+          <Feed key={feed.id} feed={feed} reading={readNow.busy} onRead={() => readNow.run(feed.id)} onRemove={() => removeFeed(feed)} />
+        ))}
         {feeds.length < MAX_LISTING_FEEDS && (
           <>
             <TextField

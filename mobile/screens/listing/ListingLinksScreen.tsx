@@ -46,7 +46,15 @@ const Links = ({ listing, url }: { listing: Listing, url: string }) => {
             )}
           />
         ))}
-        <Button small needsServer variant="secondary" icon="add" label={t('newInvite')} busy={invite.busy} onPress={async () => setShown(await invite.run())} />
+        <Button
+          small
+          needsServer
+          variant="secondary"
+          icon="add"
+          label={t('newInvite')}
+          busy={invite.busy}
+          onPress={async () => setShown(await invite.run())}
+        />
       </Section>
 
       {shown && (
@@ -66,7 +74,9 @@ const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingL
   const { data: listing } = query
 
   if (listing && listing.ownerId !== user.id) {
-    return <Screen title={title}><EmptyState tone="neutral" icon="search-off" title={common('gone')} message={common('goneHint')} /></Screen>
+    return (
+      <Screen title={title}><EmptyState tone="neutral" icon="search-off" title={common('gone')} message={common('goneHint')} /></Screen>
+    )
   }
   if (listing?.withheld) {
     return <Screen title={title}><WithheldNotice withheld={listing.withheld} /></Screen>

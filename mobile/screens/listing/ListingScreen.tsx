@@ -171,7 +171,17 @@ const ListingScreen = ({ route, navigation }: ScreenProps<'Listing'>) => {
   const searched = searchedDates(route.params ?? {})
   return listing?.ownerId === user.id
     ? <OwnerView key={card.id} listing={listing} navigation={navigation} query={query} />
-    : <RenterView key={card.id} card={card} listing={listing} linkToken={linkToken} searched={searched} navigation={navigation} query={query} />
+    : (
+        <RenterView
+          key={card.id}
+          card={card}
+          listing={listing}
+          linkToken={linkToken}
+          searched={searched}
+          navigation={navigation}
+          query={query}
+        />
+      )
 }
 
 const styles = StyleSheet.create({

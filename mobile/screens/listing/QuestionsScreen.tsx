@@ -11,7 +11,13 @@ const QuestionsScreen = ({ navigation }: ScreenProps<'Questions'>) => {
   const t = useTexts(listingDetailTexts)
   const { person } = useFormat()
   const card = ({ id, listing, other, unread, lastMessageAt }: Question) => (
-    <WaitingCard person={other} title={person(other)} about={[listing.title]} since={lastMessageAt} onPress={() => navigation.navigate('Chat', { threadId: id })}>
+    <WaitingCard
+      person={other}
+      title={person(other)}
+      about={[listing.title]}
+      since={lastMessageAt}
+      onPress={() => navigation.navigate('Chat', { threadId: id })}
+    >
       {unread > 0
         ? <Pill tone="waiting" label={t('unread', { count: unread })} />
         : <Text variant="small" color="muted">{t(listing.ownerId === other.id ? 'youAsked' : 'askedYou')}</Text>}
@@ -19,7 +25,11 @@ const QuestionsScreen = ({ navigation }: ScreenProps<'Questions'>) => {
   )
   return (
     <Screen title={t('questions')} scroll={false}>
-      <PagedList pages={useQuestions()} renderItem={card} empty={<EmptyState icon="chat-bubble-outline" title={t('noQuestions')} message={t('noQuestionsHint')} />} />
+      <PagedList
+        pages={useQuestions()}
+        renderItem={card}
+        empty={<EmptyState icon="chat-bubble-outline" title={t('noQuestions')} message={t('noQuestionsHint')} />}
+      />
     </Screen>
   )
 }

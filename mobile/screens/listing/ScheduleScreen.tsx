@@ -22,7 +22,13 @@ const ScheduleScreen = () => {
       {week && today && (
         <View style={styles.head}>
           <View style={styles.turning}>
-            <IconButton repeats icon="chevron-left" label={t('previousWeek')} disabled={week.startDate === today} onPress={() => turn(-1)} />
+            <IconButton
+              repeats
+              icon="chevron-left"
+              label={t('previousWeek')}
+              disabled={week.startDate === today}
+              onPress={() => turn(-1)}
+            />
             <Text variant="strong" center aria-live="polite" style={styles.grow}>{nameOf(week, true)}</Text>
             <IconButton repeats icon="chevron-right" label={t('nextWeek')} onPress={() => turn(1)} />
           </View>
@@ -30,7 +36,9 @@ const ScheduleScreen = () => {
         </View>
       )}
       <ScrollView tabIndex={0} refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        {listings && week ? listings.map((listing) => <ListingWeek key={listing.id} listing={listing} week={week} />) : <Pending query={query} />}
+        {listings && week
+          ? listings.map((listing) => <ListingWeek key={listing.id} listing={listing} week={week} />)
+          : <Pending query={query} />}
         {listings && (listings.length > 0 ? <Legend /> : <EmptyState icon="add-home" title={own('empty')} message={own('emptyHint')} />)}
       </ScrollView>
     </Screen>

@@ -34,7 +34,7 @@ const MAX_STAY_DAYS = 730
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('listing_bad_time'))
 
 /** How a stay is paid for, and what its renter agrees to. */
-export const stayTermsSchema = z.object({
+const stayTermsSchema = z.object({
   billing: billingSchema,
   /** The day of the month on which monthly rent is due. Null for the day on which the rental starts. */
   rentDay: z.int().min(1).max(MAX_RENT_DAY).nullable(),
@@ -189,7 +189,7 @@ export const browseQuerySchema = pageQuerySchema.extend({
   to: daySchema.optional(),
 })
   .refine(({ from, to }) => Boolean(from) === Boolean(to), { path: ['to'], message: problem('listing_dates_both') })
-  .refine((query) => (query.minPriceMinor ?? query.maxPriceMinor) === undefined || Boolean(query.currency && (query.period ?? query.from)), {
+  .refine((query) => (query.minPriceMinor ?? query.maxPriceMinor) === undefined || (query.currency && (query.period ?? query.from)), {
     path: ['currency'],
     message: problem('listing_range_needs_unit'),
   })
@@ -197,7 +197,7 @@ export const browseQuerySchema = pageQuerySchema.extend({
     path: ['maxPriceMinor'],
     message: problem('listing_range_reversed'),
   })
-export const foundListingSchema = listingCardSchema.extend({
+const foundListingSchema = listingCardSchema.extend({
   /** What the stay costs without the deposit, where the search has dates. */
   stayTotalMinor: z.int().optional(),
 })

@@ -78,7 +78,12 @@ export const scheduleApi = {
     body: newFeedSchema,
     status: 201,
   }),
-  readFeed: endpoint({ ...sync, method: 'post', path: '/listings/:id/calendar-feeds/:feedId/read', summary: 'Read an imported calendar now' }),
+  readFeed: endpoint({
+    ...sync,
+    method: 'post',
+    path: '/listings/:id/calendar-feeds/:feedId/read',
+    summary: 'Read an imported calendar now',
+  }),
   removeFeed: endpoint({
     ...sync,
     method: 'delete',

@@ -54,7 +54,10 @@ function* occurrencesOf(event: ICAL.Event, { horizon, timeZone }: Span) {
   }
 }
 
-/** Mends the repeats that the library gets wrong: an empty rule, a count below one, dates with no rule, and periods, which become events. */
+/**
+ * Mends the repeats that the library gets wrong: an empty rule, a count below one, dates with no rule, and periods, which
+ * become events.
+ */
 const withPlainRepeats = (event: ICAL.Component) => {
   for (const property of [...event.getAllProperties('rrule')]) {
     const rule = property.toJSON()[3] as { freq?: string, count?: number }

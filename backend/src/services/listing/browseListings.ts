@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { invalidField, Refusal, type Page, type PageQuery } from '@slr/contract'
-import { addDays, checkRentalDates, dayIn, daysBetween, firstFreeDay, quoteRental, rangesOverlap, type DateRange, type Rate } from '@slr/rules'
+import { addDays, checkRentalDates, dayIn, daysBetween, firstFreeDay, quoteRental, rangesOverlap } from '@slr/rules'
+import type { DateRange, Rate } from '@slr/rules'
 import { Listing } from '@/models/Listing'
 import type { UserRecord } from '@/models/User'
 import { heldDates } from '@/services/reservation/reservations'
@@ -43,7 +44,9 @@ const stayOf = ({ from, to }: Filters) => {
     // It is still yesterday in some owners' zones.
     checkRentalDates(stay, addDays(utcToday(), -1))
   } catch (error) {
-    throw error instanceof Refusal ? invalidField(error.options.field === 'startDate' ? 'from' : 'to', error.problem, error.options.values) : error
+    throw error instanceof Refusal
+      ? invalidField(error.options.field === 'startDate' ? 'from' : 'to', error.problem, error.options.values)
+      : error
   }
   return stay
 }
@@ -64,7 +67,8 @@ const fieldsFor = (stay?: DateRange) => {
 }
 
 /** One page of the public listings that match, without their owners. */
-export const findListed = async (viewerId: string | undefined, { cursor, limit, ...filters }: Filters & PageQuery): Promise<Page<Found>> => {
+export const findListed = async (viewerId: string | undefined, query: Filters & PageQuery): Promise<Page<Found>> => {
+  const { cursor, limit, ...filters } = query
   const stay = stayOf(filters)
   const newest = filters.sort === 'newest'
   const order = newest || !stay ? filters.sort : `${filters.sort} total`
@@ -89,7 +93,8 @@ export const findListed = async (viewerId: string | undefined, { cursor, limit, 
   const read = async ({ where, hint, priceField }: Walk) => {
     const projection = { ...fieldsFor(stay), ...(!newest && { priceKey: `$${priceField}` }) }
     const sort = { [newest ? '_id' : priceField]: direction } as const
-    const rows = await Listing.collection.find<Row>({ $and: [...conditions, where] }, { projection, sort, limit: limit + 1, hint }).toArray()
+    const options = { projection, sort, limit: limit + 1, hint }
+    const rows = await Listing.collection.find<Row>({ $and: [...conditions, where] }, options).toArray()
     return rows.map((row): Found => ({
       id: row._id,
       ownerId: row.ownerId,
@@ -99,7 +104,8 @@ export const findListed = async (viewerId: string | undefined, { cursor, limit, 
       mayBeLate: row.taken !== undefined,
     }))
   }
-  const inOrder = (one: Found, other: Found) => direction * ((newest ? 0 : one.totalMinor - other.totalMinor) || (one.key > other.key ? 1 : -1))
+  const inOrder = (one: Found, other: Found) =>
+    direction * ((newest ? 0 : one.totalMinor - other.totalMinor) || (one.key > other.key ? 1 : -1))
 
   const found: Found[] = []
   for (const walks of await planBrowse(filters, match.ranges, stay, key ? { key, totalMinor } : undefined)) {

@@ -28,7 +28,8 @@ const newestWhere = (where: Condition): Walk => ({ ...byPrice, hint: browseIndex
 
 const fewAlong = new LRUCache<string, boolean, Walk>({
   ...estimates,
-  fetchMethod: async (_key, _stale, { context: { where, hint } }) => await Listing.countDocuments(where, { hint, limit: SORTABLE }) < SORTABLE,
+  fetchMethod: async (_key, _stale, { context: { where, hint } }) =>
+    await Listing.countDocuments(where, { hint, limit: SORTABLE }) < SORTABLE,
 })
 
 const tariffsIn = async (currency = '') =>
@@ -66,7 +67,11 @@ const walkTotals = (filters: Filters, stay: DateRange, { currency, plan, rate }:
   const reached = { $lte: daysBetween(stay.startDate, stay.endDate) }
   return {
     ...index,
-    where: { 'search.plan': plan, [index.priceField]: keysBetween(low, high, filters, last), 'longStay.fromDays': long ? reached : { $not: reached } },
+    where: {
+      'search.plan': plan,
+      [index.priceField]: keysBetween(low, high, filters, last),
+      'longStay.fromDays': long ? reached : { $not: reached },
+    },
   }
 }
 

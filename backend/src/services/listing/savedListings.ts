@@ -7,7 +7,13 @@ import { digest } from '@/utils/tokens'
 import { viewListing } from './viewListing'
 
 export const keepListing = (tx: Tx, userId: string, { _id: listingId, title }: ListingRecord, linkHash?: string) =>
-  tx.update(SavedListing, { _id: savedId(userId, listingId) }, { $set: { userId, listingId, title, linkHash, savedAt: tx.now } }, { upsert: true })
+  tx.update(SavedListing, { _id: savedId(userId, listingId) }, { $set: {
+    userId,
+    listingId,
+    title,
+    linkHash,
+    savedAt: tx.now,
+  } }, { upsert: true })
 
 export const saveListing = async (tx: Tx, userId: string, id: string, linkToken?: string) => {
   const { listing } = await viewListing(userId, id, { linkToken }, tx)
@@ -25,5 +31,6 @@ export const unsaveListing = (tx: Tx, userId: string, id: string) => tx.remove(S
 /** Each with the listing, where the person can still open it. */
 export const listSaved = async (userId: string) => {
   const saved = await SavedListing.find({ userId }).sort({ savedAt: -1 }).limit(MAX_SAVED_LISTINGS).lean()
-  return Promise.all(saved.map(async ({ listingId: id, title }) => ({ id, title, view: await viewListing(userId, id).catch(unlessRefused) })))
+  return Promise.all(saved.map(async ({ listingId: id, title }) =>
+    ({ id, title, view: await viewListing(userId, id).catch(unlessRefused) })))
 }

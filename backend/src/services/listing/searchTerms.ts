@@ -31,7 +31,8 @@ export const headTerm = (field: SearchField, beginning: string) => {
 }
 
 /** Two common terms can be rare together. Their pair has a range of its own, so that a search need not walk either of theirs. */
-export const pairsOf = (names: string[]) => [...new Set(names)].toSorted().flatMap((name, index, all) => all.slice(index + 1).map((other) => `${name}+${other}`))
+export const pairsOf = (names: string[]) =>
+  [...new Set(names)].toSorted().flatMap((name, index, all) => all.slice(index + 1).map((other) => `${name}+${other}`))
 
 /** Each type has its own index range for a term. A word that is common among places is often unknown among vehicles. */
 export const termWithin = (type: ListingType, name: string) => type.charAt(0) + name
@@ -55,7 +56,11 @@ export type Tariff = ReturnType<typeof readTariff>
 /** Everything that browse needs to find and show a listing. */
 export const searchEntryOf = (listing: ListingRecord, identityVerified: boolean): ListingSearch => {
   const { currency, period, longStay } = listing
-  const texts: [SearchField, string][] = [['title', listing.title], ['location', listing.locationText], ['features', listing.features.join(', ')]]
+  const texts: [SearchField, string][] = [
+    ['title', listing.title],
+    ['location', listing.locationText],
+    ['features', listing.features.join(', ')],
+  ]
   const beginnings = texts.flatMap(([field, text]) => searchBeginnings(text).map((beginning) => [field, beginning] as const))
   const tags = listing.features.map(featureKey)
   const facts = [

@@ -60,7 +60,11 @@ export const findQuestion = async (id: string, userId: string, tx?: Tx) => {
 
 /** A block, a suspension, a deletion or a take-down ends it. A pause does not. */
 export const isQuestionOpen = async ({ listingId, askerId, ownerId, parties }: QuestionRecord) => {
-  const [listing, blockedIds, people] = await Promise.all([recentListings.get(listingId), blockedIdsFor(askerId), Promise.all(parties.map(recallUser))])
+  const [listing, blockedIds, people] = await Promise.all([
+    recentListings.get(listingId),
+    blockedIdsFor(askerId),
+    Promise.all(parties.map(recallUser)),
+  ])
   return Boolean(listing && !listing.deletedAt && !listing.takenDownAt)
     && !blockedIds.includes(ownerId)
     && people.every((person) => person && !person.deletedAt && !person.suspendedAt)
@@ -97,5 +101,8 @@ export const listQuestions = async (userId: string, { cursor, limit }: PageQuery
   const rows = await Question.find({ parties: userId, lastMessageAt: { $exists: true }, ...beforeTime('lastMessageAt', cursor) })
     .sort({ lastMessageAt: -1, _id: -1 }).limit(limit + 1).lean()
   const { items, nextCursor } = toPage(rows, limit, ({ lastMessageAt, _id }) => [lastMessageAt, _id])
-  return { items: await Promise.all(items.map(async (question) => ({ question, thread: await readById(Thread, question._id) }))), nextCursor }
+  return {
+    items: await Promise.all(items.map(async (question) => ({ question, thread: await readById(Thread, question._id) }))),
+    nextCursor,
+  }
 }

@@ -25,6 +25,10 @@ export const exportTakenDates = async (token: string) => {
     throw new Refusal('not_found')
   }
   const held = await heldDates(listing._id, dayIn(clock.now(), owner.timeZone))
-  const taken = held.filter(({ feedId }) => !feedId).map(({ _id, startDate, freeFrom }) => ({ id: digest(_id), startDate, endDate: freeFrom }))
+  const taken = held.filter(({ feedId }) => !feedId).map(({ _id, startDate, freeFrom }) => ({
+    id: digest(_id),
+    startDate,
+    endDate: freeFrom,
+  }))
   return (await import('@/gateways/calendar/iCalendar')).writeTakenDates(taken, clock.now())
 }

@@ -28,7 +28,10 @@ export const readFeed = (url: string, { _id, timeZone }: UserRecord) => inTurn(_
   return readCalendarAt(url, { today, horizon: addMonths(today, MONTHS_AHEAD), timeZone })
 })
 
-/** Makes a feed's reservations the given dates. They may overlap others, and they decline no request. True where a new one clashes with a rental. */
+/**
+ * Makes a feed's reservations the given dates. They may overlap others, and they decline no request. True where a new one
+ * clashes with a rental.
+ */
 const holdDates = async (tx: Tx, { _id: feedId, listingId }: CalendarFeedRecord, ranges: DateRange[], { timeZone }: UserRecord) => {
   const today = dayIn(tx.now, timeZone)
   const held = await heldDates(listingId, today, tx)

@@ -56,7 +56,8 @@ export const readSchedule = async (owner: UserRecord, asked?: string) => {
       ({ id: request._id, kind: 'request', startDate: request.startDate, endDate: firstFreeDay(request), renterId: request.renterId }))
     return [...taken, ...requests].filter((entry) => rangesOverlap(entry, shown)).sort((a, b) => a.startDate.localeCompare(b.startDate))
   }
-  return { today, from, listings: await Promise.all(listings.map(async ({ _id, title, type }) => ({ id: _id, title, type, entries: await entriesOf(_id) }))) }
+  const rows = listings.map(async ({ _id, title, type }) => ({ id: _id, title, type, entries: await entriesOf(_id) }))
+  return { today, from, listings: await Promise.all(rows) }
 }
 
 /** How a listing shares its calendar. In a write, it is read after that write. */

@@ -29,7 +29,9 @@ export const DateFilter = ({ form }: { form: FilterForm }) => {
       <Tag icon="event" label={dates ? nameOf(dates) : t('anyDates')} lit={Boolean(dates)} onPress={() => setPicked(dates ?? {})} />
       {picked && (
         <Dialog title={t('dates')} onClose={() => setPicked(undefined)}>
-          <Text variant="small" color="muted" aria-live="polite">{picked.startDate && !picked.endDate ? detail('pickEnd') : t('pickStart')}</Text>
+          <Text variant="small" color="muted" aria-live="polite">
+            {picked.startDate && !picked.endDate ? detail('pickEnd') : t('pickStart')}
+          </Text>
           <RangeCalendar today={dayIn(new Date(), deviceTimeZone())} taken={[]} value={picked} onChange={pick} />
           {dates && <Button small variant="secondary" label={t('clearDates')} onPress={() => settle(null)} />}
         </Dialog>

@@ -57,7 +57,17 @@ export const OwnerCalendar = ({ listingId }: { listingId: string }) => {
         ? <RangeCalendar {...calendar.data} holdsLastDay value={picked} onChange={setPicked} />
         : <Pending query={calendar} placeholder={<Placeholders count={1} />} />}
       {range
-        ? <Button small needsServer variant="secondary" icon="event-busy" label={t('block', { dates: nameOf(range, true) })} busy={block.busy} onPress={() => block.run(range)} />
+        ? (
+            <Button
+              small
+              needsServer
+              variant="secondary"
+              icon="event-busy"
+              label={t('block', { dates: nameOf(range, true) })}
+              busy={block.busy}
+              onPress={() => block.run(range)}
+            />
+          )
         : <Text variant="small" color="muted">{t('blockHint')}</Text>}
       {calendar.data?.taken.map(({ blockId, ...dates }) => blockId && (
         <Row
@@ -65,7 +75,15 @@ export const OwnerCalendar = ({ listingId }: { listingId: string }) => {
           icon="event-busy"
           title={nameOf(dates, true)}
           detail={t('blocked')}
-          right={<IconButton needsServer icon="close" color="muted" label={t('unblock', { dates: nameOf(dates, true) })} onPress={() => unblock.run(blockId)} />}
+          right={(
+            <IconButton
+              needsServer
+              icon="close"
+              color="muted"
+              label={t('unblock', { dates: nameOf(dates, true) })}
+              onPress={() => unblock.run(blockId)}
+            />
+          )}
         />
       ))}
     </Section>

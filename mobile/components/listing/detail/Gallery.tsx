@@ -76,7 +76,13 @@ const Slides = ({ photos, first = 0, onOpen, style }: SlidesProps) => {
         <View style={styles.pager}>
           <HeaderButton repeats icon="chevron-left" label={t('previousPhoto')} disabled={shown === 0} onPress={() => turnTo(shown - 1)} />
           <Text variant="label" color="onHeader" aria-live="polite">{`${shown + 1} / ${total}`}</Text>
-          <HeaderButton repeats icon="chevron-right" label={t('nextPhoto')} disabled={shown === total - 1} onPress={() => turnTo(shown + 1)} />
+          <HeaderButton
+            repeats
+            icon="chevron-right"
+            label={t('nextPhoto')}
+            disabled={shown === total - 1}
+            onPress={() => turnTo(shown + 1)}
+          />
         </View>
       )}
     </View>

@@ -63,7 +63,9 @@ export const ListingTerms = ({ listing, isOwner }: ListingTermsProps) => {
         <Row title={words('requirements')} detail={neededDocuments(listing, language).join(' · ') || words('noRequirements')} />
       </Section>
       {houseRules !== '' && (
-        <Section icon="rule" title={words(listing.type === 'place' ? 'rules_place' : 'rules_thing')}><Text selectable>{houseRules}</Text></Section>
+        <Section icon="rule" title={words(listing.type === 'place' ? 'rules_place' : 'rules_thing')}>
+          <Text selectable>{houseRules}</Text>
+        </Section>
       )}
       {listing.hasProtectedDetails && (
         <Section icon={protectedDetails ? 'lock-open' : 'lock'} title={t('protectedDetails')}>

@@ -29,18 +29,39 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
       <Inline gap="xs"><StatusPills listing={listing} /></Inline>
       {withheld ? <WithheldNotice withheld={withheld} /> : paused && <Notice tone="neutral" message={t('pausedHint')} />}
       {feeds.some(({ clashes }) => clashes.length > 0) && <Notice tone="bad" message={schedule('hasClash')} action={seeSync} />}
-      {feeds.some(({ failure }) => failure) && <Notice tone="waiting" icon="sync-problem" message={schedule('hasFailure')} action={seeSync} />}
+      {feeds.some(({ failure }) => failure) && (
+        <Notice tone="waiting" icon="sync-problem" message={schedule('hasFailure')} action={seeSync} />
+      )}
       <Stack gap="sm">
         {!!openRequests && (
           <Row icon="inbox" title={t('requests', { count: openRequests })} detail={t('answerInInbox')} onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })} />
         )}
         {listing.takesRequests && (
-          <Row icon="event-available" title={offer('title')} detail={offer('rowHint')} onPress={() => navigation.navigate('RentalOffer', { listingId: id })} />
+          <Row
+            icon="event-available"
+            title={offer('title')}
+            detail={offer('rowHint')}
+            onPress={() => navigation.navigate('RentalOffer', { listingId: id })}
+          />
         )}
         <OwnershipRow listingId={id} />
-        {!withheld && <Row icon="link" title={t('linkAndInvites')} detail={t('linkHint')} onPress={() => navigation.navigate('ListingLinks', { id })} />}
+        {!withheld && (
+          <Row
+            icon="link"
+            title={t('linkAndInvites')}
+            detail={t('linkHint')}
+            onPress={() => navigation.navigate('ListingLinks', { id })}
+          />
+        )}
         <Row icon="sync" title={schedule('sync')} detail={schedule('syncHint')} onPress={openSync} />
-        {!takenDown && <Row needsServer icon={paused ? 'play-circle-outline' : 'pause-circle-outline'} title={t(paused ? 'resume' : 'pause')} onPress={toggle.run} />}
+        {!takenDown && (
+          <Row
+            needsServer
+            icon={paused ? 'play-circle-outline' : 'pause-circle-outline'}
+            title={t(paused ? 'resume' : 'pause')}
+            onPress={toggle.run}
+          />
+        )}
         <Row needsServer danger icon="delete-outline" title={t('deleteListing')} onPress={remove} />
       </Stack>
     </Section>

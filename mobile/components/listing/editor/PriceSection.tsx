@@ -50,8 +50,10 @@ export const PriceSection = memo(({ form }: PriceProps) => {
       form.setValue('graceDays', 0)
     }
   }
-  const choosePeriod = (chosen: Period) => chosen !== period && charge({ period: chosen, billing: chosen === 'month' ? 'each_period' : 'upfront' })
-  const offerLongStay = (offered: boolean) => form.setValue('longStay', offered ? { fromDays: USUAL_LONG_STAY[period], priceMinor: 0 } : null)
+  const choosePeriod = (chosen: Period) =>
+    chosen !== period && charge({ period: chosen, billing: chosen === 'month' ? 'each_period' : 'upfront' })
+  const offerLongStay = (offered: boolean) =>
+    form.setValue('longStay', offered ? { fromDays: USUAL_LONG_STAY[period], priceMinor: 0 } : null)
 
   return (
     <Section icon="payments" title={t('price')}>

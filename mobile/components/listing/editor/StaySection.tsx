@@ -20,7 +20,8 @@ const TimeField = ({ form, name, label }: StayProps & { name: 'pickUpTime' | 're
   return <TimeSelect label={label} none={none} value={value ?? ''} onChange={(time) => onChange(time || null)} style={styles.half} />
 }
 
-const isSet = ({ minDays, pickUpTime, returnTime, houseRules }: EditorValues) => minDays !== 1 || Boolean(pickUpTime ?? returnTime ?? houseRules)
+const isSet = ({ minDays, pickUpTime, returnTime, houseRules }: EditorValues) =>
+  minDays !== 1 || Boolean(pickUpTime ?? returnTime ?? houseRules)
 
 /** The optional conditions of a stay, folded until one is wanted. */
 export const StaySection = memo(({ form }: StayProps) => {

@@ -68,7 +68,9 @@ export const RequirementsSection = memo(({ form }: SectionProps) => {
           />
         ))}
       </View>
-      {value.includes('id') && <SwitchField form={form} name="acceptsVerifiedIdentity" label={t('acceptBadge')} helper={t('acceptBadgeHint')} />}
+      {value.includes('id') && (
+        <SwitchField form={form} name="acceptsVerifiedIdentity" label={t('acceptBadge')} helper={t('acceptBadgeHint')} />
+      )}
     </Section>
   )
 })

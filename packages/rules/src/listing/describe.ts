@@ -36,4 +36,5 @@ export const stayFacts = (terms: Terms, locale: string, language: Language) => {
 
 /** The documents that a request must bring, in words. */
 export const neededDocuments = (listing: Pick<ListingFields, 'requiredDocs' | 'acceptsVerifiedIdentity'>, language: Language) =>
-  listing.requiredDocs.map((kind) => listingTexts(language, kind === 'id' && listing.acceptsVerifiedIdentity ? 'needs_idOrBadge' : `needs_${kind}`))
+  listing.requiredDocs.map((kind) =>
+    listingTexts(language, kind === 'id' && listing.acceptsVerifiedIdentity ? 'needs_idOrBadge' : `needs_${kind}`))

@@ -16,7 +16,17 @@ const differs = (one: unknown, other: unknown) => JSON.stringify(one) !== JSON.s
 export const editedFields = <Fields extends object>(before: Fields, after: Fields) =>
   Object.fromEntries(Object.entries(after).filter(([name, value]) => differs(before[name as keyof Fields], value))) as Partial<Fields>
 
-const priceFields = ['priceMinor', 'currency', 'period', 'depositMinor', 'billing', 'rentDay', 'lateFeeMinor', 'graceDays', 'longStay'] as const
+const priceFields = [
+  'priceMinor',
+  'currency',
+  'period',
+  'depositMinor',
+  'billing',
+  'rentDay',
+  'lateFeeMinor',
+  'graceDays',
+  'longStay',
+] as const
 type PriceTerms = Pick<ListingFields, (typeof priceFields)[number]>
 
 /** Whether an edit changes what a rental of the listing would cost, or when. */

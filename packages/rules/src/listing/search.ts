@@ -27,7 +27,9 @@ export const foldText = (text: string) => clustersOf(text).flat().join('')
 
 /** A stored text's words in every spelling, so that typed ones can be taken as they are. "Wi-Fi" gives "wi", "fi" and "wifi". */
 const wordsOf = (text: string) => {
-  const written = [...new Set([text.toLowerCase(), spellOutUmlauts(text)])].flatMap(clustersOf).flatMap((words) => [...words, words.join('')])
+  const written = [...new Set([text.toLowerCase(), spellOutUmlauts(text)])]
+    .flatMap(clustersOf)
+    .flatMap((words) => [...words, words.join('')])
   return [...new Set([...written, ...written.flatMap(otherSpellings)])]
 }
 

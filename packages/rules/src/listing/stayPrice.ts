@@ -1,7 +1,7 @@
 import { quoteRental, type DateRange, type Rate } from '../rental'
 
 /** Above any price that can be stored, and still nine digits. */
-export const PRICE_CEILING = 999_999_999
+const PRICE_CEILING = 999_999_999
 
 /** The lowest price at which a stay costs `totalMinor` or more. It turns a bound on totals into one on an index of prices. */
 export const priceReaching = (totalMinor: number, rate: Omit<Rate, 'priceMinor' | 'longStay'>, stay: DateRange) => {
