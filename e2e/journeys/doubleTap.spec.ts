@@ -4,7 +4,10 @@ import { expect, test } from '../support'
 import { repayingLoan } from '../support/loans'
 import { addTrackerItem } from '../support/tracker'
 
-/** Taps twice at one spot. The page makes the second tap itself, as soon as the first has had its effect, so a busy machine cannot delay it. */
+/**
+ * Taps twice at one spot.
+ * The page makes the second tap itself, as soon as the first has had its effect, so a busy machine cannot delay it.
+ */
 const doubleTap = async (target: Locator, { across = 0.5 } = {}) => {
   await target.click({ trial: true })
   await target.evaluate(async (element, share) => {

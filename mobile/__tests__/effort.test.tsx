@@ -61,7 +61,7 @@ test('each screen asks for all its data before any answer, and before its lower 
     holding = true
     const lowerPart = jest.spyOn(later, 'Later').mockReturnValue(null)
     const top = renderApp(link)
-    await waitFor(() => expect([link, ...asked()]).toEqual(expect.arrayContaining(needed)))
+    await waitFor(() => expect([link, ...needed.filter((url) => !asked().includes(url))]).toEqual([link]))
     top.unmount()
     lowerPart.mockRestore()
     holding = false

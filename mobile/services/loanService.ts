@@ -1,4 +1,13 @@
-import { allowanceApi, amountLimitApi, balanceApi, loanApi, loanMoveApi, type LoanAction, type LoanMoveBody, type NewLoan } from '@slr/contract'
+import {
+  allowanceApi,
+  amountLimitApi,
+  balanceApi,
+  loanApi,
+  loanMoveApi,
+  type LoanAction,
+  type LoanMoveBody,
+  type NewLoan,
+} from '@slr/contract'
 import { call, download } from './call'
 
 export const loanService = {
@@ -13,7 +22,8 @@ export const loanService = {
     const params = { id, index: String(index) }
     return call<(typeof loanMoveApi)[LoanAction]>(loanMoveApi[action], { params, body })
   },
-  statement: (id: string, format: 'pdf' | 'csv', locale: string) => download(loanApi.statement, { params: { id }, query: { format, locale } }),
+  statement: (id: string, format: 'pdf' | 'csv', locale: string) =>
+    download(loanApi.statement, { params: { id }, query: { format, locale } }),
 
   balance: (userId: string) => call(balanceApi.get, { params: { userId } }),
   settleUp: (userId: string, action: SettleUpAction, body: { currency: string, proposalId?: string, reverses?: string }) =>

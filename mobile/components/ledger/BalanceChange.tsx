@@ -19,7 +19,12 @@ export const BeforeAndAfter = ({ label, before, after }: BeforeAndAfterProps) =>
   const t = useTexts(ledgerTexts)
   const { text, fill } = useTheme().colors.tones.active
   return (
-    <View accessible role="group" aria-label={after ? t('beforeAndAfter', { label, before, after }) : label} style={[styles.panel, { backgroundColor: fill }]}>
+    <View
+      accessible
+      role="group"
+      aria-label={after ? t('beforeAndAfter', { label, before, after }) : label}
+      style={[styles.panel, { backgroundColor: fill }]}
+    >
       <Text variant="small" tone="active">{label}</Text>
       <Inline>
         <Text tone="active">{before}</Text>
@@ -51,7 +56,11 @@ export const BalanceChange = ({ view, preview: { value }, once }: BalanceChangeP
   ].filter(Boolean)
   return (
     <>
-      <BeforeAndAfter label={once ? t(`leftOnce_${once}`) : term('leftToPay')} before={money(before.balanceMinor)} after={after && money(after.balanceMinor)} />
+      <BeforeAndAfter
+        label={once ? t(`leftOnce_${once}`) : term('leftToPay')}
+        before={money(before.balanceMinor)}
+        after={after && money(after.balanceMinor)}
+      />
       {outcomes.length > 0 && <Notice tone="waiting" icon="info-outline" message={outcomes.join(' ')} />}
     </>
   )

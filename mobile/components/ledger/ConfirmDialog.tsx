@@ -26,7 +26,9 @@ const Outcome = ({ view, payment, form }: ConfirmProps & { form: Form<ReturnType
   const preview = useMovePreview(view, 'confirm', schema.safeParse({ paymentId: payment.id, amountMinor, paidOn }).data, payment.index ?? 0)
   return (
     <>
-      {amountMinor < payment.amountMinor && <Notice message={t('restNotReceived', { amount: money(payment.amountMinor - amountMinor), name })} />}
+      {amountMinor < payment.amountMinor && (
+        <Notice message={t('restNotReceived', { amount: money(payment.amountMinor - amountMinor), name })} />
+      )}
       <BalanceChange view={view} preview={preview} />
     </>
   )

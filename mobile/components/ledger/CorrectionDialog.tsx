@@ -37,7 +37,8 @@ const remedyFor = (view: LedgerView, { payment, relief }: Subject) => {
 const Fields = ({ view, subject, form }: { view: LedgerView, subject: Subject, form: Form<Values> }) => {
   const t = useTexts(ledgerMoveTexts)
   const { currency, standing: { today } } = view
-  const [never, amountMinor, paidOn, principalMinor] = useWatch({ control: form.control, name: ['never', 'amountMinor', 'paidOn', 'principalMinor'] })
+  const name = ['never', 'amountMinor', 'paidOn', 'principalMinor'] as const
+  const [never, amountMinor, paidOn, principalMinor] = useWatch({ control: form.control, name })
   const typed = schema.safeParse({ never, amountMinor, paidOn, principalMinor }).data
   const preview = useLedgerPreview(view, typed && bodyOf(subject, typed), (ledger, body) =>
     view.previewCorrection?.(ledger, body) ?? previewLedgerMove(ledger, { action: 'correct', body }, today))
@@ -57,10 +58,11 @@ export const CorrectionDialog = ({ view, ask, subject, onClose }: LedgerPartProp
   const t = useTexts(ledgerMoveTexts)
   const words = useLedgerWords(view)
   const entry = subject.payment ?? subject.relief
+  const recorded = entry ? { amountMinor: entry.amountMinor, paidOn: subject.payment?.paidOn } : { principalMinor: view.principalMinor }
   const move = useMoveForm({
     dealId: view.dealId,
     schema,
-    start: { never: false, ...(entry ? { amountMinor: entry.amountMinor, paidOn: subject.payment?.paidOn } : { principalMinor: view.principalMinor }) },
+    start: { never: false, ...recorded },
     send: (values) => view.send('correct', bodyOf(subject, values)),
     onDone: onClose,
   })
@@ -68,13 +70,22 @@ export const CorrectionDialog = ({ view, ask, subject, onClose }: LedgerPartProp
   const isAlone = view.other?.deleted
   const isBlocked = view.standing.correction !== undefined && !move.busy
   return (
-    <MoveDialog move={move} title={t('correct')} label={t(isAlone ? 'correctNow' : 'sendCorrection')} disabled={isBlocked} note="note" onClose={onClose}>
+    <MoveDialog
+      move={move}
+      title={t('correct')}
+      label={t(isAlone ? 'correctNow' : 'sendCorrection')}
+      disabled={isBlocked}
+      note="note"
+      onClose={onClose}
+    >
       <Text>
         <Text variant="strong">{entry ? words.entryName(entry) : words.t('sumLent')}</Text>
         {!isAlone && <Text variant="small" color="muted">{'\n'}{t('correct_hint', { name: words.name })}</Text>}
       </Text>
       {isBlocked && <Notice tone="waiting" message={t('oneCorrection')} />}
-      {remedy && <Notice message={t(`${remedy}_remedy`)} action={{ label: t(remedy), onPress: () => ask({ action: remedy, ...subject }) }} />}
+      {remedy && (
+        <Notice message={t(`${remedy}_remedy`)} action={{ label: t(remedy), onPress: () => ask({ action: remedy, ...subject }) }} />
+      )}
       <Fields view={view} subject={subject} form={move.form} />
     </MoveDialog>
   )

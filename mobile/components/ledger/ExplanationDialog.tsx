@@ -53,7 +53,9 @@ export const ExplanationDialog = ({ view, index, ask, children, onClose }: Expla
       {!!installment?.comingFeeMinor && installment.graceEndsOn && (
         <Text variant="small" color="muted">{t('noFeeUntil', { date: day(installment.graceEndsOn) })}</Text>
       )}
-      {!installment && standing.totalInterestMinor > standing.interestMinor && <Text variant="small" color="muted">{t('interestSoFar')}</Text>}
+      {!installment && standing.totalInterestMinor > standing.interestMinor && (
+        <Text variant="small" color="muted">{t('interestSoFar')}</Text>
+      )}
       <ButtonRow>
         {children}
         {open.map(([action, applies]) => applies && view.actions.includes(action) && (

@@ -33,8 +33,17 @@ export const ExtraChoice = ({ view, covering, shortened, shorten, onChange }: Ex
   return (
     <Stack gap="sm" role="radiogroup" aria-label={t('extra')}>
       {[false, true].map((way) => (
-        <Touchable key={String(way)} role="radio" aria-checked={way === shorten} onPress={() => onChange(way)} style={[styles.way, way === shorten && styles.chosen]}>
-          <Icon name={way === shorten ? 'radio-button-checked' : 'radio-button-unchecked'} color={way === shorten ? colors.primary : colors.muted} />
+        <Touchable
+          key={String(way)}
+          role="radio"
+          aria-checked={way === shorten}
+          onPress={() => onChange(way)}
+          style={[styles.way, way === shorten && styles.chosen]}
+        >
+          <Icon
+            name={way === shorten ? 'radio-button-checked' : 'radio-button-unchecked'}
+            color={way === shorten ? colors.primary : colors.muted}
+          />
           <View style={styles.words}>
             <Text variant="strong">{t(way ? 'finishSooner' : 'coverNext')}</Text>
             <Text variant="small" color="muted">{linesOf(way ? shortened : covering)}</Text>
@@ -46,7 +55,14 @@ export const ExtraChoice = ({ view, covering, shortened, shorten, onChange }: Ex
 }
 
 const useStyles = makeStyles((colors) => ({
-  way: { flexDirection: 'row', gap: space.gap, padding: space.gap, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
+  way: {
+    flexDirection: 'row',
+    gap: space.gap,
+    padding: space.gap,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
   chosen: { borderColor: colors.primary },
   words: { flex: 1 },
 }))

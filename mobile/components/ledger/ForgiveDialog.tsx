@@ -25,7 +25,16 @@ export const ForgiveDialog = ({ view, ask, onClose }: LedgerPartProps & { onClos
   const preview = useMovePreview(view, 'forgive', schema.safeParse({ amountMinor }).data)
   const payment = standing.payments.find(({ status }) => status === 'marked')
   return (
-    <MoveDialog move={move} title={t('forgive')} label={t('forgiveIt')} hint={t('forgive_hint', { name })} danger disabled={!!payment} note="note" onClose={onClose}>
+    <MoveDialog
+      move={move}
+      title={t('forgive')}
+      label={t('forgiveIt')}
+      hint={t('forgive_hint', { name })}
+      danger
+      disabled={!!payment}
+      note="note"
+      onClose={onClose}
+    >
       {payment && (
         <Notice
           tone="waiting"

@@ -11,7 +11,8 @@ const FIRST_SHOWN = 12
 
 const InstallmentRow = ({ view, ask, installment }: LedgerPartProps & { installment: Installment }) => {
   const { t, term, money, day, installmentName } = useLedgerWords(view)
-  const { index, dueDate, amountMinor, interestMinor, feeMinor, waivedMinor, owedMinor, paidMinor, markedMinor, forgivenMinor } = installment
+  const { index, dueDate, amountMinor, interestMinor, feeMinor, waivedMinor } = installment
+  const { owedMinor, paidMinor, markedMinor, forgivenMinor } = installment
   const status = view.statusOf(installment)
   const totalMinor = amountMinor + feeMinor - waivedMinor
   // A row shows the sum that its status is about, so forgiven rows add up to what was forgiven.

@@ -32,7 +32,11 @@ export const MoveDialog = <Values extends FieldValues, Body extends object>(prop
       {!!hint && <Text>{hint}</Text>}
       {children}
       {files && (
-        <AttachmentPicker uploads={move.files} label={t(move.paysOut ? 'proof' : 'receipt')} helper={files === 'optional' ? t('optional') : undefined} />
+        <AttachmentPicker
+          uploads={move.files}
+          label={t(move.paysOut ? 'proof' : 'receipt')}
+          helper={files === 'optional' ? t('optional') : undefined}
+        />
       )}
       {note && <TextField form={move.form} name={'note' as Path<Values>} label={t(note)} maxLength={280} />}
     </Dialog>

@@ -43,18 +43,31 @@ const Outcome = ({ view, action, index, form }: PaymentProps & { form: Form<Retu
   return (
     <>
       {owedThenMinor !== installment?.owedMinor && amountMinor > owedThenMinor && (
-        <Notice message={t('beforeFee', { amount: money(owedThenMinor) })} action={{ label: t('use', { amount: money(owedThenMinor) }), onPress: setAmount }} />
+        <Notice
+          message={t('beforeFee', { amount: money(owedThenMinor) })}
+          action={{ label: t('use', { amount: money(owedThenMinor) }), onPress: setAmount }}
+        />
       )}
       {covering.value && shortened.value && !covering.value.completes && (
-        <ExtraChoice view={view} covering={covering.value.after} shortened={shortened.value.after} shorten={shorten} onChange={setShorten} />
+        <ExtraChoice
+          view={view}
+          covering={covering.value.after}
+          shortened={shortened.value.after}
+          shorten={shorten}
+          onChange={setShorten}
+        />
       )}
       <BalanceChange view={view} preview={shorten ? shortened : covering} once={action === 'paid' ? 'confirmed' : undefined} />
     </>
   )
 }
 
+interface PaymentDialogProps extends PaymentProps, Pick<AskedMove, 'amountMinor'> {
+  onClose: () => void
+}
+
 /** A payment that the payer marks or the receiver records: how much, on which day, and what it comes to. */
-export const PaymentDialog = ({ view, action, index, amountMinor, onClose }: PaymentProps & Pick<AskedMove, 'amountMinor'> & { onClose: () => void }) => {
+export const PaymentDialog = ({ view, action, index, amountMinor, onClose }: PaymentDialogProps) => {
   const t = useTexts(ledgerMoveTexts)
   const { money, name, installmentName } = useLedgerWords(view)
   const { standing, currency, dealId } = view

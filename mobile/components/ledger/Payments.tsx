@@ -51,7 +51,9 @@ const PaymentRow = ({ view, ask, payment }: LedgerPartProps & { payment: Payment
   const { amountMinor, paidOn, source, note, reason, claimed, disputed, files } = payment
   const status = paymentStatusOf(view, payment)
   const open = actionsOn(view, payment)
-  const wanted = view.side === 'receiver' ? status === 'marked' && ['not-received', 'confirm'] as const : disputed && ['retract', 'attach'] as const
+  const wanted = view.side === 'receiver'
+    ? status === 'marked' && ['not-received', 'confirm'] as const
+    : disputed && ['retract', 'attach'] as const
   const main: AskedMove['action'][] = (wanted || []).filter((action) => open.includes(action))
   const quiet = (['confirm', 'retract', 'void', 'attach'] as const).filter((action) => open.includes(action) && !main.includes(action))
   const origin = source === 'marked' || source === 'recorded'
@@ -70,7 +72,9 @@ const PaymentRow = ({ view, ask, payment }: LedgerPartProps & { payment: Payment
         {payment.payTo && <Detail>{payTo('kept', { lines: inOneLine(payment.payTo) })}</Detail>}
         {!!note && <Text variant="small">{note}</Text>}
       </Stack>
-      {status === 'not_received' && !!reason && <Notice tone="bad" icon="format-quote" message={t(`reason_${byWhom('receiver')}`, { name, reason })} />}
+      {status === 'not_received' && !!reason && (
+        <Notice tone="bad" icon="format-quote" message={t(`reason_${byWhom('receiver')}`, { name, reason })} />
+      )}
       <Attachments items={files} label={t('proof')} />
       <ButtonRow>
         {main.map((action, position) => (

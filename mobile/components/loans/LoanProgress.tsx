@@ -45,7 +45,11 @@ export const LoanProgress = ({ loan }: LoanProgressProps) => {
     <Stack gap="sm">
       {hasLoanBalance(state) && (
         <>
-          <ProgressBar value={(paidMinor + forgivenMinor) / totalMinor} label={t('progress')} tone={state === 'completed' ? 'good' : undefined} />
+          <ProgressBar
+            value={(paidMinor + forgivenMinor) / totalMinor}
+            label={t('progress')}
+            tone={state === 'completed' ? 'good' : undefined}
+          />
           <Inline spread style={styles.figures}>
             <Text variant="small" color="muted">{t('repaid', { paid: money(paidMinor), total: money(totalMinor) })}</Text>
             {markedMinor > 0 && <Text variant="small" tone="waiting">{ledger('waitingAmount', { amount: money(markedMinor) })}</Text>}

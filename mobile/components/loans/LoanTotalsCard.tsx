@@ -42,7 +42,9 @@ export const LoanTotalsCard = ({ totals: { currencies, people } }: LoanTotalsCar
             <Text numberOfLines={1}>{nameOf(person)}</Text>
             <View style={styles.sums}>
               {youOweMinor > 0 && <Text variant="label">{t('youOweAmount', { amount: money(youOweMinor, currency) })}</Text>}
-              {owedToYouMinor > 0 && <Text variant="label" color="success">{t('owesYouAmount', { amount: money(owedToYouMinor, currency) })}</Text>}
+              {owedToYouMinor > 0 && (
+                <Text variant="label" color="success">{t('owesYouAmount', { amount: money(owedToYouMinor, currency) })}</Text>
+              )}
             </View>
           </Inline>
           <Icon name="chevron-right" />

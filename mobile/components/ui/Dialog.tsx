@@ -34,7 +34,14 @@ export const Dialog = ({ visible = true, title, onClose, children, action, close
   }
   return (
     <Overlay label={title} onClose={onClose}>
-      <PaperDialog visible dismissable={!action} dismissableBackButton onDismiss={onClose} theme={{ colors: { backdrop: colors.scrim } }} style={styles.dialog}>
+      <PaperDialog
+        visible
+        dismissable={!action}
+        dismissableBackButton
+        onDismiss={onClose}
+        theme={{ colors: { backdrop: colors.scrim } }}
+        style={styles.dialog}
+      >
         <Text variant="title" role="heading" aria-level={2} style={styles.title}>{title}</Text>
         {scroll
           ? <FormScroll style={styles.body} contentContainerStyle={styles.content}>{children}</FormScroll>
@@ -49,9 +56,25 @@ export const Dialog = ({ visible = true, title, onClose, children, action, close
 }
 
 const useStyles = makeStyles((colors) => ({
-  dialog: { alignSelf: 'center', width: '92%', maxWidth: sizes.column - space.xxl, maxHeight: '92%', marginHorizontal: 0, marginVertical: 0, borderRadius: radius.control, backgroundColor: colors.card },
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: sizes.column - space.xxl,
+    maxHeight: '92%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
   title: { marginHorizontal: 20 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.md, paddingHorizontal: 20, paddingVertical: space.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
 }))

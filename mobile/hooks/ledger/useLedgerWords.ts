@@ -28,7 +28,9 @@ export const useLedgerWords = ({ currency, other, side, standing, nameOf }: Ledg
       return { subject: t('sumLent'), claim: t('claim_amount', { amount: money(principalMinor) }) }
     }
     const entry = [...standing.payments, ...standing.reliefs].find(({ id }) => id === (paymentId ?? reliefId))
-    const claim = paymentId ? t('claim_payment', { amount: money(amountMinor), date: format.day(paidOn) }) : t('claim_amount', { amount: money(amountMinor) })
+    const claim = paymentId
+      ? t('claim_payment', { amount: money(amountMinor), date: format.day(paidOn) })
+      : t('claim_amount', { amount: money(amountMinor) })
     return { subject: entry ? entryName(entry) : t('anEntry'), claim: amountMinor === 0 ? t('claim_never') : claim }
   }
 

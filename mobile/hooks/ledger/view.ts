@@ -1,5 +1,16 @@
 import type { ReactNode } from 'react'
-import type { DealKind, Installment, Ledger, LedgerAction, LedgerMoveBody, LedgerStanding, Payment, Profile, Relief, Side } from '@slr/contract'
+import type {
+  DealKind,
+  Installment,
+  Ledger,
+  LedgerAction,
+  LedgerMoveBody,
+  LedgerStanding,
+  Payment,
+  Profile,
+  Relief,
+  Side,
+} from '@slr/contract'
 import { canUndo, paymentActions } from '@slr/rules'
 
 export type InstallmentStatus = Installment['status'] | 'forgiven' | 'not_owed'

@@ -76,11 +76,14 @@ const toInput = (values: OfferValues) => {
 
 export const todayOf = ({ timeZone }: Pick<OfferValues, 'timeZone'>) => dayIn(new Date(), timeZone)
 
-const isPaidAsScheduled = ({ alreadyFunded, inInstallments, repaid }: OfferValues) => alreadyFunded && inInstallments && repaid === 'as_scheduled'
+const isPaidAsScheduled = ({ alreadyFunded, inInstallments, repaid }: OfferValues) =>
+  alreadyFunded && inInstallments && repaid === 'as_scheduled'
 
 /** Each installment due by that day, paid in full on its own day. A schedule that is refused has none. */
-const paidAsScheduled = (terms: NewLoan, until: string, today: string) => (previewOf(() => previewOffer(terms, today)).value?.installments ?? [])
-  .flatMap(({ dueDate, amountMinor }) => (dueDate && dueDate <= until ? [{ amountMinor, paidOn: dueDate }] : []))
+const paidAsScheduled = (terms: NewLoan, until: string, today: string) => {
+  const lines = previewOf(() => previewOffer(terms, today)).value?.installments ?? []
+  return lines.flatMap(({ dueDate, amountMinor }) => (dueDate && dueDate <= until ? [{ amountMinor, paidOn: dueDate }] : []))
+}
 
 const withPastPayments = (values: OfferValues) => {
   const input = toInput(values)

@@ -26,7 +26,8 @@ const groupOfState: Record<LoanState, (typeof GROUPS)[number]> = {
 }
 
 /** The borrower still owes, but nobody is left to confirm a payment. */
-export const hasLenderLeft = ({ state, viewerRole, other }: LoanRow) => state === 'repaying' && viewerRole === 'borrower' && other?.deleted === true
+export const hasLenderLeft = ({ state, viewerRole, other }: LoanRow) =>
+  state === 'repaying' && viewerRole === 'borrower' && other?.deleted === true
 
 export const isYourTurn = ({ turns, viewerRole }: LoanRow) => turns.some(({ role }) => role === viewerRole)
 

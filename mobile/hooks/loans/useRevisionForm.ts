@@ -79,7 +79,10 @@ export const useRevisedStanding = (loan: Loan, revision?: LoanRevision) =>
 
 /** The same for what is typed, once that changes anything. */
 export const useRevisionPreview = (loan: Loan, { form, schema }: Revising) => {
-  const revision = useWatch({ control: form.control, compute: (values: RevisionValues) => schema.safeParse({ ...values, note: undefined }).data })
+  const revision = useWatch({
+    control: form.control,
+    compute: (values: RevisionValues) => schema.safeParse({ ...values, note: undefined }).data,
+  })
   const { otherTerms: _words, ...figures } = revision ?? {}
   return useRevisedStanding(loan, Object.values(figures).some((value) => value !== undefined) ? figures : undefined)
 }

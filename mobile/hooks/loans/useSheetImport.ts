@@ -19,10 +19,10 @@ export const useSheetImport = ({ currency, startDate, today }: SheetLoan) => {
   const pick = useAction(() => pickText(checkSheetSize), { onDone: (text) => text !== undefined && setText(text) })
 
   const read = useDeferredValue(sheet)
-  const preview = useMemo(
-    () => previewOf(() => (read.text.trim() ? readPastPayments(read.text, { currency, locale, today, startDate }, read.answers) : undefined)),
-    [read, currency, locale, today, startDate],
-  )
+  const preview = useMemo(() => {
+    const setting = { currency, locale, today, startDate }
+    return previewOf(() => (read.text.trim() ? readPastPayments(read.text, setting, read.answers) : undefined))
+  }, [read, currency, locale, today, startDate])
   const answer = (answers: SheetAnswers) => setSheet({ ...sheet, answers: { ...sheet.answers, ...answers } })
   return { text: sheet.text, setText, pick, answer, isRead: read === sheet, ...preview }
 }

@@ -33,7 +33,13 @@ const Editor = ({ current, onDone }: EditorProps) => {
         <Card key={id}>
           <Stack gap="sm">
             <View style={styles.head}>
-              <TextField form={form} name={`lines.${index}.label`} label={t('label', { number: index + 1 })} maxLength={30} style={styles.label} />
+              <TextField
+                form={form}
+                name={`lines.${index}.label`}
+                label={t('label', { number: index + 1 })}
+                maxLength={30}
+                style={styles.label}
+              />
               <IconButton
                 icon="delete-outline"
                 color="muted"
@@ -60,7 +66,9 @@ const Editor = ({ current, onDone }: EditorProps) => {
 const PayToScreen = ({ navigation }: ScreenProps<'PayTo'>) => {
   const t = useTexts(payToTexts)
   const query = useOwnPayTo()
-  return query.data ? <Editor current={query.data} onDone={navigation.goBack} /> : <Screen title={t('own')}><Pending query={query} /></Screen>
+  return query.data
+    ? <Editor current={query.data} onDone={navigation.goBack} />
+    : <Screen title={t('own')}><Pending query={query} /></Screen>
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,12 @@ const BalanceScreen = ({ navigation, route: { params: { userId } } }: ScreenProp
       {currencies.length === 0 && <Notice tone="good" message={t('nothingOwed')} />}
       {currencies.map((sums) => <CurrencyBalance key={sums.currency} person={person} sums={sums} loans={loans} />)}
       {loans.length > 0 && <Text variant="label" color="muted" role="heading" aria-level={2}>{t('yourLoans')}</Text>}
-      <RowWindow rows={inListOrder(loans)} first={FIRST_SHOWN} style={{ gap: space.gap }} renderRow={(loan) => <LoanCard key={loan.id} loan={loan} />} />
+      <RowWindow
+        rows={inListOrder(loans)}
+        first={FIRST_SHOWN}
+        style={{ gap: space.gap }}
+        renderRow={(loan) => <LoanCard key={loan.id} loan={loan} />}
+      />
       <SetOffs balance={balance} />
     </Screen>
   )

@@ -75,7 +75,13 @@ const LoanScreen = ({ route: { params: { id } } }: ScreenProps<'Loan'>) => {
         <Disagreements view={view} />
         <FundsFiles {...part} />
         {!termsFirst && <Terms {...part} />}
-        {isLive && <DealReminders kind="loan" refId={id} overdue={loan.viewerRole === 'lender' && !loan.other?.deleted ? loan.recurringOverdue : undefined} />}
+        {isLive && (
+          <DealReminders
+            kind="loan"
+            refId={id}
+            overdue={loan.viewerRole === 'lender' && !loan.other?.deleted ? loan.recurringOverdue : undefined}
+          />
+        )}
         <History loan={loan} />
         <Options {...part} />
         {['declined', 'cancelled'].includes(loan.state) && <HideEnded id={id} />}

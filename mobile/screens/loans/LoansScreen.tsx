@@ -34,7 +34,9 @@ const LoansScreen = ({ navigation }: ScreenProps<'Loans'>) => {
           const above = items[index - 1]
           return (
             <Stack gap="sm">
-              {(!above || groupOf(above) !== groupOf(loan)) && <Text variant="label" color="muted" role="heading" aria-level={2}>{t(groupOf(loan))}</Text>}
+              {(!above || groupOf(above) !== groupOf(loan)) && (
+                <Text variant="label" color="muted" role="heading" aria-level={2}>{t(groupOf(loan))}</Text>
+              )}
               <LoanCard loan={loan} />
             </Stack>
           )

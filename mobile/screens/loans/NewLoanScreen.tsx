@@ -35,7 +35,10 @@ const NewLoanScreen = ({ navigation, route: { params } }: ScreenProps<'NewLoan'>
   const send = role === 'lender' ? 'sendOffer' : 'sendRequest'
 
   return (
-    <Screen title={list(role === 'lender' ? 'lend' : 'request')} footer={<Button needsServer label={t(shareLink ? 'createLink' : send)} busy={busy} onPress={submit} />}>
+    <Screen
+      title={list(role === 'lender' ? 'lend' : 'request')}
+      footer={<Button needsServer label={t(shareLink ? 'createLink' : send)} busy={busy} onPress={submit} />}
+    >
       <FundedFields form={form} />
       <CounterpartyFields form={form} />
       <OfferFields form={form} />

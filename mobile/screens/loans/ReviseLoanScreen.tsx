@@ -25,7 +25,9 @@ interface FieldsProps extends Revising {
 }
 
 /** It alone follows the typing, so that the rest of the form is not drawn again. */
-const LiveSchedule = memo(({ loan, ...revising }: FieldsProps) => <RevisedSchedule loan={loan} preview={useRevisionPreview(loan, revising)} />)
+const LiveSchedule = memo(({ loan, ...revising }: FieldsProps) => (
+  <RevisedSchedule loan={loan} preview={useRevisionPreview(loan, revising)} />
+))
 
 const RevisionFields = memo(({ loan, form, schema }: FieldsProps) => {
   const t = useTexts(loanFormTexts)

@@ -9,8 +9,13 @@ const PAYS_IN: Record<LoanRole, LoanState[]> = {
 
 export const paysOnLoan = (role: LoanRole, state: LoanState) => PAYS_IN[role].includes(state)
 
+interface Stay {
+  step: RentalStep
+  depositMinor: number
+}
+
 /** On an open rental. The owner pays too, once they hold money that they may have to give back. */
-export const paysOnRental = (role: RentalRole, { step, depositMinor }: { step: RentalStep, depositMinor: number }, isCancelled: boolean) => {
+export const paysOnRental = (role: RentalRole, { step, depositMinor }: Stay, isCancelled: boolean) => {
   const reached = (first: RentalStep) => rentalSteps.indexOf(step) >= rentalSteps.indexOf(first)
   if (role === 'renter') {
     return reached('approved')

@@ -10,7 +10,10 @@ import { hasAgreedToPay, readPayToVersions } from './readPayTo'
 
 const VERSIONS_KEPT = 5
 
-/** Replaces a person's details. Changed bank details are how people get robbed, so every deal that pays them records it and tells the payer. */
+/**
+ * Replaces a person's details.
+ * Changed bank details are how people get robbed, so every deal that pays them records it and tells the payer.
+ */
 export const changePayTo = async (tx: Tx, userId: string, { lines, replaces }: PayToChange) => {
   const earlier = await readPayToVersions(userId, tx)
   const [current] = earlier

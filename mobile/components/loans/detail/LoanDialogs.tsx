@@ -58,7 +58,11 @@ const StepDialog = ({ loan, action, onClose }: Pick<DialogProps, 'loan' | 'onClo
       {action === 'approve' && <OfferChanges loan={loan} />}
       {isSending && !!details?.lines.length && <PayLines details={details} name={name} />}
       {isSending && dueDate < loan.today && loan.actions.includes('propose') && (
-        <Notice tone="waiting" message={t('scheduleBehind', { date: day(dueDate) })} action={{ label: t('moveSchedule'), onPress: openRevision }} />
+        <Notice
+          tone="waiting"
+          message={t('scheduleBehind', { date: day(dueDate) })}
+          action={{ label: t('moveSchedule'), onPress: openRevision }}
+        />
       )}
     </MoveDialog>
   )
@@ -88,5 +92,7 @@ export const LoanDialogs = ({ dialog, ...part }: DialogProps & { dialog: LoanDia
       <Button small needsServer variant="secondary" label={t('skip')} onPress={() => ask({ action: 'skip', index })} />
     )
   }
-  return <LedgerDialogs view={view} ask={ask} dialog={dialog} onClose={onClose}>{loan.actions.includes('propose') && ownPart()}</LedgerDialogs>
+  return (
+    <LedgerDialogs view={view} ask={ask} dialog={dialog} onClose={onClose}>{loan.actions.includes('propose') && ownPart()}</LedgerDialogs>
+  )
 }

@@ -6,7 +6,16 @@ import { useQuickMove, type QuickAction } from '@/hooks/loans/useLoan'
 import { useTexts } from '@/hooks/useTexts'
 import { loanMoveTexts } from '@/lang/loans/moves'
 
-const ASKED_ACTIONS = ['approve', 'decline', 'cancel', 'funds-sent', 'funds-received', 'funds-not-received', 'withdraw-funds', 'close'] as const
+const ASKED_ACTIONS = [
+  'approve',
+  'decline',
+  'cancel',
+  'funds-sent',
+  'funds-received',
+  'funds-not-received',
+  'withdraw-funds',
+  'close',
+] as const
 export type AskedAction = (typeof ASKED_ACTIONS)[number]
 
 /** A loan's own moves that a dialog asks about first. */

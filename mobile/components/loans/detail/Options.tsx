@@ -32,7 +32,9 @@ export const FundsFiles = ({ loan, ask }: LoanPartProps) => {
 const StatementRow = ({ loan, format }: { loan: Loan, format: 'pdf' | 'csv' }) => {
   const { t } = useLoanWords(loan)
   const { run, busy } = useStatement(loan, format)
-  const look = format === 'pdf' ? { icon: 'picture-as-pdf', title: t('statementPdf') } as const : { icon: 'table-chart', title: t('statementCsv') } as const
+  const look = format === 'pdf'
+    ? { icon: 'picture-as-pdf', title: t('statementPdf') } as const
+    : { icon: 'table-chart', title: t('statementCsv') } as const
   return <Row needsServer="toRead" {...look} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
 }
 
@@ -54,7 +56,12 @@ export const Options = ({ loan, ask }: LoanPartProps) => {
     <Section title={t('more')} icon="folder-open">
       <View>
         {(actions.includes('correct') || loan.correction) && (
-          <Row needsServer={loanMoveApi.correct} icon="report-problem" title={ledger('correct')} onPress={() => ask({ action: 'choose-mistake' })} />
+          <Row
+            needsServer={loanMoveApi.correct}
+            icon="report-problem"
+            title={ledger('correct')}
+            onPress={() => ask({ action: 'choose-mistake' })}
+          />
         )}
         <StatementRow loan={loan} format="pdf" />
         <StatementRow loan={loan} format="csv" />

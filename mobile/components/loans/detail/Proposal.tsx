@@ -40,7 +40,9 @@ export const Proposal = ({ loan }: { loan: Loan }) => {
           <Text>{otherTerms || term('none')}</Text>
         </Stack>
       )}
-      {movesRows ? <RevisedSchedule loan={loan} preview={{ value: proposal }} /> : <Text variant="small" color="muted">{t('datesStay')}</Text>}
+      {movesRows
+        ? <RevisedSchedule loan={loan} preview={{ value: proposal }} />
+        : <Text variant="small" color="muted">{t('datesStay')}</Text>}
       {hasOpenMarks(loan) && <Notice tone="waiting" message={t('proposalWaits')} />}
       <ButtonRow>
         {ANSWERS.filter((action) => loan.actions.includes(action)).map((action) => (

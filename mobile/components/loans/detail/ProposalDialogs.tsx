@@ -30,7 +30,15 @@ export const SkipDialog = ({ loan, index, onClose }: ProposalDialogProps & { ind
   })
   const hint = t('skip_hint', { name, number: index + 1 })
   return (
-    <MoveDialog move={move} title={t('skip')} label={t('sendProposal')} hint={hint} disabled={!!preview.problem} note="note" onClose={onClose}>
+    <MoveDialog
+      move={move}
+      title={t('skip')}
+      label={t('sendProposal')}
+      hint={hint}
+      disabled={!!preview.problem}
+      note="note"
+      onClose={onClose}
+    >
       <RevisedSchedule loan={loan} preview={preview} />
     </MoveDialog>
   )

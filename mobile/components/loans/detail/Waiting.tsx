@@ -21,9 +21,16 @@ export const Waiting = ({ loan, view, ask }: LoanPartProps) => {
     correction: <PendingCorrection view={view} ask={ask} />,
     proposal: <Proposal loan={loan} />,
     settle_up: loan.settleUp && (
-      <Button variant={subject === 'settle_up' ? 'primary' : 'secondary'} icon="compare-arrows" label={t('seeSettleUp')} onPress={() => openBalance(loan)} />
+      <Button
+        variant={subject === 'settle_up' ? 'primary' : 'secondary'}
+        icon="compare-arrows"
+        label={t('seeSettleUp')}
+        onPress={() => openBalance(loan)}
+      />
     ),
-    edits: offerChanges(loan, language, locale).length > 0 && <Section title={t('whatChanged')} icon="edit"><OfferChanges loan={loan} /></Section>,
+    edits: offerChanges(loan, language, locale).length > 0 && (
+      <Section title={t('whatChanged')} icon="edit"><OfferChanges loan={loan} /></Section>
+    ),
   })
   return parts.sort(([one], [other]) => Number(other === subject) - Number(one === subject))
     .map(([name, part]) => <Fragment key={name}>{part}</Fragment>)

@@ -64,7 +64,16 @@ const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
           {recent.map((person) => <RecentPerson key={person.id} form={form} person={person} chosen={isChosen(person)} />)}
         </Inline>
       )}
-      <TextField form={form} name="counterpartyUsername" label={t('username')} icon="search" autoCapitalize="none" autoCorrect={false} autoComplete="off" maxLength={40} />
+      <TextField
+        form={form}
+        name="counterpartyUsername"
+        label={t('username')}
+        icon="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        maxLength={40}
+      />
       {people.slice(0, MAX_SUGGESTIONS).map((person) => (
         <Suggestion key={person.id} form={form} person={person} chosen={isChosen(person)} />
       ))}

@@ -30,7 +30,9 @@ const Reading = ({ reading, currency, answer }: ReadingProps) => {
     return (
       <Stack gap="xs">
         <Text variant="strong">{t('dateOrder', { example: reading.example })}</Text>
-        {reading.readings.map((one) => <Row key={one.order} icon="event" title={day(one.day, 'long')} onPress={() => answer({ dateOrder: one.order })} />)}
+        {reading.readings.map((one) => (
+          <Row key={one.order} icon="event" title={day(one.day, 'long')} onPress={() => answer({ dateOrder: one.order })} />
+        ))}
       </Stack>
     )
   }
@@ -38,7 +40,12 @@ const Reading = ({ reading, currency, answer }: ReadingProps) => {
     <Stack gap="xs">
       <Text variant="strong">{t(reading.ask)}</Text>
       {reading.columns.map(({ column, heading, example }) => (
-        <Row key={column} title={heading || t('column', { number: column + 1 })} detail={example} onPress={() => answer({ [reading.ask]: column })} />
+        <Row
+          key={column}
+          title={heading || t('column', { number: column + 1 })}
+          detail={example}
+          onPress={() => answer({ [reading.ask]: column })}
+        />
       ))}
     </Stack>
   )
@@ -60,7 +67,16 @@ export const ImportDialog = ({ loan, listed, onImport, onClose }: ImportDialogPr
   const action = { label: t('usePayments'), disabled: !payments, onPress: () => payments && onImport(payments) }
   return (
     <Dialog title={t('importPayments')} onClose={onClose} action={action}>
-      <Input label={t('rows')} helper={t('rowsHint')} error={problem} multiline autoCapitalize="none" autoCorrect={false} value={text} onChangeText={setText} />
+      <Input
+        label={t('rows')}
+        helper={t('rowsHint')}
+        error={problem}
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+      />
       {!reading && <Button small variant="secondary" icon="upload-file" label={t('pickSheet')} busy={pick.busy} onPress={pick.run} />}
       {reading && <Reading reading={reading} currency={loan.currency} answer={answer} />}
       {payments && listed > 0 && <Notice tone="waiting" icon="info-outline" message={t('replacesListed', { count: listed })} />}

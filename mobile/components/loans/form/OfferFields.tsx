@@ -34,7 +34,9 @@ const OfferPreview = memo(({ form }: OfferFieldsProps) => {
           <PanelLine label={t('alreadyPaid', { count: priorPayments.length })} value={money(standing.markedMinor, currency)} />
         )}
       </SchedulePanel>
-      {standing.overdueMinor > 0 && <Notice tone="waiting" message={t('overdueAtOnce', { amount: money(standing.overdueMinor, currency) })} />}
+      {standing.overdueMinor > 0 && (
+        <Notice tone="waiting" message={t('overdueAtOnce', { amount: money(standing.overdueMinor, currency) })} />
+      )}
     </>
   )
 })
@@ -66,7 +68,9 @@ const DueFields = ({ form, currency }: OfferFieldsProps & { currency: string }) 
   return (
     <>
       <DateField form={form} name="dueDate" label={t('dueDate')} helper={dueDate ? undefined : t('noDueDateHint')} min={startDate} />
-      {!!dueDate && <Button small variant="text" label={t('clearDueDate')} onPress={() => form.setValue('dueDate', '', { shouldDirty: true })} />}
+      {!!dueDate && (
+        <Button small variant="text" label={t('clearDueDate')} onPress={() => form.setValue('dueDate', '', { shouldDirty: true })} />
+      )}
     </>
   )
 }

@@ -57,7 +57,9 @@ const ListedPayments = ({ form, loan }: PastPaymentsProps & { loan: SheetLoan })
     <>
       {payments.length > 0 && <PaymentList payments={payments} currency={loan.currency} renderEnd={removeButton} />}
       <ButtonRow>
-        {payments.length < MAX_INSTALLMENTS && <Button small variant="secondary" icon="add" label={t('addPayment')} onPress={() => setDialog('add')} />}
+        {payments.length < MAX_INSTALLMENTS && (
+          <Button small variant="secondary" icon="add" label={t('addPayment')} onPress={() => setDialog('add')} />
+        )}
         <Button small variant="secondary" icon="table-chart" label={t('importPayments')} onPress={() => setDialog('import')} />
       </ButtonRow>
       {dialog === 'add' && <AddDialog loan={loan} onAdd={(payment) => list([...payments, payment])} onClose={close} />}
@@ -77,8 +79,16 @@ export const PastPayments = ({ form }: PastPaymentsProps) => {
   const ways = (['nothing', 'as_scheduled', 'as_listed'] as const).filter((way) => inInstallments || way !== 'as_scheduled')
   return alreadyFunded && (startDate < today || repaid !== 'nothing') && (
     <Section title={t('repaidSoFar')} icon="receipt-long">
-      <ChoiceField form={form} name="repaid" label={t('repaidSoFar')} hideLabel options={ways.map((value) => ({ value, label: t(value) }))} />
-      {repaid === 'as_scheduled' && inInstallments && <DateField form={form} name="paidUntil" label={t('paidUntil')} min={startDate} max={today} />}
+      <ChoiceField
+        form={form}
+        name="repaid"
+        label={t('repaidSoFar')}
+        hideLabel
+        options={ways.map((value) => ({ value, label: t(value) }))}
+      />
+      {repaid === 'as_scheduled' && inInstallments && (
+        <DateField form={form} name="paidUntil" label={t('paidUntil')} min={startDate} max={today} />
+      )}
       {repaid === 'as_listed' && <ListedPayments form={form} loan={{ currency, startDate, today }} />}
     </Section>
   )

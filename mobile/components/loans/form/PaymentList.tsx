@@ -24,7 +24,11 @@ export const PaymentList = ({ payments, currency, renderEnd }: PaymentListProps)
   const { money, day } = useFormat()
   return (
     <Stack gap="xs">
-      <Fact strong label={t('paymentCount', { count: payments.length })} value={money(sumOf(payments, (one) => one.amountMinor), currency)} />
+      <Fact
+        strong
+        label={t('paymentCount', { count: payments.length })}
+        value={money(sumOf(payments, (one) => one.amountMinor), currency)}
+      />
       <RowWindow
         rows={payments.map((payment, key) => ({ payment, key }))}
         first={FIRST_SHOWN}

@@ -46,6 +46,7 @@ export const SchedulePanel = ({ lines, currency, annualRatePpm, children }: Sche
   const [unfolded, setUnfolded] = useState(false)
   const money = (minor: number) => format.money(minor, currency)
   const interestMinor = sumOf(lines, (line) => line.interestMinor)
+  const labels = { before: ledger('showEarlier'), after: ledger('showLater') }
   const draw = ({ index, dueDate, amountMinor, interestMinor: part }: Line) => (
     <PanelLine
       key={index}
@@ -59,16 +60,23 @@ export const SchedulePanel = ({ lines, currency, annualRatePpm, children }: Sche
       <Stack gap="xs" role="group" aria-label={t('schedule')}>
         <Text variant="label" tone="good">{lines.length > 1 ? t('scheduleOf', { count: lines.length }) : t('schedule')}</Text>
         {lines.length <= SHOWN_IN_FULL || unfolded
-          ? <RowWindow rows={lines} first={SHOWN_UNFOLDED} labels={{ before: ledger('showEarlier'), after: ledger('showLater') }} renderRow={draw} />
+          ? <RowWindow rows={lines} first={SHOWN_UNFOLDED} labels={labels} renderRow={draw} />
           : (
               <>
                 {lines.slice(0, FIRST_LINES).map(draw)}
-                <Button small variant="text" label={t('showAll', { count: lines.length - FIRST_LINES - 1 })} onPress={() => setUnfolded(true)} />
+                <Button
+                  small
+                  variant="text"
+                  label={t('showAll', { count: lines.length - FIRST_LINES - 1 })}
+                  onPress={() => setUnfolded(true)}
+                />
                 {lines.slice(-1).map(draw)}
               </>
             )}
         {(lines.length > 1 || interestMinor > 0) && <Divider />}
-        {!!annualRatePpm && <PanelLine label={t('interestAt', { rate: formatRate(annualRatePpm, format.locale) })} value={money(interestMinor)} />}
+        {!!annualRatePpm && (
+          <PanelLine label={t('interestAt', { rate: formatRate(annualRatePpm, format.locale) })} value={money(interestMinor)} />
+        )}
         {lines.length > 1 && <PanelLine strong label={t('total')} value={money(sumOf(lines, (line) => line.amountMinor))} />}
         {children}
       </Stack>

@@ -43,7 +43,12 @@ export const SplitFields = <Values extends TermValues, Output>({ currency, ...pr
     <>
       <NumberField form={form} name="installmentCount" label={t('count')} />
       <AmountField form={form} name="installmentMinor" label={t('perPayment')} currency={currency} />
-      <ChoiceField form={form} name="interval" label={t('interval')} options={loanIntervalSchema.options.map((value) => ({ value, label: t(value) }))} />
+      <ChoiceField
+        form={form}
+        name="interval"
+        label={t('interval')}
+        options={loanIntervalSchema.options.map((value) => ({ value, label: t(value) }))}
+      />
     </>
   )
 }
@@ -59,7 +64,9 @@ export const LateFields = <Values extends TermValues, Output>({ form, currency, 
   )
 }
 
-export const OtherTermsField = <Values extends TermValues, Output>({ form, autoFocus }: Omit<TermFieldsProps<Values, Output>, 'currency'>) => {
+export const OtherTermsField = <Values extends TermValues, Output>(
+  { form, autoFocus }: Omit<TermFieldsProps<Values, Output>, 'currency'>,
+) => {
   const t = useTexts(loanFormTexts)
   const look = { label: t('otherTerms'), helper: t('otherTermsHint'), maxLength: 2000 }
   return <TextField form={asTerms(form)} name="otherTerms" {...look} multiline autoFocus={autoFocus} />

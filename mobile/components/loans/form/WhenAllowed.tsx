@@ -24,7 +24,9 @@ export const WhenAllowed = ({ id, action, title, children }: WhenAllowedProps) =
   }
   return (
     <Screen title={title}>
-      {loan ? <EmptyState icon="lock-outline" title={t('noLongerPossible')} message={t('noLongerPossibleHint')} /> : <Pending query={query} />}
+      {loan
+        ? <EmptyState icon="lock-outline" title={t('noLongerPossible')} message={t('noLongerPossibleHint')} />
+        : <Pending query={query} />}
     </Screen>
   )
 }

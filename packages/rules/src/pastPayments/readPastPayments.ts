@@ -96,14 +96,16 @@ export const readPastPayments = (text: string, setting: SheetSetting, answers: S
   checkSheetSize(text.length)
   const { currency, locale } = setting
   const isDay = (cell: string) => dateOrders.some((order) => dayInCell(cell, order, locale))
-  const isAmount = (cell: string) => !isDay(cell) && !['required', 'amount_unreadable'].includes(parseAmount(cell, currency, locale).problem ?? '')
+  const isAmount = (cell: string) =>
+    !isDay(cell) && !['required', 'amount_unreadable'].includes(parseAmount(cell, currency, locale).problem ?? '')
   const { rows, dated } = splitSheet(text, isDay)
   const firstPayment = dated.find(({ cells }) => cells.some(isAmount))
   if (!firstPayment) {
     throw refuse('sheet_no_payments')
   }
 
-  const header = rows.filter(({ number, cells }) => number < firstPayment.number && cells.filter(Boolean).length > 1 && !cells.some(hasDigit)).at(-1)
+  const header = rows.filter(({ number }) => number < firstPayment.number)
+    .filter(({ cells }) => cells.filter(Boolean).length > 1 && !cells.some(hasDigit)).at(-1)
   const dateColumns = columnsOf(dated, isDay, header?.cells ?? [], PAID_ON)
   const amountColumns = columnsOf(dated, isAmount, header?.cells ?? [], AMOUNT)
   const dateColumn = dateColumns.length === 1 ? dateColumns[0]?.column : answers.dateColumn
@@ -123,7 +125,8 @@ export const readPastPayments = (text: string, setting: SheetSetting, answers: S
   }
   const { order, doubtful } = orderOf(body.map((row) => cellOf(row, dateColumn)), locale)
   if (doubtful && !answers.dateOrder) {
-    return { ask: 'dateOrder', example: doubtful, readings: dateOrders.map((one) => ({ order: one, day: dayInCell(doubtful, one, locale) ?? '' })) }
+    const readings = dateOrders.map((one) => ({ order: one, day: dayInCell(doubtful, one, locale) ?? '' }))
+    return { ask: 'dateOrder', example: doubtful, readings }
   }
 
   const payments = []

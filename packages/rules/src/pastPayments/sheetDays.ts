@@ -6,7 +6,8 @@ export type DateOrder = (typeof dateOrders)[number]
 
 const LOCALE_OF: Record<DateOrder, string> = { day_first: 'en-GB', month_first: 'en-US' }
 
-const WEEKDAY = /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|(?:lun|mercre|jeu|vendre|same)(?:di)?|mardi|dimanche)[.,\s]+/i
+// "mar" alone is left out, since it is also March.
+const WEEKDAY = /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi)[.,\s]+/i
 const TIME = /(?:T|,?\s+)\d{1,2}:\d{2}.*$/
 const IN_DIGITS = /^\d{1,4}\s?([./-])\s?\d{1,2}\s?\1\s?\d{1,4}\.?$/
 const WITH_MONTH_NAME = /^(?:\d{1,2}\D{3,14}|\D{3,11}\d{1,2}\D{1,4})(?:\d{2}|\d{4})$/
