@@ -6,6 +6,7 @@ import { offerFile } from '@/platform/files'
 import { accountService } from '@/services/accountService'
 import { failedWith } from '@/services/apiError'
 import { chatService } from '@/services/chatService'
+import { chatKeys } from '@/stores/chat/history'
 import { confirm } from '@/stores/confirm'
 import { useLanguage } from '@/stores/language'
 import { queryClient } from '@/stores/queries'
@@ -62,9 +63,10 @@ export const useOpenSupport = () => {
   const navigation = useNavigation()
   const { id, plan } = useUser()
   const threadId = supportThreadId(id)
+  const hasHistory = async () => queryClient.getQueryData(chatKeys.messages(threadId)) !== undefined
+    || chatService.messages(threadId).then(() => true, () => false)
   return useAction(async () => {
-    const readable = planLimits[plan].supportChat
-      || await chatService.messages(threadId).then(() => true, (error: unknown) => !failedWith(error, 'plan_limit'))
+    const readable = planLimits[plan].supportChat || await hasHistory()
     return readable ? navigation.navigate('Chat', { threadId }) : navigation.navigate('Upgrade', { kind: 'supportChat', next: 'Chat' })
   }).run
 }

@@ -84,7 +84,9 @@ export const useTrackerRestore = () => {
     }
   }, {
     onFailure: ({ reason, message }) => {
-      setOutcome(reason === 'unexpected' ? { title: t('partlyRestored'), lines: [t('notSaved')] } : { title: t('notRestored'), lines: [message] })
+      setOutcome(reason === 'unexpected'
+        ? { title: t('partlyRestored'), lines: [t('notSaved')] }
+        : { title: t('notRestored'), lines: [message] })
       return true
     },
   })

@@ -47,7 +47,7 @@ export const ownAccountTexts = defineTexts({
     signOutHint: 'Il perd l’accès aussitôt, et efface sa copie de vos prêts et locations dès qu’il retrouve le réseau. Son Suivi y reste.',
     signedOut: '%{name} est déconnecté',
     changeEmail: 'Changer d’adresse e-mail',
-    changeHint: 'Nous envoyons un code à la nouvelle adresse. Dès qu’il est saisi, l’ancienne est prévenue et ne sert plus à vous connecter.',
+    changeHint: 'Nous envoyons un code à la nouvelle adresse. Dès qu’il est saisi, l’ancienne est prévenue et ne vous connecte plus.',
     newAddress: 'Nouvelle adresse',
     sendCode: 'Envoyer un code',
     awaitingCode: 'Saisissez le code envoyé à %{email}',

@@ -122,8 +122,8 @@ export const trackerTexts = defineTexts({
     backupOld: 'Votre Suivi a changé depuis votre dernière sauvegarde.',
     later: 'Plus tard',
     lapseTitle: 'Ajoutez d’abord l’application à l’écran d’accueil',
-    lapseSteps: 'Ce navigateur efface le Suivi après sept jours sans visite. Pour le garder, choisissez Partager, puis Sur l’écran d’accueil'
-      + ' (sur Mac, Ajouter au Dock), et ajoutez-y vos éléments.',
+    lapseSteps: 'Ce navigateur efface le Suivi après sept jours sans visite. Pour le garder, choisissez Partager,'
+      + ' puis Sur l’écran d’accueil (sur Mac, Ajouter au Dock), et ajoutez-y vos éléments.',
     lapseMove: 'Ce navigateur efface le Suivi après sept jours sans visite. Enregistrez une sauvegarde, choisissez Partager,'
       + ' puis Sur l’écran d’accueil (sur Mac, Ajouter au Dock), et restaurez-la à cet endroit.',
     addHere: 'Ajouter ici quand même',

@@ -16,7 +16,7 @@ const png = { format: SaveFormat.PNG, name: 'picture.png', type: 'image/png', ma
 /** JPEG would turn whatever is transparent in these black. */
 const mayBeTransparent = /^image\/(png|webp|gif|avif|tiff)$/
 
-/** Shrinks large pictures, and converts those that the server does not take. The limit is on pixels, so a long screenshot stays readable. */
+/** Converts what the server does not take, and shrinks large pictures. The limit is on pixels, so a long screenshot stays readable. */
 const prepare = async ({ uri, fileName, fileSize, mimeType, width, height }: ImagePicker.ImagePickerAsset): Promise<PickedFile> => {
   const pixels = width * height
   const fitsAsItIs = mimeType === png.type
@@ -60,7 +60,7 @@ const prepareAll = async (assets: ImagePicker.ImagePickerAsset[]) => {
 }
 
 /** Lets the person choose up to `limit` files, ready to upload. The system's photo picker asks for no permission; the camera does. */
-export const pickFiles = async (source: FileSource, limit: number, onTooMany?: (count: number) => void): Promise<PickedFile[] | 'denied'> => {
+export const pickFiles = async (source: FileSource, limit: number, onTooMany?: (count: number) => void) => {
   // Browsers and the document picker take no limit.
   const withinLimit = <Item>(items: Item[]) => {
     if (items.length > limit) {
@@ -72,10 +72,10 @@ export const pickFiles = async (source: FileSource, limit: number, onTooMany?: (
     return withinLimit(await pickPdfs(limit))
   }
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return 'denied'
+    return 'denied' as const
   }
   const picked = await launchPicker(source, limit).catch((error: unknown) => (isDenial(error) ? undefined : Promise.reject(error)))
-  return picked ? prepareAll(withinLimit(picked.assets ?? [])) : 'denied'
+  return picked ? prepareAll(withinLimit(picked.assets ?? [])) : 'denied' as const
 }
 
 /** The photos that the camera or the library gave after Android had ended the app behind it. They are given once. */

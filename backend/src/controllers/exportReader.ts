@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream'
-import { Refusal, type Page } from '@slr/contract'
+import { Refusal, type Page, type Reason } from '@slr/contract'
 import type { Language } from '@slr/lang'
 import type { UserRecord } from '@/models/User'
 import { Json } from '@/utils/json'
@@ -13,9 +13,11 @@ type Params = Record<string, string>
 // An export can end up anywhere, so it holds no door code.
 const toJson = (value: unknown) => JSON.stringify(value, (name, field: unknown) => (name === 'protectedDetails' ? undefined : field), 2)
 
+const absences: Reason[] = ['not_found', 'wrong_state', 'plan_limit', 'forbidden']
+
 /** What a person may not read, or is not there, is left out. */
 export const unlessRefused = <Result>(read: Promise<Result>) => read.catch((error: unknown) =>
-  (error instanceof Refusal && ['not_found', 'wrong_state', 'plan_limit', 'forbidden'].includes(error.reason) ? undefined : Promise.reject(error)))
+  (error instanceof Refusal && absences.includes(error.reason) ? undefined : Promise.reject(error)))
 
 async function* asJsonList(first: unknown, rest: AsyncIterable<unknown>) {
   yield `[\n${toJson(first)}`

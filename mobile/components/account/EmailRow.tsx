@@ -13,12 +13,14 @@ interface StepProps {
 }
 
 const plainKeys = { autoCapitalize: 'none', autoCorrect: false } as const
+const codeKeys = { inputMode: 'numeric', autoComplete: 'one-time-code' } as const
 
 const AddressDialog = ({ goTo }: StepProps) => {
   const t = useTexts(ownAccountTexts)
   const { form, submit, busy } = useNewAddress(() => goTo('code'))
+  const action = { label: t('sendCode'), onPress: submit, busy, needsServer: true }
   return (
-    <Dialog title={t('changeEmail')} onClose={() => goTo(undefined)} action={{ label: t('sendCode'), onPress: submit, busy, needsServer: true }}>
+    <Dialog title={t('changeEmail')} onClose={() => goTo(undefined)} action={action}>
       <Text color="muted">{t('changeHint')}</Text>
       <TextField {...plainKeys} form={form} name="email" label={t('newAddress')} inputMode="email" onSubmitEditing={() => submit()} />
     </Dialog>
@@ -33,7 +35,7 @@ const CodeDialog = ({ goTo }: StepProps) => {
   return (
     <Dialog title={t('changeEmail')} onClose={close} action={{ label: t('confirm'), onPress: submit, busy, needsServer: true }}>
       <Text color="muted">{t('codeHint', { email })}</Text>
-      <TextField form={form} name="code" label={t('code')} inputMode="numeric" autoComplete="one-time-code" onSubmitEditing={() => submit()} />
+      <TextField {...codeKeys} form={form} name="code" label={t('code')} onSubmitEditing={() => submit()} />
       <Button small variant="text" label={t('startAgain')} onPress={() => goTo('address')} />
     </Dialog>
   )

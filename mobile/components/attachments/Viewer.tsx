@@ -1,4 +1,5 @@
-import { Image, View } from 'react-native'
+import { useEffect, useState } from 'react'
+import { Image, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { HeaderButton, Text } from '@/components/ui'
 import { Overlay } from '@/components/ui/Overlay'
@@ -8,7 +9,7 @@ import { attachmentTexts } from '@/lang/attachments'
 import { commonTexts } from '@/lang/common'
 import { offerFile } from '@/platform/files'
 import type { LocalFile } from '@/platform/fileTypes'
-import { makeStyles, sizes, space } from '@/theme'
+import { column, makeStyles, sizes, space } from '@/theme'
 import { Zoom } from './Zoom'
 
 interface ViewerProps {
@@ -18,6 +19,9 @@ interface ViewerProps {
   onClose: () => void
 }
 
+/** Fitted to the screen, a picture narrower than this would be a sliver, so it scrolls instead. */
+const LEAST_FITTED_RATIO = 1 / 3
+
 /** A picture over the whole screen. */
 export const Viewer = ({ file, label, viewOnly, onClose }: ViewerProps) => {
   const t = useTexts(attachmentTexts)
@@ -25,6 +29,15 @@ export const Viewer = ({ file, label, viewOnly, onClose }: ViewerProps) => {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
   const save = useAction(() => offerFile(file))
+  const [aspectRatio, setAspectRatio] = useState(1)
+  useEffect(() => void Image.getSize(file.uri, (width, height) => setAspectRatio(width / height), () => {}), [file.uri])
+
+  const isLong = aspectRatio < LEAST_FITTED_RATIO
+  const picture = (
+    <View style={[isLong ? { ...column, aspectRatio } : styles.picture, viewOnly && styles.outOfReach]}>
+      <Image source={{ uri: file.uri }} aria-label={label} resizeMode="contain" style={styles.picture} />
+    </View>
+  )
   return (
     <Overlay label={label} onClose={onClose}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
@@ -33,11 +46,7 @@ export const Viewer = ({ file, label, viewOnly, onClose }: ViewerProps) => {
           <Text variant="strong" numberOfLines={1} style={styles.title}>{label}</Text>
           {!viewOnly && <HeaderButton icon="file-download" label={t('saveFile')} onPress={save.run} />}
         </View>
-        <Zoom max={4}>
-          <View style={[styles.picture, viewOnly && styles.outOfReach]}>
-            <Image source={{ uri: file.uri }} aria-label={label} resizeMode="contain" style={styles.picture} />
-          </View>
-        </Zoom>
+        {isLong ? <ScrollView tabIndex={0}>{picture}</ScrollView> : <Zoom max={4}>{picture}</Zoom>}
       </View>
     </Overlay>
   )

@@ -33,6 +33,7 @@ const Repeats = ({ form, item, family }: FieldsProps & { family: Schedule[] }) =
   if (!open) {
     return <Button small variant="text" icon="expand-more" label={t('more')} onPress={() => setOpen(true)} />
   }
+  const dropEnd = () => form.setValue('endDate', '', { shouldDirty: true })
   const intervals = family.flatMap((value) => (value === 'once' || value === 'yearly' ? [] : { value, label: t(`every_${value}`) }))
   return (
     <>
@@ -40,7 +41,7 @@ const Repeats = ({ form, item, family }: FieldsProps & { family: Schedule[] }) =
       <AmountField form={form} name="nextAmountMinor" label={t('nextAmount')} helper={t('nextAmountHint')} currency={currency} />
       <View>
         <DateField form={form} name="endDate" label={t('endDate')} min={nextDue} />
-        {!!endDate && <Button small variant="text" label={t('noEnd')} onPress={() => form.setValue('endDate', '', { shouldDirty: true })} />}
+        {!!endDate && <Button small variant="text" label={t('noEnd')} onPress={dropEnd} />}
       </View>
     </>
   )

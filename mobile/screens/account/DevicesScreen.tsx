@@ -15,7 +15,10 @@ const Device = ({ session }: DeviceProps) => {
   const { current, device, browser, signedInAt, lastUsedAt } = session
   const name = (device && browser ? t('browserOn', { browser, device }) : device ?? browser) ?? t('unnamed')
   const { signOut, busy } = useDeviceSignOut(session, name)
-  const facts = [!current && t('lastUsed', { when: format.ago(lastUsedAt) }), signedInAt && t('signedIn', { day: format.dayOf(signedInAt) })]
+  const facts = [
+    !current && t('lastUsed', { when: format.ago(lastUsedAt) }),
+    signedInAt && t('signedIn', { day: format.dayOf(signedInAt) }),
+  ]
   const button = { label: t('signOut'), accessibilityLabel: t('signOutDevice', { name }), busy, onPress: signOut }
   return (
     <Card>

@@ -58,7 +58,8 @@ const Log = ({ item: { id, currency, payments = [] } }: DebtProps) => {
   const common = useTexts(commonTexts)
   const format = useFormat()
   const remove = useTrackerAction(async (payment: { id: string, words: string }) =>
-    await confirm({ title: t('removeTitle'), message: payment.words, confirmLabel: common('delete'), danger: true }) && removePayment(id, payment.id))
+    await confirm({ title: t('removeTitle'), message: payment.words, confirmLabel: common('delete'), danger: true })
+    && removePayment(id, payment.id))
   return (
     <Section icon="history" title={t('payments')}>
       {payments.length === 0 && <Text color="muted">{t('noPayments')}</Text>}
@@ -81,7 +82,7 @@ const Debt = ({ id }: { id: string }) => {
   if (item?.category !== 'debt') {
     return <Screen local title={t('debt')}><EmptyState icon="search-off" title={common('gone')} message={common('goneHint')} /></Screen>
   }
-  const role = item.direction === 'owed_to_me' ? 'lender' : 'borrower'
+  const share = () => navigation.navigate('NewLoan', { role: item.direction === 'owed_to_me' ? 'lender' : 'borrower', debtId: id })
   return (
     <Screen
       local
@@ -94,7 +95,7 @@ const Debt = ({ id }: { id: string }) => {
       {!item.done && (
         <Card>
           <Text variant="small" color="muted">{t('shareHint')}</Text>
-          <Button small variant="secondary" icon="share" label={t('share')} onPress={() => navigation.navigate('NewLoan', { role, debtId: id })} />
+          <Button small variant="secondary" icon="share" label={t('share')} onPress={share} />
         </Card>
       )}
       {paying && <PaymentDialog item={item} onClose={() => setPaying(false)} />}

@@ -36,7 +36,9 @@ const TrackerScreen = ({ navigation }: ScreenProps<'Tracker'>) => {
           items={active}
           header={<Overview />}
           empty={<EmptyState icon="event-note" title={t('empty')} message={t('emptyHint')} />}
-          renderButton={(item) => <IconButton icon="check-circle-outline" label={t('markDone', { title: item.title })} onPress={() => mark.run(item)} />}
+          renderButton={(item) => (
+            <IconButton icon="check-circle-outline" label={t('markDone', { title: item.title })} onPress={() => mark.run(item)} />
+          )}
         />
       </Screen>
     </WhenOpen>

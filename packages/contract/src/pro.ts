@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema } from './common'
+import { idSchema, instantSchema, lineSchema, pageOf, pageQuerySchema, withoutInvisibles } from './common'
 import { endpoint } from './endpoint'
 import { problem } from './issues'
 import { profileSchema, usernameSchema, userSchema } from './user'
@@ -8,7 +8,8 @@ import { profileSchema, usernameSchema, userSchema } from './user'
 export const upgradeCodeAlphabet = '0123456789ABCDEFGHJKMNPQRSTVWXYZ'
 export const upgradeCodeLength = 16
 
-const asIssued = (typed: string) => typed.toUpperCase().replace(/[\s\u2010-\u2015-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1')
+const asIssued = (typed: string) =>
+  withoutInvisibles(typed).toUpperCase().replace(/[\s\u2010-\u2015-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1')
 
 export const upgradeSchema = z.object({
   code: z.string().max(100).overwrite(asIssued).min(1).regex(new RegExp(`^[${upgradeCodeAlphabet}]{${upgradeCodeLength}}$`), problem('upgrade_code_format')),

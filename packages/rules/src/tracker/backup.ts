@@ -88,7 +88,8 @@ export const planRestore = (backup: readonly PrivateItem[], present: readonly Pr
 const REMIND_AFTER_DAYS = { saved: 30, putOff: 7 }
 
 /** Whether to remind someone to back up: they have changes that no backup holds, and neither saved one nor put it off lately. */
-export const isBackupDue = (active: readonly PrivateItem[], { savedAt, putOffAt }: { savedAt?: string, putOffAt?: string }, now: string) => {
+export const isBackupDue = (active: readonly PrivateItem[], history: { savedAt?: string, putOffAt?: string }, now: string) => {
+  const { savedAt, putOffAt } = history
   const isRecent = (at: string | undefined, days: number) => at !== undefined && daysBetween(at.slice(0, 10), now.slice(0, 10)) < days
   return !isRecent(savedAt, REMIND_AFTER_DAYS.saved) && !isRecent(putOffAt, REMIND_AFTER_DAYS.putOff)
     && active.some(({ updatedAt }) => updatedAt > (savedAt ?? ''))

@@ -56,7 +56,8 @@ const outstanding = new WeakMap<PrivateItem, number>()
 export const trackerTotals = (active: readonly PrivateItem[]) => {
   const totals = new Map<string, Record<PrivateItem['direction'], number>>()
   for (const item of active) {
-    const minor = outstanding.get(item) ?? debtBalance(item) ?? (item.payments ? nextAmountOf(item) : item.nextAmountMinor ?? item.amountMinor)
+    const minor = outstanding.get(item) ?? debtBalance(item)
+      ?? (item.payments ? nextAmountOf(item) : item.nextAmountMinor ?? item.amountMinor)
     outstanding.set(item, minor)
     const total = totals.get(item.currency) ?? { owed_by_me: 0, owed_to_me: 0 }
     total[item.direction] += minor

@@ -13,7 +13,7 @@ export const trackerRepeats = {
 } as const
 
 /** The date that follows the current one, or nothing for a one-time item, past its end date or past the calendar's end. */
-export const followingDue = ({ schedule, firstDue, nextDue, endDate }: Pick<PrivateItem, 'schedule' | 'firstDue' | 'nextDue' | 'endDate'>) => {
+export const followingDue = ({ schedule, firstDue, nextDue, endDate }: PrivateItem) => {
   if (schedule === 'once') {
     return undefined
   }
@@ -47,7 +47,8 @@ export const occurrencesWhile = (item: PrivateItem, wanted: (dueDate: string, mi
   while (dueDate && minorSoFar < totalMinor && wanted(dueDate, minorSoFar)) {
     const usualMinor = (occurrences.length === 0 && item.nextAmountMinor) || item.amountMinor
     const leftMinor = totalMinor - minorSoFar
-    const following: string | undefined = occurrences.length + 1 < MAX_INSTALLMENTS ? followingDue({ ...item, nextDue: dueDate }) : undefined
+    const hasRoom = occurrences.length + 1 < MAX_INSTALLMENTS
+    const following: string | undefined = hasRoom ? followingDue({ ...item, nextDue: dueDate }) : undefined
     const amountMinor = following || leftMinor === Infinity ? Math.min(usualMinor, leftMinor) : leftMinor
     occurrences.push({ dueDate, amountMinor })
     minorSoFar += amountMinor
