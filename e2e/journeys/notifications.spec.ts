@@ -42,6 +42,7 @@ test('a person sets quiet hours and gets a test, and on Pro chooses their remind
   await page.getByText('Use UTC').click()
   await expect(page.getByText('Times are in UTC')).toBeVisible()
   await expect(page.getByText(/^Email: within 2 minutes/)).toBeVisible()
+  await shot(page, 'how-soon')
   await page.getByRole('switch', { name: 'Chat messages' }).click()
   await page.getByRole('switch', { name: 'Payments' }).click()
   await page.getByRole('switch', { name: 'Hold notifications' }).click()

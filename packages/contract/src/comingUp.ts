@@ -13,7 +13,7 @@ const dueSchema = z.object({
 export type Due = z.infer<typeof dueSchema>
 
 /** What one loan or rental has overdue or soon due. */
-export const dealDuesSchema = z.object({
+const dealDuesSchema = z.object({
   refId: idSchema,
   kind: dealKindSchema,
   title: z.string().optional(),
