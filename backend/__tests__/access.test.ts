@@ -93,8 +93,9 @@ it('lets a suspended person only read, manage their news, finish their deals and
   expect(allBut(closed, ({ method, access }) => method === 'get' && access !== 'staff')).toEqual(namesWhere((endpoint) => endpoint.method === 'get' && !isStaffRoute(endpoint)))
   expect(allBut(closed, isStaffRoute)).toEqual([])
   const isOnDeal = ({ path }) => /^\/(loans|rentals|balances)\b/.test(path)
-  expect(namesWhere(isOnDeal).filter((name) => closed.includes(name) && !name.includes('/rentals'))).toEqual([
+  expect(namesWhere(isOnDeal).filter((name) => closed.includes(name))).toEqual([
     'PATCH /loans/:id',
+    'PATCH /rentals/:id',
     'POST /balances/:userId/settle-up',
     'POST /balances/:userId/settle-up/accept',
     'POST /loans',
@@ -102,6 +103,13 @@ it('lets a suspended person only read, manage their news, finish their deals and
     'POST /loans/:id/approve',
     'POST /loans/:id/nudge',
     'POST /loans/:id/propose',
+    'POST /rentals',
+    'POST /rentals/:id/accept',
+    'POST /rentals/:id/accept-terms',
+    'POST /rentals/:id/approve',
+    'POST /rentals/:id/nudge',
+    'POST /rentals/:id/propose',
+    'POST /rentals/offers',
     'PUT /loans/:id/overdue-reminder',
   ])
   expect(allBut(closed, (endpoint) => endpoint.method !== 'get' && endpoint.access !== 'public' && !isOnDeal(endpoint))).toEqual([

@@ -36,7 +36,7 @@ test('a scam is reported and stopped, as the renter, the owner and the reviewer 
   const dialog = staff.getByRole('dialog')
   const card = button(olga.page, /Identity document/)
   const badge = button(remy.page, /^Identity-verified/)
-  const payment = [button(remy.page, /proof/i), remy.page.getByText('Send the codes in chat')]
+  const payment = [button(remy.page, 'Mark as paid'), remy.page.getByText('Send the codes in chat')]
 
   await test.step('the owner can look at the ID, and not save it', async () => {
     await olga.page.goto(`/app/rentals/${rental.id}`)
@@ -136,6 +136,7 @@ test('a paid rental is finished with a suspended owner, and the renter is warned
   await expect(remy.page.getByText(/N’envoyez plus d’argent/)).toBeVisible()
   await shot(remy.page, 'suspended-other-fr')
   await olga.page.goto(`/app/rentals/${rental.id}`)
+  await expect(olga.page.getByText(/Nobody is asked to pay for now/)).toBeVisible()
   await shot(olga.page, 'suspended-own')
   await button(olga.page, 'Confirm payment').click()
   await olga.page.getByRole('dialog').getByRole('button', { name: /^Confirm/ }).click()
