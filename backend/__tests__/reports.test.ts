@@ -90,7 +90,7 @@ describe('the word list', () => {
     expect([await isOpen(listing), await newsOf(olga)]).toEqual([true, ['listing_released']])
     await edit(listing, { title: 'Hot glue gun' })
     expect(await isOpen(listing)).toBe(true)
-    await edit(listing, { description: 'Pay by gift-card.' })
+    await edit(listing, { houseRules: 'Pay by gift-card.' })
     expect(await isOpen(listing)).toBe(false)
   })
 

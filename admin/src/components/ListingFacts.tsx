@@ -46,7 +46,9 @@ export const ListingFacts = ({ listing }: ListingFactsProps) => {
       <Box sx={styles.photos}>
         {listing.photoKeys.map((key, index) => <Photo key={key} id={listing.id} photoKey={key} label={t('photo', { number: index + 1 })} />)}
       </Box>
-      <Typography variant="body2" color="textSecondary" sx={{ whiteSpace: 'pre-line' }}>{listing.description}</Typography>
+      <Typography variant="body2" color="textSecondary" sx={{ whiteSpace: 'pre-line' }}>
+        {[listing.description, listing.houseRules].filter(Boolean).join('\n\n')}
+      </Typography>
       {listing.features.length > 0 && <Typography variant="body2" color="textSecondary">{listing.features.join(' · ')}</Typography>}
     </Stack>
   )

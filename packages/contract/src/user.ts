@@ -52,7 +52,7 @@ export const userChangesSchema = z.object({
 export type UserChanges = z.output<typeof userChangesSchema>
 
 /** Completed rentals. Loans are nobody else's business. */
-export const trackRecordSchema = z.object({
+const trackRecordSchema = z.object({
   asOwner: z.int(),
   asRenter: z.int(),
   /** How many different people they were with. */
@@ -62,7 +62,7 @@ export const trackRecordSchema = z.object({
 export type TrackRecord = z.infer<typeof trackRecordSchema>
 
 /** What the people who run a server publish. */
-export const operatorSchema = z.object({ termsUrl: z.string(), privacyUrl: z.string(), contactEmail: z.string() })
+const operatorSchema = z.object({ termsUrl: z.string(), privacyUrl: z.string(), contactEmail: z.string() })
   .partial().meta({ id: 'Operator' })
 export type Operator = z.infer<typeof operatorSchema>
 

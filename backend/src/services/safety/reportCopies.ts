@@ -13,8 +13,8 @@ import { newId } from '@/utils/tokens'
 export const reportedRef = (listingId: string) => `reported-${listingId}`
 
 export const copyOfListing = (listing: ListingRecord): ListingCopy => {
-  const { _id, title, description, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period } = listing
-  return { id: _id, title, description, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period }
+  const { _id, title, description, houseRules, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period } = listing
+  return { id: _id, title, description, houseRules, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period }
 }
 
 export const openReport = (tx: Tx, fields: Omit<ReportRecord, '_id' | 'status' | 'createdAt'>) => {

@@ -8,6 +8,7 @@ export const listingCopySchema = checkedListingSchema.extend({
   id: idSchema,
   title: z.string(),
   description: z.string(),
+  houseRules: z.string(),
   features: z.array(z.string()),
   priceMinor: z.int(),
   depositMinor: z.int(),

@@ -1,6 +1,7 @@
 interface ListingWords {
   title: string
   description: string
+  houseRules: string
   locationText: string
   features: string[]
 }
@@ -12,8 +13,9 @@ const spaced = (text: string) => ` ${text.normalize('NFKD').replace(/[\p{M}\p{Cf
   .replace(/[^\p{L}\p{N}]+/gu, ' ')
 
 /** The words and phrases of an operator's list that stand, whole, in what a listing shows to others. */
-export const heldWordsIn = ({ title, description, locationText, features }: ListingWords, list: readonly string[]) => {
-  const texts = list.length > 0 ? [title, description, locationText, ...features].map(spaced) : []
+export const heldWordsIn = (listing: ListingWords, list: readonly string[]) => {
+  const { title, description, houseRules, locationText, features } = listing
+  const texts = list.length > 0 ? [title, description, houseRules, locationText, ...features].map(spaced) : []
   return list.filter((entry) => {
     const phrase = spaced(entry)
     return phrase !== ' ' && texts.some((text) => text.includes(phrase))

@@ -36,6 +36,6 @@ test.each([
   ['出租手枪一把', ['手枪']],
   ['A burgundy gift, with a card', []],
 ])('the word list in “%s”', (description, found) => {
-  const listing = { title: 'Shed', description, locationText: 'Lyon', features: [] }
+  const listing = { title: 'Shed', description, houseRules: '', locationText: 'Lyon', features: [] }
   expect(heldWordsIn(listing, ['gift card', 'gun', 'arme a feu', '手枪', '!!'])).toEqual(found)
 })
