@@ -50,8 +50,10 @@ it('gives a share back when a client hangs up on requests that it has pipelined'
   const ana = await server.person()
   const release = occupy(reads, ana.id, 2)
   const socket = connect(Number(new URL(server.url).port), '127.0.0.1')
-  socket.write(`GET /inbox HTTP/1.1\r\nHost: here\r\nAuthorization: Bearer ${ana.accessToken}\r\n\r\n`.repeat(110))
-  await eventually(() => ana.patch('/users/me', {}).expect(429))
+  await eventually(() => {
+    socket.write(`GET /inbox HTTP/1.1\r\nHost: here\r\nAuthorization: Bearer ${ana.accessToken}\r\n\r\n`.repeat(110))
+    return ana.patch('/users/me', {}).expect(429)
+  })
   socket.destroy()
   await release()
   await eventually(() => Promise.all(Array.from({ length: 20 }, () => ana.get('/inbox').expect(200))))

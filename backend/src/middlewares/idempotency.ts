@@ -7,9 +7,11 @@ import { Answer } from '@/models/Answer'
 import { readById, type Tx } from '@/models/transaction'
 import { requireDatabase } from '@/utils/databaseWatch'
 import { digest, seal, unseal } from '@/utils/tokens'
-import { COMPRESS_FROM, quickly } from './compress'
+import { quickly } from './compress'
 
 const MAX_KEY_LENGTH = 255
+/** An ordinary loan's answer is smaller, and is not worth the time. */
+const PACK_FROM = 12_000
 
 /**
  * The stored answer to a request with an Idempotency-Key. It is encrypted with a key that only
@@ -30,7 +32,7 @@ export const answerSlot = (req: Request, userId?: string) => {
   return {
     /** Stores the answer with the write's effects. A twin request then fails on the duplicate id. */
     keep: (tx: Tx, json: string) => {
-      const packed = json.length >= COMPRESS_FROM
+      const packed = json.length >= PACK_FROM
       const bytes = packed ? brotliCompressSync(json, { params: quickly }) : Buffer.from(json)
       tx.insert(Answer, { _id, fingerprint, sealed: new mongo.Binary(seal(sealKey, bytes)), packed, at: new Date() })
     },

@@ -104,7 +104,7 @@ export const route = <E extends Endpoint, Prepared = undefined>(
     if (json) {
       res.setHeader('Content-Type', 'application/json; charset=utf-8').setHeader('Content-Length', Buffer.byteLength(json))
     }
-    if (json?.length >= COMPRESS_FROM) {
+    if (json?.length >= COMPRESS_FROM && req.headers['accept-encoding']) {
       await compressAnswer(req, res)
     }
     res.end(json)
