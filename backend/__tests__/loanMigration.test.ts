@@ -23,7 +23,7 @@ beforeAll(async () => {
     return { ...deal, ...loan, createdAt, updatedAt: createdAt, waitingSince: createdAt }
   }), { bypassDocumentValidation: true })
   await Event.collection.insertMany(stored.flatMap(({ events }, n) =>
-    events.map((event, step) => ({ _id: idOf(n, step + 1), refId: idOf(n), parties: ['ana', 'ben'], ...event }))))
+    events.map((event, step) => ({ _id: idOf(n, step + 1), refId: idOf(n), parties: ['ana', 'ben'], at: new Date(), ...event }))))
   await Promise.all([storeCharges(), storeCharges()])
 }, 120_000)
 

@@ -1,5 +1,14 @@
 import { historyTexts, productTexts, rentalLineOf } from '@slr/lang'
-import { compareDays, dayIn, describeFees, interestByYear, isLoanAbandoned, shownPaymentStatus, shownStatus } from '@slr/rules'
+import {
+  compareDays,
+  currencyDecimals,
+  dayIn,
+  describeFees,
+  interestByYear,
+  isLoanAbandoned,
+  shownPaymentStatus,
+  shownStatus,
+} from '@slr/rules'
 import { renderPdf, type PdfBlock } from '@/gateways/pdf'
 import type { EventRecord } from '@/models/Event'
 import { partyName, wordsFor, type Statement } from './statement'
@@ -37,8 +46,13 @@ const schedule = (statement: Statement): PdfBlock[] => {
     [term('leftToPay'), (line) => (isLoanAbandoned(deal.state) ? 0 : line.owedMinor)],
   ]
   const amounts = all.filter(([, , isShown = true]) => isShown)
+  // With more columns, there is no room for the currency in each cell.
+  const isCrowded = amounts.length > 4
+  const decimals = currencyDecimals(deal.currency)
+  const plain = new Intl.NumberFormat(statement.language, { minimumFractionDigits: decimals })
+  const cell = (minor: number) => (isCrowded ? plain.format(minor / 10 ** decimals) : money(minor))
   const onRight = [...amounts.map(([title]) => title), t('status')].map((title) => ({ title, weight: 4, align: 'right' as const }))
-  return [{ type: 'heading', text: term('installments') }, {
+  return [{ type: 'heading', text: term('installments') + (isCrowded ? ` (${deal.currency})` : '') }, {
     type: 'table',
     columns: [
       nameOf ? { title: t('details'), weight: 6 } : { title: t('number'), weight: 1.5 },
@@ -49,7 +63,7 @@ const schedule = (statement: Statement): PdfBlock[] => {
       [
         nameOf?.(line) ?? String(line.index + 1),
         day(line.dueDate),
-        ...amounts.map(([, amount]) => money(amount(line))),
+        ...amounts.map(([, amount]) => cell(amount(line))),
         term(shownStatus(deal, line)),
       ]),
   }]

@@ -22,8 +22,15 @@ export const entriesOf = <Type extends LedgerEntry['type']>({ entries }: Pick<St
 export const isNewTerms = ({ type }: LedgerEntry) => type === 'rescheduled' || type === 'fee_terms'
 
 /** A copy without the fields that hold nothing, which the database would keep as nulls. */
-export const defined = <Fields extends object>(fields: Fields) =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields
+export const defined = <Fields extends object>(fields: Fields) => {
+  const kept = {} as Fields
+  for (const name in fields) {
+    if (fields[name] !== undefined) {
+      kept[name] = fields[name]
+    }
+  }
+  return kept
+}
 
 // A full ledger still takes what settles the payments in it, so that the deal can always end.
 const settles = (fact: LedgerFact) =>

@@ -47,11 +47,29 @@ const describeInstallment = (ledger: Ledger, account: Account, { hoped, asOf }: 
 const describePayments = ({ credits, settled, hoped }: Played) => {
   const described = new Map<Credit, Payment>()
   for (const credit of credits) {
-    const { kind, position: _position, answered: _answered, relied: _relied, ...payment } = credit
+    const { kind, id, amountMinor, paidOn, markedOn, claimed, source, status } = credit
+    const { shorten, note, reason, disputed, undoUntil, payTo, files } = credit
     // One whose charge has been dropped is listed under the first.
     const index = credit.index === undefined || settled.byId.has(credit.index) ? credit.index : 0
     if (kind === 'payment') {
-      described.set(credit, { ...payment, index, parts: [] })
+      described.set(credit, {
+        id,
+        index,
+        amountMinor,
+        paidOn,
+        markedOn,
+        claimed,
+        source,
+        status,
+        shorten,
+        note,
+        reason,
+        disputed,
+        undoUntil,
+        payTo,
+        files,
+        parts: [],
+      })
     }
   }
   const addParts = ({ accounts }: Book, status: Payment['status']) => accounts.forEach(({ charge, parts }) => {

@@ -9,11 +9,11 @@ type Line = [label: string, value: string]
 type Charged = Pick<Loan, 'state' | 'installments' | 'currency'>
 
 /** An installment's status as people are told it: what was forgiven was never confirmed as paid, and what was never lent is not due. */
-export const shownStatus = ({ state }: Pick<Loan, 'state'>, { status, amountMinor, feeMinor, forgivenMinor }: Installment) => {
+export const shownStatus = ({ state }: Pick<Loan, 'state'>, { status, amountMinor, feeMinor, paidMinor, forgivenMinor }: Installment) => {
   if (isLoanAbandoned(state) || amountMinor + feeMinor === 0) {
     return 'not_owed'
   }
-  return forgivenMinor > 0 && status === 'confirmed' ? 'forgiven' : status
+  return forgivenMinor > 0 && status === 'confirmed' && paidMinor < amountMinor ? 'forgiven' : status
 }
 
 /** A payment's status as people are told it: once the loan is closed, no answer to a mark is coming. */

@@ -23,8 +23,9 @@ export const summarizeLoan = (facts: LoanFacts): LoanSummary => {
   const turns = dueTurns(loanTurns(facts)).map(({ role, turn }) => ({ role, turn }))
   const earning = played.earnedUntil ? played.settled.accounts : []
   const accrual = earning.find((account) => account.accrual && account.accrual.to > today)?.accrual
-  // What a mark covers of a growing balance can change from day to day.
-  const days = [ledgerWakeDay(standing), proposed?.lapsesOn, accrual?.to, accrual && hasOpenMarks(standing) ? addDays(today, 1) : undefined]
+  // What a mark covers of a growing balance can change from day to day, as can an overdue amount that the balance caps.
+  const changesDaily = accrual && (hasOpenMarks(standing) || overdueMinor === balanceMinor)
+  const days = [ledgerWakeDay(standing), proposed?.lapsesOn, accrual?.to, changesDaily ? addDays(today, 1) : undefined]
   const setOffs = payments.flatMap(({ id, source, status, paidOn, amountMinor }) =>
     (source === 'set_off' && status === 'confirmed' ? [{ id, on: paidOn, amountMinor }] : []))
   return defined({

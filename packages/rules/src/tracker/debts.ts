@@ -19,7 +19,7 @@ export const paidOnDebt = ({ payments = [] }: PrivateItem) => sumOf(payments, am
 const inWords = (minor: number, { currency }: PrivateItem) => `${plainAmount(minor, currency)}\u00a0${currency}`
 
 /** A debt on the ledger of loans and rentals, with no fee. It lists the occurrences that its payments reach, and those due by `until`. */
-const standingOf = (item: PrivateItem, until = item.nextDue) => {
+const debtOnLedger = (item: PrivateItem, until = item.nextDue) => {
   const { currency, nextDue, settled = [], payments = [] } = item
   const creditMinor = paidOnDebt(item) - sumOf(settled, amountOf)
   const { occurrences, restMinor } = occurrencesWhile(item, (dueDate, minorSoFar) => dueDate <= until || minorSoFar <= creditMinor)
@@ -41,7 +41,7 @@ export const unpaidOccurrences = (item: PrivateItem, until: string): Occurrence[
   if (!item.payments?.length) {
     return occurrencesWhile(item, (dueDate) => dueDate <= until).occurrences
   }
-  return standingOf(item, until).lines
+  return debtOnLedger(item, until).lines
     .flatMap(({ dueDate, owedMinor }) => (owedMinor > 0 && dueDate <= until ? [{ dueDate, amountMinor: owedMinor }] : []))
 }
 
@@ -51,14 +51,14 @@ export const nextAmountOf = (item: PrivateItem) => unpaidOccurrences(item, item.
 /** What is left of a debt that has a total. */
 export const debtBalance = (item: PrivateItem) => {
   const totalMinor = debtTotal(item)
-  return totalMinor !== undefined && item.payments?.length ? standingOf(item).balanceMinor : totalMinor
+  return totalMinor !== undefined && item.payments?.length ? debtOnLedger(item).balanceMinor : totalMinor
 }
 
-export const isPaidOff = (item: PrivateItem) => Boolean(item.payments?.length) && standingOf(item).balanceMinor === 0
+export const isPaidOff = (item: PrivateItem) => Boolean(item.payments?.length) && debtOnLedger(item).balanceMinor === 0
 
 /** Moves a debt to its first occurrence that is not paid, forward or back. With none left, it is archived. */
 const followPayments = (item: PrivateItem): PrivateItem => {
-  const { lines } = standingOf(item)
+  const { lines } = debtOnLedger(item)
   const unpaid = lines.findIndex(({ owedMinor }) => owedMinor > 0)
   const index = unpaid < 0 ? lines.length - 1 : unpaid
   const next = lines[index]
@@ -78,7 +78,7 @@ const followPayments = (item: PrivateItem): PrivateItem => {
 /** An edited debt, brought in line with its payments. One that is paid off stays in the archive. */
 export const afterDebtEdit = (before: PrivateItem, edited: PrivateItem) => {
   const paidMinor = paidOnDebt(edited)
-  const { overpaidMinor } = standingOf(edited)
+  const { overpaidMinor } = debtOnLedger(edited)
   if (overpaidMinor > 0 || (debtTotal(edited) ?? Infinity) < paidMinor) {
     throw invalidField(edited.totalMinor ? 'totalMinor' : 'amountMinor', 'tracker_below_paid', { paid: inWords(paidMinor, edited) })
   }
@@ -97,7 +97,7 @@ export const recordDebtPayment = (item: PrivateItem, payment: DebtPaymentInput &
     throw invalidField('paidOn', 'tracker_paid_later')
   }
   const paid = { ...item, payments: [...payments, payment], updatedAt: now }
-  const { overpaidMinor } = standingOf(paid)
+  const { overpaidMinor } = debtOnLedger(paid)
   if (overpaidMinor > 0) {
     throw invalidField('amountMinor', 'tracker_above_owed', { max: inWords(payment.amountMinor - overpaidMinor, item) })
   }
