@@ -20,7 +20,7 @@ export const stayFacts = (terms: Terms, locale: string, language: Language) => {
     facts.push([t('minStay'), t('days', { count: minDays })])
   }
   if (period !== 'day' && terms.billing === 'each_period') {
-    facts.push([t('payment'), rentDay ? t('onRentDay', { day: rentDay }) : t(`each_${period}`)])
+    facts.push([t('payment'), rentDay ? t('onRentDay', { count: rentDay }) : t(`each_${period}`)])
     if (lateFeeMinor > 0) {
       facts.push([t('lateFee'), graceDays > 0 ? t('afterGrace', { fee: money(lateFeeMinor), count: graceDays }) : money(lateFeeMinor)])
     }
