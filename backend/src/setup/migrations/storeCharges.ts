@@ -59,7 +59,7 @@ const rhythmOf = (old: OldLoan, schedule: Line[]) => {
 }
 
 /** The same facts in format 3. Every balance, fee, date and status of a funded loan stays as it stood. */
-export const withStoredCharges = (old: OldLoan): LoanRecord => {
+const withStoredCharges = (old: OldLoan): LoanRecord => {
   const { ledger, approvedOn, ...kept } = old
   const { schedules, indexOf } = numberingOf(old)
   const chargesOf = (lines: Line[] = []) => lines.map(({ key, ...line }): Charge => ({ id: indexOf(key), kind: 'principal', ...line }))

@@ -9,7 +9,7 @@ export type Side = z.infer<typeof sideSchema>
 
 export const chargeKindSchema = z.enum(['principal', 'rent', 'deposit', 'refund'])
 
-export const chargeSchema = z.object({
+const chargeSchema = z.object({
   id: z.int().describe('Its index among the installments, for good'),
   kind: chargeKindSchema,
   amountMinor: z.int().describe('Interest included'),
