@@ -70,11 +70,11 @@ it('describes every route in the OpenAPI document', async () => {
 
 it('compresses a large answer and leaves a small one', async () => {
   const ana = await server.person('ana', { plan: 'pro' })
-  const list = () => ana.get('/loans').set('Accept-Encoding', 'gzip').expect(200)
-  expect((await list()).headers['content-encoding']).toBeUndefined()
-  await requestLoan(ana, await server.person(), { installmentCount: 100 })
-  const { headers, body } = await list()
-  expect([headers['content-encoding'], body.items.length]).toEqual(['gzip', 1])
+  const { id } = await requestLoan(ana, await server.person(), { installmentCount: 100 })
+  const read = (path) => ana.get(path).set('Accept-Encoding', 'gzip').expect(200)
+  expect((await read('/loans')).headers['content-encoding']).toBeUndefined()
+  const { headers, body } = await read(`/loans/${id}`)
+  expect([headers['content-encoding'], body.installments.length]).toEqual(['gzip', 100])
 })
 
 it('runs each migration once, resumes after a failure and refuses a later format', async () => {
