@@ -24,7 +24,9 @@ export const ledger: Handler<Api['ledger']> = async ({ user, params }) => (await
 
 export const statement: Handler<Api['statement']> = async ({ user, params, query: { format, locale }, language, res }) => {
   const rental = await presentRental(await readRental(params.id, user._id), user._id)
-  const file = format === 'csv' ? rentalStatementCsv(rental, language, locale) : await rentalStatementPdf(rental, language, await readHistory(rental.id))
+  const file = format === 'csv'
+    ? rentalStatementCsv(rental, language, locale)
+    : await rentalStatementPdf(rental, language, await readHistory(rental.id))
   res.attachment(`rental-${rental.today}.${format}`).send(file)
 }
 

@@ -51,7 +51,8 @@ export const ActionButton = ({ rental, action, variant = 'secondary' }: ActionBu
   const { run, busy } = useRentalMove(rental)
   const [asking, setAsking] = useState(false)
   const { rivals, stillOut, startDate, today, settlement, proposal } = rental
-  const label = labels(action === 'close' && rental.outcome ? 'settle' : action === 'close' && settlement && !settlement.answer ? 'amend' : action)
+  const closing = settlement?.keptMinor && !settlement.answer ? 'amend' : rental.outcome ? 'settle' : 'close'
+  const label = labels(action === 'close' ? closing : action)
   const ask = (title: string, message: string) => confirm({ title, message, confirmLabel: label })
 
   const press = async () => {
@@ -69,11 +70,13 @@ export const ActionButton = ({ rental, action, variant = 'secondary' }: ActionBu
       case 'confirm_payment': {
         const payment = waitingMarks(rental)[0] ?? rental.payments.filter(({ status }) => status === 'not_received').pop()
         const title = question('confirm_paymentTitle', { amount: money(payment?.amountMinor ?? markedTotal(rental)) })
-        return await ask(title, question(rental.outcome ? 'confirm_refundHint' : 'confirm_paymentHint')) && run({ action, paymentId: payment?.id })
+        return await ask(title, question(rental.outcome ? 'confirm_refundHint' : 'confirm_paymentHint'))
+          && run({ action, paymentId: payment?.id })
       }
       case 'deposit_agree': {
         const keptMinor = settlement?.keptMinor ?? 0
-        return await ask(question('deposit_agreeTitle', { amount: money(keptMinor) }), question('deposit_agreeHint')) && run({ action, keptMinor })
+        return await ask(question('deposit_agreeTitle', { amount: money(keptMinor) }), question('deposit_agreeHint'))
+          && run({ action, keptMinor })
       }
       case 'accept_terms':
       case 'decline_terms':

@@ -29,7 +29,8 @@ const Settlement = ({ rental }: RentalProps) => {
       {said(by, note)}
       <Attachments items={files} label={t('photos')} />
       {keptMinor > 0 && <ConditionColumns rental={rental} />}
-      {isAlone ? <Notice tone="neutral" message={term('ownStatement')} /> : answer && <Notice tone={TONES[answer]} message={term(answer)} />}
+      {isAlone && <Notice tone="neutral" message={term('ownStatement')} />}
+      {!isAlone && answer && <Notice tone={TONES[answer]} message={term(answer)} />}
       {!answer && keptMinor > 0 && (
         <Notice
           tone="waiting"

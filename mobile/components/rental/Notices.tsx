@@ -14,11 +14,14 @@ export const Notices = ({ rental }: RentalProps) => {
   const question = useTexts(questionTexts)
   const { outcome, datesTaken, offered, step, closingNote, late, endDate, today, rivals, stillOut, open, invite, title } = rental
   const declined = datesTaken ? 'datesTaken' : offered ? 'offerDeclined' : 'declined'
-  const ending = outcome && turn({ declined, cancelled: 'cancelled', expired: step === 'requested' ? 'expired' : 'expiredUnpaid' }[outcome] as typeof outcome)
+  const endings = { declined, cancelled: 'cancelled', expired: step === 'requested' ? 'expired' : 'expiredUnpaid' } as const
+  const ending = outcome && turn(endings[outcome])
   return (
     <>
       <RestraintNotice deal={rental} other={other} />
-      {ending && !rental.restraints?.some(({ ended }) => ended) && <Notice tone="neutral" title={closingNote && ending} message={closingNote || ending} />}
+      {ending && !rental.restraints?.some(({ ended }) => ended) && (
+        <Notice tone="neutral" title={closingNote && ending} message={closingNote || ending} />
+      )}
       {late && <Notice tone="bad" message={turn('late', { count: daysBetween(endDate, today), date: format.day(endDate) })} />}
       {stillOut && <Notice tone="bad" message={question('stillOut')} />}
       {!!rivals && <Notice tone="waiting" icon="event-busy" message={question('rivals', { count: rivals })} />}

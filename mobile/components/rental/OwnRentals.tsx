@@ -17,7 +17,10 @@ export const OwnRentals = ({ listingId }: { listingId: string }) => {
       key={rental.id}
       icon="vpn-key"
       message={`${writeDates(rental, locale)} · ${term(rentalStatus(rental))}`}
-      action={{ label: t(rental.step === 'requested' && !rental.offered ? 'openRequest' : 'openRental'), onPress: () => openDeal('rental', rental.id) }}
+      action={{
+        label: t(rental.step === 'requested' && !rental.offered ? 'openRequest' : 'openRental'),
+        onPress: () => openDeal('rental', rental.id),
+      }}
     />
   ))
 }

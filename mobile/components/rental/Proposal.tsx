@@ -16,7 +16,9 @@ export const Proposal = ({ rental }: RentalProps) => {
   return (
     <Section title={t(by === role ? 'yourProposal' : 'theirProposal', { person })} icon="edit-calendar">
       {endDate && <Fact strong label={term('returnDay')} value={`${format.day(rental.endDate)} → ${format.day(endDate)}`} />}
-      {from && priceMinor && <Fact strong label={term('rentFrom', { date: format.day(from) })} value={change(rentOn(rental, from), priceMinor)} />}
+      {from && priceMinor && (
+        <Fact strong label={term('rentFrom', { date: format.day(from) })} value={change(rentOn(rental, from), priceMinor)} />
+      )}
       <Fact label={term('total')} value={change(rental.totalMinor, totalMinor)} />
       <Fact label={t('toPay')} value={change(rental.balanceMinor, balanceMinor)} />
       {overpaidMinor > 0 && <Fact label={t('credit')} value={money(overpaidMinor)} />}

@@ -25,7 +25,9 @@ export const NextRent = ({ rental, ask }: RentProps) => {
         <Text variant="amount">{money(dueMinor || next.amountMinor)}</Text>
         {overdueMinor > 0 && <Pill label={term('overdue')} tone="bad" />}
       </Inline>
-      <Text variant="small" color="muted">{t('dueAndLeft', { date: format.day(next.dueDate ?? rental.today), amount: money(balanceMinor) })}</Text>
+      <Text variant="small" color="muted">
+        {t('dueAndLeft', { date: format.day(next.dueDate ?? rental.today), amount: money(balanceMinor) })}
+      </Text>
       {actions.includes(move.action) && <MoveButton small={!leads} variant={leads ? 'primary' : 'secondary'} ask={ask} move={move} />}
       {rental.step === 'closed' && rental.canNudge && <NudgeButton kind="rental" refId={rental.id} />}
     </Section>

@@ -14,7 +14,9 @@ export const Terms = ({ rental }: RentalProps) => {
   return (
     <Section title={t('terms')} icon="payments">
       {describeRentalTerms(rental, format.language, format.locale).map(([label, value]) => <Fact key={label} label={label} value={value} />)}
-      {!!houseRules && <Text variant="small" selectable>{listing(rental.type === 'place' ? 'rules_place' : 'rules_thing')}{'\n'}{houseRules}</Text>}
+      {!!houseRules && (
+        <Text variant="small" selectable>{listing(rental.type === 'place' ? 'rules_place' : 'rules_thing')}{'\n'}{houseRules}</Text>
+      )}
       <ButtonRow>
         {actions.includes('reprice') && <ActionButton rental={rental} action="reprice" />}
         {canPropose && <ActionButton rental={rental} action="propose" />}

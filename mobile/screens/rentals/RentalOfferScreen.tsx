@@ -56,7 +56,11 @@ const Terms = ({ form, listing, today = '' }: OfferProps & { form: RentalOfferFo
   const typed = useWatch({ control: form.control })
   const [startDate, endDate] = [typed.startDate, typed.endDate].map((day) => daySchema.safeParse(day).data)
   const { currency } = listing
-  const terms = { ...listing, depositMinor: typed.depositMinor || 0, ...!!typed.priceMinor && { priceMinor: typed.priceMinor, longStay: null } }
+  const terms = {
+    ...listing,
+    depositMinor: typed.depositMinor || 0,
+    ...!!typed.priceMinor && { priceMinor: typed.priceMinor, longStay: null },
+  }
   return (
     <>
       <Section title={t('terms')} icon="event">

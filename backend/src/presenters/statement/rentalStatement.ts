@@ -13,7 +13,11 @@ const statementOf = (rental: Rental, language: Language): Statement => {
   const { installments, deposit, outcome, step, open } = rental
   const running = step === 'requested' ? 'pending' : open ? 'repaying' : 'completed'
   return {
-    deal: { ...rental, installments: [...deposit ? [deposit] : [], ...installments].sort(byDueDate), state: outcome ? 'cancelled' : running },
+    deal: {
+      ...rental,
+      installments: [...deposit ? [deposit] : [], ...installments].sort(byDueDate),
+      state: outcome ? 'cancelled' : running,
+    },
     people: [rental.owner, rental.renter],
     language,
     nameOf: (line) => rentalChargeName(rental, line, language, language),
@@ -44,7 +48,13 @@ export const rentalStatementCsv = (rental: Rental, language: Language, locale?: 
     ? [
         { record: 'kept', date: settlement.on, minor: settlement.keptMinor, status: settlement.answer, note: settlement.note },
         { record: 'of_which_for_rent', date: settlement.on, minor: settlement.towardRentMinor },
-        { record: 'given_back', date: settlement.on, minor: settlement.returnedMinor, status: settlement.answer, note: settlement.answerNote },
+        {
+          record: 'given_back',
+          date: settlement.on,
+          minor: settlement.returnedMinor,
+          status: settlement.answer,
+          note: settlement.answerNote,
+        },
       ]
     : []
   const rows = [

@@ -71,7 +71,13 @@ interface Line {
 }
 
 /** The same, with a line of history. */
-export const saveWithEvent = async (tx: Tx, before: RentalRecord, facts: RentalFacts<RentalRecord>, { type, data }: Line, actorId: string | null) => {
+export const saveWithEvent = async (
+  tx: Tx,
+  before: RentalRecord,
+  facts: RentalFacts<RentalRecord>,
+  { type, data }: Line,
+  actorId: string | null,
+) => {
   const rental = await saveRental(tx, before, facts)
   await recordEvent(tx, rental, type, actorId, { currency: rental.currency, ...data })
   return { ...facts, rental }

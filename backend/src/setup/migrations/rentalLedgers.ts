@@ -8,11 +8,12 @@ import { dealFieldsOf } from '@/services/rental/saveRental'
 import { clock } from '@/utils/clock'
 
 /** A rental as format 2 stored it. */
-type Unledgered = Pick<RentalRecord, '_id' | 'ownerId' | 'step' | 'outcome' | 'termsVersion' | 'signedBy' | 'createdAt' | 'open'> & RentalTerms & {
-  docIds: string[]
-  receiptIds: string[]
-  attachments: Attachment[]
-}
+type Unledgered = Pick<RentalRecord, '_id' | 'ownerId' | 'step' | 'outcome' | 'termsVersion' | 'signedBy' | 'createdAt' | 'open'>
+  & RentalTerms & {
+    docIds: string[]
+    receiptIds: string[]
+    attachments: Attachment[]
+  }
 
 const ANSWERS: Partial<Record<string, 'confirmed' | 'not_received'>> = {
   rental_payment_confirmed: 'confirmed',

@@ -44,10 +44,14 @@ export const CloseDialog = ({ rental, label, onClose }: RentalDialogProps) => {
         </>
       )}
       {balanceMinor > 0 && rental.role === 'owner' && <Notice tone="waiting" message={t('stillOwed', { amount: money(balanceMinor) })} />}
-      {balanceMinor > 0 && keptMinor > 0 && <AmountField form={form} name="towardRentMinor" label={term('towardRent')} currency={currency} allowZero />}
+      {balanceMinor > 0 && keptMinor > 0 && (
+        <AmountField form={form} name="towardRentMinor" label={term('towardRent')} currency={currency} allowZero />
+      )}
       <TextField form={form} name="note" label={t(keptMinor > 0 ? 'reason' : 'note')} multiline />
       {keptMinor > 0 && <AttachmentPicker uploads={uploads} label={t('photos')} />}
-      {heldMinor > 0 && !other?.deleted && <Text variant="small" color="muted">{t(asksAnswer ? 'keptHint' : 'givenBackHint', { person })}</Text>}
+      {heldMinor > 0 && !other?.deleted && (
+        <Text variant="small" color="muted">{t(asksAnswer ? 'keptHint' : 'givenBackHint', { person })}</Text>
+      )}
     </Dialog>
   )
 }

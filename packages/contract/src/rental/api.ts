@@ -53,7 +53,12 @@ const read = { method: 'get', access: 'account' } as const
 
 export const rentalApi = {
   create: endpoint({ ...made, path: '/rentals', summary: 'Ask to rent a listing', body: rentalRequestSchema }),
-  offer: endpoint({ ...made, path: '/rentals/offers', summary: 'Offer dates on your listing, to a person or by link', body: rentalOfferSchema }),
+  offer: endpoint({
+    ...made,
+    path: '/rentals/offers',
+    summary: 'Offer dates on your listing, to a person or by link',
+    body: rentalOfferSchema,
+  }),
   list: endpoint({
     ...read,
     path: '/rentals',

@@ -31,7 +31,11 @@ export interface RentalMoveRequest<Action extends RentalMove = RentalMove> exten
 const MAX_RECEIPTS = 50
 const MAX_CONDITIONS = 20
 
-const onLedger = ({ rental, ledger, standing, today, now }: RentalFacts, action: LedgerAction, input: MoveInput<object> & { index?: number }) => {
+const onLedger = (
+  { rental, ledger, standing, today, now }: RentalFacts,
+  action: LedgerAction,
+  input: MoveInput<object> & { index?: number },
+) => {
   const side = input.role === 'renter' ? 'payer' : 'receiver'
   const moved = makeLedgerMove(ledger, standing, { ...input, action, side, today, now, alone: !!rental.departed } as LedgerMove)
   const { charges, entries, correction } = moved.ledger
@@ -47,7 +51,11 @@ const answerPayment = (action: 'confirm' | 'not-received'): RentalEffects<'confi
   return onLedger(facts, action, { ...input, index: payment?.index ?? 0, body: { ...input.body, paymentId } })
 }
 
-const withCondition = ({ rental, today }: RentalFacts, at: RentalCondition['at'], { role, body: { note }, files }: MoveInput<{ note?: string }>) => {
+const withCondition = (
+  { rental, today }: RentalFacts,
+  at: RentalCondition['at'],
+  { role, body: { note }, files }: MoveInput<{ note?: string }>,
+) => {
   const added = note || files.length > 0 ? [{ at, by: role, on: today, note, files }] : []
   if (added.length > 0 && rental.conditions.filter(({ by }) => by === role).length >= MAX_CONDITIONS) {
     throw invalidField('photoIds', 'too_many', { max: MAX_CONDITIONS })
@@ -103,7 +111,10 @@ const effects: RentalEffects<RentalMoveName> = {
     return { changes: withCondition(facts, facts.rental.step === 'returned' ? 'return' : 'handover', input), data: noted(input) }
   },
 
-  returned: (facts, input) => ({ changes: { ...withCondition(facts, 'return', input), ...sealed(facts), returnedBy: input.role }, data: noted(input) }),
+  returned: (facts, input) => ({
+    changes: { ...withCondition(facts, 'return', input), ...sealed(facts), returnedBy: input.role },
+    data: noted(input),
+  }),
   not_returned: (_, input) => ({ changes: { returnedBy: undefined }, data: noted(input) }),
 
   close: (facts, input) => settlementEffects.close({ ...facts, rental: { ...facts.rental, ...sealed(facts) } }, input),

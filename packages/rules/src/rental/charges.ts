@@ -35,7 +35,8 @@ export const openingCharges = (terms: RentalTerms): Pick<StoredRental, 'rents' |
 
 type Line = Rent & RentPeriod
 
-const cutAt = ({ startDate, endDate }: Rent, day: string) => ({ startDate, endDate: endDate < day ? endDate : day < startDate ? startDate : day })
+const cutAt = ({ startDate, endDate }: Rent, day: string) =>
+  ({ startDate, endDate: endDate < day ? endDate : day < startDate ? startDate : day })
 
 /** What has fallen due stays, credited by its days if cut short. The rest is worked out afresh. */
 const eachPeriodLines = (terms: Schedule, begun: Line[]) => {
@@ -68,7 +69,11 @@ const upfrontLines = (terms: Schedule, lines: Line[]) => {
 }
 
 /** The rental with a new day of return or a new rent. A charge keeps its index, and none falls due before today. */
-export const reschedule = <R extends StoredRental>(rental: R, changes: Partial<Pick<Schedule, 'endDate' | 'rentChanges'>>, today: string): R => {
+export const reschedule = <R extends StoredRental>(
+  rental: R,
+  changes: Partial<Pick<Schedule, 'endDate' | 'rentChanges'>>,
+  today: string,
+): R => {
   const terms = { ...rental, ...changes }
   const charges = [...agreedCharges(rental.ledger)]
   const lines = rental.rents.map((rent) => ({ ...rent, amountMinor: charges[rent.id]?.amountMinor ?? 0 }))

@@ -55,14 +55,25 @@ const emptied = (index: number): Installment => ({
   status: 'confirmed',
   proofIds: [],
   lateFeeApplied: false,
-  ...{ amountMinor: 0, interestMinor: 0, feeMinor: 0, unpaidFeeMinor: 0, comingFeeMinor: 0 },
-  ...{ waivedMinor: 0, paidMinor: 0, forgivenMinor: 0, owedMinor: 0, markedMinor: 0 },
+  amountMinor: 0,
+  interestMinor: 0,
+  feeMinor: 0,
+  unpaidFeeMinor: 0,
+  comingFeeMinor: 0,
+  waivedMinor: 0,
+  paidMinor: 0,
+  forgivenMinor: 0,
+  owedMinor: 0,
+  markedMinor: 0,
 })
 
 /** A rental's standing with the deposit among its charges again, each at its index. */
 export const wholeStanding = (rental: Rental): LedgerStanding => {
   const charges = new Map([...rental.installments, ...rental.deposit ? [rental.deposit] : []].map((line) => [line.index, line]))
-  return { ...rental, installments: Array.from({ length: Math.max(...charges.keys()) + 1 }, (_, index) => charges.get(index) ?? emptied(index)) }
+  return {
+    ...rental,
+    installments: Array.from({ length: Math.max(...charges.keys()) + 1 }, (_, index) => charges.get(index) ?? emptied(index)),
+  }
 }
 
 /** A receipt is for rent that was paid in full, and none of it forgiven. */

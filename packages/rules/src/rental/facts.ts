@@ -6,7 +6,7 @@ import { firstFreeDay } from './dates'
 import { isBetween, type StoredRental } from './record'
 
 /** The days that a renter has to answer about the deposit. */
-export const ANSWER_DAYS = 7
+const ANSWER_DAYS = 7
 
 /**
  * Where a rental stands for its table of moves: at a step, or past them. `refunding` is cancelled with money to account
@@ -53,11 +53,12 @@ export const isMoveInPaid = (standing: LedgerStanding) => moveInLines(standing).
 /** What was paid before a running tenancy was entered is part of the offer, and no mark. */
 const paymentsInApp = ({ payments }: Pick<LedgerStanding, 'payments'>) => payments.filter(({ source }) => source !== 'prior')
 
-export const waitingMarks = (standing: Pick<LedgerStanding, 'payments'>) => paymentsInApp(standing).filter(({ status }) => status === 'marked')
+export const waitingMarks = (standing: Pick<LedgerStanding, 'payments'>) =>
+  paymentsInApp(standing).filter(({ status }) => status === 'marked')
 
 export const markedTotal = (standing: Pick<LedgerStanding, 'payments'>) => sumOf(waitingMarks(standing), ({ amountMinor }) => amountMinor)
 
-export const wasEverMarked = (standing: LedgerStanding) => paymentsInApp(standing).length > 0
+const wasEverMarked = (standing: LedgerStanding) => paymentsInApp(standing).length > 0
 
 /** What the owner has to account for: the deposit and any credit, or on a cancelled rental all that was paid. */
 export const heldByOwner = ({ rental, standing }: Pick<RentalFacts, 'rental' | 'standing'>) => (rental.outcome

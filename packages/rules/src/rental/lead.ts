@@ -36,7 +36,9 @@ export const takesNextStep = ({ step, role, offered, turns, paymentPaused }: Ren
 }
 
 /** What a rental's screen leads with for its viewer. */
-export const rentalLead = ({ actions, turns, role, paymentPaused }: Pick<Rental, 'actions' | 'turns' | 'role' | 'paymentPaused'>) => leadOf(rows, {
+export const rentalLead = (
+  { actions, turns, role, paymentPaused }: Pick<Rental, 'actions' | 'turns' | 'role' | 'paymentPaused'>,
+) => leadOf(rows, {
   actions: paymentPaused ? actions.filter((action) => action !== 'paid') : actions,
   turns: turns.flatMap((waiting) => (waiting.role === role ? [waiting.turn] : [])),
 })

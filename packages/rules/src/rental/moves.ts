@@ -3,7 +3,16 @@ import { addDays } from '../calendar'
 import { defineMoves, type MoveRow } from '../deal'
 import { ledgerMoveRows, ledgerWakeDay } from '../ledger'
 import { mayPropose } from '../trust/measures'
-import { expiryDay, isRentalOpen, isRentalPaused, lastAnswerDay, markedTotal, moveInLeft, type RentalFacts, type RentalState } from './facts'
+import {
+  expiryDay,
+  isRentalOpen,
+  isRentalPaused,
+  lastAnswerDay,
+  markedTotal,
+  moveInLeft,
+  type RentalFacts,
+  type RentalState,
+} from './facts'
 import { isRentalOut, otherRentalRole, rentalPartyId, rentalRoles, stepsBetween } from './record'
 
 type Row = MoveRow<RentalAction, RentalRole, RentalState, RentalFacts>
@@ -29,7 +38,15 @@ const agreed = stepsBetween('approved', 'returned')
 
 /** The moves that lead through the nine steps. */
 const course: Row[] = [
-  { action: 'approve', by: owner, from: ['requested'], to: 'approved', event: 'rental_approved', when: ({ rental }) => !rental.offered, waits: 'review_rental' },
+  {
+    action: 'approve',
+    by: owner,
+    from: ['requested'],
+    to: 'approved',
+    event: 'rental_approved',
+    when: ({ rental }) => !rental.offered,
+    waits: 'review_rental',
+  },
   {
     action: 'sign',
     by: both,
@@ -55,7 +72,15 @@ const course: Row[] = [
     waits: ({ standing }) => ({ turn: 'confirm_payment', amountMinor: markedTotal(standing) }),
     evenSuspended,
   },
-  { action: 'handover', by: owner, from: ['payment_confirmed'], to: 'handover', event: 'rental_handover', waits: 'hand_over', evenSuspended },
+  {
+    action: 'handover',
+    by: owner,
+    from: ['payment_confirmed'],
+    to: 'handover',
+    event: 'rental_handover',
+    waits: 'hand_over',
+    evenSuspended,
+  },
   {
     action: 'confirm_receipt',
     by: renter,
@@ -116,7 +141,15 @@ const answers: Row[] = [
       !rental.settlement && !rental.settledOutside && standing.payments.some(({ status }) => status === 'not_received'),
     evenSuspended,
   },
-  { action: 'undo_handover', by: owner, from: ['handover'], to: 'payment_confirmed', event: 'rental_handover_undone', when: bothStay, evenSuspended },
+  {
+    action: 'undo_handover',
+    by: owner,
+    from: ['handover'],
+    to: 'payment_confirmed',
+    event: 'rental_handover_undone',
+    when: bothStay,
+    evenSuspended,
+  },
   {
     action: 'handover_not_received',
     by: renter,
@@ -185,7 +218,14 @@ const changes: Row[] = [
   { action: 'accept_terms', by: responder, from: agreed, event: 'terms_accepted', waits: 'review_terms' },
   { action: 'decline_terms', by: responder, from: agreed, event: 'terms_declined', evenSuspended },
   { action: 'withdraw_terms', by: proposer, from: agreed, event: 'terms_withdrawn', evenSuspended },
-  { action: 'add_condition', by: both, from: [...out, 'returned', 'answering'], event: 'rental_condition_added', when: ({ rental }) => !rental.outcome, evenSuspended },
+  {
+    action: 'add_condition',
+    by: both,
+    from: [...out, 'returned', 'answering'],
+    event: 'rental_condition_added',
+    when: ({ rental }) => !rental.outcome,
+    evenSuspended,
+  },
   {
     action: 'add_receipt',
     by: both,

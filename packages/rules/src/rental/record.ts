@@ -12,8 +12,9 @@ import {
 import type { DateRange } from './dates'
 
 /** What both agree to. A rental keeps its own copy, so that it outlives any edit or deletion of the listing. */
-export type RentalTerms = Pick<Rental, | 'title' | 'type' | 'locationText' | 'startDate' | 'endDate' | 'timeZone' | 'pickUpTime' | 'returnTime'
-  | 'houseRules' | 'priceMinor' | 'currency' | 'period' | 'billing' | 'rentDay' | 'lateFeeMinor' | 'graceDays' | 'depositMinor'>
+export type RentalTerms = Pick<Rental, | 'title' | 'type' | 'locationText' | 'startDate' | 'endDate' | 'timeZone'
+  | 'pickUpTime' | 'returnTime' | 'houseRules'
+  | 'priceMinor' | 'currency' | 'period' | 'billing' | 'rentDay' | 'lateFeeMinor' | 'graceDays' | 'depositMinor'>
 
 /** The days that one charge of the ledger pays for. They are none once new terms have emptied it. */
 export interface Rent extends DateRange {

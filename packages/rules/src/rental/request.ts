@@ -9,7 +9,8 @@ import type { StoredRental, RentalTerms } from './record'
 import { checkRentalPrice, type RentalPrice } from './terms'
 
 export type ListingPrice = Pick<Listing, keyof RentalPrice | 'longStay'>
-type ListedTerms = ListingPrice & Pick<Listing, 'ownerId' | 'title' | 'type' | 'locationText' | 'minDays' | 'pickUpTime' | 'returnTime' | 'houseRules'>
+type ListedTerms = ListingPrice
+  & Pick<Listing, 'ownerId' | 'title' | 'type' | 'locationText' | 'minDays' | 'pickUpTime' | 'returnTime' | 'houseRules'>
 
 /** The required kinds of document that none of the given ones covers. */
 export const missingDocuments = <Kind extends DocumentKind>(required: readonly Kind[], given: readonly DocumentKind[]) =>
@@ -53,7 +54,12 @@ export const requestedRental = (listing: ListedTerms, stay: DateRange, timeZone:
 }
 
 /** An owner's offer on their listing. It may have started already, with what has been paid so far. */
-export const offeredRental = (listing: ListedTerms, offer: Omit<RentalOffer, 'listingId' | 'message'>, timeZone: string, today: string): StoredRental => {
+export const offeredRental = (
+  listing: ListedTerms,
+  offer: Omit<RentalOffer, 'listingId' | 'message'>,
+  timeZone: string,
+  today: string,
+): StoredRental => {
   const { startDate, endDate, paidUntil = '', depositPaid } = offer
   checkStayLength(offer)
   if (endDate < today) {

@@ -16,7 +16,14 @@ export const depositOutcomeOf = ({ settlement, depositOutcome }: StoredRental): 
 /** Closes a rental on a settlement. What it keeps for unpaid rent becomes a payment. */
 export const settled = ({ rental, standing, today }: RentalFacts, settlement?: RentalSettlement): Partial<StoredRental> => {
   const amountMinor = Math.min(settlement?.towardRentMinor ?? 0, standing.balanceMinor - standing.markedMinor)
-  const setOff = { type: 'paid', source: 'set_off', id: `kept-${rental.ledger.entries.length}`, index: standing.next?.index, amountMinor, paidOn: today } as const
+  const setOff = {
+    type: 'paid',
+    source: 'set_off',
+    id: `kept-${rental.ledger.entries.length}`,
+    index: standing.next?.index,
+    amountMinor,
+    paidOn: today,
+  } as const
   return {
     settlement,
     step: rental.outcome ? rental.step : 'closed',
@@ -65,14 +72,26 @@ export const settlementEffects: RentalEffects<'close' | 'deposit_agree' | 'depos
       throw invalidField('note', 'rental_reason_needed')
     }
 
-    const settlement: RentalSettlement = { by: role, on: today, keptMinor, towardRentMinor, returnedMinor: heldMinor - keptMinor, note, files }
+    const settlement: RentalSettlement = {
+      by: role,
+      on: today,
+      keptMinor,
+      towardRentMinor,
+      returnedMinor: heldMinor - keptMinor,
+      note,
+      files,
+    }
     if (keptMinor === 0) {
       // A cancelled rental needs the record even of nothing, since a mark that nobody can answer would keep it open.
       const changes = settled(facts, heldMinor > 0 || rental.outcome ? settlement : undefined)
       return { changes: { ...changes, closingNote }, data: { ...data, ...heldMinor > 0 && { amountMinor: heldMinor } } }
     }
     const changes = rental.departed ? settled(facts, { ...settlement, answer: 'unanswered' }) : { settlement, proposal: undefined }
-    return { changes: { ...changes, closingNote }, event: rental.departed ? 'rental_closed' : 'rental_deposit_kept', data: { ...data, amountMinor: keptMinor } }
+    return {
+      changes: { ...changes, closingNote },
+      event: rental.departed ? 'rental_closed' : 'rental_deposit_kept',
+      data: { ...data, amountMinor: keptMinor },
+    }
   },
 
   deposit_agree: answerWith('agreed'),
