@@ -35,7 +35,12 @@ type Facts = RentalFacts<Shown<RentalRecord>>
 
 const isUnderReview = ({ rental, state }: Facts, viewerId: string) => state === 'requested' && rental.ownerId === viewerId
 
-const summarise = async (facts: Facts, viewerId: string, users: Map<string, UserRecord>): Promise<RentalSummary> => {
+const summarise = async (
+  facts: Facts,
+  viewerId: string,
+  users: Map<string, UserRecord>,
+  turns = rentalMoves.turns(facts),
+): Promise<RentalSummary> => {
   const { rental, standing, today } = facts
   return {
     id: rental._id,
@@ -67,7 +72,7 @@ const summarise = async (facts: Facts, viewerId: string, users: Map<string, User
     balanceMinor: rental.outcome ? 0 : standing.balanceMinor,
     overdueMinor: standing.overdueMinor,
     next: standing.next,
-    waitingFor: [...new Set(dueTurns(rentalMoves.turns(facts)).map(({ role }) => role))],
+    waitingFor: [...new Set(dueTurns(turns).map(({ role }) => role))],
     createdAt: rental.createdAt.toISOString(),
     updatedAt: rental.updatedAt.toISOString(),
   }
@@ -95,9 +100,9 @@ export const presentRental = async (facts: Facts, viewerId: string): Promise<Ren
     readProtectedDetails(rental),
     isUnderReview(facts, viewerId) ? isStillOut(rental.listingId, today) : undefined,
   ])
-  const summary = await summarise(facts, viewerId, users)
-  const { proposal, invite } = rental
   const turns = rentalMoves.turns(facts)
+  const summary = await summarise(facts, viewerId, users, turns)
+  const { proposal, invite } = rental
   const suspended = !!users.get(viewerId)?.suspendedAt
   return {
     ...standing,

@@ -18,7 +18,7 @@ export const InboxCard = memo(({ item: { kind, refId, turn, other, title, amount
   const t = useTexts(inboxTexts)
   const format = useFormat()
   const rental = useTexts(rentalTexts)
-  const about = [format.person(other), title, stay && writeDates(stay, format.locale)]
+  const about = [format.person(other), stay && writeDates(stay, format.locale), title]
   return (
     <WaitingCard person={other} title={t(turn)} about={about} since={since} onPress={() => openDeal(kind, refId)}>
       <Text variant="strong" color="primary">{format.money(amountMinor, currency)}</Text>

@@ -3,6 +3,7 @@ import {
   Refusal,
   type BodyOf,
   type LedgerAction,
+  type LedgerStanding,
   type RentalCondition,
   type rentalMoveApi,
   type RentalMoveBody,
@@ -39,7 +40,8 @@ const onLedger = (
   const side = input.role === 'renter' ? 'payer' : 'receiver'
   const moved = makeLedgerMove(ledger, standing, { ...input, action, side, today, now, alone: !!rental.departed } as LedgerMove)
   const { charges, entries, correction } = moved.ledger
-  return { changes: { ledger: { charges, entries, ...correction && { correction } } }, data: moved.data, event: moved.event }
+  const changes = { ledger: { charges, entries, ...correction && { correction } } }
+  return { changes, data: moved.data, event: moved.event, standing: moved.standing }
 }
 
 /** Before the handover, the steps answer whichever payment waits, on whatever installment it was marked. */
@@ -133,8 +135,11 @@ const followPayments = <R extends StoredRental>(facts: RentalFacts<R>, now: Date
 }
 
 /** A rental with a move's changes, as it then stands. */
-export const afterChanges = <R extends StoredRental>({ rental, now }: RentalFacts<R>, changes?: Partial<StoredRental>) =>
-  followPayments(storedFacts<R>({ ...rental, ...changes }, new Date(now)), new Date(now))
+export const afterChanges = <R extends StoredRental>(
+  { rental, now }: RentalFacts<R>,
+  changes?: Partial<StoredRental>,
+  known?: LedgerStanding,
+) => followPayments(storedFacts<R>({ ...rental, ...changes }, new Date(now), known), new Date(now))
 
 const refuseEnded = ({ rental }: RentalFacts, { action, role }: RentalMoveRequest) => {
   if (rental.datesTaken && action === (rental.offered ? 'accept_offer' : 'approve') && (role === 'owner') !== !!rental.offered) {
@@ -158,7 +163,7 @@ export const makeRentalMove = <R extends StoredRental>(facts: RentalFacts<R>, re
     throw new Refusal('stale_terms')
   }
   const effect: RentalEffect = isLedgerAction(action) ? onLedger(facts, action, request) : makeOwnMove(facts, action, request)
-  const after = afterChanges(facts, { ...row.to && { step: row.to as StoredRental['step'] }, ...effect.changes })
+  const after = afterChanges(facts, { ...row.to && { step: row.to as StoredRental['step'] }, ...effect.changes }, effect.standing)
   return { facts: after, event: { type: effect.event ?? row.event, data: { currency: rental.currency, ...effect.data } } }
 }
 

@@ -1,4 +1,4 @@
-import type { Attachment, EventData, EventType, RentalMoveBody, RentalMoveName, RentalRole } from '@slr/contract'
+import type { Attachment, EventData, EventType, LedgerStanding, RentalMoveBody, RentalMoveName, RentalRole } from '@slr/contract'
 import type { RentalFacts } from './facts'
 import type { StoredRental } from './record'
 
@@ -16,6 +16,8 @@ export interface RentalEffect {
   changes?: Partial<StoredRental>
   data?: EventData
   event?: EventType
+  /** The new standing, where the move has already worked it out. */
+  standing?: LedgerStanding
 }
 
 export type RentalEffects<Action extends RentalMoveName> = {

@@ -63,8 +63,10 @@ export const rentalPartyId = (rental: Pick<StoredRental, 'ownerId' | 'renterId'>
 export const stepsBetween = (first: RentalStep, last: RentalStep) =>
   rentalSteps.slice(rentalSteps.indexOf(first), rentalSteps.indexOf(last) + 1)
 
-export const isBetween = ({ step, outcome }: Progress, first: RentalStep, last: RentalStep) =>
-  !outcome && stepsBetween(first, last).includes(step)
+export const isBetween = ({ step, outcome }: Progress, first: RentalStep, last: RentalStep) => {
+  const position = rentalSteps.indexOf(step)
+  return !outcome && position >= rentalSteps.indexOf(first) && position <= rentalSteps.indexOf(last)
+}
 
 /** Whether a rental keeps its dates from other people. */
 export const holdsDates = (rental: Progress) => isBetween(rental, 'approved', 'receipt_confirmed')

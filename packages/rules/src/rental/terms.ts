@@ -36,7 +36,7 @@ const newVersion = ({ rental, standing }: RentalFacts): Partial<StoredRental> =>
 })
 
 /** A new price before any payment, from the rental or from its listing. */
-export const repriced = (facts: RentalFacts, price: RentalPrice): Required<RentalEffect> => {
+export const repriced = (facts: RentalFacts, price: RentalPrice): Required<Omit<RentalEffect, 'standing'>> => {
   const { rental } = facts
   const changed = changedPriceTerms(rental, price)
   const newTerms: Partial<RentalPrice> = Object.fromEntries(changed.map((term) => [term, price[term]]))
