@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Payment, Relief } from '@slr/contract'
+import { rentalTermTexts } from '@slr/lang'
 import { sumOf } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
 import { Button, ButtonRow, Divider, Inline, Notice, Pill, RowWindow, Section, Stack, Text, type IconName } from '@/components/ui'
@@ -48,6 +49,7 @@ const Covered = ({ view, payment: { parts, shorten } }: { view: LedgerView, paym
 const PaymentRow = ({ view, ask, payment }: LedgerPartProps & { payment: Payment }) => {
   const { t, term, money, day, name, byWhom } = useLedgerWords(view)
   const payTo = useTexts(payToTexts)
+  const rental = useTexts(rentalTermTexts)
   const { amountMinor, paidOn, source, note, reason, claimed, disputed, files } = payment
   const status = paymentStatusOf(view, payment)
   const open = actionsOn(view, payment)
@@ -58,7 +60,7 @@ const PaymentRow = ({ view, ask, payment }: LedgerPartProps & { payment: Payment
   const quiet = (['confirm', 'retract', 'void', 'attach'] as const).filter((action) => open.includes(action) && !main.includes(action))
   const origin = source === 'marked' || source === 'recorded'
     ? t(`${source}_${byWhom(source === 'marked' ? 'payer' : 'receiver')}`, { name })
-    : t(source)
+    : view.kind === 'rental' ? rental(`source_${source}`) : t(source)
   return (
     <Stack gap="sm">
       <Inline spread>

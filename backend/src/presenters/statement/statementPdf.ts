@@ -1,4 +1,4 @@
-import { historyTexts, productTexts, rentalLineOf } from '@slr/lang'
+import { historyTexts, productTexts, rentalLineOf, rentalTermTexts } from '@slr/lang'
 import {
   compareDays,
   currencyDecimals,
@@ -55,7 +55,7 @@ const schedule = (statement: Statement): PdfBlock[] => {
   return [{ type: 'heading', text: term('installments') + (isCrowded ? ` (${deal.currency})` : '') }, {
     type: 'table',
     columns: [
-      nameOf ? { title: t('details'), weight: 6 } : { title: t('number'), weight: 1.5 },
+      nameOf ? { title: t('details'), weight: 9 } : { title: t('number'), weight: 1.5 },
       { title: term('dueDate'), weight: 4 },
       ...onRight,
     ],
@@ -74,7 +74,7 @@ const payments = (statement: Statement): PdfBlock[] => {
   const rows = statement.deal.payments.map((payment) => {
     const { paidOn, source, index, files, note, reason, claimed, amountMinor } = payment
     const details = [
-      term(`source_${source}`),
+      statement.nameOf ? rentalTermTexts(statement.language, `source_${source}`) : term(`source_${source}`),
       index !== undefined && !statement.nameOf && t('onInstallment', { number: index + 1 }),
       claimed && t('firstEntered', { amount: money(claimed.amountMinor), date: day(claimed.paidOn) }),
       files.length > 0 && t('files', { count: files.length }),

@@ -106,7 +106,7 @@ export const describeRentalTerms = (rental: Rental, language: Language, locale: 
     [loanTexts(language, 'lateFee'), lateFeeMinor > 0 && t('feeAfter', { fee: money(lateFeeMinor), count: rental.graceDays })],
     [t('total'), money(rental.totalMinor)],
     [t('depositApart'), depositMinor > 0 && money(depositMinor)],
-    [t('alreadyPaid'), priorMinor > 0 && money(priorMinor)],
+    [t('source_prior'), priorMinor > 0 && money(priorMinor)],
   ]
   return terms.filter((term): term is [string, string] => term[1] !== false)
 }
