@@ -28,7 +28,8 @@ export const ConfirmDialog = ({ title, confirmLabel, danger, disabled, focusConf
 
   return (
     <Dialog open fullWidth aria-labelledby={titleId} onClose={(_, reason) => reason === 'escapeKeyDown' && onClose()}>
-      <form onSubmit={submit}>
+      {/* With no box of its own, a long dialog scrolls between its title and its buttons. */}
+      <form onSubmit={submit} style={{ display: 'contents' }}>
         <DialogTitle id={titleId}>{title}</DialogTitle>
         <DialogContent sx={{ py: 1 }}>
           <Stack spacing={2}>
