@@ -9,6 +9,7 @@ export const trackerTexts = defineTexts({
     totalsHint: 'A debt counts for all that is left of it, anything else for its next payment.',
     backupNone: 'You have no backup. If this device is lost or cleared, so is your Tracker.',
     backupOld: 'Your Tracker has changed since your last backup.',
+    saveNow: 'Save a backup',
     later: 'Later',
     lapseTitle: 'Add the app to your Home Screen first',
     lapseSteps: 'This browser erases the Tracker after seven days without a visit. To keep it, choose Share, then Add to Home Screen'
@@ -120,6 +121,7 @@ export const trackerTexts = defineTexts({
     totalsHint: 'Une dette compte pour tout ce qui reste dû, les autres éléments pour leur prochain paiement.',
     backupNone: 'Vous n’avez aucune sauvegarde. Si cet appareil est perdu ou effacé, votre Suivi le sera aussi.',
     backupOld: 'Votre Suivi a changé depuis votre dernière sauvegarde.',
+    saveNow: 'Sauvegarder',
     later: 'Plus tard',
     lapseTitle: 'Ajoutez d’abord l’application à l’écran d’accueil',
     lapseSteps: 'Ce navigateur efface le Suivi après sept jours sans visite. Pour le garder, choisissez Partager,'

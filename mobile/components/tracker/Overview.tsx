@@ -38,7 +38,7 @@ const BackupReminder = ({ active }: ItemsProps) => {
     <Card>
       <Text variant="small">{t(history.savedAt ? 'backupOld' : 'backupNone')}</Text>
       <Inline>
-        <Button small variant="secondary" label={t('saveBackup')} busy={save.busy} onPress={save.run} />
+        <Button small variant="secondary" label={t('saveNow')} busy={save.busy} onPress={save.run} />
         <Button small variant="text" label={t('later')} onPress={() => noteBackup(id, 'putOffAt')} />
       </Inline>
     </Card>

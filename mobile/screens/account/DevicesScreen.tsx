@@ -26,10 +26,9 @@ const Device = ({ session }: DeviceProps) => {
         icon={device && !browser ? 'smartphone' : 'devices'}
         title={name}
         detail={facts.filter(Boolean).join('\n')}
-        right={current
-          ? <Pill tone="good" label={t('thisDevice')} />
-          : <Button small variant="secondary" needsServer={ownAccountApi.endSession} {...button} />}
+        right={current && <Pill tone="good" label={t('thisDevice')} />}
       />
+      {!current && <Button small variant="secondary" needsServer={ownAccountApi.endSession} {...button} />}
     </Card>
   )
 }
