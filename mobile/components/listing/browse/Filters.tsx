@@ -70,10 +70,15 @@ const ActiveFilters = ({ form }: FiltersProps) => {
   return <WordTags words={[...active.keys()]} onPress={remove} />
 }
 
-const FiltersButton = ({ form, onPress }: FiltersProps & { onPress: () => void }) => {
+const FiltersTag = memo(({ count, setOpen }: { count: number, setOpen: (open: boolean) => void }) => {
   const t = useTexts(browseTexts)
-  const { size: count } = useActive(form)
-  return <Tag icon="tune" label={count > 0 ? t('filtersSet', { count }) : t('filters')} lit={count > 0} onPress={onPress} />
+  return <Tag icon="tune" label={count > 0 ? t('filtersSet', { count }) : t('filters')} lit={count > 0} onPress={() => setOpen(true)} />
+})
+
+/** Under the open sheet nobody sees the count, so typing there does not redraw it. */
+const FiltersButton = ({ form, open, setOpen }: FiltersProps & { open: boolean, setOpen: (open: boolean) => void }) => {
+  const { size } = useActive(form)
+  return <FiltersTag count={open ? 0 : size} setOpen={setOpen} />
 }
 
 /** Place, dates and type stay in view. The other filters open over the list, and show as removable tags while they are set. */
@@ -88,7 +93,7 @@ export const Filters = memo(({ form }: FiltersProps) => {
       <LocationFilter form={form} />
       <Inline style={styles.tags}>
         <DateFilter form={form} />
-        <FiltersButton form={form} onPress={() => setOpen(true)} />
+        <FiltersButton form={form} open={open} setOpen={setOpen} />
         {!open && <ActiveFilters form={form} />}
       </Inline>
       <Inline style={[styles.tags, styles.types]}>
