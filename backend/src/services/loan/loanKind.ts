@@ -3,16 +3,13 @@ import type { LoanDeal } from '@/models/Loan'
 import type { DealBehaviour } from '@/services/deal/kinds'
 import { recordEvent } from '@/services/deal/recordEvent'
 import { loanFactsAt, momentIn, roleIn } from './findLoan'
-import { saveLoan } from './saveLoan'
+import { recordLapse, saveLoan } from './saveLoan'
 
 export const loanKind: DealBehaviour<LoanDeal> = {
   // Fees and statuses need no saving. Only the summary, whose turn it is, and whose plan it counts toward.
   wake: async (tx, before) => {
     const facts = loanFactsAt(before, tx.now)
-    const loan = saveLoan(tx, before, { proposal: facts.proposed && before.proposal }, facts)
-    if (before.proposal && !loan.proposal) {
-      await recordEvent(tx, loan, 'terms_lapsed', null)
-    }
+    await recordLapse(tx, before, saveLoan(tx, before, { proposal: facts.proposed && before.proposal }, facts))
   },
 
   leave: async (tx, loan, userId) => saveLoan(tx, loan, leaveLoan(loan, roleIn(loan, userId), momentIn(loan, tx.now).today)),

@@ -1,5 +1,5 @@
 import type { LoanAction, LoanMoveBody } from '@slr/contract'
-import { dayIn, leaveLoan, loanMoves, makeLoanMove } from '@slr/rules'
+import { dayIn, isLedgerAction, leaveLoan, loanMoves, makeLoanMove } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -11,8 +11,8 @@ import { assertNoBlockOn } from '@/services/safety'
 import { recallUsers } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { findLoan, momentIn, roleIn } from './findLoan'
-import { saveLoan } from './saveLoan'
-import { dropSettleUp } from './settleUp'
+import { recordLapse, saveLoan } from './saveLoan'
+import { voidSettleUp } from './settleUp'
 
 interface Move<Action extends LoanAction> {
   id: string
@@ -56,10 +56,13 @@ export const moveLoan = async <Action extends LoanAction>(tx: Tx, user: UserReco
   if (!loanMoves.allowsSuspended(action)) {
     await assertNoBlockOn(before)
   }
-  if (before.settleUp && !facts.loan.settleUp) {
-    await dropSettleUp(tx, before.settleUp, id)
-  }
   const loan = saveLoan(tx, before, facts.loan, facts)
   await recordEvent(tx, loan, event.type, user._id, event.data)
+  if (before.settleUp && !loan.settleUp) {
+    await voidSettleUp(tx, before.settleUp, loan)
+  }
+  if (isLedgerAction(action)) {
+    await recordLapse(tx, before, loan)
+  }
   return { loan, facts }
 }

@@ -1,6 +1,7 @@
 import { countedLoanRoles, dueTurns, instantAt, isLoanClosed, loanTurns, summarizeLoan, type LoanFacts } from '@slr/rules'
 import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
+import { recordEvent } from '@/services/deal/recordEvent'
 import { saveDeal } from '@/services/deal/saveDeal'
 import { withdrawInvites } from '@/services/invite/createInvite'
 import { loanFactsAt, partyIn } from './findLoan'
@@ -41,4 +42,11 @@ export const saveLoan = (tx: Tx, before: LoanDeal, changes: Partial<LoanDeal>, f
     ...dealFieldsOf(loan, facts ?? loanFactsAt(loan, tx.now)),
     signedBy: loan.termsVersion === before.termsVersion ? loan.signedBy : [],
   })
+}
+
+/** Tells both parties where time or a payment has ended a proposal of new terms that nobody answered. */
+export const recordLapse = async (tx: Tx, before: LoanDeal, after: LoanDeal) => {
+  if (before.proposal && !after.proposal) {
+    await recordEvent(tx, after, 'terms_lapsed', null)
+  }
 }

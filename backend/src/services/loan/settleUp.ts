@@ -11,7 +11,7 @@ import { recallUser } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { loanFactsAt, momentIn, roleIn } from './findLoan'
 import { betweenTwo, listLoansBetween, type BriefLoan } from './listLoans'
-import { saveLoan } from './saveLoan'
+import { recordLapse, saveLoan } from './saveLoan'
 
 /** One person, the other, and the currency in which they settle. */
 interface Pair {
@@ -125,6 +125,7 @@ export const acceptSettleUp = async (tx: Tx, pair: Pair, proposalId?: string) =>
       const facts = enterSetOff(before, { id: reverses ?? id, amountMinor: reverses ? 0 : amountMinor, ...momentIn(before, tx.now) })
       const loan = saveLoan(tx, before, facts.loan, facts)
       await recordEvent(tx, loan, reverses ? 'set_off_reversed' : 'settle_up_accepted', user._id, { amountMinor, currency })
+      await recordLapse(tx, before, loan)
       saved.push(loan)
     } else {
       saved.push(saveLoan(tx, before, { settleUp: undefined }))
@@ -141,13 +142,18 @@ export const endSettleUp = async (tx: Tx, pair: Pair, answer: 'decline' | 'withd
   return saved
 }
 
-/** A new entry on one of its loans voids a proposal on the others too. */
-export const dropSettleUp = async (tx: Tx, { id, loanIds }: SettleUp, exceptId: string) => {
-  for (const loanId of loanIds.filter((other) => other !== exceptId)) {
-    const loan = await readById(Deal, loanId, tx) as LoanDeal | undefined
-    if (loan?.settleUp?.id === id) {
-      saveLoan(tx, loan, { settleUp: undefined })
+/** A new entry on one of its loans voids a proposal on the others too. Both people hear of it, on the loan that stood for it. */
+export const voidSettleUp = async (tx: Tx, { id, loanIds, amountMinor: ownMinor }: SettleUp, changed: LoanDeal) => {
+  let [first, amountMinor] = [changed, ownMinor]
+  for (const loanId of loanIds.filter((other) => other !== changed._id)) {
+    const before = await readById(Deal, loanId, tx) as LoanDeal | undefined
+    if (before?.settleUp?.id === id) {
+      const loan = saveLoan(tx, before, { settleUp: undefined })
       announce(tx, loan.parties, { type: 'inbox', refId: loanId })
+      if (before.settleUp.amountMinor) {
+        [first, amountMinor] = [loan, before.settleUp.amountMinor]
+      }
     }
   }
+  await recordEvent(tx, first, 'settle_up_voided', null, { amountMinor, currency: first.terms.currency })
 }

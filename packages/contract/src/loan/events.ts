@@ -18,6 +18,7 @@ export const loanEventTypes = [
   'settle_up_accepted',
   'settle_up_declined',
   'settle_up_withdrawn',
+  'settle_up_voided',
   'reversal_proposed',
   'set_off_reversed',
   'loan_closed_alone',
