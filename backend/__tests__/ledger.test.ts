@@ -17,6 +17,7 @@ const get = async (person, path) => (await person.get(path).expect(200)).body
 const read = (person, loan) => get(person, `/loans/${loan.id}`)
 const history = async (person, loan) => (await get(person, `/loans/${loan.id}/events?limit=100`)).items.reverse()
 const inbox = async (person) => (await get(person, '/inbox')).items.map(({ turn, amountMinor }) => `${turn} ${amountMinor}`)
+const newsOf = async (person) => (await get(person, '/notifications')).items.map(({ type }) => type)
 const refusal = (request) => request.then(({ status, body }) => `${status} ${body.reason}`)
 const wait = (days) => server.travelTo(`${dayFromNow(days)}T23:00:00Z`)
 
@@ -44,6 +45,16 @@ describe('a mistake', () => {
     const loan = await act(ana, await repayingLoan(ana, ben), 'installments/0/paid')
     await act(ben, loan, 'installments/0/not-received', { note: 'Nothing on my account' })
     expect([await inbox(ana), (await read(ana, loan)).payments[0].reason]).toEqual([['resolve_payment 10000'], 'Nothing on my account'])
+  })
+
+  test('in the day goes to the borrower’s Inbox with its reason, where the later day brings a fee', async () => {
+    const loan = await repayingLoan(ana, ben, { interval: 'week', lateFeeMinor: 500, graceDays: 0 })
+    const paidOn = dayFromNow(9)
+    await act(ana, loan, 'installments/0/paid')
+    await wait(9)
+    await act(ben, loan, 'installments/0/confirm', { paidOn, note: 'It came today' })
+    expect([await inbox(ana), (await read(ana, loan)).payments])
+      .toMatchObject([['resolve_payment 500'], [{ status: 'confirmed', disputed: true, reason: 'It came today' }]])
   })
 
   test('in the sum lent changes the terms, which voids the signatures', async () => {
@@ -93,6 +104,13 @@ test('a proposal shows what is left in the Inbox, and lapses with its first date
   expect((await read(ben, loan)).proposal).toBeUndefined()
   await wakeDeals()
   expect([await inbox(ben), (await history(ben, loan)).at(-1)]).toMatchObject([[], { type: 'terms_lapsed', actorId: null }])
+})
+
+test('a proposal to lend more that the last payment overtakes does not vanish unsaid', async () => {
+  const loan = await repayingLoan(ana, ben)
+  await act(ben, loan, 'propose', { extraMinor: 5000 })
+  await act(ben, loan, 'installments/0/record', { amountMinor: 30000 })
+  expect([await newsOf(ana), await newsOf(ben)].map((types) => types.includes('terms_lapsed'))).toEqual([true, true])
 })
 
 describe('a loan with interest', () => {
@@ -186,6 +204,14 @@ describe('settling up', () => {
     expect([await inbox(ben), await refusal(ben.post(`${path(ana)}/settle-up/accept`, { currency: 'USD' }))])
       .toEqual([['confirm_payment 666'], '409 stale_terms'])
     expect((await settle(ben, ana, '')).currencies[0].settleUp.amountMinor).toBe(30000)
+  })
+
+  test.each(['car', 'tickets'])('that an entry on the %s voids is told to both, and stands once in the history', async (name) => {
+    await settle(ana, ben, '')
+    await act(name === 'car' ? ben : ana, { car, tickets }[name], 'installments/0/record', { amountMinor: 100 })
+    const voidings = (types) => types.filter((type) => type === 'settle_up_voided').length
+    const histories = await Promise.all([car, lunch, tickets].map(async (loan) => (await history(ana, loan)).map(({ type }) => type)))
+    expect([await newsOf(ana), await newsOf(ben), ...histories].map(voidings)).toEqual([1, 1, 1, 0, 0])
   })
 
   test.each([['/decline', false], ['/withdraw', true]])('ends with %s and changes nothing', async (step, isOwn) => {

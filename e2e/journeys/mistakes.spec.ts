@@ -46,7 +46,7 @@ test('two people make each mistake with a payment, and put it right', async ({ p
       await ben.getByLabel('Note (optional)').fill('Only 20 came')
     })
     await expect(balance(ana)).toHaveText(/\$185\.00/)
-    await expect(ana.getByRole('heading', { name: 'Payments not received' })).toBeInViewport()
+    await expect(ana.getByRole('heading', { name: 'Not received as marked' })).toBeInViewport()
     await expect(ana.getByText(/said: Only 20 came/)).toBeVisible()
     await shot(ana, 'mistake-not-received')
     await makeMove(ana, 'Retract')

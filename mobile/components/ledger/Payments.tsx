@@ -74,7 +74,7 @@ const PaymentRow = ({ view, ask, payment }: LedgerPartProps & { payment: Payment
         {payment.payTo && <Detail>{payTo('kept', { lines: inOneLine(payment.payTo) })}</Detail>}
         {!!note && <Text variant="small">{note}</Text>}
       </Stack>
-      {status === 'not_received' && !!reason && (
+      {(status === 'not_received' || disputed) && !!reason && (
         <Notice tone="bad" icon="format-quote" message={t(`reason_${byWhom('receiver')}`, { name, reason })} />
       )}
       <Attachments items={files} label={t('proof')} />

@@ -30,7 +30,7 @@ export const ledgerTexts = defineTexts({
     interestSoFar: 'This counts interest up to today. Paying it all today clears the loan.',
 
     toConfirm: 'Payments to confirm',
-    notReceived: 'Payments not received',
+    notReceived: 'Not received as marked',
     marked_you: 'Marked by you',
     marked_them: 'Marked by %{name}',
     recorded_you: 'Recorded by you',
@@ -110,7 +110,7 @@ export const ledgerTexts = defineTexts({
     interestSoFar: 'Les intérêts sont comptés jusqu’à aujourd’hui. Tout payer aujourd’hui solde le prêt.',
 
     toConfirm: 'Paiements à confirmer',
-    notReceived: 'Paiements non reçus',
+    notReceived: 'Non reçus comme déclarés',
     marked_you: 'Signalé par vous',
     marked_them: 'Signalé par %{name}',
     recorded_you: 'Enregistré par vous',

@@ -67,6 +67,7 @@ export const loanAgreementText = (loan: LoanRecord, names: { lender: string, bor
     !!annualRatePpm && [
       'interestHeading',
       t('interest', { rate: formatRate(annualRatePpm, language), interest: money(interestMinor), total: money(amountMinor + interestMinor) }),
+      t('interestStart'),
       t('interestRules'),
       loanTexts(language, 'interestLaw'),
     ],

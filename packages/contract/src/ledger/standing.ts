@@ -39,8 +39,9 @@ export const paymentSchema = z.object({
   status: paymentStatusSchema,
   shorten: z.boolean().optional(),
   note: z.string().optional(),
-  reason: z.string().optional().describe('Given with "Not received"'),
-  disputed: z.boolean().optional().describe('Not received, and the payer has yet to react'),
+  reason: z.string().optional().describe('Given with "Not received", or with a later day'),
+  disputed: z.boolean().optional()
+    .describe('Not received, and the payer has yet to react; or confirmed for a later day, whose fee is still to pay'),
   undoUntil,
   payTo: shownPayToSchema.optional(),
   files: z.array(attachmentSchema),

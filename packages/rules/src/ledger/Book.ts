@@ -14,7 +14,7 @@ import {
 } from './account'
 import type { Credit } from './credits'
 import { compareDays, dueOn, NEVER, sumOf, type FeeTerms } from './entries'
-import { earnedInAll } from './interest'
+import { accrualFrom, earnedInAll } from './interest'
 
 /** The fee that a charge incurs as its grace ends. */
 export type FeeRule = (account: Account) => number
@@ -88,6 +88,17 @@ export class Book {
     return clears
   }
 
+  /** Takes off the interest for the days before the money was lent. */
+  startInterest(day: string) {
+    for (const account of this.accounts) {
+      const { accrual } = account
+      if (accrual && accrual.from < day) {
+        account.accrual = accrualFrom(accrual, day)
+        account.interestMinor = account.accrual ? earnedInAll(account.accrual) : accrual.carriedMinor
+      }
+    }
+  }
+
   /** Keeps only the interest earned by this day. What was paid ahead on the rest goes to principal. */
   stopInterest(day: string) {
     for (const account of this.accounts) {
@@ -117,13 +128,13 @@ export class Book {
     this.arrange(this.accounts)
   }
 
-  /** Adds principal to the last charge, or takes it from the last ones. */
+  /** Adds principal to the last charge, or takes it from the last ones. What is taken earns no more interest. */
   adjust(amountMinor: number, day: string) {
     const last = this.accounts[this.accounts.length - 1]
     if (last && amountMinor > 0) {
       last.principalMinor += amountMinor
     } else {
-      this.lowerPrincipal(-amountMinor)
+      this.lowerPrincipal(-amountMinor + this.reprice(this.comingAfter(day), -amountMinor, day))
     }
     this.refit(day)
   }
@@ -208,19 +219,36 @@ export class Book {
     }
   }
 
-  /**
-   * Pays off principal that is not due, and returns how much. It is shown on the charge in whose period it was paid.
-   * The charges to come keep their size with less interest in it, so the last ones shrink or go.
-   */
-  private shorten(credit: Credit, offeredMinor: number, day: string) {
+  private comingAfter(day: string) {
     const start = this.accounts.findIndex(({ dueDate }) => dueDate > day)
-    const coming = start < 0 ? [] : this.accounts.slice(start)
+    return start < 0 ? [] : this.accounts.slice(start)
+  }
+
+  /** Pays off principal that is not due, and returns how much. It is shown on the charge in whose period it was paid. */
+  private shorten(credit: Credit, offeredMinor: number, day: string) {
+    const coming = this.comingAfter(day)
     const extraMinor = Math.min(offeredMinor, sumOf(coming, principalLeft))
     const [current] = coming
     if (!current || extraMinor <= 0) {
       return 0
     }
-    let aheadMinor = extraMinor
+    const savedMinor = this.reprice(coming, extraMinor, day)
+    current.principalMinor += extraMinor
+    addPart(current, { credit, principalMinor: extraMinor, interestMinor: 0, feeMinor: 0 })
+    this.floorMinor -= extraMinor
+    this.lowerPrincipal(extraMinor + savedMinor)
+    if (coming.some(isOverfilled)) {
+      this.refit(day)
+    }
+    return extraMinor
+  }
+
+  /**
+   * Ends the interest on some principal from this day, and returns how much that saves.
+   * The charges to come keep their size with more principal in it, which the last ones must then give up.
+   */
+  private reprice(coming: Account[], endedMinor: number, day: string) {
+    let aheadMinor = endedMinor
     for (const account of coming) {
       const { accrual } = account
       if (accrual) {
@@ -233,14 +261,7 @@ export class Book {
         aheadMinor += savedMinor
       }
     }
-    current.principalMinor += extraMinor
-    addPart(current, { credit, principalMinor: extraMinor, interestMinor: 0, feeMinor: 0 })
-    this.floorMinor -= extraMinor
-    this.lowerPrincipal(aheadMinor)
-    if (coming.some(isOverfilled)) {
-      this.refit(day)
-    }
-    return extraMinor
+    return aheadMinor - endedMinor
   }
 
   /** Takes principal from the last charges, the unpaid first, and drops those of which nothing is left. */

@@ -27,6 +27,7 @@ const amend = (credit: Credit, amountMinor: number, paidOn: string) => {
 
 const answer = (credits: Map<string, Credit>, credit: Credit, entry: Entry<'answered'>, position: number) => {
   const { status, amountMinor = credit.amountMinor, paidOn = credit.paidOn, note, at } = entry
+  const reason = status === 'not_received' || paidOn > credit.paidOn ? note : undefined
   if (status === 'marked') {
     // An undone confirmation takes back the difference that it had split off, unless that has been answered since.
     const restId = `rest-${credit.answered.position}`
@@ -45,7 +46,16 @@ const answer = (credits: Map<string, Credit>, credit: Credit, entry: Entry<'answ
     }
     amend(credit, amountMinor, paidOn)
   }
-  Object.assign(credit, { status, reason: status === 'not_received' ? note : undefined, answered: { position, at } })
+  Object.assign(credit, { status, reason, answered: { position, at } })
+}
+
+/** What a correction adds to a payment is no longer missing from it, and so cannot be confirmed a second time. */
+const takeFromRest = (credits: Map<string, Credit>, credit: Credit, { amountMinor }: Entry<'corrected'>) => {
+  const rest = credits.get(`rest-${credit.answered.position}`)
+  const foundMinor = amountMinor - credit.amountMinor
+  if (rest?.status === 'not_received' && foundMinor > 0) {
+    Object.assign(rest, foundMinor < rest.amountMinor ? { amountMinor: rest.amountMinor - foundMinor } : { status: 'withdrawn' })
+  }
 }
 
 const correct = (credit: Credit, { amountMinor, paidOn, on }: Entry<'corrected'>, position: number, lastTerms: number) => {
@@ -90,6 +100,7 @@ export const creditsOf = (ledger: Ledger) => {
       if (credit && entry.type === 'answered') {
         answer(credits, credit, entry, position)
       } else if (credit && entry.type === 'corrected') {
+        takeFromRest(credits, credit, entry)
         correct(credit, entry, position, lastTerms)
       } else if (credit && entry.type === 'attached') {
         credit.files = [...credit.files, ...entry.files]

@@ -45,6 +45,13 @@ export const earnedBy = ({ rate, from, to, periods, baseMinor, carriedMinor, pai
   return carriedMinor + divide(minorDays * BigInt(rate.annualPpm * periods.count), divisor)
 }
 
+/** The same accrual for only its days from this one on. */
+export const accrualFrom = (accrual: Accrual, from: string): Accrual | undefined => {
+  const { to, periods: { count, over } } = accrual
+  const periods = { count: count * daysBetween(from, to), over: over * daysBetween(accrual.from, to) }
+  return from < to ? { ...accrual, from, periods } : undefined
+}
+
 export const earnedInAll = (accrual: Accrual) => (accrual.paidOffMinorDays === 0
   ? accrual.carriedMinor + interestOn(accrual.baseMinor, accrual.rate, accrual.periods)
   : earnedBy(accrual, accrual.to))

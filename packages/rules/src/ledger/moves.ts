@@ -42,7 +42,9 @@ const waitOn = (turn: Wait['turn'], counts: (payment: Payment) => boolean | unde
 /** The receiver waits for as long as anything is left to pay, also between due dates. */
 const waitForPayment = ({ ledger, standing }: LedgerFacts): Wait | undefined => {
   const amountMinor = dueNow(standing)
-  return ledger.stoppedOn ? undefined : { turn: 'pay_installment', amountMinor, later: amountMinor === 0 }
+  const isDayDisputed = !ledger.correction && standing.payments.some(({ status, disputed }) => disputed && status === 'confirmed')
+  const turn = isDayDisputed ? 'resolve_payment' : 'pay_installment'
+  return ledger.stoppedOn ? undefined : { turn, amountMinor, later: amountMinor === 0 }
 }
 
 interface Cast<Role, State> {
@@ -87,7 +89,7 @@ export const ledgerMoveRows = <Role extends string, State extends string>(cast: 
       from: open,
       event: 'payment_retracted',
       when: anyPayment('retract'),
-      waits: waitOn('resolve_payment', ({ disputed }) => disputed),
+      waits: waitOn('resolve_payment', ({ status, disputed }) => disputed && status === 'not_received'),
     },
     { action: 'paid', by: payer, from: open, event: 'payment_marked', when: ({ standing }) => !!standing.next, waits: waitForPayment },
     { action: 'record', by: receiver, from: open, event: 'payment_recorded', when: ({ standing }) => standing.balanceMinor > 0 },

@@ -83,6 +83,9 @@ const replay = (ledger: Ledger, credits: Credit[], named: Set<number | undefined
       steps.push({ day: entry.on, position, run })
     }
   })
+  if (ledger.rate && ledger.firstDay === ledger.owedFrom) {
+    steps.push({ day: ledger.firstDay, position: -1, run: (_, day) => book.startInterest(day) })
+  }
   if (ledger.rate && ledger.stoppedOn) {
     steps.push({ day: ledger.stoppedOn, position: ledger.entries.length, run: (_, day) => book.stopInterest(day) })
   }

@@ -44,6 +44,14 @@ const describeInstallment = (ledger: Ledger, account: Account, { hoped, asOf }: 
   }
 }
 
+/** The receiver confirmed a later day than the payer gave, and a fee that fell between the two is still to pay. */
+const isDayDisputed = (credit: Credit, { accounts }: Book) => {
+  const { claimed, paidOn, answered } = credit
+  const isConfirmedOtherwise = claimed !== undefined && answered.at !== undefined
+  return isConfirmedOtherwise && accounts.some((account) => claimed.paidOn <= account.lastFreeDay && account.lastFreeDay < paidOn
+    && feeLeft(account) > 0 && account.parts.some((part) => part.credit === credit))
+}
+
 const describePayments = ({ credits, settled, hoped }: Played) => {
   const described = new Map<Credit, Payment>()
   for (const credit of credits) {
@@ -64,7 +72,7 @@ const describePayments = ({ credits, settled, hoped }: Played) => {
         shorten,
         note,
         reason,
-        disputed,
+        disputed: isDayDisputed(credit, hoped) || disputed,
         undoUntil,
         payTo,
         files,

@@ -133,6 +133,8 @@ const onLedger = ({ loan, ledger: before, standing }: LoanFacts, move: LoanMove<
     changes.terms = { ...loan.terms, amountMinor: principalOf(made.ledger) }
     changes.rhythm = type === 'restated' ? scheduleOffer(changes.terms).rhythm : loan.rhythm
     changes.termsVersion = loan.termsVersion + 1
+    // Nobody said which part of the sum was wrong, so none is stated any more. The history keeps them.
+    changes.additions = undefined
   }
   return { changes, event: made.event, data: made.data, known: made }
 }

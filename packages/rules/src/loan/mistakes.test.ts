@@ -56,10 +56,25 @@ describe('confirming what really arrived', () => {
       .toMatchObject([{ amountMinor: 20000, status: 'marked', claimed: undefined }])
   })
 
-  test('on a later day lets the fee fall', () => {
-    const loan = story().funded().borrower('2027-03-05', 'paid', { index: 0 })
-      .lender('2027-03-09', 'confirm', { index: 0, paidOn: '2027-03-08' })
-    expect(loan.rows('2027-03-09')[0]).toBe('overdue 500')
+  test.each([[20000, 'withdrawn', 18000], [5000, 'not_received', 15000]])('and then corrected to %i misses no money twice', (amountMinor, ...rest) => {
+    const loan = amended().corrected('2027-02-20', { paymentId: 'id3', amountMinor })
+    expect(loan.on('2027-02-20').payments.map((payment) => [payment.status, payment.amountMinor])).toEqual([['confirmed', amountMinor], rest])
+  })
+
+  const later = (paidOn) => story().funded().borrower('2027-03-04', 'paid', { index: 0 }).lender('2027-03-09', 'confirm', { index: 0, paidOn })
+
+  test('on a later day lets the fee fall, and puts that to the borrower', () => {
+    const loan = later('2027-03-06')
+    expect([loan.rows('2027-03-09')[0], loan.waits('2027-03-09')]).toEqual(['overdue 500', ['borrower resolve_payment']])
+    expect(later('2027-03-05').waits('2027-03-09')).toEqual([])
+  })
+
+  test.each([
+    ['pays the fee', (loan) => loan.borrower('2027-03-10', 'paid', { index: 0 })],
+    ['has it waived', (loan) => loan.lender('2027-03-10', 'waive-fee', { index: 0 })],
+    ['proposes a correction', (loan) => loan.borrower('2027-03-10', 'correct', { paymentId: 'id3', paidOn: '2027-03-04' })],
+  ])('on a later day stops asking once the borrower %s', (_, react) => {
+    expect(react(later('2027-03-06')).waits('2027-03-10')).not.toContain('borrower resolve_payment')
   })
 })
 

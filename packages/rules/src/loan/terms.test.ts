@@ -82,6 +82,25 @@ describe('interest', () => {
     expect(loan.on('2040-01-01').balanceMinor).toBe(120_000 + loan.on('2027-04-01').totalInterestMinor)
   })
 
+  const sentOn = (day, terms) =>
+    story({ ...twelve, ...terms }, '2027-04-01').lender(day, 'approve').lender(day, 'funds-sent').borrower(day, 'funds-received')
+
+  test('is not owed for the days before the money was sent', () => {
+    const loan = sentOn('2027-04-16')
+    expect(['2027-04-16', '2027-04-21', '2027-05-01'].map((day) => loan.on(day).balanceMinor)).toEqual([120_000, 120_200, 120_600])
+    expect(loan.column('2027-04-16', 'amountMinor').slice(0, 2)).toEqual([10062, 10662])
+    expect(sentOn('2027-06-01').on('2027-06-01').balanceMinor).toBe(120_000)
+  })
+
+  test('runs from a start date that was already past when the loan was offered', () => {
+    expect(sentOn('2027-04-16', { startDate: '2027-03-16' }).on('2027-04-16').balanceMinor).toBe(121_200)
+  })
+
+  test('ends on a sum that was never lent, where that is corrected after new terms', () => {
+    const loan = funded().revised('2027-04-10', { graceDays: 5 }).corrected('2027-04-16', { principalMinor: 60000 })
+    expect(loan.column('2027-04-16', 'interestMinor')).toEqual([900, 502, 401, 298, 195, 90])
+  })
+
   test('is covered first, and counted in the year in which it was paid', () => {
     const loan = funded().repaid('2027-05-01', { index: 0, amountMinor: 1000 }).repaid('2028-01-01', { index: 0, amountMinor: 500 })
     expect(interestByYear(loan.on('2028-01-01'))).toEqual([{ year: '2027', amountMinor: 1000 }, { year: '2028', amountMinor: 200 }])
@@ -138,6 +157,11 @@ describe('by consent', () => {
     expect([loan.column('2027-02-10', 'amountMinor'), loan.loan.terms.amountMinor, loan.event.type])
       .toEqual([[10000, 10000, 10000, 10000, 5000], 45000, 'more_lent'])
     expect(() => story().lender(DAY, 'approve').lender(DAY, 'propose', { extraMinor: 100 })).toThrow('loan_more_needs_funds')
+  })
+
+  test('more money that was mistyped is corrected in the sum lent, which then names no wrong part', () => {
+    const { loan } = story().funded().revised('2027-02-10', { extraMinor: 50000 }).corrected('2027-02-11', { principalMinor: 35000 })
+    expect([loanStanding(loan, '2027-02-11').balanceMinor, loan.additions]).toEqual([35000, undefined])
   })
 
   test('a tab with no due date grows', () => {
