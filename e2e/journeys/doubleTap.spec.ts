@@ -10,16 +10,23 @@ import { addTrackerItem } from '../support/tracker'
  */
 const doubleTap = async (target: Locator, { across = 0.5 } = {}) => {
   await target.click({ trial: true })
-  await target.evaluate(async (element, share) => {
+  const reachedTheApp = await target.evaluate(async (element, share) => {
     const { left, top, width, height } = element.getBoundingClientRect()
     const page = element.ownerDocument
     const view = page.defaultView!
     const at = { clientX: left + width * share, clientY: top + height / 2, bubbles: true }
-    const tap = () => page.elementFromPoint(at.clientX, at.clientY)?.dispatchEvent(new view.MouseEvent('click', at))
+    const tap = () => {
+      const hit = page.elementFromPoint(at.clientX, at.clientY)
+      const isInApp = Boolean(hit?.closest('#root, [aria-modal]'))
+      hit?.dispatchEvent(new view.MouseEvent('click', at))
+      return isInApp
+    }
     tap()
     await new Promise((resolve) => view.setTimeout(resolve, 150))
-    tap()
+    return tap()
   }, across)
+  // Which control lies under the finger depends on the layout, so none may be reached.
+  expect(reachedTheApp).toBe(false)
 }
 
 for (const viewport of [{ width: 375, height: 667 }, { width: 360, height: 640 }]) {
