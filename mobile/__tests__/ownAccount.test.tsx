@@ -95,7 +95,7 @@ test('the export goes to a file and then to the share sheet, and a failure says 
   renderApp('profile')
   await press(/Download your data/)
   await screen.findByText(/The download did not finish/)
-  await press(/Download your data.*in one ZIP/)
+  fireEvent.press(await screen.findByText(/in one ZIP/))
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\.zip$/), expect.objectContaining({ mimeType: 'application/zip' })))
   expect(files.get(shareAsync.mock.lastCall[0]).toString('latin1')).toMatch(/^PK[^]*account\/profile\.json/)
 })

@@ -9,6 +9,11 @@ configure({ asyncUtilTimeout: 60_000 })
 const logError = console.error
 console.error = (...parts) => (/not wrapped in act/.test(String(parts[0])) ? undefined : logError(...parts))
 
+// jest-expo's image loader takes a callback, where React Native asks it for a promise.
+beforeEach(() => {
+  require('react-native').Image.getSize = (_uri, onSize) => onSize(320, 240)
+})
+
 afterEach(async () => {
   await require('./device').resetDevice()
 })
