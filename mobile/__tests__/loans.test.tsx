@@ -234,6 +234,16 @@ test('an edit made elsewhere joins the open form, and saving does not undo it', 
   await waitFor(async () => expect(await ben.call('GET', `/loans/${id}`)).toMatchObject({ title: 'Bike', amountMinor: 90000, installmentCount: 3 }))
 })
 
+test('a first due date can be taken off an offer again', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  const { id } = await request(ana, ben, { firstDueDate: day(30) })
+  renderApp(`loans/${id}`)
+  await press('Edit the offer')
+  await press('Clear this date')
+  await press('Save')
+  await waitFor(async () => expect((await ana.call('GET', `/loans/${id}`)).installments[0].dueDate).toBe(day(-4)))
+})
+
 test('past payments are read from a picked file, once the order of its dates is known', async () => {
   const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
   const { id } = await request(ana, ben, { startDate: '2025-01-01', alreadyFunded: true })

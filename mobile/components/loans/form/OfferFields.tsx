@@ -56,21 +56,23 @@ export const FundedFields = memo(({ form }: OfferFieldsProps) => {
 
 const DueFields = ({ form, currency }: OfferFieldsProps & { currency: string }) => {
   const t = useTexts(loanFormTexts)
-  const [inInstallments, startDate, dueDate] = useWatch({ control: form.control, name: ['inInstallments', 'startDate', 'dueDate'] })
+  const name = ['inInstallments', 'startDate', 'dueDate', 'firstDueDate'] as const
+  const [inInstallments, startDate, dueDate, firstDueDate] = useWatch({ control: form.control, name })
+  // A phone's picker can change a day but not empty it.
+  const clearing = (field: 'dueDate' | 'firstDueDate') => () => form.setValue(field, '', { shouldDirty: true })
   if (inInstallments) {
     return (
       <>
         <SplitFields form={form} currency={currency} />
         <DateField form={form} name="firstDueDate" label={t('firstDue')} helper={t('firstDueHint')} min={startDate} />
+        {!!firstDueDate && <Button small variant="text" label={t('clearFirstDue')} onPress={clearing('firstDueDate')} />}
       </>
     )
   }
   return (
     <>
       <DateField form={form} name="dueDate" label={t('dueDate')} helper={dueDate ? undefined : t('noDueDateHint')} min={startDate} />
-      {!!dueDate && (
-        <Button small variant="text" label={t('clearDueDate')} onPress={() => form.setValue('dueDate', '', { shouldDirty: true })} />
-      )}
+      {!!dueDate && <Button small variant="text" label={t('clearDueDate')} onPress={clearing('dueDate')} />}
     </>
   )
 }
