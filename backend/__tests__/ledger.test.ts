@@ -131,6 +131,7 @@ describe('a loan with interest', () => {
       expect(text).toContain(part)
     }
     expect(text).toContain('Local law may limit')
+    expect(text).toContain('No interest is owed for the days before the money is marked as sent.')
     expect(text).toContain('\n\nOther terms\nThe car stays insured.\nSignatures\nNone needed\n\n')
   })
 

@@ -137,3 +137,22 @@ test('cash recorded for a day before the fee warns that less than the balance co
   })
   await expect(balance(ben.page)).toHaveText(/Nothing left/)
 })
+
+test('a payment confirmed for a later day reaches the borrower, who has the day corrected', async ({ person }) => {
+  const [borrower, lender] = await Promise.all([person('ana'), person('ben')])
+  const params = { id: (await repayingLoan(borrower, lender, -4)).id, index: 0 }
+  await borrower.api(loanMoveApi.paid, { params, body: { paidOn: dayFromNow(-4) } })
+  await lender.api(loanMoveApi.confirm, { params, body: { paidOn: dayFromNow(-1), note: 'It came yesterday' } })
+  const ana = borrower.page
+  await button(ana, /Overdue/).click()
+  await expect(ana.getByRole('heading', { name: 'Not received as marked' })).toBeInViewport()
+  await expect(ana.getByText(/said: It came yesterday/)).toBeVisible()
+  await shot(ana, 'mistake-later-day')
+
+  await button(ana, 'Something is wrong').first().click()
+  await ana.getByLabel('The right day').fill(dayFromNow(-4))
+  await expect(change(ana, '$5.00', '$0.00')).toBeVisible()
+  await submit(ana, 'Send correction')
+  await lender.api(loanMoveApi['accept-correction'], { params })
+  await expect(balance(ana)).toHaveText(/Nothing left/)
+})

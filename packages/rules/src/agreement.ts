@@ -1,7 +1,7 @@
 import { agreementTexts, loanTexts, productTexts, type Language } from '@slr/lang'
 import { daysBetween, formatDay } from './calendar'
 import { agreedCharges, sumOf } from './ledger'
-import { formatRate, type LoanRecord } from './loan'
+import { beganOutside, formatRate, type LoanRecord } from './loan'
 import { formatMoney } from './money'
 import { isPaidEachPeriod, quoteRental, type StoredRental } from './rental'
 
@@ -67,7 +67,7 @@ export const loanAgreementText = (loan: LoanRecord, names: { lender: string, bor
     !!annualRatePpm && [
       'interestHeading',
       t('interest', { rate: formatRate(annualRatePpm, language), interest: money(interestMinor), total: money(amountMinor + interestMinor) }),
-      t('interestStart'),
+      ...startDate < loan.offeredOn || beganOutside(loan.terms) ? [] : [t('interestStart')],
       t('interestRules'),
       loanTexts(language, 'interestLaw'),
     ],
