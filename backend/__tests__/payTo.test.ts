@@ -1,3 +1,4 @@
+import { isUrgent, isWanted, settingsInForce } from '@slr/rules'
 import { PayTo } from '@/models/PayTo'
 import { act, repayingLoan, requestLoan } from './support/loans'
 import { rentalStory } from './support/rentals'
@@ -62,6 +63,11 @@ it('tells a change to everyone who owes, to nobody else, and not when nothing ch
   expect(await shownTo(ana, loan)).toMatchObject({ lines: [PIX], changedAt: expect.any(String) })
   expect([await timesTold(ana), await timesTold(eve)]).toEqual([1, 0])
   expect((await ana.get(`/loans/${loan.id}/events`)).body.items[0]).toMatchObject({ type: 'pay_to_changed', actorId: ben.id })
+})
+
+it('warns of a change at once, between due dates and through a mute', () => {
+  const news = { type: 'pay_to_changed', refId: 'loan', details: { nothingToDo: true } }
+  expect([isUrgent(news), isWanted(settingsInForce({ mutedRefIds: ['loan'], kindsOff: ['payment'] }, 'free'), news)]).toEqual([true, true])
 })
 
 it('refuses a save from a screen that shows older details', async () => {

@@ -79,6 +79,10 @@ const onFunds = ({ loan }: LoanFacts, { files, today }: Pick<LoanMove, 'files' |
     data: { amountMinor: loan.terms.amountMinor },
   })
 
+/** A waiting correction of the sum lent was not about money that came later, and must not write it off. */
+const allowingFor = (correction: LoanRecord['correction'], moreMinor: number) =>
+  (correction?.principalMinor ? { ...correction, principalMinor: correction.principalMinor + moreMinor } : correction)
+
 const effects: { [Action in OwnAction]: Effect<Action> } = {
   edit: ({ loan }, { body, today }) => {
     const changes = editOffer(loan, body, today)
@@ -108,7 +112,8 @@ const effects: { [Action in OwnAction]: Effect<Action> } = {
       return { changes, data: { termsVersion } }
     }
     const additions = [...facts.loan.additions ?? [], { on: today, amountMinor }]
-    return { changes: { ...changes, additions }, event: 'more_lent', data: { termsVersion, amountMinor } }
+    const correction = allowingFor(facts.loan.correction, amountMinor)
+    return { changes: { ...changes, additions, correction }, event: 'more_lent', data: { termsVersion, amountMinor } }
   },
   'decline-terms': dropProposal,
   'withdraw-terms': dropProposal,

@@ -164,6 +164,11 @@ describe('by consent', () => {
     expect([loanStanding(loan, '2027-02-11').balanceMinor, loan.additions]).toEqual([35000, undefined])
   })
 
+  test('more money outlasts a correction of the first sum that was still waiting', () => {
+    const loan = story().funded().lender('2027-02-09', 'correct', { principalMinor: 25000 }).revised('2027-02-10', { extraMinor: 50000 })
+    expect(loan.borrower('2027-02-11', 'accept-correction').on('2027-02-11').balanceMinor).toBe(75000)
+  })
+
   test('a tab with no due date grows', () => {
     const loan = story({ installmentCount: undefined, onDemand: true }).funded().repaid(DAY, { index: 0, amountMinor: 100 })
     expect(loan.revised(DAY, { extraMinor: 2000 }).revised(DAY, { extraMinor: 500 }).rows(DAY)).toEqual(['due 32400'])
