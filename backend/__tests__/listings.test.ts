@@ -4,7 +4,7 @@ import { addDays, readLink } from '@slr/rules'
 import { Listing } from '@/models/Listing'
 import { transact } from '@/models/transaction'
 import { purgeDeletedListings } from '@/services/listing/deleteListing'
-import { restoreListing, setOwnerVerified, takeDownListing } from '@/services/listing/moderateListing'
+import { setOwnerVerified } from '@/services/listing/moderateListing'
 import { listingFields, postListing, uploadFile } from './support/listings'
 import { useServer } from './support/server'
 
@@ -168,11 +168,12 @@ describe('leaving browse', () => {
   test('a listing that staff took down cannot be resumed until they restore it', async () => {
     const owner = await server.person()
     const listing = await postListing(owner)
-    await transact((tx) => takeDownListing(tx, listing.id))
+    const reviewer = await server.person('rita', { reviewer: true })
+    await reviewer.post(`/staff/listings/${listing.id}/take-down`, { note: 'A scam' }).expect(200)
     expect(await isBrowsable(listing)).toBe(false)
     expect((await owner.get(`/listings/${listing.id}`)).body.withheld).toMatchObject({ cause: 'taken_down' })
     expect((await owner.patch(`/listings/${listing.id}`, { status: 'active' }).expect(403)).body.message).toContain('took this listing down')
-    await transact((tx) => restoreListing(tx, listing.id))
+    await reviewer.post(`/staff/listings/${listing.id}/restore`, { note: 'A mistake' }).expect(200)
     await owner.patch(`/listings/${listing.id}`, { status: 'active' }).expect(200)
   })
 })
