@@ -42,7 +42,7 @@ const sourceMapUpload: ExpoConfig['plugins'] = SENTRY_PROJECT
 const config: ExpoConfig = {
   name: 'Shared Loan Rental',
   slug: 'shared-loan-rental',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'sharedloanrental',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
