@@ -30,7 +30,7 @@ export const feedAddress = (text: string, base?: URL) => {
 
 const follow = async (url: URL, signal: AbortSignal, redirects: number): Promise<string> => {
   const request = (url.protocol === 'https:' ? https : http).get(url, {
-    headers: { 'Accept': 'text/calendar, */*', 'User-Agent': 'shared-loan-rental' },
+    headers: { Accept: 'text/calendar, */*', 'User-Agent': 'shared-loan-rental' },
     lookup: isOperatorHost(url) ? undefined : lookUpPublic,
     // A pooled connection may have been opened without the check of its address.
     agent: false,

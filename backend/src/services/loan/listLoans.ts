@@ -7,8 +7,20 @@ import { listDeals } from '@/services/deal/listDeals'
 import { loanFactsAt, momentIn } from './findLoan'
 
 const ownFields = [
-  'open', 'creatorId', 'creatorRole', 'parties', 'state', 'timeZone', 'headline', 'summary', 'fundsDisputed', 'departed', 'closedAlone',
-  'settleUp', 'createdAt', 'updatedAt',
+  'open',
+  'creatorId',
+  'creatorRole',
+  'parties',
+  'state',
+  'timeZone',
+  'headline',
+  'summary',
+  'fundsDisputed',
+  'departed',
+  'closedAlone',
+  'settleUp',
+  'createdAt',
+  'updatedAt',
 ] as const
 const projection = Object.fromEntries([...ownFields, 'terms.startDate', 'invite.expiresAt'].map((field) => [field, 1]))
 
