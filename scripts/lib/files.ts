@@ -5,16 +5,18 @@ import path from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 
-const notSource = /^(node_modules|dist|coverage|ios|android|__tests__|\.(expo|cache))$|\.test\./
+const notSource = /^(node_modules|dist|generated|coverage|ios|android|__tests__|\.(expo|cache))$|\.test\./
 
 const filesIn = (entry: string, skipped?: RegExp): string[] => statSync(entry).isDirectory()
   ? readdirSync(entry).sort().filter((name) => !skipped?.test(name)).flatMap((name) => filesIn(path.join(entry, name), skipped))
   : [entry]
 
+export const sourcesIn = (entry: string) => filesIn(entry, notSource)
+
 /** Changes whenever a source file among these files and folders does. */
 export const fingerprint = (entries: string[], salt: string) => {
   const hash = createHash('sha256').update(salt)
-  for (const file of entries.filter(existsSync).flatMap((entry) => filesIn(entry, notSource))) {
+  for (const file of entries.filter(existsSync).flatMap(sourcesIn)) {
     hash.update(path.basename(file)).update(readFileSync(file))
   }
   return hash.digest('hex')
