@@ -9,7 +9,7 @@ import { Notification } from '@/models/Notification'
 import { SignInLink } from '@/models/SignInLink'
 import { serveMetrics } from '@/setup/metrics'
 import { clock } from '@/utils/clock'
-import { requestLoan } from './support/loans'
+import { act, repayingLoan, requestLoan } from './support/loans'
 import { openMailbox, smtpReply } from './support/mailbox'
 import { certificate } from './support/push'
 import { eventually, useServer } from './support/server'
@@ -34,9 +34,9 @@ const putOff = (person) => eventually(async () =>
   expect((await waiting(person)).map(({ email }) => !email.holder && email.dueAt > clock.now())).not.toContain(false))
 
 /** Has the mail server treat one address in its own way, and lists its tries. */
-const treat = (step, address, act) => {
+const treat = (step, address, respond) => {
   const tries = []
-  server.mailbox[step] = (given) => (given.to?.text ?? given) === address && act(tries.push(given))
+  server.mailbox[step] = (given) => (given.to?.text ?? given) === address && respond(tries.push(given))
   return tries
 }
 const refuseWith = (code) => () => Promise.reject(smtpReply(code))
@@ -156,6 +156,40 @@ describe('the mail about a turn', () => {
     await settled(ben)
     expect([tries.length, new Set(tries.map(({ messageId }) => messageId)).size]).toEqual([3, 1])
     expect(mailsTo(ben)).toMatchObject([{ subject: expect.stringContaining('and 1 more') }])
+  })
+})
+
+describe('the mail with a warning', () => {
+  const measure = async (name, { id }) =>
+    (await server.person('rita', { reviewer: true })).post(`/staff/users/${id}/${name}`, { note: 'Checked.' }).expect(200)
+  const mailedSoon = async (person) => {
+    await moveOn(2)
+    await settled(person)
+    return mailsTo(person)
+  }
+
+  it('goes out although the deal has ended, and asks for nothing', async () => {
+    const [ana, ben] = await pair()
+    await requestLoan(ana, ben)
+    await measure('suspend', ana)
+    expect(await mailedSoon(ben)).toMatchObject([{ subject: `Do not send money to @${ana.username}: our staff have suspended them` }])
+  })
+
+  it('leads, and is not lost behind later news of the same deal', async () => {
+    const [ana, ben] = await pair()
+    const loan = await requestLoan(ana, ben)
+    await act(ben, loan, 'approve')
+    await ana.put('/users/me/pay-to', { lines: [{ label: 'Cash', value: 'At the new address' }] }).expect(200)
+    await act(ana, loan, 'nudge')
+    expect(await mailedSoon(ben)).toMatchObject([{ subject: `@${ana.username} changed how to pay them, and 1 more` }])
+  })
+
+  it('is not sent once the measure is lifted', async () => {
+    const [ana, ben] = await pair()
+    await repayingLoan(ana, ben)
+    await measure('suspend', ana)
+    await measure('reinstate', ana)
+    expect(await mailedSoon(ben)).toEqual([])
   })
 })
 

@@ -4,7 +4,7 @@ export const mailTexts = defineTexts({
   en: {
     subject: '%{title}',
     subjectOfSeveral: '%{title}, and %{more} more',
-    body: '%{summary}\n\nYou get this email because something is waiting for you and you have not seen it in the app. To stop these emails:\n%{unsubscribe}\n',
+    body: '%{summary}\n\nYou get this email because you have not seen this in the app. To stop these emails:\n%{unsubscribe}\n',
     askTitle: 'Stop notification emails?',
     askText: 'You will still get sign-in links, and the app will still show what is waiting for you.',
     askButton: 'Stop these emails',
@@ -16,7 +16,8 @@ export const mailTexts = defineTexts({
   fr: {
     subject: '%{title}',
     subjectOfSeveral: '%{title}, et %{more} de plus',
-    body: '%{summary}\n\nVous recevez cet e-mail car une action vous attend et vous ne l’avez pas vue dans l’application. Pour ne plus en recevoir\u00a0:\n%{unsubscribe}\n',
+    body: '%{summary}\n\nVous recevez cet e-mail car vous n’avez pas vu cette information dans l’application. '
+      + 'Pour ne plus en recevoir\u00a0:\n%{unsubscribe}\n',
     askTitle: 'Arrêter les e-mails de notification\u202f?',
     askText: 'Vous recevrez toujours les liens de connexion, et l’application affichera toujours ce qui vous attend.',
     askButton: 'Arrêter ces e-mails',

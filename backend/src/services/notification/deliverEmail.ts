@@ -1,5 +1,5 @@
 import type { NewsScreen } from '@slr/contract'
-import { isUrgent, deliveryWindow, isWanted, longestFreshness, newsDetail, newsTitle, type Reader } from '@slr/rules'
+import { isUrgent, deliveryWindow, isWanted, longestFreshness, newsDetail, newsRules, newsTitle, type Reader } from '@slr/rules'
 import { settings } from '@/config/env'
 import { postMail } from '@/gateways/mail'
 import { mailTexts } from '@/lang/notification'
@@ -33,14 +33,16 @@ const paths: Record<NewsScreen, string> = {
 
 const linkTo = ({ screen, refId }: NotificationRecord) => `${settings.PUBLIC_URL}/app/${paths[screen].replace(':id', refId)}`
 
-/** Whether it is unseen and fresh, and its deal, if it has one, still waits for a person who has not acted since. */
-const awaitsAnswer = async (row: NotificationRecord, reader: Reader, now: Date) => {
+const isWarning = ({ type }: NotificationRecord) => Boolean(newsRules[type].warns)
+
+/** Whether it is unseen and fresh, the person has not acted since, and its deal still waits for them, which a warning's need not. */
+const isWorthMailing = async (row: NotificationRecord, reader: Reader, now: Date) => {
   const { userId, refId, createdAt } = row
   if (row.read || !isUrgent(row) || !isWanted(reader.settings, row) || deliveryWindow(row, reader, now).expiresAt <= now) {
     return false
   }
   const [movedOn, acted] = await Promise.all([
-    Deal.exists({ _id: refId, waitingFor: { $ne: userId } }),
+    !isWarning(row) && Deal.exists({ _id: refId, waitingFor: { $ne: userId } }),
     Event.exists({ refId, actorId: userId, at: { $gt: createdAt } }),
   ])
   return !movedOn && !acted
@@ -56,7 +58,7 @@ const earliestMail = async (row: NotificationRecord, reader: Reader, now: Date) 
     held && Notification.exists({ userId, createdAt: { $gte: createdAt, $lt: held.end }, 'shownOn.0': { $exists: true } }),
     Notification.findOne({ userId, refId, type, createdAt: recently, mailId: { $exists: true } }).lean(),
   ])
-  const isKnown = row.shownOn?.length || inDigest || (mailed && await awaitsAnswer(mailed, reader, now))
+  const isKnown = row.shownOn?.length || inDigest || (mailed && await isWorthMailing(mailed, reader, now))
   return after(held?.end ?? createdAt, isKnown ? EMAIL_AFTER_ALERT : EMAIL_AFTER)
 }
 
@@ -70,13 +72,14 @@ const gather = (row: NotificationRecord) => transact(async (tx) => tx.update(
   { many: true },
 ))
 
-/** The latest news of each deal in a mail that still awaits an answer, newest first. */
+/** What a mail still has to say: its warnings, then the latest news of each deal, newest first. */
 const partsOf = async (carrier: NotificationRecord, reader: Reader, now: Date) => {
   const gathered = await Notification.find({ ...sameRunAs(carrier), mailId: carrier._id }).sort({ createdAt: -1, _id: -1 }).lean()
   const parts = new Map<string, NotificationRecord>()
-  for (const row of gathered) {
-    if (parts.size < MAX_IN_ONE_MAIL && !parts.has(row.refId) && await awaitsAnswer(row, reader, now)) {
-      parts.set(row.refId, row)
+  for (const row of gathered.sort((a, b) => Number(isWarning(b)) - Number(isWarning(a)))) {
+    const subject = isWarning(row) ? `${row.refId} ${row.type}` : row.refId
+    if (parts.size < MAX_IN_ONE_MAIL && !parts.has(subject) && await isWorthMailing(row, reader, now)) {
+      parts.set(subject, row)
     }
   }
   return [...parts.values()]
@@ -108,7 +111,7 @@ export const deliverEmail: Deliver = async (row) => {
     return quietUntil
   }
   if (!row.mailId) {
-    if (!await awaitsAnswer(row, reader, now)) {
+    if (!await isWorthMailing(row, reader, now)) {
       return undefined
     }
     const earliest = await earliestMail(row, reader, now)
