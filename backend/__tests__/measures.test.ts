@@ -1,8 +1,12 @@
+import { loanApi, rentalApi } from '@slr/contract'
 import { settings } from '@/config/env'
 import { Block } from '@/models/Block'
 import { Listing } from '@/models/Listing'
 import { Notification } from '@/models/Notification'
+import { transact } from '@/models/transaction'
 import { User } from '@/models/User'
+import { createLoan } from '@/services/loan/createLoan'
+import { requestRental } from '@/services/rental/requestRental'
 import { applyStandingMeasures } from '@/setup/migrations/applyStandingMeasures'
 import { decide, newsOf, read, sendIdentity } from './support/badges'
 import { upload } from './support/documents'
@@ -126,6 +130,61 @@ test.each([
   expect(await opened(owner)).toEqual([200, 200, 200])
 })
 
+describe('what prompts a renter to pay', () => {
+  const promptsOf = async (renter, { id }) => ({
+    payTo: (await read(renter, `/deals/${id}/pay-to`)).lines.length > 0,
+    comingUp: (await read(renter, '/coming-up')).items.length > 0,
+    reminders: (await read(renter, '/reminders')).items.some(({ amountMinor }) => amountMinor > 0),
+  })
+  const all = (shown) => ({ payTo: shown, comingUp: shown, reminders: shown })
+
+  test.each([
+    ['payment_proof', 'stops'],
+    ['payment_confirmed', 'stops'],
+    ['receipt_confirmed', 'goes on'],
+  ])('at %s %s under a measure of staff, and goes on under a block', async (step, effect) => {
+    const { owner, renter, listing, rentalAt } = await rentalStory(server, { period: 'week', billing: 'each_period' })
+    await owner.put('/users/me/pay-to', { lines: [{ label: 'Cash', value: 'At the door' }] }).expect(200)
+    const rental = await rentalAt(step, { endDate: inDays(38) })
+    await block(renter, owner)
+    for (const [path, take, lift] of [[`users/${owner.id}`, 'suspend', 'reinstate'], [`listings/${listing.id}`, 'take-down', 'restore']]) {
+      await staff(`${path}/${take}`)
+      expect(await promptsOf(renter, rental)).toEqual(all(effect === 'goes on'))
+      await staff(`${path}/${lift}`)
+      expect(await promptsOf(renter, rental)).toEqual(all(true))
+    }
+  })
+})
+
+describe('a request that has passed its checks as a measure is taken', () => {
+  const requests = {
+    loan: (tx, { owner, renter }) =>
+      createLoan(tx, renter.user, loanApi.create.body.parse({ role: 'borrower', counterpartyUsername: owner.username, ...loanTerms() })),
+    rental: (tx, { renter, listing }) =>
+      requestRental(tx, renter.user, rentalApi.create.body.parse({ listingId: listing.id, startDate: inDays(10), endDate: inDays(13) })),
+  }
+  const measures = {
+    'its sender’s suspension': ({ renter }) => suspend(renter),
+    'a block': ({ owner, renter }) => block(owner, renter),
+    'a take-down': ({ listing }) => staff(`listings/${listing.id}/take-down`),
+  }
+
+  test.each([
+    ['loan', 'its sender’s suspension'],
+    ['loan', 'a block'],
+    ...Object.keys(measures).map((measure) => ['rental', measure]),
+  ])('is refused all the same: a %s and %s', async (kind, measure) => {
+    const story = await rentalStory(server)
+    let taken
+    const racing = transact(async (tx) => {
+      await requests[kind](tx, story)
+      taken ??= await measures[measure](story)
+    })
+    await expect(racing).rejects.toMatchObject({ reason: expect.stringMatching(/forbidden|not_found/) })
+    expect(await turnsOf(story.owner)).toEqual([])
+  })
+})
+
 test('two measures on one rental are lifted apart', async () => {
   const { payer: renter, paid: owner, listing } = await dealAt.rental('paid')
   await suspend(owner)
@@ -136,7 +195,7 @@ test('two measures on one rental are lifted apart', async () => {
   expect(await turnsOf(renter)).toHaveLength(1)
 })
 
-test('the warning is mailed although the rental is muted, the request to pay is not, and the owner shows no badge', async () => {
+test('the warning is queued for mail although the rental is muted, the request to pay is not, and the owner shows no badge', async () => {
   const { payer: renter, paid: owner, deal } = await dealAt.rental('unpaid')
   await decide(rita, await sendIdentity(owner), 'approve').expect(200)
   await renter.put(`/notifications/mutes/${deal.id}`, { muted: true }).expect(200)

@@ -10,11 +10,13 @@ export const activeDealsOf = defineLookup(Deal, {
   fields: ['activeFor'],
 })
 
+export const lockNewDealsOf = (tx: Tx, userId: string) => tx.lock(`deals:${userId}`)
+
 /** Call before adding a person to a deal's `activeFor` by their own act. It holds under concurrent requests. */
 export const requireDealRoom = async (tx: Tx, { _id, plan }: UserRecord) => {
   const limit = planLimits[plan].deals
   if (!hasRoom(plan, 'deals', (await activeDealsOf(_id, tx)).length)) {
     throw new Refusal('plan_limit', 'deal_limit', { values: { kind: 'deals', limit } })
   }
-  tx.lock(`deals:${_id}`)
+  lockNewDealsOf(tx, _id)
 }

@@ -7,17 +7,11 @@ import { recordEvent } from '@/services/deal/recordEvent'
 import { requireDealRoom } from '@/services/deal/requireDealRoom'
 import { insertDeal } from '@/services/deal/saveDeal'
 import { createInvite } from '@/services/invite/createInvite'
-import { assertNotBlocked } from '@/services/safety'
+import { assertMayOpenDeal } from '@/services/safety'
 import { findCounterparty } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { loanFactsAt } from './findLoan'
 import { dealFieldsOf } from './saveLoan'
-
-const reachCounterparty = async (username: string, creatorId: string) => {
-  const { _id } = await findCounterparty('counterpartyUsername', username, creatorId)
-  await assertNotBlocked(creatorId, _id)
-  return _id
-}
 
 /** Makes a loan and sends it to a person, or makes the link that someone can join it by. */
 export const createLoan = async (tx: Tx, creator: UserRecord, input: NewLoan) => {
@@ -29,7 +23,9 @@ export const createLoan = async (tx: Tx, creator: UserRecord, input: NewLoan) =>
     throw invalidField('timeZone', 'bad_time_zone')
   }
   const offer = offerLoan(role, terms, timeZone, dayIn(tx.now, timeZone))
-  const parties = counterpartyUsername ? [creator._id, await reachCounterparty(counterpartyUsername, creator._id)] : [creator._id]
+  const other = counterpartyUsername && await findCounterparty('counterpartyUsername', counterpartyUsername, creator._id)
+  const parties = other ? [creator._id, other._id] : [creator._id]
+  await assertMayOpenDeal(tx, creator._id, parties)
   await requireDealRoom(tx, creator)
 
   const _id = newId()

@@ -21,7 +21,7 @@ import { createInvite } from '@/services/invite/createInvite'
 import { viewListing, viewOwnListing, type ListingView } from '@/services/listing/viewListing'
 import { carryQuestion } from '@/services/question/questions'
 import { lockDates, requireFreeDates } from '@/services/reservation/reservations'
-import { assertNotBlocked } from '@/services/safety'
+import { assertMayOpenDeal, assertNotBlocked } from '@/services/safety'
 import { findCounterparty } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { liveRentalsOf } from './listingRentals'
@@ -71,12 +71,14 @@ type Opening = Pick<RentalRecord, '_id' | 'message' | 'documents' | 'invite'>
 const open = async (tx: Tx, creator: UserRecord, listing: ListingRecord, stored: StoredRental, opening: Opening) => {
   // An approval of the same days at the same moment must see it, to decline it.
   lockDates(tx, listing._id)
+  const parties = [stored.renterId ?? [], stored.ownerId].flat()
+  await assertMayOpenDeal(tx, creator._id, parties)
   await requireDealRoom(tx, creator)
   const facts = storedFacts(stored, tx.now)
   const rental = insertDeal<RentalRecord>(tx, {
     kind: 'rental',
     creatorId: creator._id,
-    parties: [stored.renterId ?? [], stored.ownerId].flat(),
+    parties,
     listingId: listing._id,
     photoKey: listing.photoKeys[0] ?? '',
     ...opening,

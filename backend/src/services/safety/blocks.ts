@@ -23,7 +23,8 @@ const blocksOf = defineLookup(Block, {
   belongs: ({ blockerId, blockedId }, userId) => blockerId === userId || blockedId === userId,
 })
 
-const readBlockedIds = async (userId: string) => (await blocksOf(userId)).map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId))
+const readBlockedIds = async (userId: string, tx?: Tx) =>
+  (await blocksOf(userId, tx)).map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId))
 
 /** Everyone whom this person has blocked or is blocked by. */
 export const blockedIdsFor = (userId: string) => {
@@ -41,6 +42,16 @@ export const hasBlocked = async (blockerId: string, blockedId: string) => await 
 /** Refuses a new request between two people if either has blocked the other, without saying which. */
 export const assertNotBlocked = async (one: string, other: string) => {
   if ((await blockedIdsFor(one)).includes(other)) {
+    throw new Refusal('forbidden', 'cannot_reach')
+  }
+}
+
+/** Asks the database, where the earlier checks asked memory, so that no new deal slips past a measure of the same moment. */
+export const assertMayOpenDeal = async (tx: Tx, creatorId: string, parties: string[]) => {
+  if ((await readUser(creatorId, tx)).suspendedAt) {
+    throw new Refusal('forbidden', 'suspended')
+  }
+  if (parties.length > 1 && (await readBlockedIds(creatorId, tx)).some((id) => parties.includes(id))) {
     throw new Refusal('forbidden', 'cannot_reach')
   }
 }

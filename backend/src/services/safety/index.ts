@@ -1,3 +1,3 @@
-export { assertNoBlockOn, assertNotBlocked, blockedIdsFor } from './blocks'
+export { assertMayOpenDeal, assertNoBlockOn, assertNotBlocked, blockedIdsFor } from './blocks'
 export { eraseSafety } from './eraseSafety'
 export { screenListing } from './screenListing'

@@ -1,11 +1,14 @@
 import { dealKindSchema, type Restraint } from '@slr/contract'
 import { effectOf, type Measure } from '@slr/rules'
 import { Deal, type DealRecord } from '@/models/Deal'
+import { Notification } from '@/models/Notification'
 import { readIn, type Tx } from '@/models/transaction'
 import { behaviourOf } from '@/services/deal/kinds'
 import { recordEvent } from '@/services/deal/recordEvent'
+import { lockNewDealsOf } from '@/services/deal/requireDealRoom'
 import { saveDeal } from '@/services/deal/saveDeal'
 import { markRead } from '@/services/notification/history'
+import { lockDates } from '@/services/reservation/reservations'
 
 /** Whom staff have acted against, and for a take-down which listing. */
 type Target = { measure: 'suspension', userId: string } | { measure: 'take_down', userId: string, listingId: string }
@@ -27,6 +30,8 @@ const dropNews = (tx: Tx, deal: DealRecord, userIds: string[]) => userIds.forEac
 
 /** Ends what a block ends. The other person sees an ordinary refusal or cancellation. */
 export const applyBlock = async (tx: Tx, blockerId: string, blockedId: string) => {
+  lockNewDealsOf(tx, blockerId)
+  lockNewDealsOf(tx, blockedId)
   for (const deal of await dealsOf(tx, blockerId, { parties: blockedId, open: true })) {
     const behaviour = behaviourOf(deal.kind)
     const effect = effectOn(tx, 'block', deal)
@@ -45,6 +50,12 @@ const matches = (target: Target) => ({ measure, userId }: Restraint) => measure 
 /** Ends what a suspension or a take-down ends, marks what goes on, and tells the other parties. It is safe to repeat. */
 export const restrainDeals = async (tx: Tx, target: Target) => {
   const { measure, userId } = target
+  // A request that is being saved at this moment starts over, and meets the measure.
+  if (target.measure === 'take_down') {
+    lockDates(tx, target.listingId)
+  } else {
+    lockNewDealsOf(tx, userId)
+  }
   for (const deal of await dealsOf(tx, userId, { ...touchedBy(target), open: true })) {
     const behaviour = behaviourOf(deal.kind)
     const { restraints = [] } = deal
@@ -69,6 +80,9 @@ export const releaseDeals = async (tx: Tx, target: Target) => {
     const left = deal.restraints?.filter((restraint) => !matches(target)(restraint))
     const restraints = left?.length ? left : undefined
     if (deal.open) {
+      // A warning that quiet hours still hold is no longer true.
+      const warning = { userId: { $in: deal.parties }, read: false, refId: deal._id, type: events[measure].bears, otherId: userId }
+      tx.update(Notification, warning, { $set: { read: true } }, { many: true })
       await recordEvent(tx, await behaviourOf(deal.kind).restrain(tx, deal, restraints), events[measure].lifted, userId)
     } else {
       saveDeal(tx, deal, { restraints })

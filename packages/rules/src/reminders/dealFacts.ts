@@ -2,7 +2,7 @@ import type { LedgerStanding } from '@slr/contract'
 import { addDays } from '../calendar'
 import { byDueDate, unmarkedOn } from '../ledger'
 import { isBeingCollected, loanStanding, type LoanRecord } from '../loan'
-import { isBetween, isRentalOut, isRentCollected, type RentalFacts } from '../rental'
+import { isBetween, isRentalOut, isRentalPaused, isRentCollected, type RentalFacts } from '../rental'
 import type { ReminderFacts, StayDay } from './schedule'
 
 const daysLate = [1, 7]
@@ -28,7 +28,8 @@ export const loanReminderFacts = (loan: LoanRecord & { recurringOverdue: boolean
 })
 
 /** Whether the renter has something to pay ahead: from the second signature on, as the first payment comes before the handover. */
-export const isRentAwaited = (facts: RentalFacts) => isRentCollected(facts) || isBetween(facts.rental, 'agreement_signed', 'payment_proof')
+export const isRentAwaited = (facts: RentalFacts) =>
+  isRentCollected(facts) || (isBetween(facts.rental, 'agreement_signed', 'payment_proof') && !isRentalPaused(facts))
 
 const stayDaysOf = ({ rental }: RentalFacts): StayDay[] => {
   const { startDate, endDate: date } = rental
