@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto'
+import { Document } from '@/models/Document'
+import { Report } from '@/models/Report'
 import { Session } from '@/models/Session'
 import { SuspensionMark } from '@/models/SuspensionMark'
+import { finishErasures } from '@/services/account/eraseAccount'
 import { createSignInLink } from '@/services/auth/emailLinks'
 import { newSigningKey, useIdentityProviders } from './support/identityProviders'
+import { postListing } from './support/listings'
 import { useServer } from './support/server'
 
 const server = useServer()
@@ -41,6 +45,51 @@ describe('a suspension', () => {
     await sam.delete('/users/me').expect(200)
     expect(await byApple({ sub })).toHaveProperty('suspendedAt')
     expect(await byApple({})).not.toHaveProperty('suspendedAt')
+  })
+})
+
+describe('an account that is deleted with a report open', () => {
+  const flee = async () => {
+    const [sam, bo, rita] = await Promise.all([server.person('sam'), server.person('bo'), server.person('rita', { reviewer: true })])
+    const listing = await postListing(sam)
+    const { body: report } = await bo.post('/reports', { target: 'listing', targetId: listing.id, reason: 'scam' }).expect(201)
+    await sam.delete('/users/me').expect(200)
+    await server.travelTo(Date.now() + 3_600_000)
+    await finishErasures()
+    const resolve = async (outcome) => {
+      await rita.post(`/staff/reports/${report.id}/resolve`, { outcome, note: 'Checked.' }).expect(200)
+      await finishErasures()
+    }
+    const kept = () => Promise.all([Report.countDocuments({ personId: sam.id }), Document.countDocuments({ ownerId: sam.id })])
+    return { sam, rita, listing, resolve, kept }
+  }
+
+  test('leaves staff the report and its photos, and nothing once they dismiss it', async () => {
+    const marks = await SuspensionMark.countDocuments()
+    const { sam, rita, listing, resolve, kept } = await flee()
+    expect((await rita.get('/staff/reports')).body.items)
+      .toMatchObject([{ person: { username: sam.username, deleted: true }, copy: { listing: { title: listing.title } } }])
+    await rita.get(`/staff/listings/${listing.id}/photos/${listing.photoKeys[0]}`).expect(200)
+
+    await resolve('dismissed')
+    expect([await kept(), await SuspensionMark.countDocuments()]).toEqual([[0, 0], marks])
+    expect(await byEmail(sam.email)).not.toHaveProperty('suspendedAt')
+  })
+
+  test('can still be suspended', async () => {
+    const { sam, resolve, kept } = await flee()
+    await resolve('suspended')
+    expect(await byEmail(sam.email)).toHaveProperty('suspendedAt')
+    expect(await kept()).toEqual([0, 0])
+  })
+
+  test('passes a later suspension to the account that its address has by then', async () => {
+    const { sam, resolve } = await flee()
+    await (await byEmail(sam.email)).delete('/users/me').expect(200)
+    const third = await byEmail(sam.email)
+    expect(third).not.toHaveProperty('suspendedAt')
+    await resolve('suspended')
+    expect((await third.get('/users/me')).body).toHaveProperty('suspendedAt')
   })
 })
 

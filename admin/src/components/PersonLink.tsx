@@ -12,7 +12,7 @@ interface PersonLinkProps {
 export const PersonLink = ({ person }: PersonLinkProps) => {
   const t = useTexts(productTexts)
   if (person.deleted) {
-    return <em>{t('deletedUser')}</em>
+    return <>{person.username && `@${person.username} `}<em>{t('deletedUser')}</em></>
   }
   return (
     <Link component={RouterLink} to={`/people/${person.id}`} onClick={(event) => event.stopPropagation()}>

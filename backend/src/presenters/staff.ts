@@ -4,7 +4,7 @@ import type { ListingRecord } from '@/models/Listing'
 import type { ReportRecord } from '@/models/Report'
 import type { UserRecord } from '@/models/User'
 import { copyOfListing } from '@/services/safety/reportCopies'
-import { presentBadge, presentProfile, profileIn } from './user'
+import { partyProfileIn, presentBadge, presentProfile, profileIn } from './user'
 
 export const presentStaffListing = (listing: ListingRecord): StaffListing =>
   ({ ...copyOfListing(listing), ownerVerified: listing.ownerVerified, takenDown: Boolean(listing.takenDownAt), held: Boolean(listing.heldAt) })
@@ -32,7 +32,7 @@ export const presentReport = (report: ReportRecord, users: Map<string, UserRecor
     copy,
     heldWords,
     reporter: reporterId ? profileIn(users, reporterId) : undefined,
-    person: profileIn(users, report.personId),
+    person: partyProfileIn(users, report.personId),
     listing: listing && presentStaffListing(listing),
     createdAt: report.createdAt.toISOString(),
   }
@@ -40,6 +40,6 @@ export const presentReport = (report: ReportRecord, users: Map<string, UserRecor
 
 export const presentAuditEntry = (entry: AuditRecord, users: Map<string, UserRecord>): AuditEntry => {
   const { _id, at, action, actorId, personId, refId, subject, reason, note } = entry
-  const people = { actor: profileIn(users, actorId), person: profileIn(users, personId) }
+  const people = { actor: profileIn(users, actorId), person: partyProfileIn(users, personId) }
   return { id: _id, at: at.toISOString(), action, ...people, refId, subject, reason, note: note || undefined }
 }

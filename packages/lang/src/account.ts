@@ -16,8 +16,9 @@ export const deletionTexts = defineTexts({
     keptAgreements: 'Agreements, with your username and the name that you signed',
     keptChat: 'Chat messages, shown as from “Deleted account”',
     open: 'Before you go',
-    openRequests: 'Your open rentals are cancelled, and so are loans whose money has not been sent.',
+    openRequests: 'Rentals that have not been handed over are cancelled, and so are loans whose money has not been sent.',
     openDebts: 'Deleting your account settles nothing that you owe or are owed. Save the statements that you need first.',
+    openMeasures: 'A suspension outlasts the account, and so does any report that our staff have yet to settle.',
     openUsername: 'Nobody can take your username again, not even you.',
   },
   fr: {
@@ -34,8 +35,9 @@ export const deletionTexts = defineTexts({
     keptAgreements: 'Les accords, avec votre nom d’utilisateur et le nom de votre signature',
     keptChat: 'Les messages, attribués à « Compte supprimé »',
     open: 'Avant de partir',
-    openRequests: 'Vos locations en cours sont annulées, ainsi que les prêts dont l’argent n’a pas été envoyé.',
+    openRequests: 'Les locations dont la remise n’a pas eu lieu sont annulées, ainsi que les prêts dont l’argent n’a pas été envoyé.',
     openDebts: 'Supprimer votre compte ne règle rien de ce que vous devez ou de ce qui vous est dû. Enregistrez d’abord les relevés utiles.',
+    openMeasures: 'Une suspension survit au compte, comme tout signalement que notre équipe n’a pas encore traité.',
     openUsername: 'Personne ne pourra reprendre votre nom d’utilisateur, pas même vous.',
   },
 })
@@ -43,5 +45,5 @@ export const deletionTexts = defineTexts({
 export const deletionFacts = [
   { heading: 'erased', lines: ['erasedProfile', 'erasedListings', 'erasedDocuments', 'erasedSupport'] },
   { heading: 'kept', lines: ['keptRecords', 'keptAgreements', 'keptChat'] },
-  { heading: 'open', lines: ['openRequests', 'openDebts', 'openUsername'] },
+  { heading: 'open', lines: ['openRequests', 'openDebts', 'openMeasures', 'openUsername'] },
 ] as const

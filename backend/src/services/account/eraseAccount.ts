@@ -33,12 +33,13 @@ const leaveSomeDeals = async (tx: Tx, userId: string) => {
   return deals.length > 0
 }
 
-/** These can outgrow a transaction, and need none: they read nothing, and are safe to repeat. */
+/** These can outgrow a transaction, and need none, since they are safe to repeat. */
 const eraseInBulk = (userId: string) => mongoose.connection.getClient().withSession(async (session) => {
   const writes = new Tx(new Snapshot(session))
-  for (const erase of [eraseChat, eraseVerifications, eraseDocuments, eraseSafety, eraseNotifications, eraseCodeNotes, erasePayTo]) {
+  for (const erase of [eraseChat, eraseVerifications, eraseNotifications, eraseCodeNotes, erasePayTo]) {
     erase(writes, userId)
   }
+  eraseDocuments(writes, userId, await eraseSafety(writes, userId))
   await writes.flush()
   writes.followUps.forEach((followUp) => followUp())
 })

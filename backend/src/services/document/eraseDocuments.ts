@@ -6,11 +6,11 @@ import { clock } from '@/utils/clock'
 
 const supportThreadPattern = new RegExp(`^${supportThreadId('')}`)
 
-/** Erases a deleted account's files, except the proofs, receipts and images that are part of the other party's record. */
-export const eraseDocuments = (tx: Tx, ownerId: string) => {
+/** Erases a deleted account's files, except `keptIds` and the proofs, receipts and images that are part of the other party's record. */
+export const eraseDocuments = (tx: Tx, ownerId: string, keptIds: string[]) => {
   const onDeal = { purpose: 'record', refId: { $not: supportThreadPattern } }
   const shared = { kind: { $in: ['proof', 'receipt', 'other'] as const }, links: { $elemMatch: onDeal } }
-  tx.update(Document, { ownerId, $nor: [shared] }, { $set: { eraseAt: tx.now } }, { many: true })
+  tx.update(Document, { ownerId, _id: { $nin: keptIds }, $nor: [shared] }, { $set: { eraseAt: tx.now } }, { many: true })
 }
 
 /** Removes the files whose time has come. Each record goes after its file, so an interrupted run is finished by the next. */

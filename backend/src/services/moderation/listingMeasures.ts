@@ -8,6 +8,8 @@ import { tellPerson } from '@/services/notification/tellPerson'
 import { settleReports } from '@/services/safety/reportCopies'
 import { releaseDeals, restrainDeals } from '@/services/safety/restrainDeals'
 import { holdsOn } from '@/services/safety/screenListing'
+import { readUser } from '@/services/user/directory'
+import { resumeErasure } from './resumeErasure'
 import type { Warrant } from './warrant'
 
 /** It finds a deleted listing too, since that can still have requests and rentals. */
@@ -27,6 +29,7 @@ const record = (tx: Tx, action: 'listing_taken_down' | 'listing_restored', { _id
 export const takeDown = async (tx: Tx, id: string, warrant: Warrant) => {
   const listing = await findListing(tx, id, warrant)
   settleReports(tx, { targetId: id }, 'taken_down')
+  resumeErasure(tx, await readUser(listing.ownerId, tx))
   record(tx, 'listing_taken_down', listing, warrant)
   await restrainDeals(tx, { measure: 'take_down', userId: listing.ownerId, listingId: id })
   if (!listing.takenDownAt && !listing.deletedAt) {

@@ -9,8 +9,10 @@ import { changeListing } from '@/services/listing/moderateListing'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { settleReports } from '@/services/safety/reportCopies'
 import { holdsOn } from '@/services/safety/screenListing'
+import { readUser } from '@/services/user/directory'
 import { readCursor, toPage } from '@/utils/paging'
 import { takeDown } from './listingMeasures'
+import { resumeErasure } from './resumeErasure'
 import { setSuspended } from './suspension'
 import type { Warrant } from './warrant'
 
@@ -69,5 +71,6 @@ export const resolveReport = async (tx: Tx, id: string, outcome: ReportOutcome, 
   assertNotOwn(report.personId, warrant.reviewerId)
   const listing = await applyOutcome(tx, report, outcome, warrant)
   settleReports(tx, { _id: id }, outcome)
+  resumeErasure(tx, await readUser(report.personId, tx))
   return { report: { ...report, status: outcome }, listings: listing ? [listing] : [] }
 }

@@ -6,12 +6,24 @@ import { syncOwnerListings } from '@/services/listing/moderateListing'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { settleReports } from '@/services/safety/reportCopies'
 import { releaseDeals, restrainDeals } from '@/services/safety/restrainDeals'
-import { forgetSuspension } from '@/services/safety/suspensionMarks'
+import { forgetSuspension, suspendWaysIn } from '@/services/safety/suspensionMarks'
 import { readUser, saveUser } from '@/services/user/directory'
+import { resumeErasure } from './resumeErasure'
 import type { Warrant } from './warrant'
 
-/** Suspends an account, which hides its listings, restrains its deals and settles the open reports about the person, or ends the suspension. */
-export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { reviewerId, note }: Warrant) => {
+/** Someone who deleted their account ahead of the decision may have signed in again since. */
+const suspendSuccessors = async (tx: Tx, id: string, warrant: Warrant) => {
+  for (const successorId of await suspendWaysIn(tx, id)) {
+    const { deletedAt, suspendedAt, reviewer } = await readUser(successorId, tx)
+    if (!deletedAt && !suspendedAt && !reviewer) {
+      await setSuspended(tx, successorId, true, warrant)
+    }
+  }
+}
+
+/** Suspends an account, which hides its listings, restrains its deals and settles the open reports about the person, or reinstates it. */
+export const setSuspended = async (tx: Tx, id: string, suspended: boolean, warrant: Warrant) => {
+  const { reviewerId, note } = warrant
   const user = await readUser(id, tx)
   assertNotOwn(id, reviewerId)
   if (suspended && user.reviewer) {
@@ -25,12 +37,14 @@ export const setSuspended = async (tx: Tx, id: string, suspended: boolean, { rev
   await (suspended ? restrainDeals : releaseDeals)(tx, { measure: 'suspension', userId: id })
   if (suspended) {
     settleReports(tx, { targetId: id }, 'suspended')
+    await suspendSuccessors(tx, id, warrant)
+    resumeErasure(tx, user)
   } else {
     forgetSuspension(tx, id)
   }
   const action = suspended ? 'user_suspended' : 'user_reinstated'
   recordAudit(tx, { action, actorId: reviewerId, personId: id, refId: id, note })
-  if (suspended !== Boolean(user.suspendedAt)) {
+  if (suspended !== Boolean(user.suspendedAt) && !user.deletedAt) {
     await tellPerson(tx, { userId: id, type: action, refId: id })
   }
   return changed

@@ -12,6 +12,10 @@ import { newId } from '@/utils/tokens'
 /** What the photos of a reported listing are also attached to, so that they outlast its edits and its deletion. */
 export const reportedRef = (listingId: string) => `reported-${listingId}`
 
+/** The open reports that people, and not the word list, have made about some accounts. */
+export const complaintsAbout = (personIds: string[]) =>
+  ({ personId: { $in: personIds }, status: 'open' as const, reporterId: { $exists: true } })
+
 export const copyOfListing = (listing: ListingRecord): ListingCopy => {
   const { _id, title, description, houseRules, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period } = listing
   return { id: _id, title, description, houseRules, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period }
