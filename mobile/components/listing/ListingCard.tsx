@@ -19,7 +19,7 @@ interface ListingCardProps {
   dates?: DateRange
 }
 
-/** A listing in a list, low enough that several are in view. */
+/** A listing in a list, low enough that several are in view. Its badges are a button of their own, outside the part that opens it. */
 export const ListingCard = memo(({ listing, dates }: ListingCardProps) => {
   const navigation = useNavigation()
   const words = useTexts(listingTexts)
@@ -46,7 +46,6 @@ export const ListingCard = memo(({ listing, dates }: ListingCardProps) => {
           <Text variant="strong" numberOfLines={2}>{title}</Text>
           <Whereabouts listing={listing} />
           {features.length > 0 && <Text variant="small" color="muted" numberOfLines={1}>{features.join(' · ')}</Text>}
-          <Badges plain owner={owner} listing={listing} />
           {dates && stayTotalMinor !== undefined
             ? (
                 <View>
@@ -59,6 +58,7 @@ export const ListingCard = memo(({ listing, dates }: ListingCardProps) => {
             : <Price small listing={listing} />}
         </Stack>
       </Touchable>
+      {(listing.ownerVerified || owner.identityVerified) && <View style={styles.badges}><Badges owner={owner} listing={listing} /></View>}
     </Card>
   )
 })
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
   frame: { width: '36%' },
   photo: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   words: { flex: 1, justifyContent: 'center', padding: space.md },
+  badges: { paddingHorizontal: space.sm },
 })
