@@ -3,6 +3,8 @@ import { once } from 'node:events'
 import http from 'node:http'
 import { PassThrough, Readable } from 'node:stream'
 import { strFromU8, unzipSync } from 'fflate'
+import { rentalApi } from '@slr/contract'
+import { hasReceipt } from '@slr/rules'
 import { settings } from '@/config/env'
 import { fillDemo } from '@/demo'
 import { characterNames } from '@/demo/cast'
@@ -11,6 +13,7 @@ import { Deal } from '@/models/Deal'
 import { Document } from '@/models/Document'
 import { Listing } from '@/models/Listing'
 import { Message } from '@/models/Message'
+import { Report } from '@/models/Report'
 import { pdf, upload } from './support/documents'
 import { repayingLoan } from './support/loans'
 import { eventually, useServer } from './support/server'
@@ -31,6 +34,7 @@ test('holds each person’s records, statements, agreements, chats and files, an
   const [deals, listings, documents, messages] = await Promise.all([Deal, Listing, Document, Message].map((model) => model.find().lean()))
   const doorCodes = listings.flatMap(({ protectedDetails }) => protectedDetails || [])
   expect(doorCodes).not.toEqual([])
+  const [receipts, reports] = [[], []]
 
   for (const person of characterNames.map((name) => stage[name])) {
     const zip = await exportOf(person)
@@ -50,7 +54,17 @@ test('holds each person’s records, statements, agreements, chats and files, an
     expect(documents.filter((file) => file.ownerId !== person.id && ['id', 'license', 'ownership'].includes(file.kind) && hasFile(file))).toEqual([])
     expect(messages.filter(({ _id, readers }) => readers.includes(person.id) && !text.includes(_id))).toEqual([])
     expect(doorCodes.filter((code) => text.includes(JSON.stringify(code).slice(1, -1)))).toEqual([])
+
+    for (const { _id: id } of own.filter(({ kind }) => kind === 'rental')) {
+      const rental = await person.api(rentalApi.get, { params: { id } })
+      const paid = rental.installments.filter((rent) => hasReceipt(rental, rent))
+      receipts.push(...paid.map(({ startDate }) => names.includes(`rentals/${id}/receipt-${startDate}.pdf`)))
+    }
+    reports.push(...zip['account/reports.json'] ? jsonIn(zip, 'account/reports.json').map(({ id }) => `${person.id} ${id}`) : [])
   }
+  expect(new Set(receipts)).toEqual(new Set([true]))
+  const made = await Report.find({ reporterId: { $exists: true } }).lean()
+  expect(reports.sort()).toEqual(made.map(({ _id, reporterId }) => `${reporterId} ${_id}`).sort())
 }, 300_000)
 
 test('holds a chat of several pages whole, and files byte for byte', async () => {

@@ -1,13 +1,16 @@
 import { Readable } from 'node:stream'
-import { supportThreadId, type DealKind, type ownAccountApi } from '@slr/contract'
-import { dayIn } from '@slr/rules'
+import { supportThreadId, type DealKind, type ownAccountApi, type PageQuery } from '@slr/contract'
+import { dayIn, hasReceipt } from '@slr/rules'
 import { writeZip, type ZipEntry } from '@/gateways/zip'
 import { exportTexts } from '@/lang/export'
 import type { DocumentRecord } from '@/models/Document'
 import { extensions, isReaderGone } from '@/presenters/file'
+import { presentOwnReport } from '@/presenters/report'
 import { othersFilesOn, ownFilesOf } from '@/services/account/exportedFiles'
 import { openDocument } from '@/services/document/openDocument'
+import { listOwnReports } from '@/services/safety/fileReport'
 import { clock } from '@/utils/clock'
+import { mapPage } from '@/utils/paging'
 import * as agreements from './agreementController'
 import * as badges from './badgeController'
 import * as chats from './chatController'
@@ -46,6 +49,13 @@ async function* chat({ list }: Reader, folder: string, id: string, userId: strin
   yield* files(`${folder}/files`, await othersFilesOn(id, userId), userId)
 }
 
+async function* rentReceipts({ ask, file }: Reader, folder: string, id: string): Entries {
+  const rental = await ask(rentals.get, { id })
+  for (const { index, startDate } of rental?.installments.filter((rent) => hasReceipt(rental, rent)) ?? []) {
+    yield* await file(`${folder}/receipt-${startDate}.pdf`, rentals.rentReceipt, { id, index: String(index) }, {})
+  }
+}
+
 async function* deal(reader: Reader, kind: DealKind, id: string, userId: string): Entries {
   const { ask, record, list, file } = reader
   const { get, statement } = kind === 'loan' ? loans : rentals
@@ -60,8 +70,14 @@ async function* deal(reader: Reader, kind: DealKind, id: string, userId: string)
   for (const version of agreement ? [agreement.termsVersion, ...agreement.voidedVersions] : []) {
     yield* await file(`${folder}/agreement-v${version}.pdf`, agreements.pdf, { id }, { version })
   }
+  if (kind === 'rental') {
+    yield* rentReceipts(reader, folder, id)
+  }
   yield* chat(reader, folder, id, userId)
 }
+
+const reportsBy = (userId: string) => async ({ query }: { query: PageQuery }) =>
+  mapPage(await listOwnReports(userId, query), presentOwnReport)
 
 async function* ownListings({ ask, each, record, list }: Reader): Entries {
   for await (const listing of each(listings.mine)) {
@@ -85,6 +101,7 @@ async function* everything({ user, sessionId, language }: Call<Api['export']>): 
   yield* await list('account/notifications.json', notifications.list)
   yield* await list('account/devices.json', ownAccount.sessions)
   yield* await list('account/blocked-people.json', safety.blocks)
+  yield* await list('account/reports.json', reportsBy(user._id))
   yield* await list('account/saved-listings.json', listings.saved)
   yield* chat(reader, 'support', supportThreadId(user._id), user._id)
 

@@ -4,9 +4,9 @@ export const exportTexts = defineTexts({
   en: {
     readme: `Your data from Shared Loan Rental
 
-account/    Your profile, settings, devices and notifications
+account/    Your profile, settings, devices, notifications and the reports that you made
 loans/      For each loan: the record, its history, statement, agreements and chat, and the other person's proofs and photos
-rentals/    The same for each rental
+rentals/    The same for each rental, with its rent receipts
 listings/   Your listings, with their calendars and invites
 questions/  Chats about listings
 support/    Your support chat
@@ -20,9 +20,9 @@ This file is not encrypted, and holds your identity documents and private links.
   fr: {
     readme: `Vos données Shared Loan Rental
 
-account/    Votre profil, vos réglages, appareils et notifications
+account/    Votre profil, vos réglages, appareils, notifications et signalements
 loans/      Pour chaque prêt : le dossier, son historique, son relevé, ses contrats, sa discussion et les pièces de l’autre personne
-rentals/    La même chose pour chaque location
+rentals/    La même chose pour chaque location, avec ses quittances
 listings/   Vos annonces, avec leurs calendriers et invitations
 questions/  Les discussions au sujet d’annonces
 support/    Votre discussion avec l’assistance

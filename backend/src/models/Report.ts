@@ -38,6 +38,7 @@ schema.index({ status: 1, _id: 1 })
 schema.index({ status: 1, target: 1, _id: 1 })
 schema.index({ personId: 1, status: 1 })
 schema.index({ targetId: 1, reporterId: 1 })
+schema.index({ reporterId: 1, _id: 1 })
 schema.index({ photosKeptUntil: 1 }, { sparse: true })
 
 export const Report = defineModel('reports', schema)

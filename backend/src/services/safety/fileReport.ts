@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util'
-import { Refusal, type NewReport, type ReportCopy } from '@slr/contract'
+import { Refusal, type NewReport, type PageQuery, type ReportCopy } from '@slr/contract'
 import { Report } from '@/models/Report'
 import { defineLookup, type Tx } from '@/models/transaction'
 import { viewListing } from '@/services/listing/viewListing'
 import { readUser } from '@/services/user/directory'
+import { beforeId, toPage } from '@/utils/paging'
 import { copyOfListing, openReport } from './reportCopies'
 
 const openReportsBy = defineLookup(Report, {
@@ -26,4 +27,9 @@ export const fileReport = async (tx: Tx, reporterId: string, { target, targetId,
     return same._id
   }
   return openReport(tx, { reporterId, target, targetId, personId: person._id, reason, note, copy })
+}
+
+export const listOwnReports = async (reporterId: string, { cursor, limit }: PageQuery) => {
+  const rows = await Report.find({ reporterId, ...beforeId(cursor) }).sort({ _id: -1 }).limit(limit + 1).lean()
+  return toPage(rows, limit, ({ _id }) => _id)
 }
