@@ -1,3 +1,4 @@
+import { Session } from '@/models/Session'
 import { User } from '@/models/User'
 import { respellAddresses } from '@/setup/migrations/respellAddresses'
 import { eventually, useServer } from './support/server'
@@ -97,9 +98,50 @@ describe('a change of address', () => {
     await confirm(ana, code).expect(400)
 
     await eventually(() => expect(lastMail(ana.email).text).toContain('now uses new@example.com'))
+    expect(lastMail(ana.email).text).not.toContain('token=')
     await server.visitor.post('/auth/email/verify', { token }).expect(401)
     expect((await signIn('new@example.com')).user.id).toBe(ana.id)
     expect((await signIn(ana.email)).user.id).not.toBe(ana.id)
+  })
+
+  describe('on a device that signed in long ago', () => {
+    const changedOnOldPhone = async (email) => {
+      const ana = await server.person('ana')
+      await Session.updateMany({ userId: ana.id }, { startedAt: new Date(Date.now() - 2 * 3_600_000) })
+      await confirm(ana, await ask(ana, email)).expect(200)
+      await eventually(() => expect(lastMail(ana.email).text).toContain('within 7 days'))
+      const [, token] = /token=(\S+)/.exec(lastMail(ana.email).text)
+      return { ana, undo: () => server.visitor.post('/auth/email/verify', { token }) }
+    }
+
+    test('is undone from the old address, even after a second change and a try at signing in', async () => {
+      const { ana, undo } = await changedOnOldPhone('finder@example.com')
+      const finder = { ...server.withToken((await signIn('finder@example.com')).accessToken), email: 'finder@example.com' }
+      await confirm(finder, await ask(finder, 'further@example.com')).expect(200)
+      await signIn(ana.email)
+
+      const { body } = await undo().expect(200)
+      expect((await server.withToken(body.accessToken).get('/users/me')).body).toMatchObject({ id: ana.id, email: ana.email })
+      await Promise.all([ana.get('/users/me').expect(401), finder.get('/users/me').expect(401), undo().expect(401)])
+      expect((await signIn(ana.email)).user.id).toBe(ana.id)
+      expect((await signIn('further@example.com')).user.id).not.toBe(ana.id)
+    })
+
+    test('is undone without taking the address from an account that uses it by then', async () => {
+      const { ana, undo } = await changedOnOldPhone('elsewhere@example.com')
+      const next = await server.person('next', { email: ana.email })
+      const { user } = (await undo().expect(200)).body
+      expect([user.id, user.email ?? null]).toEqual([ana.id, null])
+      expect((await signIn(ana.email)).user.id).toBe(next.id)
+    })
+
+    test('is final after seven days, or once the account is deleted', async () => {
+      const [kept, deleted] = [await changedOnOldPhone('kept@example.com'), await changedOnOldPhone('deleted@example.com')]
+      await deleted.ana.delete('/users/me').expect(200)
+      await deleted.undo().expect(401)
+      await server.travelTo(Date.now() + 8 * 86_400_000)
+      await kept.undo().expect(401)
+    })
   })
 
   test('to a taken address is refused only to someone who reads its mail', async () => {

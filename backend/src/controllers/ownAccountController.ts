@@ -17,5 +17,5 @@ export const mailCode = ({ user, body, language }: Call<Api['changeEmail']>) => 
 export const changeEmail: Handler<Api['changeEmail'], EmailChange> = async ({ tx, user, prepared }) =>
   presentUser(await awaitEmailChange(tx, user._id, prepared))
 
-export const confirmEmail: Handler<Api['confirmEmail']> = async ({ tx, user, body }) =>
-  presentUser(await confirmEmailChange(tx, user._id, body.code))
+export const confirmEmail: Handler<Api['confirmEmail']> = async ({ tx, user, sessionId, body }) =>
+  presentUser(await confirmEmailChange(tx, user._id, sessionId, body.code))

@@ -15,6 +15,7 @@ export const authTexts = defineTexts({
     changedLead: 'The Shared Loan Rental account%{name} now uses %{email}. This address no longer signs in to it.',
     notYou: 'If you did not do this, open Profile on a device that is still signed in, sign the other devices out and change the address back.'
       + ' If you have no such device, contact the service: %{contact}',
+    undo: 'If you did not do this, use this link within %{days} days. It gives you the account back and signs every other device out:',
     lifetime: 'It works once, for %{minutes} minutes. If you did not ask for it, ignore this email.',
   },
   fr: {
@@ -31,6 +32,7 @@ export const authTexts = defineTexts({
     changedLead: 'Le compte Shared Loan Rental%{name} utilise désormais %{email}. Cette adresse-ci ne permet plus de s’y connecter.',
     notYou: 'Si ce n’est pas vous, ouvrez Profil sur un appareil encore connecté, déconnectez les autres et rétablissez l’adresse.'
       + ' Si vous n’en avez aucun, contactez le service : %{contact}',
+    undo: 'Si ce n’est pas vous, utilisez ce lien sous %{days} jours. Il vous rend le compte et déconnecte tous les autres appareils :',
     lifetime: 'Il est valable une seule fois, pendant %{minutes} minutes. Si vous n’avez rien demandé, ignorez cet e-mail.',
   },
 })

@@ -6,12 +6,13 @@ import { postMail } from '@/gateways/mail'
 import { authTexts } from '@/lang/auth'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
-import { eraseSignInLinks, newCode, spacedCode } from '@/services/auth/emailLinks'
+import { eraseSignInLinks, newCode, signInUrl, spacedCode } from '@/services/auth/emailLinks'
 import { mailsToAddress, postSignInMail } from '@/services/auth/postSignInMail'
 import { findByEmail, readUser, saveUser } from '@/services/user/directory'
 import { after, clock, MINUTE } from '@/utils/clock'
 import { mailboxOf, readableAddress } from '@/utils/mailbox'
 import { digest } from '@/utils/tokens'
+import { offerUndo, UNDO_DAYS } from './undoEmailChange'
 
 export type EmailChange = NonNullable<UserRecord['emailChange']>
 
@@ -36,17 +37,19 @@ export const mailEmailChange = async (user: UserRecord, typed: string, language:
 export const awaitEmailChange = async (tx: Tx, userId: string, emailChange: EmailChange) =>
   saveUser(tx, await readUser(userId, tx), { emailChange })
 
-const tellOldAddress = (user: UserRecord, to: string, email: string) => {
+const tellOldAddress = (user: UserRecord, to: string, email: string, undoToken?: string) => {
   const { language } = user
   const text = [
     authTexts(language, 'changedLead', { name: nameOf(user), email: readableAddress(email) }),
-    authTexts(language, 'notYou', { contact: settings.CONTACT_EMAIL ?? settings.PUBLIC_URL }),
+    ...undoToken
+      ? [authTexts(language, 'undo', { days: UNDO_DAYS }), signInUrl(undoToken)]
+      : [authTexts(language, 'notYou', { contact: settings.CONTACT_EMAIL ?? settings.PUBLIC_URL })],
   ].join('\n\n')
   postMail({ to, subject: authTexts(language, 'changedSubject'), text })
     .catch((error: unknown) => logger.error('A change-of-address mail was not sent', errorFacts(error)))
 }
 
-export const confirmEmailChange = async (tx: Tx, userId: string, code: string) => {
+export const confirmEmailChange = async (tx: Tx, userId: string, sessionId: string, code: string) => {
   const user = await readUser(userId, tx)
   const { email: old, emailChange } = user
   if (!emailChange || emailChange.expiresAt <= tx.now || emailChange.codeHash !== digest(emailChange.email + code)) {
@@ -58,7 +61,8 @@ export const confirmEmailChange = async (tx: Tx, userId: string, code: string) =
   }
   if (old) {
     eraseSignInLinks(tx, old)
-    tx.afterCommit(() => tellOldAddress(user, mailboxOf(old), email))
+    const undoToken = await offerUndo(tx, userId, sessionId, old)
+    tx.afterCommit(() => tellOldAddress(user, mailboxOf(old), email, undoToken))
   }
   return saveUser(tx, user, { email, sharedMailbox: undefined, emailChange: undefined })
 }

@@ -5,6 +5,7 @@ import { eraseSessions } from '@/services/auth/sessions'
 import { keepSuspension } from '@/services/safety/suspensionMarks'
 import { readUser, saveUser } from '@/services/user/directory'
 import { eraseIdentities } from './providerSignIn'
+import { eraseUndoLinks } from './undoEmailChange'
 
 /** Ends every way in, and marks the rest for erasure. The record stays as a blank that holds the username, so that nobody else can take it. */
 export const closeAccount = async (tx: Tx, userId: string) => {
@@ -13,6 +14,7 @@ export const closeAccount = async (tx: Tx, userId: string) => {
   await keepSuspension(tx, user)
   await eraseIdentities(tx, userId)
   await eraseSessions(tx, userId)
+  eraseUndoLinks(tx, userId)
   if (user.email) {
     eraseSignInLinks(tx, user.email)
   }

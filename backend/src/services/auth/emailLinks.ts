@@ -5,6 +5,7 @@ import { settings } from '@/config/env'
 import { authTexts } from '@/lang/auth'
 import { SignInLink, type SignInLinkRecord } from '@/models/SignInLink'
 import { lookupBy, readById, type Tx } from '@/models/transaction'
+import { undoEmailChange } from '@/services/account/undoEmailChange'
 import { accountForEmail } from '@/services/user/createUser'
 import { findByEmail, sharersOf } from '@/services/user/directory'
 import { after, clock, MINUTE } from '@/utils/clock'
@@ -16,13 +17,15 @@ import { startSession, type Visitor } from './sessions'
 const targetPaths: Record<SignInTarget, string> = { app: '/app/sign-in', admin: '/admin/sign-in', 'delete-account': '/delete-account' }
 export const newCode = customAlphabet('0123456789', 8)
 
+export const signInUrl = (token: string, target: SignInTarget = 'app') => `${settings.PUBLIC_URL}${targetPaths[target]}?token=${token}`
+
 /** Stores a link and a code, either of which signs this address in once. */
 export const createSignInLink = async (email: string, target: SignInTarget = 'app') => {
   const token = newToken()
   const code = newCode()
   const expiresAt = after(clock.now(), CODE_LIFETIME_MINUTES * MINUTE)
   await SignInLink.create({ _id: digest(token), email, codeHash: digest(email + code), expiresAt })
-  return { url: `${settings.PUBLIC_URL}${targetPaths[target]}?token=${token}`, token, code }
+  return { url: signInUrl(token, target), token, code }
 }
 
 export const spacedCode = (code: string) => `${code.slice(0, 4)} ${code.slice(4)}`
@@ -62,17 +65,22 @@ const spend = (tx: Tx, link: SignInLinkRecord | undefined) => {
   return link
 }
 
-/** Spends a link's token and returns the address that it proves. */
-export const spendSignInLink = async (tx: Tx, token: string) => {
+const spendToken = async (tx: Tx, token: string) => {
   const link = spend(tx, await readById(SignInLink, digest(token), tx))
   if (!link) {
     throw new Refusal('unauthenticated', 'link_spent')
   }
-  return link.email
+  return link
 }
 
-export const signInWithLink = async (tx: Tx, token: string, { language, userAgent }: Visitor) =>
-  startSession(tx, await accountForEmail(tx, await spendSignInLink(tx, token), language), { userAgent })
+/** Spends a link's token and returns the address that it proves. */
+export const spendSignInLink = async (tx: Tx, token: string) => (await spendToken(tx, token)).email
+
+export const signInWithLink = async (tx: Tx, token: string, { language, userAgent }: Visitor) => {
+  const { email, returnsUserId } = await spendToken(tx, token)
+  const user = await (returnsUserId ? undoEmailChange(tx, returnsUserId, email) : accountForEmail(tx, email, language))
+  return startSession(tx, user, { userAgent })
+}
 
 export const signInWithCode = async (tx: Tx, typed: string, code: string, { language, userAgent }: Visitor) => {
   const links = await Promise.all((await addressesOf(mailboxOf(typed), tx)).map(({ email = '' }) => linksTo(email, tx)))
@@ -83,4 +91,4 @@ export const signInWithCode = async (tx: Tx, typed: string, code: string, { lang
   return startSession(tx, await accountForEmail(tx, link.email, language), { userAgent })
 }
 
-export const eraseSignInLinks = (tx: Tx, email: string) => tx.remove(SignInLink, { email })
+export const eraseSignInLinks = (tx: Tx, email: string) => tx.remove(SignInLink, { email, returnsUserId: { $exists: false } })

@@ -114,6 +114,12 @@ export const revokeSession = async (tx: Tx, userId: string, sessionId: string) =
 
 const sessionsOf = lookupBy(Session, 'userId')
 
+export const revokeEverySession = async (tx: Tx, userId: string) => {
+  for (const session of await sessionsOf(userId, tx)) {
+    await endSession(tx, session, 'revoked')
+  }
+}
+
 /** Ends the sessions that a provider had opened by the time it stopped vouching for a person. */
 export const endProviderSessions = async (tx: Tx, userId: string, provider: Provider, until: Date) => {
   for (const session of await sessionsOf(userId, tx)) {
