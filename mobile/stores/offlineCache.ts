@@ -4,7 +4,7 @@ import Constants from 'expo-constants'
 import debounce from 'lodash.debounce'
 import { z } from 'zod'
 import { hasKeychain } from '@/platform/secrets'
-import { openKeptDetails } from './keptDetails'
+import { openKeptDetails, type FindOutdated } from './keptDetails'
 import { isWithdrawn, queryClient } from './queries'
 
 /** A tenth of what a browser allows, so that the cache never crowds out the Tracker. */
@@ -19,7 +19,7 @@ const ANSWER_FORMAT = 2
 // Screens trust the shape of what is cached, so a copy that another release left is never opened.
 const release = `${Constants.expoConfig?.version}/${ANSWER_FORMAT}`
 const copySchema = z.object({
-  release: z.literal(release),
+  release: z.string(),
   entries: z.array(z.object({ key: z.array(z.unknown()), data: z.unknown(), updatedAt: z.number() })),
 })
 
@@ -44,17 +44,21 @@ const encodeCopy = () => {
   return `{"release":${JSON.stringify(release)},"entries":[${entries.join()}]}`
 }
 
-const restoreCopy = async (storageKey: string) => {
+const restoreCopy = async (storageKey: string): Promise<FindOutdated | undefined> => {
   const copy = copySchema.safeParse(JSON.parse(await AsyncStorage.getItem(storageKey) ?? 'null')).data
-  copy?.entries.forEach(({ key, data, updatedAt }) => queryClient.setQueryData(key, data, { updatedAt }))
+  if (copy?.release !== release) {
+    return (id) => copy?.entries.find(({ key }) => key.join() === `deal,${id}`)?.data ?? undefined
+  }
+  copy.entries.forEach(({ key, data, updatedAt }) => queryClient.setQueryData(key, data, { updatedAt }))
+  return undefined
 }
 
 /** Fills the cache with what this account last saw and keeps that copy current. Gives the function that erases both. */
 export const openOfflineCache = async (accountId: string) => {
   const storageKey = `slr:cache:${accountId}`
   // All of it can be read again from the server, so a broken copy or a full store costs nothing.
-  await restoreCopy(storageKey).catch(() => {})
-  const details = hasKeychain ? await openKeptDetails() : undefined
+  const findOutdated = await restoreCopy(storageKey).catch(() => undefined)
+  const details = hasKeychain ? await openKeptDetails(findOutdated) : undefined
   const save = debounce(() => void Promise.allSettled([AsyncStorage.setItem(storageKey, encodeCopy()), details?.save()]), 300, { maxWait: 1500 })
 
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {

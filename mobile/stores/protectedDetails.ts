@@ -1,6 +1,6 @@
 import type { Query } from '@tanstack/react-query'
 import type { Listing, Rental } from '@slr/contract'
-import { isRentalPaid } from '@slr/rules'
+import { dayIn, isRentalPaid } from '@slr/rules'
 import { rentalService } from '@/services/rentalService'
 import { isWithdrawn, queryClient, queryKeys } from './queries'
 
@@ -8,6 +8,9 @@ const isRecord = (data: unknown): data is object => typeof data === 'object' && 
 
 const rentalIn = ({ queryKey, state: { data, error } }: Query) =>
   (queryKey[0] === 'deal' && isRecord(data) && 'renterId' in data && !isWithdrawn(error) ? data as Rental : undefined)
+
+/** A phone that stays offline cannot learn of the return, so the last day ends its copy. */
+export const isUnderWay = ({ endDate, timeZone }: Pick<Rental, 'endDate' | 'timeZone'>) => dayIn(new Date(), timeZone) <= endDate
 
 export const cachedRentals = () => queryClient.getQueryCache().getAll().flatMap((query) => rentalIn(query) ?? [])
 

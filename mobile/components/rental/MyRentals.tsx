@@ -3,6 +3,7 @@ import { Button, EmptyState, Inline, PagedList, Tag } from '@/components/ui'
 import { useRentals } from '@/hooks/useRentals'
 import { useTexts } from '@/hooks/useTexts'
 import { rentalTexts } from '@/lang/rental'
+import { CarriedDetails } from './CarriedDetails'
 import { RentalCard } from './RentalCard'
 
 const ROLES = [undefined, 'renter', 'owner'] as const
@@ -24,7 +25,7 @@ export const MyRentals = ({ onBrowse }: MyRentalsProps) => {
   return (
     <PagedList
       pages={pages}
-      header={(shown || pages.items?.length !== 0) && filters}
+      header={(shown || pages.items?.length !== 0) && <>{filters}{(pages.isPaused || !pages.items) && <CarriedDetails />}</>}
       renderItem={(rental) => <RentalCard rental={rental} />}
       empty={(
         <EmptyState icon="vpn-key" title={t('empty')} message={t('emptyHint')}>

@@ -2,6 +2,7 @@ import { ReportAndBlock } from '@/components/badges'
 import { ChatShortcut } from '@/components/conversation/ChatShortcut'
 import { DealReads } from '@/components/DealReads'
 import { HideEnded } from '@/components/HideEnded'
+import { CarriedDetails } from '@/components/rental/CarriedDetails'
 import { RentalDetail } from '@/components/rental/RentalDetail'
 import { RentalSummaryCard } from '@/components/rental/RentalSummaryCard'
 import { Pending, Screen } from '@/components/ui'
@@ -22,6 +23,7 @@ const RentalScreen = ({ route: { params: { id } } }: ScreenProps<'Rental'>) => {
     <Screen title={t('rental')} actions={actions} onRefresh={query.refetch}>
       <DealReads kind="rental" id={id} />
       {summary && <RentalSummaryCard rental={summary} />}
+      {!rental && <CarriedDetails only={id} />}
       {rental ? <RentalDetail key={id} rental={rental} /> : <Pending query={query} />}
       {rental?.outcome && !rental.open && <HideEnded id={id} />}
     </Screen>
