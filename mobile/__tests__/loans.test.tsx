@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 import { files } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
@@ -6,6 +6,8 @@ import { Share } from 'react-native'
 import { amountLimitApi, loanMoveApi } from '@slr/contract'
 import { problemTexts } from '@slr/lang'
 import { addDays, dayIn, maxAmountMinor, raiseAmountLimits } from '@slr/rules'
+import { RevisedSchedule } from '@/components/loans/form/RevisedSchedule'
+import { navigationRef } from '@/navigation/navigate'
 import { realtime } from '@/services/realtime'
 import '@/startup/amountLimits'
 import { queryClient } from '@/stores/queries'
@@ -33,6 +35,13 @@ const makeMove = async (name) => {
   await press(name)
   await waitFor(() => expect(screen.queryAllByText('Go back').length).toBe(0))
 }
+
+const propose = (person, id, changes) => person.call('POST', `/loans/${id}/propose`, changes)
+const accept = async () => {
+  await press('Accept')
+  await waitFor(() => expect(screen.queryAllByLabelText('Accept').length).toBe(0))
+}
+const rowsShown = () => screen.getAllByLabelText(/^Installment \d+,/).map(({ props }) => props.accessibilityLabel)
 
 test('the list puts what is due first, under what is owed in each currency, and its loans open offline', async () => {
   const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
@@ -115,6 +124,31 @@ test('a borrower pays in part with a photo, keeps it through a network fault, an
 
   await makeMove('Retract')
   expect(await screen.findByText('Retracted')).toBeVisible()
+})
+
+test('a payment’s dialog asks before it drops a proof or typed text, and closes at once without either', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  renderApp(`loans/${(await overdueLoan(ana, ben)).id}`)
+  await press('Mark as paid')
+  await type('Note (optional)', 'Cash')
+  await press('Go back')
+  await press('Keep editing')
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Cash')
+  await type('Note (optional)', '')
+  await press('Go back')
+  await waitFor(() => expect(screen.queryAllByLabelText('Amount paid').length).toBe(0))
+
+  await press('Mark as paid')
+  nextPhoto()
+  await press('Photos: Proof')
+  await screen.findByText('Uploaded')
+  act(() => navigationRef.goBack())
+  await press('Keep editing')
+  expect(screen.getByText('Uploaded')).toBeOnTheScreen()
+  await press('Go back')
+  await press('Discard')
+  await waitFor(() => expect(screen.queryAllByText('Uploaded').length).toBe(0))
+  expect(currentRoute().name).toBe('Loan')
 })
 
 test('a lender disputes and then confirms a payment, waives the fee, records cash, forgives the rest and keeps a statement', async () => {
@@ -287,6 +321,7 @@ test('a correction shows the balance before and after, and keeps what was typed 
   expect(await screen.findByText(/^Another correction is waiting/)).toBeOnTheScreen()
   expect(screen.getByLabelText('The right amount')).toHaveDisplayValue('20')
   await press('Go back')
+  await press('Discard')
   expect(await screen.findByText('It never happened.')).toBeVisible()
   await press('Accept')
   expect(await screen.findByLabelText(/^\$300\.00\. See how/)).toBeVisible()
@@ -305,6 +340,72 @@ test('forgiven rows add up to what was forgiven and keep what was paid, and it c
   await screen.findByText('This reopens the loan.')
   await press('Undo')
   expect(await screen.findByLabelText(/^\$220\.00\. See how/)).toBeVisible()
+})
+
+test('an installment that was settled out of turn keeps its number through new terms, in the rows and the history', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  const { id } = await overdueLoan(ana, ben, { startDate: day(-30) })
+  await ben.call('POST', `/loans/${id}/installments/2/waive-fee`, {})
+  await ben.call('POST', `/loans/${id}/installments/2/record`, { amountMinor: 10000 })
+  await propose(ben, id, { installmentCount: 3, interval: 'week', firstDueDate: day(7) })
+  renderApp(`loans/${id}`)
+  await accept()
+  expect(rowsShown().filter((row) => row.includes('Confirmed'))).toEqual([expect.stringMatching(/^Installment 3, \$100\.00/)])
+  expect(await screen.findByText(/waived .*installment 3/)).toBeVisible()
+})
+
+test('a proposal made while a fee is owed shows the schedule that accepting it gives', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  const { id } = await overdueLoan(ana, ben, { amountMinor: 21000 })
+  await propose(ben, id, { installmentCount: 3, interval: 'week', firstDueDate: day(7) })
+  renderApp(`loans/${id}`)
+  await screen.findByLabelText('Accept')
+  const proposed = within(screen.UNSAFE_getByType(RevisedSchedule)).getAllByText(/^\$\d\d\.\d\d$/).map(({ props }) => props.children)
+  expect(proposed).toEqual(['$75.00', '$70.00', '$70.00'])
+  await accept()
+  expect(rowsShown().map((row) => row.split(', ')[1])).toEqual(proposed)
+})
+
+test('new grace days leave the dates of a loan from 31 January as they were', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  const { id } = await overdueLoan(ana, ben, { startDate: '2025-01-31', interval: 'month' })
+  renderApp(`loans/${id}/terms`)
+  await pressText('Keep the dates')
+  await type('Grace days', '7')
+  await press('Send proposal')
+  await screen.findByText('The dates and amounts stay as they are.')
+  const { installments } = await ben.call('POST', `/loans/${id}/accept-terms`, {})
+  expect(installments.map(({ dueDate }) => dueDate)).toEqual(['2025-02-28', '2025-03-31', '2025-04-30'])
+})
+
+test('a payment recorded by mistake before new terms offers no undo, and is corrected', async () => {
+  const [ana, ben] = await Promise.all([signUp('ana'), signInAs('ben')])
+  const { id } = await overdueLoan(ana, ben, { startDate: day(0) })
+  await ben.call('POST', `/loans/${id}/installments/0/record`, { amountMinor: 15000 })
+  await propose(ana, id, { graceDays: 7 })
+  renderApp(`loans/${id}`)
+  await screen.findAllByText(/^Undo/)
+  await accept()
+  expect(screen.queryAllByText(/^Undo/).length).toBe(0)
+  fireEvent.press(await screen.findByLabelText('Something is wrong'))
+  await pressText('It never happened')
+  await screen.findByLabelText('Left to pay, once accepted: from $150.00 to $300.00')
+  await press('Send correction')
+  await screen.findByText('It never happened.')
+  expect(await ana.call('POST', `/loans/${id}/corrections/accept`, {})).toMatchObject({ balanceMinor: 30000, graceDays: 7 })
+})
+
+test('the Inbox gives what is left beside new terms, and leads a borrower to the reason for “Not received”', async () => {
+  const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
+  const [revised, disputed] = [await overdueLoan(ana, ben, { startDate: day(0) }), await overdueLoan(ana, ben, { startDate: day(0) })]
+  await ben.call('POST', `/loans/${revised.id}/installments/0/record`, { amountMinor: 12000 })
+  await propose(ben, revised.id, { graceDays: 7 })
+  await ana.call('POST', `/loans/${disputed.id}/installments/0/paid`, { amountMinor: 4000 })
+  await ben.call('POST', `/loans/${disputed.id}/installments/0/not-received`, { note: 'Nothing came' })
+  renderApp('inbox')
+  expect(await screen.findByRole('button', { name: /Review new terms/ })).toHaveTextContent(/\$180\.00/)
+  await pressText('$40.00')
+  expect(await screen.findByText(/said: Nothing came/)).toBeVisible()
 })
 
 test('tapping a person shows the net, and settling up leaves it as it was', async () => {

@@ -27,15 +27,27 @@ export const useZodForm = <Values extends FieldValues, Output>(schema: z.ZodType
     },
   })
 
-/** While `unsaved`, asks before the screen is left. `lost` says whether that is all its input or only its files. */
-export const useAskBeforeLeaving = (unsaved: boolean, lost: 'discard' | 'dropFiles' = 'discard') => {
+/** For a dialog's `unsaved`. It looks only when asked, so that typing draws nothing more. */
+export const unsavedIn = <Values extends FieldValues, Output>(form: Form<Values, Output>, files?: { held: boolean }) => () =>
+  !!files?.held || Object.entries(form.getValues()).some(([name, value]) => (value || '') !== (form.formState.defaultValues?.[name] || ''))
+
+/** All that was entered, or only the files. */
+type Lost = 'discard' | 'dropFiles'
+
+export const useDiscardQuestion = (lost: Lost = 'discard') => {
   const t = useTexts(commonTexts)
+  const labels = { confirmLabel: t('discard'), cancelLabel: t('keepEditing') }
+  return () => confirm({ title: t(`${lost}Title`), message: t(`${lost}Message`), ...labels, danger: true })
+}
+
+/** While `unsaved`, asks before the screen is left. */
+export const useAskBeforeLeaving = (unsaved: boolean, lost?: Lost) => {
+  const mayDiscard = useDiscardQuestion(lost)
   const navigation = useNavigation()
 
   usePreventRemove(unsaved, async ({ data: { action } }) => {
-    const question = { title: t(`${lost}Title`), message: t(`${lost}Message`), confirmLabel: t('discard'), cancelLabel: t('keepEditing') }
     // Only the screen itself replaces, once it has saved.
-    if (action.type === 'REPLACE' || await confirm({ ...question, danger: true })) {
+    if (action.type === 'REPLACE' || await mayDiscard()) {
       navigation.dispatch(action)
     }
   })

@@ -6,13 +6,19 @@ import { Notice } from '@/components/ui'
 import { useMovePreview } from '@/hooks/ledger/useLedger'
 import { useLedgerWords } from '@/hooks/ledger/useLedgerWords'
 import { useMoveForm } from '@/hooks/ledger/useMoveForm'
-import type { LedgerPartProps } from '@/hooks/ledger/view'
+import type { LedgerPartProps, LedgerView } from '@/hooks/ledger/view'
 import { useTexts } from '@/hooks/useTexts'
+import type { Form } from '@/hooks/useZodForm'
 import { ledgerMoveTexts } from '@/lang/ledger/moves'
 import { BalanceChange } from './BalanceChange'
 import { MoveDialog } from './MoveDialog'
 
 const schema = ledgerMoveSchemas.forgive.required({ amountMinor: true })
+
+const Outcome = ({ view, form }: { view: LedgerView, form: Form<ReturnType<typeof schema.parse>> }) => {
+  const amountMinor = useWatch({ control: form.control, name: 'amountMinor' })
+  return <BalanceChange view={view} preview={useMovePreview(view, 'forgive', schema.safeParse({ amountMinor }).data)} />
+}
 
 /** Forgives a part or all of what is left, once no mark waits. */
 export const ForgiveDialog = ({ view, ask, onClose }: LedgerPartProps & { onClose: () => void }) => {
@@ -21,8 +27,6 @@ export const ForgiveDialog = ({ view, ask, onClose }: LedgerPartProps & { onClos
   const { dealId, currency, standing } = view
   const start = { amountMinor: Math.min(standing.balanceMinor, maxAmountMinor(currency)) }
   const move = useMoveForm({ dealId, schema, start, send: (body) => view.send('forgive', body), onDone: onClose })
-  const amountMinor = useWatch({ control: move.form.control, name: 'amountMinor' })
-  const preview = useMovePreview(view, 'forgive', schema.safeParse({ amountMinor }).data)
   const payment = standing.payments.find(({ status }) => status === 'marked')
   return (
     <MoveDialog
@@ -43,7 +47,7 @@ export const ForgiveDialog = ({ view, ask, onClose }: LedgerPartProps & { onClos
         />
       )}
       <AmountField form={move.form} name="amountMinor" label={t('amountForgiven')} currency={currency} />
-      <BalanceChange view={view} preview={preview} />
+      <Outcome view={view} form={move.form} />
     </MoveDialog>
   )
 }

@@ -5,6 +5,7 @@ import { TextField } from '@/components/form'
 import { Dialog, Text } from '@/components/ui'
 import type { useMoveForm } from '@/hooks/ledger/useMoveForm'
 import { useTexts } from '@/hooks/useTexts'
+import { unsavedIn } from '@/hooks/useZodForm'
 import { ledgerMoveTexts } from '@/lang/ledger/moves'
 
 interface MoveDialogProps<Values extends FieldValues, Body extends object> {
@@ -28,7 +29,7 @@ export const MoveDialog = <Values extends FieldValues, Body extends object>(prop
   const disabled = props.disabled || move.files.pending || (files === 'required' && move.files.ids.length === 0)
   const action = { label, onPress: move.submit, busy: move.busy, disabled, danger, needsServer: 'asOffered' } as const
   return (
-    <Dialog title={title} closeLabel={t('back')} onClose={onClose} action={action}>
+    <Dialog title={title} closeLabel={t('back')} onClose={onClose} action={action} unsaved={unsavedIn(move.form, move.files)}>
       {!!hint && <Text>{hint}</Text>}
       {children}
       {files && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Dialog as PaperDialog } from 'react-native-paper'
 import type { NeedsServer } from '@/hooks/useBarred'
+import { useGuardedClose } from '@/hooks/useGuardedClose'
 import { useInFront } from '@/hooks/useInFront'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
@@ -19,16 +20,19 @@ interface DialogProps {
   /** The main button. A dialog with one may hold typed text, so a tap outside does not close it. */
   action?: { label: string, onPress: () => unknown, busy?: boolean, disabled?: boolean, needsServer?: NeedsServer, danger?: boolean }
   closeLabel?: string
+  /** Whether closing now would lose input, in which case it asks first. */
+  unsaved?: () => boolean
   /** False where the content scrolls by itself. */
   scroll?: boolean
 }
 
 /** A question or a short form over the screen. It steps aside while another screen, such as the upgrade, covers its own. */
-export const Dialog = ({ visible = true, title, onClose, children, action, closeLabel, scroll = true }: DialogProps) => {
+export const Dialog = ({ visible = true, title, children, action, closeLabel, unsaved, scroll = true, ...props }: DialogProps) => {
   const t = useTexts(commonTexts)
   const styles = useStyles()
   const { colors } = useTheme()
   const inFront = useInFront()
+  const onClose = useGuardedClose(props.onClose, action?.busy ? undefined : unsaved)
   if (!visible || !inFront) {
     return null
   }

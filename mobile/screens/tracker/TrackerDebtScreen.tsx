@@ -8,7 +8,7 @@ import { Button, Card, Dialog, EmptyState, Fact, HeaderButton, IconButton, Pill,
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
 import { useDeviceToday, useTrackerAction } from '@/hooks/useTracker'
-import { useZodForm } from '@/hooks/useZodForm'
+import { unsavedIn, useZodForm } from '@/hooks/useZodForm'
 import { commonTexts } from '@/lang/common'
 import { trackerTexts } from '@/lang/tracker'
 import type { ScreenProps } from '@/navigation/types'
@@ -25,8 +25,9 @@ const PaymentDialog = ({ item, onClose }: DebtProps & { onClose: () => void }) =
   const today = useDeviceToday()
   const form = useZodForm(debtPaymentInputSchema, { amountMinor: nextAmountOf(item), paidOn: today })
   const save = useTrackerAction((payment: DebtPaymentInput) => recordPayment(item.id, payment), { form, onDone: onClose })
+  const action = { label: common('save'), busy: save.busy, onPress: form.handleSubmit(save.run) }
   return (
-    <Dialog title={t('record')} onClose={onClose} action={{ label: common('save'), busy: save.busy, onPress: form.handleSubmit(save.run) }}>
+    <Dialog title={t('record')} onClose={onClose} action={action} unsaved={unsavedIn(form)}>
       <AmountField form={form} name="amountMinor" label={t('amountPaid')} currency={item.currency} selectTextOnFocus />
       <DateField form={form} name="paidOn" label={t('paidOn')} max={today} />
     </Dialog>

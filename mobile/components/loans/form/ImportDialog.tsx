@@ -66,7 +66,7 @@ export const ImportDialog = ({ loan, listed, onImport, onClose }: ImportDialogPr
   const payments = isRead && reading && 'payments' in reading ? reading.payments : undefined
   const action = { label: t('usePayments'), disabled: !payments, onPress: () => payments && onImport(payments) }
   return (
-    <Dialog title={t('importPayments')} onClose={onClose} action={action}>
+    <Dialog title={t('importPayments')} onClose={onClose} action={action} unsaved={() => text.trim() !== ''}>
       <Input
         label={t('rows')}
         helper={t('rowsHint')}

@@ -9,7 +9,7 @@ import type { OfferForm } from '@/hooks/loans/useOfferForm'
 import type { SheetLoan } from '@/hooks/loans/useSheetImport'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
-import { useZodForm } from '@/hooks/useZodForm'
+import { unsavedIn, useZodForm } from '@/hooks/useZodForm'
 import { commonTexts } from '@/lang/common'
 import { ledgerMoveTexts } from '@/lang/ledger/moves'
 import { loanFormTexts } from '@/lang/loans/form'
@@ -26,8 +26,9 @@ const AddDialog = ({ loan, onAdd, onClose }: { loan: SheetLoan, onAdd: (payment:
   const t = useTexts(loanFormTexts)
   const moves = useTexts(ledgerMoveTexts)
   const form = useZodForm(paymentSchema, {})
+  const action = { label: t('add'), onPress: form.handleSubmit(onAdd) }
   return (
-    <Dialog title={t('addPayment')} onClose={onClose} action={{ label: t('add'), onPress: form.handleSubmit(onAdd) }}>
+    <Dialog title={t('addPayment')} onClose={onClose} action={action} unsaved={unsavedIn(form)}>
       <AmountField form={form} name="amountMinor" label={moves('amountPaid')} currency={loan.currency} autoFocus />
       <DateField form={form} name="paidOn" label={moves('paidOn')} min={loan.startDate} max={loan.today} />
     </Dialog>

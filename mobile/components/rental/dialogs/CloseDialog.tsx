@@ -7,7 +7,7 @@ import { Dialog, Fact, Notice, Text } from '@/components/ui'
 import { useRentalMove } from '@/hooks/useRentals'
 import { useRentalWords } from '@/hooks/useRentalWords'
 import { useUploads } from '@/hooks/useUploads'
-import { useZodForm } from '@/hooks/useZodForm'
+import { unsavedIn, useZodForm } from '@/hooks/useZodForm'
 import { ConditionColumns } from '../Condition'
 import type { RentalDialogProps } from '../parts'
 
@@ -34,7 +34,7 @@ export const CloseDialog = ({ rental, label, onClose }: RentalDialogProps) => {
   const asksAnswer = keptMinor > 0 && !other?.deleted
   const action = { label: asksAnswer ? t('send') : label, onPress, busy, needsServer: 'asOffered', disabled: uploads.pending } as const
   return (
-    <Dialog title={label} onClose={onClose} action={action}>
+    <Dialog title={label} onClose={onClose} action={action} unsaved={unsavedIn(form, uploads)}>
       {heldMinor > 0 && (
         <>
           <ConditionColumns rental={rental} />

@@ -10,7 +10,7 @@ import { useRequiredDocuments } from '@/hooks/useRentalRequest'
 import { useRentalMove } from '@/hooks/useRentals'
 import { useRentalWords } from '@/hooks/useRentalWords'
 import { useUploads } from '@/hooks/useUploads'
-import { useZodForm } from '@/hooks/useZodForm'
+import { unsavedIn, useZodForm } from '@/hooks/useZodForm'
 import type { RentalDialogProps } from '../parts'
 
 const paymentSchema = rentalMoveSchemas.payment_proof.pick({ amountMinor: true, paidOn: true }).required()
@@ -24,8 +24,9 @@ export const PayDialog = ({ rental, label, onClose }: RentalDialogProps) => {
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit((paid) => run({ action: 'payment_proof', ...paid, proofIds: uploads.ids, payToId: payTo?.id }))
   const helper = rental.deposit?.owedMinor ? t('withDeposit') : undefined
+  const action = { label: t('send'), onPress, busy, needsServer: 'asOffered', disabled: uploads.pending } as const
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, needsServer: 'asOffered', disabled: uploads.pending }}>
+    <Dialog title={label} onClose={onClose} action={action} unsaved={unsavedIn(form, uploads)}>
       {!!payTo?.lines.length && <PayLines details={payTo} name={person} />}
       <AmountField form={form} name="amountMinor" label={t('amountPaid')} helper={helper} currency={rental.currency} />
       <DateField form={form} name="paidOn" label={t('dayPaid')} max={rental.today} />
@@ -41,8 +42,9 @@ export const ReceiptDialog = ({ rental, label, onClose }: RentalDialogProps) => 
   const { run, busy } = useRentalMove(rental, { onDone: onClose })
   const onPress = () => run({ action: 'add_receipt', receiptIds: uploads.ids })
   const disabled = uploads.pending || uploads.ids.length === 0
+  const action = { label: t('send'), onPress, busy, needsServer: 'asOffered', disabled } as const
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: t('send'), onPress, busy, needsServer: 'asOffered', disabled }}>
+    <Dialog title={label} onClose={onClose} action={action} unsaved={() => uploads.held}>
       <AttachmentPicker uploads={uploads} label={t('receipt')} />
     </Dialog>
   )
@@ -53,8 +55,9 @@ const AcceptForm = ({ rental, label, onClose, listing }: RentalDialogProps & { l
   const { uploads, requiredDocs, docIds, blocked } = useRequiredDocuments(listing)
   const { run, busy } = useRentalMove(rental, { onDone: onClose })
   const onPress = () => run({ action: 'accept_offer', docIds })
+  const action = { label, onPress, busy, needsServer: true, disabled: blocked }
   return (
-    <Dialog title={label} onClose={onClose} action={{ label, onPress, busy, needsServer: true, disabled: blocked }}>
+    <Dialog title={label} onClose={onClose} action={action} unsaved={() => requiredDocs.some((kind) => uploads[kind].held)}>
       <Text color="muted">{t('acceptHint')}</Text>
       <RequestDocuments listing={listing} asked={requiredDocs} uploads={uploads} />
     </Dialog>

@@ -6,7 +6,7 @@ import { useRentalMove } from '@/hooks/useRentals'
 import { useRentalWords } from '@/hooks/useRentalWords'
 import { useTexts } from '@/hooks/useTexts'
 import { useUploads } from '@/hooks/useUploads'
-import { useZodForm } from '@/hooks/useZodForm'
+import { unsavedIn, useZodForm } from '@/hooks/useZodForm'
 import { questionTexts } from '@/lang/rentalSteps'
 import type { RentalDialogProps } from '../parts'
 
@@ -44,6 +44,7 @@ export const NoteDialog = ({ rental, label, onClose, action }: RentalDialogProps
       title={question(`${action}Title`)}
       closeLabel={t('keep')}
       onClose={onClose}
+      unsaved={unsavedIn(form, uploads)}
       action={{ label, onPress, busy, needsServer: 'asOffered', danger, disabled: uploads.pending }}
     >
       <Text color="muted">{question(`${action}Hint`)}</Text>

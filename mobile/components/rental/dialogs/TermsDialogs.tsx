@@ -9,7 +9,7 @@ import { Dialog, Text } from '@/components/ui'
 import { useRentalMove } from '@/hooks/useRentals'
 import { useRentalWords } from '@/hooks/useRentalWords'
 import { useTexts } from '@/hooks/useTexts'
-import { useZodForm, type Form } from '@/hooks/useZodForm'
+import { unsavedIn, useZodForm, type Form } from '@/hooks/useZodForm'
 import { commonTexts } from '@/lang/common'
 import type { RentalDialogProps, RentalProps } from '../parts'
 import { Quote } from '../Quote'
@@ -36,8 +36,9 @@ export const PriceDialog = ({ rental, label, onClose }: RentalDialogProps) => {
   }, [form, priceMinor, depositMinor])
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit((price) => run({ action: 'reprice', ...price }))
+  const action = { label: common('save'), onPress, busy, needsServer: true }
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: common('save'), onPress, busy, needsServer: true }}>
+    <Dialog title={label} onClose={onClose} action={action} unsaved={unsavedIn(form)}>
       <Text color="muted">{t('repriceHint')}</Text>
       <AmountField form={form} name="priceMinor" label={t('pricePer', { period })} currency={rental.currency} />
       <AmountField form={form} name="depositMinor" label={term('deposit')} currency={rental.currency} allowZero />
@@ -53,8 +54,9 @@ export const EndDialog = ({ rental, label, onClose }: RentalDialogProps) => {
   const form = useZodForm(endSchema, { endDate: rental.endDate, note: '' })
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit(({ endDate, note }) => run({ action: 'propose', endDate, note: note || undefined }))
+  const action = { label: t('propose'), onPress, busy, needsServer: true }
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: t('propose'), onPress, busy, needsServer: true }}>
+    <Dialog title={label} onClose={onClose} action={action} unsaved={unsavedIn(form)}>
       <Text color="muted">{t('proposeHint', { person })}</Text>
       <DateField form={form} name="endDate" label={term('returnDay')} min={rental.startDate} />
       <TextField form={form} name="note" label={t('note')} multiline />
@@ -71,8 +73,9 @@ export const NewRentDialog = ({ rental, label, onClose }: RentalDialogProps) => 
   const form = useZodForm(rentSchema, { priceMinor: rentOn(rental, rental.endDate), from: days[0], note: '' })
   const { run, busy } = useRentalMove(rental, { form, onDone: onClose })
   const onPress = form.handleSubmit(({ note, ...rent }) => run({ action: 'propose', ...rent, note: note || undefined }))
+  const action = { label: t('propose'), onPress, busy, needsServer: true }
   return (
-    <Dialog title={label} onClose={onClose} action={{ label: t('propose'), onPress, busy, needsServer: true }}>
+    <Dialog title={label} onClose={onClose} action={action} unsaved={unsavedIn(form)}>
       <Text color="muted">{t('proposeHint', { person })}</Text>
       <AmountField form={form} name="priceMinor" label={t('pricePer', { period })} currency={rental.currency} />
       <SelectField form={form} name="from" label={t('fromRentDay')} options={days.map((value) => ({ value, label: format.day(value) }))} />
