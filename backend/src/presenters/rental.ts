@@ -27,6 +27,7 @@ import { countRivals } from '@/services/rental/listingRentals'
 import { readProtectedDetails } from '@/services/rental/readProtectedDetails'
 import { isStillOut } from '@/services/reservation/reservations'
 import { recallUsers } from '@/services/user/directory'
+import { trackRecordOf } from '@/services/user/trackRecord'
 import { clock } from '@/utils/clock'
 import { linkUrl } from './link'
 import { partyProfileIn } from './user'
@@ -95,10 +96,11 @@ const filesOf = (facts: Facts, viewerId: string) => {
 /** A rental as one of its parties sees it. */
 export const presentRental = async (facts: Facts, viewerId: string): Promise<Rental> => {
   const { rental, standing, state, today } = facts
-  const [users, protectedDetails, stillOut] = await Promise.all([
+  const [users, protectedDetails, stillOut, trackRecord] = await Promise.all([
     recallUsers(rental.parties),
     readProtectedDetails(rental),
     isUnderReview(facts, viewerId) ? isStillOut(rental.listingId, today) : undefined,
+    state === 'requested' && rental.creatorId !== viewerId ? trackRecordOf(rental.creatorId) : undefined,
   ])
   const turns = rentalMoves.turns(facts)
   const summary = await summarise(facts, viewerId, users, turns)
@@ -127,6 +129,7 @@ export const presentRental = async (facts: Facts, viewerId: string): Promise<Ren
     handoverDisputed: !!rental.handoverDisputed,
     datesTaken: !!rental.datesTaken,
     stillOut,
+    trackRecord,
     proposal: proposal && { ...proposal, ...previewProposal(rental, proposal, today) },
     conditions: rental.conditions,
     settlement: rental.settlement,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import type { Profile } from '@slr/contract'
+import type { Profile, TrackRecord as Counts } from '@slr/contract'
 import { Icon, Text } from '@/components/ui'
 import { useTrackRecord } from '@/hooks/useSafety'
 import { useTexts } from '@/hooks/useTexts'
@@ -11,12 +11,8 @@ interface TrackRecordProps {
 }
 
 /** How many rentals a person has completed, and with how many others, since a count alone is easy to run up with one friend. */
-export const TrackRecord = ({ person }: TrackRecordProps) => {
+export const TrackRecordLine = ({ record }: { record: Counts }) => {
   const t = useTexts(trackRecordTexts)
-  const record = useTrackRecord(person)
-  if (!record) {
-    return null
-  }
   const { asOwner, asRenter, people, verifiedPeople } = record
   const roles = [asOwner > 0 && t('asOwner', { count: asOwner }), asRenter > 0 && t('asRenter', { count: asRenter })].filter(Boolean)
   return (
@@ -29,6 +25,11 @@ export const TrackRecord = ({ person }: TrackRecordProps) => {
       </Text>
     </View>
   )
+}
+
+export const TrackRecord = ({ person }: TrackRecordProps) => {
+  const record = useTrackRecord(person)
+  return record && <TrackRecordLine record={record} />
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
-import type { RentalSummary } from '@slr/contract'
+import type { Rental, RentalSummary } from '@slr/contract'
 import { writeDates } from '@slr/rules'
-import { Badges, TrackRecord } from '@/components/badges'
+import { Badges, TrackRecordLine } from '@/components/badges'
 import { Card, Divider, Initials, Inline, Text, Touchable } from '@/components/ui'
 import { useRentalWords } from '@/hooks/useRentalWords'
 import { space } from '@/theme'
@@ -11,7 +11,7 @@ import { RentalPill } from './RentalPill'
 import { RentalPrice } from './RentalPrice'
 
 interface RentalSummaryCardProps {
-  rental: RentalSummary
+  rental: RentalSummary & Pick<Rental, 'trackRecord'>
 }
 
 /** What is rented, when, for how much and with whom. */
@@ -44,7 +44,7 @@ export const RentalSummaryCard = ({ rental }: RentalSummaryCardProps) => {
             </Touchable>
             <Badges owner={other} />
           </Inline>
-          {rental.step === 'requested' && !rental.outcome && <TrackRecord person={other} />}
+          {rental.trackRecord && <TrackRecordLine record={rental.trackRecord} />}
         </>
       )}
     </Card>

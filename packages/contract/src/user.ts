@@ -52,7 +52,7 @@ export const userChangesSchema = z.object({
 export type UserChanges = z.output<typeof userChangesSchema>
 
 /** Completed rentals. Loans are nobody else's business. */
-const trackRecordSchema = z.object({
+export const trackRecordSchema = z.object({
   asOwner: z.int(),
   asRenter: z.int(),
   /** How many different people they were with. */

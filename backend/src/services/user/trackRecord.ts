@@ -30,10 +30,12 @@ const known = new LRUCache<string, TrackRecord>({ max: 5000, ttl: MINUTE, fetchM
 onInsert(Event, ({ parties }) => parties.forEach((userId) => known.delete(userId)))
 onGap(() => known.clear())
 
+export const trackRecordOf = (userId: string) => known.forceFetch(userId)
+
 export const readTrackRecord = async (userId: string) => {
   const user = await recallUser(userId)
   if (!user || user.deletedAt) {
     throw new Refusal('not_found')
   }
-  return known.forceFetch(userId)
+  return trackRecordOf(userId)
 }

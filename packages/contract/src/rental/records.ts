@@ -5,7 +5,7 @@ import { attachmentSchema } from '../document'
 import { installmentSchema, ledgerActions, ledgerStandingSchema } from '../ledger'
 import { billingSchema, listingTypeSchema, periodSchema } from '../listing'
 import { restraintFields } from '../safety'
-import { profileSchema } from '../user'
+import { profileSchema, trackRecordSchema } from '../user'
 import { depositOutcomeSchema, rentalMoveSchemas, rentalRoleSchema, type RentalMoveName } from './inputs'
 
 /** The steps in order. A rental's `step` is the last one that it has completed. */
@@ -124,6 +124,7 @@ export const rentalSchema = rentalSummarySchema.extend({
   handoverDisputed: z.boolean(),
   datesTaken: z.boolean().describe('It was declined because its dates went to someone else or were blocked'),
   stillOut: z.boolean().optional().describe('For the owner of a request: another renter is late with the return'),
+  trackRecord: trackRecordSchema.optional().describe('The other party’s, for whoever has to answer the request or offer'),
   proposal: proposalSchema.extend({ totalMinor: z.int(), balanceMinor: z.int(), overpaidMinor: z.int() }).optional(),
   conditions: z.array(conditionSchema),
   settlement: settlementSchema.optional(),
