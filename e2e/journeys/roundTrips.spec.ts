@@ -25,7 +25,9 @@ test('a listing, one’s own listing and a rental paint from their lists before 
 
   await page.getByRole('radio', { name: 'My rentals' }).click()
   await page.getByRole('button', { name: /Electric cargo bike/ }).click()
-  await expect(page.getByRole('button', { name: 'Review and sign' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Rental', exact: true })).toBeVisible()
+  await expect(page.getByRole('button', { name: /Electric cargo bike.*\$60\.00.*Approved/ })).toBeVisible()
+  await expect(page.getByRole('button', { name: /olga.* Owner$/ })).toBeVisible()
   await goBack(page)
 
   await page.getByRole('radio', { name: 'My listings' }).click()

@@ -29,16 +29,16 @@ export const useClaim = (token: string, arrive: (kind: DealKind, refId: string, 
   return claim
 }
 
+export const useInvites = (id: string) => useRead({ key: listingKeys.invites(id), read: () => inviteService.list(id) })
+
 /** What an owner does with a listing's link and its one-person invites. */
-export const useListingLinks = ({ id, visibility }: Listing) => {
+export const useListingLinks = ({ id, visibility }: Listing, invites: ReturnType<typeof useInvites>) => {
   const t = useTexts(linkTexts)
-  const invites = useRead({ key: listingKeys.invites(id), read: () => inviteService.list(id) })
   const onDone = () => invites.refetch()
   const replace = useAction(async () => showListing(await listingService.replaceLink(id)), { success: t('replaced') })
   const withdraw = useAction(inviteService.withdraw, { success: t('withdrawn'), onDone })
 
   return {
-    invites,
     invite: useAction(() => inviteService.create(id), { onDone }),
     replace: async () =>
       await confirm({ title: t('replaceTitle'), message: t(`replace_${visibility}`), confirmLabel: t('replace'), danger: true })

@@ -4,7 +4,7 @@ import { INVITE_DAYS } from '@slr/rules'
 import { ShareLinkPanel } from '@/components/listing/ShareLinkPanel'
 import { WithheldNotice } from '@/components/listing/StatusPills'
 import { Button, Dialog, EmptyState, IconButton, Initials, Notice, Pending, Row, Screen, Section, Text } from '@/components/ui'
-import { useListingLinks } from '@/hooks/listing/useLinks'
+import { useInvites, useListingLinks } from '@/hooks/listing/useLinks'
 import { useListing } from '@/hooks/listing/useListing'
 import { useFormat } from '@/hooks/useFormat'
 import { useTexts } from '@/hooks/useTexts'
@@ -14,11 +14,11 @@ import { linkTexts } from '@/lang/links'
 import { ownListingTexts } from '@/lang/ownListings'
 import type { ScreenProps } from '@/navigation/types'
 
-const Links = ({ listing, url }: { listing: Listing, url: string }) => {
+const Links = ({ listing, url, invites }: { listing: Listing, url: string, invites: ReturnType<typeof useInvites> }) => {
   const t = useTexts(linkTexts)
   const own = useTexts(ownListingTexts)
   const { person, dayOf } = useFormat()
-  const { invites, invite, replace, withdraw } = useListingLinks(listing)
+  const { invite, replace, withdraw } = useListingLinks(listing, invites)
   const [shown, setShown] = useState<Invite>()
 
   return (
@@ -71,6 +71,7 @@ const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingL
   const title = useTexts(ownListingTexts)('linkAndInvites')
   const user = useUser()
   const query = useListing(id)
+  const invites = useInvites(id)
   const { data: listing } = query
 
   if (listing && listing.ownerId !== user.id) {
@@ -81,7 +82,9 @@ const ListingLinksScreen = ({ route: { params: { id } } }: ScreenProps<'ListingL
   if (listing?.withheld) {
     return <Screen title={title}><WithheldNotice withheld={listing.withheld} /></Screen>
   }
-  return listing?.url ? <Links listing={listing} url={listing.url} /> : <Screen title={title}><Pending query={query} /></Screen>
+  return listing?.url
+    ? <Links listing={listing} url={listing.url} invites={invites} />
+    : <Screen title={title}><Pending query={query} /></Screen>
 }
 
 export default ListingLinksScreen
