@@ -140,6 +140,8 @@ test('a year’s tenancy, with a mid-month start, a late month, an extension and
     await shows(owner, '$8,156.45 → $8,470.24')
     await shot(owner, 'tenancy-proposal')
     await press(owner, 'Accept')
+    // A form that opens before the new terms have arrived is refused as out of date.
+    await shows(owner, /\$7,463\.79 left in all/)
     await press(owner, 'Record a payment')
     await press(owner, 'All of the $7,463.79')
     await answer(owner, 'Record a payment')
