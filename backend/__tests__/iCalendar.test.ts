@@ -31,6 +31,20 @@ test('one repeat can be moved or cancelled', () => {
   expect(read(moved, series, cancelled)).toEqual(['06-07', '15-16'])
 })
 
+const fromNowOn = (day) => `RECURRENCE-ID;RANGE=THISANDFUTURE;VALUE=DATE:${day}`
+
+test.each([
+  ['moves this and all later ones', [fromNowOn(20270320), 'DTSTART:20270322', 'DTEND:20270324'], ['06-07', '22-24', '29-31']],
+  ['cancels this and all later ones', [fromNowOn(20270320), 'DTSTART:20270320', 'STATUS:CANCELLED'], ['06-07']],
+  ['brings later ones within reach', [fromNowOn(20270327), 'DTSTART:20270322'], ['06-07', '20-21', '22-23', '29-30']],
+  ['names its day by midnight', ['RECURRENCE-ID;TZID=GMT Standard Time:20270320T000000', 'DTSTART:20270322'], ['06-07', '22-23', '27-28']],
+  ['names no repeat of the series', ['RECURRENCE-ID:20270328', 'DTSTART:20270329'], ['06-07', '20-21', '27-28', '29-30']],
+  ['was deleted afterwards', ['RECURRENCE-ID;VALUE=DATE:20270313', 'DTSTART:20270315'], ['06-07', '20-21', '27-28']],
+])('reads a changed repeat that %s', (_, change, expected) => {
+  const series = ['UID:1', 'DTSTART;VALUE=DATE:20270306', 'RRULE:FREQ=WEEKLY', 'EXDATE;VALUE=DATE:20270313']
+  expect(read(series, ['UID:1', ...change])).toEqual(expected)
+})
+
 test.each([
   ['nothing', ''],
   ['a web page', '<!doctype html><title>Sign in</title>'],

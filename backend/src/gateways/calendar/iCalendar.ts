@@ -1,7 +1,7 @@
 import { runInNewContext } from 'node:vm'
 import ICAL from 'ical.js'
 import type { FeedFailure } from '@slr/contract'
-import { dayIn, firstFreeDay, joinRanges, type DateRange } from '@slr/rules'
+import { addDays, dayIn, daysBetween, firstFreeDay, joinRanges, type DateRange } from '@slr/rules'
 
 // Booking sites write a bare date without VALUE=DATE.
 ICAL.design.strict = false
@@ -42,16 +42,32 @@ const rangeOf = (start: ICAL.Time, end: ICAL.Time, timeZone: string): DateRange 
 
 const isCancelled = ({ component }: ICAL.Event) => String(component.getFirstPropertyValue('status')).toUpperCase() === 'CANCELLED'
 
+/** The changed repeats of a series, without those that were deleted afterwards. */
+const changesOf = ({ component, exceptions }: ICAL.Event) => {
+  const deleted = new Set(component.getAllProperties('exdate').flatMap((property) => property.getValues()).map(String))
+  return Object.values(exceptions).filter(({ recurrenceId }) => !deleted.has(String(recurrenceId)))
+}
+
+const daysBroughtForward = (change: ICAL.Event) =>
+  (change.modifiesFuture() ? daysBetween(dayWritten(change.startDate), dayWritten(change.recurrenceId)) : 0)
+
 function* occurrencesOf(event: ICAL.Event, { horizon, timeZone }: Span) {
+  const heldBy = (item: ICAL.Event, { startDate, endDate }: Pick<ICAL.Event, 'startDate' | 'endDate'> = item) =>
+    (isCancelled(item) ? [] : [rangeOf(startDate, endDate, timeZone)])
   if (!event.isRecurring()) {
-    yield* isCancelled(event) ? [] : [rangeOf(event.startDate, event.endDate, timeZone)]
+    yield* heldBy(event)
     return
   }
+  const unmet = new Set(changesOf(event))
+  const until = addDays(horizon, Math.max(0, ...[...unmet].map(daysBroughtForward)))
   const starts = event.iterator()
-  for (let start = starts.next(); start && dayWritten(start) < horizon; start = starts.next()) {
-    const { item, startDate, endDate } = event.getOccurrenceDetails(start)
-    yield* isCancelled(item) ? [] : [rangeOf(startDate, endDate, timeZone)]
+  for (let start = starts.next(); start && dayWritten(start) < until; start = starts.next()) {
+    const repeat = event.getOccurrenceDetails(start)
+    unmet.delete(repeat.item)
+    yield* heldBy(repeat.item, repeat)
   }
+  // A change holds its own dates even where the repeat that it names is not found.
+  yield* [...unmet].flatMap((change) => heldBy(change))
 }
 
 /**
@@ -90,6 +106,10 @@ const eventsOf = (calendar: ICAL.Component) => {
   const series = new Map(events.filter((event) => event.isRecurring() && !event.isRecurrenceException()).map((event) => [event.uid, event]))
   return events.filter((event) => {
     const changed = event.isRecurrenceException() ? series.get(event.uid) : undefined
+    // Outlook names a repeat of an all-day series by its midnight.
+    if (changed?.startDate.isDate && isMidnight(event.recurrenceId)) {
+      event.recurrenceId.isDate = true
+    }
     changed?.relateException(event)
     return !changed
   })
