@@ -64,6 +64,7 @@ test('a request carries the conversation on, also for a message that was still o
 
 test.each([
   ['a block', ({ owner, asker }) => owner.put(`/blocks/${asker.id}`)],
+  ['the asker’s block', ({ owner, asker }) => asker.put(`/blocks/${owner.id}`)],
   ['deleting the listing', ({ owner, listing }) => owner.delete(`/listings/${listing.id}`)],
   ['deleting the account', ({ owner }) => owner.delete('/users/me')],
 ])('%s ends a question, which stays readable', async (_, end) => {
@@ -73,4 +74,28 @@ test.each([
   await end(people)
   await say(asker, threadId, 'Hello again').expect(409)
   expect((await asker.get(`/threads/${threadId}/messages`)).body).toMatchObject({ open: false, items: [{ text: 'Hello' }] })
+})
+
+test('after a block the owner cannot write either, and no new question opens', async () => {
+  const { owner, asker, listing, threadId } = await setUp()
+  await say(asker, threadId, 'Hello').expect(201)
+  await asker.put(`/blocks/${owner.id}`)
+  await say(owner, threadId, 'Yes?').expect(409)
+  await asker.post(`/listings/${listing.id}/questions`).expect(404)
+})
+
+test('a question is no way in to a listing that has become private, nor to its new title', async () => {
+  const { owner, asker, listing, threadId } = await setUp()
+  await say(asker, threadId, 'Hello').expect(201)
+  await asker.put(`/listings/${listing.id}/saved`).expect(204)
+  await owner.patch(`/listings/${listing.id}`, { visibility: 'private', title: 'Hidden hut' }).expect(200)
+  await say(owner, threadId, 'It is gone').expect(201)
+
+  for (const path of ['', '/calendar']) {
+    await asker.get(`/listings/${listing.id}${path}`).expect(404)
+  }
+  await asker.post('/rentals', { listingId: listing.id, startDate: inDays(5), endDate: inDays(7) }).expect(404)
+  for (const path of ['/questions', '/threads/unread', `/threads/${threadId}/messages`, '/notifications', '/listings/saved']) {
+    expect((await asker.get(path).expect(200)).text).not.toContain('Hidden hut')
+  }
 })

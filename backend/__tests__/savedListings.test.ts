@@ -43,3 +43,17 @@ test('an invite to a paused listing says so and stays unused, and once opened is
   await guest.post(`/invites/${token}/claim`).expect(200)
   expect(await savedBy(guest)).toMatchObject([{ listing: { id } }])
 })
+
+test('a withdrawn invite closes the listing that it saved', async () => {
+  const [owner, guest] = await Promise.all([server.person(), server.person()])
+  const { id, title } = await postListing(owner, { visibility: 'private' })
+  const { token } = (await owner.post(`/listings/${id}/invites`).expect(201)).body
+  await guest.post(`/invites/${token}/claim`).expect(200)
+  await guest.put(`/listings/${id}/saved`).expect(204)
+  await guest.get(`/listings/${id}/calendar-sync`).expect(403)
+
+  await owner.delete(`/invites/${token}`).expect(204)
+  await guest.get(`/listings/${id}`).expect(404)
+  await guest.get(`/listings/${id}/calendar-sync`).expect(404)
+  expect(await savedBy(guest)).toEqual([{ id, title }])
+})

@@ -12,12 +12,14 @@ import { database } from '@/setup/backup/collections'
 import { sealSecrets } from '@/setup/migrations/sealSecrets'
 import { replaceKey } from '@/setup/replaceKey'
 import { loadSecretKey } from '@/setup/secretKey'
+import { calendarOf, useOtherSite } from './support/calendars'
 import { pdf, upload } from './support/documents'
 import { postListing } from './support/listings'
 import { loanTerms } from './support/loans'
 import { useServer } from './support/server'
 
 const server = useServer()
+const publish = useOtherSite()
 const folder = mkdtempSync(path.join(tmpdir(), 'slr-secrets-'))
 afterAll(() => rmSync(folder, { recursive: true }))
 
@@ -52,6 +54,15 @@ it('keeps door codes, tokens and upgrade codes out of the database and its backu
   expect(stored).toContain(listing.title)
   expect([DOOR, listing.linkToken, loan.invite.token, code, code.replaceAll('-', '')].filter((secret) => stored.includes(secret))).toEqual([])
   expect(await reread()).toMatchObject({ protectedDetails: DOOR, linkToken: listing.linkToken })
+})
+
+it('keeps calendar addresses, ours and other sites’, out of the database and its backup', async () => {
+  const { ana, listing } = await makeSecrets()
+  await ana.post(`/listings/${listing.id}/calendar-feeds`, { url: publish('their-secret', calendarOf()) }).expect(201)
+  const ours = new URL((await ana.post(`/listings/${listing.id}/calendar-address`).expect(200)).body.url).pathname
+  const stored = JSON.stringify(await backedUp())
+  expect(['calendarFeeds', 'their-secret', ours.split('/').at(-2)].filter((text) => stored.includes(text))).toEqual(['calendarFeeds'])
+  await server.visitor.get(ours).expect(200)
 })
 
 it('seals what an earlier release left plain, once however often it runs', async () => {
