@@ -15,10 +15,11 @@ const server = useServer()
 
 const COUNT = 3000
 const towns = ['Schwanthalerhöhe', 'Berg am Laim', 'Forstenried-Fürstenried', 'Laim', '東京都渋谷区']
+const rareTitles = { 1: 'Cargo-trike', 2: 'Cargotrike', 3: 'Trike for cargo', 4: 'Trike' }
 const rows = Array.from({ length: COUNT }, (_, index) => ({
   _id: newId(),
   type: ['place', 'vehicle', 'item'][index % 3],
-  title: index % 7 === 0 ? 'Sunny loft' : 'Cargo bike',
+  title: rareTitles[index % 100] ?? (index % 7 === 0 ? 'Sunny loft' : 'Cargo bike'),
   locationText: index === 5 ? 'Zzyzx' : towns[index % 5],
   features: [['Wi-Fi', 'Free parking'], ['Free Wi-Fi', 'Paid parking'], [], ['Balcony']][index % 4],
   priceMinor: 100 * (1 + (index * 37) % 90),
@@ -62,6 +63,7 @@ const filters = [
     [{ location: 'schwanthalerhohe' }, ({ locationText }) => locationText === towns[0]],
     [{ location: 'berg am' }, ({ locationText }) => locationText === towns[1]],
     [{ location: 'FÜRSTENRIED' }, ({ locationText }) => locationText === towns[2]],
+    [{ location: 'Laim-Berg' }, ({ locationText }) => locationText === towns[1]],
     [{ location: 'lai' }, ({ locationText }) => locationText.endsWith('Laim')],
     [{ location: '渋谷' }, ({ locationText }) => locationText === towns[4]],
   ],
@@ -70,7 +72,10 @@ const filters = [
     [{ features: 'balconies' }, ({ features }) => features.includes('Balcony')],
     [{ features: 'parking' }, () => false],
   ],
-  [[{ q: 'LOFT sun' }, ({ title }) => title === 'Sunny loft']],
+  [
+    [{ q: 'LOFT sun' }, ({ title }) => title === 'Sunny loft'],
+    [{ q: 'cargo-trike' }, ({ title }) => /cargo/i.test(title) && /trike/i.test(title)],
+  ],
   [[{ verified: 'owner' }, ({ ownerVerified }) => ownerVerified]],
   [
     [{ currency: 'usd' }, ({ currency }) => currency === 'USD'],
@@ -103,6 +108,8 @@ test('no search reads more than a few pages’ worth, whether its words are rare
     { location: 'laim', features: 'balcony,wifi' },
     { location: 'nowhere', type: 'place' },
     { location: 'berg am', q: 'loft' },
+    { q: 'cargo-trike' },
+    { q: 'cargo-trike', sort: 'price' },
     { features: 'wifi', sort: 'price_desc' },
     { sort: 'price', cursor: deep },
     { verified: 'both' },
@@ -115,7 +122,8 @@ test('no search reads more than a few pages’ worth, whether its words are rare
   }
   await db.command({ profile: 0 })
 
-  const reads = await db.collection('system.profile').find({ 'command.find': 'listings' }).toArray()
+  const pages = { 'command.aggregate': 'listings', 'command.pipeline.$sort': { $exists: true } }
+  const reads = await db.collection('system.profile').find({ $or: [{ 'command.find': 'listings' }, pages] }).toArray()
   expect(reads.length).toBeGreaterThanOrEqual(searches.length)
   for (const { planSummary, keysExamined, docsExamined } of reads) {
     expect(planSummary).toMatch(/^IXSCAN \{ search\.terms/)

@@ -27,8 +27,8 @@ interface Lookup<Key, Row, Field extends keyof Row> {
   fields?: Field[]
 }
 
-// Keys are gathered for one turn of the event loop.
-const gathering = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate }
+/** Keys are gathered for one turn of the event loop. */
+export const gathering = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate }
 const outside = {}
 
 const hiddenFields = ({ schema }: { schema: { paths: Record<string, { options: { select?: unknown } }> } }) =>

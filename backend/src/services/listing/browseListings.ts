@@ -22,8 +22,7 @@ interface Row extends Rate {
   ownerId: string
   card: string
   priceKey: string
-  /** Only rentals that may be late. */
-  taken?: unknown[]
+  mayBeLate?: boolean
 }
 
 interface Found extends Position {
@@ -56,13 +55,16 @@ const openTo = (stay: DateRange): Condition => ({
   taken: { $not: { $elemMatch: { startDate: { $lt: firstFreeDay(stay) }, freeFrom: { $gt: stay.startDate } } } },
 })
 
+const hasOutUntil = (day: string) =>
+  ({ $in: [true, { $map: { input: { $ifNull: ['$taken', []] }, in: { $and: ['$$this.out', { $lte: ['$$this.freeFrom', day] }] } } }] })
+
 const fieldsFor = (stay?: DateRange) => {
   const latestToday = addDays(utcToday(), 1)
   return {
     ownerId: 1,
     card: '$search.card',
     ...(stay && { priceMinor: 1, period: 1, billing: 1, rentDay: 1, longStay: 1 }),
-    ...(stay && stay.startDate <= latestToday && { taken: { $elemMatch: { out: true, freeFrom: { $lte: latestToday } } } }),
+    ...(stay && stay.startDate <= latestToday && { mayBeLate: hasOutUntil(latestToday) }),
   }
 }
 
@@ -89,19 +91,22 @@ export const findListed = async (viewerId: string | undefined, query: Filters & 
     ...(blockedIds.length > 0 ? [{ ownerId: { $nin: blockedIds } }] : []),
   ]
 
-  // Straight from the driver: casting these conditions would cost more than the query.
+  const fields = fieldsFor(stay)
+  // A pipeline, since `find` would copy and cast all these conditions on every request.
   const read = async ({ where, hint, priceField }: Walk) => {
-    const projection = { ...fieldsFor(stay), ...(!newest && { priceKey: `$${priceField}` }) }
-    const sort = { [newest ? '_id' : priceField]: direction } as const
-    const options = { projection, sort, limit: limit + 1, hint }
-    const rows = await Listing.collection.find<Row>({ $and: [...conditions, where] }, options).toArray()
+    const rows = await Listing.aggregate<Row>([
+      { $match: { $and: [...conditions, where] } },
+      { $sort: { [newest ? '_id' : priceField]: direction } },
+      { $limit: limit + 1 },
+      { $project: { ...fields, ...(!newest && { priceKey: `$${priceField}` }) } },
+    ], { hint })
     return rows.map((row): Found => ({
       id: row._id,
       ownerId: row.ownerId,
       card: new Json(row.card),
       key: newest ? row._id : row.priceKey,
       totalMinor: stay ? quoteRental(row, stay).totalMinor : 0,
-      mayBeLate: row.taken !== undefined,
+      mayBeLate: row.mayBeLate === true,
     }))
   }
   const inOrder = (one: Found, other: Found) =>

@@ -16,6 +16,14 @@ interface Needed {
   paired?: string
 }
 
+/** A match has all that is `needed`. With hyphenated words, it also has one that is `joined`, or else all the `laterParts`. */
+interface Terms {
+  types: ListingType[]
+  needed: Needed[]
+  joined: string[]
+  laterParts: Needed[]
+}
+
 /** How many of a term's newest listings tell how common it is. */
 const SAMPLE = 200
 const MOST_TERMS = 16
@@ -38,23 +46,43 @@ const reachOf = async (name: string) => reaches.get(name) ?? await reaches.fetch
 
 const rarestFirst = (one: { reach: string }, other: { reach: string }) => Number(one.reach > other.reach) - Number(one.reach < other.reach)
 
-/** The index ranges that hold every match of one type: that of its rarest term, or of its rarest pair. */
-const narrowest = async (type: ListingType, needed: Needed[]) => {
-  const within = (name: string) => termWithin(type, name)
-  if (needed.length < 2) {
-    return [within(needed[0]?.name ?? term.everything)]
-  }
-  const weigh = async (...names: string[]) =>
-    ({ names: names.map(within), reach: (await Promise.all(names.map(within).map(reachOf))).toSorted().at(-1) ?? '' })
-  const singles = (await Promise.all(needed.map(async ({ name, paired }) => ({ ...await weigh(name), paired })))).sort(rarestFirst)
-  const pairs = singles[0]?.reach === '' ? [] : pairsOf(singles.flatMap(({ paired }) => paired ?? []).slice(0, MOST_PAIRED))
-  const ranges = [...singles, ...await Promise.all(pairs.map((pair) => weigh(pair, term.anyPair)))]
-  return ranges.sort(rarestFirst)[0]?.names ?? []
+/** Index ranges that are walked together. They count as common as the commonest. */
+const weigh = async (type: ListingType, terms: string[]) => {
+  const names = terms.map((name) => termWithin(type, name))
+  return { terms, names, reach: (await Promise.all(names.map(reachOf))).toSorted().at(-1) ?? '' }
 }
 
+/** The ranges of the rarest term, or of the rarest pair. */
+const rarestOf = async (type: ListingType, needed: Needed[]) => {
+  const singles = (await Promise.all(needed.map(async ({ name, paired }) => ({ ...await weigh(type, [name]), paired })))).sort(rarestFirst)
+  const pairs = singles[0]?.reach === '' ? [] : pairsOf(singles.flatMap(({ paired }) => paired ?? []).slice(0, MOST_PAIRED))
+  const ranges = [...singles, ...await Promise.all(pairs.map((pair) => weigh(type, [pair, term.anyPair])))]
+  return ranges.sort(rarestFirst)[0] ?? weigh(type, [term.everything])
+}
+
+/** The narrowest index ranges that hold every match of one type. For Saint-Étienne, they are not those of every Saint. */
+const narrowest = async (type: ListingType, { needed, joined, laterParts }: Terms) => {
+  if (needed.length < 2 && joined.length === 0) {
+    return [termWithin(type, needed[0]?.name ?? term.everything)]
+  }
+  const byFirstParts = await rarestOf(type, needed)
+  if (joined.length === 0 || byFirstParts.reach === '') {
+    return byFirstParts.names
+  }
+  const byAllParts = await weigh(type, [...joined, ...(await rarestOf(type, [...needed, ...laterParts])).terms])
+  return (byAllParts.reach < byFirstParts.reach ? byAllParts : byFirstParts).names
+}
+
+const chosenRanges = new LRUCache<string, string[], Terms>({
+  ...estimates,
+  fetchMethod: async (_key, _stale, { context }) => (await Promise.all(context.types.map((type) => narrowest(type, context)))).flat(),
+})
+
 /** Each filter as the terms that a match must have, and the condition that decides it. Null where nothing can match. */
-const readFilters = ({ location, features = '', tagWords, q, verified, currency, period, from }: Filters) => {
+const readFilters = ({ type, location, features = '', tagWords, q, verified, currency, period, from }: Filters) => {
   const needed = new Map<string, Needed>()
+  const joined: string[] = []
+  const laterParts: Needed[] = []
   const conditions: Condition[] = []
   const need = (condition: Condition, name: string) => {
     conditions.push(condition)
@@ -69,10 +97,10 @@ const readFilters = ({ location, features = '', tagWords, q, verified, currency,
     }
     if (search) {
       conditions.push({ [`search.${field}`]: search.pattern })
-      for (const beginning of search.beginnings) {
-        const name = term.beginning(field, beginning)
-        needed.set(name, { name, paired: headTerm(field, beginning) })
-      }
+      const termOf = (beginning: string) => ({ name: term.beginning(field, beginning), paired: headTerm(field, beginning) })
+      search.beginnings.map(termOf).forEach((word) => needed.set(word.name, word))
+      joined.push(...search.joined.map((beginning) => term.beginning(field, beginning)))
+      laterParts.push(...search.laterParts.map(termOf))
     }
   }
   for (const key of tidyFeatures([features]).slice(0, MAX_LISTING_FEATURES).map(featureKey)) {
@@ -90,7 +118,9 @@ const readFilters = ({ location, features = '', tagWords, q, verified, currency,
   if (period && !from) {
     need({ period }, term.period(period))
   }
-  return { needed: [...needed.values()].slice(0, MOST_TERMS), conditions }
+  const types = type ? [type] : listingTypeSchema.options
+  const terms: Terms = { types, needed: [...needed.values()].slice(0, MOST_TERMS), joined, laterParts: laterParts.slice(0, MOST_TERMS) }
+  return { terms, conditions }
 }
 
 /** The index ranges that a search walks, and the conditions on the listings met there. Null where nothing can match. */
@@ -99,6 +129,6 @@ export const matchFilters = async (filters: Filters) => {
   if (!wanted) {
     return null
   }
-  const names = await Promise.all((filters.type ? [filters.type] : listingTypeSchema.options).map((type) => narrowest(type, wanted.needed)))
-  return { ranges: { 'search.terms': { $in: names.flat() } }, conditions: wanted.conditions }
+  const names = await chosenRanges.forceFetch(JSON.stringify(wanted.terms), { context: wanted.terms })
+  return { ranges: { 'search.terms': { $in: names } }, conditions: wanted.conditions }
 }

@@ -1,6 +1,8 @@
+import DataLoader from 'dataloader'
 import { LRUCache } from 'lru-cache'
 import { daysBetween, priceReaching, quoteRental, type DateRange } from '@slr/rules'
 import { browseIndexes, Listing } from '@/models/Listing'
+import { gathering } from '@/models/transaction'
 import { estimates, type Condition, type Filters } from './matchFilters'
 import { priceKeyStart, readTariff, type Tariff } from './searchTerms'
 
@@ -32,8 +34,14 @@ const fewAlong = new LRUCache<string, boolean, Walk>({
     await Listing.countDocuments(where, { hint, limit: SORTABLE }) < SORTABLE,
 })
 
-const tariffsIn = async (currency = '') =>
+const readTariffs = async (currency: string) =>
   (await Listing.distinct('search.tariff', { 'search.tariff': { $gt: currency, $lt: currency + LAST } })).map(readTariff)
+
+/** Searches in flight share one reading for each currency. It is not kept, since a new listing may bring a new tariff. */
+const tariffsIn = new DataLoader((currencies: readonly string[]) => {
+  const readings = new Map([...new Set(currencies)].map((currency) => [currency, readTariffs(currency)]))
+  return Promise.all(currencies.map((currency) => readings.get(currency) ?? []))
+}, gathering)
 
 const later = (one: string, other: string) => (one > other ? one : other)
 const earlier = (one: string, other: string) => (one < other ? one : other)
@@ -98,7 +106,7 @@ export const planBrowse = async (filters: Filters, ranges: Condition, stay?: Dat
   if (newest && (filters.minPriceMinor ?? filters.maxPriceMinor) === undefined) {
     return [[newestWhere({})]]
   }
-  const tariffs = await tariffsIn(filters.currency)
+  const tariffs = await tariffsIn.load(filters.currency ?? '')
   const groups = stay ? walkCurrencies(filters, stay, tariffs, position) : [[walkPrices(filters, tariffs, position)]]
   if (!newest) {
     return groups

@@ -6,9 +6,9 @@ const unspacedRuns = new RegExp(`[${UNSPACED}]+`, 'g')
 const startsUnspaced = new RegExp(`^[${UNSPACED}]`)
 const separators = /[^\p{L}\p{N}\p{M}]+/u
 
-/** Longer beginnings are rare enough that the search text can settle them. */
-const LONGEST_BEGINNING = 8
-const LONGEST_UNSPACED_BEGINNING = 3
+/** The lengths of the beginnings that are indexed. The long ones tell Villeneuve-d’Ascq from Villeneuve-sur-Lot. */
+const BEGINNINGS = [1, 2, 3, 4, 5, 6, 7, 8, 10, 12, 16]
+const UNSPACED_BEGINNINGS = [1, 2, 3]
 const MOST_TYPED_WORDS = 12
 
 // The two halves of a postcode count as one hyphenated word: SW1A 1AA, 1012 AB, 114 55.
@@ -36,15 +36,15 @@ const wordsOf = (text: string) => {
 /** A stored text in the form that a search pattern is matched against: each word after a space. */
 export const searchText = (text: string) => wordsOf(text).map((word) => ` ${word}`).join('')
 
-const beginningsOf = (letters: string[], longest: number) =>
-  letters.slice(0, longest).map((_, index) => letters.slice(0, index + 1).join(''))
+const beginningsOf = (letters: string[], lengths: number[]) =>
+  lengths.filter((length) => length <= letters.length).map((length) => letters.slice(0, length).join(''))
 
 /** Every beginning of a word in a stored text. An index of these finds the text by equality, so it stays in sort order. */
 export const searchBeginnings = (text: string) => [...new Set(wordsOf(text).flatMap((word) => {
   const letters = [...word]
   return startsUnspaced.test(word)
-    ? letters.flatMap((_, start) => beginningsOf(letters.slice(start), LONGEST_UNSPACED_BEGINNING))
-    : beginningsOf(letters, LONGEST_BEGINNING)
+    ? letters.flatMap((_, start) => beginningsOf(letters.slice(start), UNSPACED_BEGINNINGS))
+    : beginningsOf(letters, BEGINNINGS)
 }))]
 
 /** The short start of a beginning, under which it is indexed in pairs with others. A number or a shorter beginning has none. */
@@ -58,11 +58,15 @@ export const headOf = (beginning: string) => {
 export interface Search {
   /** A text that matches has all of these among its `searchBeginnings`. */
   beginnings: string[]
+  /** Where words are hyphenated, it also has one of them `joined`, or else all their `laterParts`. */
+  joined: string[]
+  laterParts: string[]
   /** Decides a match against a `searchText`. */
   pattern: RegExp
 }
 
-const indexedBeginning = (word: string) => [...word].slice(0, startsUnspaced.test(word) ? LONGEST_UNSPACED_BEGINNING : LONGEST_BEGINNING).join('')
+const indexedBeginning = (word: string) =>
+  beginningsOf([...word], startsUnspaced.test(word) ? UNSPACED_BEGINNINGS : BEGINNINGS).at(-1) ?? ''
 
 // Words hold only letters, digits and marks, so nothing in them needs escaping.
 const holds = (word: string) => `(?=.*${startsUnspaced.test(word) ? '' : ' '}${word})`
@@ -77,7 +81,12 @@ export const readSearch = (typed: string): Search | null => {
     const joined = holds(words.join(''))
     return words.length === 1 ? joined : `(?:${joined}|${words.map(holds).join('')})`
   })
-  return { beginnings: clusters.map(([first = '']) => indexedBeginning(first)), pattern: new RegExp(`^${tests.join('')}`) }
+  return {
+    beginnings: clusters.map(([first = '']) => indexedBeginning(first)),
+    joined: clusters.filter((words) => words.length > 1).map((words) => indexedBeginning(words.join(''))),
+    laterParts: clusters.flatMap((words) => words.slice(1).map(indexedBeginning)),
+    pattern: new RegExp(`^${tests.join('')}`),
+  }
 }
 
 /** The same search with one part or word left out, the last first, for when it finds nothing. */
