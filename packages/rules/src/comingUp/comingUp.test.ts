@@ -1,6 +1,8 @@
 import fc from 'fast-check'
-import { addDays, dayIn } from '../calendar'
+import { plainStayTerms } from '@slr/contract'
+import { addDays, addMonths, dayIn } from '../calendar'
 import { story } from '../loan/testSupport/story'
+import { makeRentalMove, rentalFacts, requestedRental, signRental } from '../rental'
 import { markItemDone, newItem, recordDebtPayment } from '../tracker'
 import { comingUp, duesOf } from '.'
 
@@ -31,6 +33,31 @@ const loans = fc.record({
   return { ...rest, currency: terms.currency, told: confirmed ? told.repaid(START, payment) : told.borrower(START, 'paid', payment) }
 })
 
+/** A tenancy with its first payment marked or confirmed, in part or whole, or one that is handed over. */
+const tenancies = fc.record({
+  terms: fc.record({
+    priceMinor: fc.integer({ min: 10_000, max: 90_000 }),
+    depositMinor: fc.constantFrom(0, 30_000),
+    currency: currencies,
+    period: fc.constantFrom('week', 'month'),
+    lateFeeMinor: fc.constantFrom(0, 500),
+    graceDays: fc.integer({ min: 0, max: 10 }),
+  }),
+  steps: fc.integer({ min: 1, max: 3 }),
+  paidMinor: fc.option(fc.integer({ min: 1, max: 9000 }), { nil: undefined, freq: 2 }),
+  youPay: fc.boolean(),
+  timeZone: zones,
+}).map(({ terms, steps, paidMinor, ...rest }) => {
+  const on = ({ rental }, day) => rentalFacts(rental, new Date(day))
+  const play = (facts, [role, action, body = {}]) => makeRentalMove(facts, { role, action, body, files: [], newId: action }).facts
+  const listing = { ...plainStayTerms, ...terms, ownerId: 'olga', billing: 'each_period' }
+  const rental = { ...requestedRental(listing, { startDate: START, endDate: '2027-06-20' }, 'UTC', START), renterId: 'remy' }
+  const signed = signRental(signRental(play(on({ rental }, START), ['owner', 'approve']), 'owner'), 'renter')
+  const course = [['renter', 'payment_proof', { amountMinor: paidMinor }], ['owner', 'confirm_payment'], ['owner', 'handover']]
+  const facts = course.slice(0, paidMinor ? Math.min(steps, 2) : steps).reduce(play, signed)
+  return { ...rest, kind: 'rental', currency: terms.currency, told: { on: (day) => on(facts, day).standing } }
+})
+
 const item = (id, fields) =>
   newItem(id, { title: id, amountMinor: 999, currency: 'USD', direction: 'owed_by_me', category: 'bill', schedule: 'once', ...fields }, '')
 const items = fc.array(fc.record({
@@ -41,10 +68,31 @@ const items = fc.array(fc.record({
   nextDue: fc.integer({ min: -5, max: 150 }).map((days) => addDays(START, days)),
 }), { maxLength: 5 }).map((all) => all.map((fields, n) => item(`item${n}`, fields)))
 
-const served = (deals, at) => deals.map(({ told, youPay, currency, timeZone }, n) =>
-  ({ refId: `loan${n}`, kind: 'loan', username: 'ana', youPay, currency, timeZone, dues: duesOf(told.on(dayIn(at, timeZone))) }))
+/** Debts of 200.00 in parts, with a payment that may cover several. */
+const debts = fc.array(fc.record({
+  amountMinor: fc.integer({ min: 1000, max: 15_000 }),
+  paidMinor: fc.integer({ min: 1, max: 20_000 }),
+  currency: currencies,
+  direction: fc.constantFrom('owed_by_me', 'owed_to_me'),
+  schedule: fc.constantFrom('weekly', 'monthly'),
+  nextDue: fc.integer({ min: -5, max: 150 }).map((days) => addDays(START, days)),
+}), { maxLength: 3 }).map((all) => all.map(({ paidMinor, ...fields }, n) => {
+  const debt = item(`debt${n}`, { ...fields, category: 'debt', totalMinor: 20_000 })
+  return recordDebtPayment(debt, { id: 'one', amountMinor: paidMinor, paidOn: START }, START, '')
+}))
 
-/** Each source by its own means: a loan's schedule as its screen shows it, and a Tracker item marked done until none is left. */
+const anyDeals = fc.array(fc.oneof(loans, tenancies), { maxLength: 5 })
+const anyTracker = fc.tuple(items, debts).map((both) => both.flat())
+
+const served = (deals, at) => deals.map(({ told, kind = 'loan', youPay, currency, timeZone }, n) =>
+  ({ refId: `${kind}${n}`, kind, username: 'ana', youPay, currency, timeZone, dues: duesOf(told.on(dayIn(at, timeZone))) }))
+
+const dueOnDebt = ({ firstDue, schedule, amountMinor, totalMinor, payments: [paid] }, lastDay) => {
+  const days = Array.from({ length: 20 }, (_, n) => (schedule === 'weekly' ? addDays(firstDue, 7 * n) : addMonths(firstDue, n)))
+  return Math.min(totalMinor, amountMinor * days.filter((day) => day <= lastDay).length) - paid.amountMinor
+}
+
+/** Each source by its own means: a deal's schedule as its screen shows it, a debt by arithmetic, a bill marked done until none is left. */
 const sumOfSources = (deals, tracked, now, zone) => {
   const sums = {}
   const add = (currency, youPay, amount) => amount > 0 && (sums[`${currency} ${youPay}`] = (sums[`${currency} ${youPay}`] ?? 0) + amount)
@@ -52,8 +100,12 @@ const sumOfSources = (deals, tracked, now, zone) => {
     const { installments, today } = told.on(dayIn(now, timeZone))
     installments.forEach((line) => line.dueDate <= addDays(today, 30) && add(currency, youPay, line.owedMinor - line.markedMinor))
   }
-  for (let left of tracked) {
-    for (; !left.done && left.nextDue <= addDays(dayIn(now, zone), 30); left = markItemDone(left, '', { id: 'unused', paidOn: START })) {
+  const lastDay = addDays(dayIn(now, zone), 30)
+  for (const debt of tracked.filter(({ category }) => category === 'debt')) {
+    add(debt.currency, debt.direction === 'owed_by_me', dueOnDebt(debt, lastDay))
+  }
+  for (let left of tracked.filter(({ category }) => category === 'bill')) {
+    for (; !left.done && left.nextDue <= lastDay; left = markItemDone(left, '', { id: 'unused', paidOn: START })) {
       add(left.currency, left.direction === 'owed_by_me', left.amountMinor)
     }
   }
@@ -62,7 +114,7 @@ const sumOfSources = (deals, tracked, now, zone) => {
 
 it('equals the sum of its sources at any hour in any zone, also from a copy up to a month old', () => {
   const hours = (days) => fc.integer({ min: 0, max: days * 24 })
-  fc.assert(fc.property(fc.array(loans, { maxLength: 4 }), items, zones, hours(120), hours(29), (deals, tracked, zone, readAfter, age) => {
+  fc.assert(fc.property(anyDeals, anyTracker, zones, hours(120), hours(29), (deals, tracked, zone, readAfter, age) => {
     const readAt = new Date(Date.parse(addDays(START, 2)) + readAfter * HOUR)
     const now = new Date(readAt.getTime() + age * HOUR)
     const joined = comingUp(served(deals, readAt), tracked, now, zone)
