@@ -72,9 +72,12 @@ describe('the keychain', () => {
     render(<App />)
   }
 
-  it('that refuses at launch loses no session, which opens when the app next comes to the front', async () => {
+  it.each([
+    ['refuses', () => refuseOnce(getGenericPassword, 'E_STORAGE_ACCESS_ERROR')],
+    ['hangs', () => holdOnce(getGenericPassword)],
+  ])('that %s at launch loses no session, which opens when the app next comes to the front', async (_fault, arrange) => {
     const ana = await settleIn('ana')
-    refuseOnce(getGenericPassword, 'E_STORAGE_ACCESS_ERROR')
+    arrange()
     restart()
     await screen.findByLabelText('Email address')
     await setAppState('active')
@@ -91,11 +94,16 @@ describe('the keychain', () => {
     expect(await screen.findByText('No loans yet')).toBeVisible()
   })
 
-  it('that refuses new tokens signs nobody out', async () => {
+  it.each([
+    ['refuses', () => refuseOnce(setGenericPassword, 'E_INTERNAL_ERROR')],
+    ['hangs on', () => holdOnce(setGenericPassword)],
+  ])('that %s new tokens signs nobody out, and holds up no sign-out', async (_fault, arrange) => {
     const ana = await settleIn('ana')
-    refuseOnce(setGenericPassword, 'E_INTERNAL_ERROR')
+    arrange()
     await expect(renewCredentials(ana.accessToken)).rejects.toThrow()
     expect((await userService.me()).id).toBe(ana.user.id)
+    await signOut()
+    expect(signedIn()).toBeNull()
   })
 
   it('that refuses to erase them makes sign-out say so, and a second try works', async () => {
@@ -415,6 +423,16 @@ describe.each([
     await open()
     await screen.findByLabelText(/Signing in/)
     await late.answer(proof)
+    await waitFor(() => expect(signedIn()?.id).toBe(holder.user.id))
+  })
+
+  it('that hangs can be opened again', async () => {
+    holdOnce(sheet)
+    await open()
+    await screen.findByLabelText(/Signing in/)
+    await idle()
+    sheet.mockResolvedValueOnce(proof)
+    await open()
     await waitFor(() => expect(signedIn()?.id).toBe(holder.user.id))
   })
 

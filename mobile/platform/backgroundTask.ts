@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
-import { inTime } from './push/inTime'
+import { inTime } from './inTime'
 
 const NAME = 'fetch-news'
 const SHORTEST_MINUTES = 15

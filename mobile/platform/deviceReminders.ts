@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { z } from 'zod'
 import { deviceReminderLimit, type PushData } from '@slr/contract'
 import { CHANNEL_ID } from './push/channel'
-import { inTime } from './push/inTime'
+import { inTime } from './inTime'
 import { defineStored } from './storage'
 
 /** Enough to top up from for as long as the app may stay closed. */

@@ -1,17 +1,22 @@
 import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain'
+import { inTime } from './inTime'
+
+// Longer than for other calls, since giving up at launch shows the sign-in screen.
+const PATIENCE_MS = 10_000
 
 const service = (name: string) => `sharedloanrental.${name}`
 
 export const readSecret = async (name: string): Promise<string | null> => {
-  const entry = await getGenericPassword({ service: service(name) })
+  const entry = await inTime(getGenericPassword({ service: service(name) }), PATIENCE_MS)
   return entry ? entry.password : null
 }
 
 /** Keeps a secret in the keychain, readable by background tasks and left out of backups. Null removes it. */
 export const writeSecret = async (name: string, value: string | null): Promise<void> => {
-  await (value === null
+  const writing = value === null
     ? resetGenericPassword({ service: service(name) })
-    : setGenericPassword(name, value, { service: service(name), accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }))
+    : setGenericPassword(name, value, { service: service(name), accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY })
+  await inTime<unknown>(writing, PATIENCE_MS)
 }
 
 /** Tells of a change made by another copy of the app. A phone runs only one. */

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { CHANNEL_ID } from './channel'
-import { inTime } from './inTime'
+import { inTime } from '../inTime'
 import { tapTargetSchema, type NotificationCentre } from './types'
 
 export const notificationCentre: NotificationCentre = {

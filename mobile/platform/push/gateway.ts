@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 import { pushDataSchema } from '@slr/contract'
 import { CHANNEL_ID } from './channel'
 import { installToken } from './installToken'
-import { inTime } from './inTime'
+import { inTime } from '../inTime'
 import { tapTargetSchema, type GatewayOptions, type PushGateway } from './types'
 
 // Android pauses the app for a request even when permission was given long ago, and a pause drops the socket.
