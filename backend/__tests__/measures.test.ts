@@ -185,6 +185,17 @@ describe('a request that has passed its checks as a measure is taken', () => {
   })
 })
 
+test.each([
+  ['suspended', 'party_suspended'],
+  ['taken_down', 'listing_withdrawn'],
+])('a report that ends as %s after the owner has deleted their account still warns the renter', async (outcome, warning) => {
+  const { payer: renter, paid: owner, deal, listing } = await dealAt.rental('running')
+  const { body: report } = await renter.post('/reports', { target: 'listing', targetId: listing.id, reason: 'scam' }).expect(201)
+  await owner.delete('/users/me').expect(200)
+  await rita.post(`/staff/reports/${report.id}/resolve`, { outcome, note: 'Checked.' }).expect(200)
+  expect(await eventsOf(renter, `/rentals/${deal.id}`)).toContain(warning)
+})
+
 test('two measures on one rental are lifted apart', async () => {
   const { payer: renter, paid: owner, listing } = await dealAt.rental('paid')
   await suspend(owner)
