@@ -40,6 +40,8 @@ it('shows everyone the operator’s terms and address, and takes a first usernam
     expect((await nina.patch('/users/me', { username: 'nina' }).expect(400)).body.fields).toHaveProperty('acceptTerms')
     expect((await nina.patch('/users/me', { username: 'nina', acceptTerms: true }).expect(200)).body).toHaveProperty('termsAcceptedAt')
     await earlier.patch('/users/me', { username: earlier.username, displayName: 'Still Here' }).expect(200)
+    expect(await read(earlier, '/users/me')).not.toHaveProperty('termsAcceptedAt')
+    expect((await earlier.patch('/users/me', { acceptTerms: true })).body).toHaveProperty('termsAcceptedAt')
   } finally {
     Object.assign(operatorSettings, { TERMS_URL: undefined, PRIVACY_URL: undefined })
   }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { userApi } from '@slr/contract'
 import { setUser } from '@/stores/session'
@@ -31,6 +31,16 @@ test.each([[undefined, 1], ['off', 0]])('with upgrade codes %s, Profile and Upgr
   await press(/^Ask us about Pro/)
   expect(opened.mock.calls.flat()).toEqual([published.privacyUrl, 'mailto:help@example.com'])
   expect(screen.queryAllByLabelText('Upgrade code')).toHaveLength(fields)
+})
+
+test('an account from before the terms is asked to accept them, once', async () => {
+  const ana = await signInAs('ana')
+  renderApp()
+  await press('Terms of use', 'link')
+  await screen.findByText('No loans yet')
+  await press('Accept')
+  await waitFor(() => expect(screen.queryByText('Please read and accept')).toBeNull())
+  expect(await ana.call('GET', '/users/me')).toHaveProperty('termsAcceptedAt')
 })
 
 test('username setup asks for the terms, refuses a staff name as it is typed, and tells a suspended person why it cannot go on', async () => {

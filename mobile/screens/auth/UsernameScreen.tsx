@@ -11,7 +11,7 @@ import { useTexts } from '@/hooks/useTexts'
 import { useAvailability, useUsernameSetup } from '@/hooks/useUsernameSetup'
 import { authTexts } from '@/lang/auth'
 import { commonTexts } from '@/lang/common'
-import { operatorTexts } from '@/lang/operator'
+import { acceptanceOf, operatorTexts } from '@/lang/operator'
 import { suspensionTexts } from '@/lang/suspension'
 import { signOut } from '@/stores/session'
 import { useTheme } from '@/theme'
@@ -56,9 +56,8 @@ const TermsField = ({ form }: Pick<ReturnType<typeof useUsernameSetup>, 'form'>)
   const t = useTexts(operatorTexts)
   const { termsUrl, privacyUrl } = useOperator()
   const { errors } = useFormState({ control: form.control, name: 'acceptTerms' })
-  const withPrivacy = termsUrl ? 'acceptBoth' : 'acceptPrivacy'
   return !!(termsUrl ?? privacyUrl ?? errors.acceptTerms ?? form.getValues('acceptTerms'))
-    && <CheckboxField form={form} name="acceptTerms" label={t(privacyUrl ? withPrivacy : 'acceptTerms')} />
+    && <CheckboxField form={form} name="acceptTerms" label={t(acceptanceOf({ termsUrl, privacyUrl }))} />
 }
 
 export const UsernameScreen = () => {

@@ -2,6 +2,7 @@ import { ComingUpRow } from '@/components/comingUp/ComingUpRow'
 import { LoanCard } from '@/components/loans/LoanCard'
 import { LoanTotalsCard } from '@/components/loans/LoanTotalsCard'
 import { NewLoanButtons } from '@/components/loans/NewLoanButtons'
+import { TermsCard } from '@/components/operator/TermsCard'
 import { Button, EmptyState, PagedList, Screen, Stack, Text } from '@/components/ui'
 import { groupOf, useLoans } from '@/hooks/loans/useLoans'
 import { useTexts } from '@/hooks/useTexts'
@@ -20,6 +21,7 @@ const LoansScreen = ({ navigation }: ScreenProps<'Loans'>) => {
         pages={pages}
         header={(
           <>
+            <TermsCard />
             <ComingUpRow />
             {!!totals?.currencies.length && <LoanTotalsCard totals={totals} />}
           </>

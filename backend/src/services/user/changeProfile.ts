@@ -25,7 +25,7 @@ const claimUsername = async (tx: Tx, user: UserRecord, username: string, acceptT
   if (!acceptTerms && (operatorSettings.TERMS_URL ?? operatorSettings.PRIVACY_URL)) {
     throw invalidField('acceptTerms', 'terms_needed')
   }
-  return saveUser(tx, user, { username, usernameKey, ...acceptTerms && { termsAcceptedAt: tx.now } })
+  return saveUser(tx, user, { username, usernameKey })
 }
 
 export const changeProfile = async (tx: Tx, userId: string, { username, acceptTerms, ...changes }: UserChanges) => {
@@ -33,7 +33,8 @@ export const changeProfile = async (tx: Tx, userId: string, { username, acceptTe
     throw invalidField('timeZone', 'bad_time_zone')
   }
   const before = await readUser(userId, tx)
-  const user = saveUser(tx, username ? await claimUsername(tx, before, username, acceptTerms) : before, changes)
+  const named = username ? await claimUsername(tx, before, username, acceptTerms) : before
+  const user = saveUser(tx, named, { ...changes, ...acceptTerms && { termsAcceptedAt: before.termsAcceptedAt ?? tx.now } })
   if (user.timeZone !== before.timeZone) {
     onTimeZoneChange(tx, userId)
   }
