@@ -1,5 +1,6 @@
 import sharp from 'sharp'
-import { expect, shot, test } from '../support'
+import { expect, photo, shot, test } from '../support'
+import { repayingLoan } from '../support/loans'
 
 const text = (width: number, height: number, lines: number) => sharp(Buffer.from(
   `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${Array.from({ length: lines }, (_, n) =>
@@ -29,4 +30,29 @@ test('dark text on a transparent page is shown on white, and a long screenshot a
   const picture = page.getByRole('dialog').getByRole('img').first()
   await expect.poll(async () => (await picture.boundingBox())?.height).toBeGreaterThan(5000)
   await shot(page, 'long-screenshot')
+})
+
+test('a dialog asks before its button, Escape or the browser’s Back drops a proof', async ({ person, stack }) => {
+  const [ana, ben] = await Promise.all([person('ana'), stack.signUp('ben')])
+  const { page } = ana
+  const press = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click()
+  const { id } = await repayingLoan(ana, ben, 10)
+  await press(/Repaying|Overdue/)
+  await page.getByRole('button', { name: 'Mark as paid' }).first().click()
+  const chooser = page.waitForEvent('filechooser')
+  await press(/^Photos/)
+  await (await chooser).setFiles(await photo())
+  await expect(page.getByText('Uploaded')).toBeVisible()
+
+  for (const leave of [() => press('Go back'), () => page.keyboard.press('Escape'), () => page.goBack()]) {
+    await leave()
+    await press('Keep editing')
+    await expect(page.getByText('Keep editing')).toHaveCount(0)
+    await expect(page.getByText('Uploaded')).toBeVisible()
+    await expect(page).toHaveURL(new RegExp(id))
+  }
+  await page.goBack()
+  await press('Discard')
+  await expect(page).toHaveTitle(/^Loans · /)
+  await expect(page.getByRole('dialog')).toHaveCount(0)
 })
