@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { ADDRESS_UNDO_DAYS } from '@slr/contract'
 import { TextField } from '@/components/form'
 import { Button, Dialog, Row, Text } from '@/components/ui'
 import { useAddressCode, useNewAddress } from '@/hooks/useOwnAccount'
@@ -23,6 +24,7 @@ const AddressDialog = ({ goTo }: StepProps) => {
     <Dialog title={t('changeEmail')} onClose={() => goTo(undefined)} action={action}>
       <Text color="muted">{t('changeHint')}</Text>
       <TextField {...plainKeys} form={form} name="email" label={t('newAddress')} inputMode="email" onSubmitEditing={() => submit()} />
+      <Text variant="small" color="muted">{t('undoHint', { days: ADDRESS_UNDO_DAYS })}</Text>
     </Dialog>
   )
 }

@@ -12,6 +12,9 @@ export const emailSchema = z.string().overwrite(withoutInvisibles).pipe(textSche
 /** How long a mailed link or code works. */
 export const CODE_LIFETIME_MINUTES = 30
 
+/** How long the old address can undo a change that no fresh sign-in backs. */
+export const ADDRESS_UNDO_DAYS = 7
+
 /** Why a refresh token no longer works, in `details.cause` of its refusal. */
 export const sessionEndings = ['revoked', 'copied', 'deleted', 'expired'] as const
 export type SessionEnding = (typeof sessionEndings)[number]

@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES, invalidField } from '@slr/contract'
+import { ADDRESS_UNDO_DAYS, CODE_LIFETIME_MINUTES, invalidField } from '@slr/contract'
 import type { Language } from '@slr/lang'
 import { settings } from '@/config/env'
 import { errorFacts, logger } from '@/config/logger'
@@ -12,7 +12,7 @@ import { findByEmail, readUser, saveUser } from '@/services/user/directory'
 import { after, clock, MINUTE } from '@/utils/clock'
 import { mailboxOf, readableAddress } from '@/utils/mailbox'
 import { digest } from '@/utils/tokens'
-import { offerUndo, UNDO_DAYS } from './undoEmailChange'
+import { offerUndo } from './undoEmailChange'
 
 export type EmailChange = NonNullable<UserRecord['emailChange']>
 
@@ -42,7 +42,7 @@ const tellOldAddress = (user: UserRecord, to: string, email: string, undoToken?:
   const text = [
     authTexts(language, 'changedLead', { name: nameOf(user), email: readableAddress(email) }),
     ...undoToken
-      ? [authTexts(language, 'undo', { days: UNDO_DAYS }), signInUrl(undoToken)]
+      ? [authTexts(language, 'undo', { days: ADDRESS_UNDO_DAYS }), signInUrl(undoToken)]
       : [authTexts(language, 'notYou', { contact: settings.CONTACT_EMAIL ?? settings.PUBLIC_URL })],
   ].join('\n\n')
   postMail({ to, subject: authTexts(language, 'changedSubject'), text })

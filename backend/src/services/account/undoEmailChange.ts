@@ -1,3 +1,4 @@
+import { ADDRESS_UNDO_DAYS } from '@slr/contract'
 import { Session } from '@/models/Session'
 import { SignInLink } from '@/models/SignInLink'
 import { lookupBy, readById, type Tx } from '@/models/transaction'
@@ -8,7 +9,6 @@ import { mailboxOf } from '@/utils/mailbox'
 import { digest, newToken } from '@/utils/tokens'
 import { eraseIdentities } from './providerSignIn'
 
-export const UNDO_DAYS = 7
 const FRESH_SIGN_IN = 60 * MINUTE
 
 const linksFor = lookupBy(SignInLink, 'returnsUserId')
@@ -25,7 +25,7 @@ export const offerUndo = async (tx: Tx, userId: string, sessionId: string, email
     return undefined
   }
   const token = newToken()
-  tx.insert(SignInLink, { _id: digest(token), email, returnsUserId: userId, expiresAt: after(tx.now, UNDO_DAYS * DAY) })
+  tx.insert(SignInLink, { _id: digest(token), email, returnsUserId: userId, expiresAt: after(tx.now, ADDRESS_UNDO_DAYS * DAY) })
   return token
 }
 
