@@ -3,9 +3,11 @@ import { registerTaskAsync } from 'expo-background-task'
 import * as Notifications from 'expo-notifications'
 import { tasks } from 'expo-task-manager'
 import { AppState, Linking, Platform } from 'react-native'
+import Toast from 'react-native-toast-message'
 import { notificationApi } from '@slr/contract'
 import { loanRequest } from '@slr/testkit/loans'
 import { setDeviceReminders, topUpDeviceReminders } from '@/platform/deviceReminders'
+import { openDeal } from '@/navigation/navigate'
 import { newsScreens } from '@/navigation/newsScreens'
 import { createPushGateway } from '@/platform/push/gateway'
 import { realtime } from '@/services/realtime'
@@ -56,6 +58,18 @@ beforeEach(() => {
 })
 
 describe('news', () => {
+  it('takes its toast away when its loan is opened by another way', async () => {
+    const [ana, ben] = await Promise.all([signUp('ana'), openApp('ben')])
+    const [told, other] = [await askForLoan(ana, ben), await askForLoan(ana, ben)]
+    gateway.emit(message('offer', told.id))
+    await waitFor(() => expect(toasts).toHaveBeenCalled())
+    const hide = jest.spyOn(Toast, 'hide')
+    await act(async () => openDeal('loan', other.id))
+    expect(hide).not.toHaveBeenCalled()
+    await act(async () => openDeal('loan', told.id))
+    expect(hide).toHaveBeenCalledTimes(1)
+  })
+
   it('updates the Inbox and the icon live, shows once whichever routes bring it, and opens on a tap', async () => {
     const [ana, ben] = await Promise.all([signUp('ana'), openApp('ben')])
     expect((await ben.call('GET', '/users/me')).pushTokens).toEqual([gateway.token])

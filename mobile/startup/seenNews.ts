@@ -6,6 +6,7 @@ import { newsInFront } from '@/navigation/newsScreens'
 import { realtime } from '@/services/realtime'
 import { markSeen } from '@/stores/notifications/news'
 import { onSignOut } from '@/stores/session'
+import { toast } from '@/stores/toasts'
 
 const GLANCE_MS = 300
 
@@ -29,6 +30,7 @@ const lookAgain = () => {
 const lookAgainAt = (refId: string) => refId === newsInFront()?.refId && lookAgain()
 
 navigationRef.addListener('state', look)
+navigationRef.addListener('state', toast.hideIfSpent)
 AppState.addEventListener('change', look)
 onSignOut(look.cancel)
 // A tap opens its screen before the line is up, while the unread count is still the old one.

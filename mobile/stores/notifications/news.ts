@@ -75,7 +75,7 @@ const show = async (message: PushMessage, screens: Screens) => {
   }
   // In the history, a toast would cover the very line that it announces.
   const isListed = data.kind !== 'test' && screens.isInFront({ screen: 'notifications', refId: data.refId })
-  return isListed || toast.info(title, { detail: body, onPress: () => screens.open(data) })
+  return isListed || toast.info(title, { detail: body, onPress: () => screens.open(data), isSpent: () => screens.isInFront(data) })
 }
 
 /** Shows each message once, whichever routes bring it. Without `screens` they are only recorded, as the person is looking at the Inbox's count. */
