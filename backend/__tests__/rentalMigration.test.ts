@@ -8,6 +8,7 @@ import { useServer } from './support/server'
 const server = useServer()
 
 const ADDED = 'billing lateFeeMinor graceDays rentChanges rents ledger requestedOn answerBy handedOverOn documents receipts conditions place'
+  + ' summary'
 
 /** Takes a rental back to how format 2 stored it, and migrates it twice. */
 const migrated = async (person, id, changes = {}) => {
@@ -43,6 +44,15 @@ test('a rental that was cancelled after its payment stays ended', async () => {
   const { owner, rentalAt } = await story()
   const { id } = await rentalAt('payment_confirmed')
   expect(await migrated(owner, id, { outcome: 'cancelled', open: false, turns: [], waitingFor: [] })).toMatchObject({ open: false, actions: [] })
+})
+
+test('a closed rental’s deposit is not asked for again when a correction reopens it', async () => {
+  const { owner, renter, rentalAt } = await story()
+  const { id } = await rentalAt('returned')
+  const closed = await migrated(owner, id, { step: 'closed', depositOutcome: 'kept', open: false, turns: [], waitingFor: [] })
+  expect(closed).toMatchObject({ open: false, heldMinor: 0, deposit: { paidMinor: 5000 } })
+  await renter.post(`/rentals/${id}/corrections`, { paymentId: closed.payments[0].id, amountMinor: 11_700 }).expect(200)
+  expect((await owner.post(`/rentals/${id}/corrections/accept`)).body).toMatchObject({ open: true, heldMinor: 700, depositOutcome: 'kept' })
 })
 
 test('a rental that is out stays taken once it is late', async () => {

@@ -51,6 +51,28 @@ describe('a request', () => {
     await renter.get(`/listings/${listing.id}/photos/${photoKey}/card`).expect(200)
   })
 
+  test('keeps all the photos of a listing that is hidden since, for its renter alone and until it ends', async () => {
+    const { owner, renter, listing, rentalAt } = await rentalStory(server)
+    const photoKeys = [...listing.photoKeys, (await upload(owner, 'other')).storageKey]
+    await owner.patch(`/listings/${listing.id}`, { photoKeys }).expect(200)
+    const { id } = await rentalAt('requested')
+    await owner.patch(`/listings/${listing.id}`, { visibility: 'private', status: 'paused' }).expect(200)
+    const statuses = (person) =>
+      Promise.all(photoKeys.map(async (key) => (await person.get(`/listings/${listing.id}/photos/${key}/card`)).status))
+    expect((await renter.get(`/listings/${listing.id}`)).body.photoKeys).toEqual(photoKeys)
+    expect([await statuses(renter), await statuses(await server.person())]).toEqual([[200, 200], [404, 404]])
+    await renter.post(`/rentals/${id}/cancel`).expect(200)
+    expect(await statuses(renter)).toEqual([404, 404])
+  })
+
+  test('brings its sender’s track record to whoever has to answer it', async () => {
+    const { owner, rentalAt } = await rentalStory(server)
+    await rentalAt('closed')
+    const { id, trackRecord } = await rentalAt('requested')
+    expect(trackRecord).toBeUndefined()
+    expect((await owner.get(`/rentals/${id}`)).body.trackRecord).toMatchObject({ asOwner: 0, asRenter: 1 })
+  })
+
   test('over the night that the clocks change in Berlin costs two days', async () => {
     const { request } = await rentalStory(server, { priceMinor: 2000, period: 'day' }, { timeZone: 'Europe/Berlin' })
     await server.travelTo('2027-10-01T10:00:00Z')

@@ -1,6 +1,8 @@
 import { rentalSchema } from '@slr/contract'
+import { Rental } from '@/models/Rental'
 import { wakeDeals } from '@/services/deal/wakeDeals'
 import { upload } from './support/documents'
+import { pdfText } from './support/pdf'
 import { inDays, rentalStory } from './support/rentals'
 import { useServer } from './support/server'
 
@@ -8,6 +10,7 @@ const server = useServer()
 const refusal = ({ status, body }) => [status, body.reason, ...Object.keys(body.fields ?? {})]
 const turnsOf = async (person) => (await person.get('/inbox')).body.items.map(({ turn, amountMinor }) => [turn, amountMinor])
 const typesOf = async (person, path) => (await person.get(path)).body.items.map(({ type }) => type)
+const printed = async (person, path) => pdfText((await person.get(path).buffer().expect(200)).body).replace(/\s/g, '')
 const travel = (day) => server.travelTo(`${day}T12:00:00Z`)
 
 const room = { priceMinor: 65_000, depositMinor: 30_000, period: 'month', billing: 'each_period', rentDay: 1, lateFeeMinor: 2000, graceDays: 3 }
@@ -24,7 +27,7 @@ const story = async (step, listing = {}, stay = {}) => {
 
 const tenancy = async (step) => {
   await travel('2035-01-10')
-  return story(step, room, year)
+  return story(step, { ...room, type: 'place' }, year)
 }
 
 describe('rent each month', () => {
@@ -54,7 +57,9 @@ describe('rent each month', () => {
 
     await asRenter('installments/1/paid').expect(200)
     const { payments } = (await asOwner('installments/1/confirm').expect(200)).body
-    await renter.get(`/rentals/${id}/installments/1/receipt`).expect('Content-Type', 'application/pdf').expect(200)
+    const receipt = await printed(renter, `/rentals/${id}/installments/1/receipt`)
+    expect(receipt).toMatch(/olga.*remy.*Address.*____.*Feb1–Feb28,2035.*650\.00.*20\.00.*670\.00/)
+    expect(receipt).not.toContain('Door4821')
     await renter.get(`/rentals/${id}/installments/13/receipt`).expect(404)
     await asRenter('corrections', { paymentId: payments[1].id, paidOn: '2035-02-02' }).expect(200)
     expect((await asOwner('corrections/accept')).body).toMatchObject({ feesMinor: 0, next: { index: 2, amountMinor: 63_000 } })
@@ -62,6 +67,15 @@ describe('rent each month', () => {
     const { text } = await owner.get(`/rentals/${id}/statement?format=csv`).expect(200)
     expect(text).toMatch(/\ndeposit,2035-01-15,14,300.00,.*\nrent,2035-01-15,1,356.45,.*\nbalance,2035-02-06,,7130.00/s)
     await owner.get(`/rentals/${id}/statement`).expect('Content-Type', 'application/pdf').expect(200)
+  })
+
+  test('is listed and totalled from its summary, and from its ledger once time has overtaken that', async () => {
+    const { renter, id } = await tenancy('receipt_confirmed')
+    const shown = async () => [(await renter.get('/rentals')).body.items[0], (await renter.get('/loans/totals')).body.people[0]]
+    await Rental.collection.updateOne({ _id: id }, { $set: { 'summary.balanceMinor': 123 } })
+    expect(await shown()).toMatchObject([{ balanceMinor: 123, waitingFor: [] }, { youOweMinor: 123 }])
+    await travel('2035-02-06')
+    expect(await shown()).toMatchObject([{ balanceMinor: 782_000, overdueMinor: 67_000, waitingFor: ['renter'] }, { youOweMinor: 782_000 }])
   })
 
   test('gets a later end only where the calendar is free, which declines rivals, and an earlier one frees the rest', async () => {
@@ -102,8 +116,9 @@ describe('the deposit', () => {
     expect(refusal(await asOwner('close', { depositKeptMinor: 2000 }))).toEqual([400, 'invalid_input', 'note'])
 
     const photo = await upload(owner, 'other')
-    expect((await asOwner('close', { depositKeptMinor: 3000, note: 'Bell' })).body).toMatchObject({ step: 'returned', open: true })
-    await asOwner('close', { depositKeptMinor: 2000, note: 'A new bell', photoIds: [photo.id] }).expect(200)
+    const first = await asOwner('close', { depositKeptMinor: 3000, note: 'Bell', photoIds: [photo.id] })
+    expect(first.body).toMatchObject({ step: 'returned', open: true })
+    expect((await asOwner('close', { depositKeptMinor: 2000, note: 'A new bell' })).body.settlement.files).toMatchObject([{ id: photo.id }])
     expect(await turnsOf(renter)).toEqual([['answer_deposit', 2000]])
     await renter.get(`/documents/${photo.id}/file`).expect(200)
     await renter.post(`/threads/${id}/messages`, { clientId: 'why', text: 'Which bell?' }).expect(201)
@@ -130,10 +145,13 @@ describe('the deposit', () => {
   })
 
   test('returned in full can be answered "Not received" for seven days', async () => {
-    const { owner, asOwner, asRenter, rental } = await story('closed')
-    expect((await asRenter('deposit-not-received')).body).toMatchObject({ step: 'returned', open: true })
+    const { owner, id, asOwner, asRenter, rental } = await story('closed')
+    expect(rental.heldMinor).toBe(0)
+    expect((await asRenter('deposit-not-received')).body).toMatchObject({ step: 'returned', open: true, heldMinor: 5000 })
     expect((await turnsOf(owner))[0][0]).toBe('close_rental')
     await asOwner('close', { depositKeptMinor: 0 }).expect(200)
+    const { entries } = (await owner.get(`/rentals/${id}/ledger`)).body
+    expect(entries.filter(({ type }) => type === 'given_back').map(({ amountMinor }) => amountMinor)).toEqual([5000, -5000, 5000])
     await travel(inDays(8, rental.today))
     await asRenter('deposit-not-received').expect(409)
   })
@@ -146,6 +164,7 @@ describe('the deposit', () => {
     await owner.get(`/documents/${passport.id}/file`).expect(404)
     expect((await owner.get(`/listings/${listing.id}/calendar`)).body.taken).toEqual([])
     expect((await owner.get(`/agreements/${id}`)).body).toMatchObject({ ended: 'cancelled', signatures: [{}, {}] })
+    expect(await printed(renter, `/agreements/${id}/pdf`)).toContain('Thiswascancelled,sotheagreementisnolongerinforce.')
 
     await owner.post(`/rentals/${id}/close`, { depositKeptMinor: 0 }).expect(409)
     expect((await owner.post(`/rentals/${id}/confirm-payment`)).body).toMatchObject({ heldMinor: 11_000, step: 'payment_proof' })

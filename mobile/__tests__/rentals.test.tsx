@@ -234,6 +234,36 @@ test('an owner is warned of a rival and of an early handover, which can be taken
   expect(screen.getByText('$30.00')).toBeVisible()
 })
 
+test('a signed agreement says that its rental was cancelled', async () => {
+  const { owner, renter, id } = await requested()
+  await owner.call('POST', `/rentals/${id}/approve`)
+  await signBoth(id, [renter, owner])
+  await renter.call('POST', `/rentals/${id}/cancel`)
+  renderApp(`rentals/${id}`)
+  await press(/^Agreement/)
+  expect(await screen.findByText('This was cancelled, so the agreement is no longer in force.')).toBeVisible()
+  expect(screen.queryByText('Signed by both', { includeHiddenElements: true })).toBeNull()
+})
+
+test('a rental that a correction reopens shows what was given back, and holds only the difference', async () => {
+  const { owner, renter, id } = await requested()
+  const move = (person, path, body) => person.call('POST', `/rentals/${id}/${path}`, body)
+  await move(owner, 'approve')
+  await signBoth(id, [renter, owner])
+  const { payments } = await move(renter, 'payment-proof')
+  for (const [person, path] of [[owner, 'confirm-payment'], [owner, 'handover'], [renter, 'confirm-receipt'], [renter, 'returned']]) {
+    await move(person, path)
+  }
+  await move(owner, 'close', { depositKeptMinor: 2000, note: 'A new bell' })
+  await move(renter, 'deposit-disagree')
+  await move(renter, 'corrections', { paymentId: payments[0].id, amountMinor: 11_700 })
+  await move(owner, 'corrections/accept')
+  renderApp(`rentals/${id}`)
+  for (const text of ['The renter disagreed', '$30.00', 'Held by the owner', '$7.00']) {
+    expect(await screen.findByText(text)).toBeVisible()
+  }
+})
+
 test('a price form follows what another device changed, and saves only what was typed', async () => {
   const { owner, id } = await requested()
   renderApp(`rentals/${id}`)

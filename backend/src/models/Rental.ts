@@ -10,7 +10,7 @@ import {
   settlementAnswerSchema,
   type Attachment,
 } from '@slr/contract'
-import type { StoredRental } from '@slr/rules'
+import type { RentalFigures, StoredRental } from '@slr/rules'
 import { Deal, type DealRecord } from './Deal'
 import { ledgerFields, oneOf, part, required, text, whole } from './shapes'
 
@@ -25,10 +25,23 @@ export interface RentalRecord extends DealRecord, StoredRental {
   invite?: { id: string, token: string, expiresAt: Date }
   /** Where it stands in its parties' lists. */
   place: number
+  summary?: RentalFigures
 }
 
 const files = [part({ id: text, kind: text, contentType: text })]
 const by = oneOf(rentalRoleSchema.options, true)
+const settlement = part({
+  by,
+  on: text,
+  keptMinor: whole,
+  towardRentMinor: whole,
+  returnedMinor: whole,
+  note: String,
+  files,
+  answer: oneOf(settlementAnswerSchema.options),
+  answerNote: String,
+  answerFiles: files,
+})
 
 const schema = new Schema<RentalRecord>({
   listingId: text,
@@ -67,18 +80,8 @@ const schema = new Schema<RentalRecord>({
   returnedBy: oneOf(rentalRoleSchema.options),
   proposal: part({ id: text, by, endDate: String, priceMinor: Number, from: String, note: String }),
   conditions: [part({ at: oneOf(['handover', 'return'], true), by, on: text, note: String, files })],
-  settlement: part({
-    by,
-    on: text,
-    keptMinor: whole,
-    towardRentMinor: whole,
-    returnedMinor: whole,
-    note: String,
-    files,
-    answer: oneOf(settlementAnswerSchema.options),
-    answerNote: String,
-    answerFiles: files,
-  }),
+  settlement,
+  earlierSettlements: [settlement],
   depositOutcome: oneOf(depositOutcomeSchema.options),
   settledOutside: Boolean,
   closingNote: String,
@@ -88,6 +91,7 @@ const schema = new Schema<RentalRecord>({
   documents: files,
   receipts: files,
   place: whole,
+  summary: part({ from: text, balanceMinor: whole }),
 }, { autoIndex: false, autoCreate: false })
 schema.index({ listingId: 1, open: 1, renterId: 1 })
 schema.index({ parties: 1, place: 1, _id: 1 })

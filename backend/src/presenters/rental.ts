@@ -5,44 +5,39 @@ import {
   dueTurns,
   entriesOf,
   heldByOwner,
+  isBetween,
   isRentalLate,
-  isRentalOpen,
   isRentalPaused,
   lendsDocuments,
   mayNudge,
   moveInLeft,
   previewProposal,
   quoteRental,
-  rentalFacts,
   rentalMoves,
   rentInstallments,
   rentOn,
+  summarizeRental,
   type RentalFacts,
 } from '@slr/rules'
 import type { RentalRecord } from '@/models/Rental'
 import type { UserRecord } from '@/models/User'
-import type { Shown } from '@/services/deal/listDeals'
 import { roleIn } from '@/services/rental/findRental'
 import { countRivals } from '@/services/rental/listingRentals'
+import type { BriefRental } from '@/services/rental/listRentals'
 import { readProtectedDetails } from '@/services/rental/readProtectedDetails'
 import { isStillOut } from '@/services/reservation/reservations'
 import { recallUsers } from '@/services/user/directory'
 import { trackRecordOf } from '@/services/user/trackRecord'
-import { clock } from '@/utils/clock'
 import { linkUrl } from './link'
 import { partyProfileIn } from './user'
 
-type Facts = RentalFacts<Shown<RentalRecord>>
+type Facts = RentalFacts<RentalRecord>
 
-const isUnderReview = ({ rental, state }: Facts, viewerId: string) => state === 'requested' && rental.ownerId === viewerId
+const isUnderReview = (rental: BriefRental['rental'], viewerId: string) =>
+  isBetween(rental, 'requested', 'requested') && rental.ownerId === viewerId
 
-const summarise = async (
-  facts: Facts,
-  viewerId: string,
-  users: Map<string, UserRecord>,
-  turns = rentalMoves.turns(facts),
-): Promise<RentalSummary> => {
-  const { rental, standing, today } = facts
+const summarise = async (brief: BriefRental, viewerId: string, users: Map<string, UserRecord>): Promise<RentalSummary> => {
+  const { rental, figures, today } = brief
   return {
     id: rental._id,
     listingId: rental.listingId,
@@ -66,14 +61,14 @@ const summarise = async (
     termsVersion: rental.termsVersion,
     step: rental.step,
     outcome: rental.outcome,
-    open: isRentalOpen(facts),
+    open: figures.open,
     offered: !!rental.offered,
     late: isRentalLate(rental, today),
-    rivals: isUnderReview(facts, viewerId) ? await countRivals(rental) : undefined,
-    balanceMinor: rental.outcome ? 0 : standing.balanceMinor,
-    overdueMinor: standing.overdueMinor,
-    next: standing.next,
-    waitingFor: [...new Set(dueTurns(turns).map(({ role }) => role))],
+    rivals: isUnderReview(rental, viewerId) ? await countRivals(rental) : undefined,
+    balanceMinor: figures.balanceMinor,
+    overdueMinor: figures.overdueMinor,
+    next: figures.next,
+    waitingFor: figures.waitingFor,
     createdAt: rental.createdAt.toISOString(),
     updatedAt: rental.updatedAt.toISOString(),
   }
@@ -99,11 +94,11 @@ export const presentRental = async (facts: Facts, viewerId: string): Promise<Ren
   const [users, protectedDetails, stillOut, trackRecord] = await Promise.all([
     recallUsers(rental.parties),
     readProtectedDetails(rental),
-    isUnderReview(facts, viewerId) ? isStillOut(rental.listingId, today) : undefined,
+    isUnderReview(rental, viewerId) ? isStillOut(rental.listingId, today) : undefined,
     state === 'requested' && rental.creatorId !== viewerId ? trackRecordOf(rental.creatorId) : undefined,
   ])
   const turns = rentalMoves.turns(facts)
-  const summary = await summarise(facts, viewerId, users, turns)
+  const summary = await summarise({ rental, figures: summarizeRental(facts, turns), today }, viewerId, users)
   const { proposal, invite } = rental
   const suspended = !!users.get(viewerId)?.suspendedAt
   return {
@@ -133,6 +128,7 @@ export const presentRental = async (facts: Facts, viewerId: string): Promise<Ren
     proposal: proposal && { ...proposal, ...previewProposal(rental, proposal, today) },
     conditions: rental.conditions,
     settlement: rental.settlement,
+    earlierSettlements: rental.earlierSettlements,
     depositOutcome: depositOutcomeOf(rental),
     closingNote: rental.closingNote,
     message: rental.message,
@@ -149,8 +145,7 @@ export const presentRental = async (facts: Facts, viewerId: string): Promise<Ren
   }
 }
 
-export const presentRentals = async ({ items, nextCursor }: Page<Shown<RentalRecord>>, viewerId: string) => {
-  const users = await recallUsers(items.flatMap((rental) => rental.parties))
-  const now = clock.now()
-  return { items: await Promise.all(items.map((rental) => summarise(rentalFacts(rental, now), viewerId, users))), nextCursor }
+export const presentRentals = async ({ items, nextCursor }: Page<BriefRental>, viewerId: string) => {
+  const users = await recallUsers(items.flatMap(({ rental }) => rental.parties))
+  return { items: await Promise.all(items.map((brief) => summarise(brief, viewerId, users))), nextCursor }
 }

@@ -1,5 +1,5 @@
-import type { RentalRole } from '@slr/contract'
-import { lastAnswerDay } from '@slr/rules'
+import type { RentalRole, RentalSettlement } from '@slr/contract'
+import { lastAnswerDay, settlementsOf } from '@slr/rules'
 import { Attachments } from '@/components/attachments'
 import { NudgeButton } from '@/components/notifications/NudgeButton'
 import { Fact, Notice, Section, Text } from '@/components/ui'
@@ -10,12 +10,9 @@ import type { RentalProps } from './parts'
 
 const TONES = { agreed: 'good', disagreed: 'bad', unanswered: 'neutral', not_received: 'bad' } as const
 
-const Settlement = ({ rental }: RentalProps) => {
+const Settlement = ({ rental, settlement }: RentalProps & { settlement: RentalSettlement }) => {
   const { t, term, money, format } = useRentalWords(rental)
-  const { settlement, owner, renter = owner } = rental
-  if (!settlement) {
-    return null
-  }
+  const { owner, renter = owner } = rental
   const { by, keptMinor, towardRentMinor, returnedMinor, note, files, answer, answerNote, answerFiles = [] } = settlement
   const said = (role: RentalRole, words?: string) => !!words && (
     <Text variant="small" selectable>{term('reasonOf', { person: format.person({ owner, renter }[role]), note: words })}</Text>
@@ -23,6 +20,8 @@ const Settlement = ({ rental }: RentalProps) => {
   const isAlone = by === 'renter' || (renter.deleted && (answer ?? 'unanswered') === 'unanswered')
   return (
     <>
+      {rental.earlierSettlements && <Text variant="label">{term('settledOn', { date: format.day(settlement.on) })}</Text>}
+      {keptMinor + returnedMinor > 0 && <Fact label={t('paid')} value={money(keptMinor + returnedMinor)} />}
       {keptMinor > 0 && <Fact label={term('kept')} value={money(keptMinor)} />}
       {towardRentMinor > 0 && <Fact label={term('towardRent')} value={money(towardRentMinor)} />}
       <Fact strong label={term('givenBack')} value={money(returnedMinor)} />
@@ -48,13 +47,15 @@ const Settlement = ({ rental }: RentalProps) => {
 export const Deposit = ({ rental }: RentalProps) => {
   const { t, term, money } = useRentalWords(rental)
   const { id, deposit, heldMinor, settlement, depositOutcome, outcome, open, canNudge } = rental
-  const isShown = outcome ? open || settlement || rental.actions.includes('confirm_payment') : deposit || heldMinor > 0
+  const settlements = settlementsOf(rental)
+  const isShown = settlements.length > 0 || (outcome ? open || rental.actions.includes('confirm_payment') : deposit || heldMinor > 0)
   return isShown && (
     <Section title={outcome ? t('moneyPaid') : term('deposit')} icon="savings">
       {!outcome && deposit && deposit.owedMinor > 0 && <Fact label={t('toPay')} value={money(deposit.owedMinor)} />}
-      {heldMinor > 0 && <Fact label={settlement || !open ? t('paid') : term('held')} value={money(heldMinor)} />}
-      {!settlement && depositOutcome && <Text color="muted">{t(`deposit_${depositOutcome}`)}</Text>}
-      <Settlement rental={rental} />
+      {!open && settlements.length === 0 && !!deposit?.paidMinor && <Fact label={t('paid')} value={money(deposit.paidMinor)} />}
+      {settlements.length === 0 && depositOutcome && <Text color="muted">{t(`deposit_${depositOutcome}`)}</Text>}
+      {settlements.map((made, position) => <Settlement key={position} rental={rental} settlement={made} />)}
+      {!settlement && heldMinor > 0 && <Fact label={term('held')} value={money(heldMinor)} />}
       <LeadButtons rental={rental} subject="settlement" also={settlement && !settlement.answer ? ['close'] : []} />
       {outcome && <LeadButtons rental={rental} />}
       {outcome && canNudge && <NudgeButton kind="rental" refId={id} />}

@@ -84,7 +84,7 @@ export const RentalDetail = ({ rental }: RentalProps) => {
   const part = { view: useRentalView(rental), ask }
   const { id, step, outcome, settlement, owner, renter, open, offered } = rental
   const isUnanswered = step === 'requested'
-  const isSettling = !!outcome || !!settlement
+  const isSettling = !!outcome || !!settlement || !!rental.earlierSettlements
   const isSigned = isBetween(rental, 'agreement_signed', 'closed')
   // Until then the steps ask for the first payment and its answer.
   const isPaid = isBetween(rental, 'payment_confirmed', 'closed')

@@ -1,6 +1,6 @@
-import type { Rental, RentInstallment } from '@slr/contract'
+import type { Rental, RentalSettlement, RentInstallment } from '@slr/contract'
 import { productTexts, rentalTermTexts, type Language } from '@slr/lang'
-import { byDueDate, describeRentalTerms, rentalChargeName, rentalStatus, sumOf, writeRentDays } from '@slr/rules'
+import { byDueDate, describeRentalTerms, rentalChargeName, rentalStatus, settlementsOf, sumOf, writeRentDays } from '@slr/rules'
 import { renderPdf, type PdfBlock } from '@/gateways/pdf'
 import type { EventRecord } from '@/models/Event'
 import { partyName, wordsFor, type Statement } from './statement'
@@ -36,7 +36,7 @@ const subjectOf = (rental: Rental, statement: Statement): Fact[] => {
 
 export const rentalStatementCsv = (rental: Rental, language: Language, locale?: string) => {
   const statement = statementOf(rental, language)
-  const { settlement, deposit } = rental
+  const { deposit } = rental
   const nameRow = (row: CsvRow): CsvRow => {
     const rent = row.record === 'installment' && rental.installments.find(({ index }) => index === row.index)
     if (rent) {
@@ -44,19 +44,11 @@ export const rentalStatementCsv = (rental: Rental, language: Language, locale?: 
     }
     return row.record === 'installment' && row.index === deposit?.index ? { ...row, record: 'deposit' } : row
   }
-  const settled: CsvRow[] = settlement
-    ? [
-        { record: 'kept', date: settlement.on, minor: settlement.keptMinor, status: settlement.answer, note: settlement.note },
-        { record: 'of_which_for_rent', date: settlement.on, minor: settlement.towardRentMinor },
-        {
-          record: 'given_back',
-          date: settlement.on,
-          minor: settlement.returnedMinor,
-          status: settlement.answer,
-          note: settlement.answerNote,
-        },
-      ]
-    : []
+  const settled = settlementsOf(rental).flatMap(({ on: date, answer: status, ...settlement }): CsvRow[] => [
+    { record: 'kept', date, minor: settlement.keptMinor, status, note: settlement.note },
+    { record: 'of_which_for_rent', date, minor: settlement.towardRentMinor },
+    { record: 'given_back', date, minor: settlement.returnedMinor, status, note: settlement.answerNote },
+  ])
   const rows = [
     { record: 'rental', date: rental.startDate, minor: rental.totalMinor, status: rental.outcome ?? rental.step, note: rental.title },
     ...ledgerRows(statement.deal).map(nameRow),
@@ -65,19 +57,16 @@ export const rentalStatementCsv = (rental: Rental, language: Language, locale?: 
   return statementCsv(rows, rental.currency, partiesOf(rental, statement), locale)
 }
 
-const settlementBlocks = (rental: Rental, statement: Statement): PdfBlock[] => {
-  const { settlement, heldMinor, ownerId, renterId } = rental
+const settlementBlocks = (rental: Rental, statement: Statement, settlement: RentalSettlement): PdfBlock[] => {
+  const { ownerId, renterId } = rental
   const t = rentalTermTexts.bind(null, statement.language)
-  const { money } = wordsFor(statement)
-  if (!settlement) {
-    return heldMinor > 0 && rental.open ? [{ type: 'facts', rows: [[t('held'), money(heldMinor)]] }] : []
-  }
+  const { money, day } = wordsFor(statement)
   const { by, keptMinor, towardRentMinor, returnedMinor, note, answer, answerNote } = settlement
   const said = (id: string | undefined, words?: string) => words && t('reasonOf', { person: partyName(statement, id), note: words })
   const position = by === 'renter' ? t('ownStatement') : answer ? t(answer) : keptMinor > 0 && t('waiting')
   const amounts = [[t('kept'), keptMinor], [t('towardRent'), towardRentMinor], [t('givenBack'), returnedMinor]] as const
   return [
-    { type: 'heading', text: t('held') },
+    { type: 'heading', text: t('settledOn', { date: day(settlement.on) }) },
     { type: 'facts', rows: amounts.filter(([, minor]) => minor > 0).map(([label, minor]) => [label, money(minor)]) },
     ...[said(by === 'owner' ? ownerId : renterId, note), position, said(renterId, answerNote)]
       .flatMap((text): PdfBlock[] => (text ? [{ type: 'paragraph', text }] : [])),
@@ -89,11 +78,13 @@ export const rentalStatementPdf = (rental: Rental, language: Language, events: E
   const t = rentalTermTexts.bind(null, language)
   const words = wordsFor(statement)
   const state: Fact = [words.t('state'), t(rentalStatus(rental))]
+  const held: PdfBlock = { type: 'facts', rows: [[t('held'), words.money(rental.heldMinor)]] }
   return statementPdf(statement, t('statement'), [
     { type: 'heading', text: words.term('terms') },
     { type: 'facts', rows: [...subjectOf(rental, statement), state, ...describeRentalTerms(rental, language, language)] },
     ...rental.outcome ? [] : balanceBlocks(statement, [t('rentAndDeposit'), words.money(rental.totalMinor + rental.depositMinor)]),
-    ...settlementBlocks(rental, statement),
+    ...rental.heldMinor > 0 && rental.open && !rental.settlement ? [held] : [],
+    ...settlementsOf(rental).flatMap((settlement) => settlementBlocks(rental, statement, settlement)),
   ], events)
 }
 
@@ -107,13 +98,16 @@ export const rentReceiptPdf = (rental: Rental, rent: RentInstallment, language: 
     return minor > 0 ? [[t('paidOn', { date: day(paidOn) }), money(minor)]] : []
   })
   const charged: Fact[] = [[t('rent'), money(rent.amountMinor)], ...feeMinor > 0 ? [[term('lateFee'), money(feeMinor)] satisfies Fact] : []]
+  // Whoever a tenant shows it to wants the address, so the owner gets a line to write it on.
+  const address: Fact[] = rental.type === 'place' ? [[t('address'), '_'.repeat(40)]] : []
+  const period: Fact = [t('period'), writeRentDays(rent, language)]
   return renderPdf({
     title: t('receipt'),
     subtitle: words('subtitle', { date: day(rental.today), id: rental.id }),
     footer: productTexts(language, 'disclaimer'),
     language,
     blocks: [
-      { type: 'facts', rows: [...subjectOf(rental, statement), [t('period'), writeRentDays(rent, language)], ...charged, ...payments] },
+      { type: 'facts', rows: [...subjectOf(rental, statement), ...address, period, ...charged, ...payments] },
       { type: 'paragraph', text: t('received', { amount: money(rent.amountMinor) }) },
       { type: 'paragraph', text: t('receiptNote') },
     ],

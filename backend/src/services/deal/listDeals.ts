@@ -1,4 +1,3 @@
-import type { mongo, QueryOptions } from 'mongoose'
 import { z } from 'zod'
 import type { DealKind, PageQuery } from '@slr/contract'
 import { Deal, type DealRecord } from '@/models/Deal'
@@ -14,15 +13,6 @@ const afterCursor = (cursor?: string) => {
   return open ? { $nor: [{ open, _id: { $gte: id } }] } : { open, _id: { $lt: id } }
 }
 
-// These serve the Inbox, the plan limit and the wake-up job, and no list shows them.
-const projection = { activeFor: 0, turns: 0, waitingFor: 0, waitingSince: 0, wakeAt: 0, headline: 0, revision: 0 }
-
-/** A deal with all that its parties are shown. */
-export type Shown<Row extends DealRecord> = Omit<Row, keyof typeof projection>
-
-export const readShown = <Row extends DealRecord>(filter: { parties: string, kind: DealKind } & mongo.Document, options: QueryOptions = {}) =>
-  Deal.find(filter, projection, options).lean<Shown<Row>[]>()
-
 /** A hidden deal that opens again is listed again. */
 export const notHiddenBy = (userId: string) => ({ $or: [{ open: true }, { hiddenFor: { $ne: userId } }] })
 
@@ -30,7 +20,7 @@ export const notHiddenBy = (userId: string) => ({ $or: [{ open: true }, { hidden
 export const listDeals = async <Row extends Pick<DealRecord, '_id' | 'open'>>(
   filter: { parties: string, kind: DealKind },
   { cursor, limit }: PageQuery,
-  fields: Record<string, number> = projection,
+  fields: Record<string, number>,
 ) => {
   const listed = { ...filter, ...afterCursor(cursor), ...notHiddenBy(filter.parties) }
   const deals = await Deal.find(listed, fields, { sort: { open: -1, _id: -1 }, limit: limit + 1 }).lean<Row[]>()

@@ -6,7 +6,6 @@ import {
   endedAs,
   holdsDates,
   instantAt,
-  isRentalOpen,
   isRentalOut,
   rangesOverlap,
   rentalFacts,
@@ -14,7 +13,7 @@ import {
   rentalPartyId,
   rentalPlace,
   rentalRoles,
-  rentalWakeDay,
+  summarizeRental,
   type DateRange,
   type RentalFacts,
 } from '@slr/rules'
@@ -28,11 +27,12 @@ import { releaseRental, reserveFor } from '@/services/reservation/reservations'
 /** What the Inbox, the lists, the plan limit and the wake-up job need to know of a rental. */
 export const dealFieldsOf = (facts: RentalFacts) => {
   const { rental } = facts
-  const open = isRentalOpen(facts)
-  const wakeDay = rentalWakeDay(facts)
   const turns = dueTurns(rentalMoves.turns(facts))
+  const summary = summarizeRental(facts, turns)
+  const { open, until: wakeDay } = summary
   return {
     open,
+    summary,
     activeFor: countedRentalRoles(facts).flatMap((role) => rentalPartyId(rental, role) ?? []),
     turns: rentalRoles.flatMap((role) => {
       const [userId, first] = [rentalPartyId(rental, role), turns.find((turn) => turn.role === role)]

@@ -53,15 +53,15 @@ const giveLedger = async (old: Unledgered) => {
     documents: filesIn(old.docIds),
     receipts: filesIn(old.receiptIds),
     conditions: [],
-    ...old.outcome && { settledOutside: true as const },
+    ...(old.outcome || old.step === 'closed') && { settledOutside: true as const },
   }
   const rental: StoredRental = { ...old, ...added }
-  const { place, turns } = dealFieldsOf(storedFacts(rental, clock.now()))
+  const { place, turns, summary } = dealFieldsOf(storedFacts(rental, clock.now()))
   if (isRentalOut(rental)) {
     await Reservation.updateOne({ _id: old._id }, { out: true, timeZone: old.timeZone })
   }
   // The wake-up job then applies what the calendar has changed, with its history and its news.
-  const deal = { place, ...old.open && { turns, waitingFor: turns.map(({ userId }) => userId), wakeAt: clock.now() } }
+  const deal = { place, summary, ...old.open && { turns, waitingFor: turns.map(({ userId }) => userId), wakeAt: clock.now() } }
   const gone = { docIds: undefined, proofIds: undefined, receiptIds: undefined, attachments: undefined, paymentDisputed: undefined }
   await Rental.collection.updateOne({ _id: old._id as never }, setOrUnset(Object.entries({ ...added, ...deal, ...gone })))
 }

@@ -7,7 +7,7 @@ const day = z.iso.date()
 export const sideSchema = z.enum(['payer', 'receiver'])
 export type Side = z.infer<typeof sideSchema>
 
-export const chargeKindSchema = z.enum(['principal', 'rent', 'deposit', 'refund'])
+export const chargeKindSchema = z.enum(['principal', 'rent', 'deposit'])
 
 const chargeSchema = z.object({
   id: z.int().describe('Its index among the installments, for good'),
@@ -79,6 +79,8 @@ const factSchema = z.discriminatedUnion('type', [
   fact('fee_terms', { indexes: z.array(z.int()), lateFeeMinor: z.int(), graceDays: z.int() }),
   fact('restated', { charges: z.array(chargeSchema) }).describe('The first charges as they should have been'),
   fact('adjusted', { amountMinor: z.int() }).describe('Added to the last charge, or taken from the last ones'),
+  fact('given_back', { amountMinor: z.int(), keptMinor: z.int() })
+    .describe('What the receiver gave back and kept of money that they held. A negative amount did not arrive, and is held again.'),
   fact('sealed', {}).describe('Nothing before it can be undone without consent'),
 ])
 export type LedgerFact = z.infer<typeof factSchema>

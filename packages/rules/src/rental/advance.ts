@@ -15,7 +15,7 @@ import { idsOf, type MoveInput, type RentalEffect, type RentalEffects } from './
 import { heldByOwner, isMoveInPaid, markedTotal, moveInLeft, storedFacts, waitingMarks, type RentalFacts } from './facts'
 import { rentalMoves } from './moves'
 import { endedAs, isBetween, rentalPartyId, type StoredRental } from './record'
-import { settlementEffects } from './settlement'
+import { settlementEffects, settlementsOf } from './settlement'
 import { termsEffects } from './terms'
 
 /** Every move that has a route of its own. */
@@ -125,10 +125,9 @@ const effects: RentalEffects<RentalMoveName> = {
 /** Between signing and the handover, the step is whatever the ledger says of the first rent and the deposit. */
 const followPayments = <R extends StoredRental>(facts: RentalFacts<R>, now: Date) => {
   const { rental, standing } = facts
-  const { settlement } = rental
   // A correction can leave the owner with more than was accounted for.
-  if (rental.step === 'closed' && settlement && heldByOwner(facts) > settlement.keptMinor + settlement.returnedMinor) {
-    return storedFacts({ ...rental, step: 'returned', settlement: undefined }, now, standing)
+  if (rental.step === 'closed' && heldByOwner(facts) > 0) {
+    return storedFacts({ ...rental, step: 'returned', settlement: undefined, earlierSettlements: settlementsOf(rental) }, now, standing)
   }
   const step = isMoveInPaid(standing) ? 'payment_confirmed' : markedTotal(standing) > 0 ? 'payment_proof' : 'agreement_signed'
   return isBetween(rental, 'agreement_signed', 'payment_confirmed') ? storedFacts({ ...rental, step }, now, standing) : facts

@@ -1,6 +1,6 @@
 import type { Ledger, LedgerStanding, RentalStep, RentInstallment } from '@slr/contract'
 import { addDays, dayIn } from '../calendar'
-import { byDueDate, ledgerStanding, sumOf, unmarkedOn } from '../ledger'
+import { byDueDate, entriesOf, ledgerStanding, sumOf, unmarkedOn } from '../ledger'
 import { isPaymentPaused } from '../trust/measures'
 import { firstFreeDay } from './dates'
 import { isBetween, type StoredRental } from './record'
@@ -60,10 +60,16 @@ export const markedTotal = (standing: Pick<LedgerStanding, 'payments'>) => sumOf
 
 const wasEverMarked = (standing: LedgerStanding) => paymentsInApp(standing).length > 0
 
-/** What the owner has to account for: the deposit and any credit, or on a cancelled rental all that was paid. */
-export const heldByOwner = ({ rental, standing }: Pick<RentalFacts, 'rental' | 'standing'>) => (rental.outcome
+/** The deposit and any credit, or on a cancelled rental all that was paid. */
+const entrusted = ({ rental, standing }: Pick<RentalFacts, 'rental' | 'standing'>) => (rental.outcome
   ? sumOf(paymentsInApp(standing), ({ status, amountMinor }) => (status === 'confirmed' ? amountMinor : 0))
-  : (depositOf(standing)?.paidMinor ?? 0) + standing.overpaidMinor)
+  : (rental.settledOutside ? 0 : depositOf(standing)?.paidMinor ?? 0) + standing.overpaidMinor)
+
+/** What the owner has yet to account for. */
+export const heldByOwner = (facts: Pick<RentalFacts, 'rental' | 'standing'>) => {
+  const accountedMinor = sumOf(entriesOf(facts.rental.ledger, 'given_back'), ({ amountMinor, keptMinor }) => amountMinor + keptMinor)
+  return Math.max(0, entrusted(facts) - accountedMinor)
+}
 
 export const lastAnswerDay = ({ on }: { on: string }) => addDays(on, ANSWER_DAYS)
 
@@ -106,7 +112,7 @@ export const lendsDocuments = ({ rental }: Pick<RentalFacts, 'rental'>) =>
   isRentalLive({ rental }) && !rental.restraints?.some(({ userId }) => userId === rental.ownerId)
 
 /** Whether rent is waited for. Only then is it added to totals and reminded of. */
-export const isRentCollected = ({ rental }: Pick<RentalFacts, 'rental'>) =>
+export const isRentCollected = ({ rental }: { rental: Pick<StoredRental, 'step' | 'outcome' | 'departed' | 'restraints'> }) =>
   isBetween(rental, 'payment_confirmed', 'closed') && rental.departed !== 'owner'
   && !(rental.step === 'payment_confirmed' && isPaymentPaused('rental', 'paid', rental.restraints))
 

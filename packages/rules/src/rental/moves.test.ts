@@ -2,10 +2,11 @@ import fc from 'fast-check'
 import { plainStayTerms, Refusal, rentalMoveApi, rentalSteps } from '@slr/contract'
 import { addDays } from '../calendar'
 import { dueTurns, mayNudge } from '../deal'
-import { agreedCharges, compareDays, sumOf } from '../ledger'
+import { agreedCharges, compareDays, entriesOf, sumOf } from '../ledger'
 import {
   afterChanges,
   comingRentDays,
+  figuresHoldOn,
   firstFreeDay,
   heldByOwner,
   holdsDates,
@@ -20,7 +21,9 @@ import {
   rentalWakeDay,
   rentInstallments,
   requestedRental,
+  settlementsOf,
   signRental,
+  summarizeRental,
 } from '.'
 
 const room = {
@@ -108,6 +111,11 @@ describe('the nine steps', () => {
     expect(['2027-01-17', '2027-01-18'].map((day) => on(at('approved'), day).rental.outcome)).toEqual([undefined, 'expired'])
     expect(on(at('payment_proof'), '2027-03-01').rental.outcome).toBeUndefined()
   })
+
+  test('an unpaid rental whose new end is accepted after it has passed wakes at once, to expire', () => {
+    const proposed = play(at('approved'), 'owner', 'propose', { endDate: '2027-01-16' })
+    expect(rentalWakeDay(play(on(proposed, '2027-01-17'), 'renter', 'accept_terms'))).toBe('2027-01-17')
+  })
 })
 
 describe('a tenancy', () => {
@@ -154,6 +162,28 @@ describe('a tenancy', () => {
     const closed = play(kept, 'renter', 'deposit_agree')
     expect([closed.rental.step, closed.state, closed.standing.balanceMinor]).toEqual(['closed', 'owing', 40_000])
     expect(isRentalOpen(play(closed, 'owner', 'forgive'))).toBe(false)
+  })
+})
+
+describe('a correction after closing', () => {
+  const paidMore = (facts, moreMinor) => {
+    const [{ id: paymentId, amountMinor }] = facts.standing.payments
+    return play(play(facts, 'renter', 'correct', { paymentId, amountMinor: amountMinor + moreMinor }), 'owner', 'accept-correction')
+  }
+
+  test('asks the owner for the difference alone, and keeps both positions on the deposit', () => {
+    const kept = play(at('returned'), 'owner', 'close', { depositKeptMinor: 2000, note: 'A bell' })
+    const reopened = paidMore(play(kept, 'renter', 'deposit_disagree'), 700)
+    expect([waits(reopened), heldByOwner(reopened)]).toEqual([['owner close_rental'], 700])
+    expect(rentalMoves.actions(reopened, 'renter')).not.toContain('not_returned')
+    expect(settlementsOf(play(reopened, 'owner', 'close', { depositKeptMinor: 0 }).rental))
+      .toMatchObject([{ keptMinor: 2000, returnedMinor: 3000, answer: 'disagreed' }, { keptMinor: 0, returnedMinor: 700 }])
+  })
+
+  test('reopens a rental that had no deposit too', () => {
+    const reopened = paidMore(at('closed', { ...van, depositMinor: 0 }), 700)
+    expect([waits(reopened), heldByOwner(reopened)]).toEqual([['owner close_rental'], 700])
+    expect(rentalMoves.actions(reopened, 'renter')).not.toContain('not_returned')
   })
 })
 
@@ -209,11 +239,24 @@ describe('any sequence of moves and days', () => {
   test('the money adds up, the deposit’s parts included', () => holds((facts) => {
     const { rental: { totalMinor, depositMinor, settlement }, standing } = facts
     expect(standing.paidMinor + standing.forgivenMinor + standing.balanceMinor).toBe(totalMinor + depositMinor + standing.feesMinor)
-    if (settlement && (facts.state === 'answering' || !isRentalOpen(facts))) {
-      expect(settlement.keptMinor + settlement.returnedMinor).toBeGreaterThanOrEqual(heldByOwner(facts))
+    const entries = entriesOf(facts.ledger, 'given_back')
+    const final = settlementsOf(facts.rental).filter(({ answer, keptMinor }) => (answer ? answer !== 'not_received' : keptMinor === 0))
+    expect(sumOf(entries, ({ amountMinor }) => amountMinor)).toBe(sumOf(final, ({ returnedMinor }) => returnedMinor))
+    expect(sumOf(entries, ({ keptMinor }) => keptMinor)).toBe(sumOf(final, ({ keptMinor }) => keptMinor))
+    if (!isRentalOpen(facts)) {
+      expect(heldByOwner(facts)).toBe(0)
     }
     if (facts.state === 'answering') {
       expect(settlement.keptMinor + settlement.returnedMinor).toBe(heldByOwner(facts))
+    }
+  }))
+
+  test('a summary is right on every day for which it says that it holds', () => holds((facts) => {
+    const summary = summarizeRental(facts)
+    const lastDay = addDays(summary.until ?? '2040-01-01', -1)
+    for (const day of [addDays(facts.today, 1), lastDay].filter((later) => figuresHoldOn(summary, later))) {
+      const later = on(facts, day)
+      expect([later.lapse, { ...summarizeRental(later), from: summary.from, until: summary.until }]).toEqual([undefined, summary])
     }
   }))
 

@@ -176,7 +176,8 @@ const answers: Row[] = [
     to: 'receipt_confirmed',
     event: 'rental_return_undone',
     // It gives the door code back, so a renter can only mend their own slip, within their dates.
-    when: ({ rental, today }, role) => !rental.settlement && (role === 'owner' || (rental.returnedBy === role && today <= rental.endDate)),
+    when: ({ rental, today }, role) => !rental.settlement && !rental.earlierSettlements
+      && (role === 'owner' || (rental.returnedBy === role && today <= rental.endDate)),
     evenSuspended,
   },
   {
@@ -264,8 +265,13 @@ export const rentalStepRoles = (step: RentalStep, offered = false): readonly Ren
 /** The next day on which the calendar alone changes a rental. */
 export const rentalWakeDay = (facts: RentalFacts) => {
   const { rental, standing, state, today } = facts
+  const expiresOn = expiryDay(facts)
+  // A new end can be accepted after it has passed.
+  if (expiresOn && expiresOn <= today) {
+    return today
+  }
   const days = [
-    expiryDay(facts),
+    expiresOn,
     isRentalOut(rental) && rental.endDate,
     state === 'answering' && rental.settlement && addDays(lastAnswerDay(rental.settlement), 1),
     rental.proposal?.from,

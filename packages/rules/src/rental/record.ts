@@ -42,6 +42,8 @@ export interface StoredRental extends RentalTerms, Pick<Rental, 'totalMinor' | '
   returnedBy?: RentalRole
   proposal?: RentalProposal
   settlement?: RentalSettlement
+  /** Present once a correction has reopened it. */
+  earlierSettlements?: RentalSettlement[]
   /** What the owner noted on a rental that closed before amounts were recorded. */
   depositOutcome?: Rental['depositOutcome']
   /** It ended before money given back was recorded, so none is asked for. */

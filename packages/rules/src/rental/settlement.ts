@@ -1,36 +1,40 @@
-import { invalidField, Refusal, type DepositOutcome, type RentalMoveBody, type RentalSettlement } from '@slr/contract'
+import { invalidField, Refusal, type DepositOutcome, type LedgerFact, type RentalMoveBody, type RentalSettlement } from '@slr/contract'
 import { appendEntries } from '../ledger'
 import { plainAmount } from '../money'
 import { idsOf, type RentalEffects } from './effect'
 import { depositOf, heldByOwner, type RentalFacts } from './facts'
 import type { StoredRental } from './record'
 
+type Settled = Pick<StoredRental, 'settlement' | 'earlierSettlements'>
+
+/** Oldest first. There are several only where a correction reopened the rental. */
+export const settlementsOf = ({ settlement, earlierSettlements = [] }: Settled) => earlierSettlements.concat(settlement ?? [])
+
 /** In a word, what became of the money held. */
-export const depositOutcomeOf = ({ settlement, depositOutcome }: StoredRental): DepositOutcome | undefined => {
-  if (!settlement) {
-    return depositOutcome
+export const depositOutcomeOf = (rental: StoredRental): DepositOutcome | undefined => {
+  const [first] = settlementsOf(rental)
+  if (rental.depositOutcome || !first) {
+    return rental.depositOutcome
   }
-  return settlement.keptMinor === 0 ? 'returned' : settlement.returnedMinor === 0 ? 'kept' : 'partly_returned'
+  return first.keptMinor === 0 ? 'returned' : first.returnedMinor === 0 ? 'kept' : 'partly_returned'
 }
 
-/** Closes a rental on a settlement. What it keeps for unpaid rent becomes a payment. */
-export const settled = ({ rental, standing, today }: RentalFacts, settlement?: RentalSettlement): Partial<StoredRental> => {
-  const amountMinor = Math.min(settlement?.towardRentMinor ?? 0, standing.balanceMinor - standing.markedMinor)
-  const setOff = {
-    type: 'paid',
-    source: 'set_off',
-    id: `kept-${rental.ledger.entries.length}`,
-    index: standing.next?.index,
-    amountMinor,
-    paidOn: today,
-  } as const
-  return {
-    settlement,
-    step: rental.outcome ? rental.step : 'closed',
-    proposal: undefined,
-    ledger: amountMinor > 0 ? appendEntries(rental.ledger, [setOff], today) : rental.ledger,
-  }
+/** A settlement in the ledger. What it keeps for unpaid rent becomes a payment. */
+const entriesFor = ({ rental, standing, today }: RentalFacts, { keptMinor, returnedMinor, towardRentMinor }: RentalSettlement) => {
+  const amountMinor = Math.min(towardRentMinor, standing.balanceMinor - standing.markedMinor)
+  const id = `kept-${rental.ledger.entries.length}`
+  const setOff: LedgerFact = { type: 'paid', source: 'set_off', id, index: standing.next?.index, amountMinor, paidOn: today }
+  const givenBack: LedgerFact = { type: 'given_back', amountMinor: returnedMinor, keptMinor }
+  return amountMinor > 0 ? [setOff, givenBack] : [givenBack]
 }
+
+/** Closes a rental, on a settlement if anything was held. */
+export const settled = (facts: RentalFacts, settlement?: RentalSettlement): Partial<StoredRental> => ({
+  settlement,
+  step: facts.rental.outcome ? facts.rental.step : 'closed',
+  proposal: undefined,
+  ledger: appendEntries(facts.rental.ledger, settlement ? entriesFor(facts, settlement) : [], facts.today),
+})
 
 const checkPart = (field: string, minor: number, maxMinor: number, currency: string) => {
   if (minor < 0) {
@@ -79,7 +83,8 @@ export const settlementEffects: RentalEffects<'close' | 'deposit_agree' | 'depos
       towardRentMinor,
       returnedMinor: heldMinor - keptMinor,
       note,
-      files,
+      // Changing the amount keeps the photos, unless new ones come with it.
+      files: files.length === 0 && keptMinor > 0 ? rental.settlement?.files ?? [] : files,
     }
     if (keptMinor === 0) {
       // A cancelled rental needs the record even of nothing, since a mark that nobody can answer would keep it open.
@@ -97,8 +102,12 @@ export const settlementEffects: RentalEffects<'close' | 'deposit_agree' | 'depos
   deposit_agree: answerWith('agreed'),
   deposit_disagree: answerWith('disagreed'),
 
-  deposit_not_received: ({ rental: { settlement, step, outcome } }, { body: { note } }) => ({
-    changes: { settlement: settlement && { ...settlement, answer: 'not_received', answerNote: note }, step: outcome ? step : 'returned' },
+  deposit_not_received: ({ rental: { settlement, step, outcome, ledger }, today }, { body: { note } }) => ({
+    changes: settlement && {
+      settlement: { ...settlement, answer: 'not_received', answerNote: note },
+      step: outcome ? step : 'returned',
+      ledger: appendEntries(ledger, [{ type: 'given_back', amountMinor: -settlement.returnedMinor, keptMinor: 0 }], today),
+    },
     data: { amountMinor: settlement?.returnedMinor, note },
   }),
 }
