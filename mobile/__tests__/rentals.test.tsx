@@ -241,6 +241,7 @@ test('a signed agreement says that its rental was cancelled', async () => {
   await renter.call('POST', `/rentals/${id}/cancel`)
   renderApp(`rentals/${id}`)
   await press(/^Agreement/)
+  await button(/PDF/)
   expect(await screen.findByText('This was cancelled, so the agreement is no longer in force.')).toBeVisible()
   expect(screen.queryByText('Signed by both', { includeHiddenElements: true })).toBeNull()
 })

@@ -10,9 +10,33 @@ import { clock } from '@/utils/clock'
 import { readCursor, toPage } from '@/utils/paging'
 
 const fields = [
-  'parties', 'listingId', 'ownerId', 'renterId', 'title', 'type', 'photoKey', 'startDate', 'endDate', 'timeZone', 'priceMinor',
-  'rentChanges', 'currency', 'period', 'billing', 'totalMinor', 'depositMinor', 'termsVersion', 'step', 'outcome', 'offered', 'departed',
-  'restraints', 'place', 'summary', 'createdAt', 'updatedAt',
+  'parties',
+  'listingId',
+  'ownerId',
+  'renterId',
+  'title',
+  'type',
+  'photoKey',
+  'startDate',
+  'endDate',
+  'timeZone',
+  'priceMinor',
+  'rentChanges',
+  'currency',
+  'period',
+  'billing',
+  'totalMinor',
+  'depositMinor',
+  'termsVersion',
+  'step',
+  'outcome',
+  'offered',
+  'departed',
+  'restraints',
+  'place',
+  'summary',
+  'createdAt',
+  'updatedAt',
 ] as const
 const projection = Object.fromEntries(fields.map((field) => [field, 1]))
 
