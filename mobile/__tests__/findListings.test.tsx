@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { listingApi } from '@slr/contract'
 import { addDays, formatDay } from '@slr/rules'
 import { listingService } from '@/services/listingService'
-import { answer, currentRoute, renderApp, signInAs, signUp } from './support'
+import { answer, currentRoute, renderApp, setOnline, signInAs, signUp } from './support'
 import { post, press, type } from './support/listings'
 
 const today = new Date().toISOString().slice(0, 10)
@@ -26,6 +26,41 @@ test('results never stand under filters that they do not answer, and a period fi
   answer(listingApi.browse, () => new Promise(() => {}))
   await press('Vehicle', 'checkbox')
   await waitFor(() => expect(screen.queryByText('Kayak for two')).toBeNull())
+})
+
+test('offline, a new filter shows no old results, clearing it brings them back, and it is answered on reconnecting', async () => {
+  await signInAs('olga')
+  const town = newTown()
+  await post({ title: 'Kayak for one', type: 'item', locationText: town })
+  renderApp('rent')
+  await type('City or region', town)
+  await press('Place', 'checkbox')
+  await screen.findByText('No listings match')
+  await press('Place', 'checkbox')
+  await screen.findByText('Kayak for one')
+
+  await setOnline(false)
+  await press('Vehicle', 'checkbox')
+  await screen.findByText(/It will appear when you reconnect/)
+  expect(screen.queryByText('Kayak for one')).toBeNull()
+  await press('Vehicle', 'checkbox')
+  await screen.findByText('Kayak for one')
+  await press('Item', 'checkbox')
+  await screen.findByText(/It will appear when you reconnect/)
+  await setOnline(true)
+  expect(await screen.findByText('Kayak for one')).toBeVisible()
+})
+
+test.each(['active', 'paused'])('by its id, its link or an invite, an owner’s %s listing opens as their own', async (status) => {
+  const owner = await signInAs('olga')
+  const { id, linkToken } = await post({ visibility: 'private', status })
+  const { token } = await owner.call('POST', `/listings/${id}/invites`)
+  for (const path of [`listings/${id}`, `l/${linkToken}`, `i/${token}`]) {
+    const app = renderApp(path)
+    await screen.findByRole('button', { name: 'Edit listing' })
+    expect(screen.queryByText(/ask the owner/i)).toBeNull()
+    app.unmount()
+  }
 })
 
 test('dates give each card its total, and carry to the listing and the request', async () => {

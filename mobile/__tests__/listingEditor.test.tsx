@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { listingService } from '@/services/listingService'
-import { currentRoute, renderApp, signInAs } from './support'
+import { currentRoute, nextPhoto, renderApp, signInAs } from './support'
 import { post, press, type } from './support/listings'
 
 const saveAndLeave = async () => {
@@ -90,4 +90,14 @@ test('terms that are switched off are dropped, however they were filled in', asy
   await press('Lower price for long stays', 'switch')
   await saveAndLeave()
   expect(await listingService.read(id)).toMatchObject({ period: 'day', billing: 'upfront', rentDay: null, lateFeeMinor: 0, longStay: null })
+})
+
+test('of more than 10 photos, the editor takes 10 and says how many it left out', async () => {
+  await signInAs('olga')
+  renderApp('rent-out')
+  nextPhoto({ copies: 12 })
+  await press('Photos: Add photos')
+  expect(await screen.findByText(/2 were left out/)).toBeOnTheScreen()
+  await screen.findByRole('radio', { name: 'Photo 10 of 10' })
+  expect(screen.queryByRole('button', { name: 'Photos: Add photos' })).toBeNull()
 })

@@ -24,11 +24,14 @@ const PNG = Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR
 let photos = 0
 
 /** Makes the next use of the photo library, or of the camera, give a small real picture. */
-export const nextPhoto = ({ camera = false, content = PNG, ...asset } = {}) => {
-  const uri = `file:///cache/ImagePicker/${photos += 1}.png`
-  files.set(uri, content)
+export const nextPhoto = ({ camera = false, copies = 1, content = PNG, ...asset } = {}) => {
+  const assets = Array.from({ length: copies }, () => {
+    const uri = `file:///cache/ImagePicker/${photos += 1}.png`
+    files.set(uri, content)
+    return { uri, fileName: 'photo.png', mimeType: 'image/png', fileSize: content.length, width: 1, height: 1, ...asset }
+  })
   const launch = camera ? launchCameraAsync : launchImageLibraryAsync
-  launch.mockResolvedValueOnce({ canceled: false, assets: [{ uri, fileName: 'photo.png', mimeType: 'image/png', fileSize: content.length, width: 1, height: 1, ...asset }] })
+  launch.mockResolvedValueOnce({ canceled: false, assets })
 }
 
 /** Leaves the device as a new install. */
