@@ -104,6 +104,8 @@ it('moves everything to a new key, and refuses a wrong old one', async () => {
 
 it('goes on after a lost key with every record, and without what the key sealed', async () => {
   const { ana, ben, listing, loan, code, passport, receipt, reread } = await makeSecrets()
+  const feeds = `/listings/${listing.id}/calendar-feeds`
+  const [feed] = (await ana.post(feeds, { url: publish('lost', calendarOf()) }).expect(201)).body.feeds
   Object.assign(settings, { SECRET_KEY: undefined, DATA_DIR: path.join(folder, 'data') })
   expect(await loadSecretKey()).toBe(false)
   expect(readdirSync(folder)).not.toContain('data')
@@ -113,6 +115,7 @@ it('goes on after a lost key with every record, and without what the key sealed'
   const { title, hasProtectedDetails, linkToken } = await reread()
   expect([title, hasProtectedDetails]).toEqual([listing.title, false])
   await ben.get(`/listings/link/${linkToken}`).expect(200)
+  expect((await ana.post(`${feeds}/${feed.id}/read`).expect(200)).body.feeds).toMatchObject([{ failure: 'refused_address' }])
   await ana.get(`/documents/${passport.id}/file`).expect(404)
   await ana.get(`/documents/${receipt.id}/file`).expect(200)
   await ben.post('/users/me/upgrade', { code }).expect(400)
