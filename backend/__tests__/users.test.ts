@@ -58,7 +58,7 @@ it('finds only people one has dealt with until three letters are typed', async (
 })
 
 it('counts completed rentals, the people they were with and those who are verified', async () => {
-  const { owner, renter, rentalAt } = await rentalStory(server)
+  const { owner, renter, listing, rentalAt } = await rentalStory(server)
   const recordOf = (person) => read(renter, `/users/${person.id}/track-record`)
   expect(await recordOf(owner)).toEqual({ asOwner: 0, asRenter: 0, people: 0, verifiedPeople: 0 })
   await decide(await server.person('rita', { reviewer: true }), await sendIdentity(renter), 'approve').expect(200)
@@ -68,6 +68,8 @@ it('counts completed rentals, the people they were with and those who are verifi
   await rentalAt('returned', { startDate: inDays(30), endDate: inDays(32) })
   await eventually(async () => expect(await recordOf(owner)).toEqual({ asOwner: 2, asRenter: 0, people: 1, verifiedPeople: 1 }))
   expect(await recordOf(renter)).toEqual({ asOwner: 0, asRenter: 2, people: 1, verifiedPeople: 0 })
+  expect((await read(renter, `/listings/${listing.id}`)).trackRecord).toEqual(await recordOf(owner))
+  expect(await read(server.visitor, `/listings/${listing.id}`)).not.toHaveProperty('trackRecord')
   await owner.delete('/users/me').expect(200)
   await renter.get(`/users/${owner.id}/track-record`).expect(404)
 })

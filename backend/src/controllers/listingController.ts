@@ -9,12 +9,19 @@ import { listSaved, saveListing, unsaveListing } from '@/services/listing/savedL
 import { createListing, editListing, replaceListingLink } from '@/services/listing/saveListing'
 import { suggestValues } from '@/services/listing/suggest'
 import { viewByLink, viewListing, type ListingView } from '@/services/listing/viewListing'
+import { trackRecordOf } from '@/services/user/trackRecord'
 import { mapPage } from '@/utils/paging'
 import type { Call, Handler } from './handler'
 
 type Api = typeof listingApi
 
-const presentInFull = async (view: ListingView) => presentListing(view.visitor.id === view.owner._id ? await viewAsOwner(view.listing, view.owner) : view)
+const presentInFull = async (view: ListingView) => {
+  const { listing, owner, visitor } = view
+  if (visitor.id === owner._id) {
+    return presentListing(await viewAsOwner(listing, owner))
+  }
+  return { ...presentListing(view), trackRecord: visitor.id && !owner.deletedAt ? await trackRecordOf(owner._id) : undefined }
+}
 
 export const browse: Handler<Api['browse']> = async ({ user, query }) => presentBrowsed(await browseListings(user?._id, query))
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { daySchema, type Listing, type ListingCard } from '@slr/contract'
 import { listingTexts } from '@slr/lang'
 import { quoteRental, type PickedDates } from '@slr/rules'
-import { ReportAndBlock, TrackRecord } from '@/components/badges'
+import { ReportAndBlock, TrackRecordLine } from '@/components/badges'
 import { Later } from '@/components/Later'
 import { OwnerCalendar, RenterCalendar } from '@/components/listing/detail/Availability'
 import { ListingHead, ListingTerms } from '@/components/listing/detail/ListingBody'
@@ -16,6 +16,7 @@ import { useAskOwner } from '@/hooks/listing/useQuestions'
 import { useSavedListings, useSaving } from '@/hooks/listing/useSaved'
 import { useFormat } from '@/hooks/useFormat'
 import type { ReadState } from '@/hooks/useRead'
+import { useRentalsOf } from '@/hooks/useRentals'
 import { useSharing } from '@/hooks/useSharing'
 import { useTexts } from '@/hooks/useTexts'
 import { useUser } from '@/hooks/useUser'
@@ -43,6 +44,11 @@ const photosOf = ({ id, photoKeys, visibility }: ListingCard, takesRequests: boo
 /** Asks for the calendar in the same round trip as the listing. */
 const CalendarRead = ({ id, linkToken }: { id?: string, linkToken?: string }) => {
   useListingCalendar(id, linkToken)
+  return null
+}
+
+const RentalsRead = ({ id }: { id: string }) => {
+  useRentalsOf(id)
   return null
 }
 
@@ -140,7 +146,7 @@ const RenterView = ({ card, listing, linkToken, searched, navigation, query }: R
               detail={owner.displayName}
               onPress={owner.deleted ? undefined : () => navigation.navigate('PersonProfile', { username: owner.username })}
             />
-            <TrackRecord person={owner} />
+            {listing.trackRecord && <TrackRecordLine record={listing.trackRecord} />}
           </Section>
         </Later>
       )}
@@ -165,6 +171,7 @@ const ListingScreen = ({ route, navigation }: ScreenProps<'Listing'>) => {
           : <Pending query={query} placeholder={<Placeholders photo count={1} />} />}
         <CalendarRead id={id} linkToken={linkToken} />
         <SavedRead />
+        {!!id && <RentalsRead id={id} />}
       </Screen>
     )
   }

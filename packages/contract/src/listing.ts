@@ -4,7 +4,7 @@ import { currencySchema, daySchema, idSchema, instantSchema, lineSchema, pageOf,
 import { endpoint } from './endpoint'
 import { problem } from './issues'
 import { reportReasonSchema } from './safety'
-import { profileSchema } from './user'
+import { profileSchema, trackRecordSchema } from './user'
 
 export const MAX_LISTING_PHOTOS = 10
 export const MAX_LISTING_FEATURES = 20
@@ -155,6 +155,7 @@ export const listingSchema = listingCardSchema.extend({
   url: z.string().optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  trackRecord: trackRecordSchema.optional().describe('The owner’s, for anyone else who is signed in'),
   // The rest is for the owner alone.
   linkToken: z.string().optional(),
   takenDown: z.boolean().optional(),
