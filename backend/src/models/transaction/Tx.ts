@@ -60,9 +60,10 @@ export class Tx {
     this.writes.push({ name: 'updateOne', ...toUpdate(model, filter, { ...update, $inc: { revision: 1 } }), mustMatch })
   }
 
-  /** Deletes every match. */
+  /** Deletes every match. Deleting by id is small enough to share a commit. */
   remove<Row>(model: Model<Row>, filter: QueryFilter<NoInfer<Row>>) {
-    this.writes.push({ name: 'deleteMany', namespace: namespaceOf(model), filter: toFilter(model, filter) })
+    const name = typeof filter._id === 'string' ? 'deleteOne' : 'deleteMany'
+    this.writes.push({ name, namespace: namespaceOf(model), filter: toFilter(model, filter) })
   }
 
   /** Makes a check followed by a write safe: of the transactions that lock one name at once, one commits and the rest start over. */
