@@ -31,6 +31,9 @@ const dispatch = (change: Change) => {
   }
 }
 
+/** A pause after each batch, in milliseconds, so that a busy server does not ask once for every commit. */
+const GATHER_FOR = 10
+
 const heardFields = { operationType: 1, 'ns.coll': 1, documentKey: 1, fullDocument: 1 }
 
 const openStream = async () => {
@@ -54,6 +57,9 @@ export const followChanges = async () => {
         }
         for await (const change of stream) {
           dispatch(change)
+          if (stream.bufferedCount() === 0) {
+            await sleep(GATHER_FOR)
+          }
         }
       } catch (error) {
         if (!stopped) {
