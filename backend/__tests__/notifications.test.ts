@@ -27,6 +27,20 @@ describe('the history', () => {
     expect((await history(ana)).items.map(({ type }) => type)).toEqual(['funds_sent', 'loan_approved'])
   })
 
+  it('keeps apart the pages that are read at once', async () => {
+    const [ana, ben] = await pair()
+    await repayingLoan(ana, ben)
+    const { nextCursor } = await history(ben, '?limit=1')
+    const asked = [[ana, ''], [ben, ''], [await server.person(), ''], [ana, '?limit=1'], [ben, `?cursor=${nextCursor}`]]
+    const alone = []
+    for (const [person, query] of asked) {
+      alone.push(await history(person, query))
+    }
+    const fourTimes = (list) => Array(4).fill(list).flat()
+    expect(alone.map(({ items }) => items.length)).toEqual([2, 2, 0, 1, 1])
+    expect(await Promise.all(fourTimes(asked).map(([person, query]) => history(person, query)))).toEqual(fourTimes(alone))
+  })
+
   it('follows a rental and its agreement to the end, with nothing of the protected details', async () => {
     const { owner, renter, rentalAt } = await rentalStory(server, { protectedDetails: 'Door code 4711' })
     await rentalAt('closed')

@@ -29,6 +29,8 @@ interface Lookup<Key, Row, Field extends keyof Row> {
 
 /** Keys are gathered for one turn of the event loop. */
 export const gathering = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate }
+// Few, so that the database works on one command while the server reads another's answer.
+const LISTS_TOGETHER = 8
 const outside = {}
 
 const hiddenFields = ({ schema }: { schema: { paths: Record<string, { options: { select?: unknown } }> } }) =>
@@ -59,6 +61,21 @@ export const lookupBy = <Row extends object>(model: Model<Row>, field: keyof Row
   filter: (values: string[]) => ({ [field]: { $in: values }, ...others }) as QueryFilter<Row>,
   belongs: (row, value) => row[field] === value,
 })
+
+/** A lookup of the first rows that match a filter, in an order that an index gives. Those in flight go as one command. */
+export const lookupFirst = <Row extends object, Found = Row>(model: Model<Row>, sort: Record<string, 1 | -1>, fields: (keyof Found)[]) => {
+  const { name } = model.collection
+  const projection = Object.fromEntries(fields.map((field) => [field, 1]))
+  const loader = new DataLoader(async (lists: readonly { filter: QueryFilter<Row>, limit: number }[]) => {
+    const [first = [], ...others] = lists.map(({ filter, limit }, list) =>
+      [{ $match: filter }, { $sort: sort }, { $limit: limit }, { $project: { ...projection, list: { $literal: list } } }])
+    const stages = [...first, ...others.map((pipeline) => ({ $unionWith: { coll: name, pipeline } }))]
+    const rows = await (mongoose.connection.db as mongo.Db).collection(name)
+      .aggregate<Found & { list: number }>(stages, { batchSize: lists.reduce((sum, { limit }) => sum + limit, 1) }).toArray()
+    return lists.map((_, list): Found[] => rows.filter((row) => row.list === list))
+  }, { ...gathering, maxBatchSize: LISTS_TOGETHER })
+  return (filter: QueryFilter<Row>, limit: number) => loader.load({ filter, limit })
+}
 
 const idLookups = new Map<object, (id: string, tx?: Tx) => Promise<unknown[]>>()
 

@@ -1,7 +1,7 @@
 import { MAX_UNREAD_COUNT, type PageQuery, type ReadMark } from '@slr/contract'
 import { longestFreshness } from '@slr/rules'
 import { Notification } from '@/models/Notification'
-import type { Tx } from '@/models/transaction'
+import { lookupFirst, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { announce } from '@/realtime/announce'
 import { after, clock } from '@/utils/clock'
@@ -10,9 +10,10 @@ import { messagesFor, withNames } from './messages'
 
 const MAX_AT_ONCE = 100
 
+const newest = lookupFirst(Notification, { createdAt: -1, _id: -1 }, ['type', 'refId', 'screen', 'otherId', 'details', 'read', 'createdAt'])
+
 export const listNotifications = async (user: UserRecord, { cursor, limit }: PageQuery) => {
-  const rows = await Notification.find({ userId: user._id, ...beforeTime('createdAt', cursor) }, { userId: 0, shownOn: 0, relay: 0, web: 0, email: 0 })
-    .sort({ createdAt: -1, _id: -1 }).limit(limit + 1).lean()
+  const rows = await newest({ userId: user._id, ...beforeTime('createdAt', cursor) }, limit + 1)
   return toPage(await withNames(rows, user), limit, (row) => [row.createdAt, row._id])
 }
 
