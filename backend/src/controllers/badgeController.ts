@@ -1,7 +1,7 @@
 import type { badgeApi } from '@slr/contract'
 import { presentVerification } from '@/presenters/badge'
 import { presentUser } from '@/presenters/user'
-import { startOwnershipReview } from '@/services/badge'
+import { startOwnershipReview } from '@/services/badge/ownership'
 import { latestCase, liveCases, withdrawCase } from '@/services/badge/cases'
 import { readIdentity, startIdentityReview } from '@/services/badge/identity'
 import { findOwnListing } from '@/services/listing/viewListing'

@@ -3,7 +3,7 @@ import { Deal } from '@/models/Deal'
 import { Document, type DocumentRecord } from '@/models/Document'
 import { Listing } from '@/models/Listing'
 import { readIn, type Tx } from '@/models/transaction'
-import { startOwnershipReview } from '@/services/badge'
+import { startOwnershipReview } from '@/services/badge/ownership'
 import { readUser } from '@/services/user/directory'
 
 /**

@@ -7,7 +7,7 @@ import { viewListing } from '@/services/listing/viewListing'
 import { joinLoan } from '@/services/loan/joinLoan'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { joinRental } from '@/services/rental/requestRental'
-import { assertNotBlocked } from '@/services/safety'
+import { assertNotBlocked } from '@/services/safety/blocks'
 import { findInvite, isPaused } from './findInvite'
 
 const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, userId: string) => {

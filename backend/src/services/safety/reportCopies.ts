@@ -5,7 +5,7 @@ import { Document } from '@/models/Document'
 import type { ListingRecord } from '@/models/Listing'
 import { Report, type ReportRecord } from '@/models/Report'
 import { readIn, transact, type Tx } from '@/models/transaction'
-import { detachDocuments } from '@/services/document'
+import { detachDocuments } from '@/services/document/attachDocuments'
 import { after, clock, DAY } from '@/utils/clock'
 import { newId } from '@/utils/tokens'
 

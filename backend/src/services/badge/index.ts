@@ -1,2 +1,0 @@
-export { eraseVerifications } from './cases'
-export { closeOwnershipReviews, recheckOwnership, startOwnershipReview } from './ownership'

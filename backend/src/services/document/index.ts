@@ -1,1 +1,0 @@
-export { attachDocuments, detachDocuments } from './attachDocuments'
