@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 import type { Listing } from '@slr/contract'
 import { Badges } from '@/components/badges'
-import { Button, Card, Divider, EmptyState, Inline, PagedList, Pill, Stack, Text, Touchable } from '@/components/ui'
-import { useMyListings, useRentOut, useToggleStatus } from '@/hooks/listing/useListing'
+import { Button, Card, Divider, Inline, PagedList, Pill, Stack, Text, Touchable } from '@/components/ui'
+import { useMyListings, useToggleStatus } from '@/hooks/listing/useListing'
 import { useTexts } from '@/hooks/useTexts'
 import { commonTexts } from '@/lang/common'
 import { listingDetailTexts } from '@/lang/listingDetail'
@@ -13,6 +13,7 @@ import { radius, space } from '@/theme'
 import { ListingPhoto } from './ListingPhoto'
 import { Price, typeIcons } from './parts'
 import { StatusPills } from './StatusPills'
+import { NoListings } from './NoListings'
 
 const OwnListingCard = ({ listing }: { listing: Listing }) => {
   const t = useTexts(ownListingTexts)
@@ -66,19 +67,13 @@ const Overviews = () => {
 
 /** The person's own listings, with what each is waiting for. */
 export const MyListings = () => {
-  const t = useTexts(ownListingTexts)
   const pages = useMyListings()
-  const rentOut = useRentOut()
   return (
     <PagedList
       pages={pages}
       header={!!pages.items?.length && <Overviews />}
       renderItem={(listing) => <OwnListingCard listing={listing} />}
-      empty={(
-        <EmptyState icon="add-home" title={t('empty')} message={t('emptyHint')}>
-          <Button needsServer label={t('rentOut')} busy={rentOut.busy} onPress={rentOut.run} />
-        </EmptyState>
-      )}
+      empty={<NoListings />}
     />
   )
 }

@@ -1,17 +1,16 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { NoListings } from '@/components/listing/NoListings'
 import { useDatesName } from '@/components/listing/parts'
 import { Legend, ListingWeek, WeekDays } from '@/components/listing/ScheduleWeek'
-import { EmptyState, IconButton, Pending, Screen, Text } from '@/components/ui'
+import { IconButton, Pending, Screen, Text } from '@/components/ui'
 import { useRefreshControl } from '@/components/ui/useRefreshControl'
 import { useScheduleWeek } from '@/hooks/listing/useSchedule'
 import { useTexts } from '@/hooks/useTexts'
-import { ownListingTexts } from '@/lang/ownListings'
 import { scheduleTexts } from '@/lang/schedule'
 import { column, space } from '@/theme'
 
 const ScheduleScreen = () => {
   const t = useTexts(scheduleTexts)
-  const own = useTexts(ownListingTexts)
   const nameOf = useDatesName()
   const { query, today, week, turn } = useScheduleWeek()
   const refreshControl = useRefreshControl(query.refetch)
@@ -39,7 +38,7 @@ const ScheduleScreen = () => {
         {listings && week
           ? listings.map((listing) => <ListingWeek key={listing.id} listing={listing} week={week} />)
           : <Pending query={query} />}
-        {listings && (listings.length > 0 ? <Legend /> : <EmptyState icon="add-home" title={own('empty')} message={own('emptyHint')} />)}
+        {listings && (listings.length > 0 ? <Legend /> : <NoListings />)}
       </ScrollView>
     </Screen>
   )
