@@ -21,7 +21,19 @@ const appOrder = 'Imports run screens → components → hooks → stores → se
 const aboveStores = ['screens', 'components', 'hooks']
 
 export default tseslint.config(
-  { ignores: ['**/dist/', '**/.expo/', '**/.cache/', '.data*/', '**/coverage/', '**/test-results/', '**/playwright-report/', 'mobile/ios/', 'mobile/android/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '**/.cache/',
+      '.data*/',
+      '**/coverage/',
+      '**/test-results/',
+      '**/playwright-report/',
+      'mobile/ios/',
+      'mobile/android/',
+    ],
+  },
   js.configs.recommended,
   tseslint.configs.recommended,
   stylistic.configs.customize({ arrowParens: true, braceStyle: '1tbs', quoteProps: 'as-needed' }),
@@ -32,7 +44,7 @@ export default tseslint.config(
       eqeqeq: 'error',
       '@stylistic/jsx-one-expression-per-line': 'off',
       '@stylistic/multiline-ternary': 'off',
-      '@stylistic/max-len': ['error', { code: 160, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
+      '@stylistic/max-len': ['error', { code: 140, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
@@ -52,7 +64,13 @@ export default tseslint.config(
     files: ['mobile/**', 'packages/**'],
     ignores: tests,
     rules: {
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }, { property: 'groupBy', message: 'Hermes lacks it.' }, { property: 'formatToParts', message: 'Hermes on iOS lacks it or mislabels the parts.' }, { object: 'Alert', property: 'alert', message: 'It does nothing on the web. Use a dialog.' }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { property: 'groupBy', message: 'Hermes lacks it.' },
+        { property: 'formatToParts', message: 'Hermes on iOS lacks it or mislabels the parts.' },
+        { object: 'Alert', property: 'alert', message: 'It does nothing on the web. Use a dialog.' },
+      ],
     },
   },
   forbid(['packages/lang/**'], [...io, '@slr/*'], 'Texts depend on nothing.'),

@@ -3,7 +3,13 @@ const { readdirSync } = require('node:fs')
 const mocks = readdirSync(`${__dirname}/__tests__/support/mocks`).map((file) => `<rootDir>/__tests__/support/mocks/${file}`)
 
 const project = (platform) => {
-  const { transformIgnorePatterns: [ignored, ...alsoIgnored], moduleNameMapper, setupFiles, watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+  const {
+    transformIgnorePatterns: [ignored, ...alsoIgnored],
+    moduleNameMapper,
+    setupFiles,
+    watchPlugins: _,
+    ...preset
+  } = require(`jest-expo/${platform}/jest-preset`)
   return {
     ...preset,
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -16,7 +22,11 @@ const project = (platform) => {
       // Jest has no XMLHttpRequest, so axios goes through Node's own HTTP.
       '^axios$': require.resolve('axios'),
     },
-    transformIgnorePatterns: [ignored.replace('(.pnpm|', '(.pnpm|nanoid|@noble|country-to-currency|@sentry|make-plural|'), ...alsoIgnored, '/node_modules/axios/'],
+    transformIgnorePatterns: [
+      ignored.replace('(.pnpm|', '(.pnpm|nanoid|@noble|country-to-currency|@sentry|make-plural|'),
+      ...alsoIgnored,
+      '/node_modules/axios/',
+    ],
     setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [...mocks, '<rootDir>/__tests__/support/setup.ts'],
   }

@@ -33,7 +33,11 @@ const tests: Step[] = [
 ]
 
 const checks: Step[] = [
-  { name: 'faults', needs: ['build:server', 'mongodb'], run: () => run('playwright test --config e2e --project=faults --grep "short form"') },
+  {
+    name: 'faults',
+    needs: ['build:server', 'mongodb'],
+    run: () => run('playwright test --config e2e --project=faults --grep "short form"'),
+  },
   { name: 'engines', cores: half, needs: [...everythingBuilt, 'webkit+firefox'], run: playwright('engines') },
   { name: 'phones', needs: ['build:app'], run: shell('npm run build:phones -w mobile') },
   { name: 'types', run: shell('npm run typecheck') },

@@ -41,7 +41,13 @@ const Console = () => {
           <Route path="*" element={<Navigate to="/queue" replace />} />
         </Routes>
       </main>
-      <Snackbar key={notice.text} open={notice.open} message={notice.text} autoHideDuration={4000} onClose={() => useNotice.setState({ open: false })} />
+      <Snackbar
+        key={notice.text}
+        open={notice.open}
+        message={notice.text}
+        autoHideDuration={4000}
+        onClose={() => useNotice.setState({ open: false })}
+      />
     </>
   )
 }

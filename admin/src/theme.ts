@@ -51,7 +51,10 @@ export const consoleTheme = createTheme({
   components: {
     // A ripple alone is too faint to follow by keyboard.
     MuiButtonBase: { styleOverrides: { root: { '&.Mui-focusVisible': { outline: '2px solid currentColor', outlineOffset: -4 } } } },
-    MuiButton: { defaultProps: { disableElevation: true, disableFocusRipple: true }, styleOverrides: { root: { borderRadius: 10, minHeight: 44 } } },
+    MuiButton: {
+      defaultProps: { disableElevation: true, disableFocusRipple: true },
+      styleOverrides: { root: { borderRadius: 10, minHeight: 44 } },
+    },
     MuiIconButton: { styleOverrides: { root: { width: 44, height: 44 } } },
     MuiOutlinedInput: { styleOverrides: { root: { borderRadius: 10 } } },
     MuiCard: { defaultProps: { variant: 'outlined' } },

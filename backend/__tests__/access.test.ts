@@ -69,7 +69,14 @@ it.each([
   ['made up', async ({ accessToken }) => `${accessToken.split('.')[0]}.guess`],
   ['a refresh token', async ({ refreshToken }) => refreshToken],
   ['expired', ({ accessToken }) => server.travelTo(after(new Date(), HOUR)).then(() => accessToken)],
-  ['signed out', ({ accessToken, refreshToken }) => server.visitor.post('/auth/sign-out', { refreshToken }).expect(204).then(() => accessToken)],
+  [
+    'signed out',
+    ({ accessToken, refreshToken }) =>
+      server.visitor
+        .post('/auth/sign-out', { refreshToken })
+        .expect(204)
+        .then(() => accessToken),
+  ],
   ['of a deleted account', (person) => person.delete('/users/me').then(() => person.accessToken)],
 ])('takes a reviewer’s token that is %s on no route', async (_, spoil) => {
   const token = await spoil(await server.person('rita', { reviewer: true }))
@@ -90,7 +97,9 @@ it('keeps someone without a username from all that needs one', async () => {
 
 it('lets a suspended person only read, manage their news, finish their deals and leave', async () => {
   const closed = await closedTo(await server.person('sam', { suspendedAt: new Date(), reviewer: true }), 'forbidden')
-  expect(allBut(closed, ({ method, access }) => method === 'get' && access !== 'staff')).toEqual(namesWhere((endpoint) => endpoint.method === 'get' && !isStaffRoute(endpoint)))
+  expect(allBut(closed, ({ method, access }) => method === 'get' && access !== 'staff')).toEqual(
+    namesWhere((endpoint) => endpoint.method === 'get' && !isStaffRoute(endpoint)),
+  )
   expect(allBut(closed, isStaffRoute)).toEqual([])
   const isOnDeal = ({ path }) => /^\/(loans|rentals|balances)\b/.test(path)
   expect(namesWhere(isOnDeal).filter((name) => closed.includes(name))).toEqual([

@@ -9,7 +9,8 @@ import { useServer } from './support/server'
 const server = useServer()
 
 const twoPeople = () => Promise.all([server.person('ana'), server.person('ben')])
-const sign = (person, id, fields = {}) => person.post(`/agreements/${id}/sign`, { typedName: 'Sam Example', accepted: true, termsVersion: 1, ...fields })
+const sign = (person, id, fields = {}) =>
+  person.post(`/agreements/${id}/sign`, { typedName: 'Sam Example', accepted: true, termsVersion: 1, ...fields })
 const read = async (person, id, query = {}) => agreementSchema.parse((await person.get(`/agreements/${id}`).query(query).expect(200)).body)
 
 it('words a loan from its saved terms, the same for both parties', async () => {
@@ -50,7 +51,10 @@ it('keeps with each signature the text that its signer saw, and its hash', async
 it('needs a name, the tick and a deal that is still open', async () => {
   const [ana, ben] = await twoPeople()
   const { id } = await requestLoan(ana, ben)
-  expect(Object.keys((await sign(ana, id, { typedName: ' .. ', accepted: false }).expect(400)).body.fields)).toEqual(['typedName', 'accepted'])
+  expect(Object.keys((await sign(ana, id, { typedName: ' .. ', accepted: false }).expect(400)).body.fields)).toEqual([
+    'typedName',
+    'accepted',
+  ])
   await ben.post(`/loans/${id}/decline`).expect(200)
   expect((await sign(ana, id).expect(409)).body.reason).toBe('wrong_state')
 })
@@ -69,7 +73,12 @@ it('voids both signatures on a price edit, and keeps the signed version readable
     added: ['€60.00 (EUR) a day for 3 days: €180.00 (EUR) in all.'],
   })
   expect((await sign(renter, id).expect(409)).body).toMatchObject({ reason: 'stale_terms', details: { termsVersion: 2 } })
-  expect(await read(renter, id, { version: 1 })).toMatchObject({ text: signed.text, signatures: signed.signatures, voided: true, canSign: false })
+  expect(await read(renter, id, { version: 1 })).toMatchObject({
+    text: signed.text,
+    signatures: signed.signatures,
+    voided: true,
+    canSign: false,
+  })
   await renter.get(`/agreements/${id}`).query({ version: 3 }).expect(404)
 })
 
@@ -81,7 +90,9 @@ it('holds a loan’s signatures through payments, and voids them on a rescheduli
   await ben.post(`/loans/${id}/installments/0/confirm`).expect(200)
   expect(await read(ben, id)).toMatchObject({ text, signatures: [{ userId: ana.id }] })
 
-  const { proposal } = (await ana.post(`/loans/${id}/propose`, { installmentCount: 4, interval: 'month', firstDueDate: dayFromNow(70) }).expect(200)).body
+  const { proposal } = (
+    await ana.post(`/loans/${id}/propose`, { installmentCount: 4, interval: 'month', firstDueDate: dayFromNow(70) }).expect(200)
+  ).body
   await ben.post(`/loans/${id}/accept-terms`, { proposalId: proposal.id }).expect(200)
   expect(await read(ben, id)).toMatchObject({ termsVersion: 2, signatures: [], text: expect.stringContaining('5. $50.00') })
 })
@@ -90,8 +101,16 @@ it('gives either party a PDF in which titles and names stay text', async () => {
   const { owner, renter, rentalAt } = await rentalStory(server, { title: '=SUM(A1) <b>"Été"</b> %{location}' })
   const { id } = await rentalAt('approved')
   const { signatures } = (await sign(renter, id, { typedName: 'Мария Примерова' }).expect(200)).body
-  const text = pdfText((await owner.get(`/agreements/${id}/pdf`).buffer().expect('Content-Type', 'application/pdf')).body).replace(/\s/g, '')
-  for (const words of ['=SUM(A1) <b>"Été"</b> %{location}', 'Мария Примерова', signatures[0].textHash, `Signature of @${owner.username} Not signed`]) {
+  const text = pdfText((await owner.get(`/agreements/${id}/pdf`).buffer().expect('Content-Type', 'application/pdf')).body).replace(
+    /\s/g,
+    '',
+  )
+  for (const words of [
+    '=SUM(A1) <b>"Été"</b> %{location}',
+    'Мария Примерова',
+    signatures[0].textHash,
+    `Signature of @${owner.username} Not signed`,
+  ]) {
     expect(text).toContain(words.replace(/\s/g, ''))
   }
 })

@@ -18,7 +18,12 @@ test('an operator raises a currency’s limit, and the app can learn it', async 
   expect(body.fields.amountMinor).toMatch(/10\s000\s000\sINR/)
 })
 
-test.each([['XYZ:5', 'current currencies'], ['INR', 'AMOUNT_LIMITS'], ['INR:1e9', 'whole units'], ['INR:5', 'only raise']])('%s stops the start', (value, cause) => {
+test.each([
+  ['XYZ:5', 'current currencies'],
+  ['INR', 'AMOUNT_LIMITS'],
+  ['INR:1e9', 'whole units'],
+  ['INR:5', 'only raise'],
+])('%s stops the start', (value, cause) => {
   process.env.AMOUNT_LIMITS = value
   expect(() => jest.isolateModules(() => jest.requireActual('@/config/amountLimits'))).toThrow(cause)
   delete process.env.AMOUNT_LIMITS

@@ -60,7 +60,14 @@ describe('email sign-in', () => {
   it('writes in the caller’s language and refuses what is not an address', async () => {
     await server.visitor.post('/auth/email', { email: 'zoe@example.com' }).set('Accept-Language', 'fr-CA,fr;q=0.9').expect(202)
     expect(server.mailbox.to('zoe@example.com')[0].subject).toMatch(/connexion/)
-    for (const email of ['zoe', 'zoe@example', '\ud800@example.com', 'a@example.com\r\nBcc: b@example.com', 'a@example.com, b@example.com', { $gt: '' }]) {
+    for (const email of [
+      'zoe',
+      'zoe@example',
+      '\ud800@example.com',
+      'a@example.com\r\nBcc: b@example.com',
+      'a@example.com, b@example.com',
+      { $gt: '' },
+    ]) {
       expect((await server.visitor.post('/auth/email', { email }).expect(400)).body.fields).toHaveProperty('email')
     }
   })

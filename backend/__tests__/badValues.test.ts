@@ -38,15 +38,34 @@ const equip = async (stage, name) => {
   const [proof, receipt, passport, picture] = await Promise.all(kinds.map(async (kind) => (await stage.upload(person, drawing, kind)).id))
   const other = name === 'ana' ? stage.ben : stage.ana
   const deal = await Deal.findOne({ parties: { $all: [person.id, other.id] }, kind: 'loan', open: true }).lean()
-  const listing = listings.find(({ ownerId, visibility, requiredDocs }) => ownerId !== person.id && visibility === 'public' && requiredDocs.length === 0)
+  const listing = listings.find(
+    ({ ownerId, visibility, requiredDocs }) => ownerId !== person.id && visibility === 'public' && requiredDocs.length === 0,
+  )
   const { token, code } = await createSignInLink(`${name}@example.com`)
   secrets.push(person.accessToken, token)
   const known = {
     ...{ proofIds: [proof], receiptIds: [receipt], docIds: [passport], photoKeys: [picture], imageKey: picture },
-    ...{ amountMinor: 1000, priceMinor: 1000, currency: 'EUR', startDate: stage.day(300), endDate: stage.day(303), dueDate: stage.day(400), paidOn: stage.day(0) },
+    ...{
+      amountMinor: 1000,
+      priceMinor: 1000,
+      currency: 'EUR',
+      startDate: stage.day(300),
+      endDate: stage.day(303),
+      dueDate: stage.day(400),
+      paidOn: stage.day(0),
+    },
     ...{ firstDueDate: stage.day(30), file: (await readFile(person, picture)).toString('latin1') },
     ...{ username: other.username, counterpartyUsername: other.username, userId: other.id, refId: deal?._id, threadId: deal?._id },
-    ...{ listingId: listing?._id, targetId: listing?._id, email: `${name}@example.com`, token, code, typedName: 'Ana Example', from: '22:00', to: '07:00' },
+    ...{
+      listingId: listing?._id,
+      targetId: listing?._id,
+      email: `${name}@example.com`,
+      token,
+      code,
+      typedName: 'Ana Example',
+      from: '22:00',
+      to: '07:00',
+    },
   }
   return { ...person, known }
 }
@@ -71,7 +90,9 @@ beforeAll(async () => {
     [/\/reports\//, ids(reports)],
     [/\/users\//, people.map(({ id }) => ({ id }))],
   ]
-  secrets.push(...[...listings, ...invites].flatMap(({ protectedDetails, linkToken, token }) => [protectedDetails, linkToken, token]).filter(Boolean))
+  secrets.push(
+    ...[...listings, ...invites].flatMap(({ protectedDetails, linkToken, token }) => [protectedDetails, linkToken, token]).filter(Boolean),
+  )
 
   // Every write is undone, so that each value meets the record in the state where its route applies.
   jest.spyOn(mongo.ClientSession.prototype, 'commitTransaction').mockImplementation(mongo.ClientSession.prototype.abortTransaction)
@@ -79,8 +100,14 @@ beforeAll(async () => {
 
 const encode = (operation, body) => {
   if (operation.requestBody?.content['multipart/form-data']) {
-    const part = ([name, value]) => `--part\r\nContent-Disposition: form-data; name="${name}"${name === 'file' ? '; filename="a"' : ''}\r\n\r\n${value}\r\n`
-    return ['multipart/form-data; boundary=part', `${Object.entries(body ?? {}).map(part).join('')}--part--\r\n`]
+    const part = ([name, value]) =>
+      `--part\r\nContent-Disposition: form-data; name="${name}"${name === 'file' ? '; filename="a"' : ''}\r\n\r\n${value}\r\n`
+    return [
+      'multipart/form-data; boundary=part',
+      `${Object.entries(body ?? {})
+        .map(part)
+        .join('')}--part--\r\n`,
+    ]
   }
   const isPage = Object.values(operation.responses).some(({ content }) => content?.['text/html'])
   return isPage ? ['application/x-www-form-urlencoded', toFields(body)] : ['application/json', toJson(body)]
@@ -90,13 +117,23 @@ const send = async ({ method, path, operation, person, params, query, body }) =>
   const [type, payload] = encode(operation, body)
   const target = `${path.replace(/\{(\w+)\}/g, (_, name) => params[name] ?? person.known[name] ?? 'unknown')}?${toFields(query)}`
   const headers = { authorization: `Bearer ${person.accessToken}`, 'content-type': type, 'idempotency-key': String(Math.random()) }
-  const [response] = await once(request(server.url, { method, path: target, headers }).end(operation.requestBody && payload && Buffer.from(payload, type.startsWith('multipart') ? 'latin1' : 'utf8')), 'response')
+  const [response] = await once(
+    request(server.url, { method, path: target, headers }).end(
+      operation.requestBody && payload && Buffer.from(payload, type.startsWith('multipart') ? 'latin1' : 'utf8'),
+    ),
+    'response',
+  )
   await once(response.resume(), 'end')
   return { status: response.statusCode, sent: `${method} ${target.slice(0, 200)} ${operation.requestBody ? payload?.slice(0, 300) : ''}` }
 }
 
 // Some bodies need one of several fields, which a schema's list of required ones cannot say.
-const neededWith = { role: ['dueDate', 'counterpartyUsername'], priceMinor: ['priceMinor'], firstDueDate: ['firstDueDate'], clientId: ['text'] }
+const neededWith = {
+  role: ['dueDate', 'counterpartyUsername'],
+  priceMinor: ['priceMinor'],
+  firstDueDate: ['firstDueDate'],
+  clientId: ['text'],
+}
 
 const schemasOf = ({ parameters = [], requestBody }) => {
   const inQuery = parameters.filter((parameter) => parameter.in === 'query')
@@ -129,8 +166,10 @@ const bestCall = async (route, schemas) => {
 
 it('answers bad values in every field of every route without a 500', async () => {
   const document = (await server.visitor.get('/openapi.json')).body
-  const resolved = JSON.parse(JSON.stringify(document.paths), (_, value) => value?.$ref ? document.components.schemas[value.$ref.split('/').pop()] : value)
-  const routes = Object.entries(resolved).flatMap(([path, methods]) => Object.entries(methods).map(([method, operation]) => ({ method, path, operation })))
+  const resolved = JSON.parse(JSON.stringify(document.paths), (_, value) =>
+    value?.$ref ? document.components.schemas[value.$ref.split('/').pop()] : value)
+  const routes = Object.entries(resolved).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, operation]) => ({ method, path, operation })))
   const waiting = [...routes]
   const failures = []
   let succeeded = 0
@@ -153,7 +192,8 @@ it('answers bad values in every field of every route without a 500', async () =>
       }
     }
   }))
-  expect({ failures, errors: [...new Set(errorsLogged().map((line) => JSON.parse(line).stack?.join()))] }).toEqual({ failures: [], errors: [] })
+  const errors = [...new Set(errorsLogged().map((line) => JSON.parse(line).stack?.join()))]
+  expect({ failures, errors }).toEqual({ failures: [], errors: [] })
   expect({}.polluted).toBeUndefined()
   // The rest need a state or an outside token that the demo lacks.
   expect(succeeded / routes.length).toBeGreaterThan(0.6)
@@ -161,7 +201,9 @@ it('answers bad values in every field of every route without a 500', async () =>
 
 it('answers bad values in every field of every frame without a server error', async () => {
   const [{ known, accessToken }] = people
-  const frames = z.toJSONSchema(clientFrameSchema, { io: 'input' }).oneOf.flatMap((schema) => badValues(schema, known, '', { ...goodValue(schema, known), text: 'Hello' }))
+  const frames = z
+    .toJSONSchema(clientFrameSchema, { io: 'input' })
+    .oneOf.flatMap((schema) => badValues(schema, known, '', { ...goodValue(schema, known), text: 'Hello' }))
   const closeCodes = new Set()
   for (const frame of frames) {
     const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws`)

@@ -154,7 +154,15 @@ describe('Owner-verified', () => {
 test('no request body sets a badge, a plan or a role', async () => {
   const ana = await server.person('ana')
   const now = new Date().toISOString()
-  const wishes = { identityVerified: true, identityVerifiedAt: now, ownerVerified: true, ownerVerifiedAt: now, plan: 'pro', reviewer: true, reviewStatus: 'approved' }
+  const wishes = {
+    identityVerified: true,
+    identityVerifiedAt: now,
+    ownerVerified: true,
+    ownerVerifiedAt: now,
+    plan: 'pro',
+    reviewer: true,
+    reviewStatus: 'approved',
+  }
   const listing = await postListing(ana, wishes)
   await ana.patch('/users/me', wishes)
   await ana.patch(`/listings/${listing.id}`, wishes)

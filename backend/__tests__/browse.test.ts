@@ -34,7 +34,8 @@ beforeAll(async () => {
   const { user } = await server.person('olga')
   const common = { ...plainStayTerms, ownerId: user._id, status: 'active', photoKeys: [], depositMinor: 0, protectedDetails: '' }
   for (let start = 0; start < COUNT; start += 500) {
-    await transact((tx) => rows.slice(start, start + 500).forEach((row) => storeListing(tx, { ...common, ...row, linkToken: newToken() }, user)))
+    await transact((tx) =>
+      rows.slice(start, start + 500).forEach((row) => storeListing(tx, { ...common, ...row, linkToken: newToken() }, user)))
   }
 }, 120_000)
 
@@ -54,7 +55,11 @@ const newest = (a, b) => (a._id < b._id ? 1 : -1)
 const cheapest = (a, b) => a.currency.localeCompare(b.currency) || a.period.localeCompare(b.period) || a.priceMinor - b.priceMinor
   || (a._id.slice(-12) < b._id.slice(-12) ? -1 : 1)
 const orders = { newest, price: cheapest, price_desc: (a, b) => cheapest(b, a) }
-const scan = (matches, sort = 'newest') => rows.filter((row) => row.visibility === 'public' && matches(row)).sort(orders[sort]).map(({ _id }) => _id)
+const scan = (matches, sort = 'newest') =>
+  rows
+    .filter((row) => row.visibility === 'public' && matches(row))
+    .sort(orders[sort])
+    .map(({ _id }) => _id)
 
 const inEuros = ({ currency, period }) => currency === 'EUR' && period === 'day'
 const filters = [
@@ -79,7 +84,10 @@ const filters = [
   [[{ verified: 'owner' }, ({ ownerVerified }) => ownerVerified]],
   [
     [{ currency: 'usd' }, ({ currency }) => currency === 'USD'],
-    [{ currency: 'EUR', period: 'day', minPriceMinor: 900, maxPriceMinor: 1000 }, (row) => inEuros(row) && row.priceMinor >= 900 && row.priceMinor <= 1000],
+    [
+      { currency: 'EUR', period: 'day', minPriceMinor: 900, maxPriceMinor: 1000 },
+      (row) => inEuros(row) && row.priceMinor >= 900 && row.priceMinor <= 1000,
+    ],
     [{ currency: 'EUR', period: 'day', minPriceMinor: 2000 }, (row) => inEuros(row) && row.priceMinor >= 2000],
   ],
 ]
@@ -133,7 +141,13 @@ test('no search reads more than a few pages’ worth, whether its words are rare
 
 test('a broken cursor, a cursor of another order and a price range without a unit are refused', async () => {
   const { nextCursor } = await browse({})
-  for (const query of [{ cursor: 'nonsense' }, { cursor: nextCursor, sort: 'price' }, { minPriceMinor: 5 }, { limit: 101 }, { type: 'boat' }]) {
+  for (const query of [
+    { cursor: 'nonsense' },
+    { cursor: nextCursor, sort: 'price' },
+    { minPriceMinor: 5 },
+    { limit: 101 },
+    { type: 'boat' },
+  ]) {
     expect((await server.visitor.get('/listings').query(query).expect(400)).body.reason).toBe('invalid_input')
   }
 })

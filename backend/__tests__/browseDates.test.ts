@@ -47,7 +47,15 @@ const rows = Array.from({ length: COUNT }, (_, index) => {
 
 beforeAll(async () => {
   const { user } = await server.person('olga')
-  const common = { ownerId: user._id, status: 'active', visibility: 'public', title: 'Thing', features: [], photoKeys: [], protectedDetails: '' }
+  const common = {
+    ownerId: user._id,
+    status: 'active',
+    visibility: 'public',
+    title: 'Thing',
+    features: [],
+    photoKeys: [],
+    protectedDetails: '',
+  }
   for (let start = 0; start < COUNT; start += 250) {
     await transact((tx) => rows.slice(start, start + 250).forEach(({ booked, ...row }) => {
       storeListing(tx, { ...common, ...row, linkToken: newToken() }, user)
@@ -70,24 +78,38 @@ test('with dates, every order and price range scrolls through what a plain scan 
       { currency: 'USD', period: 'week', minPriceMinor: 9000, maxPriceMinor: 14_000 },
     ),
   })
-  await fc.assert(fc.asyncProperty(search, async ({ start, days, sort, location, price }) => {
-    const stay = { startDate: inDays(start), endDate: inDays(start + days) }
-    const totalOf = (rate) => quoteRental(rate, stay).totalMinor
-    const [low, high] = [price.minPriceMinor, price.maxPriceMinor].map((priceMinor) => priceMinor && totalOf({ priceMinor, period: price.period }))
-    const expected = rows.filter((row) => (!location || row.locationText === 'Annecy') && row.currency === (price.currency ?? row.currency)
-      && row.minDays <= Math.max(1, days) && totalOf(row) >= (low ?? 0) && totalOf(row) <= (high ?? Infinity)
-      && row.booked.every(([from, to]) => to <= stay.startDate || daysBetween(stay.startDate, from) >= Math.max(1, days)))
+  await fc.assert(
+    fc.asyncProperty(search, async ({ start, days, sort, location, price }) => {
+      const stay = { startDate: inDays(start), endDate: inDays(start + days) }
+      const totalOf = (rate) => quoteRental(rate, stay).totalMinor
+      const [low, high] = [price.minPriceMinor, price.maxPriceMinor].map(
+        (priceMinor) => priceMinor && totalOf({ priceMinor, period: price.period }),
+      )
+      const expected = rows.filter(
+        (row) =>
+          (!location || row.locationText === 'Annecy')
+          && row.currency === (price.currency ?? row.currency)
+          && row.minDays <= Math.max(1, days)
+          && totalOf(row) >= (low ?? 0)
+          && totalOf(row) <= (high ?? Infinity)
+          && row.booked.every(([from, to]) => to <= stay.startDate || daysBetween(stay.startDate, from) >= Math.max(1, days)),
+      )
 
-    const found = []
-    for (let cursor; cursor !== null;) {
-      const page = await browse({ ...price, from: stay.startDate, to: stay.endDate, sort, location, limit: location ? 17 : 100, cursor })
-      found.push(...page.items)
-      cursor = page.nextCursor
-    }
-    expect(found.map(({ id, stayTotalMinor }) => `${id} ${stayTotalMinor}`).sort()).toEqual(expected.map((row) => `${row._id} ${totalOf(row)}`).sort())
-    const ranks = found.map(({ id, currency, stayTotalMinor }) => (sort === 'newest' ? id : `${currency} ${String(stayTotalMinor).padStart(12, '0')}`))
-    expect(sort === 'price' ? ranks : ranks.toReversed()).toEqual(ranks.toSorted())
-  }), { seed: 17, numRuns: 60 })
+      const found = []
+      for (let cursor; cursor !== null;) {
+        const page = await browse({ ...price, from: stay.startDate, to: stay.endDate, sort, location, limit: location ? 17 : 100, cursor })
+        found.push(...page.items)
+        cursor = page.nextCursor
+      }
+      expect(found.map(({ id, stayTotalMinor }) => `${id} ${stayTotalMinor}`).sort()).toEqual(
+        expected.map((row) => `${row._id} ${totalOf(row)}`).sort(),
+      )
+      const ranks = found.map(({ id, currency, stayTotalMinor }) =>
+        sort === 'newest' ? id : `${currency} ${String(stayTotalMinor).padStart(12, '0')}`)
+      expect(sort === 'price' ? ranks : ranks.toReversed()).toEqual(ranks.toSorted())
+    }),
+    { seed: 17, numRuns: 60 },
+  )
 }, 180_000)
 
 test('a page reads only as far as it must, also when 95% are taken', async () => {

@@ -23,13 +23,16 @@ it('delivers messages in order, and once however often they are resent', async (
 
   expect(sender.frames.filter(({ type }) => type === 'ack')).toHaveLength(5)
   expect(await textsIn(ben, path)).toEqual(['one', 'two', '<b>three</b>'])
-  await eventually(() => expect(receiver.frames.filter(({ type }) => type === 'message').map(({ message }) => message.number)).toEqual([1, 2, 3]))
+  await eventually(() =>
+    expect(receiver.frames.filter(({ type }) => type === 'message').map(({ message }) => message.number)).toEqual([1, 2, 3]))
   expect((await ben.get('/notifications')).body.items.filter(({ kind }) => kind === 'chat')).toHaveLength(1)
 })
 
 it('numbers messages that cross without a gap or a repeat, and pages through them', async () => {
   const { ana, ben, path } = await openChat()
-  await Promise.all([ana, ben].flatMap((person) => [1, 2, 3, 4].map((n) => person.post(path, { clientId: `c${n}`, text: 'hi' }).expect(201))))
+  await Promise.all(
+    [ana, ben].flatMap((person) => [1, 2, 3, 4].map((n) => person.post(path, { clientId: `c${n}`, text: 'hi' }).expect(201))),
+  )
   const first = messagePageSchema.parse((await ana.get(path).query({ limit: 5 })).body)
   const second = (await ana.get(path).query({ limit: 5, cursor: first.nextCursor })).body
   expect([...first.items, ...second.items].map(({ number }) => number)).toEqual([8, 7, 6, 5, 4, 3, 2, 1])
@@ -112,7 +115,8 @@ it('names each unread chat with its deal and last words, and adds nothing to the
   const { ana, ben, threadId, path } = await openChat()
   const chloe = await server.person('chloe')
   const { id: laterId } = await requestLoan(chloe, ben)
-  const actionsAndEvents = () => Promise.all(['/inbox', `/loans/${threadId}/events`].map(async (list) => (await ben.get(list).expect(200)).body))
+  const actionsAndEvents = () =>
+    Promise.all(['/inbox', `/loans/${threadId}/events`].map(async (list) => (await ben.get(list).expect(200)).body))
   const before = await actionsAndEvents()
   await ana.post(path, { clientId: 'a', text: 'Hello' }).expect(201)
   await ana.post(path, { clientId: 'b', text: 'Any news?' }).expect(201)
@@ -122,13 +126,22 @@ it('names each unread chat with its deal and last words, and adds nothing to the
   const second = (await ben.get('/threads/unread').query({ limit: 1, cursor: first.nextCursor }).expect(200)).body
   expect([...first.items, ...second.items]).toMatchObject([
     { id: laterId, unread: 1, last: { text: 'Thank you' }, deal: { other: { id: chloe.id } } },
-    { id: threadId, unread: 2, last: { text: 'Any news?', senderId: ana.id }, deal: { kind: 'loan', amountMinor: 30000, other: { id: ana.id } } },
+    {
+      id: threadId,
+      unread: 2,
+      last: { text: 'Any news?', senderId: ana.id },
+      deal: { kind: 'loan', amountMinor: 30000, other: { id: ana.id } },
+    },
   ])
   expect(await actionsAndEvents()).toEqual(before)
 })
 
 it('keeps support chat for Pro and staff, and does not name the reviewer', async () => {
-  const [free, pro, reviewer] = await Promise.all([server.person(), server.person('pro', { plan: 'pro' }), server.person('rita', { reviewer: true })])
+  const [free, pro, reviewer] = await Promise.all([
+    server.person(),
+    server.person('pro', { plan: 'pro' }),
+    server.person('rita', { reviewer: true }),
+  ])
   const pathOf = ({ id }) => `/threads/${supportThreadId(id)}/messages`
   expect((await free.post(pathOf(free), { clientId: 'a', text: 'Help' }).expect(403)).body.reason).toBe('plan_limit')
   await free.get(pathOf(pro)).expect(404)

@@ -29,7 +29,9 @@ const scanFor = async (secrets) => {
   const found = new Set()
   for (const { name } of await db.listCollections().toArray()) {
     for await (const row of db.collection(name).find({}, { raw: true })) {
-      Object.entries(secrets).filter(([, secret]) => Buffer.from(row).includes(secret)).forEach(([label]) => found.add(`${label} in ${name}`))
+      Object.entries(secrets)
+        .filter(([, secret]) => Buffer.from(row).includes(secret))
+        .forEach(([label]) => found.add(`${label} in ${name}`))
     }
   }
   return [...found]
@@ -44,40 +46,84 @@ const storedBytes = async (ids) => {
 }
 
 it('leaves nothing private in the whole database, and the other party’s loan whole', async () => {
-  const [ana, ben, staff] = [await server.person('ana', { displayName: 'Ana Leaving' }), await server.person('ben'), await server.person('rita', { reviewer: true })]
+  const [ana, ben, staff] = [
+    await server.person('ana', { displayName: 'Ana Leaving' }),
+    await server.person('ben'),
+    await server.person('rita', { reviewer: true }),
+  ]
   const { code } = (await staff.post('/staff/codes', { note: `For ${ana.email}` })).body
   await ana.post('/users/me/upgrade', { code }).expect(200)
-  await server.visitor.post('/auth/apple', { ...await standIn.proof('apple', { sub: 'apple-subject', email: ana.email, email_verified: true }), authorizationCode: 'code' }).expect(200)
+  await server.visitor
+    .post('/auth/apple', {
+      ...(await standIn.proof('apple', { sub: 'apple-subject', email: ana.email, email_verified: true })),
+      authorizationCode: 'code',
+    })
+    .expect(200)
   await ana.post('/users/me/push-tokens', { token: 'push-token-of-ana', platform: 'ios' }).set('Idempotency-Key', 'one').expect(200)
   await createSignInLink(ana.email)
 
-  const listing = await postListing(ana, { title: 'Attic of Ana', protectedDetails: 'Door code of Ana', photoKeys: [(await upload(ana, 'other')).id] })
-  const [identity, licence, ownership] = [await upload(ana, 'id'), await upload(ana, 'license'), await upload(ana, 'ownership', { refId: listing.id })]
+  const listing = await postListing(ana, {
+    title: 'Attic of Ana',
+    protectedDetails: 'Door code of Ana',
+    photoKeys: [(await upload(ana, 'other')).id],
+  })
+  const [identity, licence, ownership] = [
+    await upload(ana, 'id'),
+    await upload(ana, 'license'),
+    await upload(ana, 'ownership', { refId: listing.id }),
+  ]
   await ana.post('/users/me/verification', { docIds: [identity.id] }).expect(200)
   const car = await postListing(ben, { type: 'vehicle', requiredDocs: ['license'] })
-  const rental = (await ana.post('/rentals', { listingId: car.id, startDate: dayFromNow(5), endDate: dayFromNow(7), docIds: [licence.id] }).expect(201)).body
+  const rental = (
+    await ana.post('/rentals', { listingId: car.id, startDate: dayFromNow(5), endDate: dayFromNow(7), docIds: [licence.id] }).expect(201)
+  ).body
 
   const { id } = await repayingLoan(ana, ben)
   const proof = await upload(ana, 'proof')
   await ana.post(`/loans/${id}/installments/0/paid`, { proofIds: [proof.id] }).expect(200)
   await ben.post(`/loans/${id}/installments/0/confirm`).expect(200)
   for (const signer of [ana, ben]) {
-    await signer.post(`/agreements/${id}/sign`, { typedName: 'Sam Signer', accepted: true, termsVersion: (await read(ben, `/loans/${id}`)).termsVersion }).expect(200)
+    await signer
+      .post(`/agreements/${id}/sign`, {
+        typedName: 'Sam Signer',
+        accepted: true,
+        termsVersion: (await read(ben, `/loans/${id}`)).termsVersion,
+      })
+      .expect(200)
   }
   await ana.post(`/threads/${id}/messages`, { clientId: 'one', text: 'Sent it today' }).expect(201)
   await ana.post(`/threads/support-${ana.id}/messages`, { clientId: 'two', text: `Please write to ${ana.email}` }).expect(201)
 
-  const before = { loan: await read(ben, `/loans/${id}`), events: await read(ben, `/loans/${id}/events`), agreement: await read(ben, `/agreements/${id}`) }
+  const before = {
+    loan: await read(ben, `/loans/${id}`),
+    events: await read(ben, `/loans/${id}/events`),
+    agreement: await read(ben, `/agreements/${id}`),
+  }
   const privateFiles = [identity.id, licence.id, ownership.id, ...listing.photoKeys]
   const bytes = await storedBytes(privateFiles)
-  const secrets = { email: ana.email, name: 'Ana Leaving', push: 'push-token-of-ana', apple: 'apple-subject', title: 'Attic of Ana', door: sealText('Door code of Ana'), ...bytes }
+  const secrets = {
+    email: ana.email,
+    name: 'Ana Leaving',
+    push: 'push-token-of-ana',
+    apple: 'apple-subject',
+    title: 'Attic of Ana',
+    door: sealText('Door code of Ana'),
+    ...bytes,
+  }
   expect(Object.keys(bytes)).toHaveLength(privateFiles.length)
   expect(new Set((await scanFor(secrets)).map((place) => place.split(' in ')[0]))).toEqual(new Set(Object.keys(secrets)))
 
   expect((await ana.delete('/users/me').expect(200)).body).toMatchObject({ id: ana.id, username: null, pushTokens: [] })
 
   await eventually(async () => expect(await scanFor(secrets)).toEqual([]))
-  await eventually(async () => expect(await mongoose.connection.collection('documents').find({ ownerId: ana.id }).map(({ _id }) => _id).toArray()).toEqual([proof.id]))
+  await eventually(async () =>
+    expect(
+      await mongoose.connection
+        .collection('documents')
+        .find({ ownerId: ana.id })
+        .map(({ _id }) => _id)
+        .toArray(),
+    ).toEqual([proof.id]))
   await eventually(() => expect(standIn.revoked).toEqual(['grant-for-code']))
 
   const loan = await read(ben, `/loans/${id}`)
@@ -122,7 +168,16 @@ it('cancels what has not started, and lets the lender finish a loan that has', a
 it('takes back what requests that were already under way add after the deletion', async () => {
   const [ana, ben] = [await server.person('ana'), await server.person('ben')]
   const live = await repayingLoan(ana, ben)
-  const listing = { type: 'item', title: 'Drill', priceMinor: 500, currency: 'USD', period: 'day', depositMinor: 0, locationText: 'Lyon', description: '' }
+  const listing = {
+    type: 'item',
+    title: 'Drill',
+    priceMinor: 500,
+    currency: 'USD',
+    period: 'day',
+    depositMinor: 0,
+    locationText: 'Lyon',
+    description: '',
+  }
   const fields = { ...newListingSchema.parse({ ...listing, photoKeys: ['gone'] }), photoKeys: [] }
   await ana.delete('/users/me').expect(200)
 

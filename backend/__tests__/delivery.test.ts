@@ -24,7 +24,8 @@ afterEach(() => {
 afterAll(() => [relay, browserService].forEach((receiver) => receiver.close()))
 
 const pair = () => Promise.all([server.person('ana'), server.person('ben', { timeZone: 'Europe/Paris' })])
-const settled = (person, route) => eventually(async () => expect(await Notification.exists({ userId: person.id, [route]: { $exists: true } })).toBeNull())
+const settled = (person, route) =>
+  eventually(async () => expect(await Notification.exists({ userId: person.id, [route]: { $exists: true } })).toBeNull())
 const tokensOf = async (person) => (await person.get('/users/me')).body.pushTokens
 
 const addPhone = async (person) => {
@@ -123,7 +124,8 @@ describe('the relay', () => {
     for (let n = 0; n < 3; n++) {
       await requestLoan(ana, ben)
     }
-    await eventually(async () => expect(await Notification.countDocuments({ userId: ben.id, 'relay.dueAt': new Date('2031-03-11T06:00Z') })).toBe(3))
+    await eventually(async () =>
+      expect(await Notification.countDocuments({ userId: ben.id, 'relay.dueAt': new Date('2031-03-11T06:00Z') })).toBe(3))
     expect(phone.messages()).toEqual([])
 
     await server.travelTo('2031-03-11T06:00Z')
@@ -154,7 +156,10 @@ describe('Web Push', () => {
     expect(Number(headers.ttl)).toBeLessThanOrEqual(86_400)
 
     const point = Buffer.from((await server.visitor.get('/notifications/web-push-key')).body.publicKey, 'base64url')
-    const key = await importJWK({ kty: 'EC', crv: 'P-256', x: point.toString('base64url', 1, 33), y: point.toString('base64url', 33) }, 'ES256')
+    const key = await importJWK(
+      { kty: 'EC', crv: 'P-256', x: point.toString('base64url', 1, 33), y: point.toString('base64url', 33) },
+      'ES256',
+    )
     expect((await jwtVerify(/t=([^,]+)/.exec(headers.authorization)[1], key)).payload.aud).toBe(browserService.url)
   })
 
@@ -191,8 +196,14 @@ describe('Web Push', () => {
 
   it('refuses an endpoint on loopback, however it is spelled, and a broken subscription', async () => {
     const ana = await server.person()
-    const tokens = ['https://127.0.0.1', 'https://localhost', 'https://localhost.', 'https://2130706433', 'https://[::ffff:127.0.0.1]', 'http://127.0.0.1']
-      .map((origin) => subscribe(`${origin}:${relay.port}/push`).token)
+    const tokens = [
+      'https://127.0.0.1',
+      'https://localhost',
+      'https://localhost.',
+      'https://2130706433',
+      'https://[::ffff:127.0.0.1]',
+      'http://127.0.0.1',
+    ].map((origin) => subscribe(`${origin}:${relay.port}/push`).token)
     for (const token of [...tokens, '{"endpoint":', subscribe(browserService.url).token.replace(/"p256dh":"B.{4}/, '"p256dh":"BAAAA')]) {
       expect((await ana.post('/users/me/push-tokens', { token, platform: 'web' }).expect(400)).body.fields.token).toBeDefined()
     }

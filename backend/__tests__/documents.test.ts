@@ -125,23 +125,28 @@ test('a key that was used for one file is refused for another of the same size',
   expect((await send('Paid 900')).body.reason).toBe('key_reused')
 })
 
-test.each(['id', 'license', 'ownership'])('a file of kind %s is stored encrypted, and served as an inert, uncached download', async (kind) => {
-  const bytes = pdf('Passport of Ana Example')
-  const { id } = await upload(ana, kind, { bytes })
-  expect((await stored(id)).toString('latin1')).not.toMatch(/%PDF|Passport/)
+test.each(['id', 'license', 'ownership'])(
+  'a file of kind %s is stored encrypted, and served as an inert, uncached download',
+  async (kind) => {
+    const bytes = pdf('Passport of Ana Example')
+    const { id } = await upload(ana, kind, { bytes })
+    expect((await stored(id)).toString('latin1')).not.toMatch(/%PDF|Passport/)
 
-  const { body, headers } = await fetchFile(id).expect(200)
-  expect(body).toEqual(bytes)
-  expect(headers).toMatchObject({
-    'cache-control': 'no-store',
-    'content-disposition': 'attachment; filename="document.pdf"',
-    'content-security-policy': expect.stringContaining('sandbox'),
-    'x-content-type-options': 'nosniff',
-  })
-})
+    const { body, headers } = await fetchFile(id).expect(200)
+    expect(body).toEqual(bytes)
+    expect(headers).toMatchObject({
+      'cache-control': 'no-store',
+      'content-disposition': 'attachment; filename="document.pdf"',
+      'content-security-policy': expect.stringContaining('sandbox'),
+      'x-content-type-options': 'nosniff',
+    })
+  },
+)
 
 test('only the owner’s uploads of the right kind can be attached', async () => {
-  const attach = ({ id }) => transact((tx) => attachDocuments(tx, { ownerId: ana.id, ids: [id], kinds: ['other'], refId: 'tent', field: 'photoKeys', purpose: 'photo' }))
+  const attach = ({ id }) =>
+    transact((tx) =>
+      attachDocuments(tx, { ownerId: ana.id, ids: [id], kinds: ['other'], refId: 'tent', field: 'photoKeys', purpose: 'photo' }))
   await expect(attach(await upload(await server.person('bo'), 'other'))).rejects.toThrow('file_unknown')
   await expect(attach(await upload(ana, 'id'))).rejects.toThrow('file_wrong_kind')
   await expect(attach(await upload(ana, 'other', { bytes: pdf() }))).rejects.toThrow('file_not_image')
@@ -149,7 +154,15 @@ test('only the owner’s uploads of the right kind can be attached', async () =>
 
 test('uploads that are attached to nothing are erased, and attached ones stay', async () => {
   const [kept, removed, forgotten] = [await upload(ana, 'other'), await upload(ana, 'other'), await upload(ana, 'proof')]
-  await transact((tx) => attachDocuments(tx, { ownerId: ana.id, ids: [kept.id, removed.id], kinds: ['other'], refId: 'van', field: 'photoKeys', purpose: 'photo' }))
+  await transact((tx) =>
+    attachDocuments(tx, {
+      ownerId: ana.id,
+      ids: [kept.id, removed.id],
+      kinds: ['other'],
+      refId: 'van',
+      field: 'photoKeys',
+      purpose: 'photo',
+    }))
   await transact((tx) => detachDocuments(tx, 'van', [removed.id]))
   await fetchFile(removed.id).expect(404)
   await fetchFile(forgotten.id).expect(200)
@@ -160,7 +173,10 @@ test('uploads that are attached to nothing are erased, and attached ones stay', 
   expect([await files.open(removed.id), await files.open(forgotten.id)]).toEqual([null, null])
 })
 
-test.each([['GridFS', gridFsFiles], ['memory', memoryFiles()]])('the %s store removes a file with its sizes and nothing else', async (_, store) => {
+test.each([
+  ['GridFS', gridFsFiles],
+  ['memory', memoryFiles()],
+])('the %s store removes a file with its sizes and nothing else', async (_, store) => {
   const keys = ['photo', 'photo/card', 'photo-2', 'photo0']
   for (const key of keys) {
     await store.put(key, Buffer.from(key))

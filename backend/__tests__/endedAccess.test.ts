@@ -14,7 +14,8 @@ const standIn = useIdentityProviders()
 
 const signedIn = ({ body }) => ({ ...body.user, ...server.withToken(body.accessToken) })
 const byApple = async (claims) => signedIn(await server.visitor.post('/auth/apple', await standIn.proof('apple', claims)).expect(200))
-const byEmail = async (email) => signedIn(await server.visitor.post('/auth/email/verify', { token: (await createSignInLink(email)).token }).expect(200))
+const byEmail = async (email) =>
+  signedIn(await server.visitor.post('/auth/email/verify', { token: (await createSignInLink(email)).token }).expect(200))
 
 describe('a suspension', () => {
   const measure = async (name, { id }) =>

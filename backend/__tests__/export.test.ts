@@ -51,7 +51,9 @@ test('holds each person’s records, statements, agreements, chats and files, an
     ]))
     const hasFile = ({ _id }) => names.some((name) => name.includes(_id))
     expect(documents.filter((file) => file.ownerId === person.id && !hasFile(file))).toEqual([])
-    expect(documents.filter((file) => file.ownerId !== person.id && ['id', 'license', 'ownership'].includes(file.kind) && hasFile(file))).toEqual([])
+    expect(
+      documents.filter((file) => file.ownerId !== person.id && ['id', 'license', 'ownership'].includes(file.kind) && hasFile(file)),
+    ).toEqual([])
     expect(messages.filter(({ _id, readers }) => readers.includes(person.id) && !text.includes(_id))).toEqual([])
     expect(doorCodes.filter((code) => text.includes(JSON.stringify(code).slice(1, -1)))).toEqual([])
 
@@ -70,7 +72,15 @@ test('holds each person’s records, statements, agreements, chats and files, an
 test('holds a chat of several pages whole, and files byte for byte', async () => {
   const [ana, ben] = await Promise.all([server.person('ana'), server.person('ben')])
   const { id } = await repayingLoan(ana, ben)
-  const message = (n) => ({ _id: `m${n}`, threadId: id, number: n + 1, senderId: ben.id, clientId: `${n}`, text: `é${n}`, sentAt: new Date() })
+  const message = (n) => ({
+    _id: `m${n}`,
+    threadId: id,
+    number: n + 1,
+    senderId: ben.id,
+    clientId: `${n}`,
+    text: `é${n}`,
+    sentAt: new Date(),
+  })
   await Message.insertMany(Array.from({ length: 250 }, (_, n) => message(n)))
   const bytes = pdf()
   const passport = await upload(ana, 'id', { bytes })
@@ -96,7 +106,8 @@ test('a ZIP asks for no more than its reader takes, and a failed entry breaks it
   let made = 0
   async function* entries(failAt) {
     for (made = 0; made < 100; made += 1) {
-      const content = made === failAt ? new Readable({ read: () => content.destroy(new Error('lost')) }) : Readable.from([randomBytes(1_000_000)])
+      const content
+        = made === failAt ? new Readable({ read: () => content.destroy(new Error('lost')) }) : Readable.from([randomBytes(1_000_000)])
       yield { name: `${made}.jpg`, content }
     }
   }

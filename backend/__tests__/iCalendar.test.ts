@@ -4,7 +4,8 @@ import { calendarOf } from './support/calendars'
 
 const span = { today: '2027-03-01', horizon: '2027-04-01', timeZone: 'Europe/Paris' }
 const readText = (text) => readTakenDates({ ...span, text })
-const read = (...events) => readText(calendarOf(...events)).ranges.map(({ startDate, endDate }) => `${startDate.slice(8)}-${endDate.slice(8)}`)
+const read = (...events) =>
+  readText(calendarOf(...events)).ranges.map(({ startDate, endDate }) => `${startDate.slice(8)}-${endDate.slice(8)}`)
 
 test.each([
   ['an all-day event, whose end is free', ['DTSTART;VALUE=DATE:20270310', 'DTEND;VALUE=DATE:20270313'], ['10-13']],

@@ -127,7 +127,11 @@ describe('a loan with interest', () => {
     const loan = loanSchema.parse(await requestLoan(ana, ben, car()))
     const { text } = await get(ben, `/agreements/${loan.id}`)
     const dollars = (minor) => `${formatMoney(minor, 'USD', 'en')} (USD)`
-    for (const part of ['fixed at 4% a year', dollars(1_800_000 + loan.totalInterestMinor), `interest ${dollars(loan.installments[1].interestMinor)}`]) {
+    for (const part of [
+      'fixed at 4% a year',
+      dollars(1_800_000 + loan.totalInterestMinor),
+      `interest ${dollars(loan.installments[1].interestMinor)}`,
+    ]) {
       expect(text).toContain(part)
     }
     expect(text).toContain('Local law may limit')
@@ -142,7 +146,9 @@ describe('a loan with interest', () => {
       const [whole, { items: [row] }, { currencies }] = [await read(ana, loan), await get(ana, '/loans'), await get(ana, '/loans/totals')]
       expect(whole).toMatchObject(loanRowSchema.strict().parse(row))
       expect(currencies[0].youOweMinor).toBe(whole.balanceMinor)
-      expect(whole).toMatchObject(JSON.parse(JSON.stringify(ledgerStanding(ledgerSchema.parse(await get(ana, `/loans/${loan.id}/ledger`)), whole.today))))
+      expect(whole).toMatchObject(
+        JSON.parse(JSON.stringify(ledgerStanding(ledgerSchema.parse(await get(ana, `/loans/${loan.id}/ledger`)), whole.today))),
+      )
     }
   })
 })
@@ -238,7 +244,12 @@ describe('settling up', () => {
   })
 })
 
-test.each([[1, 0], [2, 120_000], [3, 40_000], [4, 0]])('in story %i, the loan, its history, PDF and CSV agree on every amount and name', async (seed, annualRatePpm) => {
+test.each([
+  [1, 0],
+  [2, 120_000],
+  [3, 40_000],
+  [4, 0],
+])('in story %i, the loan, its history, PDF and CSV agree on every amount and name', async (seed, annualRatePpm) => {
   let state = seed
   const below = (count) => (state = state * 48271 % 2147483647) % count
   let loan = await repayingLoan(ana, ben, {
@@ -305,7 +316,12 @@ test.each([[1, 0], [2, 120_000], [3, 40_000], [4, 0]])('in story %i, the loan, i
 
 test('the database refuses a deal that is out of shape', async () => {
   const { id: _id } = await requestLoan(ana, ben)
-  for (const update of [{ $set: { state: 'lost' } }, { $unset: { charges: 1 } }, { $set: { 'charges.0.amountMinor': '1' } }, { $push: { entries: { type: 'gift' } } }]) {
+  for (const update of [
+    { $set: { state: 'lost' } },
+    { $unset: { charges: 1 } },
+    { $set: { 'charges.0.amountMinor': '1' } },
+    { $push: { entries: { type: 'gift' } } },
+  ]) {
     await expect(Deal.collection.updateOne({ _id }, update)).rejects.toThrow('failed validation')
   }
 })

@@ -53,7 +53,11 @@ it.each([
 it('refuses an upload past its rate without waiting for the file', async () => {
   const ana = await server.person()
   await useUp(() => uploadText(ana))
-  const headers = { authorization: `Bearer ${ana.accessToken}`, 'content-type': 'multipart/form-data; boundary=part', 'content-length': 5_000_000 }
+  const headers = {
+    authorization: `Bearer ${ana.accessToken}`,
+    'content-type': 'multipart/form-data; boundary=part',
+    'content-length': 5_000_000,
+  }
   const unsent = request(`${server.url}/documents`, { method: 'POST', headers })
   unsent.flushHeaders()
   const [{ statusCode }] = await once(unsent, 'response')

@@ -13,7 +13,11 @@ const inDays = (days) => addDays(new Date().toISOString().slice(0, 10), days)
 const isBrowsable = async ({ id }) => (await server.visitor.get('/listings?limit=100')).body.items.some((card) => card.id === id)
 const photoPath = ({ id, photoKeys }, size = 'card') => `/listings/${id}/photos/${photoKeys[0]}/${size}`
 const request = async (renter, { id, linkToken }) =>
-  (await renter.post('/rentals', { listingId: id, linkToken, startDate: inDays(10), endDate: inDays(12), message: 'Hello', docIds: [] }).expect(201)).body
+  (
+    await renter
+      .post('/rentals', { listingId: id, linkToken, startDate: inDays(10), endDate: inDays(12), message: 'Hello', docIds: [] })
+      .expect(201)
+  ).body
 
 describe('posting', () => {
   test('a listing has the safe defaults, and only its owner gets its token and protected details', async () => {
@@ -95,7 +99,10 @@ describe('posting', () => {
   test('an edit changes only what it names', async () => {
     const owner = await server.person()
     const { updatedAt, ...listing } = await postListing(owner, { visibility: 'private', features: ['Oven'], requiredDocs: ['id'] })
-    expect((await owner.patch(`/listings/${listing.id}`, { title: 'Attic', ownerVerified: true }).expect(200)).body).toMatchObject({ ...listing, title: 'Attic' })
+    expect((await owner.patch(`/listings/${listing.id}`, { title: 'Attic', ownerVerified: true }).expect(200)).body).toMatchObject({
+      ...listing,
+      title: 'Attic',
+    })
   })
 })
 
@@ -103,7 +110,10 @@ describe('the plan limit', () => {
   test('holds on create and on resume', async () => {
     const owner = await server.person()
     const first = await postListing(owner)
-    expect((await owner.post('/listings', await listingFields(owner)).expect(403)).body).toMatchObject({ reason: 'plan_limit', details: { kind: 'listings', limit: 1 } })
+    expect((await owner.post('/listings', await listingFields(owner)).expect(403)).body).toMatchObject({
+      reason: 'plan_limit',
+      details: { kind: 'listings', limit: 1 },
+    })
 
     await owner.patch(`/listings/${first.id}`, { status: 'paused' }).expect(200)
     const second = await postListing(owner)
@@ -129,11 +139,19 @@ describe('leaving browse', () => {
 
     const listing = (await owner.patch(`/listings/${before.id}`, { visibility: 'private' })).body
     expect(await isBrowsable(listing)).toBe(false)
-    for (const path of [`/listings/${listing.id}`, `/listings/link/${before.linkToken}`, photoPath(listing), `${photoPath(listing)}?linkToken=${before.linkToken}`]) {
+    for (const path of [
+      `/listings/${listing.id}`,
+      `/listings/link/${before.linkToken}`,
+      photoPath(listing),
+      `${photoPath(listing)}?linkToken=${before.linkToken}`,
+    ]) {
       await stranger.get(path).expect(404)
     }
     expect((await stranger.get(`/listings/link/${listing.linkToken}`).expect(200)).body.url).toBeUndefined()
-    await server.visitor.get(`${photoPath(listing)}?linkToken=${listing.linkToken}`).expect(200).expect('Cache-Control', 'private, no-store')
+    await server.visitor
+      .get(`${photoPath(listing)}?linkToken=${listing.linkToken}`)
+      .expect(200)
+      .expect('Cache-Control', 'private, no-store')
 
     const replaced = (await owner.post(`/listings/${listing.id}/replace-link`).expect(200)).body
     await stranger.get(`/listings/link/${listing.linkToken}`).expect(404)
@@ -149,7 +167,10 @@ describe('leaving browse', () => {
     expect((await owner.get('/listings/mine')).body.items[0].openRequests).toBe(1)
     await owner.post(`/rentals/${rental.id}/approve`).expect(200)
 
-    for (const hide of [() => owner.patch(`/listings/${listing.id}`, { status: 'paused' }), () => owner.delete(`/listings/${listing.id}`)]) {
+    for (const hide of [
+      () => owner.patch(`/listings/${listing.id}`, { status: 'paused' }),
+      () => owner.delete(`/listings/${listing.id}`),
+    ]) {
       await hide()
       expect(await isBrowsable(listing)).toBe(false)
       await stranger.get(`/listings/link/${listing.linkToken}`).expect(404)
@@ -172,7 +193,9 @@ describe('leaving browse', () => {
     await reviewer.post(`/staff/listings/${listing.id}/take-down`, { note: 'A scam' }).expect(200)
     expect(await isBrowsable(listing)).toBe(false)
     expect((await owner.get(`/listings/${listing.id}`)).body.withheld).toMatchObject({ cause: 'taken_down' })
-    expect((await owner.patch(`/listings/${listing.id}`, { status: 'active' }).expect(403)).body.message).toContain('took this listing down')
+    expect((await owner.patch(`/listings/${listing.id}`, { status: 'active' }).expect(403)).body.message).toContain(
+      'took this listing down',
+    )
     await reviewer.post(`/staff/listings/${listing.id}/restore`, { note: 'A mistake' }).expect(200)
     await owner.patch(`/listings/${listing.id}`, { status: 'active' }).expect(200)
   })
@@ -207,7 +230,13 @@ describe('photos', () => {
     const file = await sharp(randomBytes(900 * 600 * 3), { raw: { width: 900, height: 600, channels: 3 } })
       .withMetadata({ orientation: 6 }).withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 8/1 0/1' } }).jpeg().toBuffer()
     const listing = await postListing(owner, { photoKeys: [await uploadFile(owner, { file })] })
-    const fetchSize = async (size) => (await server.visitor.get(photoPath(listing, size)).expect(200).expect('Cache-Control', /public, max-age=31536000/)).body
+    const fetchSize = async (size) =>
+      (
+        await server.visitor
+          .get(photoPath(listing, size))
+          .expect(200)
+          .expect('Cache-Control', /public, max-age=31536000/)
+      ).body
 
     expect((await fetchSize('card')).length).toBeLessThan(40_000)
     const detail = await sharp(await fetchSize('detail')).metadata()
@@ -251,5 +280,7 @@ test('the calendar shows blocked and rented dates alike, and only the owner can 
 
   await renter.delete(`${path}/blocked-dates/${taken[1].blockId}`).expect(403)
   await owner.delete(`${path}/blocked-dates/${rental.id}`)
-  expect((await owner.delete(`${path}/blocked-dates/${taken[1].blockId}`).expect(200)).body.taken).toEqual([{ startDate: inDays(10), endDate: inDays(12) }])
+  expect((await owner.delete(`${path}/blocked-dates/${taken[1].blockId}`).expect(200)).body.taken).toEqual([
+    { startDate: inDays(10), endDate: inDays(12) },
+  ])
 })

@@ -19,8 +19,16 @@ const refusal = async (request) => request.then(({ status, body }) => `${status}
 describe('a new loan', () => {
   test('goes from request to completed, and waits for each person in turn', async () => {
     const loan = await requestLoan(ana, ben, { title: 'Bike repair' })
-    expect(loanSchema.parse(loan)).toMatchObject({ state: 'pending', borrowerId: ana.id, lenderId: ben.id, balanceMinor: 30000, actions: ['edit', 'cancel'] })
-    expect(loan.installments.map(({ index, owedMinor, status }) => [index, owedMinor, status])).toEqual([0, 1, 2].map((index) => [index, 10000, 'due']))
+    expect(loanSchema.parse(loan)).toMatchObject({
+      state: 'pending',
+      borrowerId: ana.id,
+      lenderId: ben.id,
+      balanceMinor: 30000,
+      actions: ['edit', 'cancel'],
+    })
+    expect(loan.installments.map(({ index, owedMinor, status }) => [index, owedMinor, status])).toEqual(
+      [0, 1, 2].map((index) => [index, 10000, 'due']),
+    )
     expect([await inbox(ana), await inbox(ben)]).toEqual([[], ['review_loan_request 30000']])
 
     expect(await refusal(ana.post(`/loans/${loan.id}/approve`))).toBe('403 not_your_turn')
@@ -35,8 +43,19 @@ describe('a new loan', () => {
     await act(ana, loan, 'installments/0/paid', { amountMinor: 30000 })
     expect(await inbox(ben)).toEqual(['confirm_payment 30000'])
     expect(await refusal(ana.post(`/loans/${loan.id}/installments/0/confirm`))).toBe('403 not_your_turn')
-    expect(await act(ben, loan, 'installments/0/confirm')).toMatchObject({ state: 'completed', balanceMinor: 0, actions: ['void', 'correct'] })
-    expect(await history(ana, loan)).toEqual(['loan_offered', 'loan_approved', 'funds_sent', 'funds_received', 'payment_marked', 'payment_confirmed'])
+    expect(await act(ben, loan, 'installments/0/confirm')).toMatchObject({
+      state: 'completed',
+      balanceMinor: 0,
+      actions: ['void', 'correct'],
+    })
+    expect(await history(ana, loan)).toEqual([
+      'loan_offered',
+      'loan_approved',
+      'funds_sent',
+      'funds_received',
+      'payment_marked',
+      'payment_confirmed',
+    ])
   })
 
   test.each([
@@ -175,7 +194,13 @@ describe('terms', () => {
     expect((await act(ben, loan, 'decline-terms')).proposal).toBeUndefined()
     const { proposal } = await act(ana, loan, 'propose', revision)
     await act(ben, loan, 'accept-terms', { proposalId: proposal.id })
-    expect(await read(ana, loan)).toMatchObject({ termsVersion: 2, lateFeeMinor: 0, installmentCount: 6, interval: 'two_weeks', next: { dueDate: dayFromNow(40), amountMinor: 5000 } })
+    expect(await read(ana, loan)).toMatchObject({
+      termsVersion: 2,
+      lateFeeMinor: 0,
+      installmentCount: 6,
+      interval: 'two_weeks',
+      next: { dueDate: dayFromNow(40), amountMinor: 5000 },
+    })
 
     await act(ben, loan, 'propose', { firstDueDate: dayFromNow(90) })
     const { dueDate, installmentCount, interval } = await act(ana, loan, 'accept-terms')
@@ -189,14 +214,21 @@ describe('repeats and races', () => {
 
   test('a double tap with one key has one effect and one answer', async () => {
     const loan = await repayingLoan(ana, ben)
-    const answers = await Promise.all(times(4, () => ana.post(`/loans/${loan.id}/installments/0/paid`, { amountMinor: 1000 }).set('Idempotency-Key', 'one-tap-only')))
+    const answers = await Promise.all(
+      times(4, () => ana.post(`/loans/${loan.id}/installments/0/paid`, { amountMinor: 1000 }).set('Idempotency-Key', 'one-tap-only')),
+    )
     expect(new Set(answers.map(({ status, text }) => status + text)).size).toBe(1)
     expect((await read(ben, loan)).payments).toHaveLength(1)
   })
 
   test('rival marks never add up to more than is owed, and are confirmed once', async () => {
     const loan = await repayingLoan(ana, ben, { dueDate: dayFromNow(9) })
-    expect(await statuses(times(4, () => ana.post(`/loans/${loan.id}/installments/0/paid`, { amountMinor: 12000 })))).toEqual([200, 200, 400, 400])
+    expect(await statuses(times(4, () => ana.post(`/loans/${loan.id}/installments/0/paid`, { amountMinor: 12000 })))).toEqual([
+      200,
+      200,
+      400,
+      400,
+    ])
     expect(await statuses(times(3, () => ben.post(`/loans/${loan.id}/installments/0/confirm`)))).toEqual([200, 409, 409])
     expect((await read(ana, loan)).balanceMinor).toBe(6000)
   })
@@ -236,7 +268,12 @@ describe('the list', () => {
 
   test('totals only money that was received, per currency and per person', async () => {
     const [cara, dev] = await Promise.all([server.person('cara', { plan: 'pro' }), server.person('dev')])
-    await Promise.all([repayingLoan(cara, ana), repayingLoan(ben, cara, { amountMinor: 900 }), repayingLoan(cara, ben, { currency: 'JPY' }), requestLoan(cara, dev)])
+    await Promise.all([
+      repayingLoan(cara, ana),
+      repayingLoan(ben, cara, { amountMinor: 900 }),
+      repayingLoan(cara, ben, { currency: 'JPY' }),
+      requestLoan(cara, dev),
+    ])
     const { currencies, people } = (await cara.get('/loans/totals').expect(200)).body
     expect(currencies.map(Object.values).sort()).toEqual([['JPY', 30000, 0], ['USD', 30000, 900]])
     expect(people.filter(({ person }) => person.id === ben.id).map((sum) => [sum.currency, sum.youOweMinor, sum.owedToYouMinor]).sort())

@@ -64,10 +64,18 @@ test.each(cells)('$measure of the $against party: a $kind at $stage $effect', as
   const { payer, paid, deal, listing } = await dealAt[kind](stage)
   const [target, other] = against === 'paid' ? [paid, payer] : [payer, paid]
   const path = `/${kind}s/${deal.id}`
-  const look = async () => ({ turns: [await turnsOf(payer), await turnsOf(paid)], events: await eventsOf(other, path), news: await newsOf(other) })
+  const look = async () => ({
+    turns: [await turnsOf(payer), await turnsOf(paid)],
+    events: await eventsOf(other, path),
+    news: await newsOf(other),
+  })
   const before = await look()
 
-  await { block: () => block(other, target), suspension: () => suspend(target), take_down: () => staff(`listings/${listing.id}/take-down`) }[measure]()
+  await {
+    block: () => block(other, target),
+    suspension: () => suspend(target),
+    take_down: () => staff(`listings/${listing.id}/take-down`),
+  }[measure]()
   const [now, seen] = [await look(), await read(other, path)]
   const ended = ['cancelled', 'declined'].includes(seen.state ?? seen.outcome)
   expect([ended, Boolean(seen.paymentPaused)]).toEqual([effect === 'ends', effect === 'pauses'])
@@ -301,7 +309,12 @@ test('measures that an earlier release stored reach their deals, once', async ()
   const [suspended, down, blocked] = [await dealAt.rental('unpaid'), await dealAt.rental('running'), await dealAt.loan('request')]
   await User.updateOne({ _id: suspended.paid.id }, { suspendedAt: new Date() })
   await Listing.updateOne({ _id: down.listing.id }, { takenDownAt: new Date() })
-  await Block.create({ _id: `${blocked.payer.id}:${blocked.paid.id}`, blockerId: blocked.payer.id, blockedId: blocked.paid.id, createdAt: new Date() })
+  await Block.create({
+    _id: `${blocked.payer.id}:${blocked.paid.id}`,
+    blockerId: blocked.payer.id,
+    blockedId: blocked.paid.id,
+    createdAt: new Date(),
+  })
   await applyStandingMeasures()
   await applyStandingMeasures()
 

@@ -20,7 +20,13 @@ describe('the history', () => {
     await ana.post(`/loans/${refId}/installments/0/paid`).expect(200)
 
     const first = await history(ben, '?limit=2')
-    expect(first.items[0]).toMatchObject({ kind: 'payment', refId, screen: 'loan', title: `@${ana.username} a déclaré un paiement`, read: false })
+    expect(first.items[0]).toMatchObject({
+      kind: 'payment',
+      refId,
+      screen: 'loan',
+      title: `@${ana.username} a déclaré un paiement`,
+      read: false,
+    })
     expect(first.items[0].body).toMatch(/^100,00/)
     const rest = await history(ben, `?cursor=${first.nextCursor}`)
     expect([...first.items, ...rest.items].map(({ type }) => type)).toEqual(['payment_marked', 'funds_received', 'loan_requested'])
@@ -47,7 +53,13 @@ describe('the history', () => {
     const [owners, renters] = await Promise.all([history(owner), history(renter)])
     const steps = ({ items }) => items.map(({ kind, screen }) => `${kind} ${screen}`).reverse()
     expect(steps(owners)).toEqual(['request rental', 'agreement rental_agreement', 'payment rental', 'progress rental', 'progress rental'])
-    expect(steps(renters)).toEqual(['approval rental', 'agreement rental_agreement', 'payment rental', 'progress rental', 'progress rental'])
+    expect(steps(renters)).toEqual([
+      'approval rental',
+      'agreement rental_agreement',
+      'payment rental',
+      'progress rental',
+      'progress rental',
+    ])
     expect(JSON.stringify([owners, renters])).not.toContain('Door code')
   })
 
@@ -78,7 +90,8 @@ describe('the history', () => {
 
   it('collapses a burst of chat messages until it is read', async () => {
     const [ana, ben] = await pair()
-    const say = (text) => transact((tx) => tellPerson(tx, { userId: ben.id, type: 'chat_message', refId: 'thread', otherId: ana.id, details: { text } }))
+    const say = (text) =>
+      transact((tx) => tellPerson(tx, { userId: ben.id, type: 'chat_message', refId: 'thread', otherId: ana.id, details: { text } }))
     for (const text of ['one', 'two', 'three']) {
       await say(text)
     }
@@ -93,7 +106,9 @@ describe('the history', () => {
   it('leaves no delivery work where there is no route to use', async () => {
     const ana = await server.person()
     await ana.post('/notifications/test').expect(202)
-    expect(Object.keys(await Notification.findOne({ userId: ana.id }).lean())).not.toEqual(expect.arrayContaining([expect.stringMatching(/relay|web|email/)]))
+    expect(Object.keys(await Notification.findOne({ userId: ana.id }).lean())).not.toEqual(
+      expect.arrayContaining([expect.stringMatching(/relay|web|email/)]),
+    )
   })
 })
 

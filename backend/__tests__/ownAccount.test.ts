@@ -66,7 +66,10 @@ describe('signed-in devices', () => {
     await (await server.person('stranger')).delete(`/users/me/sessions/${lost.id}`).expect(404)
     await laptop.delete(`/users/me/sessions/${lost.id}`).expect(204)
     await onPhone.get('/users/me').expect(401)
-    expect((await refresh(phone).expect(401)).body).toMatchObject({ details: { cause: 'revoked' }, message: expect.stringMatching(/another device/) })
+    expect((await refresh(phone).expect(401)).body).toMatchObject({
+      details: { cause: 'revoked' },
+      message: expect.stringMatching(/another device/),
+    })
     expect((await laptop.get('/users/me')).body.pushTokens).toEqual([])
   })
 

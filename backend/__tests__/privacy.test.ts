@@ -19,7 +19,12 @@ const digest = (bytes) => createHash('sha256').update(bytes).digest('hex')
 const layBait = async () => {
   const [owner, renter] = await Promise.all([server.person('olga', { plan: 'pro' }), server.person('remy')])
   const upload = async (kind, width) => uploadFile(owner, { kind, file: await plainPicture(width, 40) })
-  const [photo, proof, passport, deed] = [await upload('other', 61), await upload('proof', 62), await upload('id', 63), await upload('ownership', 64)]
+  const [photo, proof, passport, deed] = [
+    await upload('other', 61),
+    await upload('proof', 62),
+    await upload('id', 63),
+    await upload('ownership', 64),
+  ]
 
   const listing = await postListing(owner, {
     visibility: 'private',
@@ -33,7 +38,9 @@ const layBait = async () => {
   const open = await postListing(owner)
   const invite = (await owner.post(`/listings/${listing.id}/invites`).expect(201)).body
   const dates = { startDate: dayFromNow(10), endDate: dayFromNow(12) }
-  const rental = (await renter.post('/rentals', { listingId: listing.id, linkToken: listing.linkToken, message: 'Secret wish', ...dates }).expect(201)).body
+  const rental = (
+    await renter.post('/rentals', { listingId: listing.id, linkToken: listing.linkToken, message: 'Secret wish', ...dates }).expect(201)
+  ).body
   await owner.post(`/rentals/${rental.id}/approve`).expect(200)
   const loan = await repayingLoan(owner, renter, { amountMinor: 7_654_321 })
   await act(owner, loan, 'installments/0/paid', { proofIds: [proof] })
@@ -41,8 +48,16 @@ const layBait = async () => {
 
   const files = [photo, proof, passport, deed].map((id) => `/documents/${id}/file`)
     .concat(['card', 'detail', 'preview'].map((size) => `/listings/${listing.id}/photos/${photo}/${size}`))
-  const look = () => Promise.all([`/listings/${listing.id}`, `/listings/${listing.id}/invites`, `/rentals/${rental.id}`, `/loans/${loan.id}`, '/users/me/verification']
-    .map(async (path) => (await owner.get(path).expect(200)).body))
+  const look = () =>
+    Promise.all(
+      [
+        `/listings/${listing.id}`,
+        `/listings/${listing.id}/invites`,
+        `/rentals/${rental.id}`,
+        `/loans/${loan.id}`,
+        '/users/me/verification',
+      ].map(async (path) => (await owner.get(path).expect(200)).body),
+    )
 
   return {
     owner,
@@ -51,7 +66,19 @@ const layBait = async () => {
     ids: [listing.id, open.id, rental.id, loan.id, photo, proof, passport, deed, invite.id, owner.id, owner.username],
     photo,
     tokens: [listing.linkToken, invite.token],
-    texts: ['Secret cottage', 'Secret description', 'Secretville', 'Secret sauna', 'Secret wish', PROTECTED, '7654321', '76,543.21', owner.email, listing.linkToken, invite.token],
+    texts: [
+      'Secret cottage',
+      'Secret description',
+      'Secretville',
+      'Secret sauna',
+      'Secret wish',
+      PROTECTED,
+      '7654321',
+      '76,543.21',
+      owner.email,
+      listing.linkToken,
+      invite.token,
+    ],
     fileDigests: await Promise.all(files.map(async (path) => digest(bytesOf(await owner.get(path).expect(200))))),
   }
 }
@@ -78,25 +105,30 @@ const sample = (schema, name, id) => {
     case 'boolean':
       return true
     default:
-      return { ...loanTerms(), startDate: dayFromNow(20), endDate: dayFromNow(22), currency: 'USD', email: 'nobody@example.com' }[name] ?? id
+      return (
+        { ...loanTerms(), startDate: dayFromNow(20), endDate: dayFromNow(22), currency: 'USD', email: 'nobody@example.com' }[name] ?? id
+      )
   }
 }
 
 /** Every operation of the OpenAPI document, once for each id of the bait. Deletions come last. */
 const callsFor = async ({ ids, photo }) => {
   const { paths } = (await server.visitor.get('/openapi.json').expect(200)).body
-  const operations = Object.entries(paths).flatMap(([route, methods]) => Object.entries(methods).map(([method, operation]) => ({ route, method, operation })))
+  const operations = Object.entries(paths).flatMap(([route, methods]) =>
+    Object.entries(methods).map(([method, operation]) => ({ route, method, operation })))
   const order = ['get', 'post', 'put', 'patch', 'delete']
   return operations.sort((a, b) => order.indexOf(a.method) - order.indexOf(b.method)).map(({ route, method, operation }) => {
     const bodySchema = operation.requestBody?.content['application/json']?.schema
     const requests = [...ids, 'Secret'].flatMap((id) => {
       const path = route.replace(/\{(\w+)\}/g, (_, name) => ({ key: photo, size: 'card', index: '0' })[name] ?? id)
       const query = (operation.parameters ?? []).filter((parameter) => parameter.in === 'query')
-      const needed = Object.fromEntries(query.filter(({ required }) => required).map(({ name, schema }) => [name, sample(schema, name, id)]))
+      const needed = Object.fromEntries(query.filter(({ required }) => required)
+        .map(({ name, schema }) => [name, sample(schema, name, id)]))
       const searches = query.filter(({ name, schema }) => schema.type === 'string' && !schema.enum && name !== 'cursor').map(({ name }) => ({ ...needed, [name]: id }))
       const body = bodySchema && sample(bodySchema, '', id)
       const bare = body && Object.fromEntries(Object.entries(body).filter(([key]) => bodySchema.required?.includes(key)))
-      return [{ search: needed, body: bare }, ...[needed, ...searches].map((search) => ({ search, body }))].map((parts) => JSON.stringify({ path, ...parts }))
+      return [{ search: needed, body: bare }, ...[needed, ...searches].map((search) => ({ search, body }))]
+        .map((parts) => JSON.stringify({ path, ...parts }))
     })
     return { name: `${method.toUpperCase()} ${route}`, method, requests: [...new Set(requests)].map((request) => JSON.parse(request)) }
   })

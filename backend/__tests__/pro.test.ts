@@ -21,7 +21,12 @@ it('takes a code as people type it, once', async () => {
 
   const typed = ` ${code.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o').replaceAll('1', 'l')} `
   expect((await upgrade(ana, typed).expect(200)).body.plan).toBe('pro')
-  expect((await staff.get('/staff/codes')).body.items[0]).toMatchObject({ id, status: 'used', note: 'Spring offer', usedBy: { username: ana.username } })
+  expect((await staff.get('/staff/codes')).body.items[0]).toMatchObject({
+    id,
+    status: 'used',
+    note: 'Spring offer',
+    usedBy: { username: ana.username },
+  })
 
   const used = await upgrade(ben, code).expect(400)
   expect(used.body.fields.code).toBe('This code is wrong or was already used.')

@@ -7,7 +7,8 @@ const server = useServer()
 const standIn = useIdentityProviders()
 const forger = newSigningKey()
 
-const signIn = async (provider, claims, extra) => server.visitor.post(`/auth/${provider}`, { ...await standIn.proof(provider, claims), ...extra })
+const signIn = async (provider, claims, extra) =>
+  server.visitor.post(`/auth/${provider}`, { ...(await standIn.proof(provider, claims)), ...extra })
 
 describe.each(['apple', 'google'])('%s', (provider) => {
   const post = (body) => server.visitor.post(`/auth/${provider}`, body)
@@ -69,7 +70,9 @@ it('lists only the providers that are set up, and refuses half a setup', async (
 })
 
 it('accepts both of Google’s issuer names and the iOS client', async () => {
-  expect((await signIn('google', { iss: 'accounts.google.com', aud: 'ios-client', name: 'Ana Example' })).body.user.displayName).toBe('Ana Example')
+  expect((await signIn('google', { iss: 'accounts.google.com', aud: 'ios-client', name: 'Ana Example' })).body.user.displayName).toBe(
+    'Ana Example',
+  )
 })
 
 it.each([

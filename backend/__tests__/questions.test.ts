@@ -6,12 +6,14 @@ const server = useServer()
 const inDays = (days) => addDays(new Date().toISOString().slice(0, 10), days)
 let sent = 0
 const say = (person, threadId, text, more = {}) => person.post(`/threads/${threadId}/messages`, { clientId: `m${++sent}`, text, ...more })
-const textsIn = async (person, threadId) => (await person.get(`/threads/${threadId}/messages`).expect(200)).body.items.map(({ text }) => text).reverse()
+const textsIn = async (person, threadId) =>
+  (await person.get(`/threads/${threadId}/messages`).expect(200)).body.items.map(({ text }) => text).reverse()
 
 const setUp = async (fields) => {
   const [owner, asker] = await Promise.all([server.person('olga'), server.person('asha')])
   const listing = await postListing(owner, fields)
-  const ask = async () => (await asker.post(`/listings/${listing.id}/questions`, { linkToken: listing.linkToken }).expect(200)).body.threadId
+  const ask = async () =>
+    (await asker.post(`/listings/${listing.id}/questions`, { linkToken: listing.linkToken }).expect(200)).body.threadId
   return { owner, asker, listing, ask, threadId: await ask() }
 }
 

@@ -81,7 +81,11 @@ describe('reminders of a loan', () => {
     }
     await runUntil('2032-06-01', servers)
 
-    const expected = months.flatMap(([soon, due, last]) => [`${soon} 09:00 due_soon`, `${due} 09:00 due_today`, `${last} 09:00 fee_tomorrow`])
+    const expected = months.flatMap(([soon, due, last]) => [
+      `${soon} 09:00 due_soon`,
+      `${due} 09:00 due_today`,
+      `${last} 09:00 fee_tomorrow`,
+    ])
     expect(await received(ana)).toEqual(expected)
     expect(announced.map(({ at, type }) => `${onParisClock(new Date(at))} ${type}`)).toEqual(expected)
     expect(await Notification.countDocuments({ _id: announced.map((reminder) => reminder.id) })).toBe(36)
@@ -143,7 +147,10 @@ describe('reminders of a loan', () => {
     const { ana, ben } = await startLoan({ plan: 'pro' })
     await sendDueReminders()
     const reminderTiming = { leadDays: [7, 1], time: '18:30' }
-    expect((await ben.patch('/notifications/settings', { reminderTiming }).expect(403)).body).toMatchObject({ reason: 'plan_limit', details: { kind: 'reminderManagement' } })
+    expect((await ben.patch('/notifications/settings', { reminderTiming }).expect(403)).body).toMatchObject({
+      reason: 'plan_limit',
+      details: { kind: 'reminderManagement' },
+    })
     await ana.patch('/notifications/settings', { reminderTiming }).expect(200)
     await runUntil('2031-03-01')
     expect(await received(ana)).toEqual(['2031-02-21 18:30 due_soon', '2031-02-27 18:30 due_soon', '2031-02-28 18:30 due_today'])

@@ -7,8 +7,9 @@ import { useServer } from './support/server'
 
 const server = useServer()
 
-const ADDED = 'billing lateFeeMinor graceDays rentChanges rents ledger requestedOn answerBy handedOverOn documents receipts conditions place'
-  + ' summary'
+const ADDED
+  = 'billing lateFeeMinor graceDays rentChanges rents ledger requestedOn answerBy handedOverOn documents receipts conditions place'
+    + ' summary'
 
 /** Takes a rental back to how format 2 stored it, and migrates it twice. */
 const migrated = async (person, id, changes = {}) => {
@@ -37,13 +38,20 @@ test('a stored proof becomes a payment of the rent and the deposit, with its ans
     proofIds,
     payments: [{ amountMinor: 11_000, status: 'not_received', reason: 'Nothing yet' }],
   })
-  expect((await owner.post(`/rentals/${id}/confirm-payment`)).body).toMatchObject({ step: 'payment_confirmed', heldMinor: 5000, balanceMinor: 0 })
+  expect((await owner.post(`/rentals/${id}/confirm-payment`)).body).toMatchObject({
+    step: 'payment_confirmed',
+    heldMinor: 5000,
+    balanceMinor: 0,
+  })
 })
 
 test('a rental that was cancelled after its payment stays ended', async () => {
   const { owner, rentalAt } = await story()
   const { id } = await rentalAt('payment_confirmed')
-  expect(await migrated(owner, id, { outcome: 'cancelled', open: false, turns: [], waitingFor: [] })).toMatchObject({ open: false, actions: [] })
+  expect(await migrated(owner, id, { outcome: 'cancelled', open: false, turns: [], waitingFor: [] })).toMatchObject({
+    open: false,
+    actions: [],
+  })
 })
 
 test('a closed rental’s deposit is not asked for again when a correction reopens it', async () => {

@@ -24,8 +24,15 @@ describe('a request', () => {
   })
 
   test('is refused for a deposit or other terms that the renter did not see, too short a stay, too high a total, or a second time', async () => {
-    const { owner, renter, listing, request } = await rentalStory(server, { period: 'day', priceMinor: 2000, depositMinor: 30_000, minDays: 3 })
-    await owner.patch(`/listings/${listing.id}`, { depositMinor: 200_000, houseRules: 'No pets.\n\nNo smoking.', pickUpTime: '15:00' }).expect(200)
+    const { owner, renter, listing, request } = await rentalStory(server, {
+      period: 'day',
+      priceMinor: 2000,
+      depositMinor: 30_000,
+      minDays: 3,
+    })
+    await owner
+      .patch(`/listings/${listing.id}`, { depositMinor: 200_000, houseRules: 'No pets.\n\nNo smoking.', pickUpTime: '15:00' })
+      .expect(200)
     expect(refusal(await request({ depositMinor: 30_000 }))).toEqual([409, 'stale_terms'])
     expect(refusal(await request({ listingUpdatedAt: listing.updatedAt }))).toEqual([409, 'stale_terms'])
     expect(refusal(await request(days(10, 12)))).toEqual([400, 'invalid_input', 'endDate'])
@@ -38,7 +45,10 @@ describe('a request', () => {
 
     expect(refusal(await owner.patch(`/rentals/${id}`, { priceMinor: 6_666_667 }))).toEqual([400, 'invalid_input', 'priceMinor'])
     await owner.patch(`/rentals/${id}`, { depositMinor: 100 }).expect(200)
-    expect((await renter.get(`/rentals/${id}/events`)).body.items[0]).toMatchObject({ type: 'rental_deposit_changed', data: { amountMinor: 100 } })
+    expect((await renter.get(`/rentals/${id}/events`)).body.items[0]).toMatchObject({
+      type: 'rental_deposit_changed',
+      data: { amountMinor: 100 },
+    })
   })
 
   test('keeps a cover to show, whatever becomes of the listing', async () => {
@@ -76,7 +86,11 @@ describe('a request', () => {
   test('over the night that the clocks change in Berlin costs two days', async () => {
     const { request } = await rentalStory(server, { priceMinor: 2000, period: 'day' }, { timeZone: 'Europe/Berlin' })
     await server.travelTo('2027-10-01T10:00:00Z')
-    expect((await request({ startDate: '2027-10-30', endDate: '2027-11-01' })).body).toMatchObject({ periods: 2, totalMinor: 4000, timeZone: 'Europe/Berlin' })
+    expect((await request({ startDate: '2027-10-30', endDate: '2027-11-01' })).body).toMatchObject({
+      periods: 2,
+      totalMinor: 4000,
+      timeZone: 'Europe/Berlin',
+    })
   })
 
   test('needs every required document, which the owner can open only while it is live', async () => {
@@ -146,8 +160,13 @@ describe('the dates', () => {
     expect((await owner.get('/rentals')).body.items.map(({ rivals }) => rivals)).toEqual([1, 1, 0])
     expect((await owner.get('/inbox')).body.items.at(-1).stay).toEqual({ ...days(10, 13), rivals: 1 })
 
-    await (cause === 'a block' ? owner.post(`/listings/${listing.id}/blocked-dates`, days(14, 15)) : owner.post(`/rentals/${first.id}/approve`))
-    expect((await rival.get('/rentals')).body.items).toMatchObject([{ id: apart.id, open: true }, { id: second.id, outcome: 'declined' }])
+    await (cause === 'a block'
+      ? owner.post(`/listings/${listing.id}/blocked-dates`, days(14, 15))
+      : owner.post(`/rentals/${first.id}/approve`))
+    expect((await rival.get('/rentals')).body.items).toMatchObject([
+      { id: apart.id, open: true },
+      { id: second.id, outcome: 'declined' },
+    ])
     expect((await rival.get('/notifications')).body.items).toMatchObject([{ type: 'rental_dates_taken', refId: second.id }])
     await owner.get(`/documents/${passport.id}/file`).expect(404)
     expect(refusal(await owner.post(`/rentals/${second.id}/approve`))).toEqual([409, 'dates_taken'])

@@ -6,7 +6,8 @@ import { useServer } from './support/server'
 
 const server = useServer()
 const secret = 'Door code 4821'
-const story = (listing) => rentalStory(server, { priceMinor: 2000, depositMinor: 5000, period: 'day', protectedDetails: secret, ...listing })
+const story = (listing) =>
+  rentalStory(server, { priceMinor: 2000, depositMinor: 5000, period: 'day', protectedDetails: secret, ...listing })
 const turnsOf = async (person) => (await person.get('/inbox')).body.items.map(({ turn }) => turn)
 const refusal = ({ status, body }) => [status, body.reason]
 
@@ -14,7 +15,13 @@ describe('the nine steps', () => {
   test('each is taken by its party, and feeds the Inbox, the history and the notifications', async () => {
     const { owner, renter, listing, request, advance } = await story()
     const rental = (await request({ message: ' For a move ' }).expect(201)).body
-    expect(rentalSchema.parse(rental)).toMatchObject({ step: 'requested', totalMinor: 6000, depositMinor: 5000, message: 'For a move', actions: ['cancel'] })
+    expect(rentalSchema.parse(rental)).toMatchObject({
+      step: 'requested',
+      totalMinor: 6000,
+      depositMinor: 5000,
+      message: 'For a move',
+      actions: ['cancel'],
+    })
 
     const seen = []
     for (const step of rentalSteps) {
@@ -66,7 +73,9 @@ describe('the nine steps', () => {
   test('a repeated move has one effect and the same answer', async () => {
     const { owner, rentalAt } = await story()
     const { id } = await rentalAt('requested')
-    const answers = await Promise.all([1, 2].map(() => owner.post(`/rentals/${id}/approve`).set('Idempotency-Key', 'double-tap').expect(200)))
+    const answers = await Promise.all(
+      [1, 2].map(() => owner.post(`/rentals/${id}/approve`).set('Idempotency-Key', 'double-tap').expect(200)),
+    )
     expect(answers[0].body).toEqual(answers[1].body)
     expect((await owner.get(`/rentals/${id}/events`)).body.items).toHaveLength(2)
   })
@@ -132,7 +141,12 @@ describe('ending early', () => {
     const { owner, renter, listing, rentalAt } = await story()
     const { id } = await rentalAt('agreement_signed')
     await renter.delete('/users/me').expect(200)
-    expect((await owner.get(`/rentals/${id}`)).body).toMatchObject({ outcome: 'cancelled', totalMinor: 6000, renter: { deleted: true }, actions: [] })
+    expect((await owner.get(`/rentals/${id}`)).body).toMatchObject({
+      outcome: 'cancelled',
+      totalMinor: 6000,
+      renter: { deleted: true },
+      actions: [],
+    })
     expect((await owner.get(`/listings/${listing.id}/calendar`)).body.taken).toEqual([])
   })
 

@@ -11,7 +11,10 @@ const fileFor = async (person, { id }) => (await person.get(`/documents/${id}/fi
 
 test('an image reaches the owner stamped with their username and the day; the renter’s own, a PDF and a proof are as sent', async () => {
   const { owner, renter, advance, request } = await rentalStory(server, { requiredDocs: ['id'] })
-  const [passport, licence] = [await upload(renter, 'id', { bytes: await plain('white') }), await upload(renter, 'license', { bytes: pdf() })]
+  const [passport, licence] = [
+    await upload(renter, 'id', { bytes: await plain('white') }),
+    await upload(renter, 'license', { bytes: pdf() }),
+  ]
   const { body: rental } = await request({ docIds: [passport.id, licence.id] }).expect(201)
   await server.travelTo(`${inDays(1)}T12:00Z`)
 
@@ -35,8 +38,14 @@ test.each(['white', 'black', 'grey'])('no part of a %s image escapes the stamp, 
   }
 })
 
-test.each([[1, 1], [20, 3000]])('an image of %i × %i can be stamped', async (width, height) => {
-  expect(await sharp(await stampImage(await plain('white', width, height), 'image/png', '@olga')).metadata()).toMatchObject({ width, height })
+test.each([
+  [1, 1],
+  [20, 3000],
+])('an image of %i × %i can be stamped', async (width, height) => {
+  expect(await sharp(await stampImage(await plain('white', width, height), 'image/png', '@olga')).metadata()).toMatchObject({
+    width,
+    height,
+  })
 })
 
 test('the badge stands in for an ID only where the owner accepts it, and for no other document', async () => {

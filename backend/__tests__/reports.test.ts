@@ -56,8 +56,10 @@ test('a second report keeps the first one’s reason, and the name that the pers
   await report('user', olga, { reason: 'impersonation' })
   await olga.patch('/users/me', { displayName: 'Someone Else' }).expect(200)
   await report('user', olga, { reason: 'harassment' })
-  expect(await openOn(olga))
-    .toMatchObject([{ reason: 'impersonation', copy: { displayName: 'Olga' } }, { reason: 'harassment', copy: { displayName: 'Someone Else' } }])
+  expect(await openOn(olga)).toMatchObject([
+    { reason: 'impersonation', copy: { displayName: 'Olga' } },
+    { reason: 'harassment', copy: { displayName: 'Someone Else' } },
+  ])
 })
 
 test('the owner of a listing that is taken down sees the reason, and not the note', async () => {

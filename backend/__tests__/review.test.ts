@@ -38,7 +38,11 @@ test('the queue is oldest first, pages and filters', async () => {
   const ids = [await sendIdentity(ana), await sendOwnership(ana, await postListing(ana)), await sendIdentity(rob)]
   const idsAt = async (query) => (await read(rita, `/staff/documents?${query}`)).items.map(({ id }) => id)
   const { nextCursor } = await read(rita, '/staff/documents?limit=2')
-  expect([await idsAt('limit=2'), await idsAt(`cursor=${nextCursor}`), await idsAt('kind=ownership')]).toEqual([ids.slice(0, 2), [ids[2]], [ids[1]]])
+  expect([await idsAt('limit=2'), await idsAt(`cursor=${nextCursor}`), await idsAt('kind=ownership')]).toEqual([
+    ids.slice(0, 2),
+    [ids[2]],
+    [ids[1]],
+  ])
 
   await decide(rita, ids[0], 'reject', { reason: 'Taken at night' }).expect(200)
   expect([await idsAt(''), await idsAt('status=rejected')]).toEqual([ids.slice(1), [ids[0]]])
@@ -91,7 +95,11 @@ test('a case shows earlier decisions and the same file from another account', as
   await decide(rita, await next(rita, { skip: [await next(rita)] }), 'reject', { reason: 'incomplete' }).expect(200)
 
   const { body } = await decide(rita, await sendIdentity(ana, bytes), 'open')
-  expect(body).toMatchObject({ label: 'Ana Example', earlier: [{ status: 'rejected', reason: 'incomplete' }], sameFile: [{ ownerId: bo.id }] })
+  expect(body).toMatchObject({
+    label: 'Ana Example',
+    earlier: [{ status: 'rejected', reason: 'incomplete' }],
+    sameFile: [{ ownerId: bo.id }],
+  })
 })
 
 test('staff see a private listing’s photos only once it is in question, and never its secrets', async () => {

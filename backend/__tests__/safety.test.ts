@@ -39,7 +39,10 @@ test('a block stops new requests both ways, leaves what is under way, and can be
   expect(await inBrowse(renter, listing)).toBe(false)
   expect((await advance(rental.id, 'agreement_signed')).step).toBe('agreement_signed')
   expect((await read(owner, '/blocks')).items).toMatchObject([{ person: { username: renter.username } }])
-  expect([await read(owner, `/blocks/${renter.id}`), await read(renter, `/blocks/${owner.id}`)]).toEqual([{ blocked: true }, { blocked: false }])
+  expect([await read(owner, `/blocks/${renter.id}`), await read(renter, `/blocks/${owner.id}`)]).toEqual([
+    { blocked: true },
+    { blocked: false },
+  ])
 
   await renter.delete(`/blocks/${owner.id}`).expect(204)
   await offerLoan(renter, owner).expect(403)
@@ -56,7 +59,9 @@ test('a report needs something that the reporter can see, and a repeat adds to i
   await report(bo, 'user', ana, { reason: 'other' }).expect(400)
   await report(bo, 'listing', listing, { linkToken: listing.linkToken, note: 'Asks for gift cards.' }).expect(201)
   await report(bo, 'listing', listing, { linkToken: listing.linkToken, note: 'Stolen photos.' }).expect(201)
-  expect(await openReportsOn(listing)).toMatchObject([{ note: 'Asks for gift cards.\n\nStolen photos.', person: { id: ana.id }, listing: { title: listing.title } }])
+  expect(await openReportsOn(listing)).toMatchObject([
+    { note: 'Asks for gift cards.\n\nStolen photos.', person: { id: ana.id }, listing: { title: listing.title } },
+  ])
 })
 
 test('a take-down settles every report on the listing, and holds until staff restore it', async () => {
@@ -93,7 +98,10 @@ test('a suspension stops a person and hides their listings until it ends', async
   expect(await newsOf(owner)).toEqual(['user_reinstated', 'user_suspended'])
   await offerLoan(owner, renter).expect(201)
   expect(await inBrowse(renter, listing)).toBe(true)
-  expect((await read(rita, `/staff/audit?userId=${owner.id}`)).items.map(({ action }) => action)).toEqual(['user_reinstated', 'user_suspended'])
+  expect((await read(rita, `/staff/audit?userId=${owner.id}`)).items.map(({ action }) => action)).toEqual([
+    'user_reinstated',
+    'user_suspended',
+  ])
 })
 
 test('a reviewer cannot dismiss a report about themselves or suspend a colleague', async () => {

@@ -65,8 +65,13 @@ test('the exported feed names nobody, leaves imported dates out, and ends when i
   const newAddress = async () => new URL((await owner.post(`${path}/calendar-address`).expect(200)).body.url).pathname
   const address = await newAddress()
 
-  const { text } = await server.visitor.get(address).expect(200).expect('Content-Type', /^text\/calendar/)
-  expect(text.match(/^DT(START|END).*/gm)).toEqual([`DTSTART;VALUE=DATE:${inDays(3)}`, `DTEND;VALUE=DATE:${inDays(6)}`].map((line) => line.replaceAll('-', '')))
+  const { text } = await server.visitor
+    .get(address)
+    .expect(200)
+    .expect('Content-Type', /^text\/calendar/)
+  expect(text.match(/^DT(START|END).*/gm)).toEqual(
+    [`DTSTART;VALUE=DATE:${inDays(3)}`, `DTEND;VALUE=DATE:${inDays(6)}`].map((line) => line.replaceAll('-', '')),
+  )
   expect(text).not.toMatch(new RegExp([renter.username, owner.username, rental.id, 'Blue van', 'Gus'].join('|')))
   for (const echo of [text, feedOf(days(3, 6))]) {
     const { feeds } = (await owner.post(`${path}/calendar-feeds`, { url: publish(`echo${echo.length}`, echo) }).expect(201)).body

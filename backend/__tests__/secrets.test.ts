@@ -52,7 +52,9 @@ it('keeps door codes, tokens and upgrade codes out of the database and its backu
   const { listing, loan, code, reread } = await makeSecrets()
   const stored = JSON.stringify(await backedUp())
   expect(stored).toContain(listing.title)
-  expect([DOOR, listing.linkToken, loan.invite.token, code, code.replaceAll('-', '')].filter((secret) => stored.includes(secret))).toEqual([])
+  expect([DOOR, listing.linkToken, loan.invite.token, code, code.replaceAll('-', '')].filter((secret) => stored.includes(secret))).toEqual(
+    [],
+  )
   expect(await reread()).toMatchObject({ protectedDetails: DOOR, linkToken: listing.linkToken })
 })
 
@@ -77,7 +79,9 @@ it('seals what an earlier release left plain, once however often it runs', async
 
 it('reads a backup’s files outside its snapshot, and leaves out one that is half erased', async () => {
   const { passport, receipt } = await makeSecrets()
-  await database().collection('files.chunks').deleteMany({ files_id: (await database().collection('files.files').findOne({ filename: passport.id }))._id })
+  await database()
+    .collection('files.chunks')
+    .deleteMany({ files_id: (await database().collection('files.files').findOne({ filename: passport.id }))._id })
   const find = jest.spyOn(mongo.Collection.prototype, 'find')
   const names = (await backedUp()).flatMap(([collection, { filename }]) => (collection === 'files.files' ? filename : []))
   const inSnapshot = find.mock.contexts.filter((_, call) => find.mock.calls[call][1]?.session).map(({ collectionName }) => collectionName)

@@ -39,7 +39,9 @@ describe.each(releases)('the database of release %s', (release) => {
     await stopExpiry()
     expect(await restore(path.join(folder, `${release}.backup.gz`), { replace: true })).toMatchObject({ sameKey: true })
     // Later releases may add fields.
-    expect(await readEverything(server.url)).toMatchObject(Object.fromEntries(Object.entries(answers).map(([path, answer]) => [path, storedPart(answer)])))
+    expect(await readEverything(server.url)).toMatchObject(
+      Object.fromEntries(Object.entries(answers).map(([path, answer]) => [path, storedPart(answer)])),
+    )
 
     const listed = await Listing.distinct('_id', { 'search.terms': { $exists: true } })
     expect(listed.length).toBeGreaterThan(0)

@@ -13,7 +13,15 @@ const typesOf = async (person, path) => (await person.get(path)).body.items.map(
 const printed = async (person, path) => pdfText((await person.get(path).buffer().expect(200)).body).replace(/\s/g, '')
 const travel = (day) => server.travelTo(`${day}T12:00:00Z`)
 
-const room = { priceMinor: 65_000, depositMinor: 30_000, period: 'month', billing: 'each_period', rentDay: 1, lateFeeMinor: 2000, graceDays: 3 }
+const room = {
+  priceMinor: 65_000,
+  depositMinor: 30_000,
+  period: 'month',
+  billing: 'each_period',
+  rentDay: 1,
+  lateFeeMinor: 2000,
+  graceDays: 3,
+}
 const year = { startDate: '2035-01-15', endDate: '2036-02-01' }
 
 /** A rental at a step, and each party's way to move it. */
@@ -88,7 +96,11 @@ describe('rent each month', () => {
     const { proposal } = (await asRenter('propose', { endDate: '2036-03-01' }).expect(200)).body
     expect(proposal).toMatchObject({ by: 'renter', totalMinor: 880_645 })
     expect(refusal(await asOwner('accept-terms', { proposalId: 'another' }))).toEqual([409, 'stale_terms'])
-    expect((await asOwner('accept-terms', { proposalId: proposal.id })).body).toMatchObject({ endDate: '2036-03-01', termsVersion: 2, signedBy: [] })
+    expect((await asOwner('accept-terms', { proposalId: proposal.id })).body).toMatchObject({
+      endDate: '2036-03-01',
+      termsVersion: 2,
+      signedBy: [],
+    })
     expect((await rival.get(`/rentals/${asked.id}`)).body).toMatchObject({ outcome: 'declined', datesTaken: true })
 
     await asOwner('propose', { endDate: '2035-06-01' }).expect(200)
@@ -104,7 +116,10 @@ describe('rent each month', () => {
     await asOwner('propose', { priceMinor: 70_000, from: '2035-04-01' }).expect(200)
     expect((await asRenter('accept-terms')).body.installments.slice(2, 4).map(({ amountMinor }) => amountMinor)).toEqual([65_000, 70_000])
     expect((await typesOf(renter, `/rentals/${id}/events`)).slice(0, 3)).toEqual(['terms_accepted', 'rental_rent_proposed', 'terms_lapsed'])
-    expect((await renter.get(`/agreements/${id}`)).body).toMatchObject({ canSign: true, text: expect.stringMatching(/the rent is .700\.00/) })
+    expect((await renter.get(`/agreements/${id}`)).body).toMatchObject({
+      canSign: true,
+      text: expect.stringMatching(/the rent is .700\.00/),
+    })
   })
 })
 
@@ -213,7 +228,10 @@ describe('no dead end', () => {
     expect(await read(owner)).toMatchObject({ open: true, step: 'receipt_confirmed', renter: { deleted: true, username: renter.username } })
     expect((await owner.get(`/listings/${listing.id}/calendar`)).body.taken).toHaveLength(1)
     await asOwner('returned').expect(200)
-    expect((await asOwner('close', { depositKeptMinor: 5000, note: 'Towed' })).body).toMatchObject({ open: false, settlement: { answer: 'unanswered' } })
+    expect((await asOwner('close', { depositKeptMinor: 5000, note: 'Towed' })).body).toMatchObject({
+      open: false,
+      settlement: { answer: 'unanswered' },
+    })
   })
 
   test('a renter whose owner has left keeps the door code, gets no more fees and closes alone', async () => {
@@ -227,7 +245,8 @@ describe('no dead end', () => {
 })
 
 describe('an owner’s offer', () => {
-  const sign = (person, id) => person.post(`/agreements/${id}/sign`, { typedName: 'Sam Example', accepted: true, termsVersion: 1 }).expect(200)
+  const sign = (person, id) =>
+    person.post(`/agreements/${id}/sign`, { typedName: 'Sam Example', accepted: true, termsVersion: 1 }).expect(200)
 
   test('on a private listing is the request, already approved, once the renter accepts with their documents', async () => {
     const { owner, renter, listing } = await rentalStory(server, { visibility: 'private', requiredDocs: ['id'], period: 'day' })

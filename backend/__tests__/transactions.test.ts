@@ -51,7 +51,10 @@ it('ends a transaction that a dead server left open, and no other program\'s', a
 
 const newDeals = async (count) => {
   const ids = Array.from({ length: count }, newId)
-  await Deal.collection.insertMany(ids.map((_id) => ({ _id, parties: ['ana'], turns: [], termsVersion: 0 })), { bypassDocumentValidation: true })
+  await Deal.collection.insertMany(
+    ids.map((_id) => ({ _id, parties: ['ana'], turns: [], termsVersion: 0 })),
+    { bypassDocumentValidation: true },
+  )
   return ids
 }
 
@@ -112,7 +115,11 @@ it('gives each piece of work its own outcome, whatever it is committed with', as
     repeatsAnId: (tx) => tx.insert(Meta, { _id: 'taken', value: 1 }),
   }
   const failures = { isRefused: { reason: 'forbidden' }, crashes: { message: 'A bug' }, repeatsAnId: { code: 11000 } }
-  const jobs = fc.array(fc.record({ counter: fc.nat(5), ending: fc.constantFrom(...Object.keys(endings)) }), { minLength: 2, maxLength: 40, size: 'max' })
+  const jobs = fc.array(fc.record({ counter: fc.nat(5), ending: fc.constantFrom(...Object.keys(endings)) }), {
+    minLength: 2,
+    maxLength: 40,
+    size: 'max',
+  })
   let round = 0
 
   await fc.assert(fc.asyncProperty(jobs, async (planned) => {

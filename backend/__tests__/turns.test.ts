@@ -73,7 +73,9 @@ it('queues both parties’ writes to one loan, so that none is made twice', asyn
   const [ana, ben] = [await server.person(), await server.person()]
   const loan = await repayingLoan(ana, ben)
   const aborts = jest.spyOn(mongo.ClientSession.prototype, 'abortTransaction')
-  await Promise.all(Array.from({ length: 20 }, (_, n) => act(n % 2 ? ana : ben, loan, `installments/0/${n % 2 ? 'paid' : 'record'}`, { amountMinor: 1 })))
+  await Promise.all(
+    Array.from({ length: 20 }, (_, n) => act(n % 2 ? ana : ben, loan, `installments/0/${n % 2 ? 'paid' : 'record'}`, { amountMinor: 1 })),
+  )
   expect(aborts).not.toHaveBeenCalled()
   aborts.mockRestore()
   expect((await ana.get(`/loans/${loan.id}`)).body.payments).toHaveLength(20)

@@ -94,10 +94,23 @@ it('finds people by prefix, in pages, showing only their public profile', async 
 
 it('changes only what a person may change', async () => {
   const ana = await server.person()
-  const changes = { displayName: ' Ana \n Lima ', timeZone: 'Asia/Kolkata', language: 'fr', plan: 'pro', reviewer: true, identityVerified: true }
+  const changes = {
+    displayName: ' Ana \n Lima ',
+    timeZone: 'Asia/Kolkata',
+    language: 'fr',
+    plan: 'pro',
+    reviewer: true,
+    identityVerified: true,
+  }
   await ana.patch('/users/me', changes).expect(200)
-  expect((await ana.get('/users/me')).body)
-    .toMatchObject({ displayName: 'Ana Lima', timeZone: 'Asia/Kolkata', language: 'fr', plan: 'free', reviewer: false, identityVerified: false })
+  expect((await ana.get('/users/me')).body).toMatchObject({
+    displayName: 'Ana Lima',
+    timeZone: 'Asia/Kolkata',
+    language: 'fr',
+    plan: 'free',
+    reviewer: false,
+    identityVerified: false,
+  })
   expect((await ana.patch('/users/me', { timeZone: 'Mars/Olympus' }).expect(400)).body.fields).toHaveProperty('timeZone')
 })
 

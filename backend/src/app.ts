@@ -39,7 +39,10 @@ export const createApp = (isStopping: () => boolean) => {
 
   app.get('/', (_req, res) => res.redirect('/app/'))
   app.get('/favicon.ico', (_req, res) => res.status(204).end())
-  app.use('/app', serveBuild('mobile/dist', { connectTo: settings.EXPO_PUBLIC_SENTRY_DSN ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin] : [] }))
+  app.use(
+    '/app',
+    serveBuild('mobile/dist', { connectTo: settings.EXPO_PUBLIC_SENTRY_DSN ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin] : [] }),
+  )
   // The console's PDF viewer decodes scans with WebAssembly.
   app.use('/admin', serveBuild('admin/dist', { webAssembly: true }))
 

@@ -23,7 +23,9 @@ export const startServer = async ({ jobs = true } = {}) => {
   const server = createServer({ ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE, ...slowClients }, app)
   const closeHub = attachHub(server)
   const stopChanges = await followChanges()
-  const stopMetrics = settings.METRICS_PORT ? await (await import('@/setup/metrics')).serveMetrics(server, settings.METRICS_PORT) : undefined
+  const stopMetrics = settings.METRICS_PORT
+    ? await (await import('@/setup/metrics')).serveMetrics(server, settings.METRICS_PORT)
+    : undefined
   await once(server.listen(settings.PORT, settings.HOST), 'listening')
   const { port } = server.address() as AddressInfo
   settings.PUBLIC_URL = settings.PUBLIC_URL.replace(/:0$/, `:${port}`)

@@ -30,7 +30,11 @@ test('Check 1: a new install signs in by email link, picks a username and reache
   await expect(page.getByRole('tab')).toHaveText([/Loans/, /Rent/, /Tracker/, /Inbox/, /Profile/])
   await expect(page.getByText('No loans yet')).toBeVisible()
   expect(page.url()).not.toContain('token')
-  for (const [tab, line] of [['Rent', /No listings/], ['Tracker', /Stored only on this device/], ['Inbox', /Nothing needs your attention/]] as const) {
+  for (const [tab, line] of [
+    ['Rent', /No listings/],
+    ['Tracker', /Stored only on this device/],
+    ['Inbox', /Nothing needs your attention/],
+  ] as const) {
     await page.getByRole('tab', { name: tab }).click()
     await expect(page.getByText(line)).toBeVisible()
     await shot(page, `empty-${tab}`)

@@ -9,7 +9,16 @@ import { test } from '../support/scratch'
 import { startCluster } from './faults/cluster'
 import { askForLinks, chat, raceForDates, repayLoans } from './faults/load'
 
-const wholeLoan = ['loan_offered', 'loan_approved', 'funds_sent', 'funds_received', 'payment_marked', 'payment_confirmed', 'payment_marked', 'payment_confirmed']
+const wholeLoan = [
+  'loan_offered',
+  'loan_approved',
+  'funds_sent',
+  'funds_received',
+  'payment_marked',
+  'payment_confirmed',
+  'payment_marked',
+  'payment_confirmed',
+]
 
 const listAll = async ({ api }, endpoint, params?) => {
   const items = []
@@ -59,7 +68,10 @@ const injectFaults = async (cluster, sockets, stride, pass, { backup, uploader }
     await test.step('send the load through a server that finds the disk full', async () => {
       const full = await startServerProcess({ ...cluster.stack.settings, PUBLIC_URL: cluster.stack.url, MIN_FREE_DISK_MB: '1e12' })
       cluster.serveRecordsFrom(full.url)
-      const upload = createClient(full.url, uploader.accessToken)(documentApi.upload, { body: { kind: 'proof' }, file: (await photo()).buffer })
+      const upload = createClient(full.url, uploader.accessToken)(documentApi.upload, {
+        body: { kind: 'proof' },
+        file: (await photo()).buffer,
+      })
       await expect(upload).rejects.toMatchObject({ status: 413 })
       await progress()
       cluster.serveRecordsFrom(undefined)
@@ -171,7 +183,9 @@ for (const [form, { passes, stride, pairCount }] of Object.entries(forms)) {
     })
 
     await test.step('every notification reached the relay', async () => {
-      const due = await Promise.all(people.map(async (person) => (await listAll(person, notificationApi.list)).map(({ id }) => `phone-${person.username} ${id}`)))
+      const due = await Promise.all(
+        people.map(async (person) => (await listAll(person, notificationApi.list)).map(({ id }) => `phone-${person.username} ${id}`)),
+      )
       const ofLoans = due.filter((_, position) => pairs.flat().includes(people[position])).flat()
       expect(ofLoans).toHaveLength(loanIds.flat().length * wholeLoan.length)
       await expect.poll(() => due.flat().filter((entry) => !relay.delivered.has(entry)), { timeout: 180_000 }).toEqual([])

@@ -11,7 +11,19 @@ import { test } from '../support/scratch'
 /** Runs deploy/nginx.conf as it is, but for its ports, paths and certificate. */
 const startNginx = async (folder, upstream) => {
   const [plainPort, port] = [await freePort(), await freePort()]
-  const certificate = ['-newkey', 'rsa:2048', '-nodes', '-keyout', 'privkey.pem', '-out', 'fullchain.pem', '-subj', '/CN=test', '-addext', 'subjectAltName=IP:127.0.0.1']
+  const certificate = [
+    '-newkey',
+    'rsa:2048',
+    '-nodes',
+    '-keyout',
+    'privkey.pem',
+    '-out',
+    'fullchain.pem',
+    '-subj',
+    '/CN=test',
+    '-addext',
+    'subjectAltName=IP:127.0.0.1',
+  ]
   execFileSync('openssl', ['req', '-x509', ...certificate], { cwd: folder, stdio: 'ignore' })
   const site = (await readFile(new URL('../../deploy/nginx.conf', import.meta.url), 'utf8'))
     .replace('127.0.0.1:4000', new URL(upstream).host)

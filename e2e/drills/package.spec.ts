@@ -11,7 +11,11 @@ import { test } from '../support/scratch'
 const root = path.resolve(import.meta.dirname, '../..')
 
 // Without this run's own npm variables, which would point the install back at the project.
-const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^npm_(package|lifecycle|config_(local_prefix|prefix|global_prefix|loglevel))/.test(name)))
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(
+    ([name]) => !/^npm_(package|lifecycle|config_(local_prefix|prefix|global_prefix|loglevel))/.test(name),
+  ),
+)
 const npm = async (cwd, ...args) => (await promisify(execFile)('npm', args, { cwd, env, maxBuffer: 64_000_000 })).stdout
 
 test('the lockfile names no registry', async () => {
@@ -28,7 +32,9 @@ test('installed in an empty folder, the command serves everything and a loan is 
   expect(await npm(home, 'exec', '--no', '--', 'shared-loan-rental', '--version')).toMatch(/^\d+\.\d+\.\d+/)
 
   const mailbox = await using(openMailbox())
-  const server = await using(startServerProcess({ SMTP_URL: mailbox.url }, { command: path.join(home, 'node_modules/.bin/shared-loan-rental'), cwd: home }))
+  const server = await using(
+    startServerProcess({ SMTP_URL: mailbox.url }, { command: path.join(home, 'node_modules/.bin/shared-loan-rental'), cwd: home }),
+  )
   const [ana, ben] = await Promise.all(['ana', 'ben'].map((name) => signUp(server.url, mailbox, name)))
   const { id } = await requestAndRepay(ana, ben)
   expect((await ana.api(loanApi.statement, { params: { id } })).toString('latin1')).toMatch(/^%PDF/)

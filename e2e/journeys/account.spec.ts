@@ -76,7 +76,11 @@ test('a code from the console gives Pro and support chat, until staff end it', a
 
   await desk.getByRole('link', { name: 'Pro members' }).click()
   await desk.getByLabel('Username').fill(ana.username)
-  await desk.getByRole('row').filter({ has: desk.getByText(`@${ana.username}`, { exact: true }) }).getByRole('button', { name: 'End Pro' }).click()
+  await desk
+    .getByRole('row')
+    .filter({ has: desk.getByText(`@${ana.username}`, { exact: true }) })
+    .getByRole('button', { name: 'End Pro' })
+    .click()
   await shot(desk, 'console-pro')
   await desk.getByRole('dialog').getByRole('button', { name: 'End Pro' }).click()
   await expect(desk.getByText(`@${ana.username} is on Free.`)).toBeVisible()

@@ -12,7 +12,13 @@ import { desk, enterConsole } from '../support/staff'
 // The queue and browse must hold only what each test puts there.
 test.use({ ownServer: {} })
 
-const card = async (name: string) => ({ name: 'card.jpg', mimeType: 'image/jpeg', buffer: await sharp(Buffer.from(identityCard(name))).jpeg().toBuffer() })
+const card = async (name: string) => ({
+  name: 'card.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await sharp(Buffer.from(identityCard(name)))
+    .jpeg()
+    .toBuffer(),
+})
 
 const deed = async () => {
   const pdf = new PDFDocument().fontSize(28).text('Title deed: Garden studio, Lyon').addPage().rect(0, 0, 700, 900).fill('#0000ff')
@@ -110,7 +116,13 @@ test('an identity is rejected, sent again, approved, seen by a stranger and revo
   await expect(badge).toBeHidden()
 
   await staff.getByRole('link', { name: 'Audit log' }).click()
-  await expect(staff.getByRole('row')).toContainText([/Badge revoked.*Identity-verified/, /Badge approved/, /Document viewed.*Identity document/, /Badge rejected/, /Document viewed/])
+  await expect(staff.getByRole('row')).toContainText([
+    /Badge revoked.*Identity-verified/,
+    /Badge approved/,
+    /Document viewed.*Identity document/,
+    /Badge rejected/,
+    /Document viewed/,
+  ])
   await shot(staff, 'console-audit')
 })
 
@@ -132,7 +144,8 @@ test('ownership is proved with a PDF and lost by an edit; a report takes the lis
   await expect(staff.getByText('Place · Lyon')).toBeVisible()
   await shot(staff, 'console-ownership')
   await staff.keyboard.press('ArrowRight')
-  const middlePixel = () => sheetOf(staff).evaluate((canvas: HTMLCanvasElement) => [...canvas.getContext('2d')?.getImageData(900, 900, 1, 1).data ?? []])
+  const middlePixel = () =>
+    sheetOf(staff).evaluate((canvas: HTMLCanvasElement) => [...(canvas.getContext('2d')?.getImageData(900, 900, 1, 1).data ?? [])])
   await expect.poll(middlePixel).toEqual([0, 0, 255, 255])
   const fitted = (await sheetOf(staff).boundingBox())?.width ?? NaN
   await staff.keyboard.press('+')

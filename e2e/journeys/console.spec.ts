@@ -17,15 +17,26 @@ const tabTo = async (page: Page, control: Locator) => {
   await expect(control).toBeFocused()
 }
 
-test('every page of the console works by keyboard alone and is accessible; a suspended person is told', async ({ person, visitor, stack }) => {
-  const [olga, sam, staff] = await Promise.all([person('olga', { profile: { displayName: 'Olga Example' } }), stack.signUp('sam'), visitor(desk)])
+test('every page of the console works by keyboard alone and is accessible; a suspended person is told', async ({
+  person,
+  visitor,
+  stack,
+}) => {
+  const [olga, sam, staff] = await Promise.all([
+    person('olga', { profile: { displayName: 'Olga Example' } }),
+    stack.signUp('sam'),
+    visitor(desk),
+  ])
   const listing = await postListing(olga)
   const file = (await photo()).buffer
   await olga.api(documentApi.upload, { body: { kind: 'ownership', refId: listing.id }, file })
   await sam.api(safetyApi.report, { body: { target: 'listing', targetId: listing.id, reason: 'scam', note: 'Asks for gift cards.' } })
   await stack.staff('grant-pro', sam.username)
   const image = await sam.api(documentApi.upload, { body: { kind: 'other' }, file })
-  await sam.api(chatApi.send, { params: { id: `support-${sam.id}` }, body: { clientId: 'first', text: 'Is this a scam?', imageKey: image.id } })
+  await sam.api(chatApi.send, {
+    params: { id: `support-${sam.id}` },
+    body: { clientId: 'first', text: 'Is this a scam?', imageKey: image.id },
+  })
   // Her screen must follow all the same.
   await olga.api(notificationApi.changeSettings, { body: { kindsOff: ['badge'] } })
   await olga.page.goto(`/app/listings/${listing.id}`)

@@ -35,7 +35,13 @@ test('an owner’s draft outlives a restart and a refusal, and is published with
   await expectAccessible(page)
 
   const [listing] = (await api(listingApi.mine)).items
-  expect(listing).toMatchObject({ type: 'vehicle', title: 'Cargo bike', priceMinor: 1250, features: ['Electric', 'Child seat'], protectedDetails: 'Lock 3058' })
+  expect(listing).toMatchObject({
+    type: 'vehicle',
+    title: 'Cargo bike',
+    priceMinor: 1250,
+    features: ['Electric', 'Child seat'],
+    protectedDetails: 'Lock 3058',
+  })
   const cover = page.getByRole('button', { name: /^Show photo 1/ }).locator('img')
   await expect.poll(() => cover.evaluate((image: HTMLImageElement) => {
     const canvas = new OffscreenCanvas(1, 1).getContext('2d')
@@ -52,7 +58,10 @@ test('a renter narrows the list, looks through the photos and gets a quote for f
   await owner.api(listingApi.update, { params: { id: loft.id }, body: { photoKeys: [...loft.photoKeys, ...photoKeys] } })
   await postListing(other, { ...place, title: 'Cellar room', priceMinor: 3000, features: ['Wi-Fi'] })
   const nextMonth = `${addDays(`${dayIn(new Date(), 'UTC').slice(0, 8)}01`, 40).slice(0, 8)}01`
-  await owner.api(listingApi.blockDates, { params: { id: loft.id }, body: { startDate: addDays(nextMonth, 9), endDate: addDays(nextMonth, 12) } })
+  await owner.api(listingApi.blockDates, {
+    params: { id: loft.id },
+    body: { startDate: addDays(nextMonth, 9), endDate: addDays(nextMonth, 12) },
+  })
 
   const { page } = await person('remy')
   const cards = page.getByRole('button', { name: /Schwanthalerhöhe.*per day/ })

@@ -55,7 +55,12 @@ test('two people take a loan from request to completed, with a late fee, photo p
     await ana.getByLabel('Number of installments').fill('4')
     await shot(ana, 'loan-revise')
     await ana.getByRole('button', { name: 'Send proposal' }).click()
-    await expect(ben.getByRole('group', { name: 'Schedule' }).getByText(/^\$(70|65)\.00$/)).toHaveText(['$70.00', '$65.00', '$65.00', '$65.00'])
+    await expect(ben.getByRole('group', { name: 'Schedule' }).getByText(/^\$(70|65)\.00$/)).toHaveText([
+      '$70.00',
+      '$65.00',
+      '$65.00',
+      '$65.00',
+    ])
     await shot(ben, 'loan-proposal')
     await ben.getByRole('button', { name: 'Accept', exact: true }).click()
     await expect(installmentRows(ana)).toHaveText([/\$70\.00/, /\$65\.00/, /\$65\.00/, /\$65\.00/])

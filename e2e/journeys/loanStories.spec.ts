@@ -9,7 +9,8 @@ const effortOn = (page: Page) => {
   const tap = (control: Locator) => control.click().then(() => cost.taps++)
   return {
     cost,
-    tap: (name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'tab' = 'button') => tap(page.getByRole(role, { name, exact: true })),
+    tap: (name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'tab' = 'button') =>
+      tap(page.getByRole(role, { name, exact: true })),
     fill: async (label: string, text: string) => {
       const field = page.getByLabel(label, { exact: true })
       if (!await field.evaluate((element) => element === element.ownerDocument.activeElement)) {
@@ -63,7 +64,9 @@ test('"20 for lunch, pay me whenever" takes four taps and one field, and the pla
   await expect(page.getByText(/Your plan allows 3 active loans and rentals/)).toBeVisible()
 })
 
-test('"18,000 for the car at 4%, 350 a month from 1 March" is entered with two years of history, and paid off sooner', async ({ person }) => {
+test('"18,000 for the car at 4%, 350 a month from 1 March" is entered with two years of history, and paid off sooner', async ({
+  person,
+}) => {
   const [ana, ben] = await Promise.all([person('ana'), person('ben')])
   const year = Number(dayFromNow(0).slice(0, 4)) - 2
   const car = effortOn(ana.page)
@@ -80,7 +83,9 @@ test('"18,000 for the car at 4%, 350 a month from 1 March" is entered with two y
   await shot(ana.page, 'story-car-terms')
   await car.tap('As scheduled', 'radio')
   const schedule = ana.page.getByRole('group', { name: 'Schedule' })
-  await expect(schedule).toContainText(/57 installments.*\$290\.00 principal \+ \$60\.00 interest.*Interest at 4% a year.*Already paid, in \d\d payments/)
+  await expect(schedule).toContainText(
+    /57 installments.*\$290\.00 principal \+ \$60\.00 interest.*Interest at 4% a year.*Already paid, in \d\d payments/,
+  )
   await expect(ana.page.getByText('Local law may limit')).toBeVisible()
   await schedule.scrollIntoViewIfNeeded()
   await expectAccessible(ana.page)
@@ -169,7 +174,14 @@ test('past payments come from a spreadsheet, whole or not at all', async ({ pers
 
 test('two people skip an installment, lend more, settle up and take that back', async ({ person }) => {
   const [ana, ben] = await Promise.all([person('ana'), person('ben')])
-  const monthly = { title: 'Laptop', amountMinor: 30000, startDate: dayFromNow(0), dueDate: undefined, installmentCount: 3, interval: 'month' } as const
+  const monthly = {
+    title: 'Laptop',
+    amountMinor: 30000,
+    startDate: dayFromNow(0),
+    dueDate: undefined,
+    installmentCount: 3,
+    interval: 'month',
+  } as const
   const [laptop] = await Promise.all([repayingLoan(ben, ana, 0, monthly), repayingLoan(ana, ben, 10, { title: 'Tickets' })])
   await Promise.all([ana, ben].map(({ page }) => button(page, /Laptop/).click()))
 

@@ -10,11 +10,18 @@ const MOST_ROWS = 120
 
 /** Makes a list's answer very long, from copies of its first real row. */
 const lengthen = (page: Page, path: string, fieldsOf: (name: string) => object) =>
-  page.route(({ pathname }) => pathname === path, async (route) => {
-    const answer = await (await route.fetch()).json()
-    const items = Array.from({ length: LENGTH }, (_, number) => ({ ...answer.items[0], id: `row-${number}`, ...fieldsOf(`${path} row ${number}.`) }))
-    await route.fulfill({ json: { ...answer, items, nextCursor: null } })
-  })
+  page.route(
+    ({ pathname }) => pathname === path,
+    async (route) => {
+      const answer = await (await route.fetch()).json()
+      const items = Array.from({ length: LENGTH }, (_, number) => ({
+        ...answer.items[0],
+        id: `row-${number}`,
+        ...fieldsOf(`${path} row ${number}.`),
+      }))
+      await route.fulfill({ json: { ...answer, items, nextCursor: null } })
+    },
+  )
 
 /** Scrolls on until a row that was mounted has been left behind and taken away. The rows that a list starts with always stay. */
 const expectBounded = async (page: Page, path: string, passedRow = 10) => {

@@ -48,7 +48,9 @@ test('a person sets quiet hours and gets a test, and on Pro chooses their remind
   await page.getByRole('switch', { name: 'Hold notifications' }).click()
   await page.getByRole('button', { name: /^Until,/ }).click()
   await page.getByRole('radio', { name: /^8:30\sAM/ }).click()
-  await expect.poll(() => ana.api(notificationApi.settings, {})).toMatchObject({ kindsOff: ['chat', 'payment'], quietHours: { from: '22:00', to: '08:30' } })
+  await expect
+    .poll(() => ana.api(notificationApi.settings, {}))
+    .toMatchObject({ kindsOff: ['chat', 'payment'], quietHours: { from: '22:00', to: '08:30' } })
   await expect(page.getByRole('dialog')).toBeHidden()
   await expectAccessible(page)
   await shot(page, 'notification-settings')
@@ -121,7 +123,10 @@ test('a server killed while delivering 1,000 notifications loses none, and a dev
     }
   }, () => {}))
   await once(relay.listen(0, '127.0.0.1'), 'listening')
-  const doomed = await startStack({ PUSH_RELAY_URL: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`, PUSH_RELAY_SECRET: 'relay secret' })
+  const doomed = await startStack({
+    PUSH_RELAY_URL: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    PUSH_RELAY_SECRET: 'relay secret',
+  })
   const distinct = (messages: PushMessage[]) => [...new Set(messages.map(({ data }) => data.notificationId))]
 
   try {
@@ -156,6 +161,11 @@ test('a server killed while delivering 1,000 notifications loses none, and a dev
   for (const message of stream) {
     await service.push(message)
   }
-  await service.push({ title: 'Last', body: '', collapseId: 'last', data: { notificationId: 'last', kind: 'test', refId: 'last', screen: 'notifications' } })
+  await service.push({
+    title: 'Last',
+    body: '',
+    collapseId: 'last',
+    data: { notificationId: 'last', kind: 'test', refId: 'last', screen: 'notifications' },
+  })
   await expect.poll(async () => (await service.shownIds()).sort()).toEqual([...distinct(stream), 'last'].sort())
 })

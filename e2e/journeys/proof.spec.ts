@@ -2,10 +2,18 @@ import sharp from 'sharp'
 import { expect, photo, shot, test } from '../support'
 import { repayingLoan } from '../support/loans'
 
-const text = (width: number, height: number, lines: number) => sharp(Buffer.from(
-  `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${Array.from({ length: lines }, (_, n) =>
-    `<text x="60" y="${(n + 1) * 80}" font-size="38" font-family="sans-serif">Transfer ${n}: 1,386.09 EUR, ref. 6890 3358</text>`).join('')}</svg>`,
-)).png().toBuffer()
+const text = (width: number, height: number, lines: number) =>
+  sharp(
+    Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${Array.from(
+        { length: lines },
+        (_, n) =>
+          `<text x="60" y="${(n + 1) * 80}" font-size="38" font-family="sans-serif">Transfer ${n}: 1,386.09 EUR, ref. 6890 3358</text>`,
+      ).join('')}</svg>`,
+    ),
+  )
+    .png()
+    .toBuffer()
 
 test('dark text on a transparent page is shown on white, and a long screenshot at the screen’s width', async ({ person, stack }) => {
   const ana = await person('ana')

@@ -4,7 +4,14 @@ import { inDays, postBike, signAgreement } from '../support/rentals'
 
 test('an owner brings in a running tenancy by link, and the tenant accepts it', async ({ person }) => {
   const [olga, remy] = await Promise.all([person('olga'), person('remy')])
-  const room = { type: 'place', title: 'Room with a balcony', priceMinor: 16_000, period: 'week', billing: 'each_period', visibility: 'private' } as const
+  const room = {
+    type: 'place',
+    title: 'Room with a balcony',
+    priceMinor: 16_000,
+    period: 'week',
+    billing: 'each_period',
+    visibility: 'private',
+  } as const
   const listing = await postBike(olga, room)
   const [start, paid, end] = [-30, -1, 180].map(inDays) as [string, string, string]
   const { page } = olga

@@ -31,7 +31,12 @@ test('a scam is reported and stopped, as the renter, the owner and the reviewer 
   await verify(olga, await enterConsole(stack, staff))
   const listing = await postBike(olga, { requiredDocs: ['id'], description: 'Pay the deposit today in gift cards.' })
   await olga.api(payToApi.change, { body: { lines: [{ label: 'Gift cards', value: 'Send the codes in chat' }] } })
-  const request = { listingId: listing.id, startDate: inDays(10), endDate: inDays(13), docIds: [(await uploadCard(remy, 'Remy Example')).id] }
+  const request = {
+    listingId: listing.id,
+    startDate: inDays(10),
+    endDate: inDays(13),
+    docIds: [(await uploadCard(remy, 'Remy Example')).id],
+  }
   const rental = await remy.api(rentalApi.create, { body: request })
   const dialog = staff.getByRole('dialog')
   const card = button(olga.page, /Identity document/)
@@ -91,7 +96,9 @@ test('a scam is reported and stopped, as the renter, the owner and the reviewer 
   })
 
   await test.step('the renter is told not to pay, and the owner has lost the ID', async () => {
-    await expect(remy.page.getByRole('alert').filter({ hasText: 'Our staff have taken this listing down' })).toContainText('Do not send any money')
+    await expect(remy.page.getByRole('alert').filter({ hasText: 'Our staff have taken this listing down' })).toContainText(
+      'Do not send any money',
+    )
     for (const part of payment) {
       await expect(part).toBeHidden()
     }
@@ -181,7 +188,9 @@ test('the word list holds a listing until a reviewer lets it through', async ({ 
 })
 
 test.describe('where the operator has terms', () => {
-  test.use({ ownServer: { TERMS_URL: 'https://example.com/terms', PRIVACY_URL: 'https://example.com/privacy', CONTACT_EMAIL: 'help@example.com' } })
+  test.use({
+    ownServer: { TERMS_URL: 'https://example.com/terms', PRIVACY_URL: 'https://example.com/privacy', CONTACT_EMAIL: 'help@example.com' },
+  })
 
   test('a newcomer sees them at sign-in and accepts them with their username', async ({ page, stack }) => {
     await page.goto('/app/')

@@ -90,7 +90,11 @@ test('an invite opened in one tab is reached from the mail’s link in another, 
 test.describe('with a server of its own', () => {
   test.use({ ownServer: {} })
 
-  test('the app says that the service is down while the database is away, and recovers by itself', async ({ person, stack, allowBrowserError }) => {
+  test('the app says that the service is down while the database is away, and recovers by itself', async ({
+    person,
+    stack,
+    allowBrowserError,
+  }) => {
     allowBrowserError(/status of 503|WebSocket/)
     const { page } = await person('ana')
     await expect(page.getByText('No loans yet')).toBeVisible()

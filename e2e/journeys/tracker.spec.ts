@@ -6,7 +6,8 @@ import { addTrackerItem } from '../support/tracker'
 /** Everything that a page sends from now on: addresses, headers, bodies and socket frames. */
 const listen = async (page: Page) => {
   const sent: string[] = []
-  page.on('request', (request) => sent.push(`${request.method()} ${decodeURIComponent(request.url())} ${JSON.stringify(request.headers())} ${request.postData()}`))
+  page.on('request', (request) =>
+    sent.push(`${request.method()} ${decodeURIComponent(request.url())} ${JSON.stringify(request.headers())} ${request.postData()}`))
   page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => sent.push(`FRAME ${payload}`)))
   await page.reload()
   await page.getByRole('tab', { name: 'Tracker' }).click()
@@ -28,7 +29,12 @@ test('the whole Tracker works online and offline, moves by backup file, and no r
   await shot(page, 'tracker-empty')
 
   await addTrackerItem(page, { title: 'Electricity', amount: '42,37', due: '2098-01-31' })
-  await addTrackerItem(page, { title: 'Concert tickets, Léa', amount: '86.53', due: '2020-05-17', choose: ['Owed to me', 'Debt', 'One-time'] })
+  await addTrackerItem(page, {
+    title: 'Concert tickets, Léa',
+    amount: '86.53',
+    due: '2020-05-17',
+    choose: ['Owed to me', 'Debt', 'One-time'],
+  })
   await addTrackerItem(page, { title: 'Climbing gym', amount: '319.71', due: '2096-02-29', choose: ['Subscription', 'Yearly'] })
   await press('Mark Climbing gym done')
   await expect(page.getByRole('status')).toContainText('next due Feb 28, 2097')
@@ -86,7 +92,10 @@ test('the whole Tracker works online and offline, moves by backup file, and no r
   expect(traffic.filter((line) => /^(POST|PUT|PATCH|DELETE) /.test(line))).toEqual([])
 })
 
-test('every Tracker screen opens if the network goes right after launch, and the app readies its offline start once it is back', async ({ page, stack }) => {
+test('every Tracker screen opens if the network goes right after launch, and the app readies its offline start once it is back', async ({
+  page,
+  stack,
+}) => {
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click()
   await page.goto(await stack.signInLink((await stack.signUp('ana')).email))
   await page.getByRole('button', { name: /^Continue/ }).waitFor()

@@ -13,7 +13,9 @@ export const iconsLoaded = (page: Page) =>
 
 /** Waits until the app has the copy of itself from which it starts with no network. */
 export const offlineStartReady = (page: Page) =>
-  expect.poll(() => page.evaluate('navigator.serviceWorker.getRegistration().then((found) => found?.active?.state)'), { timeout: 30_000 }).toBe('activated')
+  expect
+    .poll(() => page.evaluate('navigator.serviceWorker.getRegistration().then((found) => found?.active?.state)'), { timeout: 30_000 })
+    .toBe('activated')
 
 /** Cuts the network once the first load is whole. */
 export const goOffline = async (page: Page) => {

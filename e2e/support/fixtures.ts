@@ -42,7 +42,13 @@ export const test = base.extend<Fixtures & { allowedErrors: RegExp[] }, { shared
     const stack = await (ownServer ? startStack(ownServer) : sharedStack())
     await use(stack)
     if (testInfo.status !== testInfo.expectedStatus) {
-      await testInfo.attach('server errors', { body: stack.server.output().split('\n').filter((line) => line.includes('"error"')).join('\n') })
+      await testInfo.attach('server errors', {
+        body: stack.server
+          .output()
+          .split('\n')
+          .filter((line) => line.includes('"error"'))
+          .join('\n'),
+      })
     }
     if (ownServer) {
       await stack.stop()

@@ -11,9 +11,24 @@ interface Party {
 export const dayFromNow = (days: number) => addDays(dayIn(new Date(), 'UTC'), days)
 
 /** A loan of 100.00, due on the given day with 2 days of grace and a fee of 5.00, whose funds have been received. */
-export const repayingLoan = async (borrower: Party, lender: Party, dueInDays: number, terms: Partial<BodyInput<typeof loanApi.create>> = {}) => {
-  const body = { amountMinor: 10000, currency: 'USD', startDate: dayFromNow(-30), dueDate: dayFromNow(dueInDays), lateFeeMinor: 500, graceDays: 2, timeZone: 'UTC' }
-  const params = { id: (await borrower.api(loanApi.create, { body: { role: 'borrower', counterpartyUsername: lender.username, ...body, ...terms } })).id }
+export const repayingLoan = async (
+  borrower: Party,
+  lender: Party,
+  dueInDays: number,
+  terms: Partial<BodyInput<typeof loanApi.create>> = {},
+) => {
+  const body = {
+    amountMinor: 10000,
+    currency: 'USD',
+    startDate: dayFromNow(-30),
+    dueDate: dayFromNow(dueInDays),
+    lateFeeMinor: 500,
+    graceDays: 2,
+    timeZone: 'UTC',
+  }
+  const params = {
+    id: (await borrower.api(loanApi.create, { body: { role: 'borrower', counterpartyUsername: lender.username, ...body, ...terms } })).id,
+  }
   await lender.api(loanMoveApi.approve, { params })
   await lender.api(loanMoveApi['funds-sent'], { params })
   return borrower.api(loanMoveApi['funds-received'], { params })

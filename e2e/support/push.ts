@@ -24,7 +24,10 @@ export const lendMoney = async (borrower: Account, lender: Account) => {
   return borrower.api(loanMoveApi['funds-received'], { params, body: {} })
 }
 
-/** Takes over the part of the browser's push service: it hands messages to the app's service worker, whose shown notifications it counts. */
+/**
+ * Takes over the part of the browser's push service: it hands messages to the app's
+ * service worker, whose shown notifications it counts.
+ */
 export const pushService = async (page: Page) => {
   const context = page.context()
   const findWorker = () => context.serviceWorkers().find((worker) => worker.url().endsWith('/push/sw.js'))
@@ -46,7 +49,12 @@ export const pushService = async (page: Page) => {
   await expect.poll(() => registrationId).toBeDefined()
 
   return {
-    push: (message: PushMessage) => devtools.send('ServiceWorker.deliverPushMessage', { origin, registrationId: registrationId!, data: JSON.stringify({ ...message, badge: 1 }) }),
+    push: (message: PushMessage) =>
+      devtools.send('ServiceWorker.deliverPushMessage', {
+        origin,
+        registrationId: registrationId!,
+        data: JSON.stringify({ ...message, badge: 1 }),
+      }),
     shownIds: () => worker.evaluate<string[]>('shown'),
     onScreen: () => worker.evaluate<string[]>('registration.getNotifications().then((all) => all.map(({ title }) => title))'),
     tapFirst: () => worker.evaluate('registration.getNotifications().then(([notification]) => { dispatchEvent(new NotificationEvent("notificationclick", { notification })) })'),

@@ -7,7 +7,8 @@ export const doorCode = 'Yard at 21 Example Street, lock 3058'
 
 export const inDays = (count: number) => addDays(new Date().toISOString().slice(0, 10), count)
 
-export const uploadPhoto = async (person: Account, kind: 'other' | 'proof') => person.api(documentApi.upload, { body: { kind }, file: (await photo()).buffer })
+export const uploadPhoto = async (person: Account, kind: 'other' | 'proof') =>
+  person.api(documentApi.upload, { body: { kind }, file: (await photo()).buffer })
 
 /** A cargo bike at 20.00 a day, with protected details. */
 export const postBike = async (owner: Account, fields: Partial<BodyInput<typeof listingApi.create>> = {}) => owner.api(listingApi.create, {

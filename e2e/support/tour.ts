@@ -32,11 +32,62 @@ const [tab, segment, button] = [by('tab'), by('radio'), by('button')]
 
 /** Every screen that the demo's Ana can reach, by what she taps. */
 const stops = [
-  tab('Rent', /^Rent/, button('Listing', /^Camper van/, button('Rental request', /^Request$/), button('Person', /^@chloe/)), button('Listing editor', /^Rent out/), button('Enter a code', /^Enter a code/), segment('My rentals', /^My rentals/, button('Rental', /Electric cargo bike/)), segment('Saved', /^Saved/, button('Questions', /^Questions/)), segment('My listings', /^My listings/, button('Calendar', /^Calendar/), button('Own listing', /Family cabin/, button('Listing links', /^Link and invites/), button('Calendar sync', /^Sync with other sites/))), segment('Browse', /^Browse/)),
-  tab('Tracker', /^Tracker/, button('Tracker item', /^Add item/), button('Tracker archive', /^Archive/), button('Tracker backup', /^Backup/)),
+  tab(
+    'Rent',
+    /^Rent/,
+    button('Listing', /^Camper van/, button('Rental request', /^Request$/), button('Person', /^@chloe/)),
+    button('Listing editor', /^Rent out/),
+    button('Enter a code', /^Enter a code/),
+    segment('My rentals', /^My rentals/, button('Rental', /Electric cargo bike/)),
+    segment('Saved', /^Saved/, button('Questions', /^Questions/)),
+    segment(
+      'My listings',
+      /^My listings/,
+      button('Calendar', /^Calendar/),
+      button(
+        'Own listing',
+        /Family cabin/,
+        button('Listing links', /^Link and invites/),
+        button('Calendar sync', /^Sync with other sites/),
+      ),
+    ),
+    segment('Browse', /^Browse/),
+  ),
+  tab(
+    'Tracker',
+    /^Tracker/,
+    button('Tracker item', /^Add item/),
+    button('Tracker archive', /^Archive/),
+    button('Tracker backup', /^Backup/),
+  ),
   tab('Inbox', /^Inbox/, button('Notifications', /^Notifications/)),
-  tab('Profile', /^Profile/, button('Identity verification', /^Identity verification/), button('How to pay me', /^How to pay me/), button('Plan', /^Your plan/), button('Support chat', /^Support chat/), button('Notification settings', /^Notification settings/), button('Reminders', /^Reminders/), button('Blocked people', /^Blocked people/), button('Devices', /^Signed-in devices/), button('Delete account', /^Delete account/)),
-  tab('Loans', /^Loans/, button('Coming up', /Coming up/), button('New loan', /^Request money/), button('Loan', /Laptop/, button('Agreement', /^Agreement/), button('Chat', /^Chat/), button('New terms', /^Propose new terms/), button('Between two people', /^@ben/))),
+  tab(
+    'Profile',
+    /^Profile/,
+    button('Identity verification', /^Identity verification/),
+    button('How to pay me', /^How to pay me/),
+    button('Plan', /^Your plan/),
+    button('Support chat', /^Support chat/),
+    button('Notification settings', /^Notification settings/),
+    button('Reminders', /^Reminders/),
+    button('Blocked people', /^Blocked people/),
+    button('Devices', /^Signed-in devices/),
+    button('Delete account', /^Delete account/),
+  ),
+  tab(
+    'Loans',
+    /^Loans/,
+    button('Coming up', /Coming up/),
+    button('New loan', /^Request money/),
+    button(
+      'Loan',
+      /Laptop/,
+      button('Agreement', /^Agreement/),
+      button('Chat', /^Chat/),
+      button('New terms', /^Propose new terms/),
+      button('Between two people', /^@ben/),
+    ),
+  ),
 ]
 
 /** Waits until no placeholder is showing. */

@@ -15,7 +15,9 @@ const SECRET_KEY = 'a key that only this test ever uses'
 const contentsOf = async ({ database }) => {
   const client = await MongoClient.connect(database.uri)
   const collections = (await client.db().collections()).filter(({ collectionName }) => !/^(leases|locks|rate)/i.test(collectionName))
-  const entries = await Promise.all(collections.map(async (collection) => [collection.collectionName, await collection.find().sort({ _id: 1 }).toArray()]))
+  const entries = await Promise.all(
+    collections.map(async (collection) => [collection.collectionName, await collection.find().sort({ _id: 1 }).toArray()]),
+  )
   await client.close()
   return Object.fromEntries(entries.filter(([, documents]) => documents.length > 0))
 }
@@ -43,7 +45,9 @@ test('a backup made under load restores to one instant, files included', async (
     const restored = createClient(target.url, ana.accessToken)
     for (const { _id } of deals) {
       const { state, payments } = await restored(loanApi.get, { params: { id: _id } })
-      const moves = ['pending', 'approved', 'funds_sent'].indexOf(state) + 1 || 4 + payments.length + payments.filter(({ status }) => status === 'confirmed').length
+      const moves
+        = ['pending', 'approved', 'funds_sent'].indexOf(state) + 1
+          || 4 + payments.length + payments.filter(({ status }) => status === 'confirmed').length
       expect(events.filter(({ refId }) => refId === _id)).toHaveLength(moves)
     }
     expect(events.every(({ refId }) => deals.some(({ _id }) => _id === refId))).toBe(true)

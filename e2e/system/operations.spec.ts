@@ -82,7 +82,11 @@ test('refuses what is past each limit of size and nesting, within a small heap',
   const { url } = stack
   const ana = await stack.signUp('ana')
   const patch = (body, headers = {}) =>
-    statusOf(`${url}/users/me`, { method: 'PATCH', body, headers: { authorization: `Bearer ${ana.accessToken}`, 'content-type': 'application/json', ...headers } })
+    statusOf(`${url}/users/me`, {
+      method: 'PATCH',
+      body,
+      headers: { authorization: `Bearer ${ana.accessToken}`, 'content-type': 'application/json', ...headers },
+    })
 
   expect(await patch(JSON.stringify({ displayName: 'x'.repeat(5_000_000) }))).toBe(413)
   expect(await patch(gzipSync(Buffer.alloc(200_000_000, ' ')), { 'content-encoding': 'gzip' })).toBe(413)
@@ -95,8 +99,14 @@ test('refuses what is past each limit of size and nesting, within a small heap',
 
   // Each is a small file that opens into more pixels than its limit.
   const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: 'white' } })
-  for (const picture of [blank(8001, 8000).jpeg({ optimiseCoding: false }), blank(5001, 5000).jpeg({ progressive: true }), blank(20_001, 1).png()]) {
-    await expect(ana.api(documentApi.upload, { body: { kind: 'proof' }, file: await picture.toBuffer() })).rejects.toThrow(/answered 400.* × /)
+  for (const picture of [
+    blank(8001, 8000).jpeg({ optimiseCoding: false }),
+    blank(5001, 5000).jpeg({ progressive: true }),
+    blank(20_001, 1).png(),
+  ]) {
+    await expect(ana.api(documentApi.upload, { body: { kind: 'proof' }, file: await picture.toBuffer() })).rejects.toThrow(
+      /answered 400.* × /,
+    )
   }
 
   const hugePhoto = Buffer.concat([(await photo()).buffer, Buffer.alloc(11 * 1024 * 1024)])
@@ -119,7 +129,10 @@ test('serves the app and the console compressed, under a content security policy
     expect(page.headers.get('cache-control')).toBe('no-cache')
     const [, source] = /<script[^>]+src="(\/(?:app\/_expo|admin\/assets)[^"]+)"/.exec(await page.text())
     const script = await fetch(url + source, { method: 'HEAD', headers: { 'accept-encoding': 'br, gzip' } })
-    expect(Object.fromEntries(script.headers)).toMatchObject({ 'content-encoding': 'br', 'cache-control': expect.stringContaining('immutable') })
+    expect(Object.fromEntries(script.headers)).toMatchObject({
+      'content-encoding': 'br',
+      'cache-control': expect.stringContaining('immutable'),
+    })
   }
   expect(await statusOf(`${url}/app/missing.js`)).toBe(404)
   expect(await (await fetch(`${url}/app/`, { method: 'POST' })).json()).toMatchObject({ reason: 'not_found' })

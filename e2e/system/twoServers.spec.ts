@@ -28,8 +28,17 @@ test('two servers that share only a database act as one', async ({ folder, using
 
   const threadId = await test.step('a write sent to both with one key has one effect', async () => {
     const startDate = new Date().toISOString().slice(0, 10)
-    const body = { role: 'lender', counterpartyUsername: 'ben', amountMinor: 100, currency: 'EUR', startDate, dueDate: addDays(startDate, 90) } as const
-    const [first, twin] = await Promise.all([ana.api, anaElsewhere].map((api) => api(loanApi.create, { body, headers: { 'idempotency-key': 'offer' } })))
+    const body = {
+      role: 'lender',
+      counterpartyUsername: 'ben',
+      amountMinor: 100,
+      currency: 'EUR',
+      startDate,
+      dueDate: addDays(startDate, 90),
+    } as const
+    const [first, twin] = await Promise.all(
+      [ana.api, anaElsewhere].map((api) => api(loanApi.create, { body, headers: { 'idempotency-key': 'offer' } })),
+    )
     expect(twin).toEqual(first)
     expect((await ben.api(loanApi.list)).items).toHaveLength(1)
     return first.id

@@ -101,7 +101,15 @@ describe('Delete account', () => {
   })
 
   describe('with no answer', () => {
-    const bill = { title: 'Electricity', amountMinor: 4200, currency: 'USD', direction: 'owed_by_me', category: 'bill', schedule: 'once', nextDue: '2099-01-31' }
+    const bill = {
+      title: 'Electricity',
+      amountMinor: 4200,
+      currency: 'USD',
+      direction: 'owed_by_me',
+      category: 'bill',
+      schedule: 'once',
+      nextDue: '2099-01-31',
+    }
     const holdsTracker = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).includes(bill.title)
 
     const withTracker = async (reply) => {
@@ -167,7 +175,9 @@ describe('provider sign-in', () => {
   it('posts Google’s token with a new nonce each time, and takes a closed sheet quietly', async () => {
     const { user, posted } = await accept(accountApi.signInWithGoogle)
     Google.configure.mockClear()
-    Google.presentExplicitSignIn.mockResolvedValueOnce({ type: 'cancelled', data: null }).mockResolvedValueOnce({ type: 'success', data: { idToken: 'from-google' } })
+    Google.presentExplicitSignIn
+      .mockResolvedValueOnce({ type: 'cancelled', data: null })
+      .mockResolvedValueOnce({ type: 'success', data: { idToken: 'from-google' } })
     show()
     await press('Sign in with Google')
     await waitFor(() => expect(screen.queryByLabelText('Signing in')).toBeNull())
@@ -217,7 +227,9 @@ describe('provider sign-in', () => {
       await press('Sign in with Apple')
 
       await waitFor(() => expect(signedIn()?.id).toBe(user.id))
-      expect(posted).toEqual([{ token: 'from-apple', nonce: Apple.signInAsync.mock.lastCall[0].nonce, authorizationCode: 'code', displayName: 'Ana' }])
+      expect(posted).toEqual([
+        { token: 'from-apple', nonce: Apple.signInAsync.mock.lastCall[0].nonce, authorizationCode: 'code', displayName: 'Ana' },
+      ])
     })
   }
 })

@@ -10,7 +10,13 @@ import { currentRoute, renderApp, requests, signInAs, signUp } from './support'
 import { useLocalSocket } from './support/localSocket'
 
 const socket = useLocalSocket()
-const terms = { amountMinor: 30000, currency: 'USD', startDate: new Date().toISOString().slice(0, 10), installmentCount: 3, interval: 'month' }
+const terms = {
+  amountMinor: 30000,
+  currency: 'USD',
+  startDate: new Date().toISOString().slice(0, 10),
+  installmentCount: 3,
+  interval: 'month',
+}
 
 const askForLoan = async () => {
   const ana = await signUp('ana')
@@ -90,7 +96,8 @@ test('a chat out of view leaves messages unread, keeps its draft and leads to it
 
 test('messages wait in the Inbox until they are read, and stand in the history as one line', async () => {
   const { ana, ben, id } = await askForLoan()
-  const hear = async (text) => socket.push({ type: 'message', message: await ana.call('POST', `/threads/${id}/messages`, { clientId: text, text }) })
+  const hear = async (text) =>
+    socket.push({ type: 'message', message: await ana.call('POST', `/threads/${id}/messages`, { clientId: text, text }) })
   renderApp('inbox')
   await screen.findByLabelText('Inbox, 1 waiting')
   realtime.keepOpen(true)

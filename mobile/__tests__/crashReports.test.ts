@@ -55,5 +55,9 @@ it('sends a stack and a user id through Sentry’s own client, and no token, lin
   const report = JSON.parse(sent[0].split('\n').at(-1))
   expect(report.user).toEqual({ id: 'user-1' })
   expect(report.exception.values[0].type).toBe('TypeError')
-  expect(report.exception.values[0].stacktrace.frames.at(-1)).toMatchObject({ function: 'markPaid', filename: 'https://example.com/app/index.js', lineno: 10 })
+  expect(report.exception.values[0].stacktrace.frames.at(-1)).toMatchObject({
+    function: 'markPaid',
+    filename: 'https://example.com/app/index.js',
+    lineno: 10,
+  })
 })

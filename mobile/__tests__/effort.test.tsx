@@ -38,7 +38,16 @@ const busyPerson = async (terms) => {
   nextPhoto()
   const { storageKey } = await documentService.upload((await pickFiles('library', 1))[0], { kind: 'other' })
   const features = ['Dry', 'Light', 'Roomy', 'Green', 'New']
-  const listing = await listingService.create({ type: 'item', title: 'Tent', priceMinor: 1000, currency: 'USD', period: 'day', locationText: 'Lyon', features, photoKeys: [storageKey] })
+  const listing = await listingService.create({
+    type: 'item',
+    title: 'Tent',
+    priceMinor: 1000,
+    currency: 'USD',
+    period: 'day',
+    locationText: 'Lyon',
+    features,
+    photoKeys: [storageKey],
+  })
   const rental = await ben.call('POST', '/rentals', { listingId: listing.id, startDate: day(5), endDate: day(7) })
   return { ana, ben, loan, listing, rental }
 }
@@ -75,7 +84,16 @@ test('each screen asks for all its data before any answer, and before its lower 
   }
 
   const deals = [`loans/${loan.id}`, `rentals/${rental.id}`]
-  for (const link of [...deals, `agreements/loan/${loan.id}`, `chats/${loan.id}`, `listings/${listing.id}/links`, 'rent', 'inbox', 'notifications', 'profile']) {
+  for (const link of [
+    ...deals,
+    `agreements/loan/${loan.id}`,
+    `chats/${loan.id}`,
+    `listings/${listing.id}/links`,
+    'rent',
+    'inbox',
+    'notifications',
+    'profile',
+  ]) {
     await expectOneRoundTrip(link)
   }
   // From its list, a record is painted at once.
@@ -122,7 +140,16 @@ describe('typing', () => {
       [`rent-out/${listing.id}`, alone('Title', 'Description', 'Price', 'Deposit', 'City or region', 'Add a feature')],
       [`listings/${listing.id}/request`, alone('Message (optional)')],
       [`rentals/${rental.id}`, { 'Price per day': WITH_ITS_RESULT }, ['Change price']],
-      ['loans/new', { ...alone('Username', 'What it is for (optional)'), Amount: WITH_ITS_RESULT, 'Number of installments': WITH_ITS_RESULT, 'Late fee': WITH_ITS_RESULT }, ['Installments', 'Late fee']],
+      [
+        'loans/new',
+        {
+          ...alone('Username', 'What it is for (optional)'),
+          Amount: WITH_ITS_RESULT,
+          'Number of installments': WITH_ITS_RESULT,
+          'Late fee': WITH_ITS_RESULT,
+        },
+        ['Installments', 'Late fee'],
+      ],
       [`loans/${loan.id}/terms`, { ...alone('Note (optional)'), 'Number of installments': WITH_ITS_RESULT, 'Grace days': WITH_ITS_RESULT }],
       [`loans/${loan.id}`, alone('Amount paid', 'Note (optional)'), ['Mark as paid']],
       [`loans/${lent.id}`, alone('Amount to forgive'), ['Forgive part or all']],
@@ -154,7 +181,14 @@ describe('typing', () => {
 test('the longest loan mounts a bounded stretch of its installments, payments and history, and all can be reached', async () => {
   const priorPayments = Array.from({ length: 100 }, () => ({ amountMinor: 1, paidOn: day(-1) }))
   const { loan, ana } = await busyPerson({ installmentCount: MAX_INSTALLMENTS, startDate: day(-2), priorPayments })
-  const event = (number) => ({ id: `event-${number}`, refId: loan.id, actorId: ana.user.id, type: 'nudged', at: loan.createdAt, data: { note: `Event ${number}` } })
+  const event = (number) => ({
+    id: `event-${number}`,
+    refId: loan.id,
+    actorId: ana.user.id,
+    type: 'nudged',
+    at: loan.createdAt,
+    data: { note: `Event ${number}` },
+  })
   answer(eventApi.loan, ({ params }) => {
     const from = Number(params?.cursor ?? 0)
     return { items: Array.from({ length: 20 }, (_, index) => event(from + index + 1)), nextCursor: from < 80 ? String(from + 20) : null }

@@ -133,7 +133,9 @@ test.each([
 test('the calendar turns to the week of a request, which leads to its rental', async () => {
   await signInAs('olga')
   const { id } = await post()
-  const rental = await (await signUp('remy')).call('POST', '/rentals', { listingId: id, startDate: addDays(today, 37), endDate: addDays(today, 39) })
+  const rental = await (
+    await signUp('remy')
+  ).call('POST', '/rentals', { listingId: id, startDate: addDays(today, 37), endDate: addDays(today, 39) })
   renderApp('calendar')
   await screen.findByText('Free all week')
   for (let week = 0; week < 5; week++) {

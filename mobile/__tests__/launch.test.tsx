@@ -56,7 +56,9 @@ test('the Offline bar follows our own server', async () => {
   await signInAs('ana')
   render(<App />)
   await screen.findByLabelText('Inbox')
-  expect(NetInfo.configure).toHaveBeenCalledWith(expect.objectContaining({ reachabilityUrl: `${process.env.TEST_SERVER_URL}/health`, useNativeReachability: false }))
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: `${process.env.TEST_SERVER_URL}/health`, useNativeReachability: false }),
+  )
 
   await reportNetwork({ isConnected: true, isInternetReachable: false })
   await reportNetwork({ isConnected: true, isInternetReachable: null })

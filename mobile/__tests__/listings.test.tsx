@@ -59,7 +59,10 @@ test('a draft says which photos have expired, and keeps the rest', async () => {
   expect(await listingService.read(currentRoute().params.id)).toMatchObject(values)
 })
 
-test.each([['Leave it as it is', 2000], ['Reprice this rental', 3000]])('a new price asks first about an unpaid rental: %s', async (choice, totalMinor) => {
+test.each([
+  ['Leave it as it is', 2000],
+  ['Reprice this rental', 3000],
+])('a new price asks first about an unpaid rental: %s', async (choice, totalMinor) => {
   await signInAs('olga')
   const { id } = await post({ protectedDetails: 'Shed 4821' })
   const renter = await signUp('remy')

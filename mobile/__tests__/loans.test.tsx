@@ -15,9 +15,19 @@ import { answer, currentRoute, networkFault, nextPhoto, renderApp, setOnline, si
 import { useLocalSocket } from './support/localSocket'
 
 const day = (offset) => addDays(dayIn(new Date(), 'UTC'), offset)
-const terms = { amountMinor: 30000, currency: 'USD', startDate: day(-11), installmentCount: 3, interval: 'week', lateFeeMinor: 500, graceDays: 2, timeZone: 'UTC' }
+const terms = {
+  amountMinor: 30000,
+  currency: 'USD',
+  startDate: day(-11),
+  installmentCount: 3,
+  interval: 'week',
+  lateFeeMinor: 500,
+  graceDays: 2,
+  timeZone: 'UTC',
+}
 
-const request = (borrower, lender, changes) => borrower.call('POST', '/loans', { role: 'borrower', counterpartyUsername: lender.username, ...terms, ...changes })
+const request = (borrower, lender, changes) =>
+  borrower.call('POST', '/loans', { role: 'borrower', counterpartyUsername: lender.username, ...terms, ...changes })
 
 /** 100.00 and a fee of 5.00 are overdue, and two more installments follow. */
 const overdueLoan = async (borrower, lender, changes) => {
@@ -45,12 +55,19 @@ const rowsShown = () => screen.getAllByLabelText(/^Installment \d+,/).map(({ pro
 
 test('the list puts what is due first, under what is owed in each currency, and its loans open offline', async () => {
   const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
-  await Promise.all([overdueLoan(ana, ben), overdueLoan(ben, ana, { currency: 'JPY', lateFeeMinor: 0 }), request(ana, ben, { title: 'Rent gap' })])
+  await Promise.all([
+    overdueLoan(ana, ben),
+    overdueLoan(ben, ana, { currency: 'JPY', lateFeeMinor: 0 }),
+    request(ana, ben, { title: 'Rent gap' }),
+  ])
   renderApp('loans')
   expect(await screen.findByText('You owe $305.00')).toBeVisible()
   expect(screen.getByText('Owes you ¥30,000')).toBeVisible()
   await screen.findByText('Rent gap')
-  expect(screen.getAllByText(/^(Waiting for approval|Due or waiting for you)$/).map(({ props }) => props.children)).toEqual(['Due or waiting for you', 'Waiting for approval'])
+  expect(screen.getAllByText(/^(Waiting for approval|Due or waiting for you)$/).map(({ props }) => props.children)).toEqual([
+    'Due or waiting for you',
+    'Waiting for approval',
+  ])
   await waitFor(() => expect(queryClient.isFetching()).toBe(0))
 
   await setOnline(false)
@@ -172,7 +189,8 @@ test('a lender disputes and then confirms a payment, waives the fee, records cas
   expect(screen.getByLabelText(/^Nothing left/)).toBeVisible()
 
   fireEvent.press(screen.getByText('Spreadsheet (CSV)'))
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/loan-.*\.csv$/), expect.objectContaining({ mimeType: 'text/csv' })))
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/loan-.*\.csv$/), expect.objectContaining({ mimeType: 'text/csv' })))
 })
 
 test('an approval of terms that have since changed is refused, and the new ones are shown', async () => {
@@ -205,7 +223,11 @@ test('a borrower whose lender has left is told why nothing is asked of them', as
 
 test('a loan of 360 installments opens at the first that is owed', async () => {
   const [ana, ben] = await Promise.all([signInAs('ana'), signUp('ben')])
-  const loan = await overdueLoan(ana, ben, { amountMinor: 360_000, installmentCount: 360, priorPayments: [{ amountMinor: 200_000, paidOn: day(0) }] })
+  const loan = await overdueLoan(ana, ben, {
+    amountMinor: 360_000,
+    installmentCount: 360,
+    priorPayments: [{ amountMinor: 200_000, paidOn: day(0) }],
+  })
   renderApp(`loans/${loan.id}`)
   expect(await screen.findByLabelText(/^Installment 201, \$10\.00, Due/)).toBeVisible()
   expect(screen.getAllByLabelText(/^Installment \d+,/)).toHaveLength(12)
@@ -233,7 +255,11 @@ test('the form offers recent people and the last currency, but not a stranger’
   await type('Amount', '3.500.000')
   await press('Send offer')
   await waitFor(() => expect(currentRoute().name).toBe('Loan'))
-  expect(await ben.call('GET', `/loans/${currentRoute().params.id}`)).toMatchObject({ amountMinor: 350_000_000, currency: 'IDR', onDemand: true })
+  expect(await ben.call('GET', `/loans/${currentRoute().params.id}`)).toMatchObject({
+    amountMinor: 350_000_000,
+    currency: 'IDR',
+    onDemand: true,
+  })
 })
 
 test('a loan of 360 installments previews its interest, and an amount per payment replaces the count', async () => {
@@ -265,7 +291,8 @@ test('an edit made elsewhere joins the open form, and saving does not undo it', 
   await press('Save')
   await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue('900.00'))
   await press('Save')
-  await waitFor(async () => expect(await ben.call('GET', `/loans/${id}`)).toMatchObject({ title: 'Bike', amountMinor: 90000, installmentCount: 3 }))
+  await waitFor(async () =>
+    expect(await ben.call('GET', `/loans/${id}`)).toMatchObject({ title: 'Bike', amountMinor: 90000, installmentCount: 3 }))
 })
 
 test('a first due date can be taken off an offer again', async () => {
@@ -292,7 +319,8 @@ test('past payments are read from a picked file, once the order of its dates is 
   await press('Use these')
   await press('Remove $30.00, Mar 2, 2025')
   await press('Save')
-  await waitFor(async () => expect((await ben.call('GET', `/loans/${id}`)).priorPayments).toEqual([{ amountMinor: 1250, paidOn: '2025-03-01' }]))
+  await waitFor(async () =>
+    expect((await ben.call('GET', `/loans/${id}`)).priorPayments).toEqual([{ amountMinor: 1250, paidOn: '2025-03-01' }]))
 })
 
 test('new terms send only what changed, and none when nothing did', async () => {
@@ -304,7 +332,13 @@ test('new terms send only what changed, and none when nothing did', async () => 
   await type('Grace days', '7')
   await press('Send proposal')
   expect(await screen.findByText('The dates and amounts stay as they are.')).toBeVisible()
-  expect(Object.keys((await ben.call('GET', `/loans/${id}`)).proposal).sort()).toEqual(['balanceMinor', 'by', 'graceDays', 'id', 'installments'])
+  expect(Object.keys((await ben.call('GET', `/loans/${id}`)).proposal).sort()).toEqual([
+    'balanceMinor',
+    'by',
+    'graceDays',
+    'id',
+    'installments',
+  ])
 })
 
 test('a correction shows the balance before and after, and keeps what was typed when another comes first', async () => {

@@ -43,11 +43,17 @@ const android = () => {
     expect(read('android/app/build.gradle')).toMatch(/applicationId 'com\.example\.loans'[^]*versionCode 7/)
     expect(manifest()).toContain('<data android:scheme="sharedloanrental"/>')
     const [verified] = all(manifest(), /autoVerify="true"([^]*?)<\/intent-filter>/g)
-    expect(all(verified, /android:scheme="https" android:host="loans\.example\.com" android:pathPrefix="(.*?)"/g)).toEqual(['/i/', '/l/', '/app/'])
+    expect(all(verified, /android:scheme="https" android:host="loans\.example\.com" android:pathPrefix="(.*?)"/g)).toEqual([
+      '/i/',
+      '/l/',
+      '/app/',
+    ])
   })
 
   it('drops the link of a restored start before Expo reads it', () => {
-    expect(read('android/app/src/main/java/com/example/loans/MainActivity.kt')).toMatch(/LAUNCHED_FROM_HISTORY\) != 0\) intent\.data = null\n[^}]*super\.onCreate/)
+    expect(read('android/app/src/main/java/com/example/loans/MainActivity.kt')).toMatch(
+      /LAUNCHED_FROM_HISTORY\) != 0\) intent\.data = null\n[^}]*super\.onCreate/,
+    )
   })
 
   it('asks for no permission that the app does not use, whichever library declares it', () => {
@@ -107,7 +113,9 @@ const ios = () => {
 
   it('has our id, schemes and universal links', () => {
     expect(read('ios/SharedLoanRental.xcodeproj/project.pbxproj')).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?com\.example\.loans/)
-    expect(all(info(), /<string>(.*?)<\/string>/g)).toEqual(expect.arrayContaining(['sharedloanrental', 'com.googleusercontent.apps.123-abc']))
+    expect(all(info(), /<string>(.*?)<\/string>/g)).toEqual(
+      expect.arrayContaining(['sharedloanrental', 'com.googleusercontent.apps.123-abc']),
+    )
     expect(entitlements()).toContain('<string>applinks:loans.example.com</string>')
   })
 
@@ -118,7 +126,11 @@ const ios = () => {
   })
 
   it('can sign in with Apple, take pushes and fetch news in the background', () => {
-    expect(all(entitlements(), /<key>(.*?)</g)).toEqual(['aps-environment', 'com.apple.developer.applesignin', 'com.apple.developer.associated-domains'])
+    expect(all(entitlements(), /<key>(.*?)</g)).toEqual([
+      'aps-environment',
+      'com.apple.developer.applesignin',
+      'com.apple.developer.associated-domains',
+    ])
     expect(info()).toMatch(/BGTaskSchedulerPermittedIdentifiers[^]*<string>processing</)
   })
 

@@ -30,8 +30,12 @@ const gateway = createLocalPushGateway()
 const toasts = jest.spyOn(toast, 'info')
 startNotifications(gateway, newsScreens)
 
-const message = (notificationId, refId = 'some-loan') =>
-  ({ title: `News ${notificationId}`, body: 'Open the app.', collapseId: notificationId, data: { notificationId, kind: 'payment', refId, screen: 'loan' } })
+const message = (notificationId, refId = 'some-loan') => ({
+  title: `News ${notificationId}`,
+  body: 'Open the app.',
+  collapseId: notificationId,
+  data: { notificationId, kind: 'payment', refId, screen: 'loan' },
+})
 const asked = (path) => requests.filter(({ url }) => url === path)
 const setAppState = (state) => {
   AppState.currentState = state
@@ -107,7 +111,9 @@ describe('news', () => {
     const { id } = await askForLoan(ana, ben)
 
     expect(await tasks.get('fetch-news')()).toBe(1)
-    expect([...centre.presented.values()]).toMatchObject([{ content: { title: `@${ana.username} asked you for a loan`, data: { refId: id } } }])
+    expect([...centre.presented.values()]).toMatchObject([
+      { content: { title: `@${ana.username} asked you for a loan`, data: { refId: id } } },
+    ])
     expect(centre.badge).toBe(1)
     Notifications.scheduleNotificationAsync.mockClear()
     await tasks.get('fetch-news')()
@@ -173,8 +179,13 @@ describe('reminders on the device', () => {
     await ben.call('POST', `/loans/${id}/approve`, {})
     await socket.push({ type: 'inbox', refId: id })
     await waitFor(() => expect(asked('/reminders/scheduled').at(-1).body.ids).toHaveLength(6))
-    const { items: [first] } = await ana.call('GET', '/reminders')
-    expect(centre.scheduled.get(first.id)).toMatchObject({ content: { title: first.message.title }, trigger: { type: 'date', date: Date.parse(first.at) } })
+    const {
+      items: [first],
+    } = await ana.call('GET', '/reminders')
+    expect(centre.scheduled.get(first.id)).toMatchObject({
+      content: { title: first.message.title },
+      trigger: { type: 'date', date: Date.parse(first.at) },
+    })
 
     await ana.call('POST', `/loans/${id}/installments/0/paid`, {})
     await socket.push({ type: 'inbox', refId: id })
@@ -215,7 +226,10 @@ describe('reminders on the device', () => {
     const inDays = (source, day) => ({ id: `${source}-${day}`, at: new Date(now + day * DAY), title: 'Due', body: '' })
     await setDeviceReminders('tracker', Array.from({ length: 200 }, (_, n) => inDays('tracker', 200 - n)))
     await setDeviceReminders('loans', [inDays('loans', 0.5), inDays('loans', 100)])
-    expect([centre.scheduled.size, ...['loans-0.5', 'tracker-63', 'tracker-64', 'loans-100'].map((id) => centre.scheduled.has(id))]).toEqual([64, true, true, false, false])
+    expect([
+      centre.scheduled.size,
+      ...['loans-0.5', 'tracker-63', 'tracker-64', 'loans-100'].map((id) => centre.scheduled.has(id)),
+    ]).toEqual([64, true, true, false, false])
 
     const later = jest.spyOn(Date, 'now').mockReturnValue(now + 10.5 * DAY)
     centre.scheduled.forEach(({ trigger }, id) => trigger.date <= Date.now() && centre.scheduled.delete(id))
@@ -228,7 +242,10 @@ describe('permission', () => {
   it('is asked for once, with a reason, when the person has just acted', async () => {
     centre.permission = { granted: false, canAskAgain: true }
     const ben = await openApp('ben')
-    await socket.push({ type: 'event', event: { id: 'e', refId: 'r', actorId: ben.user.id, type: 'loan_offered', at: new Date().toISOString(), data: {} } })
+    await socket.push({
+      type: 'event',
+      event: { id: 'e', refId: 'r', actorId: ben.user.id, type: 'loan_offered', at: new Date().toISOString(), data: {} },
+    })
     expect(await screen.findByText(/Hear when someone answers or pays/)).toBeVisible()
     fireEvent.press(screen.getByRole('button', { name: 'Turn on notifications' }))
     await waitFor(() => expect(asked('/users/me/push-tokens')).toMatchObject([{ body: { token: gateway.token, platform: Platform.OS } }]))

@@ -96,13 +96,22 @@ test('the export goes to a file and then to the share sheet, and a failure says 
   await press(/Download your data/)
   await screen.findByText(/The download did not finish/)
   fireEvent.press(await screen.findByText(/in one ZIP/))
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\.zip$/), expect.objectContaining({ mimeType: 'application/zip' })))
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\.zip$/), expect.objectContaining({ mimeType: 'application/zip' })))
   expect(files.get(shareAsync.mock.lastCall[0]).toString('latin1')).toMatch(/^PK[^]*account\/profile\.json/)
 })
 
 test('support history opens from Profile after Pro has ended', async () => {
   const { user } = await signInAs('ana')
-  const message = { id: 'a', threadId: `support-${user.id}`, number: 1, senderId: user.id, clientId: 'a', text: 'Help!', sentAt: user.createdAt }
+  const message = {
+    id: 'a',
+    threadId: `support-${user.id}`,
+    number: 1,
+    senderId: user.id,
+    clientId: 'a',
+    text: 'Help!',
+    sentAt: user.createdAt,
+  }
   answer(chatApi.messages, { items: [message], nextCursor: null, open: false, readNumber: 1 })
   renderApp('profile')
   await press(/Support chat/)

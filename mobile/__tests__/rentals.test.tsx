@@ -38,8 +38,18 @@ const uploadPhoto = async (kind) => {
 /** Signs in as an owner with a listing. */
 const ownerWithBike = async (fields = {}) => {
   const owner = await signInAs('olga')
-  const terms = { type: 'vehicle', title: 'Cargo bike', locationText: 'Lyon', priceMinor: 2000, depositMinor: 5000, currency: 'USD', period: 'day' }
-  const listing = await call(listingApi.create, { body: { ...terms, protectedDetails: doorCode, photoKeys: [await uploadPhoto('other')], ...fields } })
+  const terms = {
+    type: 'vehicle',
+    title: 'Cargo bike',
+    locationText: 'Lyon',
+    priceMinor: 2000,
+    depositMinor: 5000,
+    currency: 'USD',
+    period: 'day',
+  }
+  const listing = await call(listingApi.create, {
+    body: { ...terms, protectedDetails: doorCode, photoKeys: [await uploadPhoto('other')], ...fields },
+  })
   return { owner, listing }
 }
 

@@ -195,7 +195,10 @@ describe('the offline cache', () => {
 
     await AsyncStorage.setItem('slr:cache:ana', text)
     const eraseAgain = await openOfflineCache('ana')
-    expect(Object.fromEntries(queryClient.getQueriesData({}))).toEqual({ rental: { listing: { title: 'Flat' } }, list: { pages: ['first'], pageParams: [''] } })
+    expect(Object.fromEntries(queryClient.getQueriesData({}))).toEqual({
+      rental: { listing: { title: 'Flat' } },
+      list: { pages: ['first'], pageParams: [''] },
+    })
     await eraseAgain()
   })
 
@@ -237,15 +240,18 @@ describe('device storage', () => {
     expect(await stored.read('ben')).toEqual([])
   })
 
-  test.each(['{"version":3,"da', '{"version":3,"data":[7]}', '{"version":4,"data":[]}'])('sets %s aside before anything overwrites it', async (text) => {
-    onSetAside.mockClear()
-    await AsyncStorage.setItem('slr:names', text)
-    expect(await stored.read()).toEqual([])
-    await stored.write([{ name: 'new' }])
-    const aside = (await AsyncStorage.getAllKeys()).find((key) => key.startsWith('slr:names:unreadable:'))
-    expect(await AsyncStorage.getItem(aside)).toBe(text)
-    expect(onSetAside).toHaveBeenCalledTimes(1)
-  })
+  test.each(['{"version":3,"da', '{"version":3,"data":[7]}', '{"version":4,"data":[]}'])(
+    'sets %s aside before anything overwrites it',
+    async (text) => {
+      onSetAside.mockClear()
+      await AsyncStorage.setItem('slr:names', text)
+      expect(await stored.read()).toEqual([])
+      await stored.write([{ name: 'new' }])
+      const aside = (await AsyncStorage.getAllKeys()).find((key) => key.startsWith('slr:names:unreadable:'))
+      expect(await AsyncStorage.getItem(aside)).toBe(text)
+      expect(onSetAside).toHaveBeenCalledTimes(1)
+    },
+  )
 })
 
 test.each([

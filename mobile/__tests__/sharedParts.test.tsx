@@ -34,7 +34,14 @@ const press = async (name, role = 'button') => fireEvent.press(await screen.find
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
 
 describe('a form', () => {
-  const schema = z.object({ title: z.string().min(1), amount: z.int(), currency: z.string(), count: z.int().max(360), day: z.string(), remind: z.boolean() })
+  const schema = z.object({
+    title: z.string().min(1),
+    amount: z.int(),
+    currency: z.string(),
+    count: z.int().max(360),
+    day: z.string(),
+    remind: z.boolean(),
+  })
   let renders
 
   const Example = ({ onSave }) => {
@@ -98,7 +105,12 @@ describe('a form', () => {
   })
 
   test('shows a refusal by its field, or as a toast where it has none', async () => {
-    show(jest.fn().mockRejectedValueOnce(new Refusal('invalid_input', 'bad_characters', { field: 'title' })).mockRejectedValueOnce(new Refusal('nudge_limit')))
+    show(
+      jest
+        .fn()
+        .mockRejectedValueOnce(new Refusal('invalid_input', 'bad_characters', { field: 'title' }))
+        .mockRejectedValueOnce(new Refusal('nudge_limit')),
+    )
     await press('Save')
     await waitFor(() => expect(screen.getByLabelText('Title').props.accessibilityHint).toMatch(/invisible or broken/))
     await press('Save')
@@ -224,7 +236,10 @@ describe('attachments', () => {
 
   test.each([
     ['Camera', () => requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })],
-    ['Photos', () => launchImageLibraryAsync.mockRejectedValueOnce(Object.assign(new Error('Missing'), { code: 'ERR_USER_REJECTED_PERMISSIONS' }))],
+    [
+      'Photos',
+      () => launchImageLibraryAsync.mockRejectedValueOnce(Object.assign(new Error('Missing'), { code: 'ERR_USER_REJECTED_PERMISSIONS' })),
+    ],
   ])('%s, when denied, gives a notice with a link to the settings', async (source, deny) => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
     deny()
@@ -292,7 +307,11 @@ test('links and files go to the share sheet and the clipboard', async () => {
   const Example = () => {
     const { share, copy } = useSharing()
     const save = useSaveFile(async () => ({ name: '../loan 1.csv', type: 'text/csv', content: 'a,b' }))
-    return [['Share', () => share(url, 'Have a look')], ['Copy', () => copy(url)], ['Save', save.run]].map(([label, onPress]) => <Button key={label} label={label} onPress={onPress} />)
+    return [
+      ['Share', () => share(url, 'Have a look')],
+      ['Copy', () => copy(url)],
+      ['Save', save.run],
+    ].map(([label, onPress]) => <Button key={label} label={label} onPress={onPress} />)
   }
   renderPart(<Example />)
   for (const name of ['Share', 'Copy', 'Save']) {

@@ -37,7 +37,11 @@ test('a newcomer signs in by code, picks a free username and arrives where the l
 
   await screen.findByText('Nothing needs your attention')
   expect(currentRoute().name).toBe('Inbox')
-  expect(requests.find(({ method, url }) => method === 'patch' && url === userApi.update.path).body).toMatchObject({ username, timeZone: 'UTC', language: 'en' })
+  expect(requests.find(({ method, url }) => method === 'patch' && url === userApi.update.path).body).toMatchObject({
+    username,
+    timeZone: 'UTC',
+    language: 'en',
+  })
 })
 
 test('a pasted link signs in', async () => {

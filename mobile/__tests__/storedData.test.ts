@@ -35,8 +35,24 @@ const user = {
   timeZone: 'Europe/Paris',
   createdAt: savedAt,
 }
-const bill = { title: 'Électricité', amountMinor: 4200, currency: 'EUR', direction: 'owed_by_me', category: 'bill', schedule: 'monthly', nextDue: '2027-01-31' }
-const debt = { title: '家賃', amountMinor: 5000, currency: 'JPY', direction: 'owed_to_me', category: 'debt', schedule: 'once', nextDue: '2027-02-01' }
+const bill = {
+  title: 'Électricité',
+  amountMinor: 4200,
+  currency: 'EUR',
+  direction: 'owed_by_me',
+  category: 'bill',
+  schedule: 'monthly',
+  nextDue: '2027-01-31',
+}
+const debt = {
+  title: '家賃',
+  amountMinor: 5000,
+  currency: 'JPY',
+  direction: 'owed_to_me',
+  category: 'debt',
+  schedule: 'once',
+  nextDue: '2027-02-01',
+}
 const draft = {
   type: 'item',
   title: 'Tent',
@@ -54,7 +70,12 @@ const draft = {
   visibility: 'private',
 }
 const queued = { threadId: 'loan', text: 'Paid this morning' }
-const news = { title: 'News', body: 'Body', collapseId: 'loan', data: { notificationId: 'shown', kind: 'test', refId: 'loan', screen: 'inbox' } }
+const news = {
+  title: 'News',
+  body: 'Body',
+  collapseId: 'loan',
+  data: { notificationId: 'shown', kind: 'test', refId: 'loan', screen: 'inbox' },
+}
 
 const neverAsked = () => Object.assign(centre.permission, { granted: false, canAskAgain: true })
 
@@ -96,7 +117,14 @@ beforeEach(() => {
 
 test('the newest snapshot has every kind of row that the app stores', async () => {
   const { SAVE_STORAGE: release } = process.env
-  const file = path.join(folder, release ? `${release}.json` : readdirSync(folder).sort(new Intl.Collator('en', { numeric: true }).compare).pop())
+  const file = path.join(
+    folder,
+    release
+      ? `${release}.json`
+      : readdirSync(folder)
+          .sort(new Intl.Collator('en', { numeric: true }).compare)
+          .pop(),
+  )
   const device = await fillDevice()
   if (!existsSync(file)) {
     writeFileSync(file, `${JSON.stringify(device, null, 2)}\n`)
@@ -110,7 +138,14 @@ test.each(readdirSync(folder))('what a device held in %s opens whole', async (fi
   await AsyncStorage.multiSet(Object.entries(storage))
   Object.entries(keychain).forEach(([service, entry]) => entries.set(service, entry))
 
-  await Promise.all([restoreSession(), loadLanguage(), loadWaitingLink(), openTracker(user.id), openOutbox(user.id), topUpDeviceReminders()])
+  await Promise.all([
+    restoreSession(),
+    loadLanguage(),
+    loadWaitingLink(),
+    openTracker(user.id),
+    openOutbox(user.id),
+    topUpDeviceReminders(),
+  ])
   expect(useSession.getState().user).toMatchObject(user)
   expect(currentSession().refreshToken).toBe('example-refresh')
   expect(useLanguage.getState().choice).toBe('fr')
@@ -121,7 +156,11 @@ test.each(readdirSync(folder))('what a device held in %s opens whole', async (fi
   expect(await installToken()).toContain(JSON.parse(storage['slr:installId']).data)
   expect([...centre.scheduled.keys()]).toEqual(['bill'])
 
-  expect(useTracker.getState()).toMatchObject({ active: [{ ...bill, nextDue: '2027-02-28' }], archived: [{ ...debt, done: true }], damaged: false })
+  expect(useTracker.getState()).toMatchObject({
+    active: [{ ...bill, nextDue: '2027-02-28' }],
+    archived: [{ ...debt, done: true }],
+    damaged: false,
+  })
   await markDone(useTracker.getState().active[0])
   expect(useTracker.getState().active[0].nextDue).toBe('2027-03-31')
 

@@ -8,13 +8,33 @@ import { addDays, newItem, writeBackup } from '@slr/rules'
 import { ItemList } from '@/components/tracker/ItemList'
 import '@/startup/tracker'
 import { signOut } from '@/stores/session'
-import { addItem, deleteItem, eraseTracker, markDone, openTracker, restoreBackup, trackerReminders, undo, unreadableText, updateItem, useTracker } from '@/stores/tracker'
+import {
+  addItem,
+  deleteItem,
+  eraseTracker,
+  markDone,
+  openTracker,
+  restoreBackup,
+  trackerReminders,
+  undo,
+  unreadableText,
+  updateItem,
+  useTracker,
+} from '@/stores/tracker'
 import { trackerPages } from '@/stores/tracker/pages'
 import { currentRoute, renderApp, renderPart, requests, setOnline, signInAs, signUp } from './support'
 
 const now = new Date().toISOString()
 const today = now.slice(0, 10)
-const bill = { title: 'Electricity', amountMinor: 4200, currency: 'USD', direction: 'owed_by_me', category: 'bill', schedule: 'monthly', nextDue: '2099-01-31' }
+const bill = {
+  title: 'Electricity',
+  amountMinor: 4200,
+  currency: 'USD',
+  direction: 'owed_by_me',
+  category: 'bill',
+  schedule: 'monthly',
+  nextDue: '2099-01-31',
+}
 
 const backupOf = (count, fields = {}) => writeBackup(Array.from({ length: count }, (_, n) =>
   newItem(String(n).padStart(21, 'x'), { ...bill, title: `Bill ${n}`, nextDue: addDays(today, 1 + n), ...fields }, now)), now)
@@ -96,7 +116,8 @@ describe('the screens', () => {
     fireEvent.changeText(await screen.findByLabelText('Title'), 'Rent')
     fireEvent.changeText(screen.getByLabelText('Amount'), '700')
     const store = AsyncStorage.setItem.getMockImplementation()
-    AsyncStorage.setItem.mockImplementation((key, value) => (key.startsWith('tracker/') ? Promise.reject(new Error('disk is full')) : store(key, value)))
+    AsyncStorage.setItem.mockImplementation((key, value) =>
+      key.startsWith('tracker/') ? Promise.reject(new Error('disk is full')) : store(key, value))
     await press('Save')
     expect(await screen.findByText(/This was not saved/)).toBeOnTheScreen()
     AsyncStorage.setItem.mockImplementation(store)
@@ -165,7 +186,11 @@ describe('the screens', () => {
     await waitFor(() => expect(currentRoute().name).toBe('Loan'))
     const { id, invite } = await ana.call('GET', `/loans/${currentRoute().params.id}`)
     await ben.call('POST', `/invites/${invite.token}/claim`)
-    expect(await ben.call('POST', `/loans/${id}/approve`)).toMatchObject({ title: 'Car', balanceMinor: 87_000, next: { amountMinor: 7000 } })
+    expect(await ben.call('POST', `/loans/${id}/approve`)).toMatchObject({
+      title: 'Car',
+      balanceMinor: 87_000,
+      next: { amountMinor: 7000 },
+    })
     expect(useTracker.getState().archived).toMatchObject([{ title: 'Car' }])
   })
 
@@ -218,7 +243,10 @@ describe('the store', () => {
       unmount()
       AsyncStorage.setItem.mockClear()
       await markDone(useTracker.getState().active[0])
-      figures.push({ rows, written: AsyncStorage.setItem.mock.calls.filter(([key]) => key.startsWith('tracker/')).map(([, value]) => value.length) })
+      figures.push({
+        rows,
+        written: AsyncStorage.setItem.mock.calls.filter(([key]) => key.startsWith('tracker/')).map(([, value]) => value.length),
+      })
     }
     expect(figures[1]).toEqual(figures[0])
     expect(figures[0].written).toHaveLength(1)
@@ -290,7 +318,8 @@ describe('the store', () => {
     await addItem(bill, 'free')
     const [seen] = useTracker.getState().active
     const otherTab = trackerPages(user.id)
-    const saveThere = async (changes, second) => otherTab.put([{ ...(await otherTab.load()).items[0], ...changes, updatedAt: `2020-01-01T00:00:0${second}.000Z` }])
+    const saveThere = async (changes, second) =>
+      otherTab.put([{ ...(await otherTab.load()).items[0], ...changes, updatedAt: `2020-01-01T00:00:0${second}.000Z` }])
     const stored = async () => (await otherTab.load()).items
 
     await saveThere({ amountMinor: 5000 }, 1)
@@ -316,7 +345,10 @@ describe('the store', () => {
 
   test('stops reminding at an end date, and after a debt’s last payment', () => {
     const monthly = { ...bill, nextDue: '2027-01-10' }
-    const items = [newItem('a', { ...monthly, endDate: '2027-02-10' }, now), newItem('b', { ...monthly, category: 'debt', totalMinor: 4200 }, now)]
+    const items = [
+      newItem('a', { ...monthly, endDate: '2027-02-10' }, now),
+      newItem('b', { ...monthly, category: 'debt', totalMinor: 4200 }, now),
+    ]
     const ids = trackerReminders(items, new Date('2027-01-06'), 'UTC', 'en').map(({ id }) => id)
     expect(ids).toEqual(['a:2027-01-10', 'b:2027-01-10', 'a:2027-02-10'])
   })
@@ -327,7 +359,10 @@ describe('the store', () => {
     const scheduled = () => [...centre.scheduled.values()].sort((a, b) => a.trigger.date - b.trigger.date)
     const from = (first) => Array.from({ length: 64 }, (_, n) => `Bill ${first + n}`)
     await waitFor(() => expect(scheduled().map(({ content }) => content.title)).toEqual(from(0)))
-    expect(scheduled()[0]).toMatchObject({ content: { body: 'Due today' }, trigger: { date: Date.parse(`${addDays(today, 1)}T09:00:00Z`) } })
+    expect(scheduled()[0]).toMatchObject({
+      content: { body: 'Due today' },
+      trigger: { date: Date.parse(`${addDays(today, 1)}T09:00:00Z`) },
+    })
     await markDone(useTracker.getState().active[0])
     await waitFor(() => expect(scheduled().map(({ content }) => content.title)).toEqual(from(1)))
     await signOut()

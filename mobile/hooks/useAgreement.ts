@@ -28,7 +28,9 @@ const useChanges = (agreement: Agreement) => {
   const user = useUser()
   const [firstRead] = useState(agreement)
   const earlier = useAgreement(id, canSign ? lastSigned : undefined).data
-  const signed = earlier?.voided ? earlier.signatures.find((signature) => signature.userId === user.id && signature.language === language) : undefined
+  const signed = earlier?.voided
+    ? earlier.signatures.find((signature) => signature.userId === user.id && signature.language === language)
+    : undefined
   const before = termsVersion > firstRead.termsVersion ? firstRead : signed
   return before && agreementChanges(before.text, text)
 }

@@ -18,9 +18,15 @@ export const useInbox = (): Pages<InboxLine> & { count: number } => {
   const items = useMemo(() => {
     // An older chat waits for the page that it belongs in.
     const shownFrom = (turns.hasMore && turns.items?.[turns.items.length - 1]?.since) || ''
-    const chatLines = chats?.map((chat) => ({ id: `chat-${chat.id}`, since: chat.last.sentAt, chat })).filter(({ since }) => since >= shownFrom) ?? []
+    const chatLines
+      = chats?.map((chat) => ({ id: `chat-${chat.id}`, since: chat.last.sentAt, chat })).filter(({ since }) => since >= shownFrom) ?? []
     return turns.items && [...turns.items, ...chatLines].sort((a, b) => Date.parse(b.since) - Date.parse(a.since))
   }, [turns.items, turns.hasMore, chats])
 
-  return { ...turns, items, count: (turns.first?.count ?? 0) + (chats?.length ?? 0), refetch: () => Promise.all([turns.refetch(), unread.refetch()]) }
+  return {
+    ...turns,
+    items,
+    count: (turns.first?.count ?? 0) + (chats?.length ?? 0),
+    refetch: () => Promise.all([turns.refetch(), unread.refetch()]),
+  }
 }

@@ -62,7 +62,10 @@ export const useNotificationSettings = () => {
     query,
     change: (changes: NotificationChanges) => mutate({ shown: changes, save: () => notificationService.changeSettings(changes) }),
     mute: (refId: string, muted: boolean) =>
-      mutate({ shown: { mutedRefIds: [...othersMuted(refId), ...muted ? [refId] : []] }, save: () => notificationService.mute(refId, muted) }),
+      mutate({
+        shown: { mutedRefIds: [...othersMuted(refId), ...(muted ? [refId] : [])] },
+        save: () => notificationService.mute(refId, muted),
+      }),
   }
 }
 
@@ -75,9 +78,11 @@ export const useTimeZoneChange = () => useAction((timeZone: string) => userServi
 
 export const useTestNotification = () => useAction(notificationService.sendTest)
 
-export const useUpcomingReminders = (enabled: boolean) => usePages({ key: notificationKeys.reminders, read: reminderService.upcoming, enabled })
+export const useUpcomingReminders = (enabled: boolean) =>
+  usePages({ key: notificationKeys.reminders, read: reminderService.upcoming, enabled })
 
 export const useNudge = (kind: DealKind, refId: string) =>
   useAction(() => reminderService.nudge(kind, refId), { success: useTexts(reminderTexts)('nudgeSent'), onDone: showDeal })
 
-export const useRecurringOverdue = (refId: string) => useAction((enabled: boolean) => reminderService.setRecurringOverdue(refId, enabled), { onDone: showDeal })
+export const useRecurringOverdue = (refId: string) =>
+  useAction((enabled: boolean) => reminderService.setRecurringOverdue(refId, enabled), { onDone: showDeal })

@@ -35,7 +35,11 @@ const useQueryOptions = ({ key, enabled = true, temporary, keepPrevious, staleTi
 }
 
 /** Reads from the server and paints from the cache first, offline too. With nothing cached, it paints from `standIn`. */
-export const useRead = <Data>({ read, standIn, ...options }: ReadOptions & { read: () => Promise<Data>, standIn?: () => Data | undefined }) => {
+export const useRead = <Data>({
+  read,
+  standIn,
+  ...options
+}: ReadOptions & { read: () => Promise<Data>, standIn?: () => Data | undefined }) => {
   const query = useQuery({ ...useQueryOptions(options), queryFn: read })
   const { data, error, isPaused, refetch } = query
   const shown = isWithdrawn(error) ? undefined : data ?? (error ? undefined : standIn?.())

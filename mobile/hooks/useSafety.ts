@@ -24,7 +24,8 @@ export const useTrackRecord = ({ id, deleted }: Pick<Profile, 'id' | 'deleted'>)
 
 export const useBlockedPeople = () => usePages({ key: ['blocks'], read: safetyService.blocks })
 
-export const useIsBlocked = (userId: string) => useRead({ key: ['blocks', userId], read: () => safetyService.isBlocked(userId) }).data?.blocked
+export const useIsBlocked = (userId: string) =>
+  useRead({ key: ['blocks', userId], read: () => safetyService.isBlocked(userId) }).data?.blocked
 
 // A block changes which listings a person can see, wherever they are shown. Files are left alone.
 const refreshAll = () => void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'file' })
@@ -35,7 +36,8 @@ export const useBlocking = (person: Profile) => {
   const block = useAction(() => safetyService.block(person.id), { success: t('blocked', { name }), onDone: refreshAll })
   const unblock = useAction(() => safetyService.unblock(person.id), { success: t('unblocked', { name }), onDone: refreshAll })
   return {
-    block: async () => await confirm({ title: t('blockTitle', { name }), message: t('blockHint'), confirmLabel: t('block'), danger: true }) && block.run(),
+    block: async () =>
+      (await confirm({ title: t('blockTitle', { name }), message: t('blockHint'), confirmLabel: t('block'), danger: true })) && block.run(),
     unblock: unblock.run,
     busy: block.busy || unblock.busy,
   }

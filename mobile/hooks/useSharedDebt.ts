@@ -12,7 +12,12 @@ const offerOf = (id?: string): Partial<OfferValues> => {
     return {}
   }
   const terms = loanTermsOfDebt(item, deviceToday())
-  return { ...terms, alreadyFunded: true, inInstallments: 'interval' in terms, repaid: terms.priorPayments.length > 0 ? 'as_listed' : 'nothing' }
+  return {
+    ...terms,
+    alreadyFunded: true,
+    inInstallments: 'interval' in terms,
+    repaid: terms.priorPayments.length > 0 ? 'as_listed' : 'nothing',
+  }
 }
 
 /** A Tracker debt as the values of a loan offer. `archive` keeps it from being counted twice once the offer is sent. */

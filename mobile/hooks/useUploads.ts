@@ -36,7 +36,8 @@ export const useUploads = ({ kind, refId, max = 5, keepAs }: UploadOptions) => {
 
   useEffect(() => (keepAs ? undefined : abort), [keepAs, abort])
 
-  const change = (key: string, changes: Partial<UploadItem>) => setItems((all) => all.map((item) => (item.key === key ? { ...item, ...changes } : item)))
+  const change = (key: string, changes: Partial<UploadItem>) =>
+    setItems((all) => all.map((item) => (item.key === key ? { ...item, ...changes } : item)))
 
   const send = async ({ key, file }: UploadItem) => {
     if ((file.size ?? 0) > MAX_FILE_BYTES) {
@@ -46,7 +47,11 @@ export const useUploads = ({ kind, refId, max = 5, keepAs }: UploadOptions) => {
     transfers.set(key, transfer)
     change(key, { progress: 0, failure: undefined })
     try {
-      const upload = await documentService.upload(file, { kind, refId }, { signal: transfer.signal, onProgress: (progress) => change(key, { progress }) })
+      const upload = await documentService.upload(
+        file,
+        { kind, refId },
+        { signal: transfer.signal, onProgress: (progress) => change(key, { progress }) },
+      )
       change(key, { upload })
     } catch (error) {
       const { reason, message, fields } = describeFailure(error)

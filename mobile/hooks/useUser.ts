@@ -1,7 +1,10 @@
 import { useState } from 'react'
 import { useSession } from '@/stores/session'
 
-/** The signed-in account, for screens behind sign-in. A dialog may outlive a sign-out by a frame, and then keeps the account it opened with. */
+/**
+ * The signed-in account, for screens behind sign-in.
+ * A dialog may outlive a sign-out by a frame, and then keeps the account it opened with.
+ */
 export const useUser = () => {
   const current = useSession((state) => state.user)
   const [first] = useState(current)

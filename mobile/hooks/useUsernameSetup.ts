@@ -16,7 +16,11 @@ const formSchema = z.object({ username: usernameSchema, acceptTerms: z.boolean()
 export const useAvailability = (typed: string) => {
   const username = usernameSchema.safeParse(typed).data
   const asked = useDebounced(username)
-  const { data: free, error, isPaused } = useRead({ key: ['usernameFree', asked], read: () => userService.isAvailable(asked ?? ''), enabled: !!asked, temporary: true })
+  const {
+    data: free,
+    error,
+    isPaused,
+  } = useRead({ key: ['usernameFree', asked], read: () => userService.isAvailable(asked ?? ''), enabled: !!asked, temporary: true })
 
   if (!username) {
     // Too short is only unfinished; a wrong character or one too many is worth saying at once.
@@ -34,7 +38,8 @@ export const useAvailability = (typed: string) => {
 export const useUsernameSetup = () => {
   const form = useZodForm(formSchema, { username: '', acceptTerms: false })
   const save = useAction(
-    (chosen: z.output<typeof formSchema>) => userService.update({ ...chosen, timeZone: deviceTimeZone(), language: useLanguage.getState().language }),
+    (chosen: z.output<typeof formSchema>) =>
+      userService.update({ ...chosen, timeZone: deviceTimeZone(), language: useLanguage.getState().language }),
     { form, onDone: setUser },
   )
   return { form, submit: form.handleSubmit(save.run), busy: save.busy }

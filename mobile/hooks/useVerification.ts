@@ -52,13 +52,18 @@ export const useIdentityPages = () => {
 
 /** Where a listing's ownership review stands. A listing that is not saved yet has none. */
 export const useOwnership = (listingId: string | undefined) =>
-  useRead({ key: ['verification', 'listing', listingId], read: () => badgeService.verification(listingId), enabled: listingId !== undefined })
+  useRead({
+    key: ['verification', 'listing', listingId],
+    read: () => badgeService.verification(listingId),
+    enabled: listingId !== undefined,
+  })
 
 /** Takes the documents of a listing, or else the person's ID, out of review after asking. */
 export const useWithdrawal = (listingId?: string) => {
   const t = useTexts(verificationTexts)
   const { run, busy } = useAction(() => badgeService.withdraw(listingId), { onDone: refresh })
-  const withdraw = async () => await confirm({ title: t('withdrawTitle'), message: t('withdrawHint'), confirmLabel: t('withdraw'), danger: true }) && run()
+  const withdraw = async () =>
+    (await confirm({ title: t('withdrawTitle'), message: t('withdrawHint'), confirmLabel: t('withdraw'), danger: true })) && run()
   return { withdraw, busy }
 }
 
@@ -71,7 +76,16 @@ export const useOwnerBadgeWarning = (listingId: string | undefined) => {
   return async (edited: CheckedListing) => {
     // The badge may have been granted while the editor was open.
     const checked = listingId && (await refetch()).data?.checkedListing
-    return !checked || !clearsOwnerBadge(checked, edited)
-      || confirm({ title: t('loseBadgeTitle'), message: t('loseBadgeHint'), confirmLabel: t('loseBadge'), cancelLabel: common('keepEditing'), danger: true })
+    return (
+      !checked
+      || !clearsOwnerBadge(checked, edited)
+      || confirm({
+        title: t('loseBadgeTitle'),
+        message: t('loseBadgeHint'),
+        confirmLabel: t('loseBadge'),
+        cancelLabel: common('keepEditing'),
+        danger: true,
+      })
+    )
   }
 }

@@ -14,7 +14,10 @@ export type Form<Values extends FieldValues, Output = Values> = UseFormReturn<Va
  * A form checked by the same schema, and in the same words, as the server uses.
  * The library draws its caller a second time before the first paint, so a long form keeps its fields in a `memo`.
  */
-export const useZodForm = <Values extends FieldValues, Output>(schema: z.ZodType<Output, Values>, defaultValues: DefaultValues<NoInfer<Values>>) =>
+export const useZodForm = <Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, Values>,
+  defaultValues: DefaultValues<NoInfer<Values>>,
+) =>
   useForm<Values, unknown, Output>({
     defaultValues,
     resolver: (values, _context, options) => {
@@ -23,7 +26,10 @@ export const useZodForm = <Values extends FieldValues, Output>(schema: z.ZodType
         return { values: parsed.data, errors: {} }
       }
       const messages = Object.entries(describeIssues(parsed.error.issues, useLanguage.getState().language))
-      return { values: {}, errors: toNestErrors(Object.fromEntries(messages.map(([name, message]) => [name, { type: 'schema', message }])), options) }
+      return {
+        values: {},
+        errors: toNestErrors(Object.fromEntries(messages.map(([name, message]) => [name, { type: 'schema', message }])), options),
+      }
     },
   })
 

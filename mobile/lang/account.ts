@@ -42,7 +42,10 @@ export const accountTexts = defineTexts({
     supportChat: 'Support chat',
     reminderManagement: 'Reminder management',
     dealsLimit: 'Your plan allows %{count} active loans and rentals. Finishing or cancelling one makes room.',
-    listingsLimit: { one: 'Your plan allows %{count} active listing. Pausing it makes room.', other: 'Your plan allows %{count} active listings. Pausing one makes room.' },
+    listingsLimit: {
+      one: 'Your plan allows %{count} active listing. Pausing it makes room.',
+      other: 'Your plan allows %{count} active listings. Pausing one makes room.',
+    },
     privateItemsLimit: 'Your plan allows %{count} Tracker items. You can add one once you have fewer than that.',
     supportChatLimit: 'Support chat lets you write to our team from the app.',
     reminderManagementLimit: 'Reminder management shows all your reminders in one place, on the days and at the time that you choose.',

@@ -36,7 +36,8 @@ export const requestDocumentTexts = defineTexts({
     title: 'Documents',
     lent: 'Personne d’autre que %{person} ne peut les ouvrir, tant que la demande ou la location est en cours. Une photo est marquée de son nom d’utilisateur et de la date, et l’application ne permet pas de l’enregistrer, mais une capture d’écran reste possible. Un PDF n’est pas marqué et peut être enregistré : préférez une photo.',
     badgeServes: '%{person} accepte votre badge « Identité vérifiée » : vous n’envoyez aucune pièce d’identité.',
-    badgeWouldServe: '%{person} accepte le badge « Identité vérifiée » à la place de votre pièce d’identité. Seule notre équipe la voit alors.',
+    badgeWouldServe:
+      '%{person} accepte le badge « Identité vérifiée » à la place de votre pièce d’identité. Seule notre équipe la voit alors.',
     getVerified: 'Faire vérifier mon identité',
   },
 })
@@ -47,7 +48,10 @@ export const trackRecordTexts = defineTexts({
     completed: { one: '1 completed rental (%{roles}),', other: '%{count} completed rentals (%{roles}),' },
     asOwner: '%{count} as owner',
     asRenter: '%{count} as renter',
-    people: { one: 'with 1 person (%{verified} Identity-verified).', other: 'with %{count} different people (%{verified} Identity-verified).' },
+    people: {
+      one: 'with 1 person (%{verified} Identity-verified).',
+      other: 'with %{count} different people (%{verified} Identity-verified).',
+    },
   },
   fr: {
     none: 'Aucune location terminée pour l’instant.',
@@ -105,7 +109,8 @@ export const verificationTexts = defineTexts({
     vehicle: 'Add the registration certificate. It must show your name and the vehicle’s make and model.',
     item: 'Add a receipt, an invoice or a warranty card. It must show your name and the item.',
     ownershipFiles: 'Ownership documents',
-    ownershipPrivacy: 'The review starts when you save. Only our reviewers see these files, which are erased %{days} days after the decision.',
+    ownershipPrivacy:
+      'The review starts when you save. Only our reviewers see these files, which are erased %{days} days after the decision.',
     loseBadgeTitle: 'This edit removes Owner-verified',
     loseBadgeHint: 'The badge was for the type, location and photos that a reviewer checked. You can ask for it again.',
     loseBadge: 'Save anyway',
@@ -153,7 +158,8 @@ export const verificationTexts = defineTexts({
     vehicle: 'Ajoutez le certificat d’immatriculation, avec votre nom, la marque et le modèle du véhicule.',
     item: 'Ajoutez un ticket, une facture ou un bon de garantie, avec votre nom et l’objet.',
     ownershipFiles: 'Documents de propriété',
-    ownershipPrivacy: 'L’examen commence à l’enregistrement. Seule notre équipe voit ces fichiers, effacés %{days} jours après la décision.',
+    ownershipPrivacy:
+      'L’examen commence à l’enregistrement. Seule notre équipe voit ces fichiers, effacés %{days} jours après la décision.',
     loseBadgeTitle: 'Cette modification retire « Propriétaire vérifié »',
     loseBadgeHint: 'Le badge valait pour le type, le lieu et les photos vérifiés par notre équipe. Vous pourrez le redemander.',
     loseBadge: 'Enregistrer quand même',

@@ -44,7 +44,10 @@ export const conversationTexts = defineTexts({
     discard: 'Discard',
     readOnly: 'This chat is read-only.',
     queueFull: 'Too many messages are waiting to be sent. Try again once you are online.',
-    tooLong: { one: 'This message is 1 character over the limit of %{max}.', other: 'This message is %{count} characters over the limit of %{max}.' },
+    tooLong: {
+      one: 'This message is 1 character over the limit of %{max}.',
+      other: 'This message is %{count} characters over the limit of %{max}.',
+    },
     earlierMessages: 'Earlier messages',
   },
   fr: {
@@ -55,7 +58,8 @@ export const conversationTexts = defineTexts({
     notSigned: 'Non signé',
     signedAs: 'Signé sous le nom « %{typedName} »',
     notSignable_loan: 'Ce prêt est terminé : son accord ne peut plus être signé.',
-    notSignable_rental: 'L’accord d’une location se signe une fois la demande acceptée par le propriétaire, sauf si la location a pris fin.',
+    notSignable_rental:
+      'L’accord d’une location se signe une fois la demande acceptée par le propriétaire, sauf si la location a pris fin.',
     signed: 'Signé',
     sign: 'Signer',
     signHeading: 'Votre signature',
@@ -90,7 +94,10 @@ export const conversationTexts = defineTexts({
     discard: 'Supprimer',
     readOnly: 'Cette discussion est en lecture seule.',
     queueFull: 'Trop de messages attendent d’être envoyés. Réessayez une fois en ligne.',
-    tooLong: { one: 'Ce message dépasse de 1 caractère la limite de %{max}.', other: 'Ce message dépasse de %{count} caractères la limite de %{max}.' },
+    tooLong: {
+      one: 'Ce message dépasse de 1 caractère la limite de %{max}.',
+      other: 'Ce message dépasse de %{count} caractères la limite de %{max}.',
+    },
     earlierMessages: 'Messages précédents',
   },
 })

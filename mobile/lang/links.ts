@@ -46,8 +46,10 @@ export const linkTexts = defineTexts({
     privateHint: 'Toute personne qui a ce lien peut ouvrir l’annonce et demander à louer.',
     replace: 'Remplacer le lien',
     replaceTitle: 'Remplacer ce lien ?',
-    replace_public: 'L’ancien lien cesse de fonctionner, mais l’annonce est publique : tout le monde peut encore la trouver, et les liens partagés par d’autres l’ouvrent toujours. Pour la fermer, rendez-la privée.',
-    replace_private: 'L’ancien lien cesse de fonctionner pour tous ceux qui l’ont. Les invitations et les locations en cours ne changent pas.',
+    replace_public:
+      'L’ancien lien cesse de fonctionner, mais l’annonce est publique : tout le monde peut encore la trouver, et les liens partagés par d’autres l’ouvrent toujours. Pour la fermer, rendez-la privée.',
+    replace_private:
+      'L’ancien lien cesse de fonctionner pour tous ceux qui l’ont. Les invitations et les locations en cours ne changent pas.',
     replaced: 'Le lien a été remplacé',
     invites: 'Invitations individuelles',
     invitesHint: 'Une invitation fait entrer une seule personne, et expire après %{days} jours si elle n’est pas ouverte.',

@@ -4,7 +4,8 @@ export const listingDetailTexts = defineTexts({
   en: {
     listing: 'Listing',
     unavailable: 'This listing is not available',
-    unavailableHint: 'It may be paused or deleted, or its link may have been replaced. If someone sent you the link, they can send a new one.',
+    unavailableHint:
+      'It may be paused or deleted, or its link may have been replaced. If someone sent you the link, they can send a new one.',
     enlarge: 'Show photo %{position} of %{total} in full',
     previousPhoto: 'Previous photo',
     nextPhoto: 'Next photo',

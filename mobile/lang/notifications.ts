@@ -9,8 +9,10 @@ export const permissionTexts = defineTexts({
     notNow: 'Not now',
     offTitle: 'Notifications are off on this device',
     deniedPhone: 'Your Inbox still lists everything. To be notified, allow notifications for this app in your phone’s settings.',
-    deniedBrowser: 'Your Inbox still lists everything. To be notified, select the icon beside the address of this page and allow notifications.',
-    unsupported: 'Your Inbox still lists everything. This browser cannot notify you here. On an iPhone, choose Share, then Add to Home Screen, and open the app from there.',
+    deniedBrowser:
+      'Your Inbox still lists everything. To be notified, select the icon beside the address of this page and allow notifications.',
+    unsupported:
+      'Your Inbox still lists everything. This browser cannot notify you here. On an iPhone, choose Share, then Add to Home Screen, and open the app from there.',
     openSettings: 'Open settings',
   },
   fr: {

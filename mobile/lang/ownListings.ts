@@ -36,7 +36,8 @@ export const ownListingTexts = defineTexts({
     held: 'In review',
     suspended: 'Hidden',
     taken_down_why: 'Our staff took this listing down. Nobody new can find or open it, and only staff can restore it.',
-    held_why: 'Some of its words need a check by our staff. Nobody new can find or open it until they have looked, or you change those words.',
+    held_why:
+      'Some of its words need a check by our staff. Nobody new can find or open it until they have looked, or you change those words.',
     suspended_why: 'Nobody new can find or open this listing while your account is suspended.',
     reason: 'Reason: %{reason}.',
     contest: 'If this is a mistake, write to %{address}.',
@@ -67,7 +68,8 @@ export const ownListingTexts = defineTexts({
     linkHint: 'Copier, partager ou afficher un code QR',
     deleteListing: 'Supprimer l’annonce',
     deleteTitle: 'Supprimer cette annonce ?',
-    deleteMessage: 'Elle quitte la recherche et ses liens cessent de fonctionner. Les demandes et locations en cours continuent. C’est définitif.',
+    deleteMessage:
+      'Elle quitte la recherche et ses liens cessent de fonctionner. Les demandes et locations en cours continuent. C’est définitif.',
     deleted: 'Annonce supprimée',
     blockHint: 'Choisissez le premier et le dernier jour où vous ne souhaitez pas louer.',
     block: 'Bloquer %{dates}',
@@ -75,8 +77,10 @@ export const ownListingTexts = defineTexts({
     unblock: 'Libérer %{dates}',
     held: 'En vérification',
     suspended: 'Masquée',
-    taken_down_why: 'Notre équipe a retiré cette annonce. Personne de nouveau ne peut la trouver ni l’ouvrir, et seule l’équipe peut la rétablir.',
-    held_why: 'Notre équipe doit vérifier certains de ses mots. Personne de nouveau ne peut l’ouvrir d’ici là, sauf si vous changez ces mots.',
+    taken_down_why:
+      'Notre équipe a retiré cette annonce. Personne de nouveau ne peut la trouver ni l’ouvrir, et seule l’équipe peut la rétablir.',
+    held_why:
+      'Notre équipe doit vérifier certains de ses mots. Personne de nouveau ne peut l’ouvrir d’ici là, sauf si vous changez ces mots.',
     suspended_why: 'Personne de nouveau ne peut trouver ni ouvrir cette annonce tant que votre compte est suspendu.',
     reason: 'Motif : %{reason}.',
     contest: 'S’il s’agit d’une erreur, écrivez à %{address}.',

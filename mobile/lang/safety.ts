@@ -13,7 +13,8 @@ export const safetyTexts = defineTexts({
     block: 'Block',
     blockPerson: 'Block %{name}',
     blockTitle: 'Block %{name}?',
-    blockHint: 'Unanswered requests between you end. Neither of you can send a new one or see the other’s listings. Agreed loans and rentals go on.',
+    blockHint:
+      'Unanswered requests between you end. Neither of you can send a new one or see the other’s listings. Agreed loans and rentals go on.',
     blocked: '%{name} is blocked',
     unblock: 'Unblock',
     unblockPerson: 'Unblock %{name}',

@@ -15,7 +15,8 @@ export const scheduleTexts = defineTexts({
     sync: 'Sync with other sites',
     syncHint: 'Share taken dates, both ways',
     out: 'Send your taken dates',
-    outHint: 'Paste this address where the other site imports a calendar. It shows rentals and blocked dates, with no names. Keep it secret.',
+    outHint:
+      'Paste this address where the other site imports a calendar. It shows rentals and blocked dates, with no names. Keep it secret.',
     makeAddress: 'Make an address',
     copyAddress: 'Copy the address',
     replace: 'Replace the address',

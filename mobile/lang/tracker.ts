@@ -95,7 +95,8 @@ export const trackerTexts = defineTexts({
     unarchive: 'Bring back %{title}',
     backup: 'Backup',
     saveTitle: 'Keep a copy',
-    saveHint: 'Your Tracker is not on our server or in this device’s cloud backup. The file is not encrypted, so keep it somewhere private.',
+    saveHint:
+      'Your Tracker is not on our server or in this device’s cloud backup. The file is not encrypted, so keep it somewhere private.',
     saveBackup: 'Save a backup',
     restoreTitle: 'Move to this device',
     restoreHint: 'Restoring adds the file’s items to those already here. It deletes nothing.',

@@ -9,4 +9,7 @@ export const openDeal = (kind: DealKind, id: string) => navigationRef.navigate(k
 
 /** Opens the upgrade over the current screen, which keeps its form. */
 export const openUpgrade = ({ kind, limit }: { kind?: string | number, limit?: string | number } = {}) =>
-  navigationRef.navigate('Upgrade', { kind: typeof kind === 'string' ? kind : undefined, limit: typeof limit === 'number' ? limit : undefined })
+  navigationRef.navigate('Upgrade', {
+    kind: typeof kind === 'string' ? kind : undefined,
+    limit: typeof limit === 'number' ? limit : undefined,
+  })

@@ -12,13 +12,23 @@ import type { NotificationParams } from './routes/notifications'
 import type { RentalParams } from './routes/rentals'
 import type { TrackerParams } from './routes/tracker'
 
-type Params = AccountParams & BadgeParams & ConversationParams & InboxParams & ListingParams & LoanParams & NotificationParams & RentalParams & TrackerParams
+type Params = AccountParams
+  & BadgeParams
+  & ConversationParams
+  & InboxParams
+  & ListingParams
+  & LoanParams
+  & NotificationParams
+  & RentalParams
+  & TrackerParams
 
 export const tabNames = ['Loans', 'Rent', 'Tracker', 'Inbox', 'Profile'] as const
 export type TabName = (typeof tabNames)[number]
 
 export type TabParams = Pick<Params, TabName>
-export type RootParams = { [Name in Exclude<keyof Params, TabName> | 'Home']: Name extends keyof Params ? Params[Name] : NavigatorScreenParams<TabParams> | undefined }
+export type RootParams = {
+  [Name in Exclude<keyof Params, TabName> | 'Home']: Name extends keyof Params ? Params[Name] : NavigatorScreenParams<TabParams> | undefined
+}
 
 /** The props of a screen, by its route's name. */
 export type ScreenProps<Name extends keyof Params> = Name extends TabName

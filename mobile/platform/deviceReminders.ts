@@ -22,13 +22,23 @@ export interface DeviceReminder {
   data?: PushData
 }
 
-const waitingSchema = z.array(z.object({ id: z.string(), at: z.number(), title: z.string(), body: z.string(), data: z.record(z.string(), z.string()) }))
+const waitingSchema = z.array(
+  z.object({ id: z.string(), at: z.number(), title: z.string(), body: z.string(), data: z.record(z.string(), z.string()) }),
+)
 type Waiting = z.infer<typeof waitingSchema>
 
 // On the device, so that a background run can top up from both sources.
-const stored = defineStored({ name: 'deviceReminders', schema: z.object({ loans: waitingSchema, tracker: waitingSchema }), empty: { loans: [], tracker: [] } })
+const stored = defineStored({
+  name: 'deviceReminders',
+  schema: z.object({ loans: waitingSchema, tracker: waitingSchema }),
+  empty: { loans: [], tracker: [] },
+})
 
-const nearest = (reminders: Waiting, limit: number) => reminders.filter(({ at }) => at > Date.now()).sort((a, b) => a.at - b.at).slice(0, limit)
+const nearest = (reminders: Waiting, limit: number) =>
+  reminders
+    .filter(({ at }) => at > Date.now())
+    .sort((a, b) => a.at - b.at)
+    .slice(0, limit)
 
 const isRunningLate = (at: unknown) => typeof at === 'number' && at <= Date.now() && at > Date.now() - LONGEST_DELAY_MS
 
@@ -76,9 +86,13 @@ const change = (replacement: Partial<Record<ReminderSource, Waiting>>) => inTurn
 export const schedulesReminders: boolean = true
 
 /** Replaces one source's reminders. The nearest 64 of all sources go to the system, and the ids that it took are returned. */
-export const setDeviceReminders = (source: ReminderSource, reminders: DeviceReminder[]): Promise<string[]> => change({
-  [source]: nearest(reminders.map(({ at, data, ...words }) => ({ ...words, at: at.getTime(), data: data ?? { screen: 'tracker', refId: source } })), KEPT_PER_SOURCE),
-})
+export const setDeviceReminders = (source: ReminderSource, reminders: DeviceReminder[]): Promise<string[]> =>
+  change({
+    [source]: nearest(
+      reminders.map(({ at, data, ...words }) => ({ ...words, at: at.getTime(), data: data ?? { screen: 'tracker', refId: source } })),
+      KEPT_PER_SOURCE,
+    ),
+  })
 
 /** Fills the places of reminders that have fired. It needs no network. */
 export const topUpDeviceReminders = (): Promise<unknown> => change({})

@@ -32,9 +32,14 @@ export const fetchFile = async ({ name, type, url, headers }: RemoteFile): Promi
 export const offerFile = ({ uri, name, type }: LocalFile): Promise<void> => shareAsync(uri, { mimeType: type, dialogTitle: name })
 
 /** Shows a file. The share sheet does so on iOS. Android's lists no viewers, and serves only where the phone has none. */
-export const openFile = async (file: LocalFile): Promise<unknown> => (Platform.OS === 'android'
-  ? startActivityAsync('android.intent.action.VIEW', { data: new File(file.uri).contentUri, type: file.type, flags: FLAG_GRANT_READ_URI_PERMISSION }).catch(() => offerFile(file))
-  : offerFile(file))
+export const openFile = async (file: LocalFile): Promise<unknown> =>
+  Platform.OS === 'android'
+    ? startActivityAsync('android.intent.action.VIEW', {
+        data: new File(file.uri).contentUri,
+        type: file.type,
+        flags: FLAG_GRANT_READ_URI_PERMISSION,
+      }).catch(() => offerFile(file))
+    : offerFile(file)
 
 /** Erases every file that the account opened or picked, and the copies that the image library keeps of what it has shown. */
 export const forgetFiles = async (): Promise<void> => {

@@ -11,7 +11,8 @@ export const watchConnection = (listener: (state: Connection) => void) => {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/health`,
     reachabilityMethod: 'GET',
-    // Of NetInfo's reports, only this one can say "online". Android's states carry the system's own verdict on the internet, whatever is set below.
+    // Of NetInfo's reports, only this one can say "online".
+    // Android's states carry the system's own verdict on the internet, whatever is set below.
     reachabilityTest: async ({ status }) => {
       listener({ online: status === 200, serviceDown: status >= 500 })
       return status === 200

@@ -7,7 +7,14 @@ const COMPOSING = 229
 export const sendOnEnter = (send: () => void): Pick<TextInputProps, 'onKeyPress'> => ({
   onKeyPress: (event) => {
     const key = event.nativeEvent
-    if (key instanceof KeyboardEvent && key.key === 'Enter' && !key.shiftKey && !key.isComposing && key.keyCode !== COMPOSING && matchMedia('(pointer: fine)').matches) {
+    if (
+      key instanceof KeyboardEvent
+      && key.key === 'Enter'
+      && !key.shiftKey
+      && !key.isComposing
+      && key.keyCode !== COMPOSING
+      && matchMedia('(pointer: fine)').matches
+    ) {
       event.preventDefault()
       send()
     }

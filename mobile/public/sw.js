@@ -8,10 +8,13 @@ self.addEventListener('fetch', (event) => {
   if (!request.url.startsWith(self.registration.scope)) {
     return
   }
-  const copy = () => caches.match(request.mode === 'navigate' ? self.registration.scope : request.url, { cacheName: SHELL, ignoreVary: true })
-  event.respondWith(fetch(request).then(
-    // A proxy answers 502 while the server is away.
-    async (response) => (response.ok ? response : await copy() ?? response),
-    async () => await copy() ?? Response.error(),
-  ))
+  const copy = () =>
+    caches.match(request.mode === 'navigate' ? self.registration.scope : request.url, { cacheName: SHELL, ignoreVary: true })
+  event.respondWith(
+    fetch(request).then(
+      // A proxy answers 502 while the server is away.
+      async (response) => (response.ok ? response : ((await copy()) ?? response)),
+      async () => (await copy()) ?? Response.error(),
+    ),
+  )
 })

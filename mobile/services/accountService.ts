@@ -25,7 +25,8 @@ const download = async (name: string, language: Language) => {
 
 export const accountService = {
   providers: () => call(accountApi.providers),
-  signIn: (provider: Provider, body: ProviderSignIn) => call(provider === 'apple' ? accountApi.signInWithApple : accountApi.signInWithGoogle, { body }),
+  signIn: (provider: Provider, body: ProviderSignIn) =>
+    call(provider === 'apple' ? accountApi.signInWithApple : accountApi.signInWithGoogle, { body }),
   upgrade: (code: string) => call(proApi.upgrade, { body: { code } }),
   devices: (cursor?: string) => call(ownAccountApi.sessions, { query: { cursor } }),
   signOutDevice: (id: string) => call(ownAccountApi.endSession, { params: { id } }),

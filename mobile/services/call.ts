@@ -52,13 +52,18 @@ const write = <Data>(endpoint: Endpoint, config: AxiosRequestConfig, identity: u
 /** Calls one of the contract's endpoints. It fails with an ApiError. */
 export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Arguments<E>): Promise<ResponseOf<E>> => {
   const request = requestOf(endpoint, input)
-  const response = endpoint.method === 'get' ? authorised<ResponseOf<E>>(endpoint, request) : write<ResponseOf<E>>(endpoint, request, request.data)
+  const response
+    = endpoint.method === 'get' ? authorised<ResponseOf<E>>(endpoint, request) : write<ResponseOf<E>>(endpoint, request, request.data)
   return (await response).data
 }
 
 /** Fetches the file that an endpoint produces. */
 export const download = async <E extends Endpoint>(endpoint: E, ...[input]: Arguments<E>) => {
-  const { data, headers } = await authorised<ArrayBuffer>(endpoint, { ...requestOf(endpoint, input), responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS })
+  const { data, headers } = await authorised<ArrayBuffer>(endpoint, {
+    ...requestOf(endpoint, input),
+    responseType: 'arraybuffer',
+    timeout: TRANSFER_TIMEOUT_MS,
+  })
   return { content: new Uint8Array(data), type: String(headers['content-type']).replace(/;.*/, '') }
 }
 

@@ -3,6 +3,7 @@ import type { LocalFile } from '@/platform/fileTypes'
 import { download, upload, type Transfer } from './call'
 
 export const documentService = {
-  upload: (file: LocalFile, body: { kind: DocumentKind, refId?: string }, transfer?: Transfer) => upload(documentApi.upload, { body }, file, transfer),
+  upload: (file: LocalFile, body: { kind: DocumentKind, refId?: string }, transfer?: Transfer) =>
+    upload(documentApi.upload, { body }, file, transfer),
   file: (id: string) => download(documentApi.file, { params: { id } }),
 }

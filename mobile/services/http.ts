@@ -14,7 +14,8 @@ export const http = axios.create({ timeout: 15_000, headers: { 'User-Agent': use
 axiosRetry(http, {
   retries: 2,
   retryDelay: (attempt) => attempt * 300,
-  retryCondition: ({ response, code }) => (response ? GATEWAY_FAULTS.includes(response.status) : code !== 'ERR_CANCELED' && code !== 'ECONNABORTED'),
+  retryCondition: ({ response, code }) =>
+    response ? GATEWAY_FAULTS.includes(response.status) : code !== 'ERR_CANCELED' && code !== 'ECONNABORTED',
 })
 
 /** Chooses the language in which the server words its refusals. */

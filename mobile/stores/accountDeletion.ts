@@ -31,7 +31,8 @@ const finds = (read: Promise<unknown>) =>
   read.then(() => true, (error: unknown) => (failedWith(error, 'unauthenticated', 'not_found') ? false : Promise.reject(error)))
 
 /** An ended session alone proves nothing, and nor does a missing profile, which a suspension hides too. */
-const stillExists = async ({ id, username }: Doubt) => (isSignedIn(id) && await finds(userService.me())) || finds(listingService.profile(username))
+const stillExists = async ({ id, username }: Doubt) =>
+  (isSignedIn(id) && (await finds(userService.me()))) || finds(listingService.profile(username))
 
 /** Finds out what came of a deletion whose answer was lost, and erases the Tracker if the account is gone. Gives whether it did. */
 export const settleDeletion = async () => {

@@ -31,7 +31,10 @@ const restore = async (findOutdated?: FindOutdated) => {
   return stored
 }
 
-/** Keeps the keychain in step with the protected details of the cached rentals. The server can give them again, so a failure costs nothing. */
+/**
+ * Keeps the keychain in step with the protected details of the cached rentals.
+ * The server can give them again, so a failure costs nothing.
+ */
 export const openKeptDetails = async (findOutdated?: FindOutdated) => {
   let stored = await restore(findOutdated).catch(() => undefined)
   let writing = Promise.resolve()

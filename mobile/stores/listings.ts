@@ -2,7 +2,10 @@ import type { Listing } from '@slr/contract'
 import { chatKeys } from './chat/history'
 import { queryClient, queryKeys } from './queries'
 
-/** A rental's progress changes a listing's taken dates, its open requests and who reads its protected details, so those follow the deals. */
+/**
+ * A rental's progress changes a listing's taken dates, its open requests and who
+ * reads its protected details, so those follow the deals.
+ */
 export const listingKeys = {
   record: (id?: string, linkToken?: string) => queryKeys.dealList('listing', id ?? null, linkToken ?? null),
   calendar: (id: string) => queryKeys.dealList('listingCalendar', id),

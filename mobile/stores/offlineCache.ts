@@ -25,10 +25,15 @@ const copySchema = z.object({
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> => typeof data === 'object' && data !== null && 'pageParams' in data
 
-const encodeEntry = ({ queryKey, state: { data, dataUpdatedAt } }: Query) => JSON.stringify(
-  { key: queryKey, data: isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data, updatedAt: dataUpdatedAt },
-  (name, field: unknown) => (UNSTORED_FIELDS.has(name) ? undefined : field),
-)
+const encodeEntry = ({ queryKey, state: { data, dataUpdatedAt } }: Query) =>
+  JSON.stringify(
+    {
+      key: queryKey,
+      data: isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data,
+      updatedAt: dataUpdatedAt,
+    },
+    (name, field: unknown) => (UNSTORED_FIELDS.has(name) ? undefined : field),
+  )
 
 /** The most recently read answers that fit, each list with its first page only. */
 const encodeCopy = () => {
@@ -59,7 +64,9 @@ export const openOfflineCache = async (accountId: string) => {
   // All of it can be read again from the server, so a broken copy or a full store costs nothing.
   const findOutdated = await restoreCopy(storageKey).catch(() => undefined)
   const details = hasKeychain ? await openKeptDetails(findOutdated) : undefined
-  const save = debounce(() => void Promise.allSettled([AsyncStorage.setItem(storageKey, encodeCopy()), details?.save()]), 300, { maxWait: 1500 })
+  const save = debounce(() => void Promise.allSettled([AsyncStorage.setItem(storageKey, encodeCopy()), details?.save()]), 300, {
+    maxWait: 1500,
+  })
 
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {
     const settled = event.type === 'updated' && (event.action.type === 'success' || event.action.type === 'error')

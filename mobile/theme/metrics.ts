@@ -2,7 +2,17 @@ export const space = { xs: 4, sm: 8, gap: 10, md: 12, lg: 16, xl: 24, xxl: 32 } 
 
 export const radius = { card: 5, control: 10, round: 999 } as const
 
-export const sizes = { column: 480, header: 50, control: 55, smallControl: 37, touch: 44, pill: 28, icon: 24, smallIcon: 18, tile: 84 } as const
+export const sizes = {
+  column: 480,
+  header: 50,
+  control: 55,
+  smallControl: 37,
+  touch: 44,
+  pill: 28,
+  icon: 24,
+  smallIcon: 18,
+  tile: 84,
+} as const
 
 export const typography = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: '700' },

@@ -6,7 +6,12 @@ import { build } from 'esbuild'
 import { inProject } from '../lib/project.js'
 import { run } from '../lib/run'
 
-const engines: Record<string, string> = { 'linux x64': 'linux64-bin', 'darwin x64': 'osx-bin', 'darwin arm64': 'osx-bin', 'win32 x64': 'win64-bin' }
+const engines: Record<string, string> = {
+  'linux x64': 'linux64-bin',
+  'darwin x64': 'osx-bin',
+  'darwin arm64': 'osx-bin',
+  'win32 x64': 'win64-bin',
+}
 
 /** Runs the same samples of the rules on Node and on Hermes, the phone's engine, and fails if they differ. */
 export const compareOnHermes = async () => {
@@ -14,7 +19,9 @@ export const compareOnHermes = async () => {
   if (!engine) {
     return 'Tests: none, since Hermes has no command-line build for this processor'
   }
-  const { outputFiles: [bundle] } = await build({ entryPoints: [inProject('scripts/hermes/samples.ts')], bundle: true, write: false, target: 'es2020' })
+  const {
+    outputFiles: [bundle],
+  } = await build({ entryPoints: [inProject('scripts/hermes/samples.ts')], bundle: true, write: false, target: 'es2020' })
   assert(bundle)
   const lowered = await transformAsync(bundle.text, {
     filename: 'samples.js',

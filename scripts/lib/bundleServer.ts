@@ -27,7 +27,9 @@ export const bundleServer = async () => {
     supported: { 'template-literal': false },
     // Packages with native code or data files cannot be bundled. They are the installed package's only dependencies.
     external: Object.keys(manifest.dependencies),
-    banner: { js: 'import { createRequire as createBundleRequire } from "node:module"; const require = createBundleRequire(import.meta.url);' },
+    banner: {
+      js: 'import { createRequire as createBundleRequire } from "node:module"; const require = createBundleRequire(import.meta.url);',
+    },
     logLevel: 'error',
   })
 }

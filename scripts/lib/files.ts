@@ -23,11 +23,16 @@ export const fingerprint = (entries: string[], salt: string) => {
 }
 
 /** Writes a `.br` and a `.gz` beside each text file, for the server to send as they are. */
-export const precompress = (folder: string) => Promise.all(filesIn(folder).filter((file) => /\.(js|css|html|json|svg|ttf|ico)$/.test(file)).map(async (file) => {
-  const bytes = await readFile(file)
-  const [brotli, gzipped] = await Promise.all([
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
-    promisify(gzip)(bytes, { level: 9 }),
-  ])
-  await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzipped)])
-}))
+export const precompress = (folder: string) =>
+  Promise.all(
+    filesIn(folder)
+      .filter((file) => /\.(js|css|html|json|svg|ttf|ico)$/.test(file))
+      .map(async (file) => {
+        const bytes = await readFile(file)
+        const [brotli, gzipped] = await Promise.all([
+          promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+          promisify(gzip)(bytes, { level: 9 }),
+        ])
+        await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzipped)])
+      }),
+  )

@@ -18,7 +18,17 @@ interface ConfirmDialogProps {
 }
 
 /** Asks before a write. It is open while it is rendered, and a stray click outside loses nothing typed. */
-export const ConfirmDialog = ({ title, confirmLabel, danger, disabled, focusConfirm, write, onConfirm, onClose, children }: ConfirmDialogProps) => {
+export const ConfirmDialog = ({
+  title,
+  confirmLabel,
+  danger,
+  disabled,
+  focusConfirm,
+  write,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmDialogProps) => {
   const t = useTexts(shellTexts)
   const titleId = useId()
   const submit = (event: FormEvent) => {
@@ -39,7 +49,14 @@ export const ConfirmDialog = ({ title, confirmLabel, danger, disabled, focusConf
         </DialogContent>
         <DialogActions sx={{ p: 2 }}>
           <Button onClick={onClose}>{t('cancel')}</Button>
-          <Button type="submit" variant="contained" color={danger ? 'error' : 'primary'} autoFocus={focusConfirm} disabled={disabled} loading={write.isPending}>
+          <Button
+            type="submit"
+            variant="contained"
+            color={danger ? 'error' : 'primary'}
+            autoFocus={focusConfirm}
+            disabled={disabled}
+            loading={write.isPending}
+          >
             {confirmLabel}
           </Button>
         </DialogActions>

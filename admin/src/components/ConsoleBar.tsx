@@ -24,10 +24,23 @@ export const ConsoleBar = ({ sections, user }: ConsoleBarProps) => {
       <Toolbar sx={styles.bar}>
         <Typography noWrap sx={styles.brand}>{t('console')}</Typography>
         <Box component="nav" sx={styles.nav}>
-          {sections.map(({ path, title }) => title && <Button key={path} component={NavLink} to={path} sx={styles.link}>{title(language)}</Button>)}
+          {sections.map(
+            ({ path, title }) =>
+              title && (
+                <Button key={path} component={NavLink} to={path} sx={styles.link}>
+                  {title(language)}
+                </Button>
+              ),
+          )}
         </Box>
-        <Typography variant="body2" noWrap sx={styles.user}>{user.email}</Typography>
-        <Button color="inherit" onClick={() => useLanguageStore.setState({ language: language === 'en' ? 'fr' : 'en' })} sx={{ textTransform: 'none' }}>
+        <Typography variant="body2" noWrap sx={styles.user}>
+          {user.email}
+        </Typography>
+        <Button
+          color="inherit"
+          onClick={() => useLanguageStore.setState({ language: language === 'en' ? 'fr' : 'en' })}
+          sx={{ textTransform: 'none' }}
+        >
           {t('otherLanguage')}
         </Button>
         <Tooltip title={t('signOut')}><IconButton color="inherit" onClick={signOut}><Logout /></IconButton></Tooltip>

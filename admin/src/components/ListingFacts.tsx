@@ -17,10 +17,17 @@ const Photo = ({ id, photoKey, label }: PhotoProps) => {
   const [large, setLarge] = useState(false)
   const url = useObjectUrl(useFile(moderationApi.photo, { params: { id, key: photoKey } }).data)
   return (
-    <ButtonBase aria-label={label} aria-pressed={large} onClick={() => setLarge(!large)} sx={{ gridColumn: large ? '1 / -1' : 'auto', cursor: 'zoom-in' }}>
-      {url
-        ? <Box component="img" src={url} alt="" sx={{ ...styles.photo, aspectRatio: large ? 'auto' : '3 / 2' }} />
-        : <Skeleton variant="rounded" sx={{ ...styles.photo, height: 'auto', aspectRatio: '3 / 2' }} />}
+    <ButtonBase
+      aria-label={label}
+      aria-pressed={large}
+      onClick={() => setLarge(!large)}
+      sx={{ gridColumn: large ? '1 / -1' : 'auto', cursor: 'zoom-in' }}
+    >
+      {url ? (
+        <Box component="img" src={url} alt="" sx={{ ...styles.photo, aspectRatio: large ? 'auto' : '3 / 2' }} />
+      ) : (
+        <Skeleton variant="rounded" sx={{ ...styles.photo, height: 'auto', aspectRatio: '3 / 2' }} />
+      )}
     </ButtonBase>
   )
 }
@@ -44,7 +51,9 @@ export const ListingFacts = ({ listing }: ListingFactsProps) => {
         {listing.depositMinor > 0 && ` · ${word('deposit')} ${money(listing.depositMinor)}`}
       </Typography>
       <Box sx={styles.photos}>
-        {listing.photoKeys.map((key, index) => <Photo key={key} id={listing.id} photoKey={key} label={t('photo', { number: index + 1 })} />)}
+        {listing.photoKeys.map((key, index) => (
+          <Photo key={key} id={listing.id} photoKey={key} label={t('photo', { number: index + 1 })} />
+        ))}
       </Box>
       <Typography variant="body2" color="textSecondary" sx={{ whiteSpace: 'pre-line' }}>
         {[listing.description, listing.houseRules].filter(Boolean).join('\n\n')}

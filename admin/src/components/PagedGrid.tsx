@@ -49,16 +49,24 @@ const Pages = <Row extends { id: string }>({ label, listKey, load, columns, empt
           )
         : <Waiting query={page} />}
       <Stack direction="row" spacing={1} sx={styles.footer}>
-        <Typography variant="body2" color="textSecondary">{t('page', { number: cursors.length + 1 })}</Typography>
-        <IconButton aria-label={t('previousPage')} disabled={!cursor} onClick={() => setCursors(cursors.slice(0, -1))}><ChevronLeft /></IconButton>
-        <IconButton aria-label={t('nextPage')} disabled={!next} onClick={() => next && setCursors([...cursors, next])}><ChevronRight /></IconButton>
+        <Typography variant="body2" color="textSecondary">
+          {t('page', { number: cursors.length + 1 })}
+        </Typography>
+        <IconButton aria-label={t('previousPage')} disabled={!cursor} onClick={() => setCursors(cursors.slice(0, -1))}>
+          <ChevronLeft />
+        </IconButton>
+        <IconButton aria-label={t('nextPage')} disabled={!next} onClick={() => next && setCursors([...cursors, next])}>
+          <ChevronRight />
+        </IconButton>
       </Stack>
     </Card>
   )
 }
 
 /** A grid that the server pages by cursor. */
-export const PagedGrid = <Row extends { id: string }>(props: PagedGridProps<Row>) => <Pages key={JSON.stringify(props.listKey)} {...props} />
+export const PagedGrid = <Row extends { id: string }>(props: PagedGridProps<Row>) => (
+  <Pages key={JSON.stringify(props.listKey)} {...props} />
+)
 
 const styles = {
   card: { flex: 1, minHeight: 360, display: 'flex', flexDirection: 'column' },

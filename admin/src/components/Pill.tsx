@@ -10,5 +10,9 @@ interface PillProps {
 
 /** A status in a word or two. */
 export const Pill = ({ label, tone, icon }: PillProps) => (
-  <Chip label={label} icon={icon} sx={{ ...tones[tone], height: 28, fontWeight: 600, '& .MuiChip-icon': { color: 'inherit', fontSize: 18 } }} />
+  <Chip
+    label={label}
+    icon={icon}
+    sx={{ ...tones[tone], height: 28, fontWeight: 600, '& .MuiChip-icon': { color: 'inherit', fontSize: 18 } }}
+  />
 )

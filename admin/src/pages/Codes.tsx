@@ -30,15 +30,33 @@ export const Codes = () => {
   const columns: GridColDef<UpgradeCode>[] = [
     { field: 'code', headerName: t('code'), width: 200, renderCell: ({ row }) => <code>{row.code}</code> },
     { field: 'note', headerName: t('note'), flex: 1, minWidth: 150 },
-    { field: 'status', headerName: t('status'), width: 130, renderCell: ({ row }) => <Pill label={t(row.status)} tone={statusTones[row.status]} /> },
+    {
+      field: 'status',
+      headerName: t('status'),
+      width: 130,
+      renderCell: ({ row }) => <Pill label={t(row.status)} tone={statusTones[row.status]} />,
+    },
     { field: 'usedBy', headerName: t('usedBy'), width: 170, renderCell: ({ row }) => row.usedBy && <PersonLink person={row.usedBy} /> },
     { field: 'createdAt', headerName: t('made'), width: 190, valueGetter: (_, row) => times.at(row.createdAt) },
     { field: 'actions', headerName: t('actions'), width: 200, renderCell: ({ row }) => actions(row) },
   ]
 
   return (
-    <ListPage title={t('codes')} action={<Button variant="contained" onClick={() => setMaking(true)}>{t('makeCode')}</Button>}>
-      <PagedGrid label={t('codes')} listKey={['codes']} load={(cursor) => call(proApi.codes, { query: { cursor } })} columns={columns} empty={t('noCodes')} />
+    <ListPage
+      title={t('codes')}
+      action={(
+        <Button variant="contained" onClick={() => setMaking(true)}>
+          {t('makeCode')}
+        </Button>
+      )}
+    >
+      <PagedGrid
+        label={t('codes')}
+        listKey={['codes']}
+        load={(cursor) => call(proApi.codes, { query: { cursor } })}
+        columns={columns}
+        empty={t('noCodes')}
+      />
       {making && <MakeCodeDialog onClose={() => setMaking(false)} />}
       {withdrawing && <WithdrawCodeDialog code={withdrawing} onClose={() => setWithdrawing(undefined)} />}
     </ListPage>

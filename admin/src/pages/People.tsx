@@ -30,7 +30,13 @@ export const People = () => {
     <ListPage
       title={title}
       filters={(
-        <TextField label={t('search')} type="search" defaultValue={q} onChange={(event) => setParams({ q: event.target.value.trim() }, { replace: true })} autoFocus />
+        <TextField
+          label={t('search')}
+          type="search"
+          defaultValue={q}
+          onChange={(event) => setParams({ q: event.target.value.trim() }, { replace: true })}
+          autoFocus
+        />
       )}
     >
       <PagedGrid

@@ -19,7 +19,16 @@ export const ProMembers = () => {
   const columns: GridColDef<Profile>[] = [
     { field: 'username', headerName: t('person'), flex: 1, minWidth: 140, renderCell: ({ row }) => <PersonLink person={row} /> },
     { field: 'displayName', headerName: t('name'), flex: 1, minWidth: 140 },
-    { field: 'actions', headerName: t('actions'), width: 160, renderCell: ({ row }) => <Button color="error" onClick={() => setEnding(row)}>{t('end')}</Button> },
+    {
+      field: 'actions',
+      headerName: t('actions'),
+      width: 160,
+      renderCell: ({ row }) => (
+        <Button color="error" onClick={() => setEnding(row)}>
+          {t('end')}
+        </Button>
+      ),
+    },
   ]
 
   return (
@@ -28,7 +37,13 @@ export const ProMembers = () => {
       action={<Button variant="contained" onClick={() => setGranting(true)}>{t('grant')}</Button>}
       filters={<TextField label={t('username')} type="search" value={q} onChange={(event) => setQ(event.target.value)} />}
     >
-      <PagedGrid label={t('members')} listKey={['pro', q]} load={(cursor) => call(proApi.members, { query: { q, cursor } })} columns={columns} empty={t('noMembers')} />
+      <PagedGrid
+        label={t('members')}
+        listKey={['pro', q]}
+        load={(cursor) => call(proApi.members, { query: { q, cursor } })}
+        columns={columns}
+        empty={t('noMembers')}
+      />
       {granting && <GrantProDialog onClose={() => setGranting(false)} />}
       {ending && <EndProDialog person={ending} onClose={() => setEnding(undefined)} />}
     </ListPage>

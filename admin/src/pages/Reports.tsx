@@ -23,11 +23,27 @@ export const Reports = () => {
   const [opened, setOpened] = useState<Report>()
 
   const columns: GridColDef<Report>[] = [
-    { field: 'target', headerName: t('about'), flex: 2, minWidth: 150, valueGetter: (_, row) => (row.copy?.listing ?? row.listing)?.title ?? t(row.target) },
+    {
+      field: 'target',
+      headerName: t('about'),
+      flex: 2,
+      minWidth: 150,
+      valueGetter: (_, row) => (row.copy?.listing ?? row.listing)?.title ?? t(row.target),
+    },
     { field: 'person', headerName: t('person'), width: 140, renderCell: ({ row }) => <PersonLink person={row.person} /> },
-    { field: 'reason', headerName: t('reason'), width: 180, valueGetter: (_, row) => (row.heldWords ? t('wordList') : reasonName(row.reason)) },
+    {
+      field: 'reason',
+      headerName: t('reason'),
+      width: 180,
+      valueGetter: (_, row) => (row.heldWords ? t('wordList') : reasonName(row.reason)),
+    },
     { field: 'note', headerName: t('details'), flex: 2, minWidth: 150, valueGetter: (_, row) => row.heldWords?.join(', ') ?? row.note },
-    { field: 'reporter', headerName: t('reporter'), width: 140, renderCell: ({ row }) => row.reporter && <PersonLink person={row.reporter} /> },
+    {
+      field: 'reporter',
+      headerName: t('reporter'),
+      width: 140,
+      renderCell: ({ row }) => row.reporter && <PersonLink person={row.reporter} />,
+    },
     { field: 'createdAt', headerName: t('received'), width: 190, valueGetter: (_, row) => times.at(row.createdAt) },
   ]
 

@@ -45,7 +45,11 @@ export const ReviewCase = () => {
           <IconButton component={Link} to={{ pathname: '/queue', search }} aria-label={t('back')}><ArrowBack /></IconButton>
           <Box sx={{ flex: 1 }}>
             <Typography variant="h1">{t(review.kind)}</Typography>
-            {review.status === 'pending' && <Typography variant="body2" color="textSecondary">{t('waitingFor', { time: times.since(review.uploadedAt) })}</Typography>}
+            {review.status === 'pending' && (
+              <Typography variant="body2" color="textSecondary">
+                {t('waitingFor', { time: times.since(review.uploadedAt) })}
+              </Typography>
+            )}
           </Box>
           <CaseStatusPill status={review.status} />
         </Stack>

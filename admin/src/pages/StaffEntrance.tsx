@@ -29,8 +29,15 @@ export const StaffEntrance = () => {
 
   if (token) {
     return (
-      <Doorway title={t('console')} help={t('finishSignIn')} error={verifyLink.error} onSubmit={() => verifyLink.mutate({ body: { token } }, { onSuccess })}>
-        <Button type="submit" variant="contained" loading={verifyLink.isPending}>{t('signIn')}</Button>
+      <Doorway
+        title={t('console')}
+        help={t('finishSignIn')}
+        error={verifyLink.error}
+        onSubmit={() => verifyLink.mutate({ body: { token } }, { onSuccess })}
+      >
+        <Button type="submit" variant="contained" loading={verifyLink.isPending}>
+          {t('signIn')}
+        </Button>
         {verifyLink.error && <Button onClick={() => setParams({})}>{t('startAgain')}</Button>}
       </Doorway>
     )
@@ -39,16 +46,40 @@ export const StaffEntrance = () => {
     const verify = () => verifyCode.mutate({ body: { email, code } }, { onSuccess })
     return (
       <Doorway key="code" title={t('console')} help={t('linkSent', { email })} error={verifyCode.error} onSubmit={verify}>
-        <TextField label={t('code')} value={code} onChange={(event) => setCode(event.target.value)} autoComplete="one-time-code" autoFocus required />
-        <Button type="submit" variant="contained" loading={verifyCode.isPending}>{t('signIn')}</Button>
+        <TextField
+          label={t('code')}
+          value={code}
+          onChange={(event) => setCode(event.target.value)}
+          autoComplete="one-time-code"
+          autoFocus
+          required
+        />
+        <Button type="submit" variant="contained" loading={verifyCode.isPending}>
+          {t('signIn')}
+        </Button>
         <Button onClick={sendLink.reset}>{t('startAgain')}</Button>
       </Doorway>
     )
   }
   return (
-    <Doorway title={t('console')} help={t('signInHelp')} error={sendLink.error} onSubmit={() => sendLink.mutate({ body: { email, target: 'admin' } })}>
-      <TextField label={t('email')} type="email" value={email} onChange={(event) => setEmail(event.target.value)} autoComplete="email" autoFocus required />
-      <Button type="submit" variant="contained" loading={sendLink.isPending}>{t('sendLink')}</Button>
+    <Doorway
+      title={t('console')}
+      help={t('signInHelp')}
+      error={sendLink.error}
+      onSubmit={() => sendLink.mutate({ body: { email, target: 'admin' } })}
+    >
+      <TextField
+        label={t('email')}
+        type="email"
+        value={email}
+        onChange={(event) => setEmail(event.target.value)}
+        autoComplete="email"
+        autoFocus
+        required
+      />
+      <Button type="submit" variant="contained" loading={sendLink.isPending}>
+        {t('sendLink')}
+      </Button>
     </Doorway>
   )
 }

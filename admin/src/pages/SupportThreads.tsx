@@ -13,7 +13,8 @@ export const SupportThreads = () => {
   const times = useTimes()
   const navigate = useNavigate()
 
-  const status = ({ unread }: SupportThread) => (unread > 0 ? <Pill label={t('unread', { count: unread })} tone="waiting" /> : <Pill label={t('read')} tone="neutral" />)
+  const status = ({ unread }: SupportThread) =>
+    unread > 0 ? <Pill label={t('unread', { count: unread })} tone="waiting" /> : <Pill label={t('read')} tone="neutral" />
 
   const columns: GridColDef<SupportThread>[] = [
     { field: 'user', headerName: t('person'), flex: 1, minWidth: 140, valueGetter: (_, row) => `@${row.user.username}` },

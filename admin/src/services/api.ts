@@ -31,12 +31,14 @@ const authorised = signedInAs(() => useSession.getState().session, renew)
 /** It fails with an ApiError whose message is ready to show. */
 const send = <E extends Endpoint>(endpoint: E, { idempotencyKey, ...input }: Input<E>) => {
   const { language } = useLanguageStore.getState()
-  const headers = { 'Accept-Language': language, ...idempotencyKey && { 'Idempotency-Key': idempotencyKey } }
-  return authorised(endpoint, (credentials) => fetchEndpoint('', endpoint, { ...input, headers: { ...headers, ...credentials } }))
-    .catch((error: ApiError) => {
-      const { fields = {}, message = problemTexts(language, error.reason === 'network' ? 'unavailable' : error.reason) } = error.refusal ?? {}
+  const headers = { 'Accept-Language': language, ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }) }
+  return authorised(endpoint, (credentials) => fetchEndpoint('', endpoint, { ...input, headers: { ...headers, ...credentials } })).catch(
+    (error: ApiError) => {
+      const { fields = {}, message = problemTexts(language, error.reason === 'network' ? 'unavailable' : error.reason) }
+        = error.refusal ?? {}
       throw Object.assign(error, { message: Object.values(fields)[0] ?? message })
-    })
+    },
+  )
 }
 
 /** Calls an endpoint of the contract and gives its JSON answer. */

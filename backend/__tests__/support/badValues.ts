@@ -33,7 +33,8 @@ const badTexts = [
 const badNumbers = [-1, 0, 0.5, 2 ** 31, Number.MAX_SAFE_INTEGER, -Number.MAX_SAFE_INTEGER, 1e300, '__hugeNumber__', '__negativeZero__']
 
 /** Cursors that decode, to things that no list gave out. */
-const forgedCursors = ['[]', '[null]', '{"$gt":""}', '["x","y"]', '[1e999,"x"]', '[9e15,"x"]', '[[],[]]'].map((json) => Buffer.from(json).toString('base64url'))
+const forgedCursors = ['[]', '[null]', '{"$gt":""}', '["x","y"]', '[1e999,"x"]', '[9e15,"x"]', '[[],[]]'].map((json) =>
+  Buffer.from(json).toString('base64url'))
 
 const typeOf = (schema) => [schema.type].flat()[0]
 const firstForm = (schema) => schema.anyOf?.[0] ?? schema.oneOf?.[0] ?? schema
@@ -71,15 +72,26 @@ export const badValues = (given, known, name = '', good = goodValue(given, known
       return [...wrongTypes, ...Object.entries(schema.properties ?? {}).flatMap(([field, inner]) =>
         badValues(inner, known, field, good[field]).map((value) => ({ ...good, [field]: value })))]
     case 'array':
-      return [...wrongTypes, Array(2).fill(good[0]), Array(400).fill(good[0]), ...badValues(schema.items, known, '', good[0]).map((item) => [item])]
+      return [
+        ...wrongTypes,
+        Array(2).fill(good[0]),
+        Array(400).fill(good[0]),
+        ...badValues(schema.items, known, '', good[0]).map((item) => [item]),
+      ]
     case 'string':
-      return [...wrongTypes, ...schema.enum ? [...schema.enum, 'constructor'] : badTexts, ...edges, ...name === 'cursor' ? forgedCursors : []]
+      return [
+        ...wrongTypes,
+        ...(schema.enum ? [...schema.enum, 'constructor'] : badTexts),
+        ...edges,
+        ...(name === 'cursor' ? forgedCursors : []),
+      ]
     default:
       return [...wrongTypes, ...badNumbers, ...edges]
   }
 }
 
-const inUrl = (value) => encodeURIComponent(String(typeof value === 'object' ? JSON.stringify(value) : rawJson[value] ?? value).toWellFormed())
+const inUrl = (value) =>
+  encodeURIComponent(String(typeof value === 'object' ? JSON.stringify(value) : (rawJson[value] ?? value)).toWellFormed())
 
 /** A query string or form, in which a list repeats its name and an object uses brackets. */
 export const toFields = (values) => Object.entries(values ?? {}).flatMap(([name, value]) => {

@@ -3,13 +3,19 @@ import { createServer } from 'node:http'
 import { calendarSettings } from '@/config/calendars'
 
 export const calendarOf = (...events) =>
-  ['BEGIN:VCALENDAR', 'VERSION:2.0', ...events.flatMap((lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT']), 'END:VCALENDAR', ''].join('\r\n')
+  ['BEGIN:VCALENDAR', 'VERSION:2.0', ...events.flatMap((lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT']), 'END:VCALENDAR', ''].join(
+    '\r\n',
+  )
 
 const compact = (day) => day.replaceAll('-', '')
 
 /** An all-day event as booking sites write it, with a guest's name. */
-export const booking = ({ startDate, endDate }) =>
-  [`UID:${startDate}@other.example`, `DTSTART;VALUE=DATE:${compact(startDate)}`, `DTEND;VALUE=DATE:${compact(endDate)}`, 'SUMMARY:Reserved by Gus Guest']
+export const booking = ({ startDate, endDate }) => [
+  `UID:${startDate}@other.example`,
+  `DTSTART;VALUE=DATE:${compact(startDate)}`,
+  `DTEND;VALUE=DATE:${compact(endDate)}`,
+  'SUMMARY:Reserved by Gus Guest',
+]
 
 /** Another site on loopback. `publish` gives the address of a text, or of a handler, and may be called again for that name. */
 export const useOtherSite = () => {

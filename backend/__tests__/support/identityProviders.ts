@@ -51,22 +51,30 @@ export const useIdentityProviders = () => {
     proof: async (provider, claims = {}, key = signing.privateKey) => {
       const nonce = randomUUID()
       const exp = Math.floor(clock.now().getTime() / 1000) + 600
-      const token = await new SignJWT({ ...defaults[provider], sub: randomUUID(), exp, nonce, ...claims }).setProtectedHeader({ alg: 'RS256', kid: 'one' }).sign(key)
+      const token = await new SignJWT({ ...defaults[provider], sub: randomUUID(), exp, nonce, ...claims })
+        .setProtectedHeader({ alg: 'RS256', kid: 'one' })
+        .sign(key)
       return { token, nonce }
     },
   }
 
   const requireTeam = async ({ body }, _res, next) => {
-    const { protectedHeader } = await jwtVerify(body.client_secret, team.publicKey, { issuer: 'TEAM123456', subject: APP_ID, audience: APPLE })
+    const { protectedHeader } = await jwtVerify(body.client_secret, team.publicKey, {
+      issuer: 'TEAM123456',
+      subject: APP_ID,
+      audience: APPLE,
+    })
     next(body.client_id === APP_ID && protectedHeader.kid === 'KEY1234567' ? undefined : new Error('invalid_client'))
   }
 
   const app = express()
     .use(express.urlencoded(), (_req, res, next) => (standIn.down ? res.sendStatus(503) : next()))
-    .get('/auth/keys', (_req, res) => res.json({ keys: [{ ...signing.publicKey.export({ format: 'jwk' }), kid: 'one', alg: 'RS256', use: 'sig' }] }))
-    .post('/auth/token', requireTeam, ({ body }, res) => (body.grant_type === 'authorization_code' && body.code !== 'spent'
-      ? res.json({ refresh_token: `grant-for-${body.code}` })
-      : res.status(400).json({ error: 'invalid_grant' })))
+    .get('/auth/keys', (_req, res) =>
+      res.json({ keys: [{ ...signing.publicKey.export({ format: 'jwk' }), kid: 'one', alg: 'RS256', use: 'sig' }] }))
+    .post('/auth/token', requireTeam, ({ body }, res) =>
+      body.grant_type === 'authorization_code' && body.code !== 'spent'
+        ? res.json({ refresh_token: `grant-for-${body.code}` })
+        : res.status(400).json({ error: 'invalid_grant' }))
     .post('/auth/revoke', requireTeam, ({ body }, res) => {
       standIn.revoked.push(body.token)
       res.end()

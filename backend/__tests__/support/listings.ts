@@ -1,6 +1,9 @@
 import sharp from 'sharp'
 
-export const plainPicture = (width = 90, height = 60) => sharp({ create: { width, height, channels: 3, background: '#4a90d9' } }).jpeg().toBuffer()
+export const plainPicture = (width = 90, height = 60) =>
+  sharp({ create: { width, height, channels: 3, background: '#4a90d9' } })
+    .jpeg()
+    .toBuffer()
 
 export const uploadFile = async (person, { kind = 'other', file = undefined } = {}) =>
   (await person.post('/documents').field('kind', kind).attach('file', file ?? await plainPicture(), 'file.jpg').expect(201)).body.storageKey
@@ -20,4 +23,5 @@ export const listingFields = async (person, fields = {}) => ({
 })
 
 /** Posts a listing through the API, and gives it back as its owner sees it. */
-export const postListing = async (person, fields = {}) => (await person.post('/listings', await listingFields(person, fields)).expect(201)).body
+export const postListing = async (person, fields = {}) =>
+  (await person.post('/listings', await listingFields(person, fields)).expect(201)).body

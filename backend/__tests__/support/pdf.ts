@@ -2,13 +2,18 @@ import { inflateSync } from 'node:zlib'
 
 const streamsOf = (pdf) => {
   const source = pdf.toString('latin1')
-  return new Map([...source.matchAll(/(\d+) 0 obj\n<<\n(?:\/\w+ [^\n]+\n)*?\/Length (\d+)\n\/Filter \/FlateDecode\n>>\nstream\n/g)].map((match) => {
-    const start = match.index + match[0].length
-    return [match[1], inflateSync(pdf.subarray(start, start + Number(match[2]))).toString('latin1')]
-  }))
+  return new Map(
+    [...source.matchAll(/(\d+) 0 obj\n<<\n(?:\/\w+ [^\n]+\n)*?\/Length (\d+)\n\/Filter \/FlateDecode\n>>\nstream\n/g)].map((match) => {
+      const start = match.index + match[0].length
+      return [match[1], inflateSync(pdf.subarray(start, start + Number(match[2]))).toString('latin1')]
+    }),
+  )
 }
 
-/** The text of a PDFKit document in the order it was drawn, read through each font's map back to Unicode. A missing glyph reads as U+0000. */
+/**
+ * The text of a PDFKit document in the order it was drawn, read through each font's map back to Unicode.
+ * A missing glyph reads as U+0000.
+ */
 export const pdfText = (pdf) => {
   const source = pdf.toString('latin1')
   const streams = streamsOf(pdf)

@@ -50,11 +50,19 @@ export const subscribe = (endpoint) => {
   const auth = randomBytes(16)
   const derive = (secret, salt, info, length) => Buffer.from(hkdfSync('sha256', secret, salt, info, length))
   return {
-    token: JSON.stringify({ endpoint, expirationTime: null, keys: { p256dh: publicKey.toString('base64url'), auth: auth.toString('base64url') } }),
+    token: JSON.stringify({
+      endpoint,
+      expirationTime: null,
+      keys: { p256dh: publicKey.toString('base64url'), auth: auth.toString('base64url') },
+    }),
     decrypt: (body) => {
       const [salt, senderKey, sealed] = [body.subarray(0, 16), body.subarray(21, 86), body.subarray(86)]
       const secret = derive(ecdh.computeSecret(senderKey), auth, Buffer.concat([Buffer.from('WebPush: info\0'), publicKey, senderKey]), 32)
-      const decipher = createDecipheriv('aes-128-gcm', derive(secret, salt, 'Content-Encoding: aes128gcm\0', 16), derive(secret, salt, 'Content-Encoding: nonce\0', 12))
+      const decipher = createDecipheriv(
+        'aes-128-gcm',
+        derive(secret, salt, 'Content-Encoding: aes128gcm\0', 16),
+        derive(secret, salt, 'Content-Encoding: nonce\0', 12),
+      )
       decipher.setAuthTag(sealed.subarray(-16))
       const padded = Buffer.concat([decipher.update(sealed.subarray(0, -16)), decipher.final()])
       return JSON.parse(padded.subarray(0, padded.lastIndexOf(2)).toString())

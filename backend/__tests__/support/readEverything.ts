@@ -6,12 +6,25 @@ import { transact } from '@/models/transaction'
 import { User } from '@/models/User'
 import { startSession } from '@/services/auth/sessions'
 
-const ownPaths = ['/users/me', '/users/me/verification', '/inbox', '/loans/totals', '/notifications', '/notifications/settings', '/threads/unread', '/blocks']
+const ownPaths = [
+  '/users/me',
+  '/users/me/verification',
+  '/inbox',
+  '/loans/totals',
+  '/notifications',
+  '/notifications/settings',
+  '/threads/unread',
+  '/blocks',
+]
 const browsePaths = ['/listings', '/listings?sort=price', '/listings?type=place&features=wifi']
 const staffPaths = ['/staff/documents', '/staff/reports', '/staff/audit', '/staff/support']
 
 const pathsOf = async ({ _id: id, reviewer }) => {
-  const [deals, listings, documents] = await Promise.all([Deal.find({ parties: id }), Listing.find({ ownerId: id }), Document.find({ ownerId: id })])
+  const [deals, listings, documents] = await Promise.all([
+    Deal.find({ parties: id }),
+    Listing.find({ ownerId: id }),
+    Document.find({ ownerId: id }),
+  ])
   return [
     ...ownPaths,
     ...browsePaths,

@@ -10,7 +10,8 @@ export const rentalStory = async (server, listingFields = {}, ownerFields = {}) 
   const [owner, renter] = await Promise.all([server.person('olga', ownerFields), server.person('remy')])
   const listing = await postListing(owner, listingFields)
 
-  const request = (fields = {}, by = renter) => by.post('/rentals', { listingId: listing.id, startDate: inDays(10), endDate: inDays(13), ...fields })
+  const request = (fields = {}, by = renter) =>
+    by.post('/rentals', { listingId: listing.id, startDate: inDays(10), endDate: inDays(13), ...fields })
   const read = async (id) => (await renter.get(`/rentals/${id}`).expect(200)).body
 
   const post = (by, path, body) => ({ id }) => by.post(`/rentals/${id}/${path}`, body).expect(200)
@@ -21,7 +22,8 @@ export const rentalStory = async (server, listingFields = {}, ownerFields = {}) 
         await signer.post(`/agreements/${id}/sign`, { typedName: 'Sam Example', accepted: true, termsVersion }).expect(200)
       }
     },
-    payment_proof: async ({ id }) => renter.post(`/rentals/${id}/payment-proof`, { proofIds: [(await upload(renter, 'proof')).id] }).expect(200),
+    payment_proof: async ({ id }) =>
+      renter.post(`/rentals/${id}/payment-proof`, { proofIds: [(await upload(renter, 'proof')).id] }).expect(200),
     payment_confirmed: post(owner, 'confirm-payment'),
     handover: post(owner, 'handover'),
     receipt_confirmed: post(renter, 'confirm-receipt'),

@@ -17,10 +17,16 @@ export const useServer = ({ jobs = false } = {}) => {
   const people = []
   let stop
 
-  const client = (token = () => undefined) => Object.fromEntries(['get', 'post', 'put', 'patch', 'delete'].map((method) => [method, (path, body) => {
-    const request = supertest(server.url)[method](path)
-    return (token() ? request.auth(token(), { type: 'bearer' }) : request).send(body)
-  }]))
+  const client = (token = () => undefined) =>
+    Object.fromEntries(
+      ['get', 'post', 'put', 'patch', 'delete'].map((method) => [
+        method,
+        (path, body) => {
+          const request = supertest(server.url)[method](path)
+          return (token() ? request.auth(token(), { type: 'bearer' }) : request).send(body)
+        },
+      ]),
+    )
 
   const signIn = async (person) => Object.assign(person, await transact((tx) => startSession(tx, person.user)))
 
@@ -35,7 +41,8 @@ export const useServer = ({ jobs = false } = {}) => {
     person: async (name = 'someone', fields = {}) => {
       const username = `${name}_${randomUUID().slice(0, 6)}`
       const email = `${username.toLowerCase()}@example.com`
-      const user = await transact((tx) => createUser(tx, { email, username, usernameKey: username.toLowerCase(), language: 'en', ...fields }))
+      const user = await transact((tx) =>
+        createUser(tx, { email, username, usernameKey: username.toLowerCase(), language: 'en', ...fields }))
       const person = { id: user._id, username: user.username, email: user.email, user, ...client(() => person.accessToken) }
       people.push(person)
       return signIn(person)

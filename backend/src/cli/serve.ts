@@ -12,7 +12,10 @@ const phoneAdvice = (port: number) => {
   if (!['localhost', '127.0.0.1'].includes(new URL(settings.PUBLIC_URL).hostname)) {
     return 'open the app\'s address in its browser'
   }
-  const ownAddress = Object.values(networkInterfaces()).flat().find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'THIS_MACHINE'
+  const ownAddress
+    = Object.values(networkInterfaces())
+      .flat()
+      .find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'THIS_MACHINE'
   return `start with HOST=0.0.0.0 PUBLIC_URL=http://${ownAddress}:${port} and open that address on the same Wi-Fi`
 }
 
@@ -29,7 +32,9 @@ Shared Loan Rental is running. Ctrl-C stops it.
 const requireFreePort = async (setting: string, port: number, host: string) => {
   const probe = createServer().listen(port, host)
   await once(probe, 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Stop what is using it, or choose another with ${setting}.`) : error
+    throw error.code === 'EADDRINUSE'
+      ? new Error(`Port ${port} is in use. Stop what is using it, or choose another with ${setting}.`)
+      : error
   })
   await once(probe.close(), 'close')
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod'
 import { readSettings } from './env'
 
-const fingerprint = z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints such as 14:6D:E9:…, separated by commas')
+const fingerprint = z
+  .string()
+  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints such as 14:6D:E9:…, separated by commas')
 
 /** What ties this server's links to the phone app. The app is built with the same values. */
 export const appLinkSettings = readSettings(z.object({

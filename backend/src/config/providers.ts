@@ -29,11 +29,17 @@ const appleSchema = z.object({
 }))
 export type AppleSettings = z.output<typeof appleSchema>
 
-const googleSchema = z.object({
-  GOOGLE_WEB_CLIENT_ID: needed('Google'),
-  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
-  GOOGLE_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
-}).transform((values) => ({ webClientId: values.GOOGLE_WEB_CLIENT_ID, iosClientId: values.GOOGLE_IOS_CLIENT_ID, keysUrl: values.GOOGLE_KEYS_URL }))
+const googleSchema = z
+  .object({
+    GOOGLE_WEB_CLIENT_ID: needed('Google'),
+    GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+    GOOGLE_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
+  })
+  .transform((values) => ({
+    webClientId: values.GOOGLE_WEB_CLIENT_ID,
+    iosClientId: values.GOOGLE_IOS_CLIENT_ID,
+    keysUrl: values.GOOGLE_KEYS_URL,
+  }))
 export type GoogleSettings = z.output<typeof googleSchema>
 
 const anySet = (...names: string[]) => names.some((name) => process.env[name]?.trim())

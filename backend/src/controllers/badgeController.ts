@@ -14,7 +14,8 @@ export const identity: Handler<Api['identity']> = async ({ user }) => {
   return { ...presentVerification(review), ...expiry }
 }
 
-export const sendIdentity: Handler<Api['sendIdentity']> = async ({ tx, user, body }) => presentUser(await startIdentityReview(tx, user._id, body.docIds))
+export const sendIdentity: Handler<Api['sendIdentity']> = async ({ tx, user, body }) =>
+  presentUser(await startIdentityReview(tx, user._id, body.docIds))
 
 export const withdrawIdentity: Handler<Api['withdrawIdentity']> = async ({ tx, user }) => {
   const { waiting, held } = await liveCases(tx, user._id)

@@ -20,4 +20,5 @@ export const markRead: Handler<Api['markRead']> = ({ tx, params, user, body }) =
 
 export const unread: Handler<Api['unread']> = async ({ user, query }) => presentUnread(await threads.listUnread(user._id, query), user._id)
 
-export const supportThreads: Handler<Api['supportThreads']> = async ({ query }) => presentSupportThreads(await threads.listThreads({ support: true }, query))
+export const supportThreads: Handler<Api['supportThreads']> = async ({ query }) =>
+  presentSupportThreads(await threads.listThreads({ support: true }, query))

@@ -11,7 +11,8 @@ export const show: Handler<Pages['show']> = ({ query, res, language }) =>
 
 export const mailLink = ({ body, language }: Call<Pages['request']>) => mailSignInLink(body.email, 'delete-account', language)
 
-export const showMailed: Handler<Pages['request'], void> = ({ tx, res, language }) => tx.afterCommit(() => sendOutcome(res, language, 'mailed'))
+export const showMailed: Handler<Pages['request'], void> = ({ tx, res, language }) =>
+  tx.afterCommit(() => sendOutcome(res, language, 'mailed'))
 
 export const deleteByLink = ({ body }: Call<Pages['confirm']>) => deleteAccountByLink(body.token)
 

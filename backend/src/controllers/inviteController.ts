@@ -12,7 +12,8 @@ export const claim: Handler<Api['claim']> = ({ tx, user, params }) => claimInvit
 
 export const withdraw: Handler<Api['withdraw']> = ({ tx, user, params }) => withdrawInvite(tx, user, params.token)
 
-export const createForListing: Handler<Api['createForListing']> = async ({ tx, user, params }) => presentInvite(await inviteToListing(tx, user._id, params.id))
+export const createForListing: Handler<Api['createForListing']> = async ({ tx, user, params }) =>
+  presentInvite(await inviteToListing(tx, user._id, params.id))
 
 export const listForListing: Handler<Api['listForListing']> = async ({ user, params, query }) =>
   mapPage(await listListingInvites(user._id, params.id, query), presentInvite)

@@ -25,7 +25,10 @@ const presentInFull = async (view: ListingView) => {
 
 export const browse: Handler<Api['browse']> = async ({ user, query }) => presentBrowsed(await browseListings(user?._id, query))
 
-export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({ items: await suggestValues(user?._id, query), nextCursor: null })
+export const suggest: Handler<Api['suggest']> = async ({ user, query }) => ({
+  items: await suggestValues(user?._id, query),
+  nextCursor: null,
+})
 
 export const mine: Handler<Api['mine']> = async ({ user, query }) => mapPage(await listOwnListings(user, query), presentListing)
 
@@ -48,7 +51,8 @@ export const read: Handler<Api['read']> = async ({ user, params, query }) => pre
 
 export const preparePhotos = ({ user, body }: Call<Api['create']> | Call<Api['update']>) => sizePhotos(user._id, body.photoKeys)
 
-export const post: Handler<Api['create'], void> = async ({ tx, user, body }) => presentListing(await viewAsOwner(await createListing(tx, user._id, body), user))
+export const post: Handler<Api['create'], void> = async ({ tx, user, body }) =>
+  presentListing(await viewAsOwner(await createListing(tx, user._id, body), user))
 
 export const edit: Handler<Api['update'], void> = async ({ tx, user, params, body }) =>
   presentListing(await viewAsOwner(await editListing(tx, user._id, params.id, body), user))
@@ -69,11 +73,14 @@ export const photo: Handler<Api['photo']> = async ({ user, params, query, res })
   }).end(bytes)
 }
 
-export const calendar: Handler<Api['calendar']> = async ({ user, params, query }) => presentCalendar(await calendars.readCalendar(await viewListing(user?._id, params.id, { linkToken: query.linkToken })))
+export const calendar: Handler<Api['calendar']> = async ({ user, params, query }) =>
+  presentCalendar(await calendars.readCalendar(await viewListing(user?._id, params.id, { linkToken: query.linkToken })))
 
-export const blockDates: Handler<Api['blockDates']> = async ({ tx, user, params, body }) => presentCalendar(await calendars.blockDates(tx, user, params.id, body))
+export const blockDates: Handler<Api['blockDates']> = async ({ tx, user, params, body }) =>
+  presentCalendar(await calendars.blockDates(tx, user, params.id, body))
 
 export const unblockDates: Handler<Api['unblockDates']> = async ({ tx, user, params }) =>
   presentCalendar(await calendars.unblockDates(tx, user, params.id, params.blockId))
 
-export const profile: Handler<Api['profile']> = async ({ user, params }) => presentPublicProfile(await findPublicProfile(user?._id, params.username))
+export const profile: Handler<Api['profile']> = async ({ user, params }) =>
+  presentPublicProfile(await findPublicProfile(user?._id, params.username))

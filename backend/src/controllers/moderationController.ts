@@ -28,7 +28,12 @@ export const users: Handler<Api['users']> = async ({ query }) => mapPage(await f
 
 export const account: Handler<Api['user']> = async ({ params }) => {
   const { user, cases, listings, openReports } = await readAccount(params.id)
-  return { ...presentStaffUser(user), cases: cases.map(await casePresenter(cases)), listings: listings.map(presentStaffListing), openReports }
+  return {
+    ...presentStaffUser(user),
+    cases: cases.map(await casePresenter(cases)),
+    listings: listings.map(presentStaffListing),
+    openReports,
+  }
 }
 
 export const suspension = (suspended: boolean): Handler<Api['suspend' | 'reinstate']> => async ({ tx, user, params, body }) =>

@@ -40,7 +40,9 @@ export const reach: Handler<Api['reach']> = ({ user, sessionId }) => devices.rea
 
 export const mute: Handler<Api['mute']> = ({ tx, user, params, body }) => choices.setMuted(tx, user._id, params.refId, body.muted)
 
-export const webPushKey: Handler<Api['webPushKey']> = async () => ({ publicKey: pushSettings.WEB_PUSH === 'on' ? (await vapidKeys()).publicKey : null })
+export const webPushKey: Handler<Api['webPushKey']> = async () => ({
+  publicKey: pushSettings.WEB_PUSH === 'on' ? (await vapidKeys()).publicKey : null,
+})
 
 export const addPushToken: Handler<Api['addPushToken']> = async ({ tx, user, sessionId, body }) =>
   presentUser(await devices.registerDevice(tx, user._id, sessionId, body))

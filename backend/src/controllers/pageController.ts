@@ -20,7 +20,12 @@ export const invite: Handler<Api['invite']> = async ({ params: { token }, langua
   } else if (target.kind === 'paused') {
     sendPage(res, pausedPage(language))
   } else {
-    sendPage(res, target.kind === 'loan' ? loanPage(language, link, presentLoanPreview(target)) : listingPage(language, link, presentListing(target.view)))
+    sendPage(
+      res,
+      target.kind === 'loan'
+        ? loanPage(language, link, presentLoanPreview(target))
+        : listingPage(language, link, presentListing(target.view)),
+    )
   }
 }
 

@@ -9,7 +9,8 @@ import type { Handler } from './handler'
 
 type Api = typeof proApi
 
-export const upgrade: Handler<Api['upgrade']> = async ({ tx, user, body }) => presentUser(await upgradeCodes.redeemCode(tx, user._id, body.code))
+export const upgrade: Handler<Api['upgrade']> = async ({ tx, user, body }) =>
+  presentUser(await upgradeCodes.redeemCode(tx, user._id, body.code))
 
 export const codes: Handler<Api['codes']> = async ({ query }) => {
   const page = await upgradeCodes.listCodes(query)
@@ -17,9 +18,11 @@ export const codes: Handler<Api['codes']> = async ({ query }) => {
   return mapPage(page, (code) => presentUpgradeCode(code, users))
 }
 
-export const createCode: Handler<Api['createCode']> = ({ tx, user, body }) => presentUpgradeCode(upgradeCodes.createCode(tx, user._id, body.note))
+export const createCode: Handler<Api['createCode']> = ({ tx, user, body }) =>
+  presentUpgradeCode(upgradeCodes.createCode(tx, user._id, body.note))
 
-export const withdrawCode: Handler<Api['withdrawCode']> = async ({ tx, params }) => presentUpgradeCode(await upgradeCodes.withdrawCode(tx, params.id))
+export const withdrawCode: Handler<Api['withdrawCode']> = async ({ tx, params }) =>
+  presentUpgradeCode(await upgradeCodes.withdrawCode(tx, params.id))
 
 export const members: Handler<Api['members']> = async ({ query }) => mapPage(await listProMembers(query.q ?? '', query), presentProfile)
 

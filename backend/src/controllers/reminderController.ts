@@ -9,7 +9,8 @@ import type { Handler } from './handler'
 
 type Api = typeof reminderApi
 
-export const nudgeLoan: Handler<Api['nudgeLoan']> = async ({ tx, user, params }) => presentLoan(await nudges.nudgeLoan(tx, params.id, user._id), user._id)
+export const nudgeLoan: Handler<Api['nudgeLoan']> = async ({ tx, user, params }) =>
+  presentLoan(await nudges.nudgeLoan(tx, params.id, user._id), user._id)
 
 export const nudgeRental: Handler<Api['nudgeRental']> = async ({ tx, user, params }) =>
   presentRental(await nudges.nudgeRental(tx, params.id, user._id), user._id)
@@ -19,4 +20,5 @@ export const setRecurringOverdue: Handler<Api['setRecurringOverdue']> = async ({
 
 export const upcoming: Handler<Api['upcoming']> = async ({ user }) => ({ items: await listUpcoming(user), nextCursor: null })
 
-export const markScheduled: Handler<Api['markScheduled']> = ({ tx, user, sessionId, body }) => devices.markScheduled(tx, user._id, sessionId, body.ids)
+export const markScheduled: Handler<Api['markScheduled']> = ({ tx, user, sessionId, body }) =>
+  devices.markScheduled(tx, user._id, sessionId, body.ids)

@@ -21,11 +21,14 @@ export const open: Handler<Api['open']> = async ({ tx, user, params }) => presen
 
 export const release: Handler<Api['release']> = ({ tx, user, params }) => releaseCase(tx, params.id, user._id)
 
-export const approve: Handler<Api['approve']> = async ({ tx, user, params, body }) => presentCase(await approveCase(tx, params.id, user._id, body))
+export const approve: Handler<Api['approve']> = async ({ tx, user, params, body }) =>
+  presentCase(await approveCase(tx, params.id, user._id, body))
 
-export const reject: Handler<Api['reject']> = async ({ tx, user, params, body }) => presentCase(await rejectCase(tx, params.id, user._id, body))
+export const reject: Handler<Api['reject']> = async ({ tx, user, params, body }) =>
+  presentCase(await rejectCase(tx, params.id, user._id, body))
 
-export const revoke: Handler<Api['revoke']> = async ({ tx, user, params, body }) => presentCase(await revokeBadge(tx, params.id, user._id, body))
+export const revoke: Handler<Api['revoke']> = async ({ tx, user, params, body }) =>
+  presentCase(await revokeBadge(tx, params.id, user._id, body))
 
 export const audit: Handler<typeof auditApi.list> = async ({ query }) => {
   const page = await listAudit(query)

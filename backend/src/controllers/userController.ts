@@ -9,9 +9,12 @@ import type { Handler } from './handler'
 
 type Api = typeof userApi
 
-export const usernameAvailable: Handler<Api['usernameAvailable']> = async ({ query, user }) => ({ available: await isUsernameFree(query.u, user?._id) })
+export const usernameAvailable: Handler<Api['usernameAvailable']> = async ({ query, user }) => ({
+  available: await isUsernameFree(query.u, user?._id),
+})
 
-export const search: Handler<Api['search']> = async ({ user, query }) => mapPage(await searchUsers(user._id, query.q, query), presentProfile)
+export const search: Handler<Api['search']> = async ({ user, query }) =>
+  mapPage(await searchUsers(user._id, query.q, query), presentProfile)
 
 export const trackRecord: Handler<Api['trackRecord']> = ({ params }) => readTrackRecord(params.id)
 

@@ -51,7 +51,11 @@ const attempt = async (route: RouteName, deliver: Deliver, row: NotificationReco
     }
     const failures = row[route]?.failures ?? 0
     const asked = error instanceof SendRefused ? Math.min(error.retryAfter, HOUR) : 0
-    logger.log(failures === 0 ? 'warn' : 'debug', 'A delivery failed and will be retried', { route, notificationId: row._id, ...errorFacts(error) })
+    logger.log(failures === 0 ? 'warn' : 'debug', 'A delivery failed and will be retried', {
+      route,
+      notificationId: row._id,
+      ...errorFacts(error),
+    })
     return { dueAt: after(clock.now(), Math.max(asked, Math.min(FIRST_RETRY * 2 ** failures, LONGEST_RETRY))), failures: failures + 1 }
   }
 }

@@ -13,7 +13,8 @@ export const authTexts = defineTexts({
     changeLead: 'To use this address for the Shared Loan Rental account%{name}, type this code in the app: %{code}',
     changedSubject: 'Your Shared Loan Rental address has changed',
     changedLead: 'The Shared Loan Rental account%{name} now uses %{email}. This address no longer signs in to it.',
-    notYou: 'If you did not do this, open Profile on a device that is still signed in, sign the other devices out and change the address back.'
+    notYou:
+      'If you did not do this, open Profile on a device that is still signed in, sign the other devices out and change the address back.'
       + ' If you have no such device, contact the service: %{contact}',
     undo: 'If you did not do this, use this link within %{days} days. It gives you the account back and signs every other device out:',
     lifetime: 'It works once, for %{minutes} minutes. If you did not ask for it, ignore this email.',

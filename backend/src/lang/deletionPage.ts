@@ -23,7 +23,8 @@ export const deletionPageTexts = defineTexts({
     mailedTitle: 'Consultez vos e-mails',
     mailed: 'Ouvrez le lien que nous vous avons envoyé pour terminer la suppression de votre compte.',
     deletedTitle: 'Votre compte est supprimé',
-    deleted: 'Toutes vos sessions sont fermées. Pour effacer aussi votre Suivi, désinstallez l’application ou effacez les données de ce site.',
+    deleted:
+      'Toutes vos sessions sont fermées. Pour effacer aussi votre Suivi, désinstallez l’application ou effacez les données de ce site.',
     noAccountTitle: 'Aucun compte n’a cette adresse',
     noAccount: 'Rien n’a été supprimé. Si vous utilisez Apple ou Google pour vous connecter, supprimez votre compte dans l’application, sous Profil.',
   },

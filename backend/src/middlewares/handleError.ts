@@ -24,7 +24,9 @@ const toRefusal = (error: unknown) => {
     return new Refusal('too_large')
   }
   if (status >= 400 && status < 500) {
-    return new Refusal('invalid_input', error instanceof URIError ? 'not_valid' : 'bad_json', { field: error instanceof URIError ? 'path' : 'body' })
+    return new Refusal('invalid_input', error instanceof URIError ? 'not_valid' : 'bad_json', {
+      field: error instanceof URIError ? 'path' : 'body',
+    })
   }
   return isDatabaseAway(error) ? unavailable() : new Refusal('internal')
 }

@@ -46,7 +46,9 @@ export const serveBuild = (folder: string, allowances: Allowances) => {
   const files = expressStaticGzip(projectFile(folder), {
     enableBrotli: true,
     orderPreference: ['br'],
-    serveStatic: { setHeaders: (res, file) => res.setHeader('Cache-Control', hashedFile.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache') },
+    serveStatic: {
+      setHeaders: (res, file) => res.setHeader('Cache-Control', hashedFile.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    },
   })
   return Router().use(policy(allowances), files, toIndex, files)
 }

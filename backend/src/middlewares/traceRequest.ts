@@ -9,7 +9,13 @@ export const traceRequest: RequestHandler = (req, res, next) => {
   if (logger.isLevelEnabled('http')) {
     const started = performance.now()
     res.once('finish', () => {
-      logger.http('request', { requestId, method: req.method, route: req.route?.path, status: res.statusCode, ms: Math.round(performance.now() - started) })
+      logger.http('request', {
+        requestId,
+        method: req.method,
+        route: req.route?.path,
+        status: res.statusCode,
+        ms: Math.round(performance.now() - started),
+      })
     })
   }
   next()

@@ -40,26 +40,32 @@ export interface DealRecord extends Revised {
   updatedAt: Date
 }
 
-const schema = new Schema<DealRecord>({
-  _id: String,
-  creatorId: text,
-  parties: required([String]),
-  open: flag,
-  activeFor: required([String]),
-  turns: required([part({ userId: text, turn: oneOf(turnSchema.options, true), amountMinor: Number })]),
-  waitingFor: required([String]),
-  waitingSince: instant,
-  wakeAt: Date,
-  headline: required(part({ amountMinor: whole, currency: text, title: String })),
-  timeZone: text,
-  termsVersion: whole,
-  signedBy: required([String]),
-  hiddenFor: [String],
-  restraints: { type: [part({ measure: oneOf(restraintSchema.shape.measure.options, true), userId: text, ended: Boolean })], default: undefined },
-  revision: Number,
-  createdAt: instant,
-  updatedAt: instant,
-}, { discriminatorKey: 'kind' })
+const schema = new Schema<DealRecord>(
+  {
+    _id: String,
+    creatorId: text,
+    parties: required([String]),
+    open: flag,
+    activeFor: required([String]),
+    turns: required([part({ userId: text, turn: oneOf(turnSchema.options, true), amountMinor: Number })]),
+    waitingFor: required([String]),
+    waitingSince: instant,
+    wakeAt: Date,
+    headline: required(part({ amountMinor: whole, currency: text, title: String })),
+    timeZone: text,
+    termsVersion: whole,
+    signedBy: required([String]),
+    hiddenFor: [String],
+    restraints: {
+      type: [part({ measure: oneOf(restraintSchema.shape.measure.options, true), userId: text, ended: Boolean })],
+      default: undefined,
+    },
+    revision: Number,
+    createdAt: instant,
+    updatedAt: instant,
+  },
+  { discriminatorKey: 'kind' },
+)
 schema.index({ parties: 1, kind: 1, open: -1, _id: -1 })
 schema.index({ waitingFor: 1, waitingSince: -1, _id: -1 })
 schema.index({ activeFor: 1 })

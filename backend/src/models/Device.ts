@@ -13,7 +13,14 @@ export interface DeviceRecord {
   reminderIds?: string[]
 }
 
-const schema = new Schema<DeviceRecord>({ _id: String, userId: String, sessionId: String, token: String, platform: String, reminderIds: [String] })
+const schema = new Schema<DeviceRecord>({
+  _id: String,
+  userId: String,
+  sessionId: String,
+  token: String,
+  platform: String,
+  reminderIds: [String],
+})
 schema.index({ userId: 1 })
 
 export const Device = defineModel('devices', schema)

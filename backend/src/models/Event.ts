@@ -13,7 +13,15 @@ export interface EventRecord {
   data: EventData
 }
 
-const schema = new Schema<EventRecord>({ _id: String, refId: String, parties: [String], actorId: String, type: String, at: Date, data: Schema.Types.Mixed })
+const schema = new Schema<EventRecord>({
+  _id: String,
+  refId: String,
+  parties: [String],
+  actorId: String,
+  type: String,
+  at: Date,
+  data: Schema.Types.Mixed,
+})
 schema.index({ refId: 1, _id: -1 })
 
 export const Event = defineModel('events', schema)

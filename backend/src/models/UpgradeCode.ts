@@ -12,7 +12,15 @@ export interface UpgradeCodeRecord {
   createdAt: Date
 }
 
-const schema = new Schema<UpgradeCodeRecord>({ _id: String, code: String, note: String, status: String, createdBy: String, usedBy: String, createdAt: Date })
+const schema = new Schema<UpgradeCodeRecord>({
+  _id: String,
+  code: String,
+  note: String,
+  status: String,
+  createdBy: String,
+  usedBy: String,
+  createdAt: Date,
+})
 schema.index({ code: 1 }, { unique: true })
 schema.index({ usedBy: 1 }, { sparse: true })
 

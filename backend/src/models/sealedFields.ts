@@ -3,7 +3,10 @@ import type { mongo, Schema } from 'mongoose'
 import { deriveKey } from '@/config/secretKey'
 import { unseal } from '@/utils/tokens'
 
-/** By collection, the texts that are stored encrypted. They are sealed on their way in and opened on their way out, so services see plain text. */
+/**
+ * By collection, the texts that are stored encrypted.
+ * They are sealed on their way in and opened on their way out, so services see plain text.
+ */
 export const sealedFields: Record<string, string[]> = {
   calendarAddresses: ['token'],
   calendarFeeds: ['url'],
@@ -23,7 +26,8 @@ export const sealText = (text: string) => {
 }
 
 /** Throws unless this key sealed it. */
-export const unsealText = (sealed: string, key = deriveKey('field')) => unseal(key, Buffer.from(sealed.slice(PREFIX.length), 'base64url')).toString()
+export const unsealText = (sealed: string, key = deriveKey('field')) =>
+  unseal(key, Buffer.from(sealed.slice(PREFIX.length), 'base64url')).toString()
 
 export const isSealed = (stored: string) => stored.startsWith(PREFIX)
 
@@ -50,9 +54,15 @@ const changeAll = (change: (text: string) => string) => <Fields>(collection: str
 export const sealFields = changeAll(sealText)
 export const openFields = changeAll(openText)
 
-export const sealUpdate = (collection: string, update: mongo.Document): mongo.Document => (collection in sealedFields
-  ? Object.fromEntries(Object.entries(update).map(([operator, fields]) => [operator, operator.startsWith('$set') ? sealFields(collection, fields) : fields]))
-  : update)
+export const sealUpdate = (collection: string, update: mongo.Document): mongo.Document =>
+  collection in sealedFields
+    ? Object.fromEntries(
+        Object.entries(update).map(([operator, fields]) => [
+          operator,
+          operator.startsWith('$set') ? sealFields(collection, fields) : fields,
+        ]),
+      )
+    : update
 
 /** Makes a model's own queries find by, and give back, plain text. */
 export const openInQueries = (collection: string, schema: Schema) => {

@@ -4,7 +4,9 @@ import { Meta } from './Meta'
 export const sharedSecret = <Secret>(name: string, make: () => Secret | Promise<Secret>) => {
   let known: Secret | undefined
   return async () => {
-    known ??= (await Meta.findByIdAndUpdate(name, { $setOnInsert: { value: await make() } }, { upsert: true, returnDocument: 'after' }).lean())?.value as Secret
+    known ??= (
+      await Meta.findByIdAndUpdate(name, { $setOnInsert: { value: await make() } }, { upsert: true, returnDocument: 'after' }).lean()
+    )?.value as Secret
     return known
   }
 }

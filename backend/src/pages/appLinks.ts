@@ -6,7 +6,8 @@ const appPaths = ['/i/*', '/l/*', '/app/*']
 /** iOS's association file. It names no app until the operator has set one. */
 export const appleAppLinks = () => {
   const { APP_ID, APPLE_TEAM_ID } = appLinkSettings
-  const details = APP_ID && APPLE_TEAM_ID ? [{ appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`], components: appPaths.map((path) => ({ '/': path })) }] : []
+  const details
+    = APP_ID && APPLE_TEAM_ID ? [{ appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`], components: appPaths.map((path) => ({ '/': path })) }] : []
   return { applinks: { details } }
 }
 

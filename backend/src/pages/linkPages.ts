@@ -28,7 +28,11 @@ export const codeCard = (language: Language, link: SharedLink) => html`
 export const disclaimer = (language: Language) => html`<p class="muted">${productTexts(language, 'disclaimer')}</p>`
 
 /** The tags from which a chat app draws its card. */
-export const chatCard = (language: Language, link: SharedLink, { title, description, image }: { title: string, description: string, image?: string }) => {
+export const chatCard = (
+  language: Language,
+  link: SharedLink,
+  { title, description, image }: { title: string, description: string, image?: string },
+) => {
   const picture = image ? { image, 'image:type': 'image/jpeg', 'image:width': 1200, 'image:height': 630 } : {}
   const properties = { type: 'website', site_name: productTexts(language, 'appName'), url: linkUrl(link), title, description, ...picture }
   return html`

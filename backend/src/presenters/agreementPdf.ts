@@ -7,7 +7,8 @@ import { partyName, type AgreementView } from '@/services/agreement/readAgreemen
 const heading = (text: string): PdfBlock => ({ type: 'heading', text })
 const paragraph = (text: string): PdfBlock => ({ type: 'paragraph', text })
 
-const sectionsOf = (text: string) => agreementOutline(text).sections.flatMap((section) => [heading(section.heading), ...section.lines.map(paragraph)])
+const sectionsOf = (text: string) =>
+  agreementOutline(text).sections.flatMap((section) => [heading(section.heading), ...section.lines.map(paragraph)])
 
 const inUtc = (instant: string) => `${instant.slice(0, 19).replace('T', ' ')} UTC`
 
@@ -23,7 +24,8 @@ const signatureFacts = ({ typedName, signedAt, consent, textHash }: Signature, l
 
 /** The agreement with its signatures, followed by the text of any that was given in another language. */
 export const presentAgreementPdf = ({ deal, users, termsVersion, text, signatures, ended }: AgreementView, language: Language) => {
-  const headingFor = (key: 'signatureOf' | 'otherText', userId: string) => heading(agreementTexts(language, key, { name: partyName(users, userId, language) }))
+  const headingFor = (key: 'signatureOf' | 'otherText', userId: string) =>
+    heading(agreementTexts(language, key, { name: partyName(users, userId, language) }))
 
   return renderPdf({
     title: agreementOutline(text).title,
@@ -36,7 +38,10 @@ export const presentAgreementPdf = ({ deal, users, termsVersion, text, signature
       ...sectionsOf(text),
       ...deal.parties.flatMap((id) => {
         const signature = signatures.find(({ userId }) => userId === id)
-        return [headingFor('signatureOf', id), signature ? signatureFacts(signature, language) : paragraph(agreementTexts(language, 'unsigned'))]
+        return [
+          headingFor('signatureOf', id),
+          signature ? signatureFacts(signature, language) : paragraph(agreementTexts(language, 'unsigned')),
+        ]
       }),
       ...signatures.filter((signature) => signature.text !== text).flatMap((signature) => [
         headingFor('otherText', signature.userId),

@@ -39,7 +39,9 @@ export const presentVerification = (review: CaseRecord | null): Verification => 
 
 /** Loads the people that some cases name, and gives the presenter of those cases for staff. */
 export const casePresenter = async (cases: CaseRecord[]) => {
-  const users = await recallUsers(cases.flatMap(({ ownerId, decidedBy, claim }) => [ownerId, decidedBy ?? ownerId, claim?.reviewerId ?? ownerId]))
+  const users = await recallUsers(
+    cases.flatMap(({ ownerId, decidedBy, claim }) => [ownerId, decidedBy ?? ownerId, claim?.reviewerId ?? ownerId]),
+  )
   const person = (id: string | undefined) => (id ? profileIn(users, id) : undefined)
   return (review: CaseRecord): Case => ({
     ...outcomeOf(review),
@@ -62,7 +64,16 @@ export const casePresenter = async (cases: CaseRecord[]) => {
 
 export const presentCase = async (review: CaseRecord) => (await casePresenter([review]))(review)
 
-export const presentCaseDetail = async ({ review, owner, subject, listing, version, changedSinceSent, earlier, sameFile }: OpenCase): Promise<CaseDetail> => {
+export const presentCaseDetail = async ({
+  review,
+  owner,
+  subject,
+  listing,
+  version,
+  changedSinceSent,
+  earlier,
+  sameFile,
+}: OpenCase): Promise<CaseDetail> => {
   const present = await casePresenter([review, ...earlier, ...sameFile])
   const waiting = review.status === 'pending'
   return {

@@ -6,7 +6,14 @@ import { countRivals } from '@/services/rental/listingRentals'
 import { recallUsers } from '@/services/user/directory'
 import { profileIn } from './user'
 
-export const presentEvent = ({ _id, refId, actorId, type, at, data }: EventRecord): DealEvent => ({ id: _id, refId, actorId, type, at: at.toISOString(), data })
+export const presentEvent = ({ _id, refId, actorId, type, at, data }: EventRecord): DealEvent => ({
+  id: _id,
+  refId,
+  actorId,
+  type,
+  at: at.toISOString(),
+  data,
+})
 
 const stayOf = async ({ _id, listingId, startDate, endDate, turns }: WaitingDeal) => {
   if (!listingId || !startDate || !endDate) {

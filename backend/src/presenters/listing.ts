@@ -10,7 +10,10 @@ import { Json } from '@/utils/json'
 import { linkUrl } from './link'
 import { presentProfile } from './user'
 
-export const presentCard = ({ listing, owner }: Pick<ListingView, 'listing' | 'owner'>): ListingCard => ({ ...cardOf(listing), owner: presentProfile(owner) })
+export const presentCard = ({ listing, owner }: Pick<ListingView, 'listing' | 'owner'>): ListingCard => ({
+  ...cardOf(listing),
+  owner: presentProfile(owner),
+})
 
 // A changed account is read as a new record, so this cannot go stale.
 const profiles = new WeakMap<UserRecord, Json<Profile>>()

@@ -6,8 +6,12 @@ import type { UserRecord } from '@/models/User'
 import { copyOfListing } from '@/services/safety/reportCopies'
 import { partyProfileIn, presentBadge, presentProfile, profileIn } from './user'
 
-export const presentStaffListing = (listing: ListingRecord): StaffListing =>
-  ({ ...copyOfListing(listing), ownerVerified: listing.ownerVerified, takenDown: Boolean(listing.takenDownAt), held: Boolean(listing.heldAt) })
+export const presentStaffListing = (listing: ListingRecord): StaffListing => ({
+  ...copyOfListing(listing),
+  ownerVerified: listing.ownerVerified,
+  takenDown: Boolean(listing.takenDownAt),
+  held: Boolean(listing.heldAt),
+})
 
 export const presentStaffUser = (user: UserRecord): StaffUser => ({
   ...presentProfile(user),

@@ -3,19 +3,31 @@ import mongoose, { mongo, type Model } from 'mongoose'
 import { errorFacts, logger } from '@/config/logger'
 
 type Operation = 'insert' | 'update' | 'replace' | 'delete'
-type Change = mongo.ChangeStreamInsertDocument | mongo.ChangeStreamUpdateDocument | mongo.ChangeStreamReplaceDocument | mongo.ChangeStreamDeleteDocument
+type Change
+  = | mongo.ChangeStreamInsertDocument
+    | mongo.ChangeStreamUpdateDocument
+    | mongo.ChangeStreamReplaceDocument
+    | mongo.ChangeStreamDeleteDocument
 
 const listeners: { collection: string, operations: Operation[], hear: (change: Change) => unknown }[] = []
 const gapListeners: (() => void)[] = []
 
 /** Hears of each record that any server inserts. Call it while modules load. */
 export const onInsert = <Row>(model: Model<Row>, hear: (row: Row) => unknown) => {
-  listeners.push({ collection: model.collection.name, operations: ['insert'], hear: (change) => 'fullDocument' in change && hear(change.fullDocument as Row) })
+  listeners.push({
+    collection: model.collection.name,
+    operations: ['insert'],
+    hear: (change) => 'fullDocument' in change && hear(change.fullDocument as Row),
+  })
 }
 
 /** Hears the id of each record that any server changes or deletes. Call it while modules load. */
 export const onChange = <Row>(model: Model<Row>, hear: (id: string) => unknown) => {
-  listeners.push({ collection: model.collection.name, operations: ['update', 'replace', 'delete'], hear: (change) => hear(String(change.documentKey._id)) })
+  listeners.push({
+    collection: model.collection.name,
+    operations: ['update', 'replace', 'delete'],
+    hear: (change) => hear(String(change.documentKey._id)),
+  })
 }
 
 /** Hears that changes may have been missed while the database was away. */
@@ -40,7 +52,9 @@ const openStream = async () => {
   const database = mongoose.connection.getClient().db(mongoose.connection.name)
   const { operationTime } = await database.command({ ping: 1 })
   const wanted = listeners.map(({ collection, operations }) => ({ 'ns.coll': collection, operationType: { $in: operations } }))
-  return database.watch<mongo.Document, Change>([{ $match: { $or: wanted } }, { $project: heardFields }], { startAtOperationTime: operationTime })
+  return database.watch<mongo.Document, Change>([{ $match: { $or: wanted } }, { $project: heardFields }], {
+    startAtOperationTime: operationTime,
+  })
 }
 
 /** Follows the database's one change stream until the returned function is called. */

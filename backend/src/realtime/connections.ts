@@ -39,7 +39,9 @@ export const addConnection = (connection: Connection, identity: NonNullable<Conn
   const others = connectionsOf(identity.userId)
   put(byUser, identity.userId, [...others, connection])
   put(bySession, identity.sessionId, [...connectionsOfSession(identity.sessionId), connection])
-  others.slice(0, -Math.ceil(SOCKETS_PER_PERSON * settings.RATE_LIMIT_FACTOR) + 1).forEach((oldest) => oldest.close(socketCloseCodes.rateLimited))
+  others
+    .slice(0, -Math.ceil(SOCKETS_PER_PERSON * settings.RATE_LIMIT_FACTOR) + 1)
+    .forEach((oldest) => oldest.close(socketCloseCodes.rateLimited))
 }
 
 /** Sends to a person's sockets on this server. Call it from a change listener, which every server runs. */

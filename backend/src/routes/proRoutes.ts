@@ -8,7 +8,9 @@ const triesByAccount = defineLimit({ name: 'upgrade-account', points: 10, second
 const triesByClient = defineLimit({ name: 'upgrade-client', points: 200, seconds: 3600 })
 
 export const proRoutes = [
-  route(proApi.upgrade, proController.upgrade, { limit: ({ req, user }) => Promise.all([triesByAccount(user._id), triesByClient(addressOf(req))]) }),
+  route(proApi.upgrade, proController.upgrade, {
+    limit: ({ req, user }) => Promise.all([triesByAccount(user._id), triesByClient(addressOf(req))]),
+  }),
   route(proApi.codes, proController.codes),
   route(proApi.createCode, proController.createCode),
   route(proApi.withdrawCode, proController.withdrawCode),

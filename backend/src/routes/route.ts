@@ -53,7 +53,9 @@ export const route = <E extends Endpoint, Prepared = undefined>(
   const read = promisify(readBody as (req: Request, res: Response, done: (error?: unknown) => void) => void)
   // A body that will never come must not keep its client's turn.
   const readUnlessGone = (req: Request, res: Response) =>
-    (res.closed ? Promise.reject(unavailable()) : Promise.race([read(req, res), once(res, 'close').then(() => Promise.reject(unavailable()))]))
+    res.closed
+      ? Promise.reject(unavailable())
+      : Promise.race([read(req, res), once(res, 'close').then(() => Promise.reject(unavailable()))])
   const status = endpoint.status ?? (endpoint.response || endpoint.produces ? 200 : 204)
   // The compiler cannot follow the handler's conditional types from inside a generic function.
   const handle = handler as (call: object) => unknown

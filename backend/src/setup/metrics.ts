@@ -22,13 +22,23 @@ const outboxAge = async (route: RouteName) => {
 
 const defineGauges = (registers: Registry[]) => {
   const up = new Gauge({ name: 'slr_database_up', help: '1 while the database takes writes', registers })
-  const outbox = new Gauge({ name: 'slr_outbox_age_seconds', help: 'How long the next notification to send has waited', labelNames: ['route'], registers })
+  const outbox = new Gauge({
+    name: 'slr_outbox_age_seconds',
+    help: 'How long the next notification to send has waited',
+    labelNames: ['route'],
+    registers,
+  })
   const queue = new Gauge({ name: 'slr_review_queue', help: 'Badge requests that wait for a reviewer', registers })
   const queueAge = new Gauge({ name: 'slr_review_queue_age_seconds', help: 'How long the oldest badge request has waited', registers })
   const sends = new Counter({ name: 'slr_sends_total', help: 'Mails and pushes tried', labelNames: ['route', 'outcome'], registers })
   const failing = new Gauge({ name: 'slr_send_failures_in_a_row', help: 'Sends not taken since one was', labelNames: ['route'], registers })
   const disk = new Gauge({ name: 'slr_database_free_bytes', help: 'What is left on the database\'s disk', registers })
-  const jobs = new Gauge({ name: 'slr_job_overdue_seconds', help: 'How late a periodic job is to finish a run', labelNames: ['job'], registers })
+  const jobs = new Gauge({
+    name: 'slr_job_overdue_seconds',
+    help: 'How late a periodic job is to finish a run',
+    labelNames: ['job'],
+    registers,
+  })
 
   return async () => {
     sends.reset()

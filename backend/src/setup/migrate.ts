@@ -45,7 +45,11 @@ export const currentFormat = released.length + 1
 /** Brings the database to this release's format, and refuses one that a later release wrote. */
 export const migrate = async (migrations = released) => {
   const current = migrations.length + 1
-  const stored = await Meta.findByIdAndUpdate('formatVersion', { $setOnInsert: { value: current } }, { upsert: true, returnDocument: 'after' }).lean()
+  const stored = await Meta.findByIdAndUpdate(
+    'formatVersion',
+    { $setOnInsert: { value: current } },
+    { upsert: true, returnDocument: 'after' },
+  ).lean()
   const version = Number(stored?.value)
   if (version > current) {
     throw new SettingsError(`This database has format ${version} and this release reads up to ${current}. Run a newer release.`)

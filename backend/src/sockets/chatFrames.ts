@@ -6,7 +6,8 @@ import { limitMessages, sendMessage } from '@/services/chat/sendMessage'
 import { onInsert } from '@/realtime/changes'
 import { onFrame, sendFrame } from '@/realtime/connections'
 
-onInsert(Message, (message) => message.readers.forEach((reader) => sendFrame(reader, { type: 'message', message: presentMessage(message) })))
+onInsert(Message, (message) =>
+  message.readers.forEach((reader) => sendFrame(reader, { type: 'message', message: presentMessage(message) })))
 
 onFrame(sendFrameSchema, async (frame, { user, reply }) => {
   const { clientId, threadId } = frame

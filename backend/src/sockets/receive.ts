@@ -56,7 +56,9 @@ const closeAfter = (connection: Connection) => (error: unknown) => {
 
 /** Handles a frame after those that came before it on its socket. */
 export const receive = (connection: Connection, text: string) => {
-  connection.queue = connection.queue.then(() => (connection.isUsable() ? handle(connection, text) : undefined)).catch(closeAfter(connection))
+  connection.queue = connection.queue
+    .then(() => (connection.isUsable() ? handle(connection, text) : undefined))
+    .catch(closeAfter(connection))
 }
 
 // Browsers cannot see protocol pings, so clients check the line with a frame of their own.

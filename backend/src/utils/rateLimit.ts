@@ -57,7 +57,9 @@ export const defineLimit = ({ name, points, seconds, batch = 1 }: LimitOptions) 
     }
     if (refused) {
       const wait = Math.max(count.blockedUntil - Date.now(), 1)
-      throw new Refusal('rate_limited', 'rate_limited_for', { values: { wait: formatWait(wait), retryAfterSeconds: Math.ceil(wait / 1000) } })
+      throw new Refusal('rate_limited', 'rate_limited_for', {
+        values: { wait: formatWait(wait), retryAfterSeconds: Math.ceil(wait / 1000) },
+      })
     }
   }
 

@@ -24,7 +24,10 @@ const openRelay = async () => {
 /** Two servers that share a three-member replica set and nothing else. */
 export const startCluster = async () => {
   const relay = await openRelay()
-  const stack = await startStack({ SECRET_KEY: 'a key that only this drill ever uses', PUSH_RELAY_URL: relay.url, PUSH_RELAY_SECRET: 'relay secret' }, { members: 3 })
+  const stack = await startStack(
+    { SECRET_KEY: 'a key that only this drill ever uses', PUSH_RELAY_URL: relay.url, PUSH_RELAY_SECRET: 'relay secret' },
+    { members: 3 },
+  )
   const servers = [stack.server, await startServerProcess({ ...stack.settings, PUBLIC_URL: stack.url })]
   const killed = []
   const tally = { writes: 0, retries: 0, internalErrors: [] }

@@ -12,5 +12,14 @@ export const post = async (fields = {}) => {
   nextPhoto()
   const [file] = await pickFiles('library', 1)
   const { storageKey } = await documentService.upload(file, { kind: 'other' })
-  return listingService.create({ type: 'item', title: 'Tent', priceMinor: 1000, currency: 'USD', period: 'day', locationText: 'Lyon', photoKeys: [storageKey], ...fields })
+  return listingService.create({
+    type: 'item',
+    title: 'Tent',
+    priceMinor: 1000,
+    currency: 'USD',
+    period: 'day',
+    locationText: 'Lyon',
+    photoKeys: [storageKey],
+    ...fields,
+  })
 }

@@ -10,7 +10,8 @@ export const requests = []
 
 /**
  * Cans the answers of one endpoint for this test. The others still reach the real server.
- * `reply` is the body, or a function of the request and of `pass`, which asks the real server. It may return `refusal(…)` or throw `networkFault()`.
+ * `reply` is the body, or a function of the request and of `pass`, which asks the real server.
+ * It may return `refusal(…)` or throw `networkFault()`.
  */
 export const answer = (endpoint, reply) => {
   answers.unshift({ method: endpoint.method, pattern: new RegExp(`^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`), reply })

@@ -15,7 +15,10 @@ export const LanguageRow = () => {
   const accountId = useUser().id
   const choice = useLanguage((state) => state.choice)
   const [open, setOpen] = useState(false)
-  const options = [{ value: 'device', label: t('deviceLanguage') } as const, ...languages.map((value) => ({ value, label: ownNames[value] }))]
+  const options = [
+    { value: 'device', label: t('deviceLanguage') } as const,
+    ...languages.map((value) => ({ value, label: ownNames[value] })),
+  ]
 
   const choose = (value: (typeof options)[number]['value']) => {
     setOpen(false)

@@ -17,7 +17,15 @@ export const NameDialog = ({ onClose }: NameDialogProps) => {
   const { form, submit, busy } = useRename(user.displayName, onClose)
   return (
     <Dialog title={t('editName')} onClose={onClose} action={{ label: common('save'), onPress: submit, busy, needsServer: true }}>
-      <TextField form={form} name="displayName" label={t('displayName')} helper={t('displayNameHelp')} autoComplete="name" autoCapitalize="words" onSubmitEditing={() => submit()} />
+      <TextField
+        form={form}
+        name="displayName"
+        label={t('displayName')}
+        helper={t('displayNameHelp')}
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={() => submit()}
+      />
       {user.identityVerified && <Notice tone="waiting" icon="warning-amber" message={t('renameClearsBadge')} />}
     </Dialog>
   )

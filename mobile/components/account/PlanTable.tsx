@@ -30,9 +30,13 @@ export const PlanTable = ({ current, marked }: PlanTableProps) => {
 
   const cell = (plan: Plan, feature: Feature) => {
     const limit = planLimits[plan][feature]
-    return typeof limit === 'boolean'
-      ? <Icon name={limit ? 'check' : 'remove'} size={22} color={limit ? colors.tones.active.text : colors.muted} />
-      : <Text variant={plan === 'pro' ? 'strong' : 'body'} tone={plan === 'pro' ? 'active' : undefined} maxFontSizeMultiplier={1.1} center>{inWords(limit)}</Text>
+    return typeof limit === 'boolean' ? (
+      <Icon name={limit ? 'check' : 'remove'} size={22} color={limit ? colors.tones.active.text : colors.muted} />
+    ) : (
+      <Text variant={plan === 'pro' ? 'strong' : 'body'} tone={plan === 'pro' ? 'active' : undefined} maxFontSizeMultiplier={1.1} center>
+        {inWords(limit)}
+      </Text>
+    )
   }
 
   return (

@@ -48,7 +48,14 @@ export const AttachmentPicker = ({ uploads, label, helper, error, imagesOnly }: 
         </Inline>
       )}
       {uploads.items.length > 0 && <FileRoomNotice />}
-      {uploads.denied && <Notice tone="waiting" icon="no-photography" message={t('denied')} action={openSettings && { label: t('openSettings'), onPress: openSettings }} />}
+      {uploads.denied && (
+        <Notice
+          tone="waiting"
+          icon="no-photography"
+          message={t('denied')}
+          action={openSettings && { label: t('openSettings'), onPress: openSettings }}
+        />
+      )}
       <FieldNote helper={helper} error={error} />
     </Stack>
   )

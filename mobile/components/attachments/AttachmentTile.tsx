@@ -46,7 +46,12 @@ export const AttachmentTile = ({ attachment: { id, contentType }, label, size = 
   return (
     <>
       <Touchable aria-label={t('open', { name: label })} disabled={open.busy || (!file && !online)} onPress={open.run}>
-        <Tile size={size} uri={isPdf ? undefined : file?.uri} icon={isPdf ? 'description' : pictureIcon} caption={isPdf ? t('pdf') : undefined} />
+        <Tile
+          size={size}
+          uri={isPdf ? undefined : file?.uri}
+          icon={isPdf ? 'description' : pictureIcon}
+          caption={isPdf ? t('pdf') : undefined}
+        />
       </Touchable>
       {viewing && file && <Viewer file={file} label={label} viewOnly={viewOnly} onClose={() => setViewing(false)} />}
     </>

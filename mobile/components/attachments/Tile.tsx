@@ -18,8 +18,16 @@ export const Tile = ({ size, uri, icon, caption, children }: TileProps) => {
   return (
     <View style={[styles.tile, { width: size, height: size }]}>
       <Icon name={icon} size={28} />
-      {!!caption && <Text variant="caption" color="muted">{caption}</Text>}
-      {!!uri && <View style={styles.picture}><Image source={{ uri }} resizeMethod="resize" aria-hidden style={StyleSheet.absoluteFill} /></View>}
+      {!!caption && (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      )}
+      {!!uri && (
+        <View style={styles.picture}>
+          <Image source={{ uri }} resizeMethod="resize" aria-hidden style={StyleSheet.absoluteFill} />
+        </View>
+      )}
       {children}
     </View>
   )
@@ -28,5 +36,13 @@ export const Tile = ({ size, uri, icon, caption, children }: TileProps) => {
 const useStyles = makeStyles((colors) => ({
   // Out of reach, or a browser would offer to save it.
   picture: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  tile: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, backgroundColor: colors.placeholder, overflow: 'hidden' },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.placeholder,
+    overflow: 'hidden',
+  },
 }))

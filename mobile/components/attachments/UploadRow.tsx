@@ -27,7 +27,9 @@ export const UploadRow = ({ item, uploads }: UploadRowProps) => {
         {failure && <Text variant="caption" color="error" role="alert">{failure.message}</Text>}
         {!upload && !failure && <ProgressBar value={progress} label={t('uploading', { name })} />}
       </View>
-      {failure?.canRetry && <IconButton needsServer icon="refresh" label={t('retryUpload', { name })} onPress={() => uploads.retry(item)} />}
+      {failure?.canRetry && (
+        <IconButton needsServer icon="refresh" label={t('retryUpload', { name })} onPress={() => uploads.retry(item)} />
+      )}
       <IconButton icon="close" color="muted" label={common('removeItem', { name })} onPress={() => uploads.remove(item.key)} />
     </View>
   )

@@ -14,11 +14,21 @@ export const Zoom = ({ max, children }: ZoomProps) => {
     const scale = clamp(before.scale * factor, 1, max)
     const slack = (scale - 1) / 2
     const grown = scale / before.scale
-    view.set({ scale, x: clamp(before.x * grown + right, -slack * width, slack * width), y: clamp(before.y * grown + down, -slack * height, slack * height) })
+    view.set({
+      scale,
+      x: clamp(before.x * grown + right, -slack * width, slack * width),
+      y: clamp(before.y * grown + down, -slack * height, slack * height),
+    })
   }
-  const pinch = Gesture.Pinch().withTestId('pinch').onChange(({ scaleChange }) => change(scaleChange, 0, 0))
-  const drag = Gesture.Pan().averageTouches(true).onChange(({ changeX, changeY }) => change(1, changeX, changeY))
-  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: view.get().x }, { translateY: view.get().y }, { scale: view.get().scale }] }))
+  const pinch = Gesture.Pinch()
+    .withTestId('pinch')
+    .onChange(({ scaleChange }) => change(scaleChange, 0, 0))
+  const drag = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => change(1, changeX, changeY))
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: view.get().x }, { translateY: view.get().y }, { scale: view.get().scale }],
+  }))
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag)}>

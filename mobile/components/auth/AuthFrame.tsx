@@ -23,7 +23,12 @@ export const AuthFrame = ({ title, intro, children }: AuthFrameProps) => {
   const { top, bottom } = useSafeAreaInsets()
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top }]}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} style={styles.page} contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        style={styles.page}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
+      >
         <View style={styles.banner}>
           <View style={styles.brand}>
             <Image source={logo} aria-hidden style={styles.logo} />

@@ -49,7 +49,13 @@ export const Badges = ({ owner, listing, compact, plain }: BadgesProps) => {
 
   return (
     <>
-      <Touchable aria-label={t('about', { badges: labels })} onPress={() => setExplaining(true)} style={[styles.button, compact && styles.compact]}>{marks}</Touchable>
+      <Touchable
+        aria-label={t('about', { badges: labels })}
+        onPress={() => setExplaining(true)}
+        style={[styles.button, compact && styles.compact]}
+      >
+        {marks}
+      </Touchable>
       {explaining && (
         <Dialog title={t('title')} onClose={() => setExplaining(false)}>
           {held.map(({ badge, icon, tone, label, at, name }) => (

@@ -13,6 +13,8 @@ interface GroundsProps {
 export const Grounds = ({ verification: { reason, note } }: GroundsProps) => {
   const t = useTexts(verificationTexts)
   const { language } = useFormat()
-  const grounds = [reason && reason !== 'other' && describeGround(language, reason), note && t('reviewerNote', { note })].filter(Boolean).join('\n')
+  const grounds = [reason && reason !== 'other' && describeGround(language, reason), note && t('reviewerNote', { note })]
+    .filter(Boolean)
+    .join('\n')
   return !!grounds && <Notice tone="bad" message={grounds} />
 }

@@ -11,5 +11,12 @@ export const IdentityRow = () => {
   const nameOf = useTexts(badgeTexts)
   const navigation = useNavigation()
   const status = useIdentity().data?.status
-  return <Row icon="verified-user" title={t('identity')} detail={status && nameOf(status)} onPress={() => navigation.navigate('IdentityVerification')} />
+  return (
+    <Row
+      icon="verified-user"
+      title={t('identity')}
+      detail={status && nameOf(status)}
+      onPress={() => navigation.navigate('IdentityVerification')}
+    />
+  )
 }

@@ -25,7 +25,8 @@ export const OwnershipSection = ({ listingId, type, uploads }: OwnershipSectionP
 
   return (
     <Section title={t('ownership')} icon="verified" action={status !== 'none' && <StatusPill status={status} />}>
-      {!!listingId && (verification ? <VerificationStatus verification={verification} listingId={listingId} /> : <Pending query={ownership} />)}
+      {!!listingId
+        && (verification ? <VerificationStatus verification={verification} listingId={listingId} /> : <Pending query={ownership} />)}
       {(!listingId || (verification && takesDocuments(verification))) && (
         <>
           {status === 'none' && <Text variant="small" color="muted">{t('ownershipPitch')}</Text>}

@@ -14,7 +14,18 @@ export const PagePreview = ({ item: { file, upload }, label }: PagePreviewProps)
   if (upload?.contentType === 'application/pdf') {
     return <Card><Row left={<AttachmentTile attachment={upload} label={label} />} title={label} detail={file.name} /></Card>
   }
-  return <Card flush><Image source={{ uri: file.uri }} accessible accessibilityLabel={label} contentFit="contain" cachePolicy="none" style={styles.picture} /></Card>
+  return (
+    <Card flush>
+      <Image
+        source={{ uri: file.uri }}
+        accessible
+        accessibilityLabel={label}
+        contentFit="contain"
+        cachePolicy="none"
+        style={styles.picture}
+      />
+    </Card>
+  )
 }
 
 const styles = StyleSheet.create({

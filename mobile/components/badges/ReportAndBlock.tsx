@@ -56,8 +56,12 @@ export const ReportAndBlock = ({ person, listingId, linkToken }: ReportAndBlockP
           <BlockRow userId={person.id} name={name} onBlock={closeAnd(block)} onUnblock={closeAnd(unblock)} />
         </Dialog>
       )}
-      {showing === 'listing' && !!listingId && <ReportDialog title={t('reportListing')} reported={{ target: 'listing', targetId: listingId, linkToken }} onClose={close} />}
-      {showing === 'user' && <ReportDialog title={t('reportPerson', { name })} reported={{ target: 'user', targetId: person.id }} onClose={close} />}
+      {showing === 'listing' && !!listingId && (
+        <ReportDialog title={t('reportListing')} reported={{ target: 'listing', targetId: listingId, linkToken }} onClose={close} />
+      )}
+      {showing === 'user' && (
+        <ReportDialog title={t('reportPerson', { name })} reported={{ target: 'user', targetId: person.id }} onClose={close} />
+      )}
     </>
   )
 }

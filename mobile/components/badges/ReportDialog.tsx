@@ -20,8 +20,15 @@ export const ReportDialog = ({ title, reported, onClose }: ReportDialogProps) =>
   const action = { label: t('sendReport'), onPress: submit, busy, needsServer: true }
   return (
     <Dialog title={title} onClose={onClose} action={action} unsaved={unsavedIn(form)}>
-      <Text variant="small" color="muted">{t('reportHint')}</Text>
-      <SelectField form={form} name="reason" label={t('reason')} options={reportReasonSchema.options.map((value) => ({ value, label: reasonName(value) }))} />
+      <Text variant="small" color="muted">
+        {t('reportHint')}
+      </Text>
+      <SelectField
+        form={form}
+        name="reason"
+        label={t('reason')}
+        options={reportReasonSchema.options.map((value) => ({ value, label: reasonName(value) }))}
+      />
       <TextField form={form} name="note" label={t('details')} multiline />
     </Dialog>
   )

@@ -25,12 +25,22 @@ export const RequestDocuments = ({ listing: { owner, requiredDocs, acceptsVerifi
   const person = useFormat().person(owner)
   const getVerified = { label: t('getVerified'), onPress: () => navigation.navigate('IdentityVerification') }
 
-  return requiredDocs.length > 0 && (
-    <Section title={t('title')} icon="badge">
-      {asked.length < requiredDocs.length && <Notice tone="good" icon="verified-user" message={t('badgeServes', { person })} />}
-      {acceptsVerifiedIdentity && asked.includes('id') && <Notice icon="verified-user" message={t('badgeWouldServe', { person })} action={getVerified} />}
-      {asked.length > 0 && <Text variant="small" color="muted">{t('lent', { person })}</Text>}
-      {asked.map((kind) => <AttachmentPicker key={kind} uploads={uploads[kind]} label={words(`needs_${kind}`)} />)}
-    </Section>
+  return (
+    requiredDocs.length > 0 && (
+      <Section title={t('title')} icon="badge">
+        {asked.length < requiredDocs.length && <Notice tone="good" icon="verified-user" message={t('badgeServes', { person })} />}
+        {acceptsVerifiedIdentity && asked.includes('id') && (
+          <Notice icon="verified-user" message={t('badgeWouldServe', { person })} action={getVerified} />
+        )}
+        {asked.length > 0 && (
+          <Text variant="small" color="muted">
+            {t('lent', { person })}
+          </Text>
+        )}
+        {asked.map((kind) => (
+          <AttachmentPicker key={kind} uploads={uploads[kind]} label={words(`needs_${kind}`)} />
+        ))}
+      </Section>
+    )
   )
 }

@@ -8,7 +8,15 @@ import { useWithdrawal } from '@/hooks/useVerification'
 import { verificationTexts } from '@/lang/badges'
 import { Grounds } from './Grounds'
 
-const TONES = { none: 'neutral', pending: 'waiting', verified: 'good', rejected: 'bad', revoked: 'bad', cleared: 'waiting', expired: 'waiting' } as const
+const TONES = {
+  none: 'neutral',
+  pending: 'waiting',
+  verified: 'good',
+  rejected: 'bad',
+  revoked: 'bad',
+  cleared: 'waiting',
+  expired: 'waiting',
+} as const
 
 interface StatusPillProps {
   status: Verification['status']
@@ -50,7 +58,11 @@ export const VerificationStatus = ({ verification, listingId }: VerificationStat
           <Button small needsServer variant="secondary" label={t('withdraw')} busy={busy} onPress={withdraw} />
         </>
       )}
-      {!!filesErasedAt && <Text variant="small" color="muted">{pages.length > 0 ? t('filesUntil', { day: format.dayOf(filesErasedAt) }) : t('filesGone')}</Text>}
+      {!!filesErasedAt && (
+        <Text variant="small" color="muted">
+          {pages.length > 0 ? t('filesUntil', { day: format.dayOf(filesErasedAt) }) : t('filesGone')}
+        </Text>
+      )}
     </Stack>
   )
 }

@@ -58,7 +58,14 @@ export const Bubble = memo(({ line, otherName, heading }: BubbleProps) => {
 
 const useStyles = makeStyles((colors) => ({
   heading: { marginVertical: space.sm },
-  bubble: { maxWidth: '82%', gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.control, borderWidth: 1 },
+  bubble: {
+    maxWidth: '82%',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
   mine: { alignSelf: 'flex-end', backgroundColor: colors.tones.active.fill, borderColor: colors.tones.active.fill },
   theirs: { alignSelf: 'flex-start', backgroundColor: colors.card, borderColor: colors.border },
   status: { alignSelf: 'flex-end' },

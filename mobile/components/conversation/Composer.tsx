@@ -56,7 +56,13 @@ export const Composer = ({ threadId, open, onSend }: ComposerProps) => {
       {(open || !!text) && (
         <View style={styles.row}>
           {!isQuestionThread(threadId) && (
-            <IconButton needsServer icon="add-photo-alternate" label={t('addPhoto')} disabled={!open} onPress={() => setPicking(!picking)} />
+            <IconButton
+              needsServer
+              icon="add-photo-alternate"
+              label={t('addPhoto')}
+              disabled={!open}
+              onPress={() => setPicking(!picking)}
+            />
           )}
           <TextInput
             multiline

@@ -17,7 +17,16 @@ interface ChoiceProps<Value> extends FieldLook {
 }
 
 /** Choices side by side: up to four on one line, and more in lines of three. */
-export const Choice = <Value extends string | number | boolean>({ label, hideLabel, options, value, onChange, helper, error, style }: ChoiceProps<Value>) => {
+export const Choice = <Value extends string | number | boolean>({
+  label,
+  hideLabel,
+  options,
+  value,
+  onChange,
+  helper,
+  error,
+  style,
+}: ChoiceProps<Value>) => {
   const styles = useStyles()
   const { colors } = useTheme()
   const choose = (chosen: Value) => {
@@ -41,7 +50,9 @@ export const Choice = <Value extends string | number | boolean>({ label, hideLab
               style={[styles.segment, options.length > 4 && styles.third, chosen && styles.chosen]}
             >
               {option.icon && <Icon name={option.icon} size={sizes.smallIcon} color={color} />}
-              <Text variant={chosen ? 'label' : 'small'} tone={chosen ? 'active' : undefined} center style={styles.text}>{option.label}</Text>
+              <Text variant={chosen ? 'label' : 'small'} tone={chosen ? 'active' : undefined} center style={styles.text}>
+                {option.label}
+              </Text>
             </Touchable>
           )
         })}
@@ -51,7 +62,8 @@ export const Choice = <Value extends string | number | boolean>({ label, hideLab
   )
 }
 
-type ChoiceFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<ChoiceProps<string | number | boolean>, 'value' | 'onChange' | 'error'>
+type ChoiceFieldProps<Values extends FieldValues, Output> = Binding<Values, Output>
+  & Omit<ChoiceProps<string | number | boolean>, 'value' | 'onChange' | 'error'>
 
 export const ChoiceField = <Values extends FieldValues, Output>({ form, name, style, ...props }: ChoiceFieldProps<Values, Output>) => (
   <Bound form={form} name={name} style={style}>{(control) => <Choice<string | number | boolean> {...props} {...control} />}</Bound>
@@ -60,8 +72,26 @@ export const ChoiceField = <Values extends FieldValues, Output>({ form, name, st
 const useStyles = makeStyles((colors) => ({
   label: { marginBottom: space.xs, paddingHorizontal: space.xs },
   // The gaps draw the dividers, so that they also hold when large text wraps to a second line.
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control, backgroundColor: colors.outline, overflow: 'hidden' },
-  segment: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.xs, backgroundColor: colors.card },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.outline,
+    overflow: 'hidden',
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    backgroundColor: colors.card,
+  },
   third: { flexBasis: '30%' },
   chosen: { backgroundColor: colors.tones.active.fill },
   text: { flexShrink: 1 },

@@ -8,14 +8,18 @@ import { SelectField, type SelectFieldProps } from './Select'
 
 export { defaultCurrency }
 
-const options = [...new Set([defaultCurrency(), 'USD', 'EUR', 'GBP', 'CAD', 'CHF', ...currencyCodes])].map((code) => ({ value: code, label: code }))
+const options = [...new Set([defaultCurrency(), 'USD', 'EUR', 'GBP', 'CAD', 'CHF', ...currencyCodes])].map((code) => ({
+  value: code,
+  label: code,
+}))
 
 const names = new Map<string, string>()
 
 /** Hermes has no Intl.DisplayNames, so the name is cut from a written amount. */
 const nameOf = (currency: string, language: string) => {
   const key = `${language} ${currency}`
-  const name = names.get(key) ?? (2).toLocaleString(language, { style: 'currency', currency, currencyDisplay: 'name' }).replace(/^[\d\s.,]+/, '')
+  const name
+    = names.get(key) ?? (2).toLocaleString(language, { style: 'currency', currency, currencyDisplay: 'name' }).replace(/^[\d\s.,]+/, '')
   names.set(key, name)
   return name
 }
@@ -29,5 +33,7 @@ export const CurrencyField = <Values extends FieldValues, Output>({ none, ...pro
   const t = useTexts(commonTexts)
   const language = useLanguage((state) => state.language)
   const offered = none ? [{ value: '', label: none }, ...options] : options
-  return <SelectField {...props} label={t('currency')} options={offered} describe={(code) => (code ? nameOf(String(code), language) : '')} />
+  return (
+    <SelectField {...props} label={t('currency')} options={offered} describe={(code) => (code ? nameOf(String(code), language) : '')} />
+  )
 }

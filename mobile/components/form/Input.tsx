@@ -42,7 +42,8 @@ export const Input = ({ label, helper, error, style, icon, right, onFocus, onBlu
   )
 }
 
-export type BoundInputProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<InputProps, 'value' | 'error' | 'onChangeText'>
+export type BoundInputProps<Values extends FieldValues, Output> = Binding<Values, Output>
+  & Omit<InputProps, 'value' | 'error' | 'onChangeText'>
 
 export const TextField = <Values extends FieldValues, Output>({ form, name, ...props }: BoundInputProps<Values, Output>) => {
   const { field, fieldState } = useController({ control: form.control, name })
@@ -51,7 +52,16 @@ export const TextField = <Values extends FieldValues, Output>({ form, name, ...p
 
 const useStyles = makeStyles((colors) => ({
   // The box shows the focus, so the browser's own ring is turned off.
-  input: { flex: 1, minWidth: 0, minHeight: sizes.control - 4, paddingHorizontal: space.md, fontSize: typography.body.fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 4,
+    paddingHorizontal: space.md,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   multiline: { minHeight: 2 * sizes.control, paddingVertical: space.md, textAlignVertical: 'top' },
   wrapping: { paddingVertical: space.lg - 1 },
   icon: { paddingLeft: space.md, marginRight: -space.xs },

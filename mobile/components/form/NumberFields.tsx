@@ -65,7 +65,8 @@ export const AmountField = <Values extends FieldValues, Output>(
   const { locale, money } = useFormat()
   const [typing, setTyping] = useState(false)
 
-  const parse = (text: string): ParsedAmount | undefined => (text.trim() === '' ? undefined : parseAmount(text, currency, locale, { allowZero }))
+  const parse = (text: string): ParsedAmount | undefined =>
+    text.trim() === '' ? undefined : parseAmount(text, currency, locale, { allowZero })
   const empty = allowZero ? 0 : undefined
   const input = useTypedNumber(
     { form, name },

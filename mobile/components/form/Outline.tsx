@@ -38,7 +38,16 @@ const useStyles = makeStyles((colors) => ({
   // In the flow, so that a long or large label grows upwards and never covers the text.
   legend: { zIndex: 1, flexDirection: 'row', marginHorizontal: space.gap, marginBottom: -space.sm, pointerEvents: 'none' },
   label: { flexShrink: 1, paddingHorizontal: space.xs, borderRadius: radius.card, backgroundColor: colors.card, fontSize: 13 },
-  box: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', padding: 1, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control, backgroundColor: colors.card },
+  box: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 1,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
   focused: { padding: 0, borderWidth: 2, borderColor: colors.primary },
   wrong: { borderColor: colors.error },
   note: { marginTop: space.xs, paddingHorizontal: space.xs, fontSize: 13, lineHeight: 18 },

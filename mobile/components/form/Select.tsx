@@ -49,7 +49,9 @@ const Options = <Value extends string | number>({ label, options, value, onChang
   }
   return (
     <>
-      {options.length >= SEARCH_FROM && <Input label={t('search')} icon="search" autoCorrect={false} value={search} onChangeText={setSearch} />}
+      {options.length >= SEARCH_FROM && (
+        <Input label={t('search')} icon="search" autoCorrect={false} value={search} onChangeText={setSearch} />
+      )}
       <FlatList
         ref={list}
         role="radiogroup"
@@ -61,8 +63,17 @@ const Options = <Value extends string | number>({ label, options, value, onChang
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Text color="muted">{t('noMatch')}</Text>}
         renderItem={({ item }) => (
-          <Touchable role="radio" aria-label={item.label} aria-checked={item.value === value} onPress={() => onChange(item.value)} style={styles.option}>
-            <Icon name={item.value === value ? 'radio-button-checked' : 'radio-button-unchecked'} color={item.value === value ? colors.primary : colors.muted} />
+          <Touchable
+            role="radio"
+            aria-label={item.label}
+            aria-checked={item.value === value}
+            onPress={() => onChange(item.value)}
+            style={styles.option}
+          >
+            <Icon
+              name={item.value === value ? 'radio-button-checked' : 'radio-button-unchecked'}
+              color={item.value === value ? colors.primary : colors.muted}
+            />
             <View style={styles.words}>
               <Text>{item.label}</Text>
               {describe && <Text variant="small" color="muted">{describe(item.value)}</Text>}
@@ -95,7 +106,8 @@ export const Select = <Value extends string | number>({ options, value, onChange
   )
 }
 
-export type SelectFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & Omit<SelectProps<string | number>, 'value' | 'onChange' | 'error'>
+export type SelectFieldProps<Values extends FieldValues, Output> = Binding<Values, Output>
+  & Omit<SelectProps<string | number>, 'value' | 'onChange' | 'error'>
 
 export const SelectField = <Values extends FieldValues, Output>({ form, name, style, ...props }: SelectFieldProps<Values, Output>) => (
   <Bound form={form} name={name} style={style}>{(control) => <Select<string | number> {...props} {...control} />}</Bound>

@@ -17,13 +17,27 @@ interface ToggleProps extends FieldLook {
 }
 
 /** The whole line is the control, so the mark itself only has to be drawn. */
-const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, needsServer }: ToggleProps & { role: 'checkbox' | 'switch' }) => {
+const Toggle = ({
+  role,
+  label,
+  helper,
+  error,
+  style,
+  value,
+  onChange,
+  disabled,
+  needsServer,
+}: ToggleProps & { role: 'checkbox' | 'switch' }) => {
   const { colors } = useTheme()
   const barred = useBarred(needsServer)
   // The browser's switch has its own name for the thumb's colour when on.
   const thumb = { thumbColor: colors.onHeader, activeThumbColor: colors.onHeader }
   // The library fills an unticked box with white, in the dark too.
-  const box = value ? <Box value color={colors.header} style={styles.box} /> : <View style={[styles.box, styles.unticked, { borderColor: colors.outline }]} />
+  const box = value ? (
+    <Box value color={colors.header} style={styles.box} />
+  ) : (
+    <View style={[styles.box, styles.unticked, { borderColor: colors.outline }]} />
+  )
   return (
     <View style={style}>
       <Touchable
@@ -40,7 +54,11 @@ const Toggle = ({ role, label, helper, error, style, value, onChange, disabled, 
           <Text>{label}</Text>
           {!!helper && <Text variant="small" color="muted">{helper}</Text>}
         </View>
-        {role === 'switch' && <Decoration><NativeSwitch value={value} trackColor={{ true: colors.primary, false: colors.outline }} {...thumb} /></Decoration>}
+        {role === 'switch' && (
+          <Decoration>
+            <NativeSwitch value={value} trackColor={{ true: colors.primary, false: colors.outline }} {...thumb} />
+          </Decoration>
+        )}
       </Touchable>
       <FieldNote error={error} />
     </View>

@@ -26,7 +26,9 @@ export const FeatureInput = ({ value, onChange, error, inForm }: FeatureInputPro
   const full = value.length >= MAX_LISTING_FEATURES && typed === ''
   // While a word is being typed, `value` may end with it.
   const chosen = typed === '' ? value : settled
-  const suggestions = useSuggestions('features', typed, !full).filter((feature) => tidyFeatures([...chosen, feature]).length > chosen.length)
+  const suggestions = useSuggestions('features', typed, !full).filter(
+    (feature) => tidyFeatures([...chosen, feature]).length > chosen.length,
+  )
 
   const add = (text: string) => {
     setTyped('')

@@ -20,7 +20,15 @@ export const Picture = ({ uri, whole, standIn, style }: PictureProps) => {
   return (
     <View aria-hidden style={[styles.frame, !whole && styles.ground, standIn && styles.tinted, style]}>
       {standIn ? <Icon name={standIn} size={36} color={colors.tones.active.text} /> : !whole && <Icon name="image" />}
-      {!!uri && <Image source={{ uri }} accessibilityLabel="" contentFit={whole ? 'contain' : 'cover'} draggable={false} style={StyleSheet.absoluteFill} />}
+      {!!uri && (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          contentFit={whole ? 'contain' : 'cover'}
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   )
 }

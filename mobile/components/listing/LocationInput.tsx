@@ -20,7 +20,9 @@ const MOST_SUGGESTIONS = 4
 export const LocationInput = ({ value, onChange, ...props }: LocationInputProps) => {
   const t = useTexts(browseTexts)
   const [suggesting, setSuggesting] = useState(false)
-  const suggestions = useSuggestions('location', value, suggesting && value.trim() !== '').filter((location) => foldText(location) !== foldText(value))
+  const suggestions = useSuggestions('location', value, suggesting && value.trim() !== '').filter(
+    (location) => foldText(location) !== foldText(value),
+  )
 
   const type = (text: string) => {
     setSuggesting(true)

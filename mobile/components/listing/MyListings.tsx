@@ -11,9 +11,9 @@ import { ownListingTexts } from '@/lang/ownListings'
 import { scheduleTexts } from '@/lang/schedule'
 import { radius, space } from '@/theme'
 import { ListingPhoto } from './ListingPhoto'
+import { NoListings } from './NoListings'
 import { Price, typeIcons } from './parts'
 import { StatusPills } from './StatusPills'
-import { NoListings } from './NoListings'
 
 const OwnListingCard = ({ listing }: { listing: Listing }) => {
   const t = useTexts(ownListingTexts)
@@ -21,7 +21,12 @@ const OwnListingCard = ({ listing }: { listing: Listing }) => {
   const navigation = useNavigation()
   const toggle = useToggleStatus(listing)
   const { id, title, photoKeys, status, openRequests, takenDown, withheld } = listing
-  const labelled = (label: string) => ({ label, accessibilityLabel: t('actionOn', { action: label, title }), small: true, variant: 'text' as const })
+  const labelled = (label: string) => ({
+    label,
+    accessibilityLabel: t('actionOn', { action: label, title }),
+    small: true,
+    variant: 'text' as const,
+  })
 
   return (
     <Card flush>

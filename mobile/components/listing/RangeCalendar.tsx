@@ -54,7 +54,9 @@ export const RangeCalendar = ({ value, onChange, ...availability }: RangeCalenda
         onPress={() => next && onChange(next)}
         style={[styles.cell, isTaken && styles.takenCell, isWithin && styles.within, isEnd && styles.end]}
       >
-        <Text maxFontSizeMultiplier={1.4} style={[day === today && styles.today, isTaken && styles.taken, isEnd && styles.onEnd]}>{Number(day.slice(8))}</Text>
+        <Text maxFontSizeMultiplier={1.4} style={[day === today && styles.today, isTaken && styles.taken, isEnd && styles.onEnd]}>
+          {Number(day.slice(8))}
+        </Text>
       </Touchable>
     )
   }
@@ -74,7 +76,9 @@ export const RangeCalendar = ({ value, onChange, ...availability }: RangeCalenda
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {WEEK.map((index) => (
-          <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={1.3} center style={styles.grow}>{writeDay(addDays(weeks[0] ?? month, index), 'weekday')}</Text>
+          <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={1.3} center style={styles.grow}>
+            {writeDay(addDays(weeks[0] ?? month, index), 'weekday')}
+          </Text>
         ))}
       </View>
       {weeks.map((first) => <View key={first} style={styles.row}>{WEEK.map((index) => cell(addDays(first, index)))}</View>)}

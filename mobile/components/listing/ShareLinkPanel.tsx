@@ -40,7 +40,13 @@ export const ShareLinkPanel = ({ url, message }: ShareLinkPanelProps) => {
 }
 
 const useStyles = makeStyles((colors) => ({
-  link: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, borderRadius: radius.control, backgroundColor: colors.placeholder },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.placeholder,
+  },
   url: { flex: 1 },
   code: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
 }))

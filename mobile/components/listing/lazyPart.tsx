@@ -20,7 +20,10 @@ const whenQuiet = (run: () => void) => {
  * A heavy part whose code is loaded only when it is shown, and after the screen's own data. `Fallback` stands in until then.
  * React.lazy could not try a failed fetch again when the network returns.
  */
-export const lazyPart = <Props extends object>(importPart: () => Promise<{ default: ComponentType<Props> }>, Fallback: ComponentType<Props>) => {
+export const lazyPart = <Props extends object>(
+  importPart: () => Promise<{ default: ComponentType<Props> }>,
+  Fallback: ComponentType<Props>,
+) => {
   let Part = Fallback
   const load = async () => {
     Part = (await importPart()).default

@@ -20,7 +20,9 @@ export const DealReminders = ({ kind, refId, overdue }: DealRemindersProps) => {
   return (
     <Section title={t('title')} icon="notifications-none">
       <PermissionNotice offerOnly />
-      {overdue !== undefined && <Switch needsServer label={t('overdue')} helper={t('overdueHint')} value={overdue} onChange={recurring.run} />}
+      {overdue !== undefined && (
+        <Switch needsServer label={t('overdue')} helper={t('overdueHint')} value={overdue} onChange={recurring.run} />
+      )}
       <Switch
         needsServer={notificationApi.mute}
         label={t(`mute_${kind}`)}

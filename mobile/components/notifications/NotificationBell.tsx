@@ -9,5 +9,7 @@ export const NotificationBell = () => {
   const t = useTexts(historyTexts)
   const navigation = useNavigation()
   const count = useUnreadCount()
-  return <HeaderButton icon="notifications" count={count} label={t('bell', { count })} onPress={() => navigation.navigate('Notifications')} />
+  return (
+    <HeaderButton icon="notifications" count={count} label={t('bell', { count })} onPress={() => navigation.navigate('Notifications')} />
+  )
 }

@@ -37,8 +37,15 @@ export const ReminderTiming = () => {
           />
         ))}
       </Inline>
-      <TimeSelect label={t('time')} disabled={!online} value={timing.time} onChange={(time) => change({ reminderTiming: { ...timing, time } })} />
-      <Text variant="small" color="muted">{t('timingHint')}</Text>
+      <TimeSelect
+        label={t('time')}
+        disabled={!online}
+        value={timing.time}
+        onChange={(time) => change({ reminderTiming: { ...timing, time } })}
+      />
+      <Text variant="small" color="muted">
+        {t('timingHint')}
+      </Text>
     </Section>
   )
 }

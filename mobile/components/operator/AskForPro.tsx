@@ -7,7 +7,11 @@ import { operatorTexts } from '@/lang/operator'
 export const AskForPro = () => {
   const t = useTexts(operatorTexts)
   const { contactEmail } = useOperator()
-  return !!contactEmail && (
-    <Card><Row icon="mail-outline" title={t('askForPro')} detail={contactEmail} onPress={() => Linking.openURL(`mailto:${contactEmail}`)} /></Card>
+  return (
+    !!contactEmail && (
+      <Card>
+        <Row icon="mail-outline" title={t('askForPro')} detail={contactEmail} onPress={() => Linking.openURL(`mailto:${contactEmail}`)} />
+      </Card>
+    )
   )
 }

@@ -19,7 +19,9 @@ export const MyRentals = ({ onBrowse }: MyRentalsProps) => {
   const pages = useRentals(shown)
   const filters = (
     <Inline>
-      {ROLES.map((role) => <Tag key={role ?? 'all'} label={t(role ? `as_${role}` : 'all')} selected={role === shown} onPress={() => setShown(role)} />)}
+      {ROLES.map((role) => (
+        <Tag key={role ?? 'all'} label={t(role ? `as_${role}` : 'all')} selected={role === shown} onPress={() => setShown(role)} />
+      ))}
     </Inline>
   )
   return (

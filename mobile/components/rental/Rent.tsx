@@ -39,8 +39,19 @@ export const ReceiptButton = ({ rental, index }: RentalProps & { index?: number 
   const { term } = useRentalWords(rental)
   const rent = rental.installments.find((line) => line.index === index)
   const { run, busy } = useRentReceipt(rental)
-  return rent && hasReceipt(rental, rent) && (
-    <Button small variant="secondary" needsServer="toRead" icon="receipt-long" label={term('receipt')} busy={busy} onPress={() => run(rent)} />
+  return (
+    rent
+    && hasReceipt(rental, rent) && (
+      <Button
+        small
+        variant="secondary"
+        needsServer="toRead"
+        icon="receipt-long"
+        label={term('receipt')}
+        busy={busy}
+        onPress={() => run(rent)}
+      />
+    )
   )
 }
 
@@ -48,7 +59,9 @@ const StatementRow = ({ rental, type }: RentalProps & { type: 'pdf' | 'csv' }) =
   const { t } = useRentalWords(rental)
   const { run, busy } = useRentalStatement(rental, type)
   const icon = type === 'pdf' ? 'picture-as-pdf' : 'table-chart'
-  return <Row needsServer="toRead" icon={icon} title={t(`statement_${type}`)} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
+  return (
+    <Row needsServer="toRead" icon={icon} title={t(`statement_${type}`)} right={busy && <ActivityIndicator aria-hidden />} onPress={run} />
+  )
 }
 
 /** Statements, and the ledger's moves that are seldom needed. */

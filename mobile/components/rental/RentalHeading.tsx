@@ -18,7 +18,14 @@ interface RentalHeadingProps {
 /** What is rented: its picture and title, with further lines under the title. */
 export const RentalHeading = ({ listingId, photoKey, linkToken, type, title, children }: RentalHeadingProps) => (
   <View style={styles.heading}>
-    <ListingPhoto listingId={listingId} photoKey={photoKey} linkToken={linkToken} size="card" standIn={typeIcons[type]} style={styles.picture} />
+    <ListingPhoto
+      listingId={listingId}
+      photoKey={photoKey}
+      linkToken={linkToken}
+      size="card"
+      standIn={typeIcons[type]}
+      style={styles.picture}
+    />
     <View style={styles.words}>
       <Text variant="strong" numberOfLines={3}>{title}</Text>
       {children}

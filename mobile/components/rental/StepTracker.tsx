@@ -36,7 +36,13 @@ const Step = ({ step, number, state, who, children }: StepProps) => {
       </View>
       <View style={[styles.body, !last && styles.spaced]}>
         <View style={styles.line}>
-          <Text role="heading" aria-level={3} aria-label={t(`step${state}`, { step: name })} variant={state === 'Next' ? 'strong' : 'body'} color={state === 'Later' ? 'muted' : 'text'}>
+          <Text
+            role="heading"
+            aria-level={3}
+            aria-label={t(`step${state}`, { step: name })}
+            variant={state === 'Next' ? 'strong' : 'body'}
+            color={state === 'Later' ? 'muted' : 'text'}
+          >
             {name}
           </Text>
           <Text variant="caption" color="muted">{who}</Text>
@@ -70,12 +76,24 @@ export const StepTracker = ({ rental, children }: StepTrackerProps) => {
   }
 
   return (
-    <Section title={t('steps')} icon="checklist" action={<Text variant="small" color="muted">{t('progress', { count: completed, total: rentalSteps.length })}</Text>}>
+    <Section
+      title={t('steps')}
+      icon="checklist"
+      action={(
+        <Text variant="small" color="muted">
+          {t('progress', { count: completed, total: rentalSteps.length })}
+        </Text>
+      )}
+    >
       <View role="list" aria-label={t('steps')}>
         {rentalSteps.map((step, index) => {
           const isNext = index === completed && !rental.outcome
           const ahead = isNext ? 'Next' : 'Later'
-          return <Step key={step} step={step} number={index + 1} state={index < completed ? 'Done' : ahead} who={whoTakes(step)}>{isNext && children}</Step>
+          return (
+            <Step key={step} step={step} number={index + 1} state={index < completed ? 'Done' : ahead} who={whoTakes(step)}>
+              {isNext && children}
+            </Step>
+          )
         })}
       </View>
     </Section>
@@ -100,5 +118,12 @@ const useStyles = makeStyles((colors) => ({
   threadDone: { backgroundColor: colors.primary },
   body: { flex: 1, gap: space.xs },
   spaced: { paddingBottom: space.gap },
-  line: { minHeight: sizes.icon, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.sm },
+  line: {
+    minHeight: sizes.icon,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 }))

@@ -13,7 +13,9 @@ export const Terms = ({ rental }: RentalProps) => {
   const canPropose = actions.includes('propose')
   return (
     <Section title={t('terms')} icon="payments">
-      {describeRentalTerms(rental, format.language, format.locale).map(([label, value]) => <Fact key={label} label={label} value={value} />)}
+      {describeRentalTerms(rental, format.language, format.locale).map(([label, value]) => (
+        <Fact key={label} label={label} value={value} />
+      ))}
       {!!houseRules && (
         <Text variant="small" selectable>{listing(rental.type === 'place' ? 'rules_place' : 'rules_thing')}{'\n'}{houseRules}</Text>
       )}

@@ -42,7 +42,16 @@ const config: ToastConfig = {
 export const Toasts = () => <Toast config={config} topOffset={useSafeAreaInsets().top + sizes.header + space.sm} />
 
 const useStyles = makeStyles(() => ({
-  toast: { width: '92%', maxWidth: sizes.column - space.xl, flexDirection: 'row', alignItems: 'center', gap: space.gap, padding: space.md, borderWidth: 1, borderRadius: radius.control },
+  toast: {
+    width: '92%',
+    maxWidth: sizes.column - space.xl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
   untouchable: { pointerEvents: 'none' },
   words: { flex: 1 },
 }))

@@ -16,7 +16,12 @@ interface ItemRowProps {
   children: ReactNode
 }
 
-const ICONS: Record<PrivateItem['category'], IconName> = { bill: 'receipt-long', subscription: 'autorenew', debt: 'handshake', other: 'label-outline' }
+const ICONS: Record<PrivateItem['category'], IconName> = {
+  bill: 'receipt-long',
+  subscription: 'autorenew',
+  debt: 'handshake',
+  other: 'label-outline',
+}
 
 const dueState = ({ done, nextDue }: PrivateItem, today: string) => {
   if (done) {

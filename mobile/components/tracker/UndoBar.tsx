@@ -17,7 +17,9 @@ export const UndoBar = ({ change: { before: { title }, after } }: UndoBarProps) 
   const common = useTexts(commonTexts)
   const format = useFormat()
   const undoing = useTrackerAction(undo)
-  const message = after ? t(after.done ? 'archivedItem' : 'movedOn', { title, date: format.day(after.nextDue) }) : t('deletedItem', { title })
+  const message = after
+    ? t(after.done ? 'archivedItem' : 'movedOn', { title, date: format.day(after.nextDue) })
+    : t('deletedItem', { title })
   return (
     <View style={styles.bar}>
       <Text variant="small" role="status" aria-live="polite" numberOfLines={3} style={styles.message}>{message}</Text>

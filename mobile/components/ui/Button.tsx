@@ -20,7 +20,19 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>
 }
 
-export const Button = ({ label, onPress, variant = 'primary', danger, small, icon, busy, disabled, needsServer, accessibilityLabel, style }: ButtonProps) => {
+export const Button = ({
+  label,
+  onPress,
+  variant = 'primary',
+  danger,
+  small,
+  icon,
+  busy,
+  disabled,
+  needsServer,
+  accessibilityLabel,
+  style,
+}: ButtonProps) => {
   const { colors } = useTheme()
   const barred = useBarred(needsServer)
   const [accent, onAccent] = danger ? [colors.error, colors.onError] : [colors.primary, colors.onPrimary]
@@ -31,8 +43,14 @@ export const Button = ({ label, onPress, variant = 'primary', danger, small, ico
   return (
     <Touchable aria-label={accessibilityLabel ?? label} aria-busy={busy} disabled={unusable} onPress={onPress} style={[styles.area, style]}>
       <View style={[styles.face, small && styles.small, face]}>
-        {busy ? <ActivityIndicator color={color} aria-hidden /> : icon && <Icon name={icon} size={small ? sizes.smallIcon : 20} color={color} />}
-        <Text variant="label" center style={[styles.label, small && styles.smallLabel, { color }]}>{label}</Text>
+        {busy ? (
+          <ActivityIndicator color={color} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} size={small ? sizes.smallIcon : 20} color={color} />
+        )}
+        <Text variant="label" center style={[styles.label, small && styles.smallLabel, { color }]}>
+          {label}
+        </Text>
       </View>
     </Touchable>
   )

@@ -9,7 +9,17 @@ interface ButtonRowProps {
 /** Buttons that share a line, and stack where their labels need the room. */
 export const ButtonRow = ({ children }: ButtonRowProps) => {
   const buttons = Children.toArray(children)
-  return buttons.length > 0 && <View style={styles.row}>{buttons.map((button, index) => <View key={index} style={styles.cell}>{button}</View>)}</View>
+  return (
+    buttons.length > 0 && (
+      <View style={styles.row}>
+        {buttons.map((button, index) => (
+          <View key={index} style={styles.cell}>
+            {button}
+          </View>
+        ))}
+      </View>
+    )
+  )
 }
 
 const styles = StyleSheet.create({

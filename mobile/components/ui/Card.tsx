@@ -19,7 +19,13 @@ export const Card = ({ children, onPress, label, tone, flush, style }: CardProps
   const styles = useStyles()
   const { tones } = useTheme().colors
   const look = [styles.card, !flush && styles.padded, tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].fill }, style]
-  return onPress ? <Touchable aria-label={label} onPress={onPress} style={look}>{children}</Touchable> : <View style={look}>{children}</View>
+  return onPress ? (
+    <Touchable aria-label={label} onPress={onPress} style={look}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={look}>{children}</View>
+  )
 }
 
 const useStyles = makeStyles((colors) => ({

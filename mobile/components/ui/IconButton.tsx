@@ -25,7 +25,9 @@ export const IconButton = ({ icon, label, onPress, color = 'primary', count, dis
       <Icon name={icon} color={colors[color]} />
       {!!count && (
         <View style={[styles.count, { backgroundColor: colors.error }]}>
-          <Text variant="caption" maxFontSizeMultiplier={1.2} style={[styles.digits, { color: colors.onError }]}>{count > 99 ? '99+' : count}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.2} style={[styles.digits, { color: colors.onError }]}>
+            {count > 99 ? '99+' : count}
+          </Text>
         </View>
       )}
     </Touchable>
@@ -37,6 +39,14 @@ export const HeaderButton = (props: Omit<IconButtonProps, 'color'>) => <IconButt
 
 const styles = StyleSheet.create({
   area: { alignItems: 'center', justifyContent: 'center' },
-  count: { position: 'absolute', top: 3, right: 1, minWidth: sizes.smallIcon, paddingHorizontal: space.xs, paddingVertical: 1, borderRadius: radius.round },
+  count: {
+    position: 'absolute',
+    top: 3,
+    right: 1,
+    minWidth: sizes.smallIcon,
+    paddingHorizontal: space.xs,
+    paddingVertical: 1,
+    borderRadius: radius.round,
+  },
   digits: { fontWeight: '700', textAlign: 'center' },
 })

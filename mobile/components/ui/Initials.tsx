@@ -29,7 +29,14 @@ export const Initials = ({ person, size = 40 }: InitialsProps) => {
   const { text, fill } = tones[tone ?? 'neutral']
   return (
     <View aria-hidden>
-      <Avatar.Text label={initials || username.charAt(0)} size={size} color={text} maxFontSizeMultiplier={1} style={{ backgroundColor: fill }} labelStyle={{ fontSize: size * 0.4, fontWeight: '600' }} />
+      <Avatar.Text
+        label={initials || username.charAt(0)}
+        size={size}
+        color={text}
+        maxFontSizeMultiplier={1}
+        style={{ backgroundColor: fill }}
+        labelStyle={{ fontSize: size * 0.4, fontWeight: '600' }}
+      />
     </View>
   )
 }

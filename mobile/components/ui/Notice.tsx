@@ -12,7 +12,13 @@ interface NoticeProps {
   action?: { label: string, onPress: () => unknown }
 }
 
-const ICONS: Record<Tone, IconName> = { neutral: 'info-outline', active: 'info-outline', waiting: 'schedule', good: 'check-circle-outline', bad: 'error-outline' }
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'info-outline',
+  active: 'info-outline',
+  waiting: 'schedule',
+  good: 'check-circle-outline',
+  bad: 'error-outline',
+}
 
 /** A tinted message that stays on the screen. */
 export const Notice = ({ message, title, tone = 'active', icon, action }: NoticeProps) => {

@@ -24,5 +24,13 @@ export const OfflineBar = () => {
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: space.sm, padding: 6, backgroundColor: colors.tones.waiting.fill },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.sm,
+    padding: 6,
+    backgroundColor: colors.tones.waiting.fill,
+  },
 }))

@@ -31,7 +31,14 @@ const drawLine = <Item extends object>({ item, index, draw }: LineProps<Item>) =
 const Line = memo(drawLine) as typeof drawLine
 
 /** An endless list with pull to refresh, which mounts only the rows near the screen. Use it in `<Screen scroll={false}>`. */
-export const PagedList = <Item extends { id: string }>({ pages, renderItem, empty, header, placeholder, firstRows = 8 }: PagedListProps<Item>) => {
+export const PagedList = <Item extends { id: string }>({
+  pages,
+  renderItem,
+  empty,
+  header,
+  placeholder,
+  firstRows = 8,
+}: PagedListProps<Item>) => {
   const t = useTexts(commonTexts)
   const refreshControl = useRefreshControl(pages.refetch)
   const { items, hasMore, loadingMore, loadMore, error } = pages
@@ -42,7 +49,9 @@ export const PagedList = <Item extends { id: string }>({ pages, renderItem, empt
       renderItem={({ item, index }) => <Line item={item} index={index} draw={renderItem} />}
       ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
       ListEmptyComponent={items ? empty : <Pending query={pages} placeholder={placeholder} />}
-      ListFooterComponent={hasMore ? <Button needsServer="toRead" variant="text" label={t('showMore')} busy={loadingMore} onPress={loadMore} /> : null}
+      ListFooterComponent={
+        hasMore ? <Button needsServer="toRead" variant="text" label={t('showMore')} busy={loadingMore} onPress={loadMore} /> : null
+      }
       onEndReached={hasMore && !error ? loadMore : undefined}
       onEndReachedThreshold={1}
       initialNumToRender={firstRows}

@@ -22,7 +22,14 @@ export const Pending = ({ query: { error, isPaused, refetch }, placeholder = <Pl
     return <EmptyState tone="neutral" icon="search-off" title={t('gone')} message={t('goneHint')} />
   }
   if (isPaused || !online) {
-    return <EmptyState tone="waiting" icon="cloud-off" title={t(serviceDown ? 'serviceDown' : 'offlineEmpty')} message={t(serviceDown ? 'serviceDownHint' : 'offlineEmptyHint')} />
+    return (
+      <EmptyState
+        tone="waiting"
+        icon="cloud-off"
+        title={t(serviceDown ? 'serviceDown' : 'offlineEmpty')}
+        message={t(serviceDown ? 'serviceDownHint' : 'offlineEmptyHint')}
+      />
+    )
   }
   if (!error) {
     return placeholder

@@ -25,6 +25,14 @@ export const Pill = ({ label, tone = 'neutral', icon }: PillProps) => {
 const styles = StyleSheet.create({
   // Keeps the pill at its own width in a column, and centred in a row.
   holder: { flexDirection: 'row', maxWidth: '100%' },
-  pill: { flexShrink: 1, minHeight: sizes.pill, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.gap, borderRadius: sizes.pill / 2 },
+  pill: {
+    flexShrink: 1,
+    minHeight: sizes.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.gap,
+    borderRadius: sizes.pill / 2,
+  },
   label: { flexShrink: 1, fontSize: 13 },
 })

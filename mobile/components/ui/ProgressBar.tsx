@@ -13,7 +13,15 @@ export const ProgressBar = ({ value, label, tone }: ProgressBarProps) => {
   const { colors } = useTheme()
   const percent = Math.floor(Math.min(1, Math.max(0, value || 0)) * 100)
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tone ? colors.tones[tone].text : colors.primary }]} />
     </View>
   )

@@ -50,7 +50,14 @@ export const RowWindow = <Row extends object>({ rows, start = 0, first, labels, 
       {from > 0 && <Button small variant="text" label={labels?.before ?? t('showNewer')} onPress={showBefore} />}
       <View {...list}>{shown.map((row, index) => renderRow(row, { isFirst: index === 0, isLast: index === shown.length - 1 }))}</View>
       {(to < rows.length || pages?.hasMore) && (
-        <Button small variant="text" needsServer={to === rows.length && 'toRead'} label={labels?.after ?? t('showMore')} busy={pages?.loadingMore} onPress={showAfter} />
+        <Button
+          small
+          variant="text"
+          needsServer={to === rows.length && 'toRead'}
+          label={labels?.after ?? t('showMore')}
+          busy={pages?.loadingMore}
+          onPress={showAfter}
+        />
       )}
     </View>
   )

@@ -35,7 +35,13 @@ export const Tag = ({ label, icon, selected, onPress, onRemove, lit = selected |
     return <Touchable aria-label={t('removeItem', { name: label })} onPress={onRemove} style={styles.area}>{face}</Touchable>
   }
   const role = selected === undefined ? 'button' : 'checkbox'
-  return onPress ? <Touchable role={role} aria-checked={selected} aria-label={label} onPress={onPress} style={styles.area}>{face}</Touchable> : face
+  return onPress ? (
+    <Touchable role={role} aria-checked={selected} aria-label={label} onPress={onPress} style={styles.area}>
+      {face}
+    </Touchable>
+  ) : (
+    face
+  )
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -35,8 +35,23 @@ export const TitleBar = ({ title, actions, isTab }: TitleBarProps) => {
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
-        {hasBack && <HeaderButton icon="arrow-back" label={t('back')} onPress={() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'))} />}
-        <Text variant="title" color="onHeader" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5} style={[styles.title, !hasBack && styles.first]}>{title}</Text>
+        {hasBack && (
+          <HeaderButton
+            icon="arrow-back"
+            label={t('back')}
+            onPress={() => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'))}
+          />
+        )}
+        <Text
+          variant="title"
+          color="onHeader"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={[styles.title, !hasBack && styles.first]}
+        >
+          {title}
+        </Text>
         {actions}
       </View>
     </View>

@@ -15,5 +15,9 @@ export const useRefreshControl = (refresh?: () => Promise<unknown>) => {
     setRefreshing(false)
   }
 
-  return refresh && <RefreshControl refreshing={refreshing && online} onRefresh={onRefresh} tintColor={colors.primary} colors={[colors.header]} />
+  return (
+    refresh && (
+      <RefreshControl refreshing={refreshing && online} onRefresh={onRefresh} tintColor={colors.primary} colors={[colors.header]} />
+    )
+  )
 }

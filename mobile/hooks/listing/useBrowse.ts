@@ -79,7 +79,10 @@ export type FilterForm = ReturnType<typeof useFilterForm>
 
 const SETTLE_MS = 200
 
-const browseRead = (filters: BrowseFilters) => ({ key: listingKeys.browse(filters), read: (cursor?: string) => listingService.browse(filters, cursor) })
+const browseRead = (filters: BrowseFilters) => ({
+  key: listingKeys.browse(filters),
+  read: (cursor?: string) => listingService.browse(filters, cursor),
+})
 
 /** Gives the Rent tab something to paint from at its first visit. */
 export const readBrowseAhead = () => readPageAhead(browseRead({}))

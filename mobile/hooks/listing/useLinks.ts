@@ -44,6 +44,7 @@ export const useListingLinks = ({ id, visibility }: Listing, invites: ReturnType
       await confirm({ title: t('replaceTitle'), message: t(`replace_${visibility}`), confirmLabel: t('replace'), danger: true })
       && replace.run(),
     withdraw: async (token: string) =>
-      await confirm({ title: t('withdrawTitle'), message: t('withdrawMessage'), confirmLabel: t('withdraw'), danger: true }) && withdraw.run(token),
+      (await confirm({ title: t('withdrawTitle'), message: t('withdrawMessage'), confirmLabel: t('withdraw'), danger: true }))
+      && withdraw.run(token),
   }
 }

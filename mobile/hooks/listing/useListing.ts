@@ -36,7 +36,12 @@ export const useListing = (id?: string, linkToken?: string) => useRead({
 
 /** A screen can ask for it beside the listing, before the part that draws it is there. */
 export const useListingCalendar = (id = '', linkToken?: string) =>
-  useRead({ key: listingKeys.calendar(id), read: () => listingService.calendar(id, linkToken), enabled: id !== '', staleTime: READ_AHEAD_MS })
+  useRead({
+    key: listingKeys.calendar(id),
+    read: () => listingService.calendar(id, linkToken),
+    enabled: id !== '',
+    staleTime: READ_AHEAD_MS,
+  })
 
 export const useMyListings = () => usePages({ key: listingKeys.mine, read: listingService.mine })
 
@@ -45,7 +50,8 @@ export const usePublicProfile = (username: string) =>
 
 const currentPlan = () => useSession.getState().user?.plan ?? 'free'
 
-const hasRoomBeside = (listings: Listing[]) => hasRoom(currentPlan(), 'listings', listings.filter(({ status }) => status === 'active').length)
+const hasRoomBeside = (listings: Listing[]) =>
+  hasRoom(currentPlan(), 'listings', listings.filter(({ status }) => status === 'active').length)
 
 /** Opens the editor, or the upgrade at once where the plan is full, so that nobody fills in a form only to be refused. */
 export const useRentOut = () => {
@@ -77,7 +83,9 @@ export const useDeleteListing = (id: string, onDeleted: () => void) => {
       void refreshListings()
     },
   })
-  return async () => await confirm({ title: t('deleteTitle'), message: t('deleteMessage'), confirmLabel: t('deleteListing'), danger: true }) && remove.run()
+  return async () =>
+    (await confirm({ title: t('deleteTitle'), message: t('deleteMessage'), confirmLabel: t('deleteListing'), danger: true }))
+    && remove.run()
 }
 
 export const useBlockedDates = (id: string, onBlocked: () => void) => {

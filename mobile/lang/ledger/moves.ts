@@ -70,12 +70,14 @@ export const ledgerMoveTexts = defineTexts({
     confirm: 'Confirmer',
     confirm_hint: '%{name} a signalé %{amount} payés le %{date}. Modifiez l’un ou l’autre si vous avez reçu autre chose.',
     'not-received': 'Non reçu',
-    'not-received_hint': 'Le paiement de %{amount} redevient impayé et des frais peuvent s’appliquer. Vous pourrez encore le confirmer plus tard.',
+    'not-received_hint':
+      'Le paiement de %{amount} redevient impayé et des frais peuvent s’appliquer. Vous pourrez encore le confirmer plus tard.',
     retract: 'Retirer',
     retract_hint: 'Le paiement de %{amount} redevient impayé et des frais peuvent s’appliquer.',
     void: 'Revenir dessus',
     void_hint: 'La somme de %{amount} est de nouveau due. %{name} en est informé et l’historique garde les deux écritures.',
-    voidConfirmation_hint: 'Le paiement de %{amount} attend de nouveau votre réponse. %{name} en est informé et l’historique garde les deux écritures.',
+    voidConfirmation_hint:
+      'Le paiement de %{amount} attend de nouveau votre réponse. %{name} en est informé et l’historique garde les deux écritures.',
     'waive-fee': 'Annuler les frais',
     'waive-fee_hint': '%{installment} : %{name} ne doit plus les %{amount} de frais de retard.',
     forgive: 'Renoncer à tout ou partie',

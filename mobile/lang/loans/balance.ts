@@ -12,7 +12,8 @@ export const balanceTexts = defineTexts({
     nothingOwed: 'Neither of you owes the other anything.',
     yourLoans: 'Your loans',
     settleUp: 'Settle up',
-    settleUpHint: '%{amount} comes off what each of you owes, oldest loan first. No money moves, and nothing changes until %{name} accepts.',
+    settleUpHint:
+      '%{amount} comes off what each of you owes, oldest loan first. No money moves, and nothing changes until %{name} accepts.',
     marksFirst: 'Settling up needs a loan each way on which no payment waits for an answer.',
     withRent: 'Rent is included.',
     propose: 'Propose',

@@ -63,7 +63,8 @@ export const loanDetailTexts = defineTexts({
     beganOutside: {
       zero: 'Approving this loan confirms that the money has already changed hands.',
       one: 'Approving this loan confirms that the money has already changed hands, and the payment of %{amount} listed below.',
-      other: 'Approving this loan confirms that the money has already changed hands, and the %{count} payments listed below, %{amount} in all.',
+      other:
+        'Approving this loan confirms that the money has already changed hands, and the %{count} payments listed below, %{amount} in all.',
     },
     proposal: 'Proposed terms',
     skipping: 'Skip installment %{number}: it and all later ones move back.',

@@ -112,7 +112,8 @@ export const loanFormTexts = defineTexts({
     username: 'Nom d’utilisateur',
     recent: 'Personnes récentes',
     nobody: 'Personne ne porte ce nom. Si la personne n’a pas encore l’application, partagez un lien.',
-    linkHint: 'Vous obtenez un lien utilisable par une seule personne pendant 30 jours. Elle voit le montant avant d’installer l’application.',
+    linkHint:
+      'Vous obtenez un lien utilisable par une seule personne pendant 30 jours. Elle voit le montant avant d’installer l’application.',
 
     howMuch: 'Combien',
     purpose: 'Objet (facultatif)',

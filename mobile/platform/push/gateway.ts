@@ -9,7 +9,10 @@ import { tapTargetSchema, type GatewayOptions, type PushGateway } from './types'
 // Android pauses the app for a request even when permission was given long ago, and a pause drops the socket.
 const isAllowed = async () => (await Notifications.getPermissionsAsync()).granted || (await Notifications.requestPermissionsAsync()).granted
 
-/** It fails in a build that cannot have one. iOS gives no answer at all while it cannot reach Apple, and a late one comes as a new token. */
+/**
+ * It fails in a build that cannot have one. iOS gives no answer at all while it
+ * cannot reach Apple, and a late one comes as a new token.
+ */
 const systemToken = async () => String((await inTime(Notifications.getDevicePushTokenAsync())).data)
 
 const dataOf = ({ request }: Notifications.Notification) => pushDataSchema.safeParse(request.content.data).data
@@ -29,7 +32,10 @@ export const createPushGateway = ({ channelName, onNewToken }: GatewayOptions): 
     register: async () => {
       // Android 13 shows its prompt only once a channel exists.
       if (Platform.OS === 'android') {
-        await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: channelName(), importance: Notifications.AndroidImportance.HIGH })
+        await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+          name: channelName(),
+          importance: Notifications.AndroidImportance.HIGH,
+        })
       }
       return await isAllowed() ? systemToken().catch(installToken) : null
     },

@@ -43,7 +43,11 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   }
 
   return (
-    <Screen title={t('profile')} onRefresh={refreshUser} actions={<HeaderButton icon="edit" label={t('editName')} onPress={() => setRenaming(true)} />}>
+    <Screen
+      title={t('profile')}
+      onRefresh={refreshUser}
+      actions={<HeaderButton icon="edit" label={t('editName')} onPress={() => setRenaming(true)} />}
+    >
       <Card>
         <View style={styles.person}>
           <Initials person={user} size={64} />

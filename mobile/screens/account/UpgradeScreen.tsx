@@ -27,9 +27,16 @@ const UpgradeScreen = ({ navigation, route }: ScreenProps<'Upgrade'>) => {
 
   return (
     <Screen title={t(plan === 'pro' ? 'yourPlan' : 'upgrade')}>
-      {reached
-        ? <Notice tone="waiting" icon="lock-outline" title={t(limit ? 'limitReached' : 'proFeature')} message={t(`${hit}Limit`, { count: Number(limit) })} />
-        : <Notice tone={plan === 'pro' ? 'good' : 'active'} icon="workspace-premium" message={t(plan === 'pro' ? 'onPro' : 'pitch')} />}
+      {reached ? (
+        <Notice
+          tone="waiting"
+          icon="lock-outline"
+          title={t(limit ? 'limitReached' : 'proFeature')}
+          message={t(`${hit}Limit`, { count: Number(limit) })}
+        />
+      ) : (
+        <Notice tone={plan === 'pro' ? 'good' : 'active'} icon="workspace-premium" message={t(plan === 'pro' ? 'onPro' : 'pitch')} />
+      )}
       <PlanTable current={plan} marked={hit} />
       {plan === 'free' && takesUpgradeCodes() && (
         <Section title={t('haveCode')} icon="confirmation-number">

@@ -23,7 +23,12 @@ export const ContinueScreen = ({ token }: ContinueScreenProps) => {
     <AuthFrame title={t('finishTitle')} intro={username && !busy ? t('switchHint', { name: `@${username}` }) : t('finishHint')}>
       <RetryNotice failure={failure} onRetry={run} />
       {!spent && <Button label={common('continue')} busy={busy} onPress={run} />}
-      <Button variant={spent ? 'primary' : 'text'} label={spent && !username ? t('newLink') : common('cancel')} disabled={busy} onPress={dropSignInToken} />
+      <Button
+        variant={spent ? 'primary' : 'text'}
+        label={spent && !username ? t('newLink') : common('cancel')}
+        disabled={busy}
+        onPress={dropSignInToken}
+      />
     </AuthFrame>
   )
 }

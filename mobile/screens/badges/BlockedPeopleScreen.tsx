@@ -20,7 +20,17 @@ const BlockedPerson = ({ block: { person, createdAt } }: BlockedPersonProps) => 
         left={<Initials person={person} />}
         title={name}
         detail={t('blockedOn', { day: format.dayOf(createdAt) })}
-        right={<Button small needsServer variant="secondary" label={t('unblock')} accessibilityLabel={t('unblockPerson', { name })} busy={busy} onPress={unblock} />}
+        right={(
+          <Button
+            small
+            needsServer
+            variant="secondary"
+            label={t('unblock')}
+            accessibilityLabel={t('unblockPerson', { name })}
+            busy={busy}
+            onPress={unblock}
+          />
+        )}
       />
     </Card>
   )
@@ -31,7 +41,11 @@ const BlockedPeopleScreen = () => {
   const blocks = useBlockedPeople()
   return (
     <Screen title={t('blockedPeople')} scroll={false}>
-      <PagedList pages={blocks} renderItem={(block) => <BlockedPerson block={block} />} empty={<EmptyState icon="block" title={t('nobody')} message={t('nobodyHint')} />} />
+      <PagedList
+        pages={blocks}
+        renderItem={(block) => <BlockedPerson block={block} />}
+        empty={<EmptyState icon="block" title={t('nobody')} message={t('nobodyHint')} />}
+      />
     </Screen>
   )
 }

@@ -42,14 +42,22 @@ const IdentityVerificationScreen = () => {
 
   const ready = name !== '' && uploads.ids.length > 0 && !uploads.pending
   return (
-    <Screen title={t('identity')} onRefresh={identity.refetch} footer={open && <Button label={t('look')} disabled={!ready} onPress={() => setLooking(true)} />}>
-      {status === 'none'
-        ? <IdentityPitch />
-        : (
-            <Section title={name || t('yourId')} icon={status === 'verified' ? 'verified-user' : 'badge'} action={<StatusPill status={status} />}>
-              <VerificationStatus verification={verification} />
-            </Section>
-          )}
+    <Screen
+      title={t('identity')}
+      onRefresh={identity.refetch}
+      footer={open && <Button label={t('look')} disabled={!ready} onPress={() => setLooking(true)} />}
+    >
+      {status === 'none' ? (
+        <IdentityPitch />
+      ) : (
+        <Section
+          title={name || t('yourId')}
+          icon={status === 'verified' ? 'verified-user' : 'badge'}
+          action={<StatusPill status={status} />}
+        >
+          <VerificationStatus verification={verification} />
+        </Section>
+      )}
       {open && (
         <Card>
           <Row

@@ -20,7 +20,9 @@ const AgreementScreen = ({ route: { params: { refId } } }: ScreenProps<'Agreemen
   // The key starts each version from the top of the page.
   return (
     <Screen key={version} title={t('agreement')} onRefresh={query.refetch}>
-      {version !== undefined && <Notice tone="waiting" message={words('voided')} action={{ label: t('currentVersion'), onPress: () => setVersion(undefined) }} />}
+      {version !== undefined && (
+        <Notice tone="waiting" message={words('voided')} action={{ label: t('currentVersion'), onPress: () => setVersion(undefined) }} />
+      )}
       {!agreement && <Pending query={query} />}
       {agreement && (
         <>
@@ -28,10 +30,19 @@ const AgreementScreen = ({ route: { params: { refId } } }: ScreenProps<'Agreemen
           <AgreementText text={agreement.text} version={agreement.termsVersion} />
           <Signatures agreement={agreement} />
           <SigningForm agreement={agreement} />
-          <Button needsServer="toRead" variant="secondary" icon="download" label={t('downloadPdf')} busy={pdf.busy} onPress={() => pdf.run(agreement)} />
+          <Button
+            needsServer="toRead"
+            variant="secondary"
+            icon="download"
+            label={t('downloadPdf')}
+            busy={pdf.busy}
+            onPress={() => pdf.run(agreement)}
+          />
           {!agreement.voided && agreement.voidedVersions.length > 0 && (
             <Section title={t('versions')} icon="history">
-              {agreement.voidedVersions.map((earlier) => <Row key={earlier} title={t('earlierVersion', { version: earlier })} onPress={() => setVersion(earlier)} />)}
+              {agreement.voidedVersions.map((earlier) => (
+                <Row key={earlier} title={t('earlierVersion', { version: earlier })} onPress={() => setVersion(earlier)} />
+              ))}
             </Section>
           )}
         </>

@@ -29,11 +29,15 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
       {other && !other.deleted && <ReportAndBlock person={other} listingId={listing?.ownerId === other.id ? listing.id : undefined} />}
     </>
   )
-  const composer = <Composer key={threadId} threadId={threadId} open={open} onSend={() => list.current?.scrollToOffset({ offset: 0, animated: false })} />
+  const composer = (
+    <Composer key={threadId} threadId={threadId} open={open} onSend={() => list.current?.scrollToOffset({ offset: 0, animated: false })} />
+  )
 
   const dayOf = (line?: ChatLine) => (line && !isWaiting(line) ? format.dayOf(line.sentAt) : undefined)
   const headingOf = (line: ChatLine, earlier?: ChatLine) =>
-    [dayOf(line) !== dayOf(earlier) && dayOf(line), !isWaiting(line) && line.number === firstUnread && t('newMessages')].filter(Boolean).join(' · ')
+    [dayOf(line) !== dayOf(earlier) && dayOf(line), !isWaiting(line) && line.number === firstUnread && t('newMessages')]
+      .filter(Boolean)
+      .join(' · ')
 
   return (
     <Screen title={title} scroll={false} actions={actions} footer={composer}>
@@ -50,7 +54,11 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
           data={lines}
           keyExtractor={(line) => (isWaiting(line) ? line.clientId : line.id)}
           renderItem={({ item, index }) => <Bubble line={item} otherName={title} heading={headingOf(item, lines[index + 1])} />}
-          ListFooterComponent={pages.hasMore ? <Button needsServer="toRead" variant="text" label={t('earlierMessages')} busy={pages.loadingMore} onPress={pages.loadMore} /> : null}
+          ListFooterComponent={
+            pages.hasMore ? (
+              <Button needsServer="toRead" variant="text" label={t('earlierMessages')} busy={pages.loadingMore} onPress={pages.loadMore} />
+            ) : null
+          }
           onEndReached={pages.hasMore && !pages.error ? pages.loadMore : undefined}
           initialNumToRender={15}
           windowSize={7}
@@ -60,7 +68,15 @@ const ChatScreen = ({ navigation, route: { params: { threadId } } }: ScreenProps
       )}
       {lines.length === 0 && (
         <View style={styles.list}>
-          {pages.items ? <EmptyState icon="chat-bubble-outline" title={t('noMessages')} message={listing ? intro : t(isSupport ? 'supportIntro' : 'chatIntro')} /> : <Pending query={pages} />}
+          {pages.items ? (
+            <EmptyState
+              icon="chat-bubble-outline"
+              title={t('noMessages')}
+              message={listing ? intro : t(isSupport ? 'supportIntro' : 'chatIntro')}
+            />
+          ) : (
+            <Pending query={pages} />
+          )}
         </View>
       )}
     </Screen>

@@ -32,9 +32,21 @@ const ListingEditorScreen = ({ route, navigation }: ScreenProps<'ListingEditor'>
   }
 
   if (id && listing?.ownerId !== user.id) {
-    return <Screen title={title}>{listing ? <EmptyState icon="search-off" title={common('gone')} message={common('goneHint')} /> : <Pending query={query} />}</Screen>
+    return (
+      <Screen title={title}>
+        {listing ? <EmptyState icon="search-off" title={common('gone')} message={common('goneHint')} /> : <Pending query={query} />}
+      </Screen>
+    )
   }
-  return <ListingEditor key={id} title={title} listing={id ? listing : undefined} ownershipFirst={route.params?.first === 'ownership'} onSaved={onSaved} />
+  return (
+    <ListingEditor
+      key={id}
+      title={title}
+      listing={id ? listing : undefined}
+      ownershipFirst={route.params?.first === 'ownership'}
+      onSaved={onSaved}
+    />
+  )
 }
 
 export default ListingEditorScreen

@@ -39,7 +39,14 @@ const RentScreen = ({ navigation }: ScreenProps<'Rent'>) => {
         </>
       )}
     >
-      <Choice hideLabel label={t('show')} value={view} onChange={setView} options={VIEWS.map((value) => ({ value, label: t(value) }))} style={styles.views} />
+      <Choice
+        hideLabel
+        label={t('show')}
+        value={view}
+        onChange={setView}
+        options={VIEWS.map((value) => ({ value, label: t(value) }))}
+        style={styles.views}
+      />
       {view === 'browse' && <BrowseList form={filters} />}
       {view === 'saved' && <SavedListings onBrowse={() => setView('browse')} />}
       {view === 'myRentals' && <MyRentals onBrowse={() => setView('browse')} />}

@@ -14,7 +14,9 @@ const NewsScreen = ({ navigation }: ScreenProps<'Notifications'>) => {
   const mark = useMarkRead()
   const actions = (
     <>
-      {unread > 0 && <HeaderButton needsServer={notificationApi.markRead} icon="done-all" label={t('readAll')} onPress={() => mark.run({})} />}
+      {unread > 0 && (
+        <HeaderButton needsServer={notificationApi.markRead} icon="done-all" label={t('readAll')} onPress={() => mark.run({})} />
+      )}
       <HeaderButton icon="settings" label={settings('title')} onPress={() => navigation.navigate('NotificationSettings')} />
     </>
   )

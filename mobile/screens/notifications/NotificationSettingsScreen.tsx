@@ -35,7 +35,11 @@ const NotificationSettingsScreen = () => {
     <Screen title={t('title')}>
       <PermissionNotice />
       {deviceZone !== timeZone && (
-        <Notice icon="public" message={t('otherZone', zones)} action={{ label: t('useZone', zones), onPress: () => move.run(deviceZone) }} />
+        <Notice
+          icon="public"
+          message={t('otherZone', zones)}
+          action={{ label: t('useZone', zones), onPress: () => move.run(deviceZone) }}
+        />
       )}
       <HowSoon email={email} reach={reach} />
       <Section title={t('privacy')} icon="lock-outline">

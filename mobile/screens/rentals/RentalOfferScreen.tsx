@@ -26,13 +26,20 @@ const Who = ({ form }: { form: RentalOfferForm }) => {
   const { person } = useFormat()
   const [shareLink, typed] = useWatch({ control: form.control, name: ['shareLink', 'counterpartyUsername'] })
   const { people } = useUserSearch(typed)
-  const ways = [{ value: false, label: t('byUsername'), icon: 'alternate-email' }, { value: true, label: t('byLink'), icon: 'link' }] as const
+  const ways = [
+    { value: false, label: t('byUsername'), icon: 'alternate-email' },
+    { value: true, label: t('byLink'), icon: 'link' },
+  ] as const
   return (
     <Section title={t('who')} icon="person">
       <ChoiceField form={form} name="shareLink" label={t('who')} hideLabel options={ways} />
-      {shareLink
-        ? <Text variant="small" color="muted">{t('linkHint')}</Text>
-        : <TextField form={form} name="counterpartyUsername" label={t('username')} icon="search" autoCapitalize="none" autoCorrect={false} />}
+      {shareLink ? (
+        <Text variant="small" color="muted">
+          {t('linkHint')}
+        </Text>
+      ) : (
+        <TextField form={form} name="counterpartyUsername" label={t('username')} icon="search" autoCapitalize="none" autoCorrect={false} />
+      )}
       {!shareLink && people.length > 0 && (
         <Inline gap="xs">
           {people.slice(0, MAX_SUGGESTIONS).map((found) => (

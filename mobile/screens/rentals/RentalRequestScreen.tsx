@@ -65,7 +65,13 @@ const RentalRequestScreen = ({ route: { params } }: ScreenProps<'RentalRequest'>
   const t = useTexts(rentalTexts)
   const query = useListing(params.listingId, params.linkToken)
   const calendar = useListingCalendar(params.listingId, params.linkToken).data
-  return query.data ? <RequestForm listing={query.data} calendar={calendar} params={params} /> : <Screen title={t('requestTitle')}><Pending query={query} /></Screen>
+  return query.data ? (
+    <RequestForm listing={query.data} calendar={calendar} params={params} />
+  ) : (
+    <Screen title={t('requestTitle')}>
+      <Pending query={query} />
+    </Screen>
+  )
 }
 
 export default RentalRequestScreen

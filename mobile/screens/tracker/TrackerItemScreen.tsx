@@ -30,7 +30,14 @@ const ItemForm = ({ id }: ItemFormProps) => {
   const { plan } = useUser()
   const today = useDeviceToday()
   const [item] = useState(() => (id ? findItem(id) : undefined))
-  const blank = { title: '', currency: defaultCurrency(), direction: 'owed_by_me', category: 'bill', schedule: 'monthly', nextDue: today } as const
+  const blank = {
+    title: '',
+    currency: defaultCurrency(),
+    direction: 'owed_by_me',
+    category: 'bill',
+    schedule: 'monthly',
+    nextDue: today,
+  } as const
   const form = useZodForm(formSchema, item ?? blank)
 
   const toList = () => navigation.navigate('Home', { screen: 'Tracker' }, { pop: true })
@@ -49,7 +56,11 @@ const ItemForm = ({ id }: ItemFormProps) => {
     return <Screen local title={t('editItem')}><EmptyState icon="search-off" title={common('gone')} message={common('goneHint')} /></Screen>
   }
   return (
-    <Screen local title={t(item ? 'editItem' : 'newItem')} footer={<Button label={common('save')} busy={save.busy} onPress={form.handleSubmit(save.run)} />}>
+    <Screen
+      local
+      title={t(item ? 'editItem' : 'newItem')}
+      footer={<Button label={common('save')} busy={save.busy} onPress={form.handleSubmit(save.run)} />}
+    >
       <LeaveGuard form={form} />
       <ItemFields form={form} item={item} />
       {item && <Button danger variant="text" icon="delete-outline" label={common('delete')} onPress={() => remove.run(item.id)} />}

@@ -45,8 +45,13 @@ export const refreshSettings = () =>
 const sendMark = async (mark: ReadMark) => {
   await notificationService.markRead(mark)
   if (mark.read !== false) {
-    await notificationCentre.dismiss(({ notificationId = '', refId, screen }) =>
-      screen !== 'tracker' && (mark.ids?.includes(notificationId) ?? true) && (mark.refId ?? refId) === refId && (mark.screen ?? screen) === screen)
+    await notificationCentre.dismiss(
+      ({ notificationId = '', refId, screen }) =>
+        screen !== 'tracker'
+        && (mark.ids?.includes(notificationId) ?? true)
+        && (mark.refId ?? refId) === refId
+        && (mark.screen ?? screen) === screen,
+    )
   }
 }
 
@@ -57,7 +62,11 @@ export const markRead = async (mark: ReadMark) => {
 
 /** Looking at a screen reads the news that leads to it. The server's frame then brings the new count. */
 export const markSeen = async (mark: Pick<ReadMark, 'refId' | 'screen'>) => {
-  const { count, targets } = await queryClient.fetchQuery({ queryKey: notificationKeys.unread, queryFn: notificationService.unread, staleTime: Infinity })
+  const { count, targets } = await queryClient.fetchQuery({
+    queryKey: notificationKeys.unread,
+    queryFn: notificationService.unread,
+    staleTime: Infinity,
+  })
   if (count === MAX_UNREAD_COUNT || targets.some(({ screen, refId }) => screen === mark.screen && refId === (mark.refId ?? refId))) {
     await sendMark(mark)
   }
@@ -78,7 +87,10 @@ const show = async (message: PushMessage, screens: Screens) => {
   return isListed || toast.info(title, { detail: body, onPress: () => screens.open(data), isSpent: () => screens.isInFront(data) })
 }
 
-/** Shows each message once, whichever routes bring it. Without `screens` they are only recorded, as the person is looking at the Inbox's count. */
+/**
+ * Shows each message once, whichever routes bring it.
+ * Without `screens` they are only recorded, as the person is looking at the Inbox's count.
+ */
 export const receiveNews = async (messages: PushMessage[], screens?: Screens) => {
   if (messages.length === 0 || !useSession.getState().user) {
     return

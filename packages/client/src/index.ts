@@ -7,7 +7,10 @@ export * from './core'
 export type Answer<E extends Endpoint> = E extends { produces: readonly string[] } ? Buffer : ResponseOf<E>
 
 /** A typed caller of the API for Node programs: `await api(inboxApi.list, { query: { limit: 5 } })`. */
-export const createClient = (baseUrl: string, accessToken?: string) => async <E extends Endpoint>(endpoint: E, input: CallInput<E> = {}) => {
+export const createClient = (baseUrl: string, accessToken?: string) => async <E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E> = {},
+) => {
   const headers = { ...accessToken && { authorization: `Bearer ${accessToken}` }, ...input.headers }
   const response = await fetchEndpoint(baseUrl, endpoint, { ...input, headers }).catch((error: ApiError) => {
     const outcome = error.status ? `answered ${error.status}: ${JSON.stringify(error.refusal)}` : 'got no answer'

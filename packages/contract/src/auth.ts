@@ -6,7 +6,9 @@ import { problem } from './issues'
 import { userSchema } from './user'
 
 // A quoted local part may hold commas and line breaks, and nobody's real address has one.
-const addressSchema = z.string().refine((email) => isEmail(email, { blacklisted_chars: '"', allow_utf8_local_part: false }), problem('bad_email'))
+const addressSchema = z
+  .string()
+  .refine((email) => isEmail(email, { blacklisted_chars: '"', allow_utf8_local_part: false }), problem('bad_email'))
 export const emailSchema = z.string().overwrite(withoutInvisibles).pipe(textSchema(254).toLowerCase()).pipe(addressSchema)
 
 /** How long a mailed link or code works. */

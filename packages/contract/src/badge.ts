@@ -43,7 +43,12 @@ const ownership = { path: '/listings/:id/verification', access: 'member', respon
 export const badgeApi = {
   identity: endpoint({ ...identity, method: 'get', summary: 'Read the status of your identity review', response: verificationSchema }),
   sendIdentity: endpoint({ ...identity, method: 'post', summary: 'Send identity documents for review', body: pages, response: userSchema }),
-  withdrawIdentity: endpoint({ ...identity, method: 'delete', summary: 'Withdraw your identity documents from review', response: verificationSchema }),
+  withdrawIdentity: endpoint({
+    ...identity,
+    method: 'delete',
+    summary: 'Withdraw your identity documents from review',
+    response: verificationSchema,
+  }),
   ownership: endpoint({ ...ownership, method: 'get', summary: 'Read the status of a listing’s ownership review' }),
   sendOwnership: endpoint({ ...ownership, method: 'post', summary: 'Send ownership documents for review', body: pages }),
   withdrawOwnership: endpoint({ ...ownership, method: 'delete', summary: 'Withdraw ownership documents from review' }),

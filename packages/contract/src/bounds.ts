@@ -12,6 +12,16 @@ export const storageApi = {
 }
 
 export const hidingApi = {
-  hide: endpoint({ method: 'put', path: '/deals/:id/hidden', access: 'account', summary: 'Leave an ended loan or rental out of your own lists' }),
-  show: endpoint({ method: 'delete', path: '/deals/:id/hidden', access: 'account', summary: 'Bring a hidden loan or rental back to your lists' }),
+  hide: endpoint({
+    method: 'put',
+    path: '/deals/:id/hidden',
+    access: 'account',
+    summary: 'Leave an ended loan or rental out of your own lists',
+  }),
+  show: endpoint({
+    method: 'delete',
+    path: '/deals/:id/hidden',
+    access: 'account',
+    summary: 'Bring a hidden loan or rental back to your lists',
+  }),
 }

@@ -14,7 +14,8 @@ const SUPPORT_PREFIX = 'support-'
 export const supportThreadId = (userId: string) => SUPPORT_PREFIX + userId
 
 /** Whose support chat a thread is, if it is one. */
-export const supportedUserId = (threadId: string) => (threadId.startsWith(SUPPORT_PREFIX) ? threadId.slice(SUPPORT_PREFIX.length) : undefined)
+export const supportedUserId = (threadId: string) =>
+  threadId.startsWith(SUPPORT_PREFIX) ? threadId.slice(SUPPORT_PREFIX.length) : undefined
 
 /** The sender's own name for a message. A second message with the same one is dropped. */
 const clientIdSchema = z.string().min(1).max(100)
@@ -35,7 +36,11 @@ export type Message = z.infer<typeof messageSchema>
 
 export const SUPPORT_SENDER = 'support'
 
-export const newMessageSchema = z.object({ clientId: clientIdSchema, text: textSchema(MAX_MESSAGE_LENGTH).default(''), imageKey: idSchema.optional() })
+export const newMessageSchema = z.object({
+  clientId: clientIdSchema,
+  text: textSchema(MAX_MESSAGE_LENGTH).default(''),
+  imageKey: idSchema.optional(),
+})
 export type NewMessage = z.output<typeof newMessageSchema>
 
 /** The text is checked after the frame, so that a bad one is answered with `refused` and the socket stays open. */
@@ -76,7 +81,9 @@ const unreadChatSchema = z.object({
 }).meta({ id: 'UnreadChat' })
 export type UnreadChat = z.infer<typeof unreadChatSchema>
 
-const supportThreadSchema = z.object({ id: idSchema, user: profileSchema, unread: z.int(), lastMessageAt: instantSchema }).meta({ id: 'SupportThread' })
+const supportThreadSchema = z
+  .object({ id: idSchema, user: profileSchema, unread: z.int(), lastMessageAt: instantSchema })
+  .meta({ id: 'SupportThread' })
 export type SupportThread = z.infer<typeof supportThreadSchema>
 
 export const chatApi = {

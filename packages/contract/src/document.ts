@@ -16,7 +16,9 @@ export const fileTypes = ['image/jpeg', 'image/png', 'application/pdf'] as const
 export type FileType = (typeof fileTypes)[number]
 
 /** Enough of a document to draw its tile and fetch its file. */
-export const attachmentSchema = z.object({ id: idSchema, kind: documentKindSchema, contentType: z.enum(fileTypes) }).meta({ id: 'Attachment' })
+export const attachmentSchema = z
+  .object({ id: idSchema, kind: documentKindSchema, contentType: z.enum(fileTypes) })
+  .meta({ id: 'Attachment' })
 export type Attachment = z.infer<typeof attachmentSchema>
 
 export const uploadSchema = attachmentSchema.extend({ storageKey: z.string() }).meta({ id: 'Upload' })
@@ -33,5 +35,11 @@ export const documentApi = {
     response: uploadSchema,
     status: 201,
   }),
-  file: endpoint({ method: 'get', path: '/documents/:id/file', access: 'account', summary: 'Fetch a document’s file', produces: fileTypes }),
+  file: endpoint({
+    method: 'get',
+    path: '/documents/:id/file',
+    access: 'account',
+    summary: 'Fetch a document’s file',
+    produces: fileTypes,
+  }),
 }

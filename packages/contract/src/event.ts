@@ -8,7 +8,13 @@ import { measureEventTypes } from './safety'
 
 const dealEventTypes = ['invite_claimed', 'nudged', 'agreement_signed', 'party_left', 'pay_to_changed'] as const
 
-export const eventTypeSchema = z.enum([...ledgerEventTypes, ...loanEventTypes, ...rentalEventTypes, ...dealEventTypes, ...measureEventTypes])
+export const eventTypeSchema = z.enum([
+  ...ledgerEventTypes,
+  ...loanEventTypes,
+  ...rentalEventTypes,
+  ...dealEventTypes,
+  ...measureEventTypes,
+])
 export type EventType = z.infer<typeof eventTypeSchema>
 
 export const eventDataSchema = z.object({

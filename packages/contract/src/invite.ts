@@ -28,9 +28,18 @@ export const inviteApi = {
     path: '/invites/:token/claim',
     access: 'member',
     summary: 'Claim an invite: join its loan, or gain entry to its listing',
-    response: z.object({ kind: dealKindSchema, refId: idSchema, rentalId: idSchema.optional().describe('Where the link was an owner’s offer') }),
+    response: z.object({
+      kind: dealKindSchema,
+      refId: idSchema,
+      rentalId: idSchema.optional().describe('Where the link was an owner’s offer'),
+    }),
   }),
-  withdraw: endpoint({ method: 'delete', path: '/invites/:token', access: 'member', summary: 'Withdraw your invite, which cancels its loan or ends its way into a listing' }),
+  withdraw: endpoint({
+    method: 'delete',
+    path: '/invites/:token',
+    access: 'member',
+    summary: 'Withdraw your invite, which cancels its loan or ends its way into a listing',
+  }),
   createForListing: endpoint({
     method: 'post',
     path: '/listings/:id/invites',
@@ -60,5 +69,11 @@ export const linkPageApi = {
     summary: 'Tell iOS which links open the app',
     produces: json,
   }),
-  androidLinks: endpoint({ method: 'get', path: '/.well-known/assetlinks.json', access: 'public', summary: 'Tell Android which app opens links', produces: json }),
+  androidLinks: endpoint({
+    method: 'get',
+    path: '/.well-known/assetlinks.json',
+    access: 'public',
+    summary: 'Tell Android which app opens links',
+    produces: json,
+  }),
 }

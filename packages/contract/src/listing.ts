@@ -313,7 +313,12 @@ export const listingApi = {
     body: listingChangesSchema,
     response: listingSchema,
   }),
-  remove: endpoint({ method: 'delete', path: '/listings/:id', access: 'member', summary: 'Delete your listing, leaving its live rentals whole' }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/listings/:id',
+    access: 'member',
+    summary: 'Delete your listing, leaving its live rentals whole',
+  }),
   replaceLink: endpoint({
     method: 'post',
     path: '/listings/:id/replace-link',
@@ -342,7 +347,10 @@ export const listingApi = {
     path: '/listings/:id/blocked-dates',
     access: 'member',
     summary: 'Block out dates, from the start date up to but not including the end date',
-    body: takenRangeSchema.refine(({ startDate, endDate }) => startDate < endDate, { path: ['endDate'], message: problem('listing_block_order') }),
+    body: takenRangeSchema.refine(({ startDate, endDate }) => startDate < endDate, {
+      path: ['endDate'],
+      message: problem('listing_block_order'),
+    }),
     response: listingCalendarSchema,
   }),
   unblockDates: endpoint({

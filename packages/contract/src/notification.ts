@@ -54,7 +54,17 @@ export const newsTypeSchema = z.enum([
 export type NewsType = z.infer<typeof newsTypeSchema>
 
 /** The screen that a tap opens, on the record named by `refId`. */
-export const newsScreenSchema = z.enum(['loan', 'rental', 'loan_agreement', 'rental_agreement', 'chat', 'support', 'listing', 'identity', 'notifications'])
+export const newsScreenSchema = z.enum([
+  'loan',
+  'rental',
+  'loan_agreement',
+  'rental_agreement',
+  'chat',
+  'support',
+  'listing',
+  'identity',
+  'notifications',
+])
 export type NewsScreen = z.infer<typeof newsScreenSchema>
 
 /** One line of a person's history of notifications. */
@@ -71,7 +81,12 @@ export const notificationSchema = z.object({
 }).meta({ id: 'Notification' })
 export type AppNotification = z.infer<typeof notificationSchema>
 
-export const pushDataSchema = z.object({ notificationId: idSchema, kind: notificationKindSchema, refId: idSchema, screen: newsScreenSchema })
+export const pushDataSchema = z.object({
+  notificationId: idSchema,
+  kind: notificationKindSchema,
+  refId: idSchema,
+  screen: newsScreenSchema,
+})
 export type PushData = z.infer<typeof pushDataSchema>
 
 /** What a device shows, the same on every route. A later message with the same `collapseId` replaces this one. */
@@ -152,8 +167,21 @@ export type ReadMark = z.infer<typeof readMarkSchema>
 const own = { access: 'account' } as const
 
 export const notificationApi = {
-  list: endpoint({ ...own, method: 'get', path: '/notifications', summary: 'List your notifications, newest first', query: pageQuerySchema, response: pageOf(notificationSchema) }),
-  unread: endpoint({ ...own, method: 'get', path: '/notifications/unread', summary: 'Count your unread notifications, up to 100', response: unreadSchema }),
+  list: endpoint({
+    ...own,
+    method: 'get',
+    path: '/notifications',
+    summary: 'List your notifications, newest first',
+    query: pageQuerySchema,
+    response: pageOf(notificationSchema),
+  }),
+  unread: endpoint({
+    ...own,
+    method: 'get',
+    path: '/notifications/unread',
+    summary: 'Count your unread notifications, up to 100',
+    response: unreadSchema,
+  }),
   markRead: endpoint({
     ...own,
     method: 'post',
@@ -176,7 +204,13 @@ export const notificationApi = {
     body: z.object({ ids }),
   }),
   test: endpoint({ ...own, method: 'post', path: '/notifications/test', summary: 'Send yourself a test notification', status: 202 }),
-  settings: endpoint({ ...own, method: 'get', path: '/notifications/settings', summary: 'Read your notification settings', response: notificationSettingsSchema }),
+  settings: endpoint({
+    ...own,
+    method: 'get',
+    path: '/notifications/settings',
+    summary: 'Read your notification settings',
+    response: notificationSettingsSchema,
+  }),
   changeSettings: endpoint({
     ...own,
     method: 'patch',

@@ -12,7 +12,12 @@ const asIssued = (typed: string) =>
   withoutInvisibles(typed).toUpperCase().replace(/[\s\u2010-\u2015-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1')
 
 export const upgradeSchema = z.object({
-  code: z.string().max(100).overwrite(asIssued).min(1).regex(new RegExp(`^[${upgradeCodeAlphabet}]{${upgradeCodeLength}}$`), problem('upgrade_code_format')),
+  code: z
+    .string()
+    .max(100)
+    .overwrite(asIssued)
+    .min(1)
+    .regex(new RegExp(`^[${upgradeCodeAlphabet}]{${upgradeCodeLength}}$`), problem('upgrade_code_format')),
 })
 
 export const upgradeCodeSchema = z.object({

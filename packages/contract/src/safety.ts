@@ -7,7 +7,10 @@ import { profileSchema } from './user'
 export const reportTargetSchema = z.enum(['listing', 'user'])
 export type ReportTarget = z.infer<typeof reportTargetSchema>
 
-export const reportReasonSchema = z.enum(['scam', 'misleading', 'impersonation', 'harassment', 'illegal', 'other'], problem('report_reason_needed'))
+export const reportReasonSchema = z.enum(
+  ['scam', 'misleading', 'impersonation', 'harassment', 'illegal', 'other'],
+  problem('report_reason_needed'),
+)
 export type ReportReason = z.infer<typeof reportReasonSchema>
 
 export const newReportSchema = z.object({
@@ -69,7 +72,17 @@ export const safetyApi = {
     query: pageQuerySchema,
     response: pageOf(blockSchema),
   }),
-  isBlocked: endpoint({ ...block, method: 'get', summary: 'Check whether you have blocked a person', response: z.object({ blocked: z.boolean() }) }),
-  block: endpoint({ ...block, method: 'put', summary: 'End the requests between you and a person, and stop new ones', response: blockSchema }),
+  isBlocked: endpoint({
+    ...block,
+    method: 'get',
+    summary: 'Check whether you have blocked a person',
+    response: z.object({ blocked: z.boolean() }),
+  }),
+  block: endpoint({
+    ...block,
+    method: 'put',
+    summary: 'End the requests between you and a person, and stop new ones',
+    response: blockSchema,
+  }),
   unblock: endpoint({ ...block, method: 'delete', summary: 'Lift your block on a person' }),
 }

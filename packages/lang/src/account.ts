@@ -36,7 +36,8 @@ export const deletionTexts = defineTexts({
     keptChat: 'Les messages, attribués à « Compte supprimé »',
     open: 'Avant de partir',
     openRequests: 'Les locations dont la remise n’a pas eu lieu sont annulées, ainsi que les prêts dont l’argent n’a pas été envoyé.',
-    openDebts: 'Supprimer votre compte ne règle rien de ce que vous devez ou de ce qui vous est dû. Enregistrez d’abord les relevés utiles.',
+    openDebts:
+      'Supprimer votre compte ne règle rien de ce que vous devez ou de ce qui vous est dû. Enregistrez d’abord les relevés utiles.',
     openMeasures: 'Une suspension survit au compte, comme tout signalement que notre équipe n’a pas encore traité.',
     openUsername: 'Personne ne pourra reprendre votre nom d’utilisateur, pas même vous.',
   },

@@ -17,7 +17,8 @@ export const agreementTexts = defineTexts({
     interestHeading: 'Interest',
     interest: 'The rate is fixed at %{rate} a year. On this schedule the interest comes to %{interest}, so %{total} is repaid in all.',
     interestStart: 'No interest is owed for the days before the money is marked as sent.',
-    interestRules: 'Only principal earns interest. Paying the whole balance, or paying extra to finish sooner, ends the interest on that principal.',
+    interestRules:
+      'Only principal earns interest. Paying the whole balance, or paying extra to finish sooner, ends the interest on that principal.',
     priorPayment: 'The borrower had already repaid %{amount} on %{date}.',
     repaymentHeading: 'Repayment',
     repayment: { one: 'The borrower repays it in one payment:', other: 'The borrower repays it in %{count} installments:' },
@@ -95,9 +96,11 @@ export const agreementTexts = defineTexts({
     loanWithInterest: 'Le prêteur prête %{amount} à l’emprunteur, à compter du %{date}.',
     lentLater: 'Sur cette somme, %{amount} ont été ajoutés le %{date}.',
     interestHeading: 'Intérêts',
-    interest: 'Le taux est fixe, de %{rate} par an. Selon cet échéancier, les intérêts sont de %{interest}, soit %{total} à rembourser en tout.',
+    interest:
+      'Le taux est fixe, de %{rate} par an. Selon cet échéancier, les intérêts sont de %{interest}, soit %{total} à rembourser en tout.',
     interestStart: 'Aucun intérêt n’est dû pour les jours qui précèdent la déclaration d’envoi de l’argent.',
-    interestRules: 'Seul le capital porte intérêt. Payer tout le solde, ou payer plus pour finir plus tôt, arrête les intérêts sur ce capital.',
+    interestRules:
+      'Seul le capital porte intérêt. Payer tout le solde, ou payer plus pour finir plus tôt, arrête les intérêts sur ce capital.',
     priorPayment: 'L’emprunteur avait déjà remboursé %{amount} le %{date}.',
     repaymentHeading: 'Remboursement',
     repayment: { one: 'L’emprunteur le rembourse en une fois :', other: 'L’emprunteur le rembourse en %{count} échéances :' },
@@ -122,12 +125,18 @@ export const agreementTexts = defineTexts({
     dates: 'La location commence le %{start}. Le retour a lieu le %{end}, jour qui n’est pas facturé.',
     sameDay: 'La location commence et se termine le %{start}.',
     priceHeading: 'Prix',
-    day: { one: '%{price} par jour pendant 1 jour, soit %{total} au total.', other: '%{price} par jour pendant %{count} jours, soit %{total} au total.' },
+    day: {
+      one: '%{price} par jour pendant 1 jour, soit %{total} au total.',
+      other: '%{price} par jour pendant %{count} jours, soit %{total} au total.',
+    },
     week: {
       one: '%{price} par semaine pendant 1 semaine, soit %{total} au total.',
       other: '%{price} par semaine pendant %{count} semaines, soit %{total} au total.',
     },
-    month: { one: '%{price} par mois pendant 1 mois, soit %{total} au total.', other: '%{price} par mois pendant %{count} mois, soit %{total} au total.' },
+    month: {
+      one: '%{price} par mois pendant 1 mois, soit %{total} au total.',
+      other: '%{price} par mois pendant %{count} mois, soit %{total} au total.',
+    },
     deposit: 'Le locataire verse aussi une caution de %{deposit}. Après le retour, le propriétaire indique ce qu’elle est devenue.',
     noDeposit: 'Il n’y a pas de caution.',
     order: 'Le locataire paie directement le propriétaire. La remise a lieu une fois le paiement confirmé par le propriétaire.',

@@ -9,7 +9,8 @@ export const productTexts = defineTexts({
   },
   fr: {
     appName: 'Shared Loan Rental',
-    disclaimer: 'Shared Loan Rental tient seulement un registre. L’application ne transfère aucun argent et n’est partie à aucun accord entre vous.',
+    disclaimer:
+      'Shared Loan Rental tient seulement un registre. L’application ne transfère aucun argent et n’est partie à aucun accord entre vous.',
     deletedUser: 'Compte supprimé',
   },
 })

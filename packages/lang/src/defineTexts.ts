@@ -21,7 +21,8 @@ export interface Phrases<Key extends string> {
 export const definePhrases = <Key extends string>(phrases: Phrases<Key>) => phrases
 
 // One pass, so that a placeholder inside a person's own text stays text.
-const fillIn = (phrase: string, values: TextValues = {}) => phrase.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ''))
+const fillIn = (phrase: string, values: TextValues = {}) =>
+  phrase.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ''))
 
 /** Makes a translator, with checked keys, for one group of phrases. */
 export const defineTexts = <Key extends string>(phrases: Phrases<Key>): Texts<Key> => {

@@ -66,8 +66,12 @@ export const loanAgreementText = (loan: LoanRecord, names: { lender: string, bor
     ],
     !!annualRatePpm && [
       'interestHeading',
-      t('interest', { rate: formatRate(annualRatePpm, language), interest: money(interestMinor), total: money(amountMinor + interestMinor) }),
-      ...startDate < loan.offeredOn || beganOutside(loan.terms) ? [] : [t('interestStart')],
+      t('interest', {
+        rate: formatRate(annualRatePpm, language),
+        interest: money(interestMinor),
+        total: money(amountMinor + interestMinor),
+      }),
+      ...(startDate < loan.offeredOn || beganOutside(loan.terms) ? [] : [t('interestStart')]),
       t('interestRules'),
       loanTexts(language, 'interestLaw'),
     ],

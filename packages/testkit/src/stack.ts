@@ -10,7 +10,11 @@ import { startServerProcess, type Settings } from './server'
 
 /** The built server on an empty database, with a mailbox that receives its mail. */
 export const startStack = async (overrides: Settings = {}, { members = 1 } = {}) => {
-  const [database, mailbox, dataDir] = await Promise.all([openThrowawayDatabase({ members }), openMailbox(), mkdtemp(path.join(tmpdir(), 'slr-data-'))])
+  const [database, mailbox, dataDir] = await Promise.all([
+    openThrowawayDatabase({ members }),
+    openMailbox(),
+    mkdtemp(path.join(tmpdir(), 'slr-data-')),
+  ])
   const settings = { MONGODB_URI: database.uri, SMTP_URL: mailbox.url, DATA_DIR: dataDir, RATE_LIMIT_FACTOR: '1000', ...overrides }
   const release = () => Promise.all([database.stop(), mailbox.stop(), rm(dataDir, { recursive: true, force: true })])
   const server = await startServerProcess(settings).catch(async (error) => {

@@ -15,7 +15,13 @@ export const MakeCodeDialog = ({ onClose }: MakeCodeDialogProps) => {
   const make = useWrite(proApi.createCode)
   const [note, setNote] = useState('')
   return (
-    <ConfirmDialog title={t('makeCode')} confirmLabel={t('makeCode')} write={make} onConfirm={() => make.mutate({ body: { note } }, { onSuccess: onClose })} onClose={onClose}>
+    <ConfirmDialog
+      title={t('makeCode')}
+      confirmLabel={t('makeCode')}
+      write={make}
+      onConfirm={() => make.mutate({ body: { note } }, { onSuccess: onClose })}
+      onClose={onClose}
+    >
       <Typography>{t('makeCodeHelp')}</Typography>
       <TextField label={t('note')} helperText={t('noteHelp')} value={note} onChange={(event) => setNote(event.target.value)} autoFocus />
     </ConfirmDialog>
@@ -32,7 +38,15 @@ export const WithdrawCodeDialog = ({ code: { id, code }, onClose }: WithdrawCode
   const withdraw = useWrite(proApi.withdrawCode)
   const confirm = () => withdraw.mutate({ params: { id } }, { onSuccess: onClose })
   return (
-    <ConfirmDialog title={t('withdrawTitle', { code })} confirmLabel={t('withdraw')} danger focusConfirm write={withdraw} onConfirm={confirm} onClose={onClose}>
+    <ConfirmDialog
+      title={t('withdrawTitle', { code })}
+      confirmLabel={t('withdraw')}
+      danger
+      focusConfirm
+      write={withdraw}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
       <Typography>{t('withdrawHelp')}</Typography>
     </ConfirmDialog>
   )

@@ -42,7 +42,15 @@ export const EndProDialog = ({ person: { id, username }, onClose }: EndProDialog
   }
   const confirm = () => end.mutate({ params: { userId: id } }, { onSuccess })
   return (
-    <ConfirmDialog title={t('endTitle', { username })} confirmLabel={t('end')} danger focusConfirm write={end} onConfirm={confirm} onClose={onClose}>
+    <ConfirmDialog
+      title={t('endTitle', { username })}
+      confirmLabel={t('end')}
+      danger
+      focusConfirm
+      write={end}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
       <Typography>{t('endHelp')}</Typography>
     </ConfirmDialog>
   )

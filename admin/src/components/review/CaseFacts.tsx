@@ -41,18 +41,27 @@ export const CaseFacts = ({ review }: CaseFactsProps) => {
         </Alert>
       )}
       {review.changedSinceSent && <Alert severity="info">{t('changedSinceSent')}</Alert>}
-      {review.kind === 'id'
-        ? <Part title={t('nameToMatch')}><Typography sx={styles.name}>{review.label}</Typography></Part>
-        : (
-            <>
-              <Part title={t('verifiedName')}>
-                {owner.identityVerified
-                  ? <Typography sx={styles.name}><VerifiedUser color="primary" />{owner.displayName}</Typography>
-                  : <Typography color="textSecondary">{t('noVerifiedName', { name: owner.displayName || owner.username })}</Typography>}
-              </Part>
-              <Part title={t('listingToMatch')}>{listing ? <ListingFacts listing={listing} /> : <Typography>{t('listingGone')}</Typography>}</Part>
-            </>
-          )}
+      {review.kind === 'id' ? (
+        <Part title={t('nameToMatch')}>
+          <Typography sx={styles.name}>{review.label}</Typography>
+        </Part>
+      ) : (
+        <>
+          <Part title={t('verifiedName')}>
+            {owner.identityVerified ? (
+              <Typography sx={styles.name}>
+                <VerifiedUser color="primary" />
+                {owner.displayName}
+              </Typography>
+            ) : (
+              <Typography color="textSecondary">{t('noVerifiedName', { name: owner.displayName || owner.username })}</Typography>
+            )}
+          </Part>
+          <Part title={t('listingToMatch')}>
+            {listing ? <ListingFacts listing={listing} /> : <Typography>{t('listingGone')}</Typography>}
+          </Part>
+        </>
+      )}
       <Part title={t('account')}>
         <Typography><PersonLink person={owner} /> · {t('sent')} {times.at(review.uploadedAt)}</Typography>
       </Part>

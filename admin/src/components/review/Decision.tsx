@@ -29,7 +29,11 @@ export const Decision = ({ review, onChanged }: DecisionProps) => {
   const decidable = review.status === 'pending' && !own && !rival && !next.busy
   const ask = (action: 'approve' | 'reject' | 'revoke') => () => setAsking({ action, seen: review })
   const skip = () => next.open({ skipping: review.id })
-  useShortcuts({ a: decidable ? ask('approve') : undefined, r: decidable ? ask('reject') : undefined, s: review.status === 'pending' ? skip : undefined })
+  useShortcuts({
+    a: decidable ? ask('approve') : undefined,
+    r: decidable ? ask('reject') : undefined,
+    s: review.status === 'pending' ? skip : undefined,
+  })
 
   const close = () => {
     setAsking(undefined)
@@ -59,7 +63,11 @@ export const Decision = ({ review, onChanged }: DecisionProps) => {
           <Button disabled={next.busy} onClick={skip} aria-keyshortcuts="S">{t('skip')}<Key name="S" /></Button>
         </Stack>
       )}
-      {review.status === 'verified' && <Button variant="outlined" color="error" disabled={own} onClick={ask('revoke')}>{t('revoke')}</Button>}
+      {review.status === 'verified' && (
+        <Button variant="outlined" color="error" disabled={own} onClick={ask('revoke')}>
+          {t('revoke')}
+        </Button>
+      )}
       {asking?.action === 'approve' && <ApprovalDialog review={asking.seen} onDone={moveOn('approved')} onClose={close} />}
       {asking?.action === 'reject' && <GroundsDialog action="reject" review={asking.seen} onDone={moveOn('rejected')} onClose={close} />}
       {asking?.action === 'revoke' && <GroundsDialog action="revoke" review={asking.seen} onDone={revoked} onClose={close} />}

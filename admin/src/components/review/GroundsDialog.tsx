@@ -34,8 +34,18 @@ export const GroundsDialog = ({ action, review, onDone, onClose }: GroundsDialog
   const confirm = () => write.mutate({ params: { id: review.id }, body: { reason, note, version: review.version } }, { onSuccess: onDone })
 
   return (
-    <ConfirmDialog title={t(`${action}Title`)} confirmLabel={t(action)} danger disabled={!reason} write={write} onConfirm={confirm} onClose={onClose}>
-      <Typography variant="body2" color="textSecondary">{t('reasonKeys')}</Typography>
+    <ConfirmDialog
+      title={t(`${action}Title`)}
+      confirmLabel={t(action)}
+      danger
+      disabled={!reason}
+      write={write}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <Typography variant="body2" color="textSecondary">
+        {t('reasonKeys')}
+      </Typography>
       <RadioGroup aria-label={t('reason')} value={reason} onChange={(_, chosen) => setReason(chosen)} onKeyDown={chooseByNumber}>
         {grounds.map((ground, index) => (
           <FormControlLabel
@@ -46,7 +56,14 @@ export const GroundsDialog = ({ action, review, onDone, onClose }: GroundsDialog
           />
         ))}
       </RadioGroup>
-      <TextField label={t('note')} value={note} onChange={(event) => setNote(event.target.value)} required={reason === 'other'} multiline minRows={2} />
+      <TextField
+        label={t('note')}
+        value={note}
+        onChange={(event) => setNote(event.target.value)}
+        required={reason === 'other'}
+        multiline
+        minRows={2}
+      />
     </ConfirmDialog>
   )
 }

@@ -14,7 +14,13 @@ const AttachedImage = ({ id }: AttachedImageProps) => {
   const t = useTexts(proTexts)
   const file = useFile(documentApi.file, { params: { id } })
   const url = useObjectUrl(file.data)
-  return url ? <Link href={url} target="_blank"><Box component="img" src={url} alt={t('image')} sx={styles.image} /></Link> : <Waiting query={file} />
+  return url ? (
+    <Link href={url} target="_blank">
+      <Box component="img" src={url} alt={t('image')} sx={styles.image} />
+    </Link>
+  ) : (
+    <Waiting query={file} />
+  )
 }
 
 interface BubbleProps {

@@ -21,7 +21,10 @@ export const ReplyForm = ({ threadId }: ReplyFormProps) => {
   const submit = (event: SyntheticEvent) => {
     event.preventDefault()
     if (ready) {
-      send.mutate({ params: { id: threadId }, body: draft }, { onSuccess: () => setDraft((current) => (current === draft ? draftOf('') : current)) })
+      send.mutate(
+        { params: { id: threadId }, body: draft },
+        { onSuccess: () => setDraft((current) => (current === draft ? draftOf('') : current)) },
+      )
     }
   }
   const sendOnEnter = (event: KeyboardEvent) => event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing && submit(event)
@@ -40,7 +43,9 @@ export const ReplyForm = ({ threadId }: ReplyFormProps) => {
         fullWidth
         autoFocus
       />
-      <Button type="submit" variant="contained" disabled={!draft.text.trim()} loading={send.isPending} sx={{ height: 56, px: 3 }}>{t('send')}</Button>
+      <Button type="submit" variant="contained" disabled={!draft.text.trim()} loading={send.isPending} sx={{ height: 56, px: 3 }}>
+        {t('send')}
+      </Button>
     </Stack>
   )
 }

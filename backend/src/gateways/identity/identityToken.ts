@@ -41,10 +41,15 @@ export const claimsReader = ({ name, issuers, audiences, keysUrl }: Signer) => {
   const keys = createRemoteJWKSet(new URL(keysUrl))
 
   return async (token: string, now: Date) => {
-    const { payload } = await jwtVerify(token, keys, { algorithms: ['RS256'], issuer: issuers, audience: audiences, currentDate: now, clockTolerance })
-      .catch((error: unknown) => {
-        throw isTokenFault(error) ? tokenRefused(name) : new Refusal('unavailable', 'provider_unreachable', { values: { provider: name } })
-      })
+    const { payload } = await jwtVerify(token, keys, {
+      algorithms: ['RS256'],
+      issuer: issuers,
+      audience: audiences,
+      currentDate: now,
+      clockTolerance,
+    }).catch((error: unknown) => {
+      throw isTokenFault(error) ? tokenRefused(name) : new Refusal('unavailable', 'provider_unreachable', { values: { provider: name } })
+    })
     return payload
   }
 }

@@ -102,7 +102,11 @@ class Sheet {
       case 'paragraph':
         return this.text(block.text, styles.body)
       case 'facts':
-        block.rows.forEach(([label, value]) => this.row([{ text: label, style: styles.label, weight: 1 }, { text: value, style: styles.body, weight: 2 }]))
+        block.rows.forEach(([label, value]) =>
+          this.row([
+            { text: label, style: styles.label, weight: 1 },
+            { text: value, style: styles.body, weight: 2 },
+          ]))
         this.y += 6
         return
       case 'table':

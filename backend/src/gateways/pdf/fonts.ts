@@ -11,7 +11,11 @@ interface Face {
   covers: RegExp
 }
 
-const inNotoSans = (subset: string, script: string): Face => ({ family: 'noto-sans', subset, covers: new RegExp(`\\p{Script_Extensions=${script}}`, 'u') })
+const inNotoSans = (subset: string, script: string): Face => ({
+  family: 'noto-sans',
+  subset,
+  covers: new RegExp(`\\p{Script_Extensions=${script}}`, 'u'),
+})
 
 const inOwnFamily = (script: string): Face => ({ ...inNotoSans(script.toLowerCase(), script), family: `noto-sans-${script.toLowerCase()}` })
 

@@ -30,7 +30,10 @@ const splitIntoRuns = (line: string, bold: boolean) => {
   for (const character of line) {
     const last = runs.at(-1)
     const level = levels[offset] ?? 0
-    const font = last && continuesLetter.test(character) && last.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) ? last.font : fontFor(character, bold)
+    const font
+      = last && continuesLetter.test(character) && last.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)
+        ? last.font
+        : fontFor(character, bold)
     if (last?.font === font && last.level === level) {
       last.text += character
     } else {

@@ -10,7 +10,10 @@ export const sendToRelay: PushSender = async ({ token, platform, message, badge,
   const body = JSON.stringify({ token, platform, ...message, badge, sentAt: clock.now(), expiresAt })
   const response = await fetch(PUSH_RELAY_URL, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json', 'X-Signature': `sha256=${createHmac('sha256', PUSH_RELAY_SECRET).update(body).digest('hex')}` },
+    headers: {
+      'Content-Type': 'application/json',
+      'X-Signature': `sha256=${createHmac('sha256', PUSH_RELAY_SECRET).update(body).digest('hex')}`,
+    },
     body,
     redirect: 'manual',
     signal: AbortSignal.timeout(PUSH_TIMEOUT),

@@ -38,7 +38,8 @@ export const isAllowedEndpoint = (endpoint: string) => {
 export const vapidKeys = sharedSecret('vapidKeys', async () => (await import('web-push')).generateVAPIDKeys())
 
 // A push service takes an https: or mailto: contact.
-const contact = () => (settings.PUBLIC_URL.startsWith('https:') ? settings.PUBLIC_URL : `mailto:no-reply@${new URL(settings.PUBLIC_URL).hostname}`)
+const contact = () =>
+  settings.PUBLIC_URL.startsWith('https:') ? settings.PUBLIC_URL : `mailto:no-reply@${new URL(settings.PUBLIC_URL).hostname}`
 
 // Apple asks that a token be kept for an hour at least. The library makes each one good for twelve.
 const authorizations = new LRUCache<string, string>({

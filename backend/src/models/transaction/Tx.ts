@@ -48,7 +48,12 @@ export class Tx {
     this.writes.push({ name: 'insertOne', namespace: namespaceOf(model), document: sealFields(model.collection.name, document) })
   }
 
-  update<Row>(model: Model<Row>, filter: QueryFilter<NoInfer<Row>>, update: UpdateQuery<NoInfer<Row>>, { upsert = false, many = false } = {}) {
+  update<Row>(
+    model: Model<Row>,
+    filter: QueryFilter<NoInfer<Row>>,
+    update: UpdateQuery<NoInfer<Row>>,
+    { upsert = false, many = false } = {},
+  ) {
     this.writes.push({ name: many ? 'updateMany' : 'updateOne', ...toUpdate(model, filter, update), upsert })
   }
 

@@ -36,8 +36,14 @@ const outside = {}
 const hiddenFields = ({ schema }: { schema: { paths: Record<string, { options: { select?: unknown } }> } }) =>
   Object.entries(schema.paths).flatMap(([path, { options }]) => (options.select === false ? [path] : []))
 
-/** A read that the requests in flight make together, since a round trip costs far more than a row. They may share a row, so none may change it. */
-export const defineLookup = <Key, Row extends object, Field extends keyof Row = keyof Row>(model: Model<Row>, lookup: Lookup<Key, Row, Field>) => {
+/**
+ * A read that the requests in flight make together, since a round trip costs far more than a row.
+ * They may share a row, so none may change it.
+ */
+export const defineLookup = <Key, Row extends object, Field extends keyof Row = keyof Row>(
+  model: Model<Row>,
+  lookup: Lookup<Key, Row, Field>,
+) => {
   type Found = Pick<Row, Field>
   const { name } = model.collection
   const projection = Object.fromEntries(lookup.fields?.map((field) => [field, 1]) ?? hiddenFields(model).map((field) => [field, 0]))
@@ -57,10 +63,11 @@ export const defineLookup = <Key, Row extends object, Field extends keyof Row = 
 }
 
 /** A lookup of the rows whose field has one value, and which also match `others`. */
-export const lookupBy = <Row extends object>(model: Model<Row>, field: keyof Row & string, others: QueryFilter<NoInfer<Row>> = {}) => defineLookup(model, {
-  filter: (values: string[]) => ({ [field]: { $in: values }, ...others }) as QueryFilter<Row>,
-  belongs: (row, value) => row[field] === value,
-})
+export const lookupBy = <Row extends object>(model: Model<Row>, field: keyof Row & string, others: QueryFilter<NoInfer<Row>> = {}) =>
+  defineLookup(model, {
+    filter: (values: string[]) => ({ [field]: { $in: values }, ...others }) as QueryFilter<Row>,
+    belongs: (row, value) => row[field] === value,
+  })
 
 /** A lookup of the first rows that match a filter, in an order that an index gives. Those in flight go as one command. */
 export const lookupFirst = <Row extends object, Found = Row>(model: Model<Row>, sort: Record<string, 1 | -1>, fields: (keyof Found)[]) => {

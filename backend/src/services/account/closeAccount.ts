@@ -7,7 +7,10 @@ import { readUser, saveUser } from '@/services/user/directory'
 import { eraseIdentities } from './providerSignIn'
 import { eraseUndoLinks } from './undoEmailChange'
 
-/** Ends every way in, and marks the rest for erasure. The record stays as a blank that holds the username, so that nobody else can take it. */
+/**
+ * Ends every way in, and marks the rest for erasure.
+ * The record stays as a blank that holds the username, so that nobody else can take it.
+ */
 export const closeAccount = async (tx: Tx, userId: string) => {
   const user = await readUser(userId, tx)
   const deletedAt = user.deletedAt ?? tx.now

@@ -21,13 +21,21 @@ export interface Proof extends VerifiedIdentity {
 export const listProviders = (): Providers => ({ apple: Boolean(providers.apple), google: providers.google?.clients ?? null })
 
 /** The part of a sign-in that talks to the provider. */
-export const proveIdentity = async (provider: Provider, { token, nonce, authorizationCode, displayName }: ProviderSignIn): Promise<Proof> => {
+export const proveIdentity = async (
+  provider: Provider,
+  { token, nonce, authorizationCode, displayName }: ProviderSignIn,
+): Promise<Proof> => {
   const gateway = providers[provider]
   if (!gateway) {
     throw new Refusal('unauthenticated', 'provider_off', { values: { provider: providerNames[provider] } })
   }
   const identity = await gateway.verify(token, nonce, clock.now())
-  return { ...identity, provider, name: displayName ?? identity.name, sealedGrant: authorizationCode && await fetchGrant(authorizationCode) }
+  return {
+    ...identity,
+    provider,
+    name: displayName ?? identity.name,
+    sealedGrant: authorizationCode && (await fetchGrant(authorizationCode)),
+  }
 }
 
 const spendNonce = async (tx: Tx, { provider, nonce, expiresAt }: Proof) => {
@@ -40,7 +48,9 @@ const spendNonce = async (tx: Tx, { provider, nonce, expiresAt }: Proof) => {
 
 const joinOrCreate = async (tx: Tx, { email, name }: Proof, identityId: string, language: Language) => {
   const known = email ? await findByEmail(tx, email) : undefined
-  return known ?? admitUser(tx, { email, language, displayName: userChangesSchema.shape.displayName.safeParse(name).data ?? '' }, identityId)
+  return (
+    known ?? admitUser(tx, { email, language, displayName: userChangesSchema.shape.displayName.safeParse(name).data ?? '' }, identityId)
+  )
 }
 
 /** Opens the account of a proven identity. A new identity joins an account only through an address that the provider vouches for. */

@@ -51,7 +51,12 @@ interface ReadOptions {
   tx?: Tx
 }
 
-export const readAgreement = async (id: string, userId: string, language: Language, { kind, version, tx }: ReadOptions = {}): Promise<AgreementView> => {
+export const readAgreement = async (
+  id: string,
+  userId: string,
+  language: Language,
+  { kind, version, tx }: ReadOptions = {},
+): Promise<AgreementView> => {
   const deal = await findDeal<AnyDeal>(id, userId, { kind, tx })
   if (deal.parties.length < 2) {
     throw new Refusal('wrong_state', 'agreement_needs_party')

@@ -50,9 +50,16 @@ export const sendForReview = async (tx: Tx, subject: Subject, { docIds, field, j
   if (waiting ? !join : held && !(today && isRenewable(held, today))) {
     throw new Refusal('wrong_state', waiting ? 'badge_pending' : 'badge_held')
   }
-  const documents = await linkDocuments(tx, { ownerId: subject.ownerId, ids: docIds, kinds: [subject.kind], refId: subject.subjectId, field, purpose: 'review' })
-  const pages = [...waiting?.pages ?? [], ...documents.map(toAttachment)]
-  const fingerprints = [...waiting?.fingerprints ?? [], ...documents.flatMap(({ fingerprint }) => fingerprint ?? [])]
+  const documents = await linkDocuments(tx, {
+    ownerId: subject.ownerId,
+    ids: docIds,
+    kinds: [subject.kind],
+    refId: subject.subjectId,
+    field,
+    purpose: 'review',
+  })
+  const pages = [...(waiting?.pages ?? []), ...documents.map(toAttachment)]
+  const fingerprints = [...(waiting?.fingerprints ?? []), ...documents.flatMap(({ fingerprint }) => fingerprint ?? [])]
   if (!pages[0] || pages.length > MAX_REVIEW_PAGES) {
     throw invalidField(field, 'too_many', { max: MAX_REVIEW_PAGES })
   }

@@ -18,18 +18,41 @@ const setBadge = async (tx: Tx, { kind, subjectId }: CaseRecord, at: Date | null
   (kind === 'id' ? setIdentityVerified(tx, await readUser(subjectId, tx), at) : setOwnerVerified(tx, subjectId, at))
 
 /** Saves a decision with its audit entry and its notification. */
-const conclude = async (tx: Tx, review: CaseRecord, reviewerId: string, outcome: keyof typeof statusAfter, changes: Partial<CaseRecord>) => {
+const conclude = async (
+  tx: Tx,
+  review: CaseRecord,
+  reviewerId: string,
+  outcome: keyof typeof statusAfter,
+  changes: Partial<CaseRecord>,
+) => {
   const saved = saveCase(tx, review, { ...changes, status: statusAfter[outcome], decidedAt: tx.now, decidedBy: reviewerId })
   const { _id, kind, ownerId, subjectId, label, reason, note } = saved
-  recordAudit(tx, { action: `badge_${outcome}`, actorId: reviewerId, personId: ownerId, refId: _id, subject: badgeSubject(saved), reason, note })
-  await tellPerson(tx, kind === 'id'
-    ? { userId: ownerId, type: `identity_${outcome}`, refId: subjectId }
-    : { userId: ownerId, type: `ownership_${outcome}`, refId: subjectId, details: { text: label } })
+  recordAudit(tx, {
+    action: `badge_${outcome}`,
+    actorId: reviewerId,
+    personId: ownerId,
+    refId: _id,
+    subject: badgeSubject(saved),
+    reason,
+    note,
+  })
+  await tellPerson(
+    tx,
+    kind === 'id'
+      ? { userId: ownerId, type: `identity_${outcome}`, refId: subjectId }
+      : { userId: ownerId, type: `ownership_${outcome}`, refId: subjectId, details: { text: label } },
+  )
   return saved
 }
 
 /** A decision names the version that the reviewer saw. One that names none is taken to be about what was sent. */
-const decide = async (tx: Tx, id: string, reviewerId: string, reviewStatus: Exclude<ReviewStatus, 'pending'>, { version, reason, note }: Partial<Grounds>) => {
+const decide = async (
+  tx: Tx,
+  id: string,
+  reviewerId: string,
+  reviewStatus: Exclude<ReviewStatus, 'pending'>,
+  { version, reason, note }: Partial<Grounds>,
+) => {
   const review = await findCase(tx, id)
   assertDecidable(review, reviewerId, tx.now)
   const current = await readSubject(tx, review)

@@ -24,7 +24,9 @@ export interface Seat {
 
 const enterSupport = async (supportedId: string, user: UserRecord): Promise<Seat> => {
   if (supportedId === user._id) {
-    const barrier = planLimits[user.plan].supportChat ? undefined : new Refusal('plan_limit', 'support_needs_pro', { values: { kind: 'supportChat', limit: 0 } })
+    const barrier = planLimits[user.plan].supportChat
+      ? undefined
+      : new Refusal('plan_limit', 'support_needs_pro', { values: { kind: 'supportChat', limit: 0 } })
     return { reader: user._id, otherReader: SUPPORT_SENDER, barrier }
   }
   const supported = (await readUser(user._id)).reviewer && !user.suspendedAt && await recallUser(supportedId)

@@ -35,14 +35,42 @@ export const sendMessage = async (tx: Tx, addressedTo: string, user: UserRecord,
     admitToQuestion(tx, question, reader, { number, imageKey })
   }
   if (imageKey) {
-    await attachDocuments(tx, { ownerId: user._id, ids: [imageKey], kinds: ['other'], refId: threadId, field: 'imageKey', imagesOnly: true })
+    await attachDocuments(tx, {
+      ownerId: user._id,
+      ids: [imageKey],
+      kinds: ['other'],
+      refId: threadId,
+      field: 'imageKey',
+      imagesOnly: true,
+    })
   }
 
-  const message: MessageRecord = { _id, threadId, number, senderId: reader, clientId, readers: [reader, otherReader], text, imageKey, sentAt: tx.now }
+  const message: MessageRecord = {
+    _id,
+    threadId,
+    number,
+    senderId: reader,
+    clientId,
+    readers: [reader, otherReader],
+    text,
+    imageKey,
+    sentAt: tx.now,
+  }
   tx.insert(Message, message)
-  tx.update(Thread, { _id: threadId }, {
-    $set: { lastNumber: number, lastMessageAt: tx.now, [`read.${reader}`]: number, unreadFor: [otherReader], support: isSupport || undefined },
-  }, { upsert: true })
+  tx.update(
+    Thread,
+    { _id: threadId },
+    {
+      $set: {
+        lastNumber: number,
+        lastMessageAt: tx.now,
+        [`read.${reader}`]: number,
+        unreadFor: [otherReader],
+        support: isSupport || undefined,
+      },
+    },
+    { upsert: true },
+  )
   if (otherReader !== SUPPORT_SENDER) {
     const news = isSupport ? { type: 'support_reply' } as const : { type: 'chat_message', dealKind, otherId: reader } as const
     await tellPerson(tx, { ...news, userId: otherReader, refId: threadId, details: { text } })

@@ -13,14 +13,19 @@ export const insertDeal = <Row extends DealRecord>(tx: Tx, fields: UnsavedDeal<R
   return deal
 }
 
-/** Writes the fields that differ; `undefined` removes one. If another transaction changed the deal since `before` was read, this one starts over. */
+/**
+ * Writes the fields that differ; `undefined` removes one.
+ * If another transaction changed the deal since `before` was read, this one starts over.
+ */
 export const saveDeal = <Row extends DealRecord>(tx: Tx, before: Row, changes: Partial<Row>): Row => {
   const deal: Row = { ...before, ...changes, updatedAt: tx.now }
   if (!isDeepStrictEqual(deal.turns, before.turns)) {
     deal.waitingFor = waitingFor(deal)
     deal.waitingSince = tx.now
   }
-  const changed = Object.entries(deal).filter(([field, value]) => field === 'updatedAt' || !isDeepStrictEqual(value, before[field as keyof Row]))
+  const changed = Object.entries(deal).filter(
+    ([field, value]) => field === 'updatedAt' || !isDeepStrictEqual(value, before[field as keyof Row]),
+  )
   tx.revise(Deal, deal._id, setOrUnset(changed))
   return deal
 }

@@ -21,7 +21,10 @@ const isUnderReview = ({ links }: DocumentRecord) => links.some(({ purpose }) =>
 export const toAttachment = ({ _id, kind, contentType }: DocumentRecord): Attachment => ({ id: _id, kind, contentType })
 
 /** Attaches a person's own uploads to something, which keeps them and opens them to whoever the purpose allows. */
-export const linkDocuments = async (tx: Tx, { ownerId, ids, kinds, refId, field, purpose = 'record', imagesOnly = purpose === 'photo' }: Attaching) => {
+export const linkDocuments = async (
+  tx: Tx,
+  { ownerId, ids, kinds, refId, field, purpose = 'record', imagesOnly = purpose === 'photo' }: Attaching,
+) => {
   const found = await Promise.all([...new Set(ids)].map((id) => readById(Document, id, tx)))
   return found.map((document) => {
     if (document?.ownerId !== ownerId || isErased(document, tx.now)) {

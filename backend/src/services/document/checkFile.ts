@@ -49,7 +49,9 @@ const redrawImage = async (bytes: Buffer, type: FileType) => {
   const side = Math.round(Math.max(width, height) * Math.min(1, Math.sqrt(MAX_IMAGE_PIXELS / (width * height))))
   const image = (await openImage(bytes, { autoOrient: true })).resize(side, side, { fit: 'inside' }).flatten({ background: 'white' })
   // `toBuffer` would leave the picture in the decoding thread's own heap until the next full collection.
-  const { data } = await (type === 'image/png' ? image.png() : image.jpeg({ quality: 86, optimiseCoding: false })).toUint8Array().catch(damaged)
+  const { data } = await (type === 'image/png' ? image.png() : image.jpeg({ quality: 86, optimiseCoding: false }))
+    .toUint8Array()
+    .catch(damaged)
   return Buffer.from(data.buffer, data.byteOffset, data.byteLength)
 }
 

@@ -17,7 +17,10 @@ export const placeUpload = async (tx: Tx, { _id, ownerId, kind }: DocumentRecord
       throw new Refusal('forbidden', 'suspended')
     }
     await startOwnershipReview(tx, listing, [_id], 'file')
-  } else if (kind !== 'ownership' && (refId === supportThreadId(ownerId) || await readIn(tx, Deal.exists({ _id: refId, parties: ownerId })))) {
+  } else if (
+    kind !== 'ownership'
+    && (refId === supportThreadId(ownerId) || (await readIn(tx, Deal.exists({ _id: refId, parties: ownerId }))))
+  ) {
     tx.update(Document, { _id }, { $set: { refId, links: [{ refId, purpose: 'record' }] } })
   } else if (!listing) {
     throw new Refusal('not_found')

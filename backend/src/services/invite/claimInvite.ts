@@ -17,7 +17,14 @@ const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, u
   const { listing } = await viewListing(userId, refId, { inviteToken: token }, tx)
   keepListing(tx, userId, listing)
   announce(tx, [creatorId], { type: 'inbox', refId })
-  await tellPerson(tx, { userId: creatorId, otherId: userId, type: 'invite_claimed', screen: 'listing', refId, details: { text: listing.title } })
+  await tellPerson(tx, {
+    userId: creatorId,
+    otherId: userId,
+    type: 'invite_claimed',
+    screen: 'listing',
+    refId,
+    details: { text: listing.title },
+  })
 }
 
 /** Spends an invite. Of rivals, one commits the write to it and the rest start over and find it claimed. */

@@ -9,7 +9,8 @@ import { viewListing, type ListingView } from '@/services/listing/viewListing'
 import { recallUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 
-export type InviteTarget = { kind: 'loan', loan: LoanDeal, creator: UserRecord } | { kind: 'rental', view: ListingView } | { kind: 'paused' }
+export type InviteTarget
+  = { kind: 'loan', loan: LoanDeal, creator: UserRecord } | { kind: 'rental', view: ListingView } | { kind: 'paused' }
 
 const invitesWith = lookupBy(Invite, 'token')
 

@@ -19,7 +19,11 @@ export interface ListingInvite {
 const inForce = (refId: string | { $in: string[] }) =>
   ({ refId, rentalId: { $exists: false }, $or: [{ claimedBy: { $exists: true } }, { expiresAt: { $gt: clock.now() } }] })
 
-const invitesTo = defineLookup(Invite, { filter: (ids: string[]) => inForce({ $in: ids }), belongs: ({ refId }, id) => refId === id, fields: ['refId'] })
+const invitesTo = defineLookup(Invite, {
+  filter: (ids: string[]) => inForce({ $in: ids }),
+  belongs: ({ refId }, id) => refId === id,
+  fields: ['refId'],
+})
 
 export const inviteToListing = async (tx: Tx, ownerId: string, id: string): Promise<ListingInvite> => {
   const view = await viewOwnListing(ownerId, id, tx)
@@ -35,5 +39,8 @@ export const listListingInvites = async (ownerId: string, id: string, { cursor, 
   const view = await viewOwnListing(ownerId, id)
   const rows = await Invite.find({ ...inForce(id), ...beforeId(cursor) }).sort({ _id: -1 }).limit(limit + 1).lean()
   const claimers = await recallUsers(rows.flatMap(({ claimedBy }) => claimedBy ?? []))
-  return mapPage(toPage(rows, limit, ({ _id }) => _id), (invite): ListingInvite => ({ invite, view, claimer: claimers.get(invite.claimedBy ?? '') }))
+  return mapPage(
+    toPage(rows, limit, ({ _id }) => _id),
+    (invite): ListingInvite => ({ invite, view, claimer: claimers.get(invite.claimedBy ?? '') }),
+  )
 }

@@ -6,7 +6,10 @@ import { moveLoan } from '@/services/loan/moveLoan'
 import { moveRental } from '@/services/rental/moveRental'
 import { findInvite } from './findInvite'
 
-/** A loan or an offer cannot go on without its link, so it is cancelled. A listing's guest loses their way in, and keeps any live rental. */
+/**
+ * A loan or an offer cannot go on without its link, so it is cancelled.
+ * A listing's guest loses their way in, and keeps any live rental.
+ */
 export const withdrawInvite = async (tx: Tx, user: UserRecord, token: string) => {
   const { invite } = await findInvite(token, tx)
   if (invite.creatorId !== user._id) {

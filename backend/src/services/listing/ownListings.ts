@@ -11,8 +11,12 @@ import type { ListingView } from './viewListing'
 
 const readNewest = (filter: object, limit?: number) => Listing.find(filter, null, { sort: { _id: -1 }, limit }).lean<ListingRecord[]>()
 
-const asOwner = (listing: ListingRecord, owner: UserRecord): ListingView =>
-  ({ listing, owner, standing: standingOf(listing, owner), visitor: { id: owner._id, invited: false, blocked: false, renting: false, paid: false } })
+const asOwner = (listing: ListingRecord, owner: UserRecord): ListingView => ({
+  listing,
+  owner,
+  standing: standingOf(listing, owner),
+  visitor: { id: owner._id, invited: false, blocked: false, renting: false, paid: false },
+})
 
 /** A listing as its owner sees it, with the counts of its rentals. */
 export const viewAsOwner = async (listing: ListingRecord, owner: UserRecord): Promise<ListingView> =>
@@ -21,7 +25,10 @@ export const viewAsOwner = async (listing: ListingRecord, owner: UserRecord): Pr
 export const listOwnListings = async (owner: UserRecord, { cursor, limit }: PageQuery): Promise<Page<ListingView>> => {
   const rows = await readNewest({ ownerId: owner._id, ...notDeleted, ...beforeId(cursor) }, limit + 1)
   const { items, nextCursor } = toPage(rows, limit, ({ _id }) => _id)
-  const withRequests = async (listing: ListingRecord) => ({ ...asOwner(listing, owner), activity: { openRequests: await countOpenRequests(listing._id) } })
+  const withRequests = async (listing: ListingRecord) => ({
+    ...asOwner(listing, owner),
+    activity: { openRequests: await countOpenRequests(listing._id) },
+  })
   return { items: await Promise.all(items.map(withRequests)), nextCursor }
 }
 

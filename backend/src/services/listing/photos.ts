@@ -42,7 +42,12 @@ const readFile = async (key: string) => {
 
 const makeSizes = async (key: string) => {
   const source = await readFile(key)
-  const detail = await (await openImage(source)).resize(1600, 1600, { fit: 'inside', withoutEnlargement: true }).webp({ quality: 76, effort: 2 }).toBuffer()
+  const detail = await (
+    await openImage(source)
+  )
+    .resize(1600, 1600, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: 76, effort: 2 })
+    .toBuffer()
   const preview = await (await openImage(source)).resize(1200, 630).flatten({ background: 'white' }).jpeg({ quality: 72 }).toBuffer()
   await files.put(sizeKey(key, 'detail'), detail)
   await files.put(sizeKey(key, 'preview'), preview)
@@ -72,7 +77,11 @@ export const sizePhotos = async (ownerId: string, keys: string[] = []) => {
 }
 
 // Everyone's first page of browse shows the same photos, and a size never changes.
-const recentPhotos = new LRUCache<string, Buffer>({ maxSize: 4_000_000, maxEntrySize: MAX_CARD_BYTES, sizeCalculation: ({ length }) => length })
+const recentPhotos = new LRUCache<string, Buffer>({
+  maxSize: 4_000_000,
+  maxEntrySize: MAX_CARD_BYTES,
+  sizeCalculation: ({ length }) => length,
+})
 
 const readSize = async (key: string) => {
   const bytes = recentPhotos.get(key) ?? await readFile(key)
@@ -81,7 +90,11 @@ const readSize = async (key: string) => {
 }
 
 /** A photo is for whoever may open its listing. */
-export const openPhoto = async (viewerId: string | undefined, { id, key, size: wanted }: Record<'id' | 'key' | 'size', string>, tokens: Tokens) => {
+export const openPhoto = async (
+  viewerId: string | undefined,
+  { id, key, size: wanted }: Record<'id' | 'key' | 'size', string>,
+  tokens: Tokens,
+) => {
   const { listing, standing } = await viewListing(viewerId, id, tokens)
   const size = photoSizeSchema.safeParse(wanted).data
   if (!size || !listing.photoKeys.includes(key)) {

@@ -10,7 +10,9 @@ export const suggestValues = async (viewerId: string | undefined, { field, q }: 
   const { items } = await findListed(viewerId, { [field === 'features' ? 'tagWords' : field]: q, sort: 'newest', limit: SAMPLE })
   const pattern = readSearch(q)?.pattern
   const uses = new Map<string, number>()
-  for (const text of items.map(({ card }) => card.parse()).flatMap((listing) => (field === 'location' ? listing.locationText : listing.features))) {
+  for (const text of items
+    .map(({ card }) => card.parse())
+    .flatMap((listing) => (field === 'location' ? listing.locationText : listing.features))) {
     uses.set(text, (uses.get(text) ?? 0) + 1)
   }
   const spellings = new Map<string, string>()

@@ -32,7 +32,10 @@ const isInvited = async ({ _id: refId, linkToken }: ListingRecord, viewerId: str
   if (tokens.linkToken === linkToken) {
     return true
   }
-  if (tokens.inviteToken && await Invite.exists({ token: tokens.inviteToken, refId, claimedBy: { $exists: false }, expiresAt: { $gt: clock.now() } })) {
+  if (
+    tokens.inviteToken
+    && (await Invite.exists({ token: tokens.inviteToken, refId, claimedBy: { $exists: false }, expiresAt: { $gt: clock.now() } }))
+  ) {
     return true
   }
   if (viewerId === undefined) {

@@ -20,7 +20,11 @@ export const loanKind: DealBehaviour<LoanDeal> = {
 
   restrain: async (tx, before, restraints) => {
     // Reversing a set-off is a correction, which no measure ends.
-    const loan = saveLoan(tx, before, { restraints, proposal: undefined, settleUp: before.settleUp?.reverses ? before.settleUp : undefined })
+    const loan = saveLoan(tx, before, {
+      restraints,
+      proposal: undefined,
+      settleUp: before.settleUp?.reverses ? before.settleUp : undefined,
+    })
     if (before.proposal ?? (before.settleUp?.amountMinor && !loan.settleUp)) {
       await recordEvent(tx, loan, 'proposal_ended', null)
     }

@@ -4,4 +4,5 @@ import { Event } from '@/models/Event'
 const MAX_HISTORY_LINES = 5000
 
 /** A deal's history for its statement, oldest first. */
-export const readHistory = async (refId: string) => (await Event.find({ refId }).sort({ _id: -1 }).limit(MAX_HISTORY_LINES).lean()).reverse()
+export const readHistory = async (refId: string) =>
+  (await Event.find({ refId }).sort({ _id: -1 }).limit(MAX_HISTORY_LINES).lean()).reverse()

@@ -23,7 +23,14 @@ const findListing = async (tx: Tx, id: string, { reviewerId }: Warrant) => {
 }
 
 const record = (tx: Tx, action: 'listing_taken_down' | 'listing_restored', { _id, ownerId, title }: ListingRecord, warrant: Warrant) =>
-  recordAudit(tx, { action, actorId: warrant.reviewerId, personId: ownerId, refId: _id, subject: { kind: 'listing', title }, note: warrant.note })
+  recordAudit(tx, {
+    action,
+    actorId: warrant.reviewerId,
+    personId: ownerId,
+    refId: _id,
+    subject: { kind: 'listing', title },
+    note: warrant.note,
+  })
 
 /** Pauses a listing so that its owner cannot resume it, restrains its rentals and settles its reports. */
 export const takeDown = async (tx: Tx, id: string, warrant: Warrant) => {
@@ -36,7 +43,12 @@ export const takeDown = async (tx: Tx, id: string, warrant: Warrant) => {
     await tellPerson(tx, { userId: listing.ownerId, type: 'listing_taken_down', refId: id, details: { text: listing.title } })
   }
   const takenDownAt = listing.takenDownAt ?? tx.now
-  return changeListing(tx, listing, { status: 'paused', takenDownAt, takenDownFor: warrant.reason ?? listing.takenDownFor, heldAt: undefined })
+  return changeListing(tx, listing, {
+    status: 'paused',
+    takenDownAt,
+    takenDownFor: warrant.reason ?? listing.takenDownFor,
+    heldAt: undefined,
+  })
 }
 
 /** Ends a hold, or lets the owner resume a listing within their plan's limit. */

@@ -22,7 +22,10 @@ export const findAccounts = async (typed: string, { cursor, limit }: PageQuery) 
   const match = prefix.includes('@')
     ? { $or: [{ email: mailboxOf(prefix) }, { sharedMailbox: mailboxOf(prefix) }] }
     : { usernameKey: { $gte: prefix, $lt: `${prefix}{`, $gt: readCursor(cursor, position) ?? '' } }
-  const users = await User.find({ ...match, deletedAt: { $exists: false } }).sort(match.$or ? {} : { usernameKey: 1 }).limit(limit + 1).lean()
+  const users = await User.find({ ...match, deletedAt: { $exists: false } })
+    .sort(match.$or ? {} : { usernameKey: 1 })
+    .limit(limit + 1)
+    .lean()
   return toPage(users, limit, ({ usernameKey }) => usernameKey)
 }
 

@@ -21,8 +21,14 @@ const position = z.string()
 export const listReports = async ({ status, target, cursor, limit }: ReportQuery) => {
   const oldestFirst = status === 'open'
   const last = readCursor(cursor, position)
-  const reports = await Report.find({ status, ...(target && { target }), ...(last && { _id: oldestFirst ? { $gt: last } : { $lt: last } }) })
-    .sort({ _id: oldestFirst ? 1 : -1 }).limit(limit + 1).lean()
+  const reports = await Report.find({
+    status,
+    ...(target && { target }),
+    ...(last && { _id: oldestFirst ? { $gt: last } : { $lt: last } }),
+  })
+    .sort({ _id: oldestFirst ? 1 : -1 })
+    .limit(limit + 1)
+    .lean()
   return toPage(reports, limit, ({ _id }) => _id)
 }
 
@@ -37,7 +43,12 @@ const applyOutcome = async (tx: Tx, report: ReportRecord, outcome: ReportOutcome
   const { _id, target, targetId, personId, copy, heldWords } = report
   const [listing] = await reportedListings([report], tx)
   const title = (copy?.listing ?? listing)?.title
-  const entry = { actorId: warrant.reviewerId, personId, note: warrant.note, ...target === 'listing' && { subject: { kind: target, title } } }
+  const entry = {
+    actorId: warrant.reviewerId,
+    personId,
+    note: warrant.note,
+    ...(target === 'listing' && { subject: { kind: target, title } }),
+  }
 
   if (outcome === 'suspended') {
     await setSuspended(tx, personId, true, warrant)
@@ -45,7 +56,12 @@ const applyOutcome = async (tx: Tx, report: ReportRecord, outcome: ReportOutcome
   }
   if (outcome === 'dismissed') {
     recordAudit(tx, { ...entry, action: 'report_dismissed', refId: _id })
-    if (!heldWords || !listing?.heldAt || listing.deletedAt || await readIn(tx, Report.exists({ ...holdsOn(targetId), _id: { $ne: _id } }))) {
+    if (
+      !heldWords
+      || !listing?.heldAt
+      || listing.deletedAt
+      || (await readIn(tx, Report.exists({ ...holdsOn(targetId), _id: { $ne: _id } })))
+    ) {
       return listing
     }
     await tellPerson(tx, { userId: personId, type: 'listing_released', refId: targetId, details: { text: listing.title } })

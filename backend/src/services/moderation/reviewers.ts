@@ -4,7 +4,8 @@ import { accountForEmail } from '@/services/user/createUser'
 import { saveUser } from '@/services/user/directory'
 
 /** Makes the account if it is new, so that a reviewer's first sign-in opens the console. */
-export const grantReviewer = (email: string) => transact(async (tx) => saveUser(tx, await accountForEmail(tx, email, 'en'), { reviewer: true }))
+export const grantReviewer = (email: string) =>
+  transact(async (tx) => saveUser(tx, await accountForEmail(tx, email, 'en'), { reviewer: true }))
 
 /** Returns whether the address had the role. */
 export const removeReviewer = (email: string) => transact(async (tx) => {

@@ -30,7 +30,12 @@ export const markRead = (tx: Tx, userId: string, { ids, read = true, ...filters 
 
 /** A person's latest notifications in a stretch of time, oldest first. */
 export const notificationsBetween = async (userId: string, start: Date, end?: Date) =>
-  (await Notification.find({ userId, createdAt: { $gte: start, ...end && { $lt: end } } }).sort({ createdAt: -1, _id: -1 }).limit(MAX_AT_ONCE).lean()).reverse()
+  (
+    await Notification.find({ userId, createdAt: { $gte: start, ...(end && { $lt: end }) } })
+      .sort({ createdAt: -1, _id: -1 })
+      .limit(MAX_AT_ONCE)
+      .lean()
+  ).reverse()
 
 /** The fresh news that no route has brought to this session's device. */
 export const pendingMessages = async (user: UserRecord, sessionId: string) => {

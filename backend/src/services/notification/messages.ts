@@ -9,7 +9,10 @@ export const readerOf = ({ language, timeZone, notifications, plan }: UserRecord
   ({ language, timeZone, settings: settingsInForce(notifications, plan) })
 
 /** Looks up who each notification is about. A username, unlike a display name, cannot pose as someone else's. */
-export const withNames = async <Row extends Omit<NotificationRecord, 'userId'>>(rows: Row[], { language }: UserRecord): Promise<(Row & News)[]> => {
+export const withNames = async <Row extends Omit<NotificationRecord, 'userId'>>(
+  rows: Row[],
+  { language }: UserRecord,
+): Promise<(Row & News)[]> => {
   const people = await recallUsers(rows.flatMap(({ otherId }) => otherId ?? []))
   return rows.map((row) => {
     const other = people.get(row.otherId ?? '')
@@ -18,4 +21,5 @@ export const withNames = async <Row extends Omit<NotificationRecord, 'userId'>>(
 }
 
 /** What a person's devices should show now for these notifications, given oldest first. */
-export const messagesFor = async (user: UserRecord, rows: NotificationRecord[]) => composeMessages(await withNames(rows, user), readerOf(user), clock.now())
+export const messagesFor = async (user: UserRecord, rows: NotificationRecord[]) =>
+  composeMessages(await withNames(rows, user), readerOf(user), clock.now())

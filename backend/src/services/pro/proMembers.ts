@@ -12,7 +12,14 @@ const position = z.string()
 export const listProMembers = async (prefix: string, { cursor, limit }: PageQuery) => {
   const key = prefix.toLowerCase().replace(/^@/, '')
   const usernameKey = { $gte: key, $lt: `${key}{`, $gt: readCursor(cursor, position) ?? '' }
-  return toPage(await User.find({ plan: 'pro', usernameKey }).sort({ usernameKey: 1 }).limit(limit + 1).lean(), limit, (user) => user.usernameKey)
+  return toPage(
+    await User.find({ plan: 'pro', usernameKey })
+      .sort({ usernameKey: 1 })
+      .limit(limit + 1)
+      .lean(),
+    limit,
+    (user) => user.usernameKey,
+  )
 }
 
 /** A grant from the command line has no actor, so only the console's are audited. */

@@ -78,7 +78,10 @@ export const unblockPerson = (tx: Tx, blockerId: string, blockedId: string) => {
 }
 
 export const listBlocks = async (blockerId: string, { cursor, limit }: PageQuery) => {
-  const blocks = await Block.find({ blockerId, ...beforeTime('createdAt', cursor) }).sort({ createdAt: -1, _id: -1 }).limit(limit + 1).lean()
+  const blocks = await Block.find({ blockerId, ...beforeTime('createdAt', cursor) })
+    .sort({ createdAt: -1, _id: -1 })
+    .limit(limit + 1)
+    .lean()
   return toPage(blocks, limit, ({ createdAt, _id }) => [createdAt, _id])
 }
 

@@ -20,8 +20,10 @@ export const fileReport = async (tx: Tx, reporterId: string, { target, targetId,
     throw new Refusal('forbidden', 'report_own')
   }
   tx.lock(`reports:${reporterId}`)
-  const copy: ReportCopy = { displayName: person.displayName, ...view && { listing: copyOfListing(view.listing) } }
-  const same = (await openReportsBy({ targetId, reporterId }, tx)).find((open) => open.reason === reason && isDeepStrictEqual(open.copy, copy))
+  const copy: ReportCopy = { displayName: person.displayName, ...(view && { listing: copyOfListing(view.listing) }) }
+  const same = (await openReportsBy({ targetId, reporterId }, tx)).find(
+    (open) => open.reason === reason && isDeepStrictEqual(open.copy, copy),
+  )
   if (same) {
     tx.update(Report, { _id: same._id }, { $set: { note: same.note.includes(note) ? same.note : `${same.note}\n\n${note}`.trim() } })
     return same._id

@@ -17,7 +17,8 @@ export const complaintsAbout = (personIds: string[]) =>
   ({ personId: { $in: personIds }, status: 'open' as const, reporterId: { $exists: true } })
 
 export const copyOfListing = (listing: ListingRecord): ListingCopy => {
-  const { _id, title, description, houseRules, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period } = listing
+  const { _id, title, description, houseRules, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period }
+    = listing
   return { id: _id, title, description, houseRules, type, locationText, photoKeys, features, priceMinor, depositMinor, currency, period }
 }
 

@@ -8,7 +8,16 @@ import { findByEmail } from './directory'
 type NewUser = Pick<UserRecord, 'email' | 'language'> & Partial<UserRecord>
 
 export const createUser = (tx: Tx, fields: NewUser) => {
-  const user: UserRecord = { _id: newId(), displayName: '', plan: 'free', reviewer: false, pushTokens: [], timeZone: 'UTC', createdAt: tx.now, ...fields }
+  const user: UserRecord = {
+    _id: newId(),
+    displayName: '',
+    plan: 'free',
+    reviewer: false,
+    pushTokens: [],
+    timeZone: 'UTC',
+    createdAt: tx.now,
+    ...fields,
+  }
   tx.insert(User, user)
   return user
 }

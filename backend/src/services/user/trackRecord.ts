@@ -21,7 +21,9 @@ const count = async (userId: string): Promise<TrackRecord> => {
     },
   ])
   const { all, asOwner, others } = found ?? { all: 0, asOwner: 0, others: [] }
-  const verifiedPeople = found ? await User.countDocuments({ _id: { $in: others }, identityVerifiedAt: { $exists: true }, ...reachable }) : 0
+  const verifiedPeople = found
+    ? await User.countDocuments({ _id: { $in: others }, identityVerifiedAt: { $exists: true }, ...reachable })
+    : 0
   return { asOwner, asRenter: all - asOwner, people: others.length, verifiedPeople }
 }
 

@@ -29,7 +29,9 @@ const loadAccess = async (dir: string): Promise<Access> => {
     return accessSchema.parse(JSON.parse(await readFile(accessPath(dir), 'utf8')))
   }
   if (existsSync(dbPathIn(dir))) {
-    throw new Error(`${accessPath(dir)} is missing. It holds the database's password: put it back, or restore a backup into a new DATA_DIR.`)
+    throw new Error(
+      `${accessPath(dir)} is missing. It holds the database's password: put it back, or restore a backup into a new DATA_DIR.`,
+    )
   }
   return { port: 0, password: randomBytes(24).toString('hex') }
 }
@@ -55,7 +57,11 @@ const seemsRunning = async (dir: string) => {
 }
 
 /** A killed process keeps its id until it is reaped, or lends it to another, and anything may have taken its port. */
-const answers = (port: number) => connectToMember(port, { serverSelectionTimeoutMS: 10_000 }).then((client) => client.close().then(() => true), () => false)
+const answers = (port: number) =>
+  connectToMember(port, { serverSelectionTimeoutMS: 10_000 }).then(
+    (client) => client.close().then(() => true),
+    () => false,
+  )
 
 /** Whether this folder's MongoDB is up. The log tells it from the original of a folder that was copied while running. */
 const isServing = async (dir: string, { port }: Access) => {
@@ -122,9 +128,15 @@ const ensureServing = async (dir: string) => {
   return access
 }
 
-const hasOtherHolders = (client: MongoClient, appName: string) => client.db('admin')
-  .aggregate([{ $currentOp: { allUsers: true, idleConnections: true } }, { $match: { appName: { $regex: `^${holderPrefix}`, $ne: appName } } }])
-  .toArray().then((connections) => connections.length > 0)
+const hasOtherHolders = (client: MongoClient, appName: string) =>
+  client
+    .db('admin')
+    .aggregate([
+      { $currentOp: { allUsers: true, idleConnections: true } },
+      { $match: { appName: { $regex: `^${holderPrefix}`, $ne: appName } } },
+    ])
+    .toArray()
+    .then((connections) => connections.length > 0)
 
 /**
  * Opens the one-node replica set kept in a folder, behind a generated password.
@@ -168,5 +180,8 @@ export const openManagedDatabase = async (dataDir: string) => {
     })
   }
 
-  return { uri: `mongodb://${username}:${access.password}@${loopback}:${access.port}/${databaseName}?authSource=admin&replicaSet=${replicaSet}`, stop }
+  return {
+    uri: `mongodb://${username}:${access.password}@${loopback}:${access.port}/${databaseName}?authSource=admin&replicaSet=${replicaSet}`,
+    stop,
+  }
 }

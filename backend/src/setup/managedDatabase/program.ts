@@ -44,7 +44,17 @@ const fromCondaForge = async () => {
     if (!await isRecentEnough(program)) {
       console.error('Installing MongoDB from conda-forge (once)…')
       await rm(prefix, { recursive: true, force: true })
-      await run(micromamba, ['create', '--yes', '--quiet', '--prefix', prefix, '--override-channels', '--channel', 'conda-forge', 'mongodb=8.0'])
+      await run(micromamba, [
+        'create',
+        '--yes',
+        '--quiet',
+        '--prefix',
+        prefix,
+        '--override-channels',
+        '--channel',
+        'conda-forge',
+        'mongodb=8.0',
+      ])
     }
     return program
   } finally {

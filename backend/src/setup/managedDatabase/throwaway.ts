@@ -47,10 +47,17 @@ const openMember = async (dbPath: string, tellSweeper: (line: string) => void) =
   return { port, start, kill, freeze: () => child.kill('SIGSTOP'), thaw: () => child.kill('SIGCONT'), isPrimary: leads }
 }
 
-/** An empty replica set in a temporary folder, for tests and benchmarks. Each member can be killed and started again, or frozen and thawed. */
+/**
+ * An empty replica set in a temporary folder, for tests and benchmarks.
+ * Each member can be killed and started again, or frozen and thawed.
+ */
 export const openThrowawayDatabase = async ({ members: count = 1 } = {}) => {
   const dir = await mkdtemp(path.join(tmpdir(), 'slr-database-'))
-  const sweeper = spawn(process.execPath, ['-e', sweeperSource, dir], { detached: true, stdio: ['pipe', 'ignore', 'ignore'], windowsHide: true })
+  const sweeper = spawn(process.execPath, ['-e', sweeperSource, dir], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+    windowsHide: true,
+  })
   const tellSweeper = (line: string) => sweeper.stdin.writable && sweeper.stdin.write(`${line}\n`)
   const stop = async () => {
     sweeper.stdin.end()

@@ -38,7 +38,12 @@ jest.mock('expo-localization', () => ({
 // The library keeps the last link that reached the app until it is cleared.
 jest.mock('expo-linking', () => {
   const received = { url: null }
-  return { received, getLinkingURL: () => received.url, clearInitialURL: () => Object.assign(received, { url: null }), addEventListener: jest.fn() }
+  return {
+    received,
+    getLinkingURL: () => received.url,
+    clearInitialURL: () => Object.assign(received, { url: null }),
+    addEventListener: jest.fn(),
+  }
 })
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
@@ -90,6 +95,8 @@ const NodeFormData = require('form-data')
 globalThis.FormData = class extends NodeFormData {
   append(name, value) {
     const { files } = require('expo-file-system')
-    return value.uri ? super.append(name, Buffer.from(files.get(value.uri)), { filename: value.name, contentType: value.type }) : super.append(name, value)
+    return value.uri
+      ? super.append(name, Buffer.from(files.get(value.uri)), { filename: value.name, contentType: value.type })
+      : super.append(name, value)
   }
 }

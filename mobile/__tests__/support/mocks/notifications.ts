@@ -22,7 +22,9 @@ jest.mock('expo-notifications', () => {
     setNotificationChannelAsync: jest.fn(async () => null),
     getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
     unregisterForNotificationsAsync: jest.fn(async () => {}),
-    scheduleNotificationAsync: jest.fn(async (request) => void (request.trigger?.date ? centre.scheduled : centre.presented).set(request.identifier, request)),
+    scheduleNotificationAsync: jest.fn(
+      async (request) => void (request.trigger?.date ? centre.scheduled : centre.presented).set(request.identifier, request),
+    ),
     getAllScheduledNotificationsAsync: jest.fn(async () => [...centre.scheduled.values()]),
     cancelScheduledNotificationAsync: async (id) => void centre.scheduled.delete(id),
     cancelAllScheduledNotificationsAsync: async () => centre.scheduled.clear(),

@@ -27,7 +27,10 @@ const useActiveFilters = (values: FilterValues) => {
   const { money } = useFormat()
   const { q, features, minPriceMinor, maxPriceMinor, sort } = values
   const { currency, period } = priceUnitOf(values)
-  const active: [string, Partial<FilterValues>][] = features.map((feature) => [feature, { features: features.filter((other) => other !== feature) }])
+  const active: [string, Partial<FilterValues>][] = features.map((feature) => [
+    feature,
+    { features: features.filter((other) => other !== feature) },
+  ])
 
   if (q.trim()) {
     active.push([`“${q.trim()}”`, { q: '' }])

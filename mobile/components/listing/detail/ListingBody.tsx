@@ -69,10 +69,17 @@ export const ListingTerms = ({ listing, isOwner }: ListingTermsProps) => {
       )}
       {listing.hasProtectedDetails && (
         <Section icon={protectedDetails ? 'lock-open' : 'lock'} title={t('protectedDetails')}>
-          {protectedDetails
-            ? <Text selectable>{protectedDetails}</Text>
-            : <Text color="muted">{isWithheld ? t('protectedHidden') : rental('protectedOffline')}</Text>}
-          {isOwner && (listing.protectOnlyAfterPayment ? <Notice tone="neutral" message={t('protectedForOwner')} /> : <Notice tone="waiting" icon="visibility" message={t('protectedOpen')} />)}
+          {protectedDetails ? (
+            <Text selectable>{protectedDetails}</Text>
+          ) : (
+            <Text color="muted">{isWithheld ? t('protectedHidden') : rental('protectedOffline')}</Text>
+          )}
+          {isOwner
+            && (listing.protectOnlyAfterPayment ? (
+              <Notice tone="neutral" message={t('protectedForOwner')} />
+            ) : (
+              <Notice tone="waiting" icon="visibility" message={t('protectedOpen')} />
+            ))}
         </Section>
       )}
     </>

@@ -34,7 +34,12 @@ export const OwnerTools = ({ listing }: { listing: Listing }) => {
       )}
       <Stack gap="sm">
         {!!openRequests && (
-          <Row icon="inbox" title={t('requests', { count: openRequests })} detail={t('answerInInbox')} onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })} />
+          <Row
+            icon="inbox"
+            title={t('requests', { count: openRequests })}
+            detail={t('answerInInbox')}
+            onPress={() => navigation.navigate('Home', { screen: 'Inbox' }, { pop: true })}
+          />
         )}
         {listing.takesRequests && (
           <Row

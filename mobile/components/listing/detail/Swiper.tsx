@@ -50,7 +50,11 @@ const Swiper = (props: SwiperProps) => {
   const [width, setWidth] = useState(0)
   // A browser gives no width to a screen that another covers.
   return (
-    <View testID="slides" onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.round(layout.width))} style={styles.fill}>
+    <View
+      testID="slides"
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.round(layout.width))}
+      style={styles.fill}
+    >
       {width > 0 ? <Strip {...props} width={width} /> : props.renderSlide(props.turn.index)}
     </View>
   )

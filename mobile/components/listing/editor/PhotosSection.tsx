@@ -37,7 +37,11 @@ export const PhotosSection = ({ form, photos: { uploads, localUris, dropExpired 
   }
 
   return (
-    <Section icon="photo-library" title={t('photos')} action={<Text variant="small" color="muted">{`${keys.length} / ${MAX_LISTING_PHOTOS}`}</Text>}>
+    <Section
+      icon="photo-library"
+      title={t('photos')}
+      action={<Text variant="small" color="muted">{`${keys.length} / ${MAX_LISTING_PHOTOS}`}</Text>}
+    >
       {keys.length > 0 && (
         <View role="radiogroup" aria-label={t('photos')} style={styles.grid}>
           {keys.map((key, index) => (
@@ -50,7 +54,11 @@ export const PhotosSection = ({ form, photos: { uploads, localUris, dropExpired 
               style={[styles.tile, key === chosen && styles.chosen]}
             >
               {pictureOf(key)}
-              {index === 0 && <Text variant="caption" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.cover}>{t('cover')}</Text>}
+              {index === 0 && (
+                <Text variant="caption" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.cover}>
+                  {t('cover')}
+                </Text>
+              )}
             </Touchable>
           ))}
         </View>
@@ -58,7 +66,12 @@ export const PhotosSection = ({ form, photos: { uploads, localUris, dropExpired 
       {position >= 0 && (
         <Inline spread>
           <IconButton icon="arrow-back" label={t('moveEarlier')} disabled={position === 0} onPress={() => moveTo(position - 1)} />
-          <IconButton icon="arrow-forward" label={t('moveLater')} disabled={position === others.length} onPress={() => moveTo(position + 1)} />
+          <IconButton
+            icon="arrow-forward"
+            label={t('moveLater')}
+            disabled={position === others.length}
+            onPress={() => moveTo(position + 1)}
+          />
           <Button small variant="text" icon="star-outline" label={t('makeCover')} disabled={position === 0} onPress={() => moveTo(0)} />
           <IconButton icon="delete-outline" color="error" label={t('removePhoto')} onPress={() => onChange(others)} />
         </Inline>
@@ -73,5 +86,15 @@ const useStyles = makeStyles((colors) => ({
   tile: { width: '33.33%', padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
   chosen: { borderColor: colors.primary },
   photo: { aspectRatio: 1, borderRadius: radius.card },
-  cover: { position: 'absolute', left: space.xs, bottom: space.xs, maxWidth: '94%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.header },
+  cover: {
+    position: 'absolute',
+    left: space.xs,
+    bottom: space.xs,
+    maxWidth: '94%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    overflow: 'hidden',
+    backgroundColor: colors.header,
+  },
 }))

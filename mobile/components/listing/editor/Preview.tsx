@@ -15,7 +15,10 @@ interface PreviewProps {
 }
 
 /** Names a photo in the editor: one of the saved listing's, or a bare upload. */
-const editorPhoto = (photoKey: string, listing?: Listing) => ({ photoKey, listingId: listing?.photoKeys.includes(photoKey) ? listing.id : undefined })
+const editorPhoto = (photoKey: string, listing?: Listing) => ({
+  photoKey,
+  listingId: listing?.photoKeys.includes(photoKey) ? listing.id : undefined,
+})
 
 /** The unsaved listing as a renter who has not paid will see it. */
 export const Preview = ({ values, listing, onClose }: PreviewProps) => {

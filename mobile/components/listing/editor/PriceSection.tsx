@@ -21,7 +21,10 @@ const RentFields = ({ form, currency, period }: PriceProps & Pick<EditorValues, 
   const t = useTexts(listingEditorTexts)
   const words = useTexts(listingTexts)
   const { value, onChange } = useController({ control: form.control, name: 'rentDay' }).field
-  const days = Array.from({ length: MAX_RENT_DAY + 1 }, (_, day) => ({ value: day, label: t(day ? 'dayOfMonth' : 'startDay', { count: day }) }))
+  const days = Array.from({ length: MAX_RENT_DAY + 1 }, (_, day) => ({
+    value: day,
+    label: t(day ? 'dayOfMonth' : 'startDay', { count: day }),
+  }))
   return (
     <>
       {period === 'month' && <Select label={t('rentDay')} options={days} value={value ?? 0} onChange={(day) => onChange(day || null)} />}

@@ -86,7 +86,10 @@ const PersonSearch = ({ form }: CounterpartyFieldsProps) => {
 export const CounterpartyFields = memo(({ form }: CounterpartyFieldsProps) => {
   const t = useTexts(loanFormTexts)
   const [role, shareLink] = useWatch({ control: form.control, name: ['role', 'shareLink'] })
-  const ways = [{ value: false, label: t('byUsername'), icon: 'alternate-email' }, { value: true, label: t('byLink'), icon: 'link' }] as const
+  const ways = [
+    { value: false, label: t('byUsername'), icon: 'alternate-email' },
+    { value: true, label: t('byLink'), icon: 'link' },
+  ] as const
   return (
     <Section title={t(`who_${role}`)} icon="person">
       <ChoiceField form={form} name="shareLink" label={t('how')} hideLabel options={ways} />

@@ -35,7 +35,10 @@ export const reportSchema = z.object({
 }).meta({ id: 'Report' })
 export type Report = z.infer<typeof reportSchema>
 
-export const reportQuerySchema = pageQuerySchema.extend({ status: reportStatusSchema.default('open'), target: reportTargetSchema.optional() })
+export const reportQuerySchema = pageQuerySchema.extend({
+  status: reportStatusSchema.default('open'),
+  target: reportTargetSchema.optional(),
+})
 export type ReportQuery = z.output<typeof reportQuerySchema>
 
 export const staffUserDetailSchema = staffUserSchema.extend({
@@ -74,8 +77,17 @@ export const moderationApi = {
     query: pageQuerySchema.extend({ q: z.string().trim().toLowerCase().min(1).max(254) }),
     response: pageOf(staffUserSchema),
   }),
-  user: endpoint({ ...read, path: '/staff/users/:id', summary: 'Read an account with its badges, plan and listings', response: staffUserDetailSchema }),
-  suspend: endpoint({ ...onUser, path: '/staff/users/:id/suspend', summary: 'Suspend an account, which hides its listings and ends its requests' }),
+  user: endpoint({
+    ...read,
+    path: '/staff/users/:id',
+    summary: 'Read an account with its badges, plan and listings',
+    response: staffUserDetailSchema,
+  }),
+  suspend: endpoint({
+    ...onUser,
+    path: '/staff/users/:id/suspend',
+    summary: 'Suspend an account, which hides its listings and ends its requests',
+  }),
   reinstate: endpoint({ ...onUser, path: '/staff/users/:id/reinstate', summary: 'End a suspension' }),
   takeDown: endpoint({
     ...onListing,

@@ -50,11 +50,15 @@ export type QueueQuery = z.output<typeof queueQuerySchema>
 
 const seen = { version: z.string().max(64).optional() }
 
-export const groundsSchema = z.object({
-  reason: lineSchema(300).min(1).meta({ description: 'A code from the list in the staff manual, shown in the person’s language, or your own words' }),
-  note: textSchema(500).default(''),
-  ...seen,
-}).refine(({ reason, note }) => reason !== 'other' || note !== '', { path: ['note'], error: problem('note_needed') })
+export const groundsSchema = z
+  .object({
+    reason: lineSchema(300)
+      .min(1)
+      .meta({ description: 'A code from the list in the staff manual, shown in the person’s language, or your own words' }),
+    note: textSchema(500).default(''),
+    ...seen,
+  })
+  .refine(({ reason, note }) => reason !== 'other' || note !== '', { path: ['note'], error: problem('note_needed') })
 export type Grounds = z.output<typeof groundsSchema>
 
 const approvalSchema = z.object({ ...seen, expiresOn: daySchema.optional().meta({ description: 'An ID’s last day, and so the badge’s' }) })
@@ -79,7 +83,12 @@ export const reviewApi = {
     body: z.object({ kind: badgeKindSchema.optional(), skip: z.array(idSchema).max(100).default([]) }),
     response: z.object({ id: idSchema.nullable() }),
   }),
-  open: endpoint({ ...onCase, path: '/staff/documents/:id/open', summary: 'Read a case, and claim it if it is free', response: caseDetailSchema }),
+  open: endpoint({
+    ...onCase,
+    path: '/staff/documents/:id/open',
+    summary: 'Read a case, and claim it if it is free',
+    response: caseDetailSchema,
+  }),
   release: endpoint({ method: 'post', path: '/staff/documents/:id/release', access: 'staff', summary: 'Give up your claim on a case' }),
   approve: endpoint({ ...onCase, path: '/staff/documents/:id/approve', summary: 'Grant the badge', body: approvalSchema }),
   reject: endpoint({ ...onCase, path: '/staff/documents/:id/reject', summary: 'Refuse the badge', body: groundsSchema }),

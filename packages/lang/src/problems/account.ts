@@ -35,7 +35,8 @@ export const accountProblems = definePhrases({
     tracker_paid_later: 'Le jour du paiement ne peut pas être dans le futur.',
     tracker_log_full: 'Une dette compte %{max} paiements au plus. Ajoutez un élément pour la suite.',
     email_unchanged: 'C’est déjà votre adresse.',
-    email_taken: 'Un autre compte utilise cette adresse. Connectez-vous à celui-ci pour la changer ou le supprimer, ou choisissez-en une autre.',
+    email_taken:
+      'Un autre compte utilise cette adresse. Connectez-vous à celui-ci pour la changer ou le supprimer, ou choisissez-en une autre.',
     upgrade_code_format: 'Un code Pro compte 16 lettres et chiffres.',
     upgrade_code_refused: 'Ce code est incorrect ou a déjà servi.',
     upgrade_code_spent: 'Ce code a déjà servi ou a été retiré.',

@@ -43,7 +43,8 @@ export const listingProblems = definePhrases({
     listing_stock_limit: 'Vous pouvez garder %{max} annonces au plus, y compris en pause. Supprimez-en une d’abord.',
     listing_photo_needed: 'Ajoutez au moins une photo.',
     listing_photo_count: 'Une annonce peut avoir 10 photos au plus.',
-    listing_photo_unusable: 'La photo %{position} n’est pas une image que vous avez envoyée, ou elle a expiré. Retirez-la puis ajoutez-la de nouveau.',
+    listing_photo_unusable:
+      'La photo %{position} n’est pas une image que vous avez envoyée, ou elle a expiré. Retirez-la puis ajoutez-la de nouveau.',
     listing_photo_waiting: 'Attendez la fin de l’envoi des fichiers, ou retirez ceux qui ont échoué.',
     listing_taken_down: 'Notre équipe a retiré cette annonce : elle ne peut pas être réactivée.',
     listing_range_needs_unit: 'Une fourchette de prix demande une devise et une période.',
@@ -63,7 +64,8 @@ export const listingProblems = definePhrases({
     listing_feature_long: '« %{name} » dépasse %{max} caractères. Raccourcissez-le, ou séparez les équipements par des virgules.',
     listing_dates_both: 'Indiquez le premier jour et le jour du retour.',
     listing_saved_limit: 'Vous pouvez enregistrer %{max} annonces au plus. Retirez-en une d’abord.',
-    invite_paused: 'Cette annonce est en pause. Votre invitation reste inutilisée : rouvrez-la quand le propriétaire aura réactivé l’annonce.',
+    invite_paused:
+      'Cette annonce est en pause. Votre invitation reste inutilisée : rouvrez-la quand le propriétaire aura réactivé l’annonce.',
     question_own: 'Cette annonce est la vôtre.',
     question_no_files: 'Une question ne peut contenir ni photo ni document. Ce sera possible après une demande.',
     question_unanswered: 'Vous avez envoyé %{max} messages. Attendez la réponse du propriétaire.',

@@ -14,7 +14,10 @@ test.each([
 
 test('adding days and counting them agree', () => {
   expect(daysBetween('2027-10-30', '2027-11-01')).toBe(2)
-  fc.assert(fc.property(days, fc.integer({ min: -2000, max: 2000 }), (day, count) => daysBetween(day, addDays(day, count)) === count), { seed: 1 })
+  fc.assert(
+    fc.property(days, fc.integer({ min: -2000, max: 2000 }), (day, count) => daysBetween(day, addDays(day, count)) === count),
+    { seed: 1 },
+  )
 })
 
 describe('time zones', () => {
@@ -62,7 +65,14 @@ describe('a day as text', () => {
   })
 
   test('is read back as it is shown', () => {
-    fc.assert(fc.property(days, fc.constantFrom('en-US', 'en-GB', 'fr-FR', 'fr-CA'), fc.constantFrom('medium', 'long', 'numeric'), (day, locale, style) =>
-      parseDay(formatDay(day, locale, style), locale) === day), { seed: 1, numRuns: 300 })
+    fc.assert(
+      fc.property(
+        days,
+        fc.constantFrom('en-US', 'en-GB', 'fr-FR', 'fr-CA'),
+        fc.constantFrom('medium', 'long', 'numeric'),
+        (day, locale, style) => parseDay(formatDay(day, locale, style), locale) === day,
+      ),
+      { seed: 1, numRuns: 300 },
+    )
   })
 })

@@ -22,7 +22,11 @@ const seeded = { seed: 3, numRuns: 300 }
 
 const finds = (typed: string, stored: string) => {
   const search = readSearch(typed)
-  return search !== null && search.pattern.test(searchText(stored)) && search.beginnings.every((beginning) => searchBeginnings(stored).includes(beginning))
+  return (
+    search !== null
+    && search.pattern.test(searchText(stored))
+    && search.beginnings.every((beginning) => searchBeginnings(stored).includes(beginning))
+  )
 }
 
 describe('search', () => {
@@ -81,7 +85,10 @@ describe('search', () => {
   ])('the tags %s and %s are the same: %s', (one, other, same) => expect(featureKey(one) === featureKey(other)).toBe(same))
 
   test('a wider search leaves out the last part first', () => {
-    expect(widerSearches('Saint Malo, France')).toEqual([{ text: 'Saint Malo', leftOut: 'France' }, { text: 'France', leftOut: 'Saint Malo' }])
+    expect(widerSearches('Saint Malo, France')).toEqual([
+      { text: 'Saint Malo', leftOut: 'France' },
+      { text: 'France', leftOut: 'Saint Malo' },
+    ])
     expect([widerSearches('red van')[0], widerSearches('Lyon,')]).toEqual([{ text: 'red', leftOut: 'van' }, []])
   })
 
@@ -98,11 +105,17 @@ describe('search', () => {
   ])('%s does not find %s', (typed, stored) => expect(finds(typed, stored)).toBe(false))
 
   test('any text finds itself, and the index never hides what the pattern accepts', () => {
-    const text = fc.oneof(fc.string({ unit: 'grapheme', maxLength: 12 }), fc.string({ unit: fc.constantFrom(...'abÉ -’東京'), maxLength: 14 }))
-    fc.assert(fc.property(text, text, (typed, stored) => {
-      expect(finds(stored, stored)).toBe(readSearch(stored) !== null)
-      expect(finds(typed, stored)).toBe(readSearch(typed)?.pattern.test(searchText(stored)) ?? false)
-    }), seeded)
+    const text = fc.oneof(
+      fc.string({ unit: 'grapheme', maxLength: 12 }),
+      fc.string({ unit: fc.constantFrom(...'abÉ -’東京'), maxLength: 14 }),
+    )
+    fc.assert(
+      fc.property(text, text, (typed, stored) => {
+        expect(finds(stored, stored)).toBe(readSearch(stored) !== null)
+        expect(finds(typed, stored)).toBe(readSearch(typed)?.pattern.test(searchText(stored)) ?? false)
+      }),
+      seeded,
+    )
   })
 
   test('features split at commas and keep their first spelling', () => {
@@ -111,7 +124,15 @@ describe('search', () => {
 })
 
 describe('who sees a listing', () => {
-  const listing = { ownerId: 'owner', status: 'active', visibility: 'public', protectOnlyAfterPayment: true, deleted: false, ownerSuspended: false, held: false } as const
+  const listing = {
+    ownerId: 'owner',
+    status: 'active',
+    visibility: 'public',
+    protectOnlyAfterPayment: true,
+    deleted: false,
+    ownerSuspended: false,
+    held: false,
+  } as const
   const stranger = { id: 'stranger', invited: false, blocked: false, renting: false, paid: false }
 
   test.each([
@@ -163,7 +184,8 @@ describe('links', () => {
     }), seeded)
   })
 
-  test.each(['', 'hello', 'https://example.com/i/short', `N${'a'.repeat(25)}`])('%j is no link', (text) => expect(readLink(text)).toBeNull())
+  test.each(['', 'hello', 'https://example.com/i/short', `N${'a'.repeat(25)}`])('%j is no link', (text) =>
+    expect(readLink(text)).toBeNull())
 })
 
 describe('choosing dates', () => {

@@ -13,12 +13,18 @@ export interface Availability {
 export const isDayTaken = (day: string, taken: DateRange[]) => taken.some(({ startDate, endDate }) => startDate <= day && day < endDate)
 
 /** What is chosen after a tap on a day, or null where that day cannot be chosen. */
-export const pickDay = ({ startDate, endDate }: PickedDates, day: string, { today, taken, holdsLastDay }: Availability): PickedDates | null => {
+export const pickDay = (
+  { startDate, endDate }: PickedDates,
+  day: string,
+  { today, taken, holdsLastDay }: Availability,
+): PickedDates | null => {
   if (startDate && !endDate && day >= startDate) {
     if (day === startDate) {
       return {}
     }
-    const crossesTaken = taken.some((range) => range.startDate > startDate && (holdsLastDay ? range.startDate <= day : range.startDate < day))
+    const crossesTaken = taken.some(
+      (range) => range.startDate > startDate && (holdsLastDay ? range.startDate <= day : range.startDate < day),
+    )
     if (!crossesTaken) {
       return { startDate, endDate: day }
     }

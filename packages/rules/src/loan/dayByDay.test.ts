@@ -68,6 +68,11 @@ test('marks that are answered late and out of order come to what a day-by-day re
     }
 
     const { installments } = loanStanding(loan, addDays(START, DAYS))
-    expect(installments.map(({ owedMinor, feeMinor }) => [owedMinor, feeMinor])).toEqual(byHand(terms, made.filter(({ answer }) => answer === 'confirm')))
+    expect(installments.map(({ owedMinor, feeMinor }) => [owedMinor, feeMinor])).toEqual(
+      byHand(
+        terms,
+        made.filter(({ answer }) => answer === 'confirm'),
+      ),
+    )
   }), { seed: 1, numRuns: 500 })
 })

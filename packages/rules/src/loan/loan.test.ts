@@ -5,7 +5,11 @@ import { baseTerms, story } from './testSupport/story'
 describe('a schedule', () => {
   test('gives the remainder to the last installment and keeps the day of the month', () => {
     const schedule = scheduleOffer({ ...baseTerms, amountMinor: 10000, startDate: '2027-01-30' }).charges
-    expect(schedule.map(({ dueDate, amountMinor }) => [dueDate, amountMinor])).toEqual([['2027-02-28', 3333], ['2027-03-30', 3333], ['2027-04-30', 3334]])
+    expect(schedule.map(({ dueDate, amountMinor }) => [dueDate, amountMinor])).toEqual([
+      ['2027-02-28', 3333],
+      ['2027-03-30', 3333],
+      ['2027-04-30', 3334],
+    ])
   })
 
   test.each([
@@ -80,8 +84,17 @@ describe('a payment', () => {
   })
 
   test('covers its own principal, other principal that is due, fees, then later installments', () => {
-    const owedAfter = (amountMinor) => story().funded().repaid('2027-04-10', { index: 1, amountMinor }).on('2027-04-10').installments.map((row) => row.owedMinor)
-    expect([15000, 20700, 25000].map(owedAfter)).toEqual([[5500, 500, 10000], [300, 0, 10000], [0, 0, 6000]])
+    const owedAfter = (amountMinor) =>
+      story()
+        .funded()
+        .repaid('2027-04-10', { index: 1, amountMinor })
+        .on('2027-04-10')
+        .installments.map((row) => row.owedMinor)
+    expect([15000, 20700, 25000].map(owedAfter)).toEqual([
+      [5500, 500, 10000],
+      [300, 0, 10000],
+      [0, 0, 6000],
+    ])
   })
 
   test('marks an installment as paid only when it covers all of it', () => {
@@ -101,17 +114,26 @@ describe('a payment', () => {
     expect(loan.on('2027-03-20')).toMatchObject({ feesMinor: 0, paidMinor: 10000 })
     expect(loan.lender('2027-03-20', 'void', { index: 0 }).rows('2027-03-21')[0]).toBe('overdue 10500')
     expect(() => loan.lender('2027-03-21', 'record', { index: 0, paidOn: '2027-03-22' })).toThrow('loan_day_in_future')
-    expect(() => loan.lender('2027-03-21', 'record', { index: 0, paidOn: '2027-03-04', amountMinor: 30500 })).toThrow('loan_payment_too_high')
+    expect(() => loan.lender('2027-03-21', 'record', { index: 0, paidOn: '2027-03-04', amountMinor: 30500 })).toThrow(
+      'loan_payment_too_high',
+    )
   })
 
   test('made again after a dispute is confirmed once, however often the answer is sent', () => {
-    const loan = story().funded().borrower('2027-02-10', 'paid', { index: 0 }).lender('2027-02-11', 'not-received', { index: 0 }).repaid('2027-02-12', { index: 0 })
+    const loan = story()
+      .funded()
+      .borrower('2027-02-10', 'paid', { index: 0 })
+      .lender('2027-02-11', 'not-received', { index: 0 })
+      .repaid('2027-02-12', { index: 0 })
     expect(() => loan.lender('2027-02-12', 'confirm', { index: 0 })).toThrow('loan_nothing_marked')
     expect(loan.on('2027-02-12').balanceMinor).toBe(20000)
   })
 
   test('that turns up after it was made again shows as overpaid', () => {
-    const loan = story().funded().borrower('2027-02-10', 'paid', { index: 0, amountMinor: 30000 }).lender('2027-02-11', 'not-received', { index: 0 })
+    const loan = story()
+      .funded()
+      .borrower('2027-02-10', 'paid', { index: 0, amountMinor: 30000 })
+      .lender('2027-02-11', 'not-received', { index: 0 })
     loan.repaid('2027-02-12', { index: 1 }).lender('2027-02-13', 'confirm', { index: 0 })
     expect(loan.on('2027-02-13')).toMatchObject({ balanceMinor: 0, paidMinor: 30000, overpaidMinor: 10000 })
   })
@@ -143,7 +165,13 @@ describe('new terms', () => {
   test('split only the unpaid part, and neither reprice, repeat nor erase a fee', () => {
     const loan = story().funded().repaid('2027-03-03', { index: 0 }).repaid('2027-04-10', { index: 1, amountMinor: 4000 })
     loan.revised('2027-04-11', { firstDueDate: '2027-05-31', installmentCount: 4, interval: 'month', lateFeeMinor: 900 })
-    expect(loan.on('2027-04-11').installments.map((row) => row.dueDate)).toEqual(['2027-03-03', '2027-05-31', '2027-06-30', '2027-07-31', '2027-08-31'])
+    expect(loan.on('2027-04-11').installments.map((row) => row.dueDate)).toEqual([
+      '2027-03-03',
+      '2027-05-31',
+      '2027-06-30',
+      '2027-07-31',
+      '2027-08-31',
+    ])
     expect(loan.rows('2027-04-11')).toEqual(['confirmed 0', 'due 4500', 'due 4000', 'due 4000', 'due 4000'])
     expect(loan.on('2030-01-01').installments.map((row) => row.feeMinor)).toEqual([0, 500, 900, 900, 900])
   })
@@ -157,7 +185,10 @@ describe('new terms', () => {
     const loan = story().funded().borrower('2027-03-04', 'paid', { index: 0, amountMinor: 25000 })
     loan.borrower('2027-03-10', 'propose', { firstDueDate: '2027-04-01', installmentCount: 6, interval: 'week' })
     expect(() => loan.lender('2027-03-10', 'accept-terms')).toThrow('loan_marks_open')
-    loan.lender('2027-03-10', 'not-received', { index: 0 }).lender('2027-03-10', 'accept-terms').lender('2027-03-11', 'confirm', { index: 0 })
+    loan
+      .lender('2027-03-10', 'not-received', { index: 0 })
+      .lender('2027-03-10', 'accept-terms')
+      .lender('2027-03-11', 'confirm', { index: 0 })
     expect(loan.on('2027-03-11')).toMatchObject({ feesMinor: 0, balanceMinor: 5000, next: { index: 5 } })
   })
 
@@ -188,17 +219,27 @@ describe('turns', () => {
 
   test('disputed funds wait for the lender and stop counting for the borrower', () => {
     const loan = story().lender('2027-02-03', 'approve').lender('2027-02-03', 'funds-sent').borrower('2027-02-04', 'funds-not-received')
-    expect([loan.loan.state, loan.waits('2027-02-04'), countedLoanRoles(loan.loan)]).toEqual(['funds_sent', ['lender resolve_funds'], ['lender']])
+    expect([loan.loan.state, loan.waits('2027-02-04'), countedLoanRoles(loan.loan)]).toEqual([
+      'funds_sent',
+      ['lender resolve_funds'],
+      ['lender'],
+    ])
     expect(() => loan.borrower('2027-02-04', 'withdraw-funds')).toThrow('not_your_turn')
     expect(() => loan.borrower('2027-02-04', 'cancel')).toThrow('wrong_state')
     expect(loan.lender('2027-02-05', 'withdraw-funds').loan.state).toBe('approved')
   })
 
   test('a deleted account cancels a loan only before money has moved', () => {
-    expect([story(), story().funded()].map(({ loan }) => leaveLoan(loan, 'borrower', '2027-02-04').state)).toEqual(['cancelled', 'repaying'])
+    expect([story(), story().funded()].map(({ loan }) => leaveLoan(loan, 'borrower', '2027-02-04').state)).toEqual([
+      'cancelled',
+      'repaying',
+    ])
   })
 
-  test.each([['lender', 'borrower', 'funds-not-received'], ['borrower', 'lender', 'withdraw-funds']])('once the %s has left, the %s ends it by %s', (gone, role, action) => {
+  test.each([
+    ['lender', 'borrower', 'funds-not-received'],
+    ['borrower', 'lender', 'withdraw-funds'],
+  ])('once the %s has left, the %s ends it by %s', (gone, role, action) => {
     const loan = story().lender('2027-02-03', 'approve').lender('2027-02-03', 'funds-sent')
     loan.loan = leaveLoan(loan.loan, gone, '2027-02-04')
     expect(loan[role]('2027-02-05', action).loan).toMatchObject({ state: 'cancelled', fundsDisputed: false })

@@ -56,12 +56,19 @@ describe('confirming what really arrived', () => {
       .toMatchObject([{ amountMinor: 20000, status: 'marked', claimed: undefined }])
   })
 
-  test.each([[20000, 'withdrawn', 18000], [5000, 'not_received', 15000]])('and then corrected to %i misses no money twice', (amountMinor, ...rest) => {
+  test.each([
+    [20000, 'withdrawn', 18000],
+    [5000, 'not_received', 15000],
+  ])('and then corrected to %i misses no money twice', (amountMinor, ...rest) => {
     const loan = amended().corrected('2027-02-20', { paymentId: 'id3', amountMinor })
-    expect(loan.on('2027-02-20').payments.map((payment) => [payment.status, payment.amountMinor])).toEqual([['confirmed', amountMinor], rest])
+    expect(loan.on('2027-02-20').payments.map((payment) => [payment.status, payment.amountMinor])).toEqual([
+      ['confirmed', amountMinor],
+      rest,
+    ])
   })
 
-  const later = (paidOn) => story().funded().borrower('2027-03-04', 'paid', { index: 0 }).lender('2027-03-09', 'confirm', { index: 0, paidOn })
+  const later = (paidOn) =>
+    story().funded().borrower('2027-03-04', 'paid', { index: 0 }).lender('2027-03-09', 'confirm', { index: 0, paidOn })
 
   test('on a later day lets the fee fall, and puts that to the borrower', () => {
     const loan = later('2027-03-06')
@@ -199,18 +206,27 @@ describe('new terms', () => {
       .toEqual([['2027-03-03', '2027-06-01', '2027-05-03'], [0, 0, 500]])
   })
 
-  test.each([{ graceDays: 9 }, { graceDays: 9, firstDueDate: '2027-02-28', installmentCount: 3, interval: 'month' }])('%j keep the dates', (revision) => {
-    const loan = story({ startDate: '2027-01-31' }).funded().revised('2027-02-10', revision)
-    expect([loan.column('2027-02-10', 'dueDate'), loan.column('2027-02-10', 'graceEndsOn')[1]])
-      .toEqual([['2027-02-28', '2027-03-31', '2027-04-30'], '2027-04-09'])
-  })
+  test.each([{ graceDays: 9 }, { graceDays: 9, firstDueDate: '2027-02-28', installmentCount: 3, interval: 'month' }])(
+    '%j keep the dates',
+    (revision) => {
+      const loan = story({ startDate: '2027-01-31' }).funded().revised('2027-02-10', revision)
+      expect([loan.column('2027-02-10', 'dueDate'), loan.column('2027-02-10', 'graceEndsOn')[1]]).toEqual([
+        ['2027-02-28', '2027-03-31', '2027-04-30'],
+        '2027-04-09',
+      ])
+    },
+  )
 
-  test.each([{}, { graceDays: 2 }, { firstDueDate: '2027-03-03', installmentCount: 3, interval: 'month' }])('%j change nothing, and are refused', (revision) => {
-    for (const annualRatePpm of [0, 40_000]) {
-      expect(problemOf(() => story({ annualRatePpm }).funded().borrower('2027-02-10', 'propose', revision)))
-        .toBe('loan_terms_unchanged at firstDueDate')
-    }
-  })
+  test.each([{}, { graceDays: 2 }, { firstDueDate: '2027-03-03', installmentCount: 3, interval: 'month' }])(
+    '%j change nothing, and are refused',
+    (revision) => {
+      for (const annualRatePpm of [0, 40_000]) {
+        expect(problemOf(() => story({ annualRatePpm }).funded().borrower('2027-02-10', 'propose', revision))).toBe(
+          'loan_terms_unchanged at firstDueDate',
+        )
+      }
+    },
+  )
 
   test('read before accepting as they do after, with a fee owed', () => {
     const loan = story().funded().borrower('2027-03-08', 'propose', { firstDueDate: '2027-04-01', installmentCount: 3, interval: 'week' })

@@ -223,12 +223,22 @@ describe('against a reckoning in floating point', () => {
   })
 
   test('paying early never costs more', () => {
-    fc.assert(fc.property(anyLoan, fc.integer({ min: 1, max: 100 }), fc.nat(200), fc.nat(200), fc.boolean(), (terms, percent, days, later, shorten) => {
-      const amountMinor = Math.floor(terms.amountMinor * percent / 100)
-      const costOn = (day) => story(terms).funded().repaid(day, { index: 0, amountMinor, shorten }).on('2199-01-01').totalInterestMinor
-      expect(costOn(addDays(DAY, days))).toBeLessThanOrEqual(costOn(addDays(DAY, days + later)))
-      expect(costOn(addDays(DAY, days + later))).toBeLessThanOrEqual(story(terms).on(DAY).totalInterestMinor)
-    }), { seed: 1, numRuns: 200 })
+    fc.assert(
+      fc.property(
+        anyLoan,
+        fc.integer({ min: 1, max: 100 }),
+        fc.nat(200),
+        fc.nat(200),
+        fc.boolean(),
+        (terms, percent, days, later, shorten) => {
+          const amountMinor = Math.floor((terms.amountMinor * percent) / 100)
+          const costOn = (day) => story(terms).funded().repaid(day, { index: 0, amountMinor, shorten }).on('2199-01-01').totalInterestMinor
+          expect(costOn(addDays(DAY, days))).toBeLessThanOrEqual(costOn(addDays(DAY, days + later)))
+          expect(costOn(addDays(DAY, days + later))).toBeLessThanOrEqual(story(terms).on(DAY).totalInterestMinor)
+        },
+      ),
+      { seed: 1, numRuns: 200 },
+    )
   })
 
   test('a loan at 0% is a loan without interest, in equal parts', () => {

@@ -1,5 +1,15 @@
 import fc from 'fast-check'
-import { checkAmount, currencyCodes, currencyDecimals, editableAmount, formatMoney, isCurrency, maxAmountMinor, parseAmount, plainAmount } from '.'
+import {
+  checkAmount,
+  currencyCodes,
+  currencyDecimals,
+  editableAmount,
+  formatMoney,
+  isCurrency,
+  maxAmountMinor,
+  parseAmount,
+  plainAmount,
+} from '.'
 
 describe('currencies', () => {
   test('follow ISO 4217, also where Intl does not', () => {
@@ -72,9 +82,12 @@ describe('a typed amount', () => {
 
   test('is read back exactly as a field shows it', () => {
     const locales = fc.constantFrom('en-US', 'fr-FR', 'de-CH', 'ar-EG', 'hi-IN')
-    fc.assert(fc.property(fc.integer({ min: 1, max: 10_000_000 }), fc.constantFrom(...currencyCodes), locales, (minor, currency, locale) => {
-      expect(parseAmount(editableAmount(minor, currency, locale), currency, locale)).toEqual({ minor })
-    }), { seed: 1, numRuns: 1000 })
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 10_000_000 }), fc.constantFrom(...currencyCodes), locales, (minor, currency, locale) => {
+        expect(parseAmount(editableAmount(minor, currency, locale), currency, locale)).toEqual({ minor })
+      }),
+      { seed: 1, numRuns: 1000 },
+    )
   })
 })
 
@@ -94,5 +107,7 @@ test.each([
 })
 
 test.each(['en-US', 'fr-FR'])('an amount copied from a screen in %s reads back, in every currency', (locale) => {
-  expect(currencyCodes.filter((currency) => parseAmount(formatMoney(1_234_567, currency, locale), currency, locale).minor !== 1_234_567)).toEqual([])
+  expect(
+    currencyCodes.filter((currency) => parseAmount(formatMoney(1_234_567, currency, locale), currency, locale).minor !== 1_234_567),
+  ).toEqual([])
 })

@@ -12,11 +12,17 @@ test.each([
   ['no headings, newest first', '2025-04-15,1200.5\n2025-03-01,350'],
   ['cells copied from a spreadsheet', '3/1/2025\t€350.00\r\n4/15/2025\t€1,200.50\r\n'],
   ['semicolons and decimal commas', '\ufeffDate;Montant\n01/03/2025;350,00\n15/04/2025;1 200,50 €'],
-  ['a title, empty rows and a total', 'Car loan, 2025\n\nDate,Amount\n,\n2025-03-01,350\n\n2025-04-15,"1,200.50"\nTotal,1550.50\nKept by Ana'],
+  [
+    'a title, empty rows and a total',
+    'Car loan, 2025\n\nDate,Amount\n,\n2025-03-01,350\n\n2025-04-15,"1,200.50"\nTotal,1550.50\nKept by Ana',
+  ],
   ['month names', '"Saturday, March 1, 2025",350\n15 avril 2025,1200.50'],
   ['times of day', '2025-03-01T00:00:00|350\n2025-04-15 9:30|1200.50'],
   ['spaces', '1.3.25 350\n15.4.25 1200,50'],
-  ['other columns', 'No,Amount,Due,Paid on,Balance,Note\n1,350,2025-02-27,2025-03-01,17650,cash\n2,1200.50,2025-03-27,2025-04-15,16449.50,"bank, late"'],
+  [
+    'other columns',
+    'No,Amount,Due,Paid on,Balance,Note\n1,350,2025-02-27,2025-03-01,17650,cash\n2,1200.50,2025-03-27,2025-04-15,16449.50,"bank, late"',
+  ],
 ])('reads %s', (_, text) => {
   expect(read(text)).toEqual({ payments })
 })
@@ -59,10 +65,18 @@ test('gives back any payments, however their sheet is written', () => {
   const payment = fc.record({ amountMinor: fc.integer({ min: 1, max: 9_999_999 }), days: fc.nat(700) })
   const spelling = fc.constantFrom(['fr-FR', 'numeric'], ['de-DE', 'numeric'], ['en-US', 'long'], ['fr-FR', 'medium'], ['en-GB', 'medium'])
   const sheets = [fc.array(payment, { minLength: 1, maxLength: 8 }), fc.constantFrom(',', ';', '\t'), spelling, fc.constantFrom('.', ',')]
-  fc.assert(fc.property(...sheets, (made, separator, [locale, style], mark) => {
-    const sorted = made.sort((one, other) => one.days - other.days).map(({ amountMinor, days }) => ({ amountMinor, paidOn: addDays('2025-01-01', days) }))
-    const rows = sorted.map(({ amountMinor, paidOn }) => [formatDay(paidOn, locale, style), plainAmount(amountMinor, 'EUR').replace('.', mark)])
-    const text = rows.map((cells) => cells.map((cell) => `"${cell}"`).join(separator)).join('\n')
-    expect(read(text, { dateOrder: 'day_first' })).toEqual({ payments: sorted })
-  }), { seed: 16, numRuns: 100 })
+  fc.assert(
+    fc.property(...sheets, (made, separator, [locale, style], mark) => {
+      const sorted = made
+        .sort((one, other) => one.days - other.days)
+        .map(({ amountMinor, days }) => ({ amountMinor, paidOn: addDays('2025-01-01', days) }))
+      const rows = sorted.map(({ amountMinor, paidOn }) => [
+        formatDay(paidOn, locale, style),
+        plainAmount(amountMinor, 'EUR').replace('.', mark),
+      ])
+      const text = rows.map((cells) => cells.map((cell) => `"${cell}"`).join(separator)).join('\n')
+      expect(read(text, { dateOrder: 'day_first' })).toEqual({ payments: sorted })
+    }),
+    { seed: 16, numRuns: 100 },
+  )
 })

@@ -24,12 +24,19 @@ it.each(['en', 'fr'])('has discreet words in %s for every piece of news', (langu
 })
 
 it('shows the amount once the person allows it', () => {
-  expect(composeMessage(news('a', 0), reader({ showDetails: true }))).toMatchObject({ title: 'Ana marked a payment as paid', body: '$100.00' })
+  expect(composeMessage(news('a', 0), reader({ showDetails: true }))).toMatchObject({
+    title: 'Ana marked a payment as paid',
+    body: '$100.00',
+  })
 })
 
 it('tells the other party, or both when nobody acted, and opens the right screen', () => {
   expect([whoIsTold(['a', 'b'], 'a'), whoIsTold(['a', 'b'], null)]).toEqual([['b'], ['a', 'b']])
-  expect([newsScreen('nudged', 'rental'), newsScreen('agreement_signed', 'loan'), newsScreen('chat_message')]).toEqual(['rental', 'loan_agreement', 'chat'])
+  expect([newsScreen('nudged', 'rental'), newsScreen('agreement_signed', 'loan'), newsScreen('chat_message')]).toEqual([
+    'rental',
+    'loan_agreement',
+    'chat',
+  ])
 })
 
 it('leaves out what is turned off, muted or a day old', () => {
@@ -41,7 +48,11 @@ it('leaves out what is turned off, muted or a day old', () => {
 })
 
 it('holds news in quiet hours, but not a test, and then sends it as one', () => {
-  const items = [news('a', '2027-03-10T22:00Z'), news('b', '2027-03-11T03:00Z', { type: 'nudged' }), news('c', '2027-03-11T04:00Z', { type: 'test' })]
+  const items = [
+    news('a', '2027-03-10T22:00Z'),
+    news('b', '2027-03-11T03:00Z', { type: 'nudged' }),
+    news('c', '2027-03-11T04:00Z', { type: 'test' }),
+  ]
   expect(shown(items, { quietHours: night }, '2027-03-11T05:59Z').map(({ data }) => data.kind)).toEqual(['test'])
   expect(shown(items.slice(0, 2), { quietHours: night }, '2027-03-11T06:00Z')).toMatchObject([{
     title: '2 updates during your quiet hours',
@@ -52,13 +63,18 @@ it('holds news in quiet hours, but not a test, and then sends it as one', () => 
 
 it('ends quiet hours by the person’s clock on the night that it changes', () => {
   expect(quietPeriodAt(new Date('2027-03-27T22:00Z'), night, 'Europe/Paris').end).toEqual(new Date('2027-03-28T05:00Z'))
-  expect(quietPeriodAt(new Date('2027-03-27T12:30Z'), { from: '13:00', to: '14:00' }, 'Europe/Paris').end).toEqual(new Date('2027-03-27T13:00Z'))
+  expect(quietPeriodAt(new Date('2027-03-27T12:30Z'), { from: '13:00', to: '14:00' }, 'Europe/Paris').end).toEqual(
+    new Date('2027-03-27T13:00Z'),
+  )
   expect(quietPeriodAt(new Date('2027-03-27T12:30Z'), night, 'Europe/Paris')).toBeUndefined()
 })
 
 it('applies a person’s own reminder timing only on Pro', () => {
   const chosen = { reminderTiming: { leadDays: [7], time: '18:00' } }
-  expect([settingsInForce(chosen, 'pro'), settingsInForce(chosen, 'free')].map(({ reminderTiming }) => reminderTiming.time)).toEqual(['18:00', '09:00'])
+  expect([settingsInForce(chosen, 'pro'), settingsInForce(chosen, 'free')].map(({ reminderTiming }) => reminderTiming.time)).toEqual([
+    '18:00',
+    '09:00',
+  ])
 })
 
 it('words a wait', () => {

@@ -60,7 +60,8 @@ const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amo
 const datedReminders = ({ debts, unconfirmedMarks, stayDays = [] }: ReminderFacts, { side, timing }: Reminded) => {
   const byDay = new Map<string, Content>()
   const unpaid = side === 'payer' ? debts.filter((debt) => debt.unmarkedMinor > 0).reverse() : []
-  const set = (day: string, type: ReminderType, debt: Debt) => byDay.set(day, { type, dueDate: debt.dueDate, amountMinor: debt.unmarkedMinor })
+  const set = (day: string, type: ReminderType, debt: Debt) =>
+    byDay.set(day, { type, dueDate: debt.dueDate, amountMinor: debt.unmarkedMinor })
   unpaid.forEach((debt) => timing.leadDays.forEach((lead) => set(addDays(debt.dueDate, -lead), 'due_soon', debt)))
   for (const { day, amountMinor } of side === 'receiver' ? unconfirmedMarks : []) {
     byDay.set(addDays(day, daysToConfirm), { type: 'mark_unconfirmed', dueDate: day, amountMinor })
@@ -125,7 +126,9 @@ const onALaterDay: Partial<Record<ReminderType, ReminderType | undefined>> = {
 
 /** The one reminder that stands for all those missed between two days, in words that are still true. */
 const latestMissed = (facts: ReminderFacts, person: Reminded, firstDay: string, today: string): Content | undefined => {
-  const missed = [...datedReminders(facts, person)].filter(([day]) => firstDay <= day && day < today).sort(([a], [b]) => b.localeCompare(a))[0]?.[1]
+  const missed = [...datedReminders(facts, person)]
+    .filter(([day]) => firstDay <= day && day < today)
+    .sort(([a], [b]) => b.localeCompare(a))[0]?.[1]
   const type = missed && (missed.type in onALaterDay ? onALaterDay[missed.type] : missed.type)
   return missed && type && { ...missed, type }
 }
@@ -156,5 +159,9 @@ export const stepReminders = (facts: ReminderFacts, person: Reminded, since: Dat
   const [own] = upcomingReminders(facts, person, slot, 1)
   const content = own?.day === today ? own : latestMissed(facts, person, first.day, today)
   const tomorrow = instantAt(addDays(today, 1), '00:00', facts.timeZone)
-  return { send: content && { ...content, day: today, at: slot }, since: tomorrow, nextAt: upcomingReminders(facts, person, tomorrow, 1)[0]?.at }
+  return {
+    send: content && { ...content, day: today, at: slot },
+    since: tomorrow,
+    nextAt: upcomingReminders(facts, person, tomorrow, 1)[0]?.at,
+  }
 }

@@ -47,10 +47,10 @@ const weekend = { startDate: '2027-01-15', endDate: '2027-01-18' }
 
 let ids = 0
 const on = ({ rental }, day) => rentalFacts(rental, new Date(`${day}T12:00:00Z`))
-const request = (listing, stay) => on({ rental: { ...requestedRental(listing, stay, 'UTC', '2027-01-10'), renterId: 'remy' } }, '2027-01-10')
-const play = (facts, role, action, body = {}, index = 0) => (action === 'sign'
-  ? signRental(facts, role)
-  : makeRentalMove(facts, { role, action, body, index, files: [], newId: `id${ids++}` }).facts)
+const request = (listing, stay) =>
+  on({ rental: { ...requestedRental(listing, stay, 'UTC', '2027-01-10'), renterId: 'remy' } }, '2027-01-10')
+const play = (facts, role, action, body = {}, index = 0) =>
+  action === 'sign' ? signRental(facts, role) : makeRentalMove(facts, { role, action, body, index, files: [], newId: `id${ids++}` }).facts
 const refusalOf = (run) => {
   try {
     run()
@@ -82,7 +82,9 @@ describe('the nine steps', () => {
   test('follow in order, and show protected details from payment until the return', () => {
     const visited = visits(van, weekend).map(({ rental }) => rental)
     expect([...new Set(visited.map(({ step }) => step))]).toEqual(rentalSteps)
-    expect(rentalSteps.map((step) => rentalStepRoles(step).join('+')).join(' ')).toBe('renter owner owner+renter renter owner owner renter renter owner')
+    expect(rentalSteps.map((step) => rentalStepRoles(step).join('+')).join(' ')).toBe(
+      'renter owner owner+renter renter owner owner renter renter owner',
+    )
     expect(visited.filter(isRentalPaid).map(({ step }) => step)).toEqual(['payment_confirmed', 'handover', 'receipt_confirmed'])
   })
 
@@ -188,10 +190,19 @@ describe('a correction after closing', () => {
 })
 
 describe('any sequence of moves and days', () => {
-  const anyStep = fc.record({ role: fc.constantFrom('owner', 'renter'), pick: fc.nat(), number: fc.nat(40_000), days: fc.constantFrom(0, 0, 0, 1, 9, 31) })
+  const anyStep = fc.record({
+    role: fc.constantFrom('owner', 'renter'),
+    pick: fc.nat(),
+    number: fc.nat(40_000),
+    days: fc.constantFrom(0, 0, 0, 1, 9, 31),
+  })
   const weekly = { ...room, period: 'week', rentDay: null, priceMinor: 9000 }
-  const starts = [[room, { ...year, endDate: '2027-06-10' }], [weekly, { ...year, endDate: '2027-03-03' }], [van, weekend], [{ ...van, period: 'week' }, weekend]]
-    .flatMap(([listing, stay]) => visits(listing, stay))
+  const starts = [
+    [room, { ...year, endDate: '2027-06-10' }],
+    [weekly, { ...year, endDate: '2027-03-03' }],
+    [van, weekend],
+    [{ ...van, period: 'week' }, weekend],
+  ].flatMap(([listing, stay]) => visits(listing, stay))
   const anyLife = fc.tuple(fc.constantFrom(...starts), fc.array(anyStep, { minLength: 15, maxLength: 30 }), fc.option(fc.nat(60)))
 
   const bodyOf = (facts, action, number) => {
@@ -223,18 +234,24 @@ describe('any sequence of moves and days', () => {
 
   const holds = (check) => fc.assert(fc.property(anyLife, (life) => void live(life, check)), { seed: 11, numRuns: 120, endOnFailure: true })
 
-  test('the charges cover each day of the stay once, and add up to the total', () => holds((facts) => {
-    const { rental } = facts
-    const lines = rental.rents.map((rent) => ({ ...agreedCharges(rental.ledger)[rent.id], ...rent }))
-      .filter(({ amountMinor }) => amountMinor > 0).sort((a, b) => compareDays(a.startDate, b.startDate))
-    expect([...lines.map(({ startDate }) => startDate), firstFreeDay(rental)]).toEqual([rental.startDate, ...lines.map(({ endDate }) => endDate)])
-    expect(sumOf(lines, ({ amountMinor }) => amountMinor)).toBe(rental.totalMinor)
-    if (rental.rentChanges.length === 0) {
-      // A period that was lengthened after it fell due is rounded once for each part.
-      const slack = rental.billing === 'upfront' ? 0 : rental.termsVersion - 1
-      expect(Math.abs(rental.totalMinor - quoteRental(rental, rental).totalMinor)).toBeLessThanOrEqual(slack)
-    }
-  }))
+  test('the charges cover each day of the stay once, and add up to the total', () =>
+    holds((facts) => {
+      const { rental } = facts
+      const lines = rental.rents
+        .map((rent) => ({ ...agreedCharges(rental.ledger)[rent.id], ...rent }))
+        .filter(({ amountMinor }) => amountMinor > 0)
+        .sort((a, b) => compareDays(a.startDate, b.startDate))
+      expect([...lines.map(({ startDate }) => startDate), firstFreeDay(rental)]).toEqual([
+        rental.startDate,
+        ...lines.map(({ endDate }) => endDate),
+      ])
+      expect(sumOf(lines, ({ amountMinor }) => amountMinor)).toBe(rental.totalMinor)
+      if (rental.rentChanges.length === 0) {
+        // A period that was lengthened after it fell due is rounded once for each part.
+        const slack = rental.billing === 'upfront' ? 0 : rental.termsVersion - 1
+        expect(Math.abs(rental.totalMinor - quoteRental(rental, rental).totalMinor)).toBeLessThanOrEqual(slack)
+      }
+    }))
 
   test('the money adds up, the deposit’s parts included', () => holds((facts) => {
     const { rental: { totalMinor, depositMinor, settlement }, standing } = facts

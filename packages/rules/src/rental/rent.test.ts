@@ -12,8 +12,13 @@ test('650.00 a month due on the 1st, from 15 January to 1 February a year on, is
 })
 
 test('rent from the 31st keeps its day, and a last part period costs its days, rounded half up', () => {
-  expect(rents({ startDate: '2027-01-31', period: 'month' }, '2027-04-15', 1001).map(({ startDate, amountMinor }) => [startDate, amountMinor]))
-    .toEqual([['2027-01-31', 1001], ['2027-02-28', 1001], ['2027-03-31', 501]])
+  expect(
+    rents({ startDate: '2027-01-31', period: 'month' }, '2027-04-15', 1001).map(({ startDate, amountMinor }) => [startDate, amountMinor]),
+  ).toEqual([
+    ['2027-01-31', 1001],
+    ['2027-02-28', 1001],
+    ['2027-03-31', 501],
+  ])
 })
 
 test('the periods cover each day of a stay once, and only the first and last can be parts', () => {

@@ -4,7 +4,9 @@ import { checkRentalDates, missingDocuments, quoteRental, rangesOverlap } from '
 
 const seeded = { seed: 7, numRuns: 300 }
 const range = (startDate, endDate) => ({ startDate, endDate })
-const anyRange = fc.tuple(fc.nat(1500), fc.nat(400)).map(([start, days]) => range(addDays('2027-01-01', start), addDays('2027-01-01', start + days)))
+const anyRange = fc
+  .tuple(fc.nat(1500), fc.nat(400))
+  .map(([start, days]) => range(addDays('2027-01-01', start), addDays('2027-01-01', start + days)))
 
 const refusalOf = (run) => {
   try {

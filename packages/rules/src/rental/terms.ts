@@ -55,7 +55,8 @@ export const repriced = (facts: RentalFacts, price: RentalPrice): Required<Omit<
 type Change = Pick<RentalProposal, 'endDate' | 'priceMinor' | 'from'>
 
 const withChange = (rental: StoredRental, { endDate = rental.endDate, priceMinor, from }: Change, today: string) => {
-  const rentChanges = from && priceMinor ? [...rental.rentChanges.filter((change) => change.from < from), { from, priceMinor }] : rental.rentChanges
+  const rentChanges
+    = from && priceMinor ? [...rental.rentChanges.filter((change) => change.from < from), { from, priceMinor }] : rental.rentChanges
   return reschedule(rental, { endDate, rentChanges }, today)
 }
 

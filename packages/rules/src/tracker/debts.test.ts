@@ -29,7 +29,8 @@ const once = {
 }
 const monthly = { ...once, schedule: 'monthly', amountMinor: 35_000, totalMinor: 100_000 }
 const debt = (input) => newItem('debt', input, now)
-const pay = (item, amountMinor, paidOn = today) => recordDebtPayment(item, { id: `p${item.payments?.length ?? 0}`, amountMinor, paidOn }, today, now)
+const pay = (item, amountMinor, paidOn = today) =>
+  recordDebtPayment(item, { id: `p${item.payments?.length ?? 0}`, amountMinor, paidOn }, today, now)
 const markDone = (item) => markItemDone(item, now, { id: `p${item.payments?.length ?? 0}`, paidOn: today })
 
 test('part payments lower a debt, the last archives it, and removing one brings it back', () => {
@@ -45,7 +46,10 @@ test('part payments lower a debt, the last archives it, and removing one brings 
 
 test('payments cover the parts in order, and the last part takes what is left', () => {
   const item = pay(debt(monthly), 40_000)
-  expect(unpaidOccurrences(item, '2030-01-01')).toEqual([{ dueDate: '2027-02-28', amountMinor: 30_000 }, { dueDate: '2027-03-31', amountMinor: 30_000 }])
+  expect(unpaidOccurrences(item, '2030-01-01')).toEqual([
+    { dueDate: '2027-02-28', amountMinor: 30_000 },
+    { dueDate: '2027-03-31', amountMinor: 30_000 },
+  ])
   expect(finalDay(item)).toBe('2027-03-31')
   const marked = markDone(item)
   expect(marked).toMatchObject({ nextDue: '2027-03-31', payments: [{ amountMinor: 40_000 }, { amountMinor: 30_000 }] })
@@ -60,13 +64,20 @@ test('an edit reprices nothing that is paid, and cannot go below it', () => {
   expect(() => editItem(item, { ...monthly, nextDue: item.nextDue, totalMinor: 34_999 }, now)).toThrow('tracker_below_paid')
 
   const split = editItem(pay(debt(once), 50_000), { ...monthly, nextDue: '2027-05-01' }, now)
-  expect(unpaidOccurrences(split, '2030-01-01')).toEqual([{ dueDate: '2027-05-01', amountMinor: 35_000 }, { dueDate: '2027-06-01', amountMinor: 15_000 }])
+  expect(unpaidOccurrences(split, '2030-01-01')).toEqual([
+    { dueDate: '2027-05-01', amountMinor: 35_000 },
+    { dueDate: '2027-06-01', amountMinor: 15_000 },
+  ])
   expect(editItem(pay(debt(once), 100_000), { ...once, amountMinor: 120_000 }, now).done).toBe(false)
 })
 
 test('a repeating debt with no total goes on as a bill does, with a log', () => {
   const item = markDone(pay(debt({ ...monthly, totalMinor: undefined }), 5000))
-  expect([item.nextDue, debtBalance(item), item.payments.map(({ amountMinor }) => amountMinor)]).toEqual(['2027-02-28', undefined, [5000, 30_000]])
+  expect([item.nextDue, debtBalance(item), item.payments.map(({ amountMinor }) => amountMinor)]).toEqual([
+    '2027-02-28',
+    undefined,
+    [5000, 30_000],
+  ])
 })
 
 test('whatever is paid and taken back, what is left adds up to the total', () => {

@@ -69,7 +69,8 @@ export const trackerTotals = (active: readonly PrivateItem[]) => {
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b)
 
 /** Soonest first. No two items tie. */
-export const byNextDue = (a: PrivateItem, b: PrivateItem) => compare(a.nextDue, b.nextDue) || compare(a.title, b.title) || compare(a.id, b.id)
+export const byNextDue = (a: PrivateItem, b: PrivateItem) =>
+  compare(a.nextDue, b.nextDue) || compare(a.title, b.title) || compare(a.id, b.id)
 
 /** Last changed first. No two items tie. */
 export const byLastChange = (a: PrivateItem, b: PrivateItem) => compare(b.updatedAt, a.updatedAt) || compare(a.id, b.id)

@@ -3,7 +3,15 @@ import { addDays, nthRepeat } from '../calendar'
 import { checkBackupSize, editItem, isBackupDue, markItemDone, newItem, planRestore, readBackup, trackerTotals, writeBackup } from '.'
 
 const now = '2027-01-06T09:00:00.000Z'
-const input = { title: 'Électricité', amountMinor: 4200, currency: 'EUR', direction: 'owed_by_me', category: 'bill', schedule: 'monthly', nextDue: '2027-01-31' }
+const input = {
+  title: 'Électricité',
+  amountMinor: 4200,
+  currency: 'EUR',
+  direction: 'owed_by_me',
+  category: 'bill',
+  schedule: 'monthly',
+  nextDue: '2027-01-31',
+}
 const item = (changes = {}) => newItem('a', { ...input, ...changes }, now)
 
 const duesOf = (start, count) => {
@@ -33,12 +41,21 @@ describe('marking done', () => {
   })
 
   test('never skips or repeats an occurrence', () => {
-    const schedules = fc.constantFrom(['weekly', 'week'], ['four_weekly', 'four_weeks'], ['quarterly', 'quarter'], ['monthly', 'month'], ['yearly', 'year'])
-    fc.assert(fc.property(fc.nat(1500), schedules, fc.nat(120), (offset, [schedule, interval], count) => {
-      const firstDue = addDays('2027-01-01', offset)
-      const current = { ...item({ schedule }), firstDue, nextDue: nthRepeat(firstDue, interval, count) }
-      expect(markItemDone(current, now).nextDue).toBe(nthRepeat(firstDue, interval, count + 1))
-    }), { seed: 11, numRuns: 300 })
+    const schedules = fc.constantFrom(
+      ['weekly', 'week'],
+      ['four_weekly', 'four_weeks'],
+      ['quarterly', 'quarter'],
+      ['monthly', 'month'],
+      ['yearly', 'year'],
+    )
+    fc.assert(
+      fc.property(fc.nat(1500), schedules, fc.nat(120), (offset, [schedule, interval], count) => {
+        const firstDue = addDays('2027-01-01', offset)
+        const current = { ...item({ schedule }), firstDue, nextDue: nthRepeat(firstDue, interval, count) }
+        expect(markItemDone(current, now).nextDue).toBe(nthRepeat(firstDue, interval, count + 1))
+      }),
+      { seed: 11, numRuns: 300 },
+    )
   })
 
   test('keeps the day through a new amount, and takes a new day from a new date', () => {
@@ -52,7 +69,10 @@ test('an item ends at its end date, and goes on when that is put back', () => {
   const typed = { ...input, endDate: '2027-03-30' }
   const ended = markItemDone(markItemDone(item(typed), now), now)
   expect(ended).toMatchObject({ done: true, nextDue: '2027-02-28' })
-  expect(editItem(ended, { ...typed, nextDue: '2027-02-28', endDate: undefined }, now)).toMatchObject({ done: false, nextDue: '2027-03-31' })
+  expect(editItem(ended, { ...typed, nextDue: '2027-02-28', endDate: undefined }, now)).toMatchObject({
+    done: false,
+    nextDue: '2027-03-31',
+  })
   expect(() => item({ endDate: '2027-01-30' })).toThrow('tracker_ends_early')
 })
 

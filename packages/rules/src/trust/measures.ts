@@ -24,7 +24,8 @@ const effects: Record<DealKind, Partial<Record<Measure, Record<Exclude<DealStage
 }
 
 /** What a measure does to a deal. Nothing, where the deal is closed or the measure does not concern its kind. */
-export const effectOf = (measure: Measure, kind: DealKind, stage: DealStage) => (stage === 'closed' ? undefined : effects[kind][measure]?.[stage])
+export const effectOf = (measure: Measure, kind: DealKind, stage: DealStage) =>
+  stage === 'closed' ? undefined : effects[kind][measure]?.[stage]
 
 export const isPaymentPaused = (kind: DealKind, stage: DealStage, restraints: readonly Restraint[] = []) =>
   restraints.some(({ measure }) => effectOf(measure, kind, stage) === 'pauses')
