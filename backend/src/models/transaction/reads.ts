@@ -74,12 +74,16 @@ export const lookupFirst = <Row extends object, Found = Row>(model: Model<Row>, 
   const { name } = model.collection
   const projection = Object.fromEntries(fields.map((field) => [field, 1]))
   const loader = new DataLoader(async (lists: readonly { filter: QueryFilter<Row>, limit: number }[]) => {
-    const [first = [], ...others] = lists.map(({ filter, limit }, list) =>
-      [{ $match: filter }, { $sort: sort }, { $limit: limit }, { $project: { ...projection, list: { $literal: list } } }])
+    const [first = [], ...others] = lists.map(({ filter, limit }, list) => [
+      { $match: sealFields(name, filter as mongo.Document) },
+      { $sort: sort },
+      { $limit: limit },
+      { $project: { ...projection, list: { $literal: list } } },
+    ])
     const stages = [...first, ...others.map((pipeline) => ({ $unionWith: { coll: name, pipeline } }))]
     const rows = await (mongoose.connection.db as mongo.Db).collection(name)
       .aggregate<Found & { list: number }>(stages, { batchSize: lists.reduce((sum, { limit }) => sum + limit, 1) }).toArray()
-    return lists.map((_, list): Found[] => rows.filter((row) => row.list === list))
+    return lists.map((_, list): Found[] => rows.filter((row) => row.list === list).map((row) => openFields(name, row)))
   }, { ...gathering, maxBatchSize: LISTS_TOGETHER })
   return (filter: QueryFilter<Row>, limit: number) => loader.load({ filter, limit })
 }
