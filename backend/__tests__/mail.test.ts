@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer } from 'node:http'
-import { jest } from '@jest/globals'
 import { settings } from '@/config/env'
 import { logger } from '@/config/logger'
 import { closeMail } from '@/gateways/mail'

@@ -3,11 +3,11 @@ import mongoose, { mongo, type Model } from 'mongoose'
 import { errorFacts, logger } from '@/config/logger'
 
 type Operation = 'insert' | 'update' | 'replace' | 'delete'
-type Change
-  = | mongo.ChangeStreamInsertDocument
-    | mongo.ChangeStreamUpdateDocument
-    | mongo.ChangeStreamReplaceDocument
-    | mongo.ChangeStreamDeleteDocument
+type Change =
+  | mongo.ChangeStreamInsertDocument
+  | mongo.ChangeStreamUpdateDocument
+  | mongo.ChangeStreamReplaceDocument
+  | mongo.ChangeStreamDeleteDocument
 
 const listeners: { collection: string, operations: Operation[], hear: (change: Change) => unknown }[] = []
 const gapListeners: (() => void)[] = []

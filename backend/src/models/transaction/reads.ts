@@ -70,7 +70,11 @@ export const lookupBy = <Row extends object>(model: Model<Row>, field: keyof Row
   })
 
 /** A lookup of the first rows that match a filter, in an order that an index gives. Those in flight go as one command. */
-export const lookupFirst = <Row extends object, Found = Row>(model: Model<Row>, sort: Record<string, 1 | -1>, fields: (keyof Found)[]) => {
+export const lookupFirst = <Row extends object, Found = Row>(
+  model: Model<Row>,
+  sort: Record<string, 1 | -1>,
+  fields: NoInfer<keyof Found>[],
+) => {
   const { name } = model.collection
   const projection = Object.fromEntries(fields.map((field) => [field, 1]))
   const loader = new DataLoader(async (lists: readonly { filter: QueryFilter<Row>, limit: number }[]) => {
