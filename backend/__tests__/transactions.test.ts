@@ -4,7 +4,7 @@ import { Refusal } from '@slr/contract'
 import { settings } from '@/config/env'
 import { Deal } from '@/models/Deal'
 import { Meta } from '@/models/Meta'
-import { readById, readIn, transact } from '@/models/transaction'
+import { lockAhead, readById, readIn, transact } from '@/models/transaction'
 import { findDeal } from '@/services/deal/findDeal'
 import { saveDeal } from '@/services/deal/saveDeal'
 import { driverOptions } from '@/setup/database'
@@ -30,6 +30,18 @@ it('lets one of the rivals for a lock through at a time', async () => {
   })
   await Promise.all(Array.from({ length: 20 }, (_, number) => takeSeat(number)))
   expect(await Meta.countDocuments({ value: 'seat' })).toBe(3)
+})
+
+it('does so for a lock taken ahead, also against rivals in transactions', async () => {
+  const takeBed = (number) => transact(async (tx) => {
+    const isAhead = number % 3 > 0
+    await (isAhead ? lockAhead(tx, 'beds') : tx.lock('beds'))
+    if (await readIn(isAhead ? undefined : tx, Meta.countDocuments({ value: 'bed' })) < 5) {
+      tx.insert(Meta, { _id: `bed ${number}`, value: 'bed' })
+    }
+  })
+  await Promise.all(Array.from({ length: 20 }, (_, number) => takeBed(number)))
+  expect(await Meta.countDocuments({ value: 'bed' })).toBe(5)
 })
 
 it('ends a transaction that a dead server left open, and no other program\'s', async () => {

@@ -1,7 +1,7 @@
 import { Schema } from 'mongoose'
 import { defineModel } from './defineModel'
 
-const schema = new Schema<{ _id: string, turn: number, at: Date }>({ _id: String, turn: Number, at: Date })
+const schema = new Schema<{ _id: string, revision?: number, at: Date }>({ _id: String, revision: Number, at: Date })
 schema.index({ at: 1 }, { expireAfterSeconds: 3600 })
 
 /** A record that rival transactions all write, so that only one of them commits at a time. */

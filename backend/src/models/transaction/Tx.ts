@@ -73,7 +73,7 @@ export class Tx {
 
   /** Makes a check followed by a write safe: of the transactions that lock one name at once, one commits and the rest start over. */
   lock(name: string) {
-    this.update(Lock, { _id: name }, { $inc: { turn: 1 }, $set: { at: new Date() } }, { upsert: true })
+    this.update(Lock, { _id: name }, { $inc: { revision: 1 }, $set: { at: new Date() } }, { upsert: true })
   }
 
   afterCommit(followUp: () => void) {

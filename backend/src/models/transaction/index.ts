@@ -1,5 +1,5 @@
 export { APP_NAME } from './abandoned'
-export { defineLookup, gathering, lookupBy, lookupFirst, readById, readIn, readRevised } from './reads'
+export { defineLookup, gathering, lockAhead, lookupBy, lookupFirst, readById, readIn, readRevised } from './reads'
 export { transact } from './transact'
 export { Snapshot } from './Snapshot'
 export { Tx, type Revised } from './Tx'

@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader'
 import mongoose, { type ClientSession, type Model, type mongo, type QueryFilter } from 'mongoose'
+import { Lock } from '../Lock'
 import { openFields, sealFields } from '../sealedFields'
 import type { Revised, Tx } from './Tx'
 
@@ -73,7 +74,7 @@ export const lookupBy = <Row extends object>(model: Model<Row>, field: keyof Row
 export const lookupFirst = <Row extends object, Found = Row>(
   model: Model<Row>,
   sort: Record<string, 1 | -1>,
-  fields: NoInfer<keyof Found>[],
+  fields: NoInfer<keyof Found | `${keyof Found & string}.${string}`>[],
 ) => {
   const { name } = model.collection
   const projection = Object.fromEntries(fields.map((field) => [field, 1]))
@@ -110,4 +111,18 @@ export const readRevised = async <Row extends Revised>(model: Model<Row>, id: st
     tx.revisionsRead.set(id, row.revision ?? null)
   }
   return row
+}
+
+/**
+ * As `tx.lock`, but taken once and before the reads that it guards, which then need no transaction:
+ * the work starts over if another takes this lock between now and the commit.
+ */
+export const lockAhead = async (tx: Tx, name: string) => {
+  const lock = await readById(Lock, name)
+  const renewal = { $set: { at: new Date() } }
+  if (!lock) {
+    tx.update(Lock, { _id: name }, renewal, { upsert: true })
+  }
+  tx.revisionsRead.set(name, lock?.revision ?? null)
+  tx.revise(Lock, name, renewal)
 }

@@ -14,3 +14,6 @@ export const setHidden = async (tx: Tx, id: string, userId: string, hidden: bool
   tx.revise(Deal, id, hidden ? { $addToSet: { hiddenFor: userId } } : { $pull: { hiddenFor: userId } })
   announce(tx, [userId], { type: 'inbox', refId: id })
 }
+
+/** A hidden deal that opens again is listed again. */
+export const notHiddenBy = (userId: string) => ({ $or: [{ open: true }, { hiddenFor: { $ne: userId } }] })

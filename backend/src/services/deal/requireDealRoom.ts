@@ -1,8 +1,9 @@
 import { Refusal } from '@slr/contract'
 import { hasRoom, planLimits } from '@slr/rules'
 import { Deal } from '@/models/Deal'
-import { defineLookup, type Tx } from '@/models/transaction'
+import { defineLookup, lockAhead, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+import { assertMayOpenDeal } from '@/services/safety/blocks'
 
 export const activeDealsOf = defineLookup(Deal, {
   filter: (userIds: string[]) => ({ activeFor: { $in: userIds } }),
@@ -10,13 +11,25 @@ export const activeDealsOf = defineLookup(Deal, {
   fields: ['activeFor'],
 })
 
-export const lockNewDealsOf = (tx: Tx, userId: string) => tx.lock(`deals:${userId}`)
+const newDealsOf = (userId: string) => `deals:${userId}`
+
+export const lockNewDealsOf = (tx: Tx, userId: string) => tx.lock(newDealsOf(userId))
+
+const checkRoom = async ({ _id, plan }: UserRecord) => {
+  if (!hasRoom(plan, 'deals', (await activeDealsOf(_id)).length)) {
+    throw new Refusal('plan_limit', 'deal_limit', { values: { kind: 'deals', limit: planLimits[plan].deals } })
+  }
+}
 
 /** Call before adding a person to a deal's `activeFor` by their own act. It holds under concurrent requests. */
-export const requireDealRoom = async (tx: Tx, { _id, plan }: UserRecord) => {
-  const limit = planLimits[plan].deals
-  if (!hasRoom(plan, 'deals', (await activeDealsOf(_id, tx)).length)) {
-    throw new Refusal('plan_limit', 'deal_limit', { values: { kind: 'deals', limit } })
-  }
-  lockNewDealsOf(tx, _id)
+export const requireDealRoom = async (tx: Tx, user: UserRecord) => {
+  await lockAhead(tx, newDealsOf(user._id))
+  await checkRoom(user)
+}
+
+/** The same for a new deal, which a block or a suspension of the same moment also stops. */
+export const admitNewDeal = async (tx: Tx, creator: UserRecord, parties: string[]) => {
+  await lockAhead(tx, newDealsOf(creator._id))
+  await assertMayOpenDeal(creator._id, parties)
+  await checkRoom(creator)
 }

@@ -4,10 +4,9 @@ import type { LoanDeal } from '@/models/Loan'
 import type { Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { recordEvent } from '@/services/deal/recordEvent'
-import { requireDealRoom } from '@/services/deal/requireDealRoom'
+import { admitNewDeal } from '@/services/deal/requireDealRoom'
 import { insertDeal } from '@/services/deal/saveDeal'
 import { createInvite } from '@/services/invite/createInvite'
-import { assertMayOpenDeal } from '@/services/safety/blocks'
 import { findCounterparty } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { loanFactsAt } from './findLoan'
@@ -25,8 +24,7 @@ export const createLoan = async (tx: Tx, creator: UserRecord, input: NewLoan) =>
   const offer = offerLoan(role, terms, timeZone, dayIn(tx.now, timeZone))
   const other = counterpartyUsername && await findCounterparty('counterpartyUsername', counterpartyUsername, creator._id)
   const parties = other ? [creator._id, other._id] : [creator._id]
-  await assertMayOpenDeal(tx, creator._id, parties)
-  await requireDealRoom(tx, creator)
+  await admitNewDeal(tx, creator, parties)
 
   const _id = newId()
   const invite = shareLink ? createInvite(tx, 'loan', _id, creator._id) : undefined

@@ -1,9 +1,11 @@
-import type { mongo } from 'mongoose'
+import { z } from 'zod'
 import type { PageQuery } from '@slr/contract'
 import { figuresOn, isBeingCollected, summarizeLoan } from '@slr/rules'
-import { Deal } from '@/models/Deal'
-import type { LoanDeal } from '@/models/Loan'
-import { listDeals } from '@/services/deal/listDeals'
+import { Deal, type DealRecord } from '@/models/Deal'
+import { Loan, type LoanDeal } from '@/models/Loan'
+import { lookupFirst } from '@/models/transaction'
+import { notHiddenBy } from '@/services/deal/hideDeal'
+import { readCursor, toPage } from '@/utils/paging'
 import { loanFactsAt, momentIn } from './findLoan'
 
 const ownFields = [
@@ -22,7 +24,7 @@ const ownFields = [
   'createdAt',
   'updatedAt',
 ] as const
-const projection = Object.fromEntries([...ownFields, 'terms.startDate', 'invite.expiresAt'].map((field) => [field, 1]))
+const briefFields = [...ownFields, 'terms.startDate' as const, 'invite.expiresAt' as const]
 
 type Brief = Pick<LoanDeal, '_id' | (typeof ownFields)[number]> & { terms: { startDate: string }, invite?: { expiresAt: Date } }
 
@@ -39,22 +41,34 @@ const withFigures = async (loans: Brief[]) => {
   return loans.map((loan): BriefLoan => ({ ...loan, figures: figures.get(loan._id) ?? loan.summary.figures }))
 }
 
-export const listLoans = async (userId: string, query: PageQuery) => {
-  const page = await listDeals<Brief>({ parties: userId, kind: 'loan' }, query, projection)
+/** The open ones, then the closed ones, each newest first. */
+const openFirst = lookupFirst<DealRecord, Brief>(Deal, { open: -1, _id: -1 }, briefFields)
+
+const position = z.tuple([z.boolean(), z.string()])
+
+const afterCursor = (cursor?: string) => {
+  const [open, id] = readCursor(cursor, position) ?? []
+  if (!id) {
+    return {}
+  }
+  return open ? { $nor: [{ open, _id: { $gte: id } }] } : { open, _id: { $lt: id } }
+}
+
+export const listLoans = async (userId: string, { cursor, limit }: PageQuery) => {
+  const loans = await openFirst({ parties: userId, kind: 'loan', ...afterCursor(cursor), ...notHiddenBy(userId) }, limit + 1)
+  const page = toPage(loans, limit, (loan) => [loan.open, loan._id])
   return { ...page, items: await withFigures(page.items) }
 }
 
-const readBriefly = async (filter: mongo.Document, options = {}) =>
-  withFigures(await Deal.find({ ...filter, kind: 'loan' }, projection, options).lean<Brief[]>())
-
 /** The loans that count toward a person's totals. */
-export const listRepayingLoans = async (userId: string) =>
-  (await readBriefly({ parties: userId, open: true, state: 'repaying' })).filter(isBeingCollected)
+export const listRepayingLoans = async (userId: string) => {
+  const loans = await Loan.find({ parties: userId, open: true, state: 'repaying' }, briefFields.join(' ')).lean<Brief[]>()
+  return (await withFigures(loans)).filter(isBeingCollected)
+}
 
 const MOST_BETWEEN_TWO = 200
 
 export const betweenTwo = (userId: string, otherId: string) => ({ parties: userId, $and: [{ parties: otherId }] })
 
-/** Two people's loans: the open ones, then the closed ones, each newest first. */
-export const listLoansBetween = (userId: string, otherId: string) =>
-  readBriefly(betweenTwo(userId, otherId), { sort: { open: -1, _id: -1 }, limit: MOST_BETWEEN_TWO })
+export const listLoansBetween = async (userId: string, otherId: string) =>
+  withFigures(await openFirst({ ...betweenTwo(userId, otherId), kind: 'loan' }, MOST_BETWEEN_TWO))

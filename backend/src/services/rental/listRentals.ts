@@ -5,7 +5,7 @@ import { dayIn, figuresHoldOn, isRentCollected, rentalFacts, summarizeRental, ty
 import { Deal } from '@/models/Deal'
 import { Rental, type RentalRecord } from '@/models/Rental'
 import { readById } from '@/models/transaction'
-import { notHiddenBy } from '@/services/deal/listDeals'
+import { notHiddenBy } from '@/services/deal/hideDeal'
 import { clock } from '@/utils/clock'
 import { readCursor, toPage } from '@/utils/paging'
 

@@ -14,14 +14,14 @@ import { Rental, type RentalRecord } from '@/models/Rental'
 import { readById, type Tx } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { recordEvent } from '@/services/deal/recordEvent'
-import { requireDealRoom } from '@/services/deal/requireDealRoom'
+import { admitNewDeal } from '@/services/deal/requireDealRoom'
 import { insertDeal } from '@/services/deal/saveDeal'
 import { attachDocuments } from '@/services/document/attachDocuments'
 import { createInvite } from '@/services/invite/createInvite'
 import { viewListing, viewOwnListing, type ListingView } from '@/services/listing/viewListing'
 import { carryQuestion } from '@/services/question/questions'
 import { lockDates, requireFreeDates } from '@/services/reservation/reservations'
-import { assertMayOpenDeal, assertNotBlocked } from '@/services/safety/blocks'
+import { assertNotBlocked } from '@/services/safety/blocks'
 import { findCounterparty } from '@/services/user/directory'
 import { newId } from '@/utils/tokens'
 import { liveRentalsOf } from './listingRentals'
@@ -72,8 +72,7 @@ const open = async (tx: Tx, creator: UserRecord, listing: ListingRecord, stored:
   // An approval of the same days at the same moment must see it, to decline it.
   lockDates(tx, listing._id)
   const parties = [stored.renterId ?? [], stored.ownerId].flat()
-  await assertMayOpenDeal(tx, creator._id, parties)
-  await requireDealRoom(tx, creator)
+  await admitNewDeal(tx, creator, parties)
   const facts = storedFacts(stored, tx.now)
   const rental = insertDeal<RentalRecord>(tx, {
     kind: 'rental',

@@ -23,8 +23,8 @@ const blocksOf = defineLookup(Block, {
   belongs: ({ blockerId, blockedId }, userId) => blockerId === userId || blockedId === userId,
 })
 
-const readBlockedIds = async (userId: string, tx?: Tx) =>
-  (await blocksOf(userId, tx)).map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId))
+const readBlockedIds = async (userId: string) =>
+  (await blocksOf(userId)).map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId))
 
 /** Everyone whom this person has blocked or is blocked by. */
 export const blockedIdsFor = (userId: string) => {
@@ -47,11 +47,11 @@ export const assertNotBlocked = async (one: string, other: string) => {
 }
 
 /** Asks the database, where the earlier checks asked memory, so that no new deal slips past a measure of the same moment. */
-export const assertMayOpenDeal = async (tx: Tx, creatorId: string, parties: string[]) => {
-  if ((await readUser(creatorId, tx)).suspendedAt) {
+export const assertMayOpenDeal = async (creatorId: string, parties: string[]) => {
+  if ((await readUser(creatorId)).suspendedAt) {
     throw new Refusal('forbidden', 'suspended')
   }
-  if (parties.length > 1 && (await readBlockedIds(creatorId, tx)).some((id) => parties.includes(id))) {
+  if (parties.length > 1 && (await readBlockedIds(creatorId)).some((id) => parties.includes(id))) {
     throw new Refusal('forbidden', 'cannot_reach')
   }
 }
