@@ -5,6 +5,7 @@ import { Listing } from '@/models/Listing'
 import { Notification } from '@/models/Notification'
 import { transact } from '@/models/transaction'
 import { User } from '@/models/User'
+import { claimInvite } from '@/services/invite/claimInvite'
 import { createLoan } from '@/services/loan/createLoan'
 import { requestRental } from '@/services/rental/requestRental'
 import { applyStandingMeasures } from '@/setup/migrations/applyStandingMeasures'
@@ -170,6 +171,10 @@ describe('a request that has passed its checks as a measure is taken', () => {
       createLoan(tx, renter.user, loanApi.create.body.parse({ role: 'borrower', counterpartyUsername: owner.username, ...loanTerms() })),
     rental: (tx, { renter, listing }) =>
       requestRental(tx, renter.user, rentalApi.create.body.parse({ listingId: listing.id, startDate: inDays(10), endDate: inDays(13) })),
+    claim: async (tx, story) => {
+      story.offer ??= await story.owner.post('/loans', { role: 'lender', shareLink: true, ...loanTerms() }).expect(201)
+      await claimInvite(tx, story.renter.id, story.offer.body.invite.token)
+    },
   }
   const measures = {
     'its sender’s suspension': ({ renter }) => suspend(renter),
@@ -180,6 +185,7 @@ describe('a request that has passed its checks as a measure is taken', () => {
   test.each([
     ['loan', 'its sender’s suspension'],
     ['loan', 'a block'],
+    ['claim', 'a block'],
     ...Object.keys(measures).map((measure) => ['rental', measure]),
   ])('is refused all the same: a %s and %s', async (kind, measure) => {
     const story = await rentalStory(server)

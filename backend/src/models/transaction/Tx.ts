@@ -1,6 +1,6 @@
 import mongoose, { type Model, type mongo, type QueryFilter, type UpdateQuery } from 'mongoose'
 import { clock } from '@/utils/clock'
-import { Lock } from '../Lock'
+import { Lock, newLockRevision } from '../Lock'
 import { sealFields, sealUpdate } from '../sealedFields'
 import type { Snapshot } from './Snapshot'
 import { sendWrites, type Write } from './writes'
@@ -73,7 +73,7 @@ export class Tx {
 
   /** Makes a check followed by a write safe: of the transactions that lock one name at once, one commits and the rest start over. */
   lock(name: string) {
-    this.update(Lock, { _id: name }, { $inc: { revision: 1 }, $set: { at: new Date() } }, { upsert: true })
+    this.update(Lock, { _id: name }, { $set: { revision: newLockRevision(), at: new Date() } }, { upsert: true })
   }
 
   afterCommit(followUp: () => void) {

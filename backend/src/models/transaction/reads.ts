@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader'
 import mongoose, { type ClientSession, type Model, type mongo, type QueryFilter } from 'mongoose'
-import { Lock } from '../Lock'
+import { Lock, newLockRevision } from '../Lock'
 import { openFields, sealFields } from '../sealedFields'
 import type { Revised, Tx } from './Tx'
 
@@ -119,10 +119,10 @@ export const readRevised = async <Row extends Revised>(model: Model<Row>, id: st
  */
 export const lockAhead = async (tx: Tx, name: string) => {
   const lock = await readById(Lock, name)
-  const renewal = { $set: { at: new Date() } }
+  const { revision } = lock ?? { revision: newLockRevision() }
   if (!lock) {
-    tx.update(Lock, { _id: name }, renewal, { upsert: true })
+    tx.update(Lock, { _id: name }, { $setOnInsert: { revision } }, { upsert: true })
   }
-  tx.revisionsRead.set(name, lock?.revision ?? null)
-  tx.revise(Lock, name, renewal)
+  tx.revisionsRead.set(name, revision ?? null)
+  tx.revise(Lock, name, { $set: { at: new Date() } })
 }

@@ -27,9 +27,13 @@ export const requireDealRoom = async (tx: Tx, user: UserRecord) => {
   await checkRoom(user)
 }
 
-/** The same for a new deal, which a block or a suspension of the same moment also stops. */
+/** Refuses someone who opens or joins a deal under a block or a suspension, even one of the same moment. */
+export const admitParty = async (tx: Tx, userId: string, parties: string[]) => {
+  await lockAhead(tx, newDealsOf(userId))
+  await assertMayOpenDeal(userId, parties)
+}
+
 export const admitNewDeal = async (tx: Tx, creator: UserRecord, parties: string[]) => {
-  await lockAhead(tx, newDealsOf(creator._id))
-  await assertMayOpenDeal(creator._id, parties)
+  await admitParty(tx, creator._id, parties)
   await checkRoom(creator)
 }

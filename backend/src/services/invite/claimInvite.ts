@@ -2,12 +2,12 @@ import { Refusal } from '@slr/contract'
 import { Invite, type InviteRecord } from '@/models/Invite'
 import type { Tx } from '@/models/transaction'
 import { announce } from '@/realtime/announce'
+import { admitParty } from '@/services/deal/requireDealRoom'
 import { keepListing } from '@/services/listing/savedListings'
 import { viewListing } from '@/services/listing/viewListing'
 import { joinLoan } from '@/services/loan/joinLoan'
 import { tellPerson } from '@/services/notification/tellPerson'
 import { joinRental } from '@/services/rental/requestRental'
-import { assertNotBlocked } from '@/services/safety/blocks'
 import { findInvite, isPaused } from './findInvite'
 
 const enterListing = async (tx: Tx, { token, refId, creatorId }: InviteRecord, userId: string) => {
@@ -42,7 +42,7 @@ export const claimInvite = async (tx: Tx, userId: string, token: string) => {
   if (invite.expiresAt <= tx.now) {
     throw new Refusal('invite_expired')
   }
-  await assertNotBlocked(invite.creatorId, userId)
+  await admitParty(tx, userId, [invite.creatorId, userId])
   tx.update(Invite, { _id: invite._id }, { $set: { claimedBy: userId } })
   if (rentalId) {
     await joinRental(tx, rentalId, userId)
