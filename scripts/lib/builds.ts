@@ -7,7 +7,7 @@ import { inProject } from './project.js'
 import { run, secondsSince } from './run'
 
 const buildPages = async (workspace: string, settings?: Record<string, string>) => {
-  await run(`npm run build -w ${workspace}`, inProject(), settings)
+  await run(`npm run build -w ${workspace}`, settings)
   await precompress(inProject(`${workspace}/dist`))
 }
 

@@ -6,9 +6,9 @@ import { inProject } from './project.js'
 const quietExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' }
 
 /** Runs a shell command in the project's root and gives its output. A failure is thrown with that output. */
-export const run = async (command: string, cwd = inProject(), settings: Record<string, string> = {}) => {
+export const run = async (command: string, settings: Record<string, string> = {}) => {
   const env = { ...process.env, ...quietExpo, ...settings }
-  const child = spawn(command, { cwd, shell: true, env, stdio: ['ignore', 'pipe', 'pipe'] })
+  const child = spawn(command, { cwd: inProject(), shell: true, env, stdio: ['ignore', 'pipe', 'pipe'] })
   const chunks: Buffer[] = []
   child.stdout.on('data', (chunk) => chunks.push(chunk))
   child.stderr.on('data', (chunk) => chunks.push(chunk))
