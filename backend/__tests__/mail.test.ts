@@ -6,6 +6,7 @@ import { logger } from '@/config/logger'
 import { closeMail } from '@/gateways/mail'
 import { Notification } from '@/models/Notification'
 import { SignInLink } from '@/models/SignInLink'
+import { deliverEmail } from '@/services/notification/deliverEmail'
 import { serveMetrics } from '@/setup/metrics'
 import { clock } from '@/utils/clock'
 import { act, repayingLoan, requestLoan } from './support/loans'
@@ -84,6 +85,17 @@ describe('the mail about a turn', () => {
     await settled(ben)
     expect(mailsTo(ben)).toMatchObject([{ subject: `@${ana.username} sent you a nudge, and 5 more` }])
     expect(loans.map(({ id }) => mailsTo(ben)[0].text.split(id).length - 1)).toEqual([1, 0, 1, 1, 1, 1, 1])
+  })
+
+  it('does not wait as a repeat of the mail that took it in while it was being looked at', async () => {
+    const [ana, ben] = await pair()
+    await Promise.all([requestLoan(ana, ben), requestLoan(ana, ben)])
+    const asClaimed = await waiting(ben)
+    await moveOn(2)
+    await settled(ben)
+    const { mailId } = await Notification.findById(asClaimed[0]._id).lean()
+    expect(await deliverEmail(asClaimed.find(({ _id }) => _id !== mailId))).toBeUndefined()
+    expect(mailsTo(ben)).toHaveLength(1)
   })
 
   it('is not sent for what was seen, or answered though the turn is the same person’s again', async () => {

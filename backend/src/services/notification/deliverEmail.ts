@@ -116,7 +116,8 @@ export const deliverEmail: Deliver = async (row) => {
     }
     const earliest = await earliestMail(row, reader, now)
     if (earliest > now) {
-      return earliest
+      // The recent mail may be one that has taken this news in since it was read.
+      return await Notification.exists({ _id: row._id, mailId: { $exists: true } }) ? undefined : earliest
     }
     await gather(row)
   }
