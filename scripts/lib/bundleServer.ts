@@ -1,12 +1,13 @@
-import { rm } from 'node:fs/promises'
+import { readFile, rm, writeFile } from 'node:fs/promises'
 import { build } from 'esbuild'
 import manifest from '../../package.json'
 import { inProject } from './project.js'
+import { shareShapes } from './shareShapes'
 
 /** Bundles the `shared-loan-rental` command. Whatever it imports lazily gets a chunk of its own, and costs no memory until used. */
 export const bundleServer = async () => {
   await rm(inProject('backend/dist'), { recursive: true, force: true })
-  await build({
+  const { metafile } = await build({
     entryPoints: {
       index: inProject('backend/src/index.ts'),
       typesetter: inProject('backend/src/gateways/pdf/serveTypesetting.ts'),
@@ -31,5 +32,9 @@ export const bundleServer = async () => {
       js: 'import { createRequire as createBundleRequire } from "node:module"; const require = createBundleRequire(import.meta.url);',
     },
     logLevel: 'error',
+    metafile: true,
   })
+  for (const file of Object.keys(metafile.outputs).filter((name) => name.endsWith('.js'))) {
+    await writeFile(file, shareShapes(await readFile(file, 'utf8')))
+  }
 }
