@@ -1,20 +1,29 @@
-import pLimit, { type Limit } from 'p-limit'
+import pLimit from 'p-limit'
 import { Refusal } from '@slr/contract'
 import { settings } from '@/config/env'
 
-/** A queue for each key, kept only while it has work. */
+/** A queue for each key, kept only while it has work. A `pLimit` for each would keep its last request alive into the old generation. */
 export class Queues {
-  private readonly byKey = new Map<string, { limit: Limit, size: number }>()
+  private readonly byKey = new Map<string, { size: number, waiting: (() => void)[] }>()
 
   sizeOf(key: string) {
     return this.byKey.get(key)?.size ?? 0
   }
 
-  run<Result>(key: string, atOnce: number, work: () => Promise<Result>) {
-    const queue = this.byKey.get(key) ?? { limit: pLimit(atOnce), size: 0 }
+  async run<Result>(key: string, atOnce: number, work: () => Promise<Result>) {
+    const queue = this.byKey.get(key) ?? { size: 0, waiting: [] }
     this.byKey.set(key, queue)
-    queue.size++
-    return queue.limit(work).finally(() => --queue.size === 0 && this.byKey.delete(key))
+    if (++queue.size > atOnce) {
+      await new Promise<void>((start) => queue.waiting.push(start))
+    }
+    try {
+      return await work()
+    } finally {
+      queue.waiting.shift()?.()
+      if (--queue.size === 0) {
+        this.byKey.delete(key)
+      }
+    }
   }
 }
 
