@@ -1,3 +1,4 @@
+import { requireDatabase } from '@/utils/databaseWatch'
 import { saveWithOthers } from './saveWithOthers'
 import { inTransaction } from './Snapshot'
 import { Tx } from './Tx'
@@ -9,6 +10,7 @@ const isSmall = ({ writes }: Tx) => writes.length > 0 && writes.length <= 20 && 
  * have no effect outside `tx`. An ordinary move reads only its deal, and so needs no transaction of its own.
  */
 export const transact = async <Result>(work: (tx: Tx) => Promise<Result> | Result) => {
+  await requireDatabase()
   const done = await inTransaction(async (snapshot) => {
     const tx = new Tx(snapshot)
     const result = await work(tx)

@@ -31,10 +31,16 @@ export const sendWrites = async (snapshot: Snapshot, writes: Write[]) => {
     return
   }
   const sorted = writes.toSorted((a, b) => Number(a.namespace > b.namespace) - Number(a.namespace < b.namespace))
-  const options = { ignoreUndefined: true, verboseResults: writes.some(({ mustMatch }) => mustMatch) }
-  const { updateResults } = await snapshot.run((session) => mongoose.connection.getClient().bulkWrite(sorted, { session, ...options }))
+  // A result for each write is slow to read. The totals say enough where every update must meet one record or make one.
+  const updates = writes.filter((write) => 'update' in write)
+  const isCountable = updates.every(({ name, mustMatch, upsert }) => name === 'updateOne' && (mustMatch || upsert))
+  const options = { ignoreUndefined: true, verboseResults: !isCountable && updates.some(({ mustMatch }) => mustMatch) }
+  const result = await snapshot.run((session) => mongoose.connection.getClient().bulkWrite(sorted, { session, ...options }))
     .catch((error: unknown) => Promise.reject(unwrap(error)))
-  if (sorted.some(({ mustMatch }, position) => mustMatch && !updateResults?.get(position)?.matchedCount)) {
+  const hasMissed = isCountable
+    ? result.matchedCount + result.upsertedCount < updates.length
+    : sorted.some(({ mustMatch }, position) => mustMatch && !result.updateResults?.get(position)?.matchedCount)
+  if (hasMissed) {
     throw collision()
   }
 }

@@ -35,7 +35,7 @@ const leaveSomeDeals = async (tx: Tx, userId: string) => {
 
 /** These can outgrow a transaction, and need none, since they are safe to repeat. */
 const eraseInBulk = (userId: string) => mongoose.connection.getClient().withSession(async (session) => {
-  const writes = new Tx(new Snapshot(session))
+  const writes = new Tx(new Snapshot(async () => session))
   for (const erase of [eraseChat, eraseVerifications, eraseNotifications, eraseCodeNotes, erasePayTo]) {
     erase(writes, userId)
   }
