@@ -40,8 +40,9 @@ it('refuses work that never ends, and passes on the outcome of work that does', 
 
 it('says when to try again to a request that loses the database midway', async () => {
   const ana = await server.person()
-  jest.spyOn(mongo.AbstractCursor.prototype, 'toArray').mockRejectedValueOnce(new mongo.MongoNetworkError('Connection closed'))
+  const commands = jest.spyOn(mongo.Db.prototype, 'command').mockRejectedValue(new mongo.MongoNetworkError('Connection closed'))
   await ana.get('/loans').expect(503).expect('Retry-After', '2')
+  commands.mockRestore()
   await ana.get('/loans').expect(200)
 })
 

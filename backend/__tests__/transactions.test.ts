@@ -4,7 +4,7 @@ import { Refusal } from '@slr/contract'
 import { settings } from '@/config/env'
 import { Deal } from '@/models/Deal'
 import { Meta } from '@/models/Meta'
-import { lockAhead, readById, readIn, transact } from '@/models/transaction'
+import { lockAhead, readAll, readById, readIn, transact } from '@/models/transaction'
 import { findDeal } from '@/services/deal/findDeal'
 import { saveDeal } from '@/services/deal/saveDeal'
 import { driverOptions } from '@/setup/database'
@@ -60,6 +60,31 @@ it('ends a transaction that a dead server left open, and no other program\'s', a
   await foreign.commit()
   expect([await valueOf('held'), await valueOf('foreign')]).toEqual([1, 100])
 }, 45_000)
+
+it('reads all of an answer that is too large for one batch, in a transaction and outside one', async () => {
+  const ids = Array.from({ length: 5 }, (_, n) => `large ${n}`)
+  await Meta.insertMany(ids.map((_id) => ({ _id, value: 'x'.repeat(5_000_000) })))
+  const lengths = (tx?) => Promise.all(ids.map(async (id) => (await valueOf(id, tx)).length))
+
+  expect(await lengths()).toEqual(Array(5).fill(5_000_000))
+  expect(await transact(lengths)).toEqual(Array(5).fill(5_000_000))
+  expect(await readAll(Meta.collection.name, { pipeline: [{ $match: { _id: { $in: ids } } }] })).toHaveLength(5)
+  await Meta.deleteMany({ _id: { $in: ids } })
+})
+
+it('tries a read once more after a lost connection, and then gives up', async () => {
+  await Meta.create({ _id: 'far', value: 7 })
+  const send = mongo.Db.prototype.command
+  let losses = 1
+  const commands = jest.spyOn(mongo.Db.prototype, 'command').mockImplementation(function (command, options) {
+    const isLost = command.find === Meta.collection.name && losses-- > 0
+    return isLost ? Promise.reject(new mongo.MongoNetworkError('Connection closed')) : send.call(this, command, options)
+  })
+  expect(await valueOf('far')).toBe(7)
+  losses = 2
+  await expect(valueOf('far')).rejects.toThrow('Connection closed')
+  commands.mockRestore()
+})
 
 const newDeals = async (count) => {
   const ids = Array.from({ length: count }, newId)

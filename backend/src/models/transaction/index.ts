@@ -1,4 +1,5 @@
 export { APP_NAME } from './abandoned'
+export { readAll } from './readAll'
 export { defineLookup, gathering, lockAhead, lookupBy, lookupFirst, readById, readIn, readRevised } from './reads'
 export { transact } from './transact'
 export { Snapshot } from './Snapshot'

@@ -1,7 +1,8 @@
 import DataLoader from 'dataloader'
-import mongoose, { type ClientSession, type Model, type mongo, type QueryFilter } from 'mongoose'
+import type { ClientSession, Model, mongo, QueryFilter } from 'mongoose'
 import { Lock, newLockRevision } from '../Lock'
 import { openFields, sealFields } from '../sealedFields'
+import { readAll } from './readAll'
 import type { Revised, Tx } from './Tx'
 
 interface Read<Result> {
@@ -53,8 +54,8 @@ export const defineLookup = <Key, Row extends object, Field extends keyof Row = 
   return (key: Key, tx?: Tx) => {
     const snapshot = tx?.snapshot
     const loader = loaders.get(snapshot ?? outside) ?? new DataLoader(async (keys: readonly Key[]) => {
-      const read = (session?: ClientSession) => (mongoose.connection.db as mongo.Db).collection(name)
-        .find<Found>(sealFields(name, lookup.filter([...keys]) as mongo.Document), { projection, session }).toArray()
+      const read = (session?: ClientSession) =>
+        readAll<Found>(name, { filter: sealFields(name, lookup.filter([...keys]) as mongo.Document), projection }, session)
       const rows = (await (snapshot ? snapshot.run(read) : read())).map((row) => openFields(name, row))
       return keys.map((asked) => rows.filter((row) => lookup.belongs(row, asked)))
     }, gathering)
@@ -86,8 +87,7 @@ export const lookupFirst = <Row extends object, Found = Row>(
       { $project: { ...projection, list: { $literal: list } } },
     ])
     const stages = [...first, ...others.map((pipeline) => ({ $unionWith: { coll: name, pipeline } }))]
-    const rows = await (mongoose.connection.db as mongo.Db).collection(name)
-      .aggregate<Found & { list: number }>(stages, { batchSize: lists.reduce((sum, { limit }) => sum + limit, 1) }).toArray()
+    const rows = await readAll<Found & { list: number }>(name, { pipeline: stages })
     return lists.map((_, list): Found[] => rows.filter((row) => row.list === list).map((row) => openFields(name, row)))
   }, { ...gathering, maxBatchSize: LISTS_TOGETHER })
   return (filter: QueryFilter<Row>, limit: number) => loader.load({ filter, limit })

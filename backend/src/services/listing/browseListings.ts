@@ -3,6 +3,7 @@ import { invalidField, Refusal, type Page, type PageQuery } from '@slr/contract'
 import { addDays, checkRentalDates, dayIn, daysBetween, firstFreeDay, quoteRental, rangesOverlap } from '@slr/rules'
 import type { DateRange, Rate } from '@slr/rules'
 import { Listing } from '@/models/Listing'
+import { readAll } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
 import { heldDates } from '@/services/reservation/reservations'
 import { blockedIdsFor } from '@/services/safety/blocks'
@@ -92,14 +93,14 @@ export const findListed = async (viewerId: string | undefined, query: Filters & 
   ]
 
   const fields = fieldsFor(stay)
-  // A pipeline, since `find` would copy and cast all these conditions on every request.
   const read = async ({ where, hint, priceField }: Walk) => {
-    const rows = await Listing.aggregate<Row>([
-      { $match: { $and: [...conditions, where] } },
-      { $sort: { [newest ? '_id' : priceField]: direction } },
-      { $limit: limit + 1 },
-      { $project: { ...fields, ...(!newest && { priceKey: `$${priceField}` }) } },
-    ], { hint })
+    const rows = await readAll<Row>(Listing.collection.name, {
+      filter: { $and: [...conditions, where] },
+      projection: { ...fields, ...(!newest && { priceKey: `$${priceField}` }) },
+      sort: { [newest ? '_id' : priceField]: direction },
+      limit: limit + 1,
+      hint,
+    })
     return rows.map((row): Found => ({
       id: row._id,
       ownerId: row.ownerId,
