@@ -9,6 +9,9 @@ type Change =
   | mongo.ChangeStreamReplaceDocument
   | mongo.ChangeStreamDeleteDocument
 
+const inserts: Operation[] = ['insert']
+const changes: Operation[] = ['update', 'replace', 'delete']
+
 const listeners: { collection: string, operations: Operation[], hear: (change: Change) => unknown }[] = []
 const gapListeners: (() => void)[] = []
 
@@ -16,7 +19,7 @@ const gapListeners: (() => void)[] = []
 export const onInsert = <Row>(model: Model<Row>, hear: (row: Row) => unknown) => {
   listeners.push({
     collection: model.collection.name,
-    operations: ['insert'],
+    operations: inserts,
     hear: (change) => 'fullDocument' in change && hear(change.fullDocument as Row),
   })
 }
@@ -25,7 +28,7 @@ export const onInsert = <Row>(model: Model<Row>, hear: (row: Row) => unknown) =>
 export const onChange = <Row>(model: Model<Row>, hear: (id: string) => unknown) => {
   listeners.push({
     collection: model.collection.name,
-    operations: ['update', 'replace', 'delete'],
+    operations: changes,
     hear: (change) => hear(String(change.documentKey._id)),
   })
 }
@@ -51,7 +54,11 @@ const heardFields = { operationType: 1, 'ns.coll': 1, documentKey: 1, fullDocume
 const openStream = async () => {
   const database = mongoose.connection.getClient().db(mongoose.connection.name)
   const { operationTime } = await database.command({ ping: 1 })
-  const wanted = listeners.map(({ collection, operations }) => ({ 'ns.coll': collection, operationType: { $in: operations } }))
+  // Two clauses and not one for each listener, since the database tries them all on every write.
+  const wanted = [inserts, changes].map((kinds) => ({
+    operationType: { $in: kinds },
+    'ns.coll': { $in: [...new Set(listeners.filter(({ operations }) => operations === kinds).map(({ collection }) => collection))] },
+  }))
   return database.watch<mongo.Document, Change>([{ $match: { $or: wanted } }, { $project: heardFields }], {
     startAtOperationTime: operationTime,
   })

@@ -1,5 +1,5 @@
-import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto'
-import { nanoid } from 'nanoid'
+import { createCipheriv, createDecipheriv, hash } from 'node:crypto'
+import { nanoid, random } from 'nanoid'
 import { v7 } from 'uuid'
 
 /** A record's id. Ids sort by the time they were made. */
@@ -15,7 +15,7 @@ const TAG_BYTES = 16
 
 /** Encrypts with AES-256-GCM, as IV, ciphertext, tag. */
 export const seal = (key: Buffer, plain: Buffer) => {
-  const iv = randomBytes(IV_BYTES)
+  const iv = random(IV_BYTES)
   const cipher = createCipheriv('aes-256-gcm', key, iv)
   return Buffer.concat([iv, cipher.update(plain), cipher.final(), cipher.getAuthTag()])
 }

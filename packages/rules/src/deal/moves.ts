@@ -47,6 +47,7 @@ export const defineMoves = <Action extends string, Role extends string, State ex
   { roles, stateOf, goneOf, isPaused, rows }: Table<Action, Role, State, Facts>,
 ) => {
   type Row = MoveRow<Action, Role, State, Facts>
+  type Waiting = Wait & { role: Role }
   const awaited = rows.filter(({ waits }) => waits)
 
   const actorsOf = ({ by }: Row, facts: Facts) => (typeof by === 'function' ? by(facts) : by)
@@ -72,7 +73,7 @@ export const defineMoves = <Action extends string, Role extends string, State ex
       [...new Set(rows.filter((row) => (!suspended || row.evenSuspended) && isOpen(row, facts, role)).map(({ action }) => action))],
 
     /** Whom the deal waits for and why, the most pressing first. */
-    turns: (facts: Facts) => awaited.flatMap((row) => roles.flatMap((role): (Wait & { role: Role })[] => {
+    turns: (facts: Facts) => awaited.filter((row) => isInState(row, facts)).flatMap((row) => roles.flatMap((role): Waiting[] => {
       const wait = isOpen(row, facts, role) && (typeof row.waits === 'string' ? { turn: row.waits } : row.waits?.(facts, role))
       return wait && !(payingTurns.includes(wait.turn) && isPaused(facts)) ? [{ role, ...wait }] : []
     })),
