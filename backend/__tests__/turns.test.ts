@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { connect } from 'node:net'
 import { mongo } from 'mongoose'
-import { pdfs, reads } from '@/middlewares/shares'
+import { letInByTurns, pdfs, reads } from '@/middlewares/shares'
 import { Answer } from '@/models/Answer'
 import { defineTurns } from '@/utils/turns'
 import { act, repayingLoan } from './support/loans'
@@ -44,6 +44,13 @@ it.each([
   await Promise.all(sent)
   expect(answers.filter(({ status }) => status === 200)).toHaveLength(100)
   await busy.get('/listings').expect(200)
+})
+
+it('lets another client in ahead of a flood, and the flood in its order', async () => {
+  const entered = []
+  const arrive = (name, n) => letInByTurns({ headers: { authorization: name } }, {}, () => entered.push(`${name} ${n}`))
+  await Promise.all([...Array.from({ length: 50 }, (_, n) => arrive('ana', n)), arrive('ben', 0)])
+  expect(entered).toEqual(Array.from({ length: 50 }, (_, n) => `ana ${n}`).toSpliced(2, 0, 'ben 0'))
 })
 
 it('gives a share back when a client hangs up on requests that it has pipelined', async () => {

@@ -6,6 +6,7 @@ import { settings } from '@/config/env'
 import { compress } from '@/middlewares/compress'
 import { handleError } from '@/middlewares/handleError'
 import { serveBuild } from '@/middlewares/serveBuild'
+import { letInByTurns } from '@/middlewares/shares'
 import { traceRequest } from '@/middlewares/traceRequest'
 import { isDatabaseUp } from '@/utils/databaseWatch'
 import { routes } from '@/routes'
@@ -20,7 +21,7 @@ export const createApp = (isStopping: () => boolean) => {
   const app = express()
   app.disable('x-powered-by').set('etag', false).set('trust proxy', settings.TRUSTED_PROXIES)
 
-  app.use(traceRequest)
+  app.use(letInByTurns, traceRequest)
   app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ['\'none\''], frameAncestors: ['\'none\''] } } }))
   if (settings.CORS_ORIGINS) {
     app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 3600 }))

@@ -1,14 +1,34 @@
 import type { EventEmitter } from 'node:events'
-import type { Response } from 'express'
-import { defineTurns, scaled, tooManyAtOnce } from '@/utils/turns'
+import { setTimeout as sleep } from 'node:timers/promises'
+import type { RequestHandler, Response } from 'express'
+import { defineTurns, Queues, scaled, tooManyAtOnce } from '@/utils/turns'
+import { addressOf } from './guard'
 
 const MOST_IN_FLIGHT = 100
+const LET_IN_TOGETHER = 2
+const MOST_AT_THE_DOOR = 2000
 
 export const reads = defineTurns({ each: 2 })
 export const writes = defineTurns({ each: 1 })
 export const transfers = defineTurns({ each: 2, inFlight: 20 })
 export const images = defineTurns({ each: 1, inFlight: 20, inAll: 3 })
 export const pdfs = defineTurns({ each: 1, inFlight: 4, inAll: 3 })
+
+const arrivals = new Queues()
+
+/**
+ * Lets in a few of one client's requests each millisecond, since even refusing a flood takes time from others.
+ * Past the longest line they go straight in, so that it cannot grow without bound.
+ */
+export const letInByTurns: RequestHandler = (req, _res, next) => {
+  const client = req.headers.authorization ?? addressOf(req)
+  return arrivals.sizeOf(client) >= MOST_AT_THE_DOOR
+    ? next()
+    : arrivals.run(client, scaled(LET_IN_TOGETHER), () => {
+        next()
+        return sleep(1)
+      })
+}
 
 const inFlight = new Map<string, number>()
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import pLimit from 'p-limit'
 import { Refusal } from '@slr/contract'
 import { settings } from '@/config/env'
@@ -43,11 +44,20 @@ interface TurnOptions {
   inAll?: number
 }
 
-/** A client's backlog waits in its own queue, and so is never ahead of another client's work. */
+/** More than any screen asks for at once. */
+const LONG_BACKLOG = 10
+const REST = 5
+
+/** A client's backlog waits in its own queue, and so is never ahead of another client's work. A long one is worked off with rests. */
 export const defineTurns = ({ each, inFlight = Infinity, inAll }: TurnOptions): Turns => {
   const clients = new Queues()
   const server = inAll && pLimit(inAll)
-  return (client, work) => (clients.sizeOf(client) >= scaled(inFlight)
-    ? Promise.reject(tooManyAtOnce())
-    : clients.run(client, scaled(each), server ? () => server(work) : work))
+  return (client, work) => {
+    const backlog = clients.sizeOf(client)
+    if (backlog >= scaled(inFlight)) {
+      return Promise.reject(tooManyAtOnce())
+    }
+    const start = server ? () => server(work) : work
+    return clients.run(client, scaled(each), backlog < scaled(LONG_BACKLOG) ? start : () => sleep(REST).then(start))
+  }
 }
