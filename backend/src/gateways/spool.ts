@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { open, unlink } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { setImmediate } from 'node:timers/promises'
 import { countGarbage } from '@/utils/garbage'
 import { slicesOf } from '@/utils/slices'
 
@@ -30,6 +31,7 @@ export const openSpool = async () => {
       for (const slice of slicesOf(bytes)) {
         decipher.update(slice).copy(slice)
         countGarbage(slice)
+        await setImmediate()
       }
       return bytes
     },

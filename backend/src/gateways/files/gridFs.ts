@@ -1,7 +1,7 @@
-import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import mongoose, { mongo } from 'mongoose'
 import { countGarbage } from '@/utils/garbage'
+import { slicesOf } from '@/utils/slices'
 import type { FileStore } from './fileStore'
 
 const buckets = new WeakMap<mongo.MongoClient, mongo.GridFSBucket>()
@@ -16,7 +16,8 @@ const bucket = () => {
 
 /** Keeps files in the database, so that every server sees them and one backup holds everything. */
 export const gridFsFiles: FileStore = {
-  put: (key, content) => pipeline(Readable.from(content), bucket().openUploadStream(key)),
+  // Given a whole file, the driver would send all its chunks at once, ahead of everyone else's writes.
+  put: (key, content) => pipeline(Buffer.isBuffer(content) ? slicesOf(content) : content, bucket().openUploadStream(key)),
 
   open: async (key) => {
     const [file] = await bucket().find({ filename: key }, { limit: 1 }).toArray()

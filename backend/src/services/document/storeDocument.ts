@@ -22,8 +22,8 @@ const LARGE_BYTES = 2 * 1024 * 1024
 // Only files whose turn it is are in memory, and a burst of large ones does not hold up the rest.
 const turns = { large: pLimit(1), small: pLimit(2) }
 
-/** Large files take turns in one buffer, which is let go when none is waiting. */
-let largeRoom: Buffer | undefined
+/** Large files take turns in one buffer, for as long as the collector leaves it. */
+let largeRoom: WeakRef<Buffer> | undefined
 
 const store = async (ownerId: string, kind: DocumentKind, file: ReceivedFile, room: Buffer) => {
   const original = await file.read(room)
@@ -56,7 +56,9 @@ export const storeDocument = (ownerId: string, kind: DocumentKind, file: Receive
   if (file.size <= LARGE_BYTES) {
     return turns.small(() => store(ownerId, kind, file, Buffer.alloc(file.size)))
   }
-  return turns.large(() => store(ownerId, kind, file, largeRoom ??= Buffer.alloc(MAX_FILE_BYTES)).finally(() => {
-    largeRoom = turns.large.pendingCount > 0 ? largeRoom : undefined
-  }))
+  return turns.large(() => {
+    const room = largeRoom?.deref() ?? Buffer.alloc(MAX_FILE_BYTES)
+    largeRoom = new WeakRef(room)
+    return store(ownerId, kind, file, room)
+  })
 }
