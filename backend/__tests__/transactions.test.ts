@@ -110,6 +110,20 @@ it('saves moves that are ready together in one commit', async () => {
   commands.mockRestore()
 })
 
+it('stores a list as it was saved, whether it grew, shrank or changed, and however often in one move', async () => {
+  const change = fc.record({ keep: fc.nat(8), add: fc.array(fc.record({ n: fc.nat(3) }, { noNullPrototype: true }), { maxLength: 12 }) })
+  await fc.assert(fc.asyncProperty(fc.array(fc.array(change, { minLength: 1, maxLength: 3 }), { maxLength: 4 }), async (moves) => {
+    const [id] = await newDeals(1)
+    for (const changes of moves) {
+      const saved = await transact(async (tx) => changes.reduce(
+        (deal, { keep, add }) => saveDeal(tx, deal, { entries: [...deal.entries?.slice(0, keep * 3) ?? [], ...add] }),
+        await findDeal(id, 'ana', { tx }),
+      ))
+      expect((await readById(Deal, id)).entries).toEqual(saved.entries)
+    }
+  }), { seed: 15, numRuns: 30 })
+})
+
 it('loses no move among rivals, whether or not they open a transaction', async () => {
   const [id] = await newDeals(1)
   const bump = (alsoReads) => transact(async (tx) => {

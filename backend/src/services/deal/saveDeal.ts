@@ -13,6 +13,14 @@ export const insertDeal = <Row extends DealRecord>(tx: Tx, fields: UnsavedDeal<R
   return deal
 }
 
+/** Of a list that has only grown, as a ledger does, only the new items are sent. */
+const changesTo = (field: string, before: unknown, value: unknown): [path: string, value: unknown][] => {
+  if (Array.isArray(before) && Array.isArray(value) && before.length > 0 && before.every((item, position) => item === value[position])) {
+    return value.slice(before.length).map((item, offset) => [`${field}.${before.length + offset}`, item])
+  }
+  return isDeepStrictEqual(value, before) ? [] : [[field, value]]
+}
+
 /**
  * Writes the fields that differ; `undefined` removes one.
  * If another transaction changed the deal since `before` was read, this one starts over.
@@ -23,9 +31,7 @@ export const saveDeal = <Row extends DealRecord>(tx: Tx, before: Row, changes: P
     deal.waitingFor = waitingFor(deal)
     deal.waitingSince = tx.now
   }
-  const changed = Object.entries(deal).filter(
-    ([field, value]) => field === 'updatedAt' || !isDeepStrictEqual(value, before[field as keyof Row]),
-  )
-  tx.revise(Deal, deal._id, setOrUnset(changed))
+  const changed = Object.entries(deal).flatMap(([field, value]) => changesTo(field, before[field as keyof Row], value))
+  tx.revise(Deal, deal._id, setOrUnset([...changed, ['updatedAt', tx.now]]))
   return deal
 }
