@@ -11,9 +11,12 @@ import {
 } from '@slr/rules'
 import { renderPdf, type PdfBlock } from '@/gateways/pdf'
 import type { EventRecord } from '@/models/Event'
+import { mapInSlices } from '@/utils/slices'
 import { partyName, wordsFor, type Statement } from './statement'
 
 type Fact = [label: string, value: string]
+
+const ROWS_TOGETHER = 50
 
 /** How the balance adds up, from `charged` on. */
 export const balanceBlocks = (statement: Statement, charged: Fact): PdfBlock[] => {
@@ -69,9 +72,9 @@ const schedule = (statement: Statement): PdfBlock[] => {
   }]
 }
 
-const payments = (statement: Statement): PdfBlock[] => {
+const payments = async (statement: Statement): Promise<PdfBlock[]> => {
   const { t, term, money, day } = wordsFor(statement)
-  const rows = statement.deal.payments.map((payment) => {
+  const rows = await mapInSlices(statement.deal.payments, ROWS_TOGETHER, (payment) => {
     const { paidOn, source, index, files, note, reason, claimed, amountMinor } = payment
     const details = [
       statement.nameOf ? rentalTermTexts(statement.language, `source_${source}`) : term(`source_${source}`),
@@ -115,10 +118,10 @@ const disagreements = (statement: Statement): PdfBlock[] => {
   return lines.length > 0 ? dated(statement, t('disagreements'), lines) : []
 }
 
-const history = (statement: Statement, events: EventRecord[]): PdfBlock[] => {
+const history = async (statement: Statement, events: EventRecord[]): Promise<PdfBlock[]> => {
   const { deal, language, nameOf } = statement
   const { term, money, day } = wordsFor(statement)
-  const moves = events.map(({ type, actorId, at, data }) => {
+  const moves = await mapInSlices(events, ROWS_TOGETHER, ({ type, actorId, at, data }) => {
     const line = historyTexts(language, nameOf ? rentalLineOf(type) : type, {
       actor: partyName(statement, actorId),
       amount: money(data.amountMinor ?? 0, data.currency),
@@ -136,7 +139,7 @@ const history = (statement: Statement, events: EventRecord[]): PdfBlock[] => {
 }
 
 /** A deal's own `overview`, followed by its schedule, payments, disagreements and history. */
-export const statementPdf = (statement: Statement, title: string, overview: PdfBlock[], events: EventRecord[]) => {
+export const statementPdf = async (statement: Statement, title: string, overview: PdfBlock[], events: EventRecord[]) => {
   const { deal, language } = statement
   const { t, day } = wordsFor(statement)
   return renderPdf({
@@ -144,6 +147,6 @@ export const statementPdf = (statement: Statement, title: string, overview: PdfB
     subtitle: t('subtitle', { date: day(deal.today), id: deal.id }),
     footer: productTexts(language, 'disclaimer'),
     language,
-    blocks: [...overview, ...[schedule, payments, disagreements].flatMap((section) => section(statement)), ...history(statement, events)],
+    blocks: [overview, schedule(statement), await payments(statement), disagreements(statement), await history(statement, events)].flat(),
   })
 }

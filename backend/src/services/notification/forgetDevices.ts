@@ -3,7 +3,7 @@ import type { SessionRecord } from '@/models/Session'
 import { lookupBy, type Tx } from '@/models/transaction'
 import { removeTokens } from './devices'
 
-const devicesOf = lookupBy(Device, 'userId')
+export const devicesOf = lookupBy(Device, 'userId')
 
 /** Removes the push tokens of a session that is ending. */
 export const forgetDevices = async (tx: Tx, { _id, userId }: SessionRecord) => {

@@ -1,52 +1,61 @@
+import mongoose from 'mongoose'
 import { stepReminders } from '@slr/rules'
 import { errorFacts, logger } from '@/config/logger'
 import { Deal } from '@/models/Deal'
-import { Device, type DeviceRecord } from '@/models/Device'
 import { Notification } from '@/models/Notification'
 import { Reminder, type ReminderRecord } from '@/models/Reminder'
+import { readById } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
+import { devicesOf } from '@/services/notification/forgetDevices'
 import { draftNotification } from '@/services/notification/tellPerson'
-import { recallUsers } from '@/services/user/directory'
+import { recallUser } from '@/services/user/directory'
 import { after, clock, HOUR } from '@/utils/clock'
+import { mapInSlices } from '@/utils/slices'
 import { remindersOf, type WholeDeal } from './dealReminders'
 
 const BATCH = 200
+const DEALS_TOGETHER = 20
 
-const stepOne = async (reminder: ReminderRecord, devices: DeviceRecord[], now: Date, deal?: WholeDeal, user?: UserRecord) => {
+type News = ReturnType<ReturnType<typeof remindersOf>['asNews']>
+
+interface Step extends Pick<ReminderRecord, 'since' | 'nextAt'> {
+  news?: News
+}
+
+const stepOne = (reminder: ReminderRecord, now: Date, deal?: WholeDeal, user?: UserRecord): Step => {
   if (!deal || !user || user.deletedAt) {
     return {}
   }
-  const { facts, person, asNews } = remindersOf(deal, user, now)
-  const { send, since, nextAt } = stepReminders(facts, person, reminder.since ?? now, now)
-  if (!send) {
-    return { since, nextAt }
+  try {
+    const { facts, person, asNews } = remindersOf(deal, user, now)
+    const { send, since, nextAt } = stepReminders(facts, person, reminder.since ?? now, now)
+    return { since, nextAt, news: send && asNews(send) }
+  } catch (error) {
+    logger.error('A reminder could not be worked out', { dealId: reminder.refId, ...errorFacts(error) })
+    return { since: reminder.since, nextAt: after(now, HOUR) }
   }
-  const { _id, ...news } = asNews(send)
-  const shownOn = devices.filter(({ reminderIds }) => reminderIds?.includes(_id)).map(({ sessionId }) => sessionId)
-  return { since, nextAt, notification: { _id, ...await draftNotification(news, now), shownOn } }
+}
+
+const draftReminder = async ({ _id, ...news }: News, now: Date) => {
+  const shownOn = (await devicesOf(news.userId)).filter(({ reminderIds }) => reminderIds?.includes(_id)).map(({ sessionId }) => sessionId)
+  return { _id, ...await draftNotification(news, now), shownOn }
 }
 
 const sendBatch = async (due: ReminderRecord[], now: Date) => {
-  const userIds = due.map(({ targetUserId }) => targetUserId)
-  const [deals, users, devices] = await Promise.all([
-    Deal.find({ _id: { $in: due.map(({ refId }) => refId) } }).lean<WholeDeal[]>(),
-    recallUsers(userIds),
-    Device.find({ userId: { $in: userIds } }).lean(),
-  ])
-  const dealById = new Map(deals.map((deal) => [deal._id, deal]))
-  const steps = await Promise.all(due.map(async (reminder) => ({
-    reminder,
-    ...await stepOne(reminder, devices, now, dealById.get(reminder.refId), users.get(reminder.targetUserId)).catch((error: unknown) => {
-      logger.error('A reminder could not be worked out', { dealId: reminder.refId, ...errorFacts(error) })
-      return { since: reminder.since, nextAt: after(now, HOUR), notification: undefined }
-    }),
-  })))
+  const steps = await mapInSlices(due, DEALS_TOGETHER, async (reminder) => {
+    const { refId, targetUserId } = reminder
+    const [deal, user] = await Promise.all([readById(Deal, refId), recallUser(targetUserId)])
+    const step = stepOne(reminder, now, deal as WholeDeal | undefined, user)
+    return { reminder, ...step, notification: step.news && await draftReminder(step.news, now) }
+  })
 
   // Notifications first and by a fixed id: a crash in between, or a second server, repeats nothing and loses nothing.
   await Notification.bulkWrite(steps.flatMap(({ notification }) => (notification
     ? [{ updateOne: { filter: { _id: notification._id }, update: { $setOnInsert: notification }, upsert: true } }]
     : [])), { ordered: false })
-  await Reminder.bulkWrite(steps.map(({ reminder: { _id, revision }, since, nextAt, notification }) => ({
+  // Through the driver, since Mongoose is slow to cast so many.
+  const reminders = mongoose.connection.collection<ReminderRecord>(Reminder.collection.name)
+  await reminders.bulkWrite(steps.map(({ reminder: { _id, revision }, since, nextAt, notification }) => ({
     updateOne: {
       filter: { _id, revision },
       update: {
