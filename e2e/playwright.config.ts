@@ -17,7 +17,8 @@ export default defineConfig({
     { name: 'system', testDir: 'system' },
     { name: 'engines', testDir: 'engines', timeout: 600_000 },
     // Each of these has a command of its own.
-    ...['faults', 'package', 'nginx'].map((name) => ({ name, testDir: 'drills', testMatch: `${name}.spec.ts`, timeout: 1_200_000 })),
+    ...['faults', 'disk', 'package', 'nginx']
+      .map((name) => ({ name, testDir: 'drills', testMatch: `${name}.spec.ts`, timeout: 1_200_000 })),
   ],
   use: {
     viewport: { width: 390, height: 844 },
