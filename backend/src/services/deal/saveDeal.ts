@@ -31,7 +31,8 @@ export const saveDeal = <Row extends DealRecord>(tx: Tx, before: Row, changes: P
     deal.waitingFor = waitingFor(deal)
     deal.waitingSince = tx.now
   }
-  const changed = Object.entries(deal).flatMap(([field, value]) => changesTo(field, before[field as keyof Row], value))
+  const touched = (Object.keys(deal) as (keyof Row & string)[]).filter((field) => deal[field] !== before[field])
+  const changed = touched.flatMap((field) => changesTo(field, before[field], deal[field]))
   tx.revise(Deal, deal._id, setOrUnset([...changed, ['updatedAt', tx.now]]))
   return deal
 }
