@@ -106,6 +106,7 @@ describe('reminders of a loan', () => {
     const { ana, ben, id } = await startLoan()
     await runUntil('2031-02-20T12:00Z')
     await ana.post(`/loans/${id}/installments/0/paid`).expect(200)
+    expect(await Reminder.countDocuments({ refId: id, nextAt: { $lte: clock.now() } })).toBe(0)
     expect((await upcoming(ana))[0]).toMatchObject({ type: 'due_soon', dueDate: '2031-03-30' })
     await runUntil('2031-03-05T12:00Z')
     expect([await received(ana), await received(ben)]).toEqual([[], ['2031-02-22 09:00 mark_unconfirmed']])
@@ -133,6 +134,16 @@ describe('reminders of a loan', () => {
 
     expect((await received(ana)).slice(3)).toEqual(['2031-03-04 14:00 overdue', '2031-03-05 09:00 overdue', '2031-03-06 09:00 overdue'])
     expect(await received(ben)).toEqual(['2031-03-07 09:00 mark_unconfirmed', '2031-03-08 09:00 mark_unconfirmed'])
+  })
+
+  it('reach a lender the same day who turns the daily one on after a mark', async () => {
+    const { ana, ben, id } = await startLoan()
+    await runUntil('2031-03-04T13:00Z')
+    await ana.post(`/loans/${id}/installments/0/paid`).expect(200)
+    await runUntil('2031-03-05T13:00Z')
+    await ben.put(`/loans/${id}/overdue-reminder`, { enabled: true }).expect(200)
+    await runUntil('2031-03-06T13:00Z')
+    expect(await received(ben)).toEqual(['2031-03-05 14:00 mark_unconfirmed', '2031-03-06 09:00 mark_unconfirmed'])
   })
 
   it('wait for the funds to be received', async () => {

@@ -16,7 +16,7 @@ export const setRecurringOverdue = async (tx: Tx, id: string, userId: string, re
     throw new Refusal('wrong_state')
   }
   if (recurringOverdue) {
-    replan(tx, id, loan.parties, instantAt(dayIn(tx.now, loan.timeZone), '00:00', loan.timeZone))
+    replan(tx, id, loan.parties, { since: instantAt(dayIn(tx.now, loan.timeZone), '00:00', loan.timeZone) })
   }
   announce(tx, loan.parties, { type: 'inbox', refId: id })
   return saveDeal(tx, loan, { recurringOverdue })

@@ -85,6 +85,10 @@ const overdueReminder = ({ debts, recurringOverdue }: ReminderFacts, { side }: R
     : undefined
 }
 
+/** A mark that is made now can give its receiver no reminder before this instant. */
+export const earliestAfterMark = ({ recurringOverdue, timeZone }: Pick<ReminderFacts, 'recurringOverdue' | 'timeZone'>, now: Date) =>
+  (recurringOverdue ? now : instantAt(addDays(dayIn(now, timeZone), daysToConfirm), '00:00', timeZone))
+
 /** The moment of the deal's day at which the person's own clock shows their time, so that "today" is true and the hour is civil. */
 const slotOn = (day: string, facts: ReminderFacts, { timing, timeZone }: Reminded) => {
   for (const shift of [0, -1, 1]) {
