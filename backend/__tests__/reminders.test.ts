@@ -1,9 +1,12 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
 import path from 'node:path'
+import { pushSettings } from '@/config/push'
 import { Notification } from '@/models/Notification'
 import { Reminder } from '@/models/Reminder'
+import { transact } from '@/models/transaction'
 import { sendDueReminders } from '@/services/reminder/sendDueReminders'
+import { readUser, saveUser } from '@/services/user/directory'
 import { clock } from '@/utils/clock'
 import { repayingLoan, requestLoan } from './support/loans'
 import { otherDevice } from './support/push'
@@ -209,6 +212,18 @@ describe('reminders of a loan', () => {
     await eventually(async () => expect(await upcoming(ana)).toEqual([]))
     await runUntil('2031-04-15')
     expect(await received(ana)).toEqual(['2031-02-25 09:00 due_soon'])
+  })
+
+  it('go out to others while one person’s cannot be drafted, and to that person once it can', async () => {
+    const [damaged, sound] = [await startLoan(), await startLoan()]
+    const setTokens = (pushTokens) => transact(async (tx) => saveUser(tx, await readUser(damaged.ana.id), { pushTokens }))
+    await setTokens(undefined)
+    const webPush = jest.replaceProperty(pushSettings, 'WEB_PUSH', 'on')
+    await runUntil('2031-02-25T08:30Z').finally(() => webPush.restore())
+    expect([await received(damaged.ana), await received(sound.ana)]).toEqual([[], ['2031-02-25 09:00 due_soon']])
+    await setTokens([])
+    await runUntil('2031-02-25T12:00Z')
+    expect(await received(damaged.ana)).toEqual(['2031-02-25 10:00 due_soon'])
   })
 
   it('cost a pass nothing for loans that are not due', async () => {

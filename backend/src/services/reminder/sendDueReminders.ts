@@ -2,7 +2,7 @@ import mongoose from 'mongoose'
 import { stepReminders } from '@slr/rules'
 import { errorFacts, logger } from '@/config/logger'
 import { Deal } from '@/models/Deal'
-import { Notification } from '@/models/Notification'
+import { Notification, type NotificationRecord } from '@/models/Notification'
 import { Reminder, type ReminderRecord } from '@/models/Reminder'
 import { readById } from '@/models/transaction'
 import type { UserRecord } from '@/models/User'
@@ -16,37 +16,36 @@ import { remindersOf, type WholeDeal } from './dealReminders'
 const BATCH = 200
 const DEALS_TOGETHER = 20
 
-type News = ReturnType<ReturnType<typeof remindersOf>['asNews']>
-
 interface Step extends Pick<ReminderRecord, 'since' | 'nextAt'> {
-  news?: News
+  notification?: NotificationRecord
 }
 
-const stepOne = (reminder: ReminderRecord, now: Date, deal?: WholeDeal, user?: UserRecord): Step => {
+const stepOne = async (reminder: ReminderRecord, now: Date, deal?: WholeDeal, user?: UserRecord): Promise<Step> => {
   if (!deal || !user || user.deletedAt) {
     return {}
   }
   try {
     const { facts, person, asNews } = remindersOf(deal, user, now)
     const { send, since, nextAt } = stepReminders(facts, person, reminder.since ?? now, now)
-    return { since, nextAt, news: send && asNews(send) }
+    const news = send && asNews(send)
+    return { since, nextAt, notification: news && { _id: news._id, ...await draftNotification(news, now) } }
   } catch (error) {
     logger.error('A reminder could not be worked out', { dealId: reminder.refId, ...errorFacts(error) })
     return { since: reminder.since, nextAt: after(now, HOUR) }
   }
 }
 
-const draftReminder = async ({ _id, ...news }: News, now: Date) => {
-  const shownOn = (await devicesOf(news.userId)).filter(({ reminderIds }) => reminderIds?.includes(_id)).map(({ sessionId }) => sessionId)
-  return { _id, ...await draftNotification(news, now), shownOn }
+const withShownOn = async (notification: NotificationRecord) => {
+  const showing = (await devicesOf(notification.userId)).filter(({ reminderIds }) => reminderIds?.includes(notification._id))
+  return { ...notification, shownOn: showing.map(({ sessionId }) => sessionId) }
 }
 
 const sendBatch = async (due: ReminderRecord[], now: Date) => {
   const steps = await mapInSlices(due, DEALS_TOGETHER, async (reminder) => {
     const { refId, targetUserId } = reminder
     const [deal, user] = await Promise.all([readById(Deal, refId), recallUser(targetUserId)])
-    const step = stepOne(reminder, now, deal as WholeDeal | undefined, user)
-    return { reminder, ...step, notification: step.news && await draftReminder(step.news, now) }
+    const step = await stepOne(reminder, now, deal as WholeDeal | undefined, user)
+    return { reminder, ...step, notification: step.notification && await withShownOn(step.notification) }
   })
 
   // Notifications first and by a fixed id: a crash in between, or a second server, repeats nothing and loses nothing.
