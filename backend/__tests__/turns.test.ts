@@ -53,6 +53,27 @@ it('lets another client in ahead of a flood, and the flood in its order', async 
   expect(entered).toEqual(Array.from({ length: 50 }, (_, n) => `ana ${n}`).toSpliced(2, 0, 'ben 0'))
 })
 
+it('keeps a flood out of the line of an address that it names as its token', async () => {
+  const entered = []
+  const arrive = (name, req) => letInByTurns(req, {}, () => entered.push(name))
+  const flood = Array.from({ length: 50 }, () => arrive('flood', { ip: '192.0.2.1', headers: { authorization: '192.0.2.2' } }))
+  await Promise.all([...flood, arrive('named', { ip: '192.0.2.2', headers: {} })])
+  expect(entered.indexOf('named')).toBe(2)
+})
+
+it('keeps at most 2,000 requests at the door, however many tokens they name, and paces again afterwards', async () => {
+  const heldBack = async (count, tokens) => {
+    let held = count
+    const all = Array.from({ length: count }, (_, n) => letInByTurns({ headers: { authorization: `${n % tokens}` } }, {}, () => held--))
+    const atFirst = held
+    await Promise.all(all)
+    expect(held).toBe(0)
+    return atFirst
+  }
+  expect(await heldBack(10_000, 100)).toBeLessThanOrEqual(2000)
+  expect(await heldBack(10, 1)).toBe(8)
+})
+
 it('gives a share back when a client hangs up on requests that it has pipelined', async () => {
   const ana = await server.person()
   const release = occupy(reads, ana.id, 2)

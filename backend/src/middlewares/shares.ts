@@ -15,19 +15,25 @@ export const images = defineTurns({ each: 1, inFlight: 20, inAll: 3 })
 export const pdfs = defineTurns({ each: 1, inFlight: 4, inAll: 3 })
 
 const arrivals = new Queues()
+let atTheDoor = 0
 
 /**
  * Lets in a few of one client's requests each millisecond, since even refusing a flood takes time from others.
- * Past the longest line they go straight in, so that it cannot grow without bound.
+ * Anyone can open more lines with made-up tokens, so the bound is on all of them together. Past it, requests go straight in.
  */
 export const letInByTurns: RequestHandler = (req, _res, next) => {
-  const client = req.headers.authorization ?? addressOf(req)
-  return arrivals.sizeOf(client) >= MOST_AT_THE_DOOR
-    ? next()
-    : arrivals.run(client, scaled(LET_IN_TOGETHER), () => {
-        next()
-        return sleep(1)
-      })
+  if (atTheDoor >= MOST_AT_THE_DOOR) {
+    return next()
+  }
+  const { authorization } = req.headers
+  // The token is not checked yet, and must not pass for someone's address.
+  const client = authorization ? `token ${authorization}` : addressOf(req)
+  atTheDoor++
+  return arrivals.run(client, scaled(LET_IN_TOGETHER), () => {
+    atTheDoor--
+    next()
+    return sleep(1)
+  })
 }
 
 const inFlight = new Map<string, number>()
