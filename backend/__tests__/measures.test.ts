@@ -178,23 +178,25 @@ describe('a request that has passed its checks as a measure is taken', () => {
   }
   const measures = {
     'its sender’s suspension': ({ renter }) => suspend(renter),
+    'its recipient’s suspension': ({ owner }) => suspend(owner),
     'a block': ({ owner, renter }) => block(owner, renter),
     'a take-down': ({ listing }) => staff(`listings/${listing.id}/take-down`),
   }
 
   test.each([
-    ['loan', 'its sender’s suspension'],
-    ['loan', 'a block'],
-    ['claim', 'a block'],
-    ...Object.keys(measures).map((measure) => ['rental', measure]),
-  ])('is refused all the same: a %s and %s', async (kind, measure) => {
+    ['loan', 'its sender’s suspension', /forbidden/],
+    ['loan', 'its recipient’s suspension', /invalid_input/],
+    ['loan', 'a block', /forbidden/],
+    ['claim', 'a block', /forbidden/],
+    ...Object.keys(measures).map((measure) => ['rental', measure, /forbidden|not_found/]),
+  ])('is refused all the same: a %s and %s', async (kind, measure, reason) => {
     const story = await rentalStory(server)
     let taken
     const racing = transact(async (tx) => {
       await requests[kind](tx, story)
       taken ??= await measures[measure](story)
     })
-    await expect(racing).rejects.toMatchObject({ reason: expect.stringMatching(/forbidden|not_found/) })
+    await expect(racing).rejects.toMatchObject({ reason: expect.stringMatching(reason) })
     expect(await turnsOf(story.owner)).toEqual([])
   })
 })

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto'
 import { Refusal } from '@slr/contract'
 import { hasRoom, planLimits } from '@slr/rules'
 import { Deal } from '@/models/Deal'
@@ -13,7 +14,17 @@ export const activeDealsOf = defineLookup(Deal, {
 
 const newDealsOf = (userId: string) => `deals:${userId}`
 
+// A request to a person takes one of these locks and their suspension takes all, so that requests seldom collide with each other.
+const LANES = 32
+const newDealsWith = (userId: string, lane = randomInt(LANES)) => `deals-with:${userId}:${lane}`
+
 export const lockNewDealsOf = (tx: Tx, userId: string) => tx.lock(newDealsOf(userId))
+
+export const lockNewDealsWith = (tx: Tx, userId: string) => {
+  for (let lane = 0; lane < LANES; lane++) {
+    tx.lock(newDealsWith(userId, lane))
+  }
+}
 
 const checkRoom = async ({ _id, plan }: UserRecord) => {
   if (!hasRoom(plan, 'deals', (await activeDealsOf(_id)).length)) {
@@ -27,9 +38,9 @@ export const requireDealRoom = async (tx: Tx, user: UserRecord) => {
   await checkRoom(user)
 }
 
-/** Refuses someone who opens or joins a deal under a block or a suspension, even one of the same moment. */
+/** Refuses someone who opens or joins a deal under a block or either party's suspension, even one of the same moment. */
 export const admitParty = async (tx: Tx, userId: string, parties: string[]) => {
-  await lockAhead(tx, newDealsOf(userId))
+  await Promise.all(parties.map((id) => lockAhead(tx, id === userId ? newDealsOf(id) : newDealsWith(id))))
   await assertMayOpenDeal(userId, parties)
 }
 

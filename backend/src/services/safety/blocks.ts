@@ -48,10 +48,11 @@ export const assertNotBlocked = async (one: string, other: string) => {
 
 /** Asks the database, where the earlier checks asked memory, so that no new deal slips past a measure of the same moment. */
 export const assertMayOpenDeal = async (creatorId: string, parties: string[]) => {
-  if ((await readUser(creatorId)).suspendedAt) {
+  const suspended = (await Promise.all(parties.map((id) => readUser(id)))).filter(({ suspendedAt }) => suspendedAt)
+  if (suspended.some(({ _id }) => _id === creatorId)) {
     throw new Refusal('forbidden', 'suspended')
   }
-  if (parties.length > 1 && (await readBlockedIds(creatorId)).some((id) => parties.includes(id))) {
+  if (suspended.length > 0 || (parties.length > 1 && (await readBlockedIds(creatorId)).some((id) => parties.includes(id)))) {
     throw new Refusal('forbidden', 'cannot_reach')
   }
 }

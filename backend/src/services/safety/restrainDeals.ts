@@ -5,7 +5,7 @@ import { Notification } from '@/models/Notification'
 import { readIn, type Tx } from '@/models/transaction'
 import { behaviourOf } from '@/services/deal/kinds'
 import { recordEvent } from '@/services/deal/recordEvent'
-import { lockNewDealsOf } from '@/services/deal/requireDealRoom'
+import { lockNewDealsOf, lockNewDealsWith } from '@/services/deal/requireDealRoom'
 import { saveDeal } from '@/services/deal/saveDeal'
 import { markRead } from '@/services/notification/history'
 import { lockDates } from '@/services/reservation/reservations'
@@ -55,6 +55,7 @@ export const restrainDeals = async (tx: Tx, target: Target) => {
     lockDates(tx, target.listingId)
   } else {
     lockNewDealsOf(tx, userId)
+    lockNewDealsWith(tx, userId)
   }
   for (const deal of await dealsOf(tx, userId, { ...touchedBy(target), open: true })) {
     const behaviour = behaviourOf(deal.kind)
