@@ -275,6 +275,27 @@ test('a rental that a correction reopens shows what was given back, and holds on
   }
 })
 
+test('what an earlier end leaves overpaid shows apart from the deposit, and is given back with it', async () => {
+  const { owner, renter, id } = await requested()
+  const move = (person, path, body) => person.call('POST', `/rentals/${id}/${path}`, body)
+  await move(owner, 'approve')
+  await signBoth(id, [renter, owner])
+  for (const [person, path] of [[renter, 'payment-proof'], [owner, 'confirm-payment'], [owner, 'handover'], [renter, 'confirm-receipt']]) {
+    await move(person, path)
+  }
+  await move(renter, 'propose', { endDate: inDays(11) })
+  await move(owner, 'accept-terms')
+  await move(renter, 'returned')
+  renderApp(`rentals/${id}`)
+  for (const text of ['Paid ahead, to be given back', '$40.00', 'Held by the owner', '$90.00']) {
+    expect(await screen.findByText(text)).toBeVisible()
+  }
+  await press('Close rental')
+  await agree('Close rental')
+  await waitFor(() => expect(screen.queryByText('Paid ahead, to be given back', { includeHiddenElements: true })).toBeNull())
+  expect(await renter.call('GET', `/rentals/${id}`)).toMatchObject({ open: false, settlement: { returnedMinor: 9000 } })
+})
+
 test('a price form follows what another device changed, and saves only what was typed', async () => {
   const { owner, id } = await requested()
   renderApp(`rentals/${id}`)

@@ -46,7 +46,7 @@ const Settlement = ({ rental, settlement }: RentalProps & { settlement: RentalSe
 /** The deposit, or on a cancelled rental all that was paid: what is held, and what became of it. */
 export const Deposit = ({ rental }: RentalProps) => {
   const { t, term, money } = useRentalWords(rental)
-  const { id, deposit, heldMinor, settlement, depositOutcome, outcome, open, canNudge } = rental
+  const { id, deposit, heldMinor, overpaidMinor, settlement, depositOutcome, outcome, open, canNudge } = rental
   const settlements = settlementsOf(rental)
   const isShown = settlements.length > 0 || (outcome ? open || rental.actions.includes('confirm_payment') : deposit || heldMinor > 0)
   return isShown && (
@@ -55,6 +55,7 @@ export const Deposit = ({ rental }: RentalProps) => {
       {!open && settlements.length === 0 && !!deposit?.paidMinor && <Fact label={t('paid')} value={money(deposit.paidMinor)} />}
       {settlements.length === 0 && depositOutcome && <Text color="muted">{t(`deposit_${depositOutcome}`)}</Text>}
       {settlements.map((made, position) => <Settlement key={position} rental={rental} settlement={made} />)}
+      {!outcome && settlements.length === 0 && overpaidMinor > 0 && <Fact label={t('credit')} value={money(overpaidMinor)} />}
       {!settlement && heldMinor > 0 && <Fact label={term('held')} value={money(heldMinor)} />}
       <LeadButtons rental={rental} subject="settlement" also={settlement && !settlement.answer ? ['close'] : []} />
       {outcome && <LeadButtons rental={rental} />}
