@@ -74,6 +74,22 @@ describe('requests to one person', () => {
     await ask(ana, ben).expect(201)
   })
 
+  it('count each new price on an owner’s offer, but not on a request that the owner was sent', async () => {
+    const [ana, ben] = await pair()
+    const stay = { listingId: (await postListing(ana)).id, startDate: dayFromNow(5), endDate: dayFromNow(7) }
+    const { id } = (await ana.post('/rentals/offers', { ...stay, counterpartyUsername: ben.username }).expect(201)).body
+    for (let count = 1; count < 10; count++) {
+      await ana.patch(`/rentals/${id}`, { [count % 2 ? 'priceMinor' : 'depositMinor']: count }).expect(200)
+    }
+    await ana.patch(`/rentals/${id}`, { priceMinor: 10 }).expect(403)
+    await ana.patch(`/rentals/${id}`, { depositMinor: 10 }).expect(403)
+    expect(await Notification.countDocuments({ userId: ben.id })).toBe(10)
+
+    await askAndCancel(ben, ana, 9)
+    const { body: request } = await ben.post('/rentals', { ...stay, endDate: dayFromNow(8) }).expect(201)
+    await ana.patch(`/rentals/${request.id}`, { priceMinor: 10 }).expect(200)
+  })
+
   it('have no such limit once the two have agreed on anything', async () => {
     const [ana, ben] = await pair()
     await askAndCancel(ana, ben, 9)

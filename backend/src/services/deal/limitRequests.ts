@@ -8,7 +8,8 @@ import { scaled } from '@/utils/turns'
 const MOST_UNACCEPTED = 10
 const WINDOW = 7 * DAY
 
-const requests: EventType[] = ['loan_offered', 'loan_offer_edited', 'rental_requested', 'rental_offered']
+const edits: EventType[] = ['loan_offer_edited', 'rental_repriced', 'rental_deposit_changed']
+const requests: EventType[] = ['loan_offered', 'rental_requested', 'rental_offered', ...edits]
 const acceptances: EventType[] = ['loan_approved', 'rental_approved', 'rental_offer_accepted']
 
 const FEW_DEALS = 30
