@@ -1,4 +1,5 @@
 import { settings } from '@/config/env'
+import { images, transfers } from '@/middlewares/shares'
 import { Document } from '@/models/Document'
 import { Notification } from '@/models/Notification'
 import { measureDocuments } from '@/setup/migrations/measureDocuments'
@@ -27,6 +28,18 @@ describe('files', () => {
     await upload(ana, 'proof', { bytes: small })
     await upload(ana, 'proof', { bytes: small })
     await upload(ben, 'other', { bytes: large })
+  })
+
+  it.each([['arriving', transfers], ['being checked', images]])('are refused past an account’s share of those %s', async (_, turns) => {
+    const [ana, ben] = await pair()
+    let release
+    const held = new Promise((resolve) => release = resolve)
+    const taken = Array.from({ length: 20 }, () => turns(ana.id, () => held))
+    await sendFile(ana, pdf(), { kind: 'proof' }).expect(429)
+    await upload(ben, 'proof')
+    release()
+    await Promise.all(taken)
+    await upload(ana, 'proof')
   })
 
   it('that an earlier release stored count too', async () => {

@@ -47,6 +47,15 @@ test('the CSV has one row for each amount, and keeps people’s text as text', a
   ])
 })
 
+test('both give the interest paid in the year', async () => {
+  const [borrower, lender] = await Promise.all([server.person(), server.person()])
+  const car = await repayingLoan(borrower, lender, { startDate: dayFromNow(-7), interval: 'week', annualRatePpm: 260_000 })
+  await act(lender, car, 'installments/0/record', { amountMinor: 5000 })
+  const year = dayFromNow(0).slice(0, 4)
+  expect(pdfText((await lender.get(`/loans/${car.id}/statement`)).body)).toContain(`Interest paid in ${year}$1.50`)
+  expect((await lender.get(`/loans/${car.id}/statement?format=csv`)).text).toContain(`interest_paid,,,1.50,USD,,${year}`)
+})
+
 test('a closed loan has nothing due and nothing waiting', async () => {
   const csv = async ({ id }) => (await ana.get(`/loans/${id}/statement?format=csv`).expect(200)).text
   const declined = await csv(await act(ben, await requestLoan(ana, ben), 'decline'))

@@ -96,6 +96,10 @@ test('a listing opened by its link is found again under Saved, and its owner can
   await press('Ask the owner')
   expect(await screen.findByText(/No documents are needed/)).toBeVisible()
   expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull()
+  await press('Report or block')
+  for (const name of ['Report this listing', /^Report @olga/, /^Block @olga/]) {
+    expect(await screen.findByRole('button', { name })).toBeVisible()
+  }
 })
 
 test('the links screen is the owner’s alone, and says that a public listing stays reachable', async () => {

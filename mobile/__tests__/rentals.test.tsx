@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { entries } from 'react-native-keychain'
 import { listingApi, rentalApi } from '@slr/contract'
 import { addDays } from '@slr/rules'
@@ -242,6 +242,32 @@ test('an owner is warned of a rival and of an early handover, which can be taken
   await press('Send')
   expect(await screen.findByText('Waiting for the renter’s answer')).toBeVisible()
   expect(screen.getByText('$30.00')).toBeVisible()
+})
+
+test('the owner’s cards show that two requests overlap', async () => {
+  const { listing } = await requested()
+  await (await signUp('rival')).call('POST', '/rentals', { listingId: listing.id, ...dates })
+  renderPart(<MyRentals />)
+  expect(await screen.findAllByText('Overlaps 1 other request')).toHaveLength(2)
+})
+
+test('the notes of the handover and the return stand side by side when the deposit is settled', async () => {
+  const { owner, renter, id } = await requested()
+  const move = (person, path, body) => person.call('POST', `/rentals/${id}/${path}`, body)
+  await move(owner, 'approve')
+  await signBoth(id, [renter, owner])
+  await move(renter, 'payment-proof')
+  await move(owner, 'confirm-payment')
+  await move(owner, 'handover', { note: '1,200 km' })
+  await move(renter, 'confirm-receipt')
+  await move(renter, 'returned', { note: '1,350 km' })
+  renderApp(`rentals/${id}`)
+  await press('Close rental')
+  await screen.findByLabelText('Amount kept')
+  for (const [moment, note] of [['At the handover', '1,200 km'], ['At the return', '1,350 km']]) {
+    const [, inDialog] = screen.getAllByLabelText(moment)
+    expect(within(inDialog).getByText(note)).toBeVisible()
+  }
 })
 
 test('a signed agreement says that its rental was cancelled', async () => {
