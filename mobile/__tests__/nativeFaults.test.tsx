@@ -286,7 +286,7 @@ describe('the permission prompt', () => {
     await prompt.answer()
     await screen.findByText(Platform.select({ ios: /when iOS lets the app check/, android: /15 minutes at best/ }))
     expect(screen.getByText(/^Email: within 2 minutes/)).toBeVisible()
-    await waitFor(async () => expect((await ana.call('GET', '/users/me')).pushTokens).toEqual(['native-token']))
+    await waitFor(async () => expect((await ana.call('GET', '/users/me')).pushTokens).toEqual([centre.token]))
   })
 
   it('that fails, or is closed unanswered, can be tried again', async () => {

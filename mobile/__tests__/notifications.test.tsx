@@ -309,7 +309,7 @@ describe('the phone’s gateway', () => {
   const notification = (data) => ({ request: { identifier: 'one', content: { title: 'News one', body: 'Open the app.', data } } })
 
   it('gives the system’s token, an install’s id where the build has none, and null when denied', async () => {
-    expect(await native().register()).toBe('native-token')
+    expect(await native().register()).toBe(centre.token)
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled()
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0)
     centre.listeners.token({ data: 'rotated' })

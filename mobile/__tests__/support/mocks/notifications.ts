@@ -2,6 +2,8 @@
 jest.mock('expo-notifications', () => {
   const centre = {
     permission: { granted: true, canAskAgain: true },
+    // A token belongs to the account that registered it last, and all suites share one server.
+    token: `native-${jest.requireActual('node:crypto').randomUUID()}`,
     scheduled: new Map(),
     presented: new Map(),
     badge: 0,
@@ -20,7 +22,7 @@ jest.mock('expo-notifications', () => {
     getPermissionsAsync: async () => centre.permission,
     requestPermissionsAsync: jest.fn(async () => centre.permission),
     setNotificationChannelAsync: jest.fn(async () => null),
-    getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
+    getDevicePushTokenAsync: jest.fn(async () => ({ data: centre.token })),
     unregisterForNotificationsAsync: jest.fn(async () => {}),
     scheduleNotificationAsync: jest.fn(
       async (request) => void (request.trigger?.date ? centre.scheduled : centre.presented).set(request.identifier, request),
