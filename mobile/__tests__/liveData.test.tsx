@@ -4,6 +4,7 @@ import { loanMoveApi } from '@slr/contract'
 import { loanRequest } from '@slr/testkit/loans'
 import { newsScreens } from '@/navigation/newsScreens'
 import '@/startup/liveData'
+import { followPushes } from '@/stores/liveData'
 import { startNotifications } from '@/stores/notifications/start'
 import { queryClient } from '@/stores/queries'
 import { answer, renderApp, requests, signInAs, signUp } from './support'
@@ -11,7 +12,9 @@ import { createLocalPushGateway } from './support/localPushGateway'
 import { useLocalSocket } from './support/localSocket'
 
 const socket = useLocalSocket()
-startNotifications(createLocalPushGateway(), newsScreens)
+const gateway = createLocalPushGateway()
+followPushes(gateway)
+startNotifications(gateway, newsScreens)
 
 const press = async (name) => fireEvent.press((await screen.findAllByLabelText(name)).at(-1))
 const reads = () => requests.filter(({ method }) => method === 'get').map(({ url }) => url).sort()
@@ -66,4 +69,12 @@ it('reads the loan again after the person’s own move on another device', async
   await announce()
   await settled([`/loans/${id}`])
   expect(reads()).not.toContain('/loans')
+})
+
+it('reads the loan again after a push that no frame came with', async () => {
+  const { id } = await openLoan()
+  requests.length = 0
+  const data = { notificationId: 'news', type: 'payment_confirmed', screen: 'loan', refId: id }
+  await act(async () => gateway.emit({ title: 'Payment confirmed', body: '', collapseId: 'news', data }))
+  await settled([`/loans/${id}`])
 })

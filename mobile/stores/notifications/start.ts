@@ -6,9 +6,9 @@ import { notificationCentre } from '@/platform/push/centre'
 import type { PushGateway } from '@/platform/push/types'
 import { realtime } from '@/services/realtime'
 import { loadLanguage } from '../language'
-import { queryClient, queryKeys, refreshDeal } from '../queries'
+import { queryClient, queryKeys } from '../queries'
 import { onSignIn, onSignOut, restoreSession, useSession } from '../session'
-import { collectNews, forgetNews, receiveNews, refreshNews, refreshSettings, type Screens } from './news'
+import { collectNews, forgetNews, receiveNews, type Screens } from './news'
 import { askForNotifications, readPermission, setPushGateway, turnOnNotifications } from './permission'
 import { syncReminders } from './reminders'
 
@@ -30,8 +30,8 @@ const followFrames = (screens: Screens) => {
     justOpened = false
   })
   realtime.on('inbox', () => quietly(syncReminders()))
-  realtime.on('settings', () => quietly(syncReminders(), refreshSettings()))
-  realtime.on('notification', ({ message }) => quietly(refreshNews(), receiveNews(message ? [message] : [], screens)))
+  realtime.on('settings', () => quietly(syncReminders()))
+  realtime.on('notification', ({ message }) => quietly(receiveNews(message ? [message] : [], screens)))
   // Having just acted, the person is now waiting for an answer.
   realtime.on('event', ({ event }) => event.actorId === useSession.getState().user?.id && quietly(askForNotifications()))
 
@@ -52,7 +52,7 @@ const followFrames = (screens: Screens) => {
 export const startNotifications = (gateway: PushGateway, screens: Screens) => {
   setPushGateway(gateway)
   gateway.onOpen(screens.open)
-  gateway.onReceive((message) => quietly(refreshNews(), refreshDeal(message.data.refId), receiveNews([message], screens)))
+  gateway.onReceive((message) => quietly(receiveNews([message], screens)))
   followFrames(screens)
 
   queryClient.getQueryCache().subscribe((event) => {
