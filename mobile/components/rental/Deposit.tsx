@@ -49,13 +49,15 @@ export const Deposit = ({ rental }: RentalProps) => {
   const { id, deposit, heldMinor, overpaidMinor, settlement, depositOutcome, outcome, open, canNudge } = rental
   const settlements = settlementsOf(rental)
   const isShown = settlements.length > 0 || (outcome ? open || rental.actions.includes('confirm_payment') : deposit || heldMinor > 0)
+  const isOverpaid = !outcome && settlements.length === 0 && overpaidMinor > 0
+  const showsPaid = isOverpaid || (!open && settlements.length === 0)
   return isShown && (
     <Section title={outcome ? t('moneyPaid') : term('deposit')} icon="savings">
       {!outcome && deposit && deposit.owedMinor > 0 && <Fact label={t('toPay')} value={money(deposit.owedMinor)} />}
-      {!open && settlements.length === 0 && !!deposit?.paidMinor && <Fact label={t('paid')} value={money(deposit.paidMinor)} />}
+      {showsPaid && !!deposit?.paidMinor && <Fact label={t('paid')} value={money(deposit.paidMinor)} />}
       {settlements.length === 0 && depositOutcome && <Text color="muted">{t(`deposit_${depositOutcome}`)}</Text>}
       {settlements.map((made, position) => <Settlement key={position} rental={rental} settlement={made} />)}
-      {!outcome && settlements.length === 0 && overpaidMinor > 0 && <Fact label={t('credit')} value={money(overpaidMinor)} />}
+      {isOverpaid && <Fact label={t('credit')} value={money(overpaidMinor)} />}
       {!settlement && heldMinor > 0 && <Fact label={term('held')} value={money(heldMinor)} />}
       <LeadButtons rental={rental} subject="settlement" also={settlement && !settlement.answer ? ['close'] : []} />
       {outcome && <LeadButtons rental={rental} />}
