@@ -48,7 +48,7 @@ export const openFile = async (document: DocumentRecord | null) => {
 
 export type OpenFile = Awaited<ReturnType<typeof openFile>>
 
-const stampTurns = defineTurns({ each: 1, inAll: 2 })
+const stampTurns = defineTurns({ each: 1, inFlight: 20, inAll: 2 })
 
 const withStamp = async ({ contentType, stream }: OpenFile, words: string): Promise<OpenFile> => {
   const bytes = await stampImage(Buffer.concat(await stream.toArray()), contentType, words)
