@@ -1,4 +1,4 @@
-import { inviteApi, loanApi } from '@slr/contract'
+import { inviteApi, linkPageApi, loanApi, pathOf } from '@slr/contract'
 import { expect, expectAccessible, shot, test } from '../support'
 import { postListing } from '../support/listings'
 import { dayFromNow } from '../support/loans'
@@ -36,6 +36,29 @@ test('a person with no account follows a loan link to an approved loan', async (
   await expect.poll(() => ana.api(loanApi.get, { params: { id } })).toMatchObject({ state: 'approved' })
   await withoutScripts.reload()
   await expect(withoutScripts.getByRole('heading', { name: 'This link no longer works' })).toBeVisible()
+})
+
+test('a sign-in mail opened in another browser ends at the link’s listing, whose long location shows whole', async ({ stack, visitor }) => {
+  const [owner, guest] = await Promise.all([stack.signUp('olga'), stack.signUp('gil')])
+  const locationText = 'Saint-Rémy-en-Bouzemont-Saint-Genest-et-Isson, by the lake of Der-Chantecoq, Marne, Grand Est'
+  const { linkToken } = await postListing(owner, { title: 'Lakeside barn', visibility: 'private', locationText })
+
+  const page = await visitor()
+  await page.goto(pathOf(linkPageApi.listing, { linkToken }))
+  await page.getByRole('link', { name: 'Continue in the browser' }).click()
+  await page.getByLabel('Email address').fill(guest.email)
+  await page.getByRole('button', { name: 'Email me a link' }).click()
+
+  const mailTab = await visitor({ viewport: { width: 360, height: 740 } })
+  const { link } = await stack.mailbox.next(guest.email)
+  await page.close()
+  await mailTab.goto(link)
+  await mailTab.getByRole('button', { name: /^Continue/ }).click()
+  await expect(mailTab.getByRole('heading', { name: 'Lakeside barn' })).toBeVisible()
+  const isCut = (text) => text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight
+    || text.getBoundingClientRect().right > innerWidth
+  expect(await mailTab.getByText(locationText).evaluate(isCut)).toBe(false)
+  await shot(mailTab, 'long-location')
 })
 
 test('the code on an invite’s page, pasted after an install, opens a private listing', async ({ stack, person, page: browser }) => {
