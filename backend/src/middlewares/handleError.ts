@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express'
+import type { ErrorRequestHandler, Request } from 'express'
 import mongoose, { mongo } from 'mongoose'
 import { describeIssues, reasonStatus, Refusal, type RefusalBody } from '@slr/contract'
 import type { Language } from '@slr/lang'
@@ -45,6 +45,12 @@ const describe = (error: unknown, language: Language): RefusalBody => error inst
   ? { ...new Refusal('invalid_input').describe(language), fields: describeIssues(error.issues, language) }
   : toRefusal(error).describe(language)
 
+/** Node would throw away the rest of a refused body as fast as it comes, with no turn for anyone else. */
+const discardSlowly = (req: Request) => req.on('data', () => {
+  req.pause()
+  setImmediate(() => req.resume())
+})
+
 export const handleError: ErrorRequestHandler = (error: unknown, req, res, _next) => {
   const refusal = describe(error, languageOf(req))
   const status = reasonStatus[refusal.reason]
@@ -54,6 +60,9 @@ export const handleError: ErrorRequestHandler = (error: unknown, req, res, _next
   if (res.headersSent) {
     res.destroy()
     return
+  }
+  if (!req.complete && req.readableFlowing === null) {
+    discardSlowly(req)
   }
   // It may have been set for a compressed file that was then not sent.
   res.removeHeader('Content-Encoding')

@@ -14,10 +14,18 @@ const bucket = () => {
   return known
 }
 
+// The driver copies each slice twice.
+async function* countingCopies(slices: Iterable<Buffer> | AsyncIterable<Buffer>) {
+  for await (const slice of slices) {
+    yield slice
+    countGarbage({ length: 2 * slice.length })
+  }
+}
+
 /** Keeps files in the database, so that every server sees them and one backup holds everything. */
 export const gridFsFiles: FileStore = {
   // Given a whole file, the driver would send all its chunks at once, ahead of everyone else's writes.
-  put: (key, content) => pipeline(Buffer.isBuffer(content) ? slicesOf(content) : content, bucket().openUploadStream(key)),
+  put: (key, content) => pipeline(countingCopies(Buffer.isBuffer(content) ? slicesOf(content) : content), bucket().openUploadStream(key)),
 
   open: async (key) => {
     const [file] = await bucket().find({ filename: key }, { limit: 1 }).toArray()
