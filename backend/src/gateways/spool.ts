@@ -2,9 +2,8 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { open, unlink } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
-import { setImmediate } from 'node:timers/promises'
 import { countGarbage } from '@/utils/garbage'
-import { slicesOf } from '@/utils/slices'
+import { mapInSlices, slicesOf } from '@/utils/slices'
 
 /**
  * A place outside memory for an upload that is arriving or waiting its turn. The file has no name and is
@@ -28,11 +27,10 @@ export const openSpool = async () => {
     read: async (room: Buffer) => {
       const bytes = room.subarray(0, (await file.read(room, 0, size, 0)).bytesRead)
       const decipher = createDecipheriv('aes-256-ctr', key, iv)
-      for (const slice of slicesOf(bytes)) {
+      await mapInSlices(slicesOf(bytes), 1, (slice) => {
         decipher.update(slice).copy(slice)
         countGarbage(slice)
-        await setImmediate()
-      }
+      })
       return bytes
     },
     close: () => file.close(),
