@@ -1,6 +1,6 @@
 import { Refusal, type EventType } from '@slr/contract'
 import { Deal, type DealRecord } from '@/models/Deal'
-import { Event } from '@/models/Event'
+import { Event, type EventRecord } from '@/models/Event'
 import { lookupFirst } from '@/models/transaction'
 import { after, DAY } from '@/utils/clock'
 import { scaled } from '@/utils/turns'
@@ -23,9 +23,9 @@ const mostRequests = async (creatorId: string, parties: string[]) => {
 }
 
 /** Each request tells its recipient, so someone whom they have never dealt with can send only so many, edits included. */
-export const limitRequests = async ({ parties, creatorId }: DealRecord, type: EventType, now: Date) => {
+export const limitRequests = async ({ parties, creatorId }: DealRecord, { type, actorId, at: now }: EventRecord) => {
   const limit = scaled(MOST_UNACCEPTED)
-  if (!requests.includes(type) || parties.length < 2 || await mostRequests(creatorId, parties) < limit) {
+  if (!requests.includes(type) || actorId !== creatorId || parties.length < 2 || await mostRequests(creatorId, parties) < limit) {
     return
   }
   const refId = { $in: await Deal.distinct('_id', { parties: { $all: parties } }) }

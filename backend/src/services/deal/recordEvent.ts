@@ -8,10 +8,8 @@ import { limitRequests } from './limitRequests'
 
 /** Adds a line to the history of a deal as just saved, with the notifications that it causes. */
 export const recordEvent = async (tx: Tx, deal: DealRecord, type: EventType, actorId: string | null, data: EventData = {}) => {
-  if (actorId === deal.creatorId) {
-    await limitRequests(deal, type, tx.now)
-  }
   const event: EventRecord = { _id: newId(), refId: deal._id, parties: deal.parties, actorId, type, at: tx.now, data }
+  await limitRequests(deal, event)
   tx.insert(Event, event)
   await notifyEvent(tx, deal, event)
 }
